@@ -1,0 +1,25 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { globSync } from 'tinyglobby';
+import { expoExport, ROOT } from './expo-export';
+
+const OUTPUT = join(ROOT, 'dist/web');
+const STAMP = join(ROOT, 'dist/web.sha256');
+
+function hashSources(): string {
+  const files = globSync(['apps/mobile/**', 'packages/*/src/**', 'scripts/build-*', 'pnpm-lock.yaml'], {
+    cwd: ROOT,
+    ignore: ['**/node_modules/**', '**/*.test.*', '**/*.tsbuildinfo', 'apps/mobile/{android,ios}/**'],
+  });
+  const inlinedSettings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+  const hash = createHash('sha256').update(JSON.stringify(inlinedSettings));
+  for (const file of files.sort()) hash.update(file).update(readFileSync(join(ROOT, file)));
+  return hash.digest('hex');
+}
+
+const sources = hashSources();
+if (!existsSync(OUTPUT) || !existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
+  if (!expoExport('--platform', 'web', '--output-dir', OUTPUT)) process.exit(1);
+  writeFileSync(STAMP, sources);
+}
