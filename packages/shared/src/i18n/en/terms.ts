@@ -1,0 +1,22 @@
+export const terms = {
+  zone: 'Zone {{zone}}',
+  months_one: '{{count}} month',
+  months_other: '{{count}} months',
+  wordingPending: 'The wording of this check has not reached this device yet.',
+  grade: { visual: 'Visual', close: 'Close', detailed: 'Detailed' },
+  band: { low: 'Low', medium: 'Medium', high: 'High' },
+  severity: { low: 'Low', medium: 'Medium', high: 'High' },
+  environment: { benign: 'Benign', moderate: 'Moderate', harsh: 'Harsh' },
+  answer: { pass: 'Pass', fail: 'Fail', na: 'N/A' },
+  concept: {
+    d: 'Flameproof',
+    e: 'Increased safety',
+    i: 'Intrinsic safety',
+    p: 'Pressurised',
+    n: 'Non-sparking',
+    t: 'Dust enclosure',
+    m: 'Encapsulated',
+    o: 'Liquid immersed',
+    q: 'Powder filled',
+  },
+} as const;

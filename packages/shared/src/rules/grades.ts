@@ -1,0 +1,15 @@
+import type { Inspection } from '../types/records.types';
+import { GRADES, type Grade } from '../types/vocabulary.types';
+
+export function isAtLeast(grade: Grade, required: Grade): boolean {
+  return GRADES.indexOf(grade) >= GRADES.indexOf(required);
+}
+
+export function deeperGrade(a: Grade, b: Grade): Grade {
+  return isAtLeast(a, b) ? a : b;
+}
+
+/** Only a counting inspection postpones anything, pass or fail. */
+export function counts(inspection: Pick<Inspection, 'grade' | 'dueGrade' | 'voided'>): boolean {
+  return !inspection.voided && isAtLeast(inspection.grade, inspection.dueGrade);
+}

@@ -1,0 +1,14 @@
+import type { TypedRecord } from './records.types';
+import type { Instant } from './vocabulary.types';
+
+/** A record as a change wrote it. `baseVersion` is the version that the edit began from, or null for a new record. */
+export type WrittenRecord = TypedRecord & { baseVersion: string | null };
+
+/** One user action, applied whole: its main record, and the others that it wrote. */
+export type ChangeEntry = WrittenRecord & {
+  id: string;
+  entityId: string;
+  op: 'upsert' | 'delete';
+  createdAt: Instant;
+  carried: WrittenRecord[];
+};

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { t } from '../i18n';
+
+export const MAX_TAG_LENGTH = 40;
+export const MAX_NAME_LENGTH = 200;
+export const MAX_NOTE_LENGTH = 4000;
+export const MAX_LOT_MEMBERS = 5000;
+
+export const idSchema = z.string().regex(/^[\w:-]{1,120}$/);
+export const instantSchema = z.iso.datetime({ precision: 3 });
+export const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
+export const uidSchema = z.string().regex(/^E0[0-9A-F]{14}$/, t('validation.uid'));
+// The bounds catch a mistyped year, and keep every computed due date at four digits.
+export const daySchema = z.iso
+  .date({ error: t('validation.day'), abort: true })
+  .regex(/^(19|2\d)/, t('validation.day'));
+
+export function text(max: number): z.ZodString {
+  return z.string(t('validation.required')).trim().max(max, t('validation.tooLong', { max }));
+}
+
+export function requiredText(max: number): z.ZodString {
+  return text(max).min(1, t('validation.required'));
+}
+
+export function wholeNumber(min: number, max: number): z.ZodNumber {
+  const message = t('validation.wholeNumber', { min, max });
+  return z.number(message).int(message).min(min, message).max(max, message);
+}
+
+export function oneOf<const Values extends readonly (string | number)[]>(values: Values): z.ZodLiteral<Values[number]> {
+  return z.literal(values, t('validation.choose'));
+}

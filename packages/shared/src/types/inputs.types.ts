@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { t } from '../i18n';
+import {
+  idSchema,
+  MAX_LOT_MEMBERS,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  oneOf,
+  requiredText,
+  sha256Schema,
+  text,
+  wholeNumber,
+} from './fields';
+import { areaSchema, equipmentSchema, lotSchema, siteSchema } from './records.types';
+import { ANSWERS, GRADES, SEVERITIES } from './vocabulary.types';
+
+// What a person enters. Forms, the importer and the commands all check it with these.
+
+const ENVELOPE = {
+  id: true,
+  version: true,
+  createdAt: true,
+  createdBy: true,
+  updatedAt: true,
+  updatedBy: true,
+  deleted: true,
+} as const;
+
+export const ENVELOPE_FIELDS: readonly string[] = Object.keys(ENVELOPE);
+
+export const siteInputSchema = siteSchema.omit(ENVELOPE);
+export const areaInputSchema = areaSchema.omit(ENVELOPE);
+export const equipmentInputSchema = equipmentSchema.omit({ ...ENVELOPE, createdOn: true });
+
+export const lotInputSchema = lotSchema.pick({ siteId: true, name: true, intervalMonths: true }).extend({
+  // The floor is a lot rule, with its own explanation.
+  samplePercent: wholeNumber(0, 100),
+  memberIds: z.array(idSchema).max(MAX_LOT_MEMBERS, t('validation.tooManyMembers', { max: MAX_LOT_MEMBERS })),
+});
+
+export const personNameSchema = requiredText(MAX_NAME_LENGTH);
+export const explanationSchema = requiredText(MAX_NOTE_LENGTH);
+
+const answerInputSchema = z.object({
+  answer: oneOf(ANSWERS).optional(),
+  note: text(MAX_NOTE_LENGTH).optional(),
+  photo: sha256Schema.optional(),
+  /** For a Fail. Left out, it is the check's default. */
+  severity: oneOf(SEVERITIES).optional(),
+});
+
+/** A form in progress is the same shape: unanswered checks are only refused on submission. */
+export const inspectionInputSchema = z.object({
+  /** Chosen when the form opens, so that submitting twice makes one inspection. */
+  id: idSchema,
+  equipmentId: idSchema,
+  grade: oneOf(GRADES),
+  /** By check id. */
+  answers: z.record(z.string(), answerInputSchema),
+  notes: text(MAX_NOTE_LENGTH).optional(),
+  fromScan: z.boolean(),
+});
+
+export type SiteInput = z.infer<typeof siteInputSchema>;
+export type AreaInput = z.infer<typeof areaInputSchema>;
+export type EquipmentInput = z.infer<typeof equipmentInputSchema>;
+export type LotInput = z.infer<typeof lotInputSchema>;
+export type AnswerInput = z.infer<typeof answerInputSchema>;
+export type InspectionInput = z.infer<typeof inspectionInputSchema>;
