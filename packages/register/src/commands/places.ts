@@ -1,0 +1,113 @@
+import {
+  areaInputSchema,
+  parseOrRefuse,
+  Refusal,
+  siteInputSchema,
+  t,
+  type Area,
+  type AreaInput,
+  type SiteInput,
+} from '@hei/shared';
+import type { Database } from '../database/database.types';
+import { JSON_LIST, selectCount } from '../database/sql';
+import type { Register } from '../register';
+import { nameKey } from '../schedule/schedule-rows';
+import { commit, type CommitOptions } from '../store/commit';
+import { created, deleted, edited } from '../store/edits';
+import { findRecords, liveRecords, requireLive, requireRecord } from '../store/read-records';
+import { patched } from './patch';
+
+function refuseTakenName(name: string, id: string, siblings: { id: string; name: string }[]): void {
+  const holder = siblings.find((other) => other.id !== id && nameKey(other.name) === nameKey(name));
+  if (!holder) return;
+  throw new Refusal([
+    { code: 'name-taken', field: 'name', relatedId: holder.id, message: t('refusals.nameTaken', { name }) },
+  ]);
+}
+
+async function refuseIfHoldsEquipment(db: Database, name: string, areas: Area[]): Promise<void> {
+  const count = await selectCount(db, `schedule WHERE areaId IN ${JSON_LIST}`, [
+    JSON.stringify(areas.map(({ id }) => id)),
+  ]);
+  if (count > 0)
+    throw new Refusal([{ code: 'holds-equipment', message: t('refusals.holdsEquipment', { name, count }) }]);
+}
+
+export function createSite(register: Register, input: SiteInput): Promise<string> {
+  return register.write(async (tx) => {
+    const id = tx.newId();
+    const fields = parseOrRefuse(siteInputSchema, input);
+    refuseTakenName(fields.name, id, await liveRecords(tx.db, 'site'));
+    await commit(tx, [[created('site', id, fields)]]);
+    return id;
+  });
+}
+
+/** Saving a site that another device deleted brings it back. */
+export function updateSite(register: Register, id: string, input: SiteInput): Promise<void> {
+  return register.write(async (tx) => {
+    const site = await requireRecord(tx.db, 'site', id);
+    const fields = parseOrRefuse(siteInputSchema, input);
+    if (fields.name !== site.name) refuseTakenName(fields.name, id, await liveRecords(tx.db, 'site'));
+    await commit(tx, [[edited('site', site, { ...fields, deleted: false })]]);
+  });
+}
+
+/** Its empty areas and lots go with it. */
+export function deleteSite(register: Register, id: string): Promise<void> {
+  return register.write(async (tx) => {
+    const site = await requireRecord(tx.db, 'site', id);
+    const areas = await findRecords(tx.db, 'area', 'siteId', [id]);
+    await refuseIfHoldsEquipment(tx.db, site.name, areas);
+    const lots = await findRecords(tx.db, 'lot', 'siteId', [id]);
+    await commit(tx, [
+      [deleted('site', site), ...areas.map((area) => deleted('area', area)), ...lots.map((lot) => deleted('lot', lot))],
+    ]);
+  });
+}
+
+/** One location can span several zones, so a name is only taken within a zone and environment. */
+async function refuseTakenAreaName(
+  db: Database,
+  id: string,
+  { siteId, name, zone, environment }: AreaInput,
+): Promise<void> {
+  const areas = await findRecords(db, 'area', 'siteId', [siteId]);
+  const alike = areas.filter((area) => !area.deleted && area.zone === zone && area.environment === environment);
+  refuseTakenName(name, id, alike);
+}
+
+export function createArea(register: Register, input: AreaInput): Promise<string> {
+  return register.write(async (tx) => {
+    const id = tx.newId();
+    const fields = parseOrRefuse(areaInputSchema, input);
+    await requireLive(tx.db, 'site', fields.siteId, 'siteId');
+    await refuseTakenAreaName(tx.db, id, fields);
+    await commit(tx, [[created('area', id, fields)]]);
+    return id;
+  });
+}
+
+/** Saving an area that another device deleted brings it back. */
+export function updateArea(
+  register: Register,
+  id: string,
+  patch: Partial<Omit<AreaInput, 'siteId'>>,
+  options?: CommitOptions,
+): Promise<void> {
+  return register.write(async (tx) => {
+    const area = await requireRecord(tx.db, 'area', id);
+    const { next, changed } = patched(areaInputSchema, area, { ...patch, siteId: area.siteId });
+    // Correcting a zone is never blocked, so only a new name is checked.
+    if ('name' in changed) await refuseTakenAreaName(tx.db, id, next);
+    await commit(tx, [[edited('area', area, { ...changed, deleted: false })]], options);
+  });
+}
+
+export function deleteArea(register: Register, id: string): Promise<void> {
+  return register.write(async (tx) => {
+    const area = await requireRecord(tx.db, 'area', id);
+    await refuseIfHoldsEquipment(tx.db, area.name, [area]);
+    await commit(tx, [[deleted('area', area)]]);
+  });
+}

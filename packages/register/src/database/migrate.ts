@@ -1,0 +1,22 @@
+import { Refusal, t } from '@hei/shared';
+import type { Database } from './database.types';
+import { CACHE_TABLES } from './migrations/001-caches';
+import { DEVICE_TABLES } from './migrations/001-device';
+import { RECORD_TABLES } from './migrations/001-records';
+import { SYNC_TABLES } from './migrations/001-sync';
+import { inTransaction, selectValue } from './sql';
+
+/** A released migration never changes. The database's `user_version` counts those applied. */
+const MIGRATIONS: readonly string[] = [RECORD_TABLES + CACHE_TABLES + DEVICE_TABLES + SYNC_TABLES];
+
+export async function migrate(db: Database): Promise<void> {
+  const applied = (await selectValue<number>(db, 'PRAGMA user_version')) ?? 0;
+  if (applied > MIGRATIONS.length)
+    throw new Refusal([{ code: 'newer-database', message: t('refusals.newerDatabase') }]);
+
+  // FULL, because a power cut must not take a submitted inspection. Browsers have no WAL and ignore the request.
+  await db.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA cache_size = -65536');
+  for (const [index, migration] of MIGRATIONS.entries()) {
+    if (index >= applied) await inTransaction(db, () => db.exec(`${migration}; PRAGMA user_version = ${index + 1}`));
+  }
+}

@@ -1,0 +1,43 @@
+/** Worked out from the facts. Never edited, synchronised or backed up. */
+export const CACHE_TABLES = `
+  -- One row for each item that is not deleted. Nothing is UNIQUE but the id: duplicates made offline are both kept.
+  CREATE TABLE schedule (
+    id TEXT PRIMARY KEY,
+    siteId TEXT,
+    areaId TEXT NOT NULL,
+    lotId TEXT,
+    tagNo TEXT NOT NULL,
+    tagKey TEXT NOT NULL,
+    rfidUid TEXT,
+    zone INTEGER NOT NULL,
+    environment TEXT NOT NULL,
+    protection TEXT NOT NULL,
+    band TEXT NOT NULL,
+    intervalMonths INTEGER NOT NULL,
+    dueOn TEXT, -- null for removed equipment
+    detailedBy TEXT NOT NULL,
+    routineGrade TEXT NOT NULL,
+    hasHighFault INTEGER NOT NULL,
+    lastCountedOn TEXT,
+    lastSeenOn TEXT NOT NULL,
+    coveredOn TEXT
+  );
+  -- The trailing columns let searches, filters and counts be answered without visiting the table.
+  CREATE INDEX schedule_by_tag ON schedule (tagKey, zone, protection, siteId);
+  CREATE INDEX schedule_by_due ON schedule (hasHighFault DESC, dueOn, tagKey, zone, protection, siteId);
+  CREATE INDEX schedule_by_area ON schedule (areaId, tagKey, dueOn);
+  CREATE INDEX schedule_by_lot ON schedule (lotId, tagKey) WHERE lotId IS NOT NULL;
+  CREATE INDEX schedule_by_uid ON schedule (rfidUid) WHERE rfidUid IS NOT NULL;
+
+  -- A lot's cycles go on affecting an item after it has left the lot.
+  CREATE TABLE cycle_member (equipmentId TEXT, lotId TEXT, PRIMARY KEY (equipmentId, lotId)) WITHOUT ROWID;
+  CREATE INDEX cycle_member_by_lot ON cycle_member (lotId);
+
+  CREATE TABLE lot_state (
+    id TEXT PRIMARY KEY,
+    samplePercent INTEGER,
+    openPicks INTEGER,
+    openPicksDone INTEGER,
+    outcomes TEXT NOT NULL
+  );
+`;

@@ -1,0 +1,3 @@
+export const SYNC_TABLES = `
+  CREATE TABLE change_log (seq INTEGER PRIMARY KEY AUTOINCREMENT, entry TEXT NOT NULL);
+`;

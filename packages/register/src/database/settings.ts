@@ -1,0 +1,16 @@
+import type { Database } from './database.types';
+import { selectValue } from './sql';
+
+export async function readSetting<Value>(db: Database, name: string): Promise<Value | undefined> {
+  const json = await selectValue<string>(db, 'SELECT value FROM setting WHERE name = ?', [name]);
+  return json === undefined ? undefined : (JSON.parse(json) as Value);
+}
+
+export async function writeSetting(db: Database, name: string, value: unknown): Promise<void> {
+  await db.query('INSERT OR REPLACE INTO setting (name, value) VALUES (?, ?)', [name, JSON.stringify(value)]);
+}
+
+/** The name that goes on inspections and edits. */
+export const AUTHOR_SETTING = 'author';
+/** Milliseconds to add to this device's clock to get the server's. */
+export const CLOCK_OFFSET_SETTING = 'clockOffset';

@@ -1,0 +1,55 @@
+import type { Database, SqlValue } from './database.types';
+
+/** Follows `IN`, and takes one JSON array, so that a list of any length is a single parameter. */
+export const JSON_LIST = '(SELECT value FROM json_each(?))';
+
+/** The only column of the first row. */
+export async function selectValue<Value>(db: Database, sql: string, params?: SqlValue[]): Promise<Value | undefined> {
+  const [row] = await db.query<Record<string, Value>>(sql, params);
+  return row && Object.values(row)[0];
+}
+
+export async function selectCount(db: Database, from: string, params?: SqlValue[]): Promise<number> {
+  return (await selectValue<number>(db, `SELECT count(*) FROM ${from}`, params)) ?? 0;
+}
+
+/**
+ * Parses a query's `doc` column of JSON, in no promised order. The rows come back as one string, which crosses the
+ * bridge to a worker or to native code far faster than many.
+ */
+export async function selectDocs<Doc>(db: Database, sql: string, params?: SqlValue[]): Promise<Doc[]> {
+  const joined = await selectValue<string | null>(db, `SELECT group_concat(doc) FROM (${sql})`, params);
+  return JSON.parse(`[${joined ?? ''}]`) as Doc[];
+}
+
+/** The distinct values of a query's `id` column. */
+export function selectIds(db: Database, sql: string, params?: SqlValue[]): Promise<string[]> {
+  return selectDocs<string>(db, `SELECT DISTINCT json_quote(id) AS doc FROM (${sql})`, params);
+}
+
+/** Writes all rows in one statement, which is some thirty times faster in a browser than one by one. */
+export async function replaceRows(
+  db: Database,
+  table: string,
+  columns: readonly string[],
+  rows: unknown[][],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const values = columns.map((_, index) => `value->>${index}`).join(', ');
+  await db.query(`INSERT OR REPLACE INTO ${table} (${columns.join(', ')}) SELECT ${values} FROM json_each(?)`, [
+    JSON.stringify(rows),
+  ]);
+}
+
+export async function inTransaction<Result>(db: Database, work: () => Promise<Result>): Promise<Result> {
+  await db.exec('BEGIN IMMEDIATE');
+  try {
+    const result = await work();
+    await db.exec('COMMIT');
+    return result;
+  } catch (error) {
+    // After a full disk SQLite has rolled back already, and the first error is the one to report.
+    await db.exec('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}

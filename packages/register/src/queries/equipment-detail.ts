@@ -1,0 +1,94 @@
+import {
+  byTimePerformed,
+  compareText,
+  computeSchedule,
+  covers,
+  dueAsOf,
+  explainDue,
+  isOpenPick,
+  wasUnsampledMember,
+  type Area,
+  type Day,
+  type Due,
+  type Equipment,
+  type Fault,
+  type Inspection,
+  type InspectionInput,
+  type Lot,
+  type Revision,
+  type Schedule,
+  type Site,
+} from '@hei/shared';
+import { findDraft } from '../commands/drafts';
+import type { Register } from '../register';
+import { loadItemFacts } from '../schedule/load-facts';
+import { findRecord, findRecords, requireRecord } from '../store/read-records';
+
+export interface SampleCover {
+  lotId: string;
+  openedOn: Day;
+  /** False once the item has left the lot or changed. */
+  holds: boolean;
+}
+
+export interface EquipmentDetail {
+  /** Can be a tombstone: its inspections and faults still lead here. */
+  equipment: Equipment;
+  area: Area | undefined;
+  site: Site | undefined;
+  lot: Lot | undefined;
+  schedule: Schedule;
+  /** Removed and deleted equipment has none. */
+  due: (Due & { explanation: string }) | undefined;
+  /** An inspection now would be part of its lot's sample. */
+  isPick: boolean;
+  /** A Detailed is recorded here, so the typed date cannot change. */
+  isDetailedLocked: boolean;
+  /** Newest first, voided ones included. */
+  inspections: Inspection[];
+  /** The clean samples that stood in for an inspection, newest first. */
+  covers: SampleCover[];
+  openFaults: Fault[];
+  draft: InspectionInput | undefined;
+}
+
+export function getEquipmentDetail(register: Register, id: string): Promise<EquipmentDetail> {
+  return register.read(async ({ db, today }) => {
+    const equipment = await requireRecord(db, 'equipment', id);
+    const facts = await loadItemFacts(db, equipment);
+    const { area, lot, rounds } = facts;
+    const schedule = computeSchedule(facts);
+    const isScheduled = equipment.status === 'active' && !equipment.deleted;
+    const candidate = {
+      ...facts.surroundings,
+      id,
+      lotId: lot?.id,
+      band: schedule.band,
+      protection: equipment.protection,
+    };
+    return {
+      equipment,
+      area,
+      site: await findRecord(db, 'site', area?.siteId),
+      lot,
+      schedule,
+      due: isScheduled ? { ...dueAsOf(schedule, today), explanation: explainDue(schedule, today) } : undefined,
+      isPick: rounds.some((round) => isOpenPick(round, id)),
+      isDetailedLocked: facts.inspections.some(({ grade, voided }) => grade === 'detailed' && !voided),
+      inspections: [...facts.inspections].sort(byTimePerformed).reverse(),
+      covers: rounds
+        .filter((round) => round.status === 'clean' && wasUnsampledMember(round, id))
+        .map((round) => ({ lotId: round.lotId, openedOn: round.openedOn, holds: covers(round, candidate) }))
+        .sort((a, b) => compareText(b.openedOn, a.openedOn)),
+      openFaults: (await findRecords(db, 'fault', 'equipmentId', [id])).filter((fault) => fault.status === 'open'),
+      draft: await findDraft(db, id),
+    };
+  });
+}
+
+/** Every edit of any one record, newest first. Its creation is in the record's own `createdAt` and `createdBy`. */
+export function listRevisions(register: Register, recordId: string): Promise<Revision[]> {
+  return register.read(async ({ db }) =>
+    (await findRecords(db, 'revision', 'entityId', [recordId])).sort((a, b) => compareText(b.createdAt, a.createdAt)),
+  );
+}

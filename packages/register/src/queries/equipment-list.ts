@@ -1,0 +1,70 @@
+import { byId, type Area, type Band, type Due, type Equipment } from '@hei/shared';
+import { selectCount, selectIds } from '../database/sql';
+import type { Reader, Register } from '../register';
+import { dueOfRow, type ScheduleRow } from '../schedule/schedule-rows';
+import { findRecords } from '../store/read-records';
+import { filterCondition, type EquipmentFilter } from './equipment-filter';
+import { PAGE_SIZE, pageOf, type Page } from './paging';
+
+export interface EquipmentSummary {
+  equipment: Equipment;
+  area: Area | undefined;
+  siteName: string | undefined;
+  lotName: string | undefined;
+  band: Band;
+  intervalMonths: number;
+  hasHighFault: boolean;
+  /** Removed equipment has none. */
+  due: Due | undefined;
+}
+
+export async function summarise({ db, today }: Reader, rows: readonly ScheduleRow[]): Promise<EquipmentSummary[]> {
+  const column = (name: 'id' | 'areaId' | 'siteId' | 'lotId'): string[] => rows.flatMap((row) => row[name] ?? []);
+  const items = byId(await findRecords(db, 'equipment', 'id', column('id')));
+  const areas = byId(await findRecords(db, 'area', 'id', column('areaId')));
+  const sites = byId(await findRecords(db, 'site', 'id', column('siteId')));
+  const lots = byId((await findRecords(db, 'lot', 'id', column('lotId'))).filter((lot) => !lot.deleted));
+  return rows.map((row) => ({
+    equipment: items.get(row.id) as Equipment,
+    area: areas.get(row.areaId),
+    siteName: sites.get(row.siteId ?? '')?.name,
+    lotName: lots.get(row.lotId ?? '')?.name,
+    band: row.band,
+    intervalMonths: row.intervalMonths,
+    hasHighFault: row.hasHighFault === 1,
+    due: dueOfRow(row, today),
+  }));
+}
+
+/** By tag number. Filtered by due status, it lists open high faults first and then goes by due date. */
+export function listEquipment(
+  register: Register,
+  filter: EquipmentFilter,
+  offset = 0,
+): Promise<Page<EquipmentSummary>> {
+  return register.read(async (reader) => {
+    const { sql, params } = filterCondition(filter, reader.today);
+    const order = filter.due ? 'hasHighFault DESC, dueOn, tagKey, rowid' : 'tagKey, rowid';
+    const rows = await reader.db.query<ScheduleRow>(
+      `SELECT * FROM schedule
+       WHERE rowid IN (SELECT rowid FROM schedule WHERE ${sql} ORDER BY ${order} LIMIT ? OFFSET ?) ORDER BY ${order}`,
+      [...params, PAGE_SIZE + 1, offset],
+    );
+    return pageOf(await summarise(reader, rows), offset);
+  });
+}
+
+export function countEquipment(register: Register, filter: EquipmentFilter): Promise<number> {
+  return register.read(({ db, today }) => {
+    const { sql, params } = filterCondition(filter, today);
+    return selectCount(db, `schedule WHERE ${sql}`, params);
+  });
+}
+
+/** For choosing in bulk. */
+export function listEquipmentIds(register: Register, filter: EquipmentFilter): Promise<string[]> {
+  return register.read(({ db, today }) => {
+    const { sql, params } = filterCondition(filter, today);
+    return selectIds(db, `SELECT id FROM schedule WHERE ${sql}`, params);
+  });
+}

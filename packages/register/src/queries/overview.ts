@@ -1,0 +1,102 @@
+import { byId, compareText, groupBy, type Area, type Site } from '@hei/shared';
+import { JSON_LIST, selectCount, selectDocs } from '../database/sql';
+import type { Register } from '../register';
+import { nameKey } from '../schedule/schedule-rows';
+import { findRecords, requireRecord } from '../store/read-records';
+import { dueCondition } from './equipment-filter';
+
+export interface HomeCounts {
+  /** Removed equipment is in no count. */
+  equipment: number;
+  overdue: number;
+  dueSoon: number;
+  openFaults: number;
+  highFaults: number;
+}
+
+export interface PlaceCounts {
+  /** Removed equipment included, since it is still listed there. */
+  equipment: number;
+  overdue: number;
+}
+
+export type SiteSummary = Site & PlaceCounts & { areas: number };
+export type AreaSummary = Area & PlaceCounts;
+
+export function byName(a: { name: string }, b: { name: string }): number {
+  return compareText(nameKey(a.name), nameKey(b.name));
+}
+
+/** A place that another device deleted stays listed while equipment is still in it. */
+function isListed(place: { deleted: boolean; equipment: number }): boolean {
+  return !place.deleted || place.equipment > 0;
+}
+
+export function getHomeCounts(register: Register): Promise<HomeCounts> {
+  return register.read(async ({ db, today }) => {
+    const countDue = (due: 'overdue' | 'due-soon' | 'removed'): Promise<number> => {
+      const { sql, params } = dueCondition(due, today);
+      return selectCount(db, `schedule WHERE ${sql}`, params);
+    };
+    return {
+      equipment: (await selectCount(db, 'schedule')) - (await countDue('removed')),
+      overdue: await countDue('overdue'),
+      dueSoon: await countDue('due-soon'),
+      openFaults: await selectCount(db, `fault WHERE status = 'open'`),
+      highFaults: await selectCount(db, `fault WHERE status = 'open' AND urgency = 0`),
+    };
+  });
+}
+
+export function listSites(register: Register): Promise<SiteSummary[]> {
+  return register.read(async ({ db, today }) => {
+    const sites = await selectDocs<Site>(db, 'SELECT doc FROM site');
+    const areas = await db.query<{ siteId: string; deleted: number; equipment: number }>(
+      `SELECT siteId, doc->>'deleted' AS deleted, (SELECT count(*) FROM schedule WHERE areaId = area.id) AS equipment FROM area`,
+    );
+    const { sql, params } = dueCondition('overdue', today);
+    const overdue = byId(
+      await db.query<{ id: string; count: number }>(
+        `SELECT siteId AS id, count(*) AS count FROM schedule WHERE ${sql} GROUP BY siteId`,
+        params,
+      ),
+    );
+    const areasBySite = groupBy(
+      areas.filter(({ deleted, equipment }) => isListed({ deleted: deleted === 1, equipment })),
+      (area) => area.siteId,
+    );
+    return sites
+      .map((site) => {
+        const own = areasBySite.get(site.id) ?? [];
+        const equipment = own.reduce((sum, area) => sum + area.equipment, 0);
+        return { ...site, areas: own.length, equipment, overdue: overdue.get(site.id)?.count ?? 0 };
+      })
+      .filter(isListed)
+      .sort(byName);
+  });
+}
+
+export function listAreas(register: Register, siteId: string): Promise<AreaSummary[]> {
+  return register.read(async ({ db, today }) => {
+    const areas = await findRecords(db, 'area', 'siteId', [siteId]);
+    const counts = byId(
+      await db.query<PlaceCounts & { id: string }>(
+        `SELECT areaId AS id, count(*) AS equipment, count(*) FILTER (WHERE dueOn < ?) AS overdue
+         FROM schedule WHERE areaId IN ${JSON_LIST} GROUP BY areaId`,
+        [today, JSON.stringify(areas.map((area) => area.id))],
+      ),
+    );
+    return areas
+      .map((area) => ({ ...area, equipment: 0, overdue: 0, ...counts.get(area.id) }))
+      .filter(isListed)
+      .sort(byName);
+  });
+}
+
+export function getSite(register: Register, id: string): Promise<Site> {
+  return register.read(({ db }) => requireRecord(db, 'site', id));
+}
+
+export function getArea(register: Register, id: string): Promise<Area> {
+  return register.read(({ db }) => requireRecord(db, 'area', id));
+}

@@ -1,0 +1,79 @@
+import { localDay, Refusal, t, type Day } from '@hei/shared';
+import type { Database } from './database/database.types';
+import { migrate } from './database/migrate';
+import { AUTHOR_SETTING, CLOCK_OFFSET_SETTING, readSetting } from './database/settings';
+import { inTransaction } from './database/sql';
+
+export interface RegisterOptions {
+  database: Database;
+  /** The device's own time, in milliseconds. */
+  clock: () => number;
+  newId: () => string;
+  /** True in Synchronised mode, where each change waits in the ChangeLog until the backend has it. */
+  keepsChangeLog: boolean;
+}
+
+export interface Reader {
+  db: Database;
+  today: Day;
+}
+
+export interface Transaction extends Reader, Pick<RegisterOptions, 'newId' | 'keepsChangeLog'> {
+  /** Corrected by the server's clock, once that is known. */
+  now: number;
+  /** Empty until a name is given. */
+  author: string;
+}
+
+/** Tells listeners what a write was: a person's change, the sync loop's, or one that only this device keeps. */
+export type WriteKind = 'edit' | 'sync' | 'draft';
+
+export interface Register extends Pick<RegisterOptions, 'clock' | 'newId' | 'keepsChangeLog'> {
+  /** Work runs one piece at a time, so it must not wait on another `read` or `write`. */
+  read<Result>(work: (reader: Reader) => Promise<Result>): Promise<Result>;
+  /** One transaction: if the work throws, nothing is changed. */
+  write<Result>(work: (tx: Transaction) => Promise<Result>, kind?: WriteKind): Promise<Result>;
+  /** Called after each commit. Returns the way to stop. */
+  subscribe(listener: (kind: WriteKind) => void): () => void;
+  /** Finishes the queued work, and refuses any that comes later. */
+  close(): Promise<void>;
+}
+
+export async function openRegister({ database: db, clock, newId, keepsChangeLog }: RegisterOptions): Promise<Register> {
+  await migrate(db);
+
+  const listeners = new Set<(kind: WriteKind) => void>();
+  let queue: Promise<unknown> = Promise.resolve();
+  let closing: Promise<void> | undefined;
+
+  function enqueue<Result>(work: () => Promise<Result>): Promise<Result> {
+    if (closing) return Promise.reject(new Refusal([{ code: 'closed', message: t('refusals.closed') }]));
+    const result = queue.then(work);
+    queue = result.catch(() => undefined);
+    return result;
+  }
+
+  async function begin(): Promise<Transaction> {
+    const author = (await readSetting<string>(db, AUTHOR_SETTING)) ?? '';
+    const offset = (await readSetting<number>(db, CLOCK_OFFSET_SETTING)) ?? 0;
+    const time = clock();
+    return { db, newId, keepsChangeLog, author, now: time + offset, today: localDay(time) };
+  }
+
+  return {
+    clock,
+    newId,
+    keepsChangeLog,
+    read: (work) => enqueue(() => work({ db, today: localDay(clock()) })),
+    async write(work, kind = 'edit') {
+      const result = await enqueue(() => inTransaction(db, async () => work(await begin())));
+      for (const listener of listeners) listener(kind);
+      return result;
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    close: () => (closing ??= enqueue(() => db.close())),
+  };
+}

@@ -1,0 +1,73 @@
+import {
+  computeSchedule,
+  conceptKey,
+  dueAsOf,
+  type Band,
+  type Day,
+  type Due,
+  type Environment,
+  type Grade,
+  type Zone,
+} from '@hei/shared';
+import type { ItemFacts } from './load-facts';
+
+/** A row of the `schedule` cache. */
+export interface ScheduleRow {
+  id: string;
+  siteId: string | null;
+  areaId: string;
+  lotId: string | null;
+  tagNo: string;
+  tagKey: string;
+  rfidUid: string | null;
+  zone: Zone;
+  environment: Environment;
+  protection: string;
+  band: Band;
+  intervalMonths: number;
+  dueOn: Day | null;
+  detailedBy: Day;
+  routineGrade: Grade;
+  hasHighFault: 0 | 1;
+  lastCountedOn: Day | null;
+  lastSeenOn: Day;
+  coveredOn: Day | null;
+}
+
+/** Tags and names that differ only in letter case are the same. SQLite itself folds nothing but ASCII. */
+export function nameKey(name: string): string {
+  return name.trim().toLowerCase();
+}
+
+export function scheduleRowOf(facts: ItemFacts): ScheduleRow {
+  const { equipment, surroundings } = facts;
+  const schedule = computeSchedule(facts);
+  return {
+    id: equipment.id,
+    siteId: facts.area?.siteId ?? null,
+    areaId: equipment.areaId,
+    lotId: equipment.lotId ?? null,
+    tagNo: equipment.tagNo,
+    tagKey: nameKey(equipment.tagNo),
+    rfidUid: equipment.rfidUid ?? null,
+    zone: surroundings.zone,
+    environment: surroundings.environment,
+    protection: conceptKey(equipment.protection),
+    band: schedule.band,
+    intervalMonths: schedule.intervalMonths,
+    dueOn: equipment.status === 'active' ? schedule.dueOn : null,
+    detailedBy: schedule.detailedBy,
+    routineGrade: schedule.routineGrade,
+    hasHighFault: schedule.hasHighFault ? 1 : 0,
+    lastCountedOn: schedule.lastCountedOn ?? null,
+    lastSeenOn: schedule.lastSeenOn,
+    coveredOn: schedule.coveredOn ?? null,
+  };
+}
+
+/** Removed equipment has no due date. */
+export function dueOfRow({ dueOn, detailedBy, routineGrade, hasHighFault }: ScheduleRow, today: Day): Due | undefined {
+  return dueOn === null
+    ? undefined
+    : dueAsOf({ dueOn, detailedBy, routineGrade, hasHighFault: hasHighFault === 1 }, today);
+}

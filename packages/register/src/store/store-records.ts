@@ -1,0 +1,19 @@
+import { groupBy, type TypedRecord } from '@hei/shared';
+import type { Reader } from '../register';
+import { refreshCaches, type LostCover } from '../schedule/refresh-caches';
+
+/**
+ * The one way in for facts, whether typed here, pulled or restored: stores them as they are, and recomputes the
+ * schedules that they touch. It stamps nothing and logs nothing. Of two versions of a record, the later in the list stays.
+ */
+export async function storeRecords(tx: Reader, records: readonly TypedRecord[]): Promise<LostCover> {
+  for (const [entity, group] of groupBy(records, (record) => record.entity)) {
+    const docs = group.map(({ payload }) => `${JSON.stringify(payload.id)}:${JSON.stringify(payload)}`);
+    await tx.db.query(
+      `INSERT INTO ${entity} (id, doc) SELECT key, value FROM json_each(?) WHERE true
+       ON CONFLICT (id) DO UPDATE SET doc = excluded.doc`,
+      [`{${docs.join(',')}}`],
+    );
+  }
+  return refreshCaches(tx, records);
+}

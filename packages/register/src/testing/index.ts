@@ -1,0 +1,2 @@
+export * from './node-database';
+export * from './test-register';
