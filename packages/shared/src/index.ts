@@ -13,6 +13,7 @@ export * from './rules/risk';
 export * from './rules/rounds';
 export * from './rules/sampling';
 export * from './rules/schedule';
+export * from './rules/tag-uid';
 export * from './types/change.types';
 export * from './types/fields';
 export * from './types/inputs.types';

@@ -18,6 +18,7 @@ import {
 } from '../..';
 import { equipmentInput, inspect } from '../../testing';
 import type { Step } from './case.types';
+import { checkUid } from './check-uid';
 
 type StepOf<Kind> = Extract<Step, { do: Kind }>;
 
@@ -54,6 +55,8 @@ export class CaseSite {
         return cancelCycle(this.register, idOf(this.lots, step.lot));
       case 'inspect':
         return inspect(this.register, idOf(this.items, step.tag), step.grade, step.fail);
+      case 'readUid':
+        return checkUid(step);
       case 'closeFaults':
         return this.closeFaults(step);
       case 'expect':

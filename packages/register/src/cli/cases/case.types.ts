@@ -1,4 +1,4 @@
-import type { Concept, Day, Environment, Epl, Grade, Severity, Zone } from '@hei/shared';
+import type { Concept, Day, Environment, Epl, Grade, Severity, UidSource, Zone } from '@hei/shared';
 
 interface StepFields {
   area: { id: string; zone?: Zone; environment?: Environment };
@@ -18,6 +18,7 @@ interface StepFields {
   cancelCycle: { lot: string };
   inspect: { tag: string; grade: Grade; fail?: Severity };
   closeFaults: { tag: string };
+  readUid: { from: UidSource; read: string; stored: string | null };
   expect: {
     equipment?: Record<string, unknown>;
     samplePercent?: Record<string, number>;
