@@ -1,0 +1,17 @@
+export interface PickedFile {
+  name: string;
+  /** In bytes. */
+  size: number;
+  bytes(): Promise<Uint8Array>;
+  /** Starts from the beginning on each call. */
+  chunks(): AsyncIterable<Uint8Array>;
+}
+
+export interface FileToSave {
+  name: string;
+  mimeType: string;
+  /** Text is saved as UTF-8. If this throws, no file is offered. */
+  chunks: AsyncIterable<Uint8Array | string>;
+}
+
+export const CHUNK_BYTES = 1024 * 1024;
