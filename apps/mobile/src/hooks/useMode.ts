@@ -1,0 +1,45 @@
+import { useCallback, useContext, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import type { ModeMachine } from '../mode/mode-machine';
+import type { ConfigPatch, ModeState } from '../mode/mode.types';
+import type { AppConfig } from '../platform/flags';
+import type { SecretStore } from '../platform/secrets.types';
+import { ModeContext } from '../providers/ModeProvider';
+
+export function useModeMachine(): ModeMachine {
+  const machine = useContext(ModeContext);
+  if (!machine) throw new Error('useModeMachine needs a ModeProvider above it');
+  return machine;
+}
+
+export function useModeState(): ModeState {
+  const machine = useModeMachine();
+  return useSyncExternalStore(machine.subscribe, () => machine.state);
+}
+
+interface OpenMode extends AppConfig {
+  /** The PIN screen is over the app. */
+  covered: boolean;
+  updateConfig(patch: ConfigPatch): Promise<void>;
+}
+
+/** For anything under the gate, where a register is open. */
+export function useMode(): OpenMode {
+  const machine = useModeMachine();
+  const state = useModeState();
+  const { stay } = machine;
+  const updateConfig = useCallback((patch: ConfigPatch) => machine.updateConfig(stay, patch), [machine, stay]);
+  if (state.phase !== 'open') throw new Error('useMode needs an open register');
+  return { ...state.config, covered: state.covered, updateConfig };
+}
+
+/** Refuses every call after a reset, so that a late reply cannot leave a token in the next mode. */
+export function useSecrets(): SecretStore {
+  return useModeMachine().stay.secrets;
+}
+
+/** While the caller is mounted, App Reset calls `stop` and awaits it before it erases anything. */
+export function useStopBeforeWipe(stop: () => unknown): void {
+  const { stay } = useModeMachine();
+  const stopLatest = useEffectEvent(stop);
+  useEffect(() => stay.beforeWipe(() => stopLatest()), [stay]);
+}

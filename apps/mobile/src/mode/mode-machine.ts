@@ -1,0 +1,200 @@
+import { openRegister, setAuthor, type Register } from '@hei/register';
+import { Refusal, t } from '@hei/shared';
+import type { AppConfig, Mode } from '../platform/flags';
+import type { Account, Blocker, ConfigPatch, ModePlatform, ModeState } from './mode.types';
+import { checkPin, nextTryAt, savePin } from './pin';
+import { beginStay, type Stay } from './stay';
+import { eraseSecrets, wipe } from './wipe';
+
+type Phase = ModeState['phase'];
+type StateIn<Allowed extends Phase> = Extract<ModeState, { phase: Allowed }>;
+
+function messageOf(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}
+
+/**
+ * Which mode the app is in, and every way into and out of one. Moves run one at a time, and a move that the current
+ * phase does not allow is ignored, so a double tap or a stale screen can do no harm.
+ */
+export class ModeMachine {
+  state: ModeState = { phase: 'starting' };
+  stay: Stay;
+  private readonly platform: ModePlatform;
+  private readonly listeners = new Set<() => void>();
+  private queue: Promise<unknown> = Promise.resolve();
+  private register?: Register;
+  private claimed = false;
+
+  constructor(platform: ModePlatform) {
+    this.platform = platform;
+    this.stay = beginStay(platform.secrets);
+  }
+
+  subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Also the way to try again when blocked. */
+  launch = (): Promise<void> =>
+    this.move(['starting', 'blocked'], async () => {
+      this.enter({ phase: 'starting' });
+      await this.resume().catch((error) => this.blockOpening(error));
+    });
+
+  choose = (mode: Mode): Promise<void> =>
+    this.move(['choosing'], async () => {
+      if (mode === 'evaluation') return this.setUp({ mode }, this.platform.loadSample);
+      if (mode === 'single') return this.enter({ phase: 'creating-pin' });
+      // Stored, because signing in takes a browser away from the page.
+      await this.platform.flags.write({ mode }).then(
+        () => this.enter({ phase: 'signed-out' }),
+        (error) => this.enter({ phase: 'choosing', setUpError: messageOf(error) }),
+      );
+    });
+
+  finishSingleDevice = (pin: string, name: string): Promise<void> =>
+    this.move(['creating-pin'], () =>
+      this.setUp({ mode: 'single' }, async (register) => {
+        await savePin(this.platform, pin);
+        if (name) await setAuthor(register, name);
+      }),
+    );
+
+  finishSignIn = ({ name, ...account }: Account): Promise<void> =>
+    this.move(['signed-out'], () => this.setUp({ mode: 'sync', ...account }, (register) => setAuthor(register, name)));
+
+  backToModeSelect = (): Promise<void> =>
+    this.move(['creating-pin', 'signed-out'], async ({ phase }) =>
+      phase === 'signed-out' ? this.orderWipe() : this.enter({ phase: 'choosing' }),
+    );
+
+  unlock = (pin: string): Promise<void> =>
+    this.move(['locked', 'open'], async (state) => {
+      await checkPin(this.platform, pin);
+      if (state.phase === 'open') this.enter({ ...state, covered: false });
+      else await this.open(state.config).catch((error) => this.blockOpening(error));
+    });
+
+  /** Takes effect at once, so that no frame of the register is drawn on the way back from the background. */
+  lock = (): void => {
+    if (this.state.phase === 'open' && this.state.config.mode === 'single') this.enter({ ...this.state, covered: true });
+  };
+
+  nextPinTryAt = (): Promise<number> => nextTryAt(this.platform);
+
+  changePin = (current: string, next: string): Promise<void> =>
+    this.move(['open'], async () => {
+      await checkPin(this.platform, current);
+      await savePin(this.platform, next);
+    });
+
+  /** `stay` is the caller's own, so that a late caller cannot change the next mode. */
+  updateConfig = (stay: Stay, patch: ConfigPatch): Promise<void> =>
+    this.move(['open'], async (state) => {
+      if (stay !== this.stay) return;
+      const config = { ...state.config, ...patch };
+      await this.platform.flags.write(config);
+      if (this.state.phase === 'open') this.enter({ ...this.state, config });
+    });
+
+  /** Rejects, with nothing changed, if the order to wipe cannot be recorded. */
+  reset = (): Promise<void> => this.move(['open', 'locked', 'blocked'], () => this.orderWipe());
+
+  private move<Allowed extends Phase>(from: Allowed[], work: (state: StateIn<Allowed>) => Promise<void>): Promise<void> {
+    const isAllowed = (state: ModeState): state is StateIn<Allowed> => (from as Phase[]).includes(state.phase);
+    // Checked now as well, because work that the wipe is waiting for must not queue behind it.
+    if (!isAllowed(this.state)) return Promise.resolve();
+    const result = this.queue.then(() => (isAllowed(this.state) ? work(this.state) : undefined));
+    this.queue = result.catch(() => undefined);
+    return result;
+  }
+
+  private enter(state: ModeState): void {
+    this.state = state;
+    for (const listener of this.listeners) listener();
+  }
+
+  private block(blocker: Blocker, error: unknown = ''): void {
+    this.enter({ phase: 'blocked', blocker, detail: messageOf(error) });
+  }
+
+  private blockOpening(error: unknown): void {
+    if (error instanceof Refusal && error.problems[0]?.code === 'newer-database') this.block('newer-database');
+    else this.block('cannot-open', error);
+  }
+
+  private async claim(): Promise<void> {
+    if (!this.claimed) await this.platform.databaseFile.claim(() => this.enter({ phase: 'in-another-tab' }));
+    this.claimed = true;
+  }
+
+  private async resume(): Promise<void> {
+    const { databaseFile, flags, secrets } = this.platform;
+    await this.claim();
+    const config = await flags.read();
+    if (config === 'wipe-pending') return this.finishWipe();
+    if (!config) {
+      // Every set-up records itself first, so this is someone's register, and only they may order it erased.
+      if (await databaseFile.exists()) throw new Error(t('modes.flagsLost'));
+      await eraseSecrets(secrets);
+      return this.enter({ phase: 'choosing' });
+    }
+    if (config.mode === 'sync' && !config.backendUrl) return this.enter({ phase: 'signed-out' });
+    if (config.mode !== 'single') return this.open(config);
+    return (await secrets.get('pin')) ? this.enter({ phase: 'locked', config }) : this.block('pin-lost');
+  }
+
+  private async connect(mode: Mode): Promise<Register> {
+    const { databaseFile, clock, newId } = this.platform;
+    const database = await databaseFile.open();
+    try {
+      return (this.register = await openRegister({ database, clock, newId, keepsChangeLog: mode === 'sync' }));
+    } catch (error) {
+      await database.close();
+      throw error;
+    }
+  }
+
+  private async open(config: AppConfig): Promise<void> {
+    this.enter({ phase: 'open', config, register: await this.connect(config.mode), covered: false });
+  }
+
+  /** The order to wipe stands until the last write replaces it, so a set-up cut short leaves nothing behind. */
+  private async setUp(config: AppConfig, prepare: (register: Register) => Promise<unknown>): Promise<void> {
+    this.enter({ phase: 'setting-up', mode: config.mode });
+    try {
+      await this.platform.flags.write('wipe-pending');
+      const register = await this.connect(config.mode);
+      await prepare(register);
+      await this.platform.flags.write(config);
+      this.enter({ phase: 'open', config, register, covered: false });
+    } catch (error) {
+      await this.finishWipe(messageOf(error));
+    }
+  }
+
+  private async orderWipe(): Promise<void> {
+    await this.claim();
+    await this.platform.flags.write('wipe-pending');
+    await this.finishWipe();
+  }
+
+  private async finishWipe(setUpError?: string): Promise<void> {
+    // Begun before the screens go, since they withdraw their work as they do.
+    const stopped = this.stay.end();
+    this.enter({ phase: 'resetting' });
+    try {
+      await stopped;
+      const { register } = this;
+      this.register = undefined;
+      await register?.close();
+      await wipe(this.platform);
+      this.stay = beginStay(this.platform.secrets);
+      this.enter({ phase: 'choosing', setUpError });
+    } catch (error) {
+      this.block('wipe-failed', error);
+    }
+  }
+}

@@ -1,0 +1,52 @@
+import type { Register } from '@hei/register';
+import type { DatabaseFile } from '../platform/database.types';
+import type { AppConfig, FlagStore, Mode } from '../platform/flags';
+import type { SecretStore } from '../platform/secrets.types';
+import type { SlowHash } from '../platform/slow-hash.types';
+
+/** Why the app cannot go on. Only a failed wipe has changed anything. */
+export type Blocker = 'newer-database' | 'cannot-open' | 'pin-lost' | 'wipe-failed';
+
+export type ModeState =
+  | { phase: 'starting' }
+  | { phase: 'in-another-tab' }
+  | { phase: 'choosing'; setUpError?: string }
+  | { phase: 'creating-pin' }
+  | { phase: 'signed-out' }
+  | { phase: 'setting-up'; mode: Mode }
+  /** At launch. The register is not opened until the PIN is right. */
+  | { phase: 'locked'; config: AppConfig }
+  /** `covered` is the lock after time in the background, which keeps the screens alive beneath it. */
+  | { phase: 'open'; config: AppConfig; register: Register; covered: boolean }
+  | { phase: 'resetting' }
+  | { phase: 'blocked'; blocker: Blocker; detail: string };
+
+export interface Account {
+  backendUrl: string;
+  userId: string;
+  /** Goes on this person's inspections and edits. */
+  name: string;
+}
+
+export type ConfigPatch = Partial<Pick<AppConfig, 'userId' | 'paused' | 'tutorialDone'>>;
+
+/** One place where a mode leaves data. */
+export interface Erasable {
+  erase(): Promise<void>;
+  exists(): Promise<boolean>;
+}
+
+export interface ModePlatform {
+  databaseFile: DatabaseFile;
+  flags: FlagStore;
+  secrets: SecretStore;
+  slowHash: SlowHash;
+  /** Everything else that the wipe clears, by the name shown if it will not go. */
+  stores: Record<string, Erasable>;
+  /** Asks the backend to end this device's sign-in, if it has one. */
+  revokeSignIn(): Promise<void>;
+  loadSample(register: Register): Promise<unknown>;
+  clock(): number;
+  newId(): string;
+  randomBytes(count: number): Uint8Array;
+}

@@ -1,0 +1,53 @@
+import { Refusal, t } from '@hei/shared';
+import type { SecretStore } from '../platform/secrets.types';
+import { settleWithin } from './settle-within';
+
+/** Longer than a request may take, so that only work that has hung is left behind. */
+const STOP_LIMIT_MS = 15_000;
+
+/** The time from one wipe to the next. What it hands out stops working when it ends. */
+export interface Stay {
+  secrets: SecretStore;
+  /** Throws once the stay is over. */
+  assertCurrent(): void;
+  /** Adds work for the wipe to stop and await before it erases anything. Returns the way to withdraw it. */
+  beforeWipe(stop: () => unknown): () => void;
+  end(): Promise<void>;
+}
+
+export function beginStay(store: SecretStore): Stay {
+  const stops = new Set<() => unknown>();
+  let writes: Promise<unknown> = Promise.resolve();
+  let ended = false;
+
+  function assertCurrent(): void {
+    if (ended) throw new Refusal([{ code: 'closed', message: t('refusals.closed') }]);
+  }
+
+  async function use<Result>(work: () => Promise<Result>): Promise<Result> {
+    assertCurrent();
+    const result = writes.then(work);
+    writes = result.catch(() => undefined);
+    return result;
+  }
+
+  return {
+    secrets: {
+      get: (name) => use(() => store.get(name)),
+      set: (name, value) => use(() => store.set(name, value)),
+      remove: (name) => use(() => store.remove(name)),
+    },
+    assertCurrent,
+    beforeWipe(stop) {
+      stops.add(stop);
+      return () => stops.delete(stop);
+    },
+    async end() {
+      const stopping = [...stops].map(async (stop) => stop());
+      stops.clear();
+      await settleWithin(STOP_LIMIT_MS, Promise.allSettled(stopping));
+      ended = true;
+      await writes;
+    },
+  };
+}

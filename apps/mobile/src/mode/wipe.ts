@@ -1,0 +1,36 @@
+import { t } from '@hei/shared';
+import { SECRET_NAMES, type SecretStore } from '../platform/secrets.types';
+import type { Erasable, ModePlatform } from './mode.types';
+import { settleWithin } from './settle-within';
+
+/** A reset must work with no signal, so the backend gets this long and no more. */
+const REVOKE_LIMIT_MS = 5_000;
+
+function allSecrets(store: SecretStore): Erasable {
+  return {
+    async erase() {
+      for (const name of SECRET_NAMES) await store.remove(name);
+    },
+    exists: async () => (await Promise.all(SECRET_NAMES.map(store.get))).some((value) => value !== undefined),
+  };
+}
+
+/** Deletes can fail without a word, as in the iOS keychain, so each is read back. */
+async function eraseAndCheck(name: string, store: Erasable): Promise<void> {
+  await store.erase();
+  if (await store.exists()) throw new Error(t('reset.stillThere', { name }));
+}
+
+/** A keychain outlives the app that filled it. */
+export function eraseSecrets(store: SecretStore): Promise<void> {
+  return eraseAndCheck(t('reset.stores.secrets'), allSecrets(store));
+}
+
+/** Safe to repeat from any point. The flags hold the order to wipe, so they go last. */
+export async function wipe(platform: ModePlatform): Promise<void> {
+  await settleWithin(REVOKE_LIMIT_MS, platform.revokeSignIn());
+  await eraseAndCheck(t('reset.stores.database'), platform.databaseFile);
+  for (const [name, store] of Object.entries(platform.stores)) await eraseAndCheck(name, store);
+  await eraseSecrets(platform.secrets);
+  await eraseAndCheck(t('reset.stores.flags'), platform.flags);
+}

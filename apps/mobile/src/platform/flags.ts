@@ -1,0 +1,36 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
+
+const CONFIG_KEY = 'appConfig';
+
+const appConfigSchema = z.object({
+  mode: z.enum(['evaluation', 'single', 'sync']),
+  /** Missing in Synchronised mode until the first sign-in is complete. */
+  backendUrl: z.string().optional(),
+  userId: z.string().optional(),
+  /** The sign-in has expired. */
+  paused: z.boolean().optional(),
+  tutorialDone: z.boolean().optional(),
+});
+const flagsSchema = z.union([appConfigSchema, z.literal('wipe-pending')]);
+
+export type AppConfig = z.infer<typeof appConfigSchema>;
+export type Mode = AppConfig['mode'];
+/** One value, so that a single write both enters a mode and withdraws the order to wipe. */
+type Flags = z.infer<typeof flagsSchema>;
+
+export const flagStore = {
+  async read(): Promise<Flags | undefined> {
+    const json = await AsyncStorage.getItem(CONFIG_KEY);
+    return json === null ? undefined : flagsSchema.parse(JSON.parse(json));
+  },
+  write: (flags: Flags): Promise<void> => AsyncStorage.setItem(CONFIG_KEY, JSON.stringify(flags)),
+  /** The order to wipe goes last, so that a kill part-way leaves it standing. */
+  async erase(): Promise<void> {
+    for (const key of await AsyncStorage.getAllKeys()) if (key !== CONFIG_KEY) await AsyncStorage.removeItem(key);
+    await AsyncStorage.removeItem(CONFIG_KEY);
+  },
+  exists: async (): Promise<boolean> => (await AsyncStorage.getAllKeys()).length > 0,
+};
+
+export type FlagStore = typeof flagStore;

@@ -1,0 +1,2 @@
+/** Only a browser has an address bar and session storage. */
+export function forgetPage(): void {}

@@ -1,0 +1,11 @@
+import { createContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { devicePlatform } from '../mode/device-platform';
+import { ModeMachine } from '../mode/mode-machine';
+
+export const ModeContext = createContext<ModeMachine | undefined>(undefined);
+
+export function ModeProvider({ children }: { children: ReactNode }): ReactElement {
+  const [machine] = useState(() => new ModeMachine(devicePlatform));
+  useEffect(() => void machine.launch(), [machine]);
+  return <ModeContext value={machine}>{children}</ModeContext>;
+}
