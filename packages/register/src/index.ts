@@ -18,3 +18,4 @@ export type { Page } from './queries/paging';
 export * from './register';
 export type { CommitOptions } from './store/commit';
 export type * from './photos/photo-store.types';
+export * from './sample/load-sample-plant';

@@ -21,4 +21,5 @@ export const refusals = {
   newerDatabase:
     'This register was saved by a newer version of the app. Update the app to open it. Nothing was changed.',
   closed: 'The register is closed.',
+  sampleNeedsEmpty: 'Sample data can only be loaded into an empty register.',
 } as const;

@@ -1,0 +1,35 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import type { DevicePhotoStore } from './photos.types';
+
+// iOS moves the app's folder on an update, so a photo's path is worked out from its hash each time.
+const folder = (): Directory => new Directory(Paths.document, 'photos');
+const fileOf = (hash: string): File => new File(folder(), `${hash}.jpg`);
+
+export const photoStore: DevicePhotoStore = {
+  has: async (hash) => fileOf(hash).exists,
+
+  async read(hash) {
+    const file = fileOf(hash);
+    return file.exists ? file.bytes() : undefined;
+  },
+
+  async write(hash, bytes) {
+    if (fileOf(hash).exists) return;
+    // Named only once it is whole, so a kill or a full disk never leaves half a photo under its hash.
+    const partial = new File(folder(), `${hash}.part`);
+    partial.create({ intermediates: true, overwrite: true });
+    partial.write(bytes);
+    partial.moveSync(fileOf(hash));
+  },
+
+  async displayUri(hash) {
+    const file = fileOf(hash);
+    return file.exists ? file.uri : undefined;
+  },
+
+  async wipe() {
+    if (folder().exists) folder().delete();
+  },
+
+  isEmpty: async () => !folder().exists || folder().list().length === 0,
+};

@@ -1,0 +1,76 @@
+import { counts, RECORD_SCHEMAS, type Entity } from '@hei/shared';
+import { describe, expect, it } from 'vitest';
+import {
+  createSite,
+  generateSample,
+  getAuthor,
+  getHomeCounts,
+  getLotDetail,
+  holdsSampleData,
+  listLots,
+  listSites,
+  loadSamplePlant,
+  openRegister,
+} from '..';
+import { selectDocs } from '../database/sql';
+import { openNodeDatabase, openTestRegister } from '../testing';
+
+function emptyRegister(day: string) {
+  return openRegister({
+    database: openNodeDatabase(),
+    clock: () => new Date(`${day}T00:05:00`).getTime(),
+    newId: () => crypto.randomUUID(),
+    keepsChangeLog: false,
+  });
+}
+
+describe('the sample plant', () => {
+  it.each(['2027-01-06', '2027-01-31', '2027-03-31', '2028-02-29', '2029-02-16', '2030-12-31'])(
+    'tells the same story on %s',
+    async (day) => {
+      const register = await emptyRegister(day);
+      await loadSamplePlant(register);
+
+      expect(await getHomeCounts(register)).toEqual({
+        equipment: 43,
+        overdue: 4,
+        dueSoon: 20,
+        openFaults: 3,
+        highFaults: 1,
+      });
+      const [open, due, proven] = await Promise.all(
+        (await listLots(register)).map(({ id }) => getLotDetail(register, id)),
+      );
+      expect(open!.cycles).toMatchObject([{ status: 'open', doneIds: { length: 1 }, pickIds: { length: 3 } }]);
+      expect(proven!.cycles.map(({ status }) => status)).toEqual(['clean', 'clean']);
+      expect(proven!.lowering.allowed).toBe(true);
+      expect(due).toMatchObject({ activeMembers: 10, samplePercent: 20 });
+      expect(await generateSample(register, due!.lot.id)).toHaveLength(2);
+    },
+  );
+
+  it('holds only valid records and counting inspections, and names no author', async () => {
+    const register = await emptyRegister('2027-01-06');
+    await loadSamplePlant(register);
+    const docsOf = (entity: string) => register.read(({ db }) => selectDocs<never>(db, `SELECT doc FROM ${entity}`));
+
+    for (const entity of Object.keys(RECORD_SCHEMAS) as Entity[]) {
+      for (const doc of await docsOf(entity)) expect(RECORD_SCHEMAS[entity].safeParse(doc).error).toBeUndefined();
+    }
+    expect((await docsOf('inspection')).map(counts)).toEqual(Array(13).fill(true));
+    expect(await getAuthor(register)).toBe('');
+  });
+
+  it('loads once, and never into a register that has its own data', async () => {
+    const sample = await openTestRegister();
+    await loadSamplePlant(sample);
+    await loadSamplePlant(sample);
+    expect(await listSites(sample)).toHaveLength(3);
+    expect(await holdsSampleData(sample)).toBe(true);
+
+    const real = await openTestRegister();
+    await createSite(real, { name: 'North' });
+    await expect(loadSamplePlant(real)).rejects.toThrow('empty register');
+    expect(await holdsSampleData(real)).toBe(false);
+  });
+});

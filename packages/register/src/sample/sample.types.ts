@@ -1,0 +1,36 @@
+import type { AreaInput, EquipmentInput, Grade } from '@hei/shared';
+
+// Every date of the sample plant is a number of days before today.
+
+export type Nameplate = Pick<
+  EquipmentInput,
+  'manufacturer' | 'model' | 'protection' | 'epl' | 'group' | 'tempClass' | 'marking' | 'certNo'
+>;
+
+export interface SampleItem {
+  tagNo: string;
+  description: string;
+  nameplate: Nameplate;
+  risk: [likelihood: number, consequence: number];
+  /** Its last Detailed before the site was entered in the register. */
+  detailedDaysAgo?: number;
+  extra?: Partial<EquipmentInput>;
+}
+
+export interface SampleSite {
+  name: string;
+  enteredDaysAgo: number;
+  areas: (Omit<AreaInput, 'siteId'> & { items: SampleItem[] })[];
+}
+
+export interface Finding {
+  checkId: string;
+  note: string;
+}
+
+export type SampleEvent = { daysAgo: number } & (
+  | { does: 'make-lot'; lot: string; site: string; tags: string[]; samplePercent: number; intervalMonths: number }
+  | { does: 'sample'; lot: string }
+  | { does: 'inspect'; tags: string[]; grade: Grade; finding?: Finding }
+  | { does: 'close-faults'; tag: string; note: string }
+);
