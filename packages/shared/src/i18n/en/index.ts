@@ -1,6 +1,9 @@
 export { common } from './common';
 export { lotRules } from './lot-rules';
+export { modes } from './modes';
+export { pin } from './pin';
 export { refusals } from './refusals';
+export { reset } from './reset';
 export { schedule } from './schedule';
 export { terms } from './terms';
 export { validation } from './validation';

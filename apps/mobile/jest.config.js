@@ -1,0 +1,23 @@
+/** Packages that ship only ES modules or uncompiled React Native source. */
+const COMPILED = ['react-native', '@react-native', 'expo', '@expo', '@react-navigation', 'standard-navigation', '@sentry', '@shopify', '@noble'];
+
+function project(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    rootDir: __dirname,
+    roots: ['<rootDir>/src'],
+    transform: {
+      ...preset.transform,
+      // Named, because Babel would not find the app's configuration for the packages outside its folder.
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { configFile: `${__dirname}/babel.config.js`, caller: { name: 'metro', bundler: 'jest', platform } },
+      ],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${COMPILED.join('|')})`],
+    setupFilesAfterEnv: ['<rootDir>/src/testing/set-up.ts'],
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };

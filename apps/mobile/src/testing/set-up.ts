@@ -1,0 +1,34 @@
+import 'react-native-gesture-handler/jestSetup';
+import { afterAll, beforeEach, jest } from '@jest/globals';
+import { configure } from '@testing-library/react-native';
+import { emptyDevice, removeDevice } from './device';
+
+jest.mock('expo-sqlite', () => require('./doubles/sqlite'));
+jest.mock('expo-file-system/src/ExpoFileSystem', () => require('./doubles/file-system'));
+jest.mock('expo-secure-store/src/ExpoSecureStore', () => require('./doubles/secure-store'));
+jest.mock('@react-native-async-storage/async-storage', () => require('./doubles/async-storage'));
+jest.mock('expo-crypto', () => {
+  const { randomUUID, getRandomValues } = require('node:crypto');
+  return { ...jest.requireActual<object>('expo-crypto'), randomUUID, getRandomValues };
+});
+jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-snackbar/lib/module/NativeSnackbar', () => ({
+  __esModule: true,
+  default: { getConstants: () => ({}), show: jest.fn(), dismiss: jest.fn() },
+}));
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height: number) => () => ({ x: 0, y: 0, width: 400, height });
+  return {
+    ...jest.requireActual<object>('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(900),
+    measureFirstChildLayout: box(900),
+    measureItemLayout: box(100),
+  };
+});
+
+// Generous, because a wait costs nothing once its element is there, and CI machines can be slow.
+configure({ asyncUtilTimeout: 30_000 });
+beforeEach(emptyDevice);
+afterAll(removeDevice);

@@ -1,0 +1,45 @@
+export const modes = {
+  names: { evaluation: 'Evaluation', single: 'Single Device with Login', sync: 'Synchronised' },
+  summaries: {
+    evaluation: 'Try the app on a sample plant, with a tutorial. No account needed.',
+    single: 'Keep your own register on this device only, behind a PIN. No account needed.',
+    sync: 'Share one register between phones and desktops. Needs a Microsoft account.',
+  },
+  choose: 'Choose how to use the app',
+  changeLater: 'Every mode works offline. To change mode later, use App Reset in Settings.',
+  backToSelect: 'Back to Mode Select',
+  setUpFailed: 'Set-up did not finish, and nothing was kept',
+  settingUp: {
+    evaluation: 'Loading the sample plant…',
+    single: 'Creating your register…',
+    sync: 'Creating your register…',
+  },
+  opening: 'Opening the register…',
+  evaluationMarker: 'Evaluation · sample data, not a real register',
+  otherTab: {
+    title: 'Open in another tab',
+    body: 'The register can be open in only one tab or window at a time. Carry on there, or close it and this one will open by itself.',
+  },
+  tryAgain: 'Try again',
+  blocked: {
+    'newer-database': {
+      title: 'Update the app',
+      body: 'This register was saved by a newer version of the app, and has been left untouched. Update the app to open it.',
+    },
+    'cannot-open': {
+      title: 'The register could not be opened',
+      body: 'Nothing was erased. Check that the device has free space, then try again.',
+    },
+    'pin-lost': {
+      title: 'The PIN is missing from this device',
+      body: 'Secure storage no longer holds the PIN, so the register stays closed. If trying again does not help, reset the app and restore a backup.',
+    },
+    'wipe-failed': {
+      title: 'App Reset has not finished',
+      body: 'Some data could not be erased. No mode can start until it is gone. The reset also carries on at the next launch.',
+    },
+  },
+  cause: 'Cause',
+  flagsLost: 'There is a register on this device, but the record of its mode is gone.',
+  insecureAddress: 'Browsers allow offline storage only at an https:// address or on localhost.',
+} as const;
