@@ -1,2 +1,3 @@
 export * from './node-database';
 export * from './test-register';
+export * from './test-plant';

@@ -1,0 +1,54 @@
+import { expect, it } from 'vitest';
+import { getHomeCounts, listEquipment } from '.';
+import { addPlant, allRecords, inspect, openNodeDatabase, openTestRegister } from './testing';
+
+it('changes nothing when a write fails at any statement', async () => {
+  const real = openNodeDatabase();
+  let statementsLeft = Infinity;
+  const query = (sql, params) =>
+    statementsLeft-- === 0 ? Promise.reject(new Error('disk full')) : real.query(sql, params);
+  const register = await openTestRegister({ database: { ...real, query }, keepsChangeLog: true });
+  const { items } = await addPlant(register, 1);
+  const state = async () => [
+    await allRecords(register),
+    await getHomeCounts(register),
+    await real.query('SELECT * FROM change_log'),
+  ];
+  const before = await state();
+
+  let failAt = 0;
+  for (; ; failAt++) {
+    statementsLeft = failAt;
+    const outcome = await inspect(register, items[0], 'close', 'high').catch((error) => error);
+    statementsLeft = Infinity;
+    if (!(outcome instanceof Error)) break;
+    expect(outcome.message).toBe('disk full');
+    expect(await state()).toEqual(before);
+  }
+  expect(failAt).toBeGreaterThan(20);
+  expect((await getHomeCounts(register)).highFaults).toBe(1);
+});
+
+it('leaves a database from a newer release untouched', async () => {
+  const database = openNodeDatabase();
+  await database.exec('PRAGMA user_version = 99');
+  await expect(openTestRegister({ database })).rejects.toMatchObject({ problems: [{ code: 'newer-database' }] });
+  expect(await database.query('SELECT * FROM sqlite_schema')).toEqual([]);
+});
+
+it('finishes queued work on closing, and refuses more', async () => {
+  const register = await openTestRegister();
+  const queued = getHomeCounts(register);
+  await register.close();
+  expect((await queued).equipment).toBe(0);
+  await expect(getHomeCounts(register)).rejects.toMatchObject({ problems: [{ code: 'closed' }] });
+});
+
+it('pages a list without gaps or repeats', async () => {
+  const register = await openTestRegister();
+  const { items } = await addPlant(register, 100);
+  const first = await listEquipment(register, { due: 'due-soon' });
+  const second = await listEquipment(register, { due: 'due-soon' }, first.nextOffset);
+  expect([...first.items, ...second.items].map((item) => item.equipment.id)).toEqual(items);
+  expect(second.nextOffset).toBeNull();
+});

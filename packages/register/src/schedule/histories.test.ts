@@ -1,0 +1,160 @@
+import { addDays, addMonths, ENVIRONMENTS, GRADES, RECORD_SCHEMAS, Refusal, SEVERITIES, ZONES } from '@hei/shared';
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import * as api from '..';
+import { storeRecords } from '../store/store-records';
+import { addLot, addPlant, allRecords, inspect, openTestRegister } from '../testing';
+
+const ITEMS = 7;
+const AGREED = { endCover: true };
+
+const step = fc.record({
+  action: fc.oneof(
+    ...Object.entries({
+      wait: 8,
+      sample: 8,
+      finishCycle: 8,
+      inspect: 8,
+      void: 3,
+      closeFault: 3,
+      cancel: 1,
+      members: 3,
+      percent: 2,
+      rescore: 1,
+      rezone: 1,
+      move: 1,
+      status: 1,
+      redate: 1,
+      deleteItem: 1,
+    }).map(([action, weight]) => ({ arbitrary: fc.constant(action), weight })),
+  ),
+  item: fc.nat(ITEMS - 1),
+  lot: fc.nat(1),
+  number: fc.noBias(fc.nat(999)),
+  grade: fc.constantFrom(...GRADES),
+  fail: fc.option(fc.constantFrom(...SEVERITIES), { nil: undefined, freq: 2 }),
+});
+const history = fc.array(step, { minLength: 25, maxLength: 50 });
+
+async function act(plant, { action, item, lot, number, grade, fail }) {
+  const { register, items, lots, areas } = plant;
+  const [id, lotId] = [items[item], lots[lot]];
+  const detail = await api.getEquipmentDetail(register, id);
+  const from = (values) => values[number % values.length];
+  const actions = {
+    wait: () => register.setToday((plant.today = addDays(plant.today, number))),
+    sample: () => api.generateSample(register, lotId),
+    async finishCycle() {
+      for (const pick of await api.generateSample(register, lotId)) {
+        await inspect(register, pick, (await api.getEquipmentDetail(register, pick)).due?.nextGrade ?? grade);
+      }
+    },
+    inspect: () => inspect(register, id, grade, fail),
+    void: () =>
+      from(detail.inspections) && api.voidInspection(register, from(detail.inspections).id, 'Wrong item', AGREED),
+    closeFault: () => from(detail.openFaults) && api.closeFault(register, from(detail.openFaults).id, 'Repaired'),
+    cancel: () => api.cancelCycle(register, lotId),
+    members: () => api.updateLot(register, lotId, { memberIds: items.filter((_, bit) => number & (1 << bit)) }, AGREED),
+    percent: () =>
+      api.updateLot(register, lotId, { samplePercent: from([20, 50, 100]), intervalMonths: from([6, 24]) }, AGREED),
+    rescore: () => api.updateEquipment(register, id, { likelihood: from([1, 2, 3, 4, 5]) }, AGREED),
+    rezone: () =>
+      api.updateArea(register, areas[lot], { zone: from(ZONES), environment: ENVIRONMENTS[item % 3] }, AGREED),
+    move: () => api.updateEquipment(register, id, { areaId: areas[lot] }, AGREED),
+    status: () => api.updateEquipment(register, id, { status: from(['active', 'removed']) }, AGREED),
+    redate: () => api.updateEquipment(register, id, { enteredDetailedAt: addDays(plant.today, -number) }, AGREED),
+    deleteItem: () => number < 300 && api.deleteEquipment(register, id),
+  };
+  try {
+    await actions[action]();
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+  }
+}
+
+async function live(steps, afterStep) {
+  const register = await openTestRegister();
+  const { siteId, areaId, items } = await addPlant(register, ITEMS);
+  const plant = {
+    register,
+    items,
+    today: '2027-01-06',
+    areas: [areaId, await api.createArea(register, { siteId, name: 'Jetty', zone: 1, environment: 'moderate' })],
+    lots: [
+      await addLot(register, { siteId, areaId, items: items.slice(0, 4) }, 50),
+      await addLot(register, { siteId, areaId, items: items.slice(4) }, 20),
+    ],
+  };
+  for (const next of steps) {
+    await act(plant, next);
+    await afterStep(plant);
+  }
+  return register;
+}
+
+const caches = (register) =>
+  register.read(async ({ db }) => [
+    await db.query('SELECT * FROM schedule ORDER BY id'),
+    await db.query('SELECT * FROM lot_state ORDER BY id'),
+  ]);
+
+it('caches what a recomputation from the facts gives, after every step', async () => {
+  const matchesRecomputation = async ({ register }) => {
+    const fresh = await openTestRegister();
+    const records = await allRecords(register);
+    await fresh.write((tx) => storeRecords(tx, records));
+    expect(await caches(register)).toEqual(await caches(fresh));
+    await fresh.close();
+  };
+  await fc.assert(
+    fc.asyncProperty(history, async (steps) => (await live(steps, matchesRecomputation)).close()),
+    { seed: 1, numRuns: 25 },
+  );
+});
+
+it('reaches the same schedules whatever order valid records arrive in', async () => {
+  const order = fc.infiniteStream(fc.noBias(fc.nat()));
+  await fc.assert(
+    fc.asyncProperty(history, order, async (steps, ranks) => {
+      const register = await live(steps, () => {});
+      const shuffled = (await allRecords(register)).map((record) => ({ record, rank: ranks.next().value }));
+      const other = await openTestRegister();
+      for (const { record } of shuffled.sort((a, b) => a.rank - b.rank)) {
+        expect(RECORD_SCHEMAS[record.entity].safeParse(record.payload).error).toBeUndefined();
+        await other.write((tx) => storeRecords(tx, [record]));
+      }
+      expect(await caches(other)).toEqual(await caches(register));
+    }),
+    { seed: 2, numRuns: 25 },
+  );
+});
+
+it('never puts an item past its Detailed deadline, leaves a high fault not due, or miscounts', async () => {
+  const seen = { highFault: 0, covered: 0, recalled: 0 };
+  const holds = async ({ register, today }) => {
+    const { items } = await api.listEquipment(register, {});
+    const scheduled = items.filter(({ due }) => due);
+    for (const { equipment, due, intervalMonths } of scheduled) {
+      const { inspections, openFaults, schedule } = await api.getEquipmentDetail(register, equipment.id);
+      const detailed = inspections.filter(({ grade, voided }) => grade === 'detailed' && !voided);
+      const lastDetailed = [equipment.enteredDetailedAt, ...detailed.map((made) => made.performedOn)].sort().at(-1);
+      expect(due.nextDueAt <= addMonths(lastDetailed, 3 * intervalMonths)).toBe(true);
+      if (openFaults.some((fault) => fault.severity === 'high')) {
+        seen.highFault++;
+        expect(due.nextDueAt <= today).toBe(true);
+      }
+      if (schedule.coveredOn) seen.covered++;
+      if (schedule.recallIds.length > 0) seen.recalled++;
+    }
+    expect(await api.getHomeCounts(register)).toMatchObject({
+      equipment: scheduled.length,
+      overdue: scheduled.filter(({ due }) => due.nextDueAt < today).length,
+      dueSoon: scheduled.filter(({ due }) => due.nextDueAt >= today && due.nextDueAt <= addDays(today, 30)).length,
+    });
+  };
+  await fc.assert(
+    fc.asyncProperty(history, async (steps) => (await live(steps, holds)).close()),
+    { seed: 3, numRuns: 30 },
+  );
+  expect(Math.min(...Object.values(seen))).toBeGreaterThan(20);
+});
