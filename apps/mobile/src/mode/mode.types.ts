@@ -1,5 +1,6 @@
 import type { Register } from '@hei/register';
 import type { DatabaseFile } from '../platform/database.types';
+import type { Erasable } from '../platform/erasable.types';
 import type { AppConfig, FlagStore, Mode } from '../platform/flags';
 import type { SecretStore } from '../platform/secrets.types';
 import type { SlowHash } from '../platform/slow-hash.types';
@@ -29,12 +30,6 @@ export interface Account {
 }
 
 export type ConfigPatch = Partial<Pick<AppConfig, 'userId' | 'paused' | 'tutorialDone'>>;
-
-/** One place where a mode leaves data. */
-export interface Erasable {
-  erase(): Promise<void>;
-  exists(): Promise<boolean>;
-}
 
 export interface ModePlatform {
   databaseFile: DatabaseFile;

@@ -1,6 +1,7 @@
 import { t } from '@hei/shared';
+import type { Erasable } from '../platform/erasable.types';
 import { SECRET_NAMES, type SecretStore } from '../platform/secrets.types';
-import type { Erasable, ModePlatform } from './mode.types';
+import type { ModePlatform } from './mode.types';
 import { settleWithin } from './settle-within';
 
 /** A reset must work with no signal, so the backend gets this long and no more. */

@@ -4,8 +4,8 @@ import { configure } from '@testing-library/react-native';
 import { emptyDevice, removeDevice } from './device';
 
 jest.mock('expo-sqlite', () => require('./doubles/sqlite'));
-jest.mock('expo-file-system/src/ExpoFileSystem', () => require('./doubles/file-system'));
-jest.mock('expo-secure-store/src/ExpoSecureStore', () => require('./doubles/secure-store'));
+jest.mock('../../../../node_modules/expo-file-system/src/ExpoFileSystem', () => require('./doubles/file-system'));
+jest.mock('expo-secure-store/build/ExpoSecureStore', () => require('./doubles/secure-store'));
 jest.mock('@react-native-async-storage/async-storage', () => require('./doubles/async-storage'));
 jest.mock('expo-crypto', () => {
   const { randomUUID, getRandomValues } = require('node:crypto');
@@ -14,7 +14,7 @@ jest.mock('expo-crypto', () => {
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
-jest.mock('react-native-snackbar/lib/module/NativeSnackbar', () => ({
+jest.mock('../../../../node_modules/react-native-snackbar/lib/module/NativeSnackbar', () => ({
   __esModule: true,
   default: { getConstants: () => ({}), show: jest.fn(), dismiss: jest.fn() },
 }));

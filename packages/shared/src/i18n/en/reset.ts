@@ -7,6 +7,7 @@ export const reset = {
     photos: 'photos',
     files: 'exported and imported files',
     secrets: 'the PIN or sign-in',
+    caches: 'caches',
     flags: 'settings',
   },
 } as const;

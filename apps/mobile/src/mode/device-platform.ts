@@ -1,0 +1,28 @@
+import { getRandomValues, randomUUID } from 'expo-crypto';
+import { loadSamplePlant } from '@hei/register';
+import { t } from '@hei/shared';
+import { caches } from '../platform/caches';
+import { databaseFile } from '../platform/database';
+import { filesAreWiped, wipeFiles } from '../platform/files';
+import { flagStore } from '../platform/flags';
+import { photoStore } from '../platform/photos';
+import { secretStore } from '../platform/secrets';
+import { slowHash } from '../platform/slow-hash';
+import type { ModePlatform } from './mode.types';
+
+export const devicePlatform: ModePlatform = {
+  databaseFile,
+  flags: flagStore,
+  secrets: secretStore,
+  slowHash,
+  stores: {
+    [t('reset.stores.photos')]: { erase: () => photoStore.wipe(), exists: async () => !(await photoStore.isEmpty()) },
+    [t('reset.stores.files')]: { erase: wipeFiles, exists: async () => !(await filesAreWiped()) },
+    [t('reset.stores.caches')]: caches,
+  },
+  revokeSignIn: () => Promise.resolve(),
+  loadSample: loadSamplePlant,
+  clock: () => Date.now(),
+  newId: randomUUID,
+  randomBytes: (count) => getRandomValues(new Uint8Array(count)),
+};

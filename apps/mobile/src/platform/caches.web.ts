@@ -1,0 +1,11 @@
+import type { Erasable } from './erasable.types';
+
+/** The service worker's cache stays: it holds the app itself, and nothing of the user's. */
+export const caches: Erasable = {
+  async erase() {
+    sessionStorage.clear();
+    // Or the next mode would open at the App Reset address.
+    history.replaceState(null, '', '/');
+  },
+  exists: async () => sessionStorage.length > 0,
+};

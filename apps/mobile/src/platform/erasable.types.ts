@@ -1,0 +1,5 @@
+/** One place where a mode leaves data. */
+export interface Erasable {
+  erase(): Promise<void>;
+  exists(): Promise<boolean>;
+}
