@@ -18,6 +18,7 @@ import {
 } from '../..';
 import { equipmentInput, inspect } from '../../testing';
 import type { Step } from './case.types';
+import { checkMarking } from './check-marking';
 import { checkUid } from './check-uid';
 
 type StepOf<Kind> = Extract<Step, { do: Kind }>;
@@ -55,6 +56,8 @@ export class CaseSite {
         return cancelCycle(this.register, idOf(this.lots, step.lot));
       case 'inspect':
         return inspect(this.register, idOf(this.items, step.tag), step.grade, step.fail);
+      case 'readMarking':
+        return checkMarking(step);
       case 'readUid':
         return checkUid(step);
       case 'closeFaults':

@@ -19,6 +19,7 @@ interface StepFields {
   inspect: { tag: string; grade: Grade; fail?: Severity };
   closeFaults: { tag: string };
   readUid: { from: UidSource; read: string; stored: string | null };
+  readMarking: { text: string; protection: Concept[]; epl: Epl | null; group: string | null; tempClass: string | null };
   expect: {
     equipment?: Record<string, unknown>;
     samplePercent?: Record<string, number>;

@@ -5,5 +5,6 @@ export { pin } from './pin';
 export { refusals } from './refusals';
 export { reset } from './reset';
 export { schedule } from './schedule';
+export { suitability } from './suitability';
 export { terms } from './terms';
 export { validation } from './validation';

@@ -1,0 +1,86 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { readMarking } from './marking';
+
+function summary(text, zone?) {
+  const { protection, epl, eplInferred, group, tempClass } = readMarking(text, zone);
+  return [protection.join(''), epl && epl + (eplInferred ? '?' : ''), group, tempClass]
+    .map((part) => part || '-')
+    .join(' ');
+}
+
+// Model-labelled. A "?" marks an inferred EPL.
+test.each([
+  ['CE 0102 ⟨Ex⟩ II 2G Ex db eb IIC T4 Gb', 'de Gb IIC T4'],
+  ['II 2 (2) G Ex d e mb ib [ib] [op is] IIC T4', 'deim Gb? IIC T4'],
+  ['II 3(1) G Ex ec [ia Ga] nC IIC T4 Gc', 'en Gc IIC T4'],
+  ['II 1/2 G Ex ia/db IIC T6...T1 Ga/Gb', 'di Gb IIC T1'],
+  ['II 1/2G EEx ia IIC T6…T3', 'i Gb? IIC T3'],
+  ['II 3G Ex d IIB T4', 'd Gc? IIB T4'],
+  ['II 3 G Ex ia IIC T4 Ga', 'i Ga IIC T4'],
+  ['II2GExdIIBT4', 'd Gb? IIB T4'],
+  ['EExdIIBT4', 'd Gb? IIB T4'],
+  ['EXDBIAIICT6GB', 'di Gb IIC T6'],
+  ['ExeIIT3', 'e Gb? - T3'],
+  ['ExnAIICT3', 'n Gc? IIC T3'],
+  ['ex ia iic t4 ga', 'i Ga IIC T4'],
+  ['Ex d II C T 6', 'd Gb? IIC T6'],
+  ['ExdⅡCT6 Gb', 'd Gb IIC T6'],
+  ['Ex-d IIB + H2 T5', 'd Gb? IIB T5'],
+  ['Ex d IIC/B T6/5/4', 'd Gb? IIB T4'],
+  ['Ex "d" IIB T4', 'd Gb? IIB T4'],
+  ['EEx edm IIC T4', 'dem Gb? IIC T4'],
+  ['Ex nA e mc IIC T6', 'enm Gc? IIC T6'],
+  ['Ex ia d IIC T6', 'di Gb? IIC T6'],
+  ['Ex ib op is IIB T4', 'i Gb? IIB T4'],
+  ['Ex op is ic IIB T4', 'i Gc? IIB T4'],
+  ['Ex pxb IIC T4', 'p Gb? IIC T4'],
+  ['Ex pz II T3', 'p Gc? - T3'],
+  ['Ex N II T3', 'n Gc? - T3'],
+  ['Ex ma IIC T5', 'm Ga? IIC T5'],
+  ['Ex q ob IIC T5', 'oq Gb? IIC T5'],
+  ['Ex i IIC T4', 'i - IIC T4'],
+  ['Ex d IP66 24V DC', 'd Gb? - -'],
+  ['Ex e Tamb 55°C', 'e Gb? - -'],
+  ['Ex d in Zone 1', 'd Gb? - -'],
+  ['Ex db IIC T6 (Ta ≤ 40 °C) T5 (Ta ≤ 55 °C) Gb', 'd Gb IIC T5'],
+  ['Class I, Zone 1, AEx d IIC T3C', 'd Gb? IIC T3'],
+  ['IECEx DEK 11.0081X Ex eb IIC T6 Gb', 'e Gb IIC T6'],
+  ['2ExdIIBT4', 'd Gc? IIB T4'],
+  ['0Ех ia IIВ T4 Ga X', 'i Ga IIB T4'],
+  ['1ExdbIIBT4GbX', 'd Gb IIB T4'],
+  ['II 2 D Ex tD A21 IP65 T90°C', 't Db? - -'],
+  ['Ex tD A22 IP6X T135 °C', 't Dc? - -'],
+  ['Ex iaD 20 T95', 'i Da? - -'],
+  ['Ex ia IIIC T200 85°C', 'i Da? IIIC -'],
+  ['Ex tc IIIB T120C Dc', 't Dc IIIB -'],
+  ['Ex tb Db', 't Db - -'],
+  ['II 2 DT90°C IP64', '- Db? - -'],
+  ['II 2 GD T6', '- Gb? - T6'],
+  ['II 2G Ex h IIB T4 Gb', '- Gb IIB T4'],
+  ['II (1) G [Ex ia Ga] IIC', '- - IIC -'],
+  ['I M2 Ex d I Mb', 'd - - -'],
+  ['Group II Category 2 G', '- Gb? - -'],
+  ['Exempt', '- - - -'],
+  ['Exp. proof', '- - - -'],
+  ['Explosion proof, Class I Div 1 Groups C, D', '- - - -'],
+  ['', '- - - -'],
+])('reads %s', (text, expected) => {
+  expect(summary(text)).toBe(expected);
+});
+
+test('a plate for gas and dust is read for the zone', () => {
+  const plate = 'II 2G Ex db IIB T6 Gb; II 3D Ex tc IIIC T80°C Dc';
+  expect(summary(plate)).toBe('dt Gb IIB T6');
+  expect(summary(plate, 1)).toBe('dt Gb IIB T6');
+  expect(summary(plate, 22)).toBe('dt Dc IIIC T6');
+  expect(summary('Ex d IIC T6', 21)).toBe('d Gb? IIC T6');
+});
+
+test('nothing in brackets changes the reading', () => {
+  const inside = fc.array(fc.constantFrom('Ex', 'ia', 'Ga', 'IIA', 'T1', 'Dc', '1G', '(1)'), { maxLength: 6 });
+  fc.assert(
+    fc.property(inside, (parts) => summary(`Ex db [${parts.join(' ')}] IIB T4`) === 'd Gb? IIB T4'),
+    { seed: 1 },
+  );
+});

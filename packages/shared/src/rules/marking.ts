@@ -1,0 +1,137 @@
+import {
+  CONCEPTS,
+  type Concept,
+  type DustGroup,
+  type Epl,
+  type GasGroup,
+  type TempClass,
+  type Zone,
+} from '../types/vocabulary.types';
+import { readConcepts, type Level } from './marking-concepts';
+import { atmosphereOf, type Atmosphere } from './suitability';
+
+/** What a nameplate says of the item itself. Whatever it does not say is left out. */
+export interface MarkingReading {
+  protection: Concept[];
+  epl?: Epl;
+  /** No EPL is printed: it comes from the ATEX category, or else the weakest concept. */
+  eplInferred: boolean;
+  group?: GasGroup | DustGroup;
+  tempClass?: TempClass;
+}
+
+/** What a marking claims for one atmosphere. */
+interface Claims {
+  printed: string[];
+  categories: string[];
+  concepts: (Level | undefined)[];
+  groups: string[];
+}
+
+const BRACKETS = /\[[^[\]]*(\]|$)|\([^()]*(\)|$)/g;
+/** Supply voltages, Chinese standards and "exp. proof", which look like Dc, Gb and Ex p. */
+const LOOKALIKES = /\d ?V ?DC|GB(\/T)? ?\d{4}|\bexp(\.|[ -]proof)/gi;
+const EX = /(?:(?<![a-z])(?:IEC|[AE])?|(?<=\d[GD]{1,2})E?)Ex/i;
+const GROUP = /(I{2,3}) ?([ABC](?:\/[ABC](?![a-z]))*)(?=[^a-z]|$|T ?\d|[GD][abc]|IP)/gi;
+const BARE_GROUP = /II(?= ?T\d)/g;
+const PRINTED_EPL = /(?<![a-z])([GD])([abc])(?=[XU]?(?![a-z]))/gi;
+const CATEGORY = /(?<![\dT.])([123](?: ?\/ ?[123])*) ?(G ?[/,+&-]? ?D(?![a-z])|[GD](?=E?Ex|T ?\d|[^a-z]|$))/gi;
+/** Eurasian markings put the zone first, as in "2ExdIIBT4". */
+const ZONE_PREFIX = /(?<![\da-z])([012])Ex/gi;
+const TEMP_CLASS = /(?<![a-hj-z])T ?([1-6](?: ?(?:\/|-|–|\.{2,}) ?[1-6](?!\d))*)(?!\d| ?[°º])/gi;
+const MINING = /(?<![a-zA-Z])(M[ab12]|I)(?![a-zA-Z\d])/;
+const CYRILLIC_TWINS: Record<string, string> = {
+  А: 'A',
+  В: 'B',
+  С: 'C',
+  Е: 'E',
+  Т: 'T',
+  Х: 'X',
+  а: 'a',
+  е: 'e',
+  х: 'x',
+};
+
+/** Leaves only what describes the item, with its parts set apart. */
+function tidy(marking: string): string {
+  return marking
+    .normalize('NFKC')
+    .replace(/[АВСЕТХаех]/g, (letter) => CYRILLIC_TWINS[letter] ?? letter)
+    .replace(BRACKETS, ' ')
+    .replace(/["'‘’“”]/g, ' ')
+    .replace(LOOKALIKES, ' ')
+    .replace(GROUP, (group) => ` ${group.replace(' ', '')} `)
+    .replace(BARE_GROUP, ' II ')
+    .replace(/\s+/g, ' ');
+}
+
+function groupsIn(text: string): string[] {
+  return [...text.toUpperCase().matchAll(GROUP)].flatMap(([, numeral, letters = '']) =>
+    letters.split('/').map((letter) => numeral + letter),
+  );
+}
+
+function tempClassesIn(text: string): string[] {
+  return [...text.matchAll(TEMP_CLASS)].flatMap(([, range = '']) => range.match(/\d/g) ?? []);
+}
+
+const isDustGroup = (group: string): boolean => group.startsWith('III');
+/** Levels, categories, groups and classes all sort in the order of the alphabet. */
+const first = (values: string[]): string | undefined => [...values].sort()[0];
+const last = (values: string[]): string | undefined => [...values].sort().at(-1);
+
+function gatherClaims(text: string): { protection: Set<Concept>; claims: Record<Atmosphere, Claims> } {
+  const none = (): Claims => ({ printed: [], categories: [], concepts: [], groups: [] });
+  const claims = { G: none(), D: none() };
+  const protection = new Set<Concept>();
+
+  for (const [, digits = '', letters = ''] of text.matchAll(CATEGORY)) {
+    const levels = (digits.match(/\d/g) ?? []).map((digit) => 'abc'.charAt(Number(digit) - 1));
+    for (const atmosphere of letters.toUpperCase().match(/[GD]/g) ?? [])
+      claims[atmosphere as Atmosphere].categories.push(...levels);
+  }
+  for (const [, zone] of text.matchAll(ZONE_PREFIX)) claims.G.categories.push('abc'.charAt(Number(zone)));
+  for (const group of groupsIn(text)) claims[isDustGroup(group) ? 'D' : 'G'].groups.push(group);
+
+  for (const [index, part] of text.split(EX).entries()) {
+    const { concepts, rest } = index === 0 ? { concepts: [], rest: part } : readConcepts(part);
+    for (const [, atmosphere = '', level = ''] of rest.matchAll(PRINTED_EPL))
+      claims[atmosphere.toUpperCase() as Atmosphere].printed.push(level.toLowerCase());
+
+    const groups = groupsIn(rest);
+    const namesGas = groups.some((group) => !isDustGroup(group)) || tempClassesIn(rest).length > 0;
+    const namesDust = groups.some(isDustGroup) || /\bD[abc]\b/.test(rest) || concepts.some((c) => c.isForDust);
+    const isForMines = !namesGas && !namesDust && MINING.test(rest);
+    for (const { concept, level, isForDust } of concepts) {
+      protection.add(concept);
+      if (!isForMines) claims[isForDust || (namesDust && !namesGas) ? 'D' : 'G'].concepts.push(level);
+    }
+  }
+  return { protection, claims };
+}
+
+function levelOf({ printed, categories, concepts }: Claims): string | undefined {
+  const weakestConcept = concepts.includes(undefined) ? undefined : last(concepts as Level[]);
+  return last(printed) ?? last(categories) ?? weakestConcept;
+}
+
+/** Of a plate rated for both gas and dust, it reads the rating for the zone's atmosphere, or else the one for gas. */
+export function readMarking(marking: string, zone?: Zone): MarkingReading {
+  const text = tidy(marking);
+  const { protection, claims } = gatherClaims(text);
+  const isDustOnly = [claims.G.printed, claims.G.categories, claims.G.groups].every((found) => found.length === 0);
+  const order: Atmosphere[] = (zone === undefined ? isDustOnly : atmosphereOf(zone) === 'D') ? ['D', 'G'] : ['G', 'D'];
+  const atmosphere =
+    order.find((candidate) => levelOf(claims[candidate])) ??
+    order.find((candidate) => claims[candidate].groups.length > 0) ??
+    'G';
+  const level = levelOf(claims[atmosphere]);
+  const hottest = first(tempClassesIn(text));
+  return {
+    protection: CONCEPTS.filter((concept) => protection.has(concept)),
+    epl: level ? (`${atmosphere}${level}` as Epl) : undefined,
+    eplInferred: level !== undefined && claims[atmosphere].printed.length === 0,
+    group: first(claims[atmosphere].groups) as MarkingReading['group'],
+    tempClass: hottest ? (`T${hottest}` as TempClass) : undefined,
+  };
+}
