@@ -4,7 +4,7 @@ import { t } from '@hei/shared';
 import { caches } from '../platform/caches';
 import { databaseFile } from '../platform/database';
 import { filesAreWiped, wipeFiles } from '../platform/files';
-import { flagStore } from '../platform/flags';
+import { flagStore, strayFlags } from '../platform/flags';
 import { photoStore } from '../platform/photos';
 import { secretStore } from '../platform/secrets';
 import { slowHash } from '../platform/slow-hash';
@@ -19,6 +19,7 @@ export const devicePlatform: ModePlatform = {
     [t('reset.stores.photos')]: { erase: () => photoStore.wipe(), exists: async () => !(await photoStore.isEmpty()) },
     [t('reset.stores.files')]: { erase: wipeFiles, exists: async () => !(await filesAreWiped()) },
     [t('reset.stores.caches')]: caches,
+    [t('reset.stores.flags')]: strayFlags,
   },
   revokeSignIn: () => Promise.resolve(),
   loadSample: loadSamplePlant,

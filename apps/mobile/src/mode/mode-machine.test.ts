@@ -51,7 +51,10 @@ describe('moves', () => {
 
 describe('a register that cannot be opened is left untouched', () => {
   const CAUSES = {
-    'a newer database': ['newer-database', (register) => register.read(({ db }) => db.exec('PRAGMA user_version = 99'))],
+    'a newer database': [
+      'newer-database',
+      (register) => register.read(({ db }) => db.exec('PRAGMA user_version = 99')),
+    ],
     'a damaged file': [
       'cannot-open',
       async (register) => {

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
+import type { Erasable } from './erasable.types';
 
 const CONFIG_KEY = 'appConfig';
 
@@ -25,12 +26,18 @@ export const flagStore = {
     return json === null ? undefined : flagsSchema.parse(JSON.parse(json));
   },
   write: (flags: Flags): Promise<void> => AsyncStorage.setItem(CONFIG_KEY, JSON.stringify(flags)),
-  /** The order to wipe goes last, so that a kill part-way leaves it standing. */
-  async erase(): Promise<void> {
-    for (const key of await AsyncStorage.getAllKeys()) if (key !== CONFIG_KEY) await AsyncStorage.removeItem(key);
-    await AsyncStorage.removeItem(CONFIG_KEY);
-  },
-  exists: async (): Promise<boolean> => (await AsyncStorage.getAllKeys()).length > 0,
+  erase: (): Promise<void> => AsyncStorage.removeItem(CONFIG_KEY),
+  exists: async (): Promise<boolean> => (await AsyncStorage.getItem(CONFIG_KEY)) !== null,
 };
 
 export type FlagStore = typeof flagStore;
+
+const strayKeys = async (): Promise<string[]> => (await AsyncStorage.getAllKeys()).filter((key) => key !== CONFIG_KEY);
+
+/** Whatever else, a library included, has written to AsyncStorage. */
+export const strayFlags: Erasable = {
+  async erase() {
+    for (const key of await strayKeys()) await AsyncStorage.removeItem(key);
+  },
+  exists: async () => (await strayKeys()).length > 0,
+};

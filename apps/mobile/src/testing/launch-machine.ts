@@ -11,7 +11,11 @@ export const ACCOUNT = { backendUrl: 'https://backend.invalid', userId: 'user-1'
 export async function launchMachine(overrides: Partial<ModePlatform> = {}): Promise<ModeMachine> {
   device.beforeWrite = undefined;
   closeConnections();
-  const machine = new ModeMachine({ ...devicePlatform, slowHash: { ...devicePlatform.slowHash, rounds: 1 }, ...overrides });
+  const machine = new ModeMachine({
+    ...devicePlatform,
+    slowHash: { ...devicePlatform.slowHash, rounds: 1 },
+    ...overrides,
+  });
   await machine.launch();
   return machine;
 }
