@@ -1,3 +1,10 @@
+export * from './api/api-error';
+export * from './api/auth.api';
+export * from './api/auth.types';
+export * from './api/client';
+export * from './api/protocol';
+export * from './api/provision.types';
+export * from './api/secure-url';
 export type { Check } from './checklists/check.types';
 export * from './checklists/checklist';
 export * from './i18n';

@@ -1,3 +1,4 @@
+export { access } from './access';
 export { common } from './common';
 export { lotRules } from './lot-rules';
 export { modes } from './modes';

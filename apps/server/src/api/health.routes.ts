@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import { PRODUCT_VERSION } from '../about';
+import { inspectConnection } from '../db/database';
+import type { ServerContext } from '../services/context';
+import type { Api } from './api.types';
+
+const healthSchema = z.object({
+  status: z.literal('ok'),
+  version: z.string(),
+  database: z.enum(['ok', 'unused']),
+});
+
+export async function healthRoutes(api: Api, { database }: ServerContext): Promise<void> {
+  api.get(
+    '/health',
+    { schema: { summary: '200 while the database answers, otherwise 503', response: { 200: healthSchema } } },
+    async () => {
+      if (database.exists()) await inspectConnection(await database.connect());
+      return { status: 'ok', version: PRODUCT_VERSION, database: database.exists() ? 'ok' : 'unused' } as const;
+    },
+  );
+}

@@ -1,0 +1,12 @@
+import { access } from './001-access';
+
+export interface Migration {
+  name: string;
+  statements: string[];
+}
+
+/** What signing in needs. Applied when the database is opened, since provisioning takes a sign-in. */
+export const ACCESS_MIGRATIONS: Migration[] = [access];
+
+/** The register's tables. `POST /provision` first applies them; from then on, opening the database does. */
+export const REGISTER_MIGRATIONS: Migration[] = [];

@@ -1,0 +1,27 @@
+import type { Selectable } from 'kysely';
+import type { Db } from './database';
+import type { Tables } from './tables';
+
+export type PersonRow = Selectable<Tables['people']>;
+
+export function recordSignIn(db: Db, id: string, name: string): Promise<PersonRow> {
+  const latest = { name, signed_in_at: new Date() };
+  return db
+    .insertInto('people')
+    .values({ id, ...latest })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(latest))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export function listPeople(db: Db): Promise<PersonRow[]> {
+  return db.selectFrom('people').selectAll().orderBy('name').execute();
+}
+
+/** Revoking also ends every sign-in of the person, so that restoring them revives no lost device. */
+export function setRevoked(db: Db, id: string, revoked: boolean): Promise<void> {
+  return db.transaction().execute(async (tx) => {
+    await tx.updateTable('people').set({ revoked }).where('id', '=', id).execute();
+    if (revoked) await tx.deleteFrom('sessions').where('person_id', '=', id).execute();
+  });
+}

@@ -1,0 +1,3 @@
+import type { AccessTables } from './migrations/001-access';
+
+export type Tables = AccessTables;

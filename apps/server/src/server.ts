@@ -1,0 +1,32 @@
+import type { AddressInfo } from 'node:net';
+import { buildApp, type AppOptions } from './api/app';
+import type { Api } from './api/api.types';
+import type { ServerContext } from './services/context';
+
+export interface RunningServer {
+  url: string;
+  app: Api;
+  /** Finishes the requests under way, then closes the database. */
+  close(): Promise<void>;
+}
+
+export async function startServer(context: ServerContext, options: AppOptions): Promise<RunningServer> {
+  const { config, database } = context;
+  const app = await buildApp(context, options);
+  app.addHook('onClose', () => database.close());
+  try {
+    // A database that is newer, or cannot be migrated, stops the start.
+    if (database.exists()) await database.connect();
+    await app.listen({ host: config.HOST, port: config.PORT });
+  } catch (error) {
+    await app.close();
+    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
+    throw new Error(`Port ${config.PORT} is in use. Set PORT to another.`, { cause: error });
+  }
+
+  const { address, family, port } = app.server.address() as AddressInfo;
+  const host = family === 'IPv6' ? `[${address}]` : address;
+  // Browsers keep storage and the camera from a plain-http page that is not on loopback.
+  const url = `http://${['0.0.0.0', '::'].includes(address) ? '127.0.0.1' : host}:${port}`;
+  return { url, app, close: () => app.close() };
+}

@@ -1,0 +1,71 @@
+import { MAX_NAME_LENGTH, microsoftEndpoints, t, type Account, type SignInSettings } from '@hei/shared';
+import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey } from 'jose';
+import { z } from 'zod';
+import { ServiceError } from './errors';
+
+export type Registration = Omit<SignInSettings, 'nonce'>;
+
+export interface Identity {
+  account: Account;
+  roles: string[];
+  nonce: string;
+}
+
+const claimsSchema = z.object({
+  iss: z.string(),
+  tid: z.guid().toLowerCase(),
+  oid: z.guid().toLowerCase(),
+  nonce: z.string().regex(/^[\w-]+$/),
+  name: z.string().optional(),
+  preferred_username: z.string().optional(),
+  roles: z.array(z.string()).default([]),
+});
+
+export const badIdToken = (reason: string): ServiceError =>
+  new ServiceError(401, 'invalid-id-token', t('access.badIdToken', { reason }));
+
+function signingKeys({ authority, tenantId }: Registration): JWTVerifyGetKey {
+  // Microsoft rolls its keys without notice, so an unknown key id always refetches. One fetch runs at a time.
+  const keys = createRemoteJWKSet(new URL(microsoftEndpoints(authority, tenantId).keysEndpoint), {
+    cooldownDuration: 0,
+  });
+  return (header, token) =>
+    keys(header, token).catch((error: unknown) => {
+      if (error instanceof errors.JWKSNoMatchingKey || error instanceof errors.JWKSMultipleMatchingKeys) throw error;
+      throw new ServiceError(502, 'microsoft-unreachable', t('access.microsoftUnreachable'));
+    });
+}
+
+function displayName(...candidates: (string | undefined)[]): string {
+  const cleaned = candidates.map((name) => name?.replace(/\p{Cc}/gu, ' ').trim());
+  return (cleaned.find(Boolean) ?? '').slice(0, MAX_NAME_LENGTH);
+}
+
+/** Checks that Microsoft issued a token for this app, and lately. Whether its person may enter is decided elsewhere. */
+export function createIdTokenVerifier(registration: Registration): (idToken: string) => Promise<Identity> {
+  const keys = signingKeys(registration);
+
+  return async (idToken) => {
+    const { payload } = await jwtVerify(idToken, keys, {
+      algorithms: ['RS256'],
+      audience: registration.clientId,
+      requiredClaims: ['exp'],
+      maxTokenAge: '1 hour',
+      clockTolerance: '2 minutes',
+    }).catch((error: unknown) => {
+      throw error instanceof errors.JOSEError ? badIdToken(error.message) : error;
+    });
+
+    const claims = claimsSchema.safeParse(payload);
+    if (!claims.success) throw badIdToken(`missing or malformed "${String(claims.error.issues[0]?.path[0])}" claim`);
+    const { iss, tid, oid, nonce, name, preferred_username, roles } = claims.data;
+    if (iss !== microsoftEndpoints(registration.authority, tid).issuer)
+      throw badIdToken('unexpected "iss" claim value');
+
+    return {
+      account: { name: displayName(name, preferred_username, oid), tenantId: tid, accountId: oid },
+      roles,
+      nonce,
+    };
+  };
+}

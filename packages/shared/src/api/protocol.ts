@@ -1,0 +1,7 @@
+/** Raised when an older app could no longer sync safely. */
+export const PROTOCOL_VERSION = 1;
+export const PROTOCOL_HEADER = 'x-protocol-version';
+
+export const REQUEST_TIMEOUT_MS = 10_000;
+export const MAX_BODY_BYTES = 16 * 1024 * 1024;
+export const MAX_BODY_DEPTH = 32;
