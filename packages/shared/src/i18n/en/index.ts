@@ -1,10 +1,12 @@
 export { access } from './access';
 export { common } from './common';
+export { importing } from './importing';
 export { lotRules } from './lot-rules';
 export { modes } from './modes';
 export { pin } from './pin';
 export { refusals } from './refusals';
 export { reset } from './reset';
+export { reports } from './reports';
 export { schedule } from './schedule';
 export { suitability } from './suitability';
 export { terms } from './terms';

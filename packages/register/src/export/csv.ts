@@ -1,0 +1,32 @@
+import Papa from 'papaparse';
+
+export type CsvCell = string | number | undefined;
+
+/** Without it, Excel reads the file in the computer's old code page and spoils the accents. */
+const BYTE_ORDER_MARK = '\uFEFF';
+const LINE_END = '\r\n';
+// Where the list separator is a semicolon, Excel starts a new cell at one, or at a line break, whatever the quotes say.
+const BEFORE_FORMULA = /(^|[;\t\r\n])(?=['" ]*[=+\-@＝＋－＠])/g;
+const GUARD = /(^|[;\t\r\n])'(?=['" ]*[=+\-@＝＋－＠])/g;
+
+/** Takes off the apostrophes that an export put before anything like a formula. */
+export function unguard(text: string): string {
+  return text.replace(GUARD, '$1');
+}
+
+function lines(rows: readonly (readonly CsvCell[])[]): string {
+  const guarded = rows.map((cells) =>
+    cells.map((cell) => (typeof cell === 'string' ? cell.replace(BEFORE_FORMULA, "$1'") : cell)),
+  );
+  return Papa.unparse(guarded, { newline: LINE_END }) + LINE_END;
+}
+
+/** A CSV file as pieces of text, one for each batch, in which no cell can run as a formula. */
+export async function* csvFile<Item>(
+  headings: readonly string[],
+  batches: AsyncIterable<Item[]> | Iterable<Item[]>,
+  cellsOf: (item: Item) => CsvCell[],
+): AsyncGenerator<string> {
+  yield BYTE_ORDER_MARK + lines([headings]);
+  for await (const batch of batches) if (batch.length > 0) yield lines(batch.map(cellsOf));
+}

@@ -1,0 +1,53 @@
+import { t } from '@hei/shared';
+import { matchColumns } from './columns';
+import type { ImportChoices, Layout, Question, Sheet } from './import.types';
+
+export const HEADER_SEARCH_ROWS = 50;
+/** A sheet with this many known columns may be the register. */
+const COLUMNS_OF_A_REGISTER = 3;
+
+const filledCount = (cells: readonly unknown[]): number => cells.filter(Boolean).length;
+
+function layoutAt(sheet: Sheet, headerRow: number): Layout {
+  const cells = sheet.rows[headerRow - 1] ?? [];
+  const before = sheet.rows[headerRow - 2] ?? [];
+  // Above a row of data lie the headings themselves, and a lone cell is a title.
+  const above = filledCount(before) > 1 && filledCount(matchColumns(cells)) > 1 ? before : [];
+  const headers = cells.map((cell, column) => (cell.trim() || (above[column] ?? '')).replace(/\s+/g, ' ').trim());
+  return { sheet, headerRow, headers, columns: matchColumns(cells, above) };
+}
+
+/** The first of those with the most known columns, and then with the most headings. */
+function likeliest(layouts: Layout[]): Layout {
+  const lead = (a: Layout, b: Layout): number =>
+    filledCount(a.columns) - filledCount(b.columns) ||
+    (filledCount(a.columns) === 0 ? filledCount(a.headers) - filledCount(b.headers) : 0);
+  return layouts.reduce((best, layout) => (lead(layout, best) > 0 ? layout : best));
+}
+
+function findHeader(sheet: Sheet): Layout {
+  return likeliest(sheet.rows.slice(0, HEADER_SEARCH_ROWS).map((_, index) => layoutAt(sheet, index + 1)));
+}
+
+/** Finds the register's sheet, its headings and their meaning, except where the person has chosen. */
+export function findLayout(
+  sheets: readonly Sheet[],
+  choices: ImportChoices,
+): { layout: Layout; questions: Question[] } {
+  const layouts = sheets.map(findHeader);
+  const chosen = layouts.find(({ sheet }) => sheet.name === choices.answers.sheet);
+  const found = chosen ?? likeliest(layouts);
+  const layout = choices.headerRow ? layoutAt(found.sheet, choices.headerRow) : found;
+
+  const candidates = layouts.filter(({ columns }) => filledCount(columns) >= COLUMNS_OF_A_REGISTER);
+  const question: Question = {
+    id: 'sheet',
+    message: t('importing.ask.sheet'),
+    options: sheets.map(({ name }) => ({ value: name, label: name })),
+    isAnswered: chosen !== undefined,
+  };
+  return {
+    layout: { ...layout, columns: choices.columns ?? layout.columns },
+    questions: sheets.length > 1 && candidates.length !== 1 ? [question] : [],
+  };
+}

@@ -1,0 +1,20 @@
+import { Refusal, t } from '@hei/shared';
+
+const MEGABYTE = 1024 * 1024;
+
+const LIMITS = {
+  fileMegabytes: 50,
+  unpackedMegabytes: 200,
+  sheets: 50,
+  rows: 200_000,
+  cells: 10_000_000,
+};
+
+export function refuseOver(limit: keyof typeof LIMITS, amount: number): void {
+  const max = LIMITS[limit];
+  if (amount > max) throw new Refusal([{ code: 'too-large', message: t(`importing.tooLarge.${limit}`, { max }) }]);
+}
+
+export function megabytes(bytes: number): number {
+  return bytes / MEGABYTE;
+}

@@ -1,0 +1,60 @@
+import type { Reader } from '../register';
+import { findHolders } from './find-holders';
+import type { ImportField, OnProgress, Question, Reading, RowProblem } from './import.types';
+import { PlacePlanner, type PlaceChanges } from './plan-places';
+import { missingColumnQuestion } from './questions';
+import { RowPlanner, type PlannedRow } from './row-planner';
+import { inSteps } from './steps';
+
+export interface ImportPlan {
+  reading: Reading;
+  /** Answered ones too, so that an answer can be changed. */
+  questions: Question[];
+  rows: PlannedRow[];
+  /** In the order of the file. A row may have several. */
+  problems: RowProblem[];
+  places: PlaceChanges;
+  counts: Record<PlannedRow['action'] | 'refused', number>;
+}
+
+/** Works out what loading the rows would do to the register as it is now. */
+export async function planImport(
+  { db, today }: Reader,
+  newId: () => string,
+  reading: Reading,
+  onProgress?: OnProgress,
+): Promise<ImportPlan> {
+  const places = await PlacePlanner.load(db, newId);
+  const planner = new RowPlanner(reading, places, today);
+  const { site } = planner.standIns;
+  const rows: PlannedRow[] = [];
+  const problems = [...reading.problems];
+  const counts = { create: 0, update: 0, unchanged: 0, refused: 0 };
+
+  for await (const step of inSteps(reading.rows, onProgress)) {
+    const sited = site ? step.map(({ row, values }) => ({ row, values: { ...values, site } })) : step;
+    const holders = await findHolders(db, sited, places);
+    for (const read of sited) {
+      const outcome = planner.plan(read, holders);
+      if (Array.isArray(outcome)) {
+        problems.push(...outcome.map((problem) => ({ row: read.row, tagNo: read.values.tagNo ?? '', ...problem })));
+      } else {
+        rows.push(outcome);
+        counts[outcome.action] += 1;
+      }
+    }
+  }
+  counts.refused = new Set(problems.map(({ row }) => row)).size;
+
+  const answered = (Object.keys(planner.standIns) as ImportField[]).map((field) =>
+    missingColumnQuestion(field, planner.standIns),
+  );
+  return {
+    reading,
+    questions: [...reading.questions, ...answered, ...planner.questions.values()],
+    rows,
+    problems: problems.sort((a, b) => a.row - b.row),
+    places: places.changes(),
+    counts,
+  };
+}

@@ -1,0 +1,195 @@
+import {
+  areaInputSchema,
+  CONCEPTS,
+  equipmentInputSchema,
+  readMarking,
+  readUid,
+  siteInputSchema,
+  t,
+  ZONES,
+  type MarkingReading,
+} from '@hei/shared';
+import type { z } from 'zod';
+import { unguard } from '../export/csv';
+import type { CellValues, ImportField } from './import.types';
+import { readDate, type DateOrder } from './read-dates';
+
+/** Has neither a value nor a cause when the cell is blank, or waits for an answer. */
+export interface CellReading<Value = unknown> {
+  value?: Value;
+  cause?: string;
+}
+
+type CellReader<Value> = (text: string, dateOrder?: DateOrder) => CellReading<Value>;
+
+const LONGEST_CODE = 400;
+const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!)$/;
+const PLACEHOLDER = /^([-–—?]+|n\/?a|n\.a\.?|none|null|nil|never|unknown|tb[acd])$/;
+const NOT_HAZARDOUS = /^(non|not|un)[- ]?(haz|class|zoned|ex)|^safe|^nha?$/;
+/** Names for concepts besides our own. */
+const CONCEPT_NAMES = {
+  i: 'intrinsically safe|^is$',
+  p: 'pressurized|purged',
+  m: 'encapsulation',
+  o: 'oil immers\\w+',
+};
+
+const checked = <Value>(schema: z.ZodType<Value>, input: unknown): CellReading<Value> => {
+  const { data, error } = schema.safeParse(input);
+  return error ? { cause: error.issues[0]?.message } : { value: data };
+};
+const found = <Value>(value: Value | undefined, cause: () => string): CellReading<Value> =>
+  value === undefined ? { cause: cause() } : { value };
+
+const words =
+  <Value>(schema: z.ZodType<Value>): CellReader<NonNullable<Value>> =>
+  (text) =>
+    checked(schema, unguard(text)) as CellReading<NonNullable<Value>>;
+
+export const tidyCode = (text: string): string => text.slice(0, LONGEST_CODE).normalize('NFKC').trim();
+
+/** A cell that holds a code, a number or a date, where "n/a" and its like mean blank. */
+const code =
+  <Value>(read: CellReader<Value>): CellReader<Value> =>
+  (text, dateOrder) =>
+    PLACEHOLDER.test(text.toLowerCase()) ? {} : read(tidyCode(text), dateOrder);
+
+const named = <Value>(names: [Value, RegExp][], cause: () => string): CellReader<Value> =>
+  code((text) => found(names.find(([, name]) => name.test(text))?.[0], cause));
+
+const marked = <Part extends 'epl' | 'group' | 'tempClass'>(
+  part: Part,
+): CellReader<NonNullable<MarkingReading[Part]>> =>
+  code((text) => {
+    // The plain group II of older equipment, and a dust temperature, have no place in these fields.
+    if (part === 'group' ? /^III?$/i.test(text) : part === 'tempClass' && /^T? ?\d{2,3} ?[°º]?C?$/i.test(text))
+      return {};
+    return found(readMarking(text)[part] ?? undefined, () => t(`importing.cause.${part}`));
+  });
+
+const score = code((text) => {
+  const digits = /^(\d+)(?:[.,]0+)?(?:$|[\s:=(–-]+[a-z])/i.exec(text)?.[1];
+  return checked(equipmentInputSchema.shape.likelihood, Number(digits));
+});
+
+const date = code<string>((text, order) => {
+  const readings = readDate(text);
+  const days = [...new Set(Object.values(readings))].filter((day) => day !== undefined);
+  if (days.length === 0) return { cause: t('importing.cause.date') };
+  if (order) return found(readings[order], () => t(`importing.cause.${order}`));
+  return days.length === 1 ? { value: days[0] } : {};
+});
+
+const zone = code<CellValues['zone']>((text) => {
+  const lower = text.toLowerCase();
+  if (NOT_HAZARDOUS.test(lower)) return { cause: t('importing.cause.notHazardous') };
+  if (/\d\s*([/&+;-]|, |and|or)\s*(zone\s*)?\d/.test(lower)) return { cause: t('importing.cause.severalZones') };
+  const digits = /^(?:(?:atex|ex)[ -]?)?(?:z(?:on[ea])?[ .:-]*)?(\d\d?)(?:[.,]0+)?\.?(?:$|[ ,(]+(?:gas|dust|ii))/.exec(
+    lower,
+  )?.[1];
+  return found(
+    ZONES.find((known) => known === Number(digits)),
+    () => t('importing.cause.zone'),
+  );
+});
+
+const protection = code<string>((text) => {
+  let symbols = text;
+  for (const concept of CONCEPTS) {
+    const names = [t(`terms.concept.${concept}`), (CONCEPT_NAMES as Record<string, string>)[concept] ?? []].flat();
+    symbols = symbols.replace(new RegExp(names.join('|'), 'gi'), concept);
+  }
+  const marking = [symbols, `Ex ${symbols.replace(/[;|()]/g, ' ')}`].find(
+    (form) => readMarking(form).protection.length > 0,
+  );
+  return found(marking, () => t('importing.cause.protection'));
+});
+
+const areaGroup = code<CellValues['areaGroup']>((text) => {
+  const groups =
+    text
+      .toUpperCase()
+      .match(/\bI{2,3}[ABC]\b/g)
+      ?.sort() ?? [];
+  // An area that names several groups needs the most demanding.
+  const gasGroup = groups.findLast((group) => !group.startsWith('III'));
+  const dustGroup = groups.findLast((group) => group.startsWith('III'));
+  if (groups.length === 0) return { cause: t('importing.cause.group') };
+  return checked(areaInputSchema.pick({ gasGroup: true, dustGroup: true }), { gasGroup, dustGroup });
+});
+
+const areaTempClass = code<CellValues['areaTempClass']>((text) => {
+  const coolest = text
+    .toUpperCase()
+    .match(/\bT[1-6]\b/g)
+    ?.sort()
+    .at(-1);
+  return coolest ? { value: coolest as CellValues['areaTempClass'] } : READERS.tempClass(text);
+});
+
+const item = equipmentInputSchema.shape;
+
+const READERS: { [Field in ImportField]: CellReader<CellValues[Field]> } = {
+  site: words(siteInputSchema.shape.name),
+  area: words(areaInputSchema.shape.name),
+  tagNo: words(item.tagNo),
+  description: words(item.description),
+  marking: words(item.marking),
+  certNo: words(item.certNo),
+  manufacturer: words(item.manufacturer),
+  model: words(item.model),
+  serial: words(item.serial),
+  zone,
+  protection,
+  areaGroup,
+  areaTempClass,
+  epl: marked('epl'),
+  group: marked('group'),
+  tempClass: marked('tempClass'),
+  likelihood: score,
+  consequence: score,
+  lastDetailedAt: date,
+  lastInspectionAt: date,
+  installedAt: date,
+  rfidUid: code((text) => {
+    const forms = readUid('typed', text);
+    return forms.length > 0 ? { value: forms } : { cause: t('importing.cause.uid') };
+  }),
+  environment: named(
+    [
+      ['benign', /^benign\.?$/i],
+      ['moderate', /^moderate\.?$/i],
+      ['harsh', /^(harsh|severe)\.?$/i],
+    ],
+    () => t('importing.cause.environment'),
+  ),
+  lastInspectionGrade: named(
+    [
+      ['visual', /^v(isual( inspection)?)?\.?$/i],
+      ['close', /^c(lose( inspection)?)?\.?$/i],
+      ['detailed', /^d(etail(ed)?( inspection)?)?\.?$/i],
+    ],
+    () => t('importing.cause.grade'),
+  ),
+  status: named(
+    [
+      ['active', /^(active|in service|in use|installed|operational)\.?$/i],
+      ['removed', /^(removed|decommissioned|scrapped)\.?$/i],
+    ],
+    () => t('importing.cause.status'),
+  ),
+  eplInferred: named(
+    [
+      [true, /^(y|yes|true|1)$/i],
+      [false, /^(n|no|false|0)$/i],
+    ],
+    () => t('importing.cause.yesOrNo'),
+  ),
+};
+
+export function readCell(field: ImportField, cell: string, dateOrder?: DateOrder): CellReading {
+  const text = cell.trim();
+  if (text === '') return {};
+  if (SPREADSHEET_ERROR.test(text)) return { cause: t('importing.cause.spreadsheetError') };
+  return READERS[field](text, dateOrder);
+}

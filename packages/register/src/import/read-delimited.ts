@@ -1,0 +1,33 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { Refusal, t } from '@hei/shared';
+import chardet from 'chardet';
+import Papa from 'papaparse';
+import type { Sheet } from './import.types';
+import { refuseOver } from './limits';
+
+/** Detection is slow, so it is shown only this much on each side of the first byte that is not ASCII. */
+const SAMPLE_BYTES = 32_768;
+
+export function readDelimited(bytes: Uint8Array): Sheet[] {
+  const middle = bytes.findIndex((byte) => byte > 0x7f);
+  const encoding = chardet.detect(bytes.subarray(Math.max(0, middle - SAMPLE_BYTES), middle + SAMPLE_BYTES));
+  const text = legacyHookDecode(bytes, encoding ?? undefined).replace(/\r\n?/g, '\n');
+  if (text.includes('\0')) throw new Refusal([{ code: 'unreadable', message: t('importing.notSpreadsheet') }]);
+
+  const { delimiter } = Papa.parse(text, { preview: 1, skipEmptyLines: 'greedy' }).meta;
+  const rows: string[][] = [];
+  let cells = 0;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    step({ data, errors }) {
+      refuseOver('rows', rows.push(data));
+      refuseOver('cells', (cells += data.length));
+      // A stray quote swallows the rows after it, so no part of the file can be trusted.
+      if (errors.length > 0) {
+        throw new Refusal([{ code: 'unreadable', message: t('importing.strayQuote', { row: rows.length }) }]);
+      }
+    },
+  });
+  return [{ name: '', rows }];
+}

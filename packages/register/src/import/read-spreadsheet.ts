@@ -1,0 +1,39 @@
+import { Refusal, t } from '@hei/shared';
+import type { Sheet } from './import.types';
+import { megabytes, refuseOver } from './limits';
+
+interface SpreadsheetFile {
+  size: number;
+  bytes(): Promise<Uint8Array>;
+}
+
+const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+/** The container of .xls files, and of any workbook with a password. */
+const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
+
+/** The visible sheets of a CSV, TSV or XLSX file. The readers are large, so each loads on first use. */
+export async function readSpreadsheet(file: SpreadsheetFile): Promise<Sheet[]> {
+  refuseOver('fileMegabytes', megabytes(file.size));
+  const bytes = await file.bytes();
+  const startsWith = (signature: number[]): boolean => signature.every((byte, index) => bytes[index] === byte);
+  if (startsWith(COMPOUND_FILE_SIGNATURE)) {
+    throw new Refusal([{ code: 'unreadable', message: t('importing.oldOrLocked') }]);
+  }
+
+  const read = startsWith(ZIP_SIGNATURE)
+    ? (await import('./read-workbook')).readWorkbook
+    : (await import('./read-delimited')).readDelimited;
+  let sheets: Sheet[];
+  try {
+    sheets = await read(bytes);
+  } catch (error) {
+    if (error instanceof Refusal) throw error;
+    throw new Refusal([
+      { code: 'unreadable', message: t('importing.unreadable', { cause: (error as Error).message }) },
+    ]);
+  }
+
+  const filled = sheets.filter(({ rows }) => rows.some((cells) => cells.some((cell) => cell.trim())));
+  if (filled.length === 0) throw new Refusal([{ code: 'empty', message: t('importing.emptyFile') }]);
+  return filled;
+}

@@ -1,0 +1,20 @@
+import { chunks } from '@hei/shared';
+import type { OnProgress } from './import.types';
+
+const ROWS_AT_ONCE = 1000;
+
+/** Hands out rows a chunk at a time, and lets the screen draw and answer between chunks. */
+export async function* inSteps<Row>(rows: readonly Row[], onProgress?: OnProgress): AsyncGenerator<Row[]> {
+  let done = 0;
+  for (const chunk of chunks(rows, ROWS_AT_ONCE)) {
+    if (done > 0) await new Promise((resume) => setTimeout(resume));
+    yield chunk;
+    done += chunk.length;
+    onProgress?.(done / rows.length);
+  }
+}
+
+/** Reports one part of a job as its share of the whole. */
+export function between(from: number, to: number, onProgress?: OnProgress): OnProgress {
+  return (done) => onProgress?.(from + done * (to - from));
+}

@@ -1,0 +1,127 @@
+import {
+  byId,
+  counts,
+  daySchema,
+  parseOrRefuse,
+  t,
+  type Area,
+  type Day,
+  type Equipment,
+  type Inspection,
+} from '@hei/shared';
+import { z } from 'zod';
+import { inOrderOf, readInBatches, readPage, type Selection } from '../export/read-in-batches';
+import { selectCount } from '../database/sql';
+import type { OnProgress } from '../import/import.types';
+import type { Page } from '../queries/paging';
+import type { Reader, Register } from '../register';
+import { findRecords } from '../store/read-records';
+import { reportCsv, type ReportColumn } from './report-csv';
+
+/** Both days are included. */
+export interface Period {
+  from: Day;
+  to: Day;
+}
+
+export const periodSchema = z
+  .object({ from: daySchema, to: daySchema })
+  .refine(({ from, to }) => from <= to, { path: ['to'], error: t('reports.periodBackwards') });
+
+export interface ReportedInspection {
+  inspection: Inspection;
+  /** Can be a tombstone. The area and site are the item's present ones. */
+  equipment: Equipment | undefined;
+  area: Area | undefined;
+  siteName: string | undefined;
+}
+
+function selectPeriod(period: Period): Selection {
+  const { from, to } = parseOrRefuse(periodSchema, period);
+  return {
+    from: { sql: 'inspection WHERE performedOn BETWEEN ? AND ?', params: [from, to] },
+    order: 'performedOn DESC, rowid DESC',
+  };
+}
+
+async function loadInspections({ db }: Reader, ids: string[]): Promise<ReportedInspection[]> {
+  const inspections = inOrderOf(ids, await findRecords(db, 'inspection', 'id', ids), ({ id }) => id);
+  const items = await findRecords(
+    db,
+    'equipment',
+    'id',
+    inspections.map(({ equipmentId }) => equipmentId),
+  );
+  const areas = await findRecords(
+    db,
+    'area',
+    'id',
+    items.map(({ areaId }) => areaId),
+  );
+  const sites = byId(
+    await findRecords(
+      db,
+      'site',
+      'id',
+      areas.map(({ siteId }) => siteId),
+    ),
+  );
+  const [itemsById, areasById] = [byId(items), byId(areas)];
+  return inspections.map((inspection) => {
+    const equipment = itemsById.get(inspection.equipmentId);
+    const area = areasById.get(equipment?.areaId ?? '');
+    return { inspection, equipment, area, siteName: sites.get(area?.siteId ?? '')?.name };
+  });
+}
+
+/** The latest day first, voided inspections included. */
+export function listInspectionReport(
+  register: Register,
+  period: Period,
+  offset = 0,
+): Promise<Page<ReportedInspection>> {
+  return readPage(register, () => selectPeriod(period), loadInspections, offset);
+}
+
+export function countInspectionReport(register: Register, period: Period): Promise<number> {
+  return register.read(({ db }) => {
+    const { sql, params } = selectPeriod(period).from;
+    return selectCount(db, sql, params);
+  });
+}
+
+const yesOrNo = (value: unknown): string => t(value ? 'reports.yes' : 'reports.no');
+
+const COLUMNS: ReportColumn<ReportedInspection>[] = [
+  [t('reports.column.date'), ({ inspection }) => inspection.performedOn],
+  [t('reports.column.site'), ({ siteName }) => siteName],
+  [t('reports.column.area'), ({ area }) => area?.name],
+  [t('reports.column.zone'), ({ area }) => area?.zone],
+  [t('reports.column.tagNo'), ({ equipment }) => equipment?.tagNo],
+  [t('reports.column.description'), ({ equipment }) => equipment?.description],
+  [t('reports.column.grade'), ({ inspection }) => t(`terms.grade.${inspection.grade}`)],
+  [t('reports.column.gradeDue'), ({ inspection }) => t(`terms.grade.${inspection.dueGrade}`)],
+  [t('reports.column.result'), ({ inspection }) => t(`terms.answer.${inspection.result}`)],
+  [
+    t('reports.column.failedChecks'),
+    ({ inspection }) => inspection.answers.filter((answer) => answer === 'fail').length,
+  ],
+  [t('reports.column.inspector'), ({ inspection }) => inspection.inspector],
+  [t('reports.column.sampled'), ({ inspection }) => yesOrNo(inspection.cycleId)],
+  [t('reports.column.counts'), ({ inspection }) => yesOrNo(counts(inspection))],
+  [t('reports.column.voided'), ({ inspection }) => yesOrNo(inspection.voided)],
+  [t('reports.column.voidReason'), ({ inspection }) => inspection.voided?.reason],
+  [t('reports.column.notes'), ({ inspection }) => inspection.notes],
+  [t('reports.column.instant'), ({ inspection }) => inspection.performedAt],
+];
+
+export function inspectionReportCsv(
+  register: Register,
+  period: Period,
+  onProgress?: OnProgress,
+): AsyncIterable<string> {
+  return reportCsv(
+    COLUMNS,
+    readInBatches(register, () => selectPeriod(period), loadInspections, onProgress),
+  );
+}

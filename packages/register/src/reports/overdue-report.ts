@@ -1,0 +1,86 @@
+import { compareText, daysBetween, groupBy, t, type Day } from '@hei/shared';
+import { JSON_LIST, selectCount } from '../database/sql';
+import { inOrderOf, readInBatches, readPage, type Selection } from '../export/read-in-batches';
+import type { OnProgress } from '../import/import.types';
+import { dueCondition } from '../queries/equipment-filter';
+import { summarise, type EquipmentSummary } from '../queries/equipment-list';
+import type { Page } from '../queries/paging';
+import type { Reader, Register } from '../register';
+import type { ScheduleRow } from '../schedule/schedule-rows';
+import { findRecords } from '../store/read-records';
+import { reportCsv, type ReportColumn } from './report-csv';
+
+export interface OverdueItem extends EquipmentSummary {
+  /** Zero for an item that is listed only for its high fault. */
+  daysOverdue: number;
+  /** Oldest first. */
+  highFaults: { description: string; daysOpen: number }[];
+}
+
+/** An open high fault holds an item at today, so it may never become overdue. The report lists it all the same. */
+function selectOverdue({ today }: Reader): Selection {
+  return {
+    from: { sql: 'schedule WHERE dueOn IS NOT NULL AND (hasHighFault = 1 OR dueOn < ?)', params: [today] },
+    order: 'hasHighFault DESC, dueOn, tagKey',
+  };
+}
+
+const daysSince = (day: Day, today: Day): number => Math.max(0, daysBetween(day, today));
+
+async function loadOverdue(reader: Reader, ids: string[]): Promise<OverdueItem[]> {
+  const { db, today } = reader;
+  const found = await db.query<ScheduleRow>(`SELECT * FROM schedule WHERE id IN ${JSON_LIST}`, [JSON.stringify(ids)]);
+  const rows = inOrderOf(ids, found, ({ id }) => id);
+  const faulty = rows.filter((row) => row.hasHighFault).map(({ id }) => id);
+  const faults = (await findRecords(db, 'fault', 'equipmentId', faulty))
+    .filter(({ status, severity }) => status === 'open' && severity === 'high')
+    .sort((a, b) => compareText(a.raisedAt, b.raisedAt));
+  const faultsByItem = groupBy(faults, ({ equipmentId }) => equipmentId);
+  return (await summarise(reader, rows)).map((summary) => ({
+    ...summary,
+    daysOverdue: daysSince(summary.due?.nextDueAt ?? today, today),
+    highFaults: (faultsByItem.get(summary.equipment.id) ?? []).map(({ description, raisedOn }) => ({
+      description,
+      daysOpen: daysSince(raisedOn, today),
+    })),
+  }));
+}
+
+/** Open high faults first, then the longest overdue. */
+export function listOverdueReport(register: Register, offset = 0): Promise<Page<OverdueItem>> {
+  return readPage(register, selectOverdue, loadOverdue, offset);
+}
+
+export function countOverdueReport(register: Register): Promise<{ overdue: number; withHighFault: number }> {
+  return register.read(async ({ db, today }) => {
+    const { sql, params } = dueCondition('overdue', today);
+    return {
+      overdue: await selectCount(db, `schedule WHERE ${sql}`, params),
+      withHighFault: await selectCount(db, 'schedule WHERE hasHighFault = 1 AND dueOn IS NOT NULL'),
+    };
+  });
+}
+
+const COLUMNS: ReportColumn<OverdueItem>[] = [
+  [t('reports.column.site'), ({ siteName }) => siteName],
+  [t('reports.column.area'), ({ area }) => area?.name],
+  [t('reports.column.zone'), ({ area }) => area?.zone],
+  [t('reports.column.tagNo'), ({ equipment }) => equipment.tagNo],
+  [t('reports.column.description'), ({ equipment }) => equipment.description],
+  [t('reports.column.band'), ({ band }) => t(`terms.band.${band}`)],
+  [t('reports.column.lot'), ({ lotName }) => lotName],
+  [t('reports.column.due'), ({ due }) => due?.nextDueAt],
+  [t('reports.column.gradeDue'), ({ due }) => due && t(`terms.grade.${due.nextGrade}`)],
+  [t('reports.column.daysOverdue'), ({ daysOverdue }) => daysOverdue],
+  [t('reports.column.highFaults'), ({ highFaults }) => highFaults.length],
+  [t('reports.column.oldestFault'), ({ highFaults }) => highFaults[0]?.daysOpen],
+  [
+    t('reports.column.faultDetails'),
+    ({ highFaults }) =>
+      highFaults.map(({ description, daysOpen }) => t('reports.faultAge', { description, count: daysOpen })).join('\n'),
+  ],
+];
+
+export function overdueReportCsv(register: Register, onProgress?: OnProgress): AsyncIterable<string> {
+  return reportCsv(COLUMNS, readInBatches(register, selectOverdue, loadOverdue, onProgress));
+}
