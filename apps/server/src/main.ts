@@ -2,10 +2,11 @@ import { fileURLToPath } from 'node:url';
 import closeWithGrace from 'close-with-grace';
 import { Command } from 'commander';
 import { PRODUCT_DESCRIPTION, PRODUCT_NAME, PRODUCT_VERSION } from './about';
+import { runCommand } from './command-channel';
 import { describeSettings, readConfig } from './config';
 import { startServer } from './server';
 import { createContext } from './services/context';
-import { runPeopleCommand, type PeopleCommand } from './services/people';
+import type { PeopleCommand } from './services/people';
 import { missingSignInSettings } from './services/sign-in';
 
 const WEB_ROOT = fileURLToPath(new URL('../../../dist/web', import.meta.url));
@@ -30,12 +31,7 @@ async function serve(): Promise<void> {
 }
 
 async function managePeople(command: PeopleCommand): Promise<void> {
-  const { database } = createContext(readConfig(process.env));
-  try {
-    console.log(await runPeopleCommand(database, command));
-  } finally {
-    await database.close();
-  }
+  console.log(await runCommand(createContext(readConfig(process.env)), command));
 }
 
 const program = new Command(PRODUCT_NAME)

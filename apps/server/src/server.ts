@@ -1,7 +1,9 @@
 import type { AddressInfo } from 'node:net';
 import { buildApp, type AppOptions } from './api/app';
 import type { Api } from './api/api.types';
+import { acceptCommands } from './command-channel';
 import type { ServerContext } from './services/context';
+import { missingSignInSettings } from './services/sign-in';
 
 export interface RunningServer {
   url: string;
@@ -13,8 +15,17 @@ export interface RunningServer {
 export async function startServer(context: ServerContext, options: AppOptions): Promise<RunningServer> {
   const { config, database } = context;
   const app = await buildApp(context, options);
-  app.addHook('onClose', () => database.close());
+  let stopCommands: (() => void) | undefined;
+  app.addHook('onClose', async () => {
+    stopCommands?.();
+    await database.close();
+  });
+
   try {
+    if (database.engine === 'embedded' && missingSignInSettings(config).length === 0) {
+      database.claim();
+      stopCommands = await acceptCommands(context);
+    }
     // A database that is newer, or cannot be migrated, stops the start.
     if (database.exists()) await database.connect();
     await app.listen({ host: config.HOST, port: config.PORT });
@@ -26,7 +37,7 @@ export async function startServer(context: ServerContext, options: AppOptions): 
 
   const { address, family, port } = app.server.address() as AddressInfo;
   const host = family === 'IPv6' ? `[${address}]` : address;
-  // Browsers keep storage and the camera from a plain-http page that is not on loopback.
+  // A browser gives storage and the camera to a plain-http page only on loopback, so that is the address to print.
   const url = `http://${['0.0.0.0', '::'].includes(address) ? '127.0.0.1' : host}:${port}`;
   return { url, app, close: () => app.close() };
 }
