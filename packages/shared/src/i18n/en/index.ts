@@ -7,6 +7,7 @@ export { pin } from './pin';
 export { refusals } from './refusals';
 export { reset } from './reset';
 export { reports } from './reports';
+export { scan } from './scan';
 export { schedule } from './schedule';
 export { suitability } from './suitability';
 export { terms } from './terms';

@@ -1,0 +1,96 @@
+import { readUid } from '@hei/shared';
+import { Platform } from 'react-native';
+import NfcManager, { NfcAdapter, NfcError, NfcEvents, NfcTech } from 'react-native-nfc-manager';
+import type { Nfc, NfcOutcome, NfcProblem, NfcRequest } from './nfc.types';
+
+const isIos = Platform.OS === 'ios';
+
+// NFC-A is polled only so that a pass or a sticker can be named as the wrong kind of tag.
+const READER_MODE = {
+  isReaderModeEnabled: true,
+  readerModeFlags: NfcAdapter.FLAG_READER_NFC_V | NfcAdapter.FLAG_READER_NFC_A | NfcAdapter.FLAG_READER_SKIP_NDEF_CHECK,
+};
+
+// These errors have empty messages, so only their class tells them apart.
+const PROBLEMS: [new () => Error, NfcProblem][] = [
+  [NfcError.UserCancel, 'cancelled'],
+  [NfcError.Timeout, 'timed-out'],
+  [NfcError.SystemBusy, 'busy'],
+  [NfcError.RadioDisabled, 'switched-off'],
+  [NfcError.UnsupportedFeature, 'no-hardware'],
+  [NfcError.TagConnectionLost, 'tag-lost'],
+  [NfcError.TagNotConnected, 'tag-lost'],
+];
+
+const CANCELLED: NfcOutcome = { problem: 'cancelled' };
+
+const radioListeners = new Set<() => void>();
+const unfinishedReads = new Set<AbortController>();
+let readerIsFree: Promise<void> = Promise.resolve();
+
+NfcManager.setEventListener(NfcEvents.StateChanged, ({ state }) => {
+  if (state === 'on' || state === 'off') for (const listener of radioListeners) listener();
+});
+
+function outcomeOfError(error: unknown): NfcOutcome {
+  return { problem: PROBLEMS.find(([type]) => error instanceof type)?.[1] ?? 'failed' };
+}
+
+async function findObstacle(): Promise<NfcOutcome | undefined> {
+  // With a technology named, iOS answers false.
+  if (!(await NfcManager.isSupported())) return { problem: 'no-hardware' };
+  // Android reports the radio only after a start, and forgets it when the activity is recreated.
+  await NfcManager.start();
+  return (await NfcManager.isEnabled()) ? undefined : { problem: 'switched-off' };
+}
+
+/** The UID is known from discovery, so the tag is sent no command. */
+async function waitForTag(alertMessage: string): Promise<NfcOutcome> {
+  const isConnected = await NfcManager.requestTechnology(NfcTech.NfcV, { ...READER_MODE, alertMessage });
+  const tag = await NfcManager.getTag({ readNdef: false });
+  if (!isConnected) return { problem: tag?.techTypes?.includes('android.nfc.tech.NfcV') ? 'tag-lost' : 'wrong-tag' };
+  if (tag?.id === undefined) return { problem: 'tag-lost' };
+  const [uid] = readUid(isIos ? 'ios' : 'android', tag.id);
+  return uid ? { uid } : { problem: 'unreadable' };
+}
+
+/** Reports as soon as the outcome is known, and resolves once the reader is released: a second later on Android. */
+async function runSession({ prompt, signal, onListening }: NfcRequest, report: (outcome: NfcOutcome) => void): Promise<void> {
+  const obstacle = await findObstacle().catch(outcomeOfError);
+  if (signal.aborted) return report(CANCELLED);
+  if (obstacle) return report(obstacle);
+
+  let isWaiting = true;
+  const outcome = waitForTag(prompt)
+    .catch(outcomeOfError)
+    .finally(() => (isWaiting = false));
+  const aborted = new Promise<NfcOutcome>((resolve) => signal.addEventListener('abort', () => resolve(CANCELLED)));
+  onListening();
+  report(await Promise.race([outcome, aborted]));
+
+  // A cancel misses a request that has not yet reached the native side.
+  while (isWaiting) await NfcManager.cancelTechnologyRequest();
+  await NfcManager.cancelTechnologyRequest();
+}
+
+export const nfc: Nfc | undefined = {
+  hasSheet: isIos,
+  read: (request) =>
+    new Promise((resolve) => {
+      const read = new AbortController();
+      unfinishedReads.add(read);
+      request.signal.addEventListener('abort', () => read.abort());
+      readerIsFree = readerIsFree
+        .then(() => runSession({ ...request, signal: read.signal }, resolve))
+        .finally(() => unfinishedReads.delete(read));
+    }),
+  release() {
+    for (const read of unfinishedReads) read.abort();
+    return readerIsFree;
+  },
+  onRadioChange(listener) {
+    radioListeners.add(listener);
+    return () => radioListeners.delete(listener);
+  },
+  openSettings: isIos ? undefined : () => NfcManager.goToNfcSetting(),
+};
