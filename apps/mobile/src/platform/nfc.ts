@@ -23,6 +23,7 @@ const PROBLEMS: [new () => Error, NfcProblem][] = [
 ];
 
 const CANCELLED: NfcOutcome = { problem: 'cancelled' };
+const MAX_CANCELS = 10;
 
 const radioListeners = new Set<() => void>();
 const unfinishedReads = new Set<AbortController>();
@@ -55,7 +56,10 @@ async function waitForTag(alertMessage: string): Promise<NfcOutcome> {
 }
 
 /** Reports as soon as the outcome is known, and resolves once the reader is released: a second later on Android. */
-async function runSession({ prompt, signal, onListening }: NfcRequest, report: (outcome: NfcOutcome) => void): Promise<void> {
+async function runSession(
+  { prompt, signal, onListening }: NfcRequest,
+  report: (outcome: NfcOutcome) => void,
+): Promise<void> {
   const obstacle = await findObstacle().catch(outcomeOfError);
   if (signal.aborted) return report(CANCELLED);
   if (obstacle) return report(obstacle);
@@ -68,8 +72,8 @@ async function runSession({ prompt, signal, onListening }: NfcRequest, report: (
   onListening();
   report(await Promise.race([outcome, aborted]));
 
-  // A cancel misses a request that has not yet reached the native side.
-  while (isWaiting) await NfcManager.cancelTechnologyRequest();
+  // A cancel misses a request that has not yet reached the native side, which takes three calls on Android.
+  for (let tries = 0; isWaiting && tries < MAX_CANCELS; tries++) await NfcManager.cancelTechnologyRequest();
   await NfcManager.cancelTechnologyRequest();
 }
 

@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 import { afterAll, beforeEach, jest } from '@jest/globals';
 import { configure } from '@testing-library/react-native';
 import { emptyDevice, removeDevice } from './device';
+import { installNfc } from './doubles/nfc';
 
 jest.mock('expo-sqlite', () => require('./doubles/sqlite'));
 jest.mock('../../../../node_modules/expo-file-system/src/ExpoFileSystem', () => require('./doubles/file-system'));
@@ -32,3 +33,4 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 configure({ asyncUtilTimeout: 30_000 });
 beforeEach(emptyDevice);
 afterAll(removeDevice);
+installNfc();

@@ -20,7 +20,12 @@ function linkQuestions({ tagNo, rfidUid }: Equipment, removedHolders: readonly S
  * Refused while equipment in service holds the tag. Replacing the item's own tag, or taking this one from removed
  * equipment, must be agreed first; an agreement lapses if a sync changes what was asked.
  */
-export function linkTag(register: Register, equipmentId: string, uid: string, agreed: readonly Problem[] = []): Promise<void> {
+export function linkTag(
+  register: Register,
+  equipmentId: string,
+  uid: string,
+  agreed: readonly Problem[] = [],
+): Promise<void> {
   return register.write(async (tx) => {
     const rfidUid = parseOrRefuse(uidSchema, uid);
     const equipment = await requireLive(tx.db, 'equipment', equipmentId);

@@ -34,7 +34,14 @@ export function listAreasToTag(register: Register): Promise<AreaToTag[]> {
       ),
     );
     const areas = await findRecords(db, 'area', 'id', counts.keys());
-    const sites = byId(await findRecords(db, 'site', 'id', areas.map((area) => area.siteId)));
+    const sites = byId(
+      await findRecords(
+        db,
+        'site',
+        'id',
+        areas.map((area) => area.siteId),
+      ),
+    );
     return areas
       .map(({ id, name, siteId }) => ({
         id,
@@ -46,7 +53,11 @@ export function listAreasToTag(register: Register): Promise<AreaToTag[]> {
   });
 }
 
-export function getTaggingRound(register: Register, areaId: string, skippedIds: readonly string[]): Promise<TaggingRound> {
+export function getTaggingRound(
+  register: Register,
+  areaId: string,
+  skippedIds: readonly string[],
+): Promise<TaggingRound> {
   return register.read(async (reader) => {
     const { db } = reader;
     const rows = await db.query<ScheduleRow>(

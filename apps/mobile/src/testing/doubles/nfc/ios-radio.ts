@@ -1,0 +1,71 @@
+import { Radio, type Reply, type Tag } from './radio';
+
+/** Core NFC's error codes. */
+const ENDINGS = { radioDisabled: 6, tagLost: 100, userCancel: 200, timeout: 201, unexpected: 202, systemBusy: 203 };
+const CLOSING_MS = 300;
+
+interface Session {
+  techs: string[];
+  prompt: string;
+  reply?: Reply;
+  onClosed?: Reply;
+  tag?: Tag;
+}
+
+/** Follows RNNfcManager.swift and its session delegate. */
+export class IosRadio extends Radio {
+  session: Session | undefined;
+
+  get isOpen() {
+    return this.session !== undefined;
+  }
+
+  get isListening() {
+    return this.session?.reply !== undefined && !this.session.onClosed;
+  }
+
+  methods = {
+    isSupported: (tech: string, reply: Reply) => reply(null, this.hasHardware && ['', 'iso15693'].includes(tech)),
+    start: (reply: Reply) => reply(this.hasHardware ? null : 'Not support in this device'),
+    requestTechnology: (techs: string[], { alertMessage }: { alertMessage: string }, reply: Reply) => {
+      if (this.session) return this.collide(reply);
+      this.session = { techs, prompt: alertMessage, reply };
+    },
+    cancelTechnologyRequest: (reply: Reply) => {
+      const { session } = this;
+      if (!session) return reply('Not even registered');
+      if (session.onClosed) return this.collide(reply);
+      session.onClosed = reply;
+      setTimeout(() => this.session === session && this.endSession('userCancel'), CLOSING_MS);
+    },
+    getTag: (readNdef: boolean, reply: Reply) => {
+      if (readNdef) this.forbiddenCalls.push('NDEF read');
+      if (!this.session) return reply('No session available');
+      reply(null, this.session.tag ? { tech: 'iso15693', id: this.session.tag.uid } : {});
+    },
+  };
+
+  /** Another kind of tag is ignored, and one that slips away only restarts the polling. */
+  touch(tag: Tag) {
+    const { session } = this;
+    const tech = tag.isNfcA ? 'mifare' : 'iso15693';
+    if (!session?.reply || !this.isListening || !session.techs.includes(tech) || tag.slipsAway) return;
+    const { reply } = session;
+    Object.assign(session, { tag, reply: undefined });
+    this.reads++;
+    reply(null, tech);
+  }
+
+  /** The system closes its sheet. */
+  endSession(ending: keyof typeof ENDINGS) {
+    const { session } = this;
+    this.session = undefined;
+    session?.reply?.(`NFCError:${ENDINGS[ending]}`);
+    session?.onClosed?.();
+  }
+
+  private collide(reply: Reply) {
+    this.collisions.push('Duplicated registration');
+    reply('Duplicated registration');
+  }
+}
