@@ -11,7 +11,7 @@ import { planEquipmentUpdate } from './equipment';
 export const LINK_QUESTION = 'link-question';
 
 function linkQuestions({ tagNo, rfidUid }: Equipment, removedHolders: readonly ScheduleRow[]): Problem[] {
-  const messages = removedHolders.map((holder) => t('scan.link.movesTag', { from: holder.tagNo, to: tagNo }));
+  const messages: string[] = removedHolders.map((holder) => t('scan.link.movesTag', { from: holder.tagNo, to: tagNo }));
   if (rfidUid) messages.push(t('scan.link.replacesTag', { tagNo, uid: formatUid(rfidUid) }));
   return messages.map((message) => ({ code: LINK_QUESTION, message }));
 }
