@@ -9,7 +9,24 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: 'app.hazardousequipmentinspection', supportsTablet: true },
   android: { package: 'app.hazardousequipmentinspection' },
   web: { bundler: 'metro', output: 'single' },
-  plugins: [],
+  plugins: [
+    [
+      'react-native-nfc-manager',
+      {
+        nfcPermission: 'Ex Inspection reads the RFID tag on a piece of equipment to open its record.',
+        // Only the tag's UID is read.
+        includeNdefEntitlement: false,
+      },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'Ex Inspection takes photos of equipment for inspection records.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+  ],
 };
 
 export default config;
