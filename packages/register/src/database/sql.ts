@@ -35,10 +35,13 @@ export async function replaceRows(
   rows: unknown[][],
 ): Promise<void> {
   if (rows.length === 0) return;
-  const values = columns.map((_, index) => `value->>${index}`).join(', ');
-  await db.query(`INSERT OR REPLACE INTO ${table} (${columns.join(', ')}) SELECT ${values} FROM json_each(?)`, [
-    JSON.stringify(rows),
-  ]);
+  const values = columns.map((_, index) => `cells->>${index}`).join(', ');
+  // Materialised, so that each row is parsed once and not once for each column.
+  await db.query(
+    `WITH incoming AS MATERIALIZED (SELECT jsonb(value) AS cells FROM json_each(?))
+     INSERT OR REPLACE INTO ${table} (${columns.join(', ')}) SELECT ${values} FROM incoming`,
+    [JSON.stringify(rows)],
+  );
 }
 
 export async function inTransaction<Result>(db: Database, work: () => Promise<Result>): Promise<Result> {
