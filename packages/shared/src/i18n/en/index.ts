@@ -4,6 +4,7 @@ export { importing } from './importing';
 export { lotRules } from './lot-rules';
 export { modes } from './modes';
 export { pin } from './pin';
+export { navigation } from './navigation';
 export { refusals } from './refusals';
 export { reset } from './reset';
 export { reports } from './reports';

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { daysBetween, formatDay, type Band, type Due, type Severity } from '@hei/shared';
+import { useToday } from '../hooks/useToday';
+import type { Tone } from '../theme';
+import { Badge } from './Badge';
+
+const LEVEL_TONES: Record<Band, Tone> = { low: 'neutral', medium: 'warning', high: 'fail' };
+
+/** Without a due date, the equipment is removed. */
+export function DueBadge({ due }: { due: Pick<Due, 'nextDueAt' | 'status'> | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  if (!due) return <Badge icon="remove-circle-outline" label={t('common.due.removed')} />;
+  const days = daysBetween(today, due.nextDueAt);
+  if (due.status === 'overdue') {
+    return <Badge tone="fail" icon="alert-circle" label={t('common.due.overdue', { count: -days })} />;
+  }
+  if (due.status === 'due-soon') {
+    return <Badge tone="warning" icon="time" label={t('common.due.soon', { count: days })} />;
+  }
+  return <Badge tone="pass" label={t('common.due.later', { day: formatDay(due.nextDueAt) })} />;
+}
+
+export function BandBadge({ band }: { band: Band }): ReactElement {
+  const { t } = useTranslation();
+  return <Badge tone={LEVEL_TONES[band]} label={t('common.bandBadge', { band: t(`terms.band.${band}`) })} />;
+}
+
+export function SeverityBadge({ severity }: { severity: Severity }): ReactElement {
+  const { t } = useTranslation();
+  const label = t('common.severityBadge', { severity: t(`terms.severity.${severity}`) });
+  return <Badge tone={LEVEL_TONES[severity]} icon={severity === 'high' ? 'warning' : undefined} label={label} />;
+}
+
+export function ResultBadge({ result }: { result: 'pass' | 'fail' }): ReactElement {
+  const { t } = useTranslation();
+  return <Badge tone={result} icon={result === 'pass' ? 'checkmark' : 'close'} label={t(`terms.answer.${result}`)} />;
+}

@@ -1,0 +1,34 @@
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import type { Page, Register } from '@hei/register';
+import { useQueryScope } from './useQueryScope';
+import { useRegister } from './useRegister';
+
+export interface PagedQuery<Item> {
+  /** Every item loaded so far. */
+  data: Item[] | undefined;
+  error: Error | null;
+  refetch(): unknown;
+  loadMore?(): void;
+}
+
+/** `usePagedQuery(listFaults, 'open')`. As with `useRegisterQuery`, declare `query` outside the component. */
+export function usePagedQuery<Filter, Item>(
+  query: (register: Register, filter: Filter, offset: number) => Promise<Page<Item>>,
+  filter: Filter,
+): PagedQuery<Item> {
+  const register = useRegister();
+  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    ...useQueryScope(query, ['pages', filter]),
+    queryFn: ({ pageParam }) => query(register, filter, pageParam),
+    initialPageParam: 0,
+    getNextPageParam: (page) => page.nextOffset,
+    placeholderData: keepPreviousData,
+  });
+  return {
+    data: useMemo(() => data?.pages.flatMap((page) => page.items), [data]),
+    error,
+    refetch,
+    loadMore: hasNextPage ? () => void fetchNextPage({ cancelRefetch: false }) : undefined,
+  };
+}

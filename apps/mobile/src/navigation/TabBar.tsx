@@ -1,0 +1,50 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Tappable, Text } from '../components';
+import { useIsWide } from '../hooks/useIsWide';
+import { SPACE, useTheme } from '../theme';
+import { TAB_ICONS, TAB_NAMES } from './destinations';
+
+/** The stock bar has a fixed height and equal columns, which cut the labels off at large text sizes. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  if (useIsWide()) return null;
+  return (
+    <View
+      role="navigation"
+      aria-label={t('navigation.menu')}
+      style={[styles.bar, { backgroundColor: colors.card, borderColor: colors.border, paddingBottom: insets.bottom }]}
+    >
+      <View role="tablist" style={styles.tabs}>
+        {TAB_NAMES.map((name, index) => {
+          const isCurrent = state.index === index;
+          const tone = isCurrent ? 'primary' : 'neutral';
+          return (
+            <Tappable
+              key={name}
+              role="tab"
+              aria-selected={isCurrent}
+              testID={`nav-${name.toLowerCase()}`}
+              style={styles.tab}
+              onPress={() => navigation.navigate(name)}
+            >
+              <Icon name={isCurrent ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`} size={24} tone={tone} />
+              <Text variant="badge" tone={tone} maxFontSizeMultiplier={1.5}>
+                {t(`navigation.${name}`)}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: StyleSheet.hairlineWidth },
+  tabs: { flexDirection: 'row' },
+  tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: SPACE.sm, outlineOffset: -3 },
+});

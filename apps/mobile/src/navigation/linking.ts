@@ -1,0 +1,49 @@
+import type { LinkingOptions, PathConfig } from '@react-navigation/native';
+import { DUE_STATUSES } from '@hei/shared';
+import type { StackName, StackParams, TabName } from './routes.types';
+
+const TAB_PATHS: Record<TabName, string> = {
+  Home: '',
+  Equipment: 'equipment',
+  Lots: 'lots',
+  Faults: 'faults',
+  Settings: 'settings',
+};
+
+// An inspection records whether the tag was read, and a link is no proof of that.
+const NEVER_SCANNED = { scanned: () => false };
+
+export const STACK_PATHS: Record<StackName, string | PathConfig<object>> = {
+  EquipmentList: { path: 'equipment/list', parse: { due: (due) => DUE_STATUSES.find((status) => status === due) } },
+  EquipmentEdit: 'equipment/edit',
+  EquipmentDetail: { path: 'equipment/:equipmentId', parse: NEVER_SCANNED },
+  InspectionForm: { path: 'equipment/:equipmentId/inspect', parse: NEVER_SCANNED },
+  LinkTag: 'equipment/:equipmentId/link-tag',
+  SiteEdit: 'sites/edit',
+  Site: 'sites/:siteId',
+  AreaEdit: 'sites/:siteId/areas/edit',
+  Area: 'areas/:areaId',
+  LotEdit: 'lots/edit',
+  Lot: 'lots/:lotId',
+  Inspection: 'inspections/:inspectionId',
+  Fault: 'faults/:faultId',
+  Scan: 'scan',
+  AssignTag: 'scan/assign/:uid',
+  TaggingRound: 'scan/round',
+  Reports: 'reports',
+  Import: 'import',
+  Sync: 'settings/sync',
+  Backup: 'settings/backup',
+  ChangePin: 'settings/pin',
+  AppReset: 'settings/reset',
+  NotFound: '*',
+};
+
+export const linking: LinkingOptions<StackParams> = {
+  prefixes: ['hazardous-equipment-inspection://'],
+  config: {
+    // Puts Home beneath a screen that was opened by its address.
+    initialRouteName: 'Tabs',
+    screens: { Tabs: { screens: TAB_PATHS }, ...STACK_PATHS },
+  },
+};

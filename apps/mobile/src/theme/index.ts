@@ -1,0 +1,4 @@
+export type { Tone } from './colors';
+export * from './metrics';
+export * from './typography';
+export { useTheme } from './useTheme';
