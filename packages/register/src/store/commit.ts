@@ -1,6 +1,7 @@
 import {
   changedFields,
   instantAfter,
+  lineageAfter,
   Refusal,
   t,
   type ChangeEntry,
@@ -42,7 +43,7 @@ function stamp(
   if (changes.length === 0) return [];
 
   const updatedAt = instantAfter(tx.now, [previous.updatedAt]);
-  const payload = { ...previous, ...fields, version, updatedAt, updatedBy: tx.author };
+  const payload = { ...previous, ...fields, version, lineage: lineageAfter(previous), updatedAt, updatedBy: tx.author };
   const revision: Revision = {
     ...newEnvelope(tx.newId(), version, updatedAt, tx.author),
     entity,

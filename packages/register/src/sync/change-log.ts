@@ -1,6 +1,63 @@
 import type { ChangeEntry } from '@hei/shared';
 import type { Database } from '../database/database.types';
+import { JSON_LIST, selectCount, selectDocs, selectValue } from '../database/sql';
+import { queuePhotos } from './photo-queue';
 
-export async function appendToChangeLog(db: Database, entries: readonly ChangeEntry[]): Promise<void> {
-  await db.query('INSERT INTO change_log (entry) SELECT value FROM json_each(?)', [JSON.stringify(entries)]);
+export interface Batch {
+  seqs: number[];
+  /** The entries as a JSON array, in the order of `seqs`. */
+  json: string;
+}
+
+/** Takes a person's actions, or with `resent`, entries that each send one stored record again. */
+export async function appendToChangeLog(db: Database, entries: readonly ChangeEntry[], resent = false): Promise<void> {
+  const byVersion = entries.map((entry) => `${JSON.stringify(entry.payload.version)}:${JSON.stringify(entry)}`);
+  await db.query(
+    `INSERT INTO change_log (version, resentId, entry)
+     SELECT key, CASE WHEN ? THEN value->>'entityId' END, value FROM json_each(?)`,
+    [Number(resent), `{${byVersion.join(',')}}`],
+  );
+  await queuePhotos(db, entries);
+}
+
+export function countRejectedEntries(db: Database): Promise<number> {
+  return selectCount(db, 'change_log WHERE reason IS NOT NULL');
+}
+
+export async function countWaitingEntries(db: Database): Promise<number> {
+  // Two counts of indexes, which is far quicker than one that visits the entries.
+  return (await selectCount(db, 'change_log')) - (await countRejectedEntries(db));
+}
+
+/** The oldest waiting entries after `afterSeq` that fit the limits. One that is larger by itself goes alone. */
+export async function readBatch(db: Database, afterSeq: number, maxBytes: number, maxEntries: number): Promise<Batch> {
+  const sizes = await selectDocs<[seq: number, bytes: number]>(
+    db,
+    `SELECT json_array(seq, octet_length(entry)) AS doc FROM change_log
+     WHERE seq > ? AND reason IS NULL ORDER BY seq LIMIT ?`,
+    [afterSeq, maxEntries],
+  );
+  const seqs: number[] = [];
+  let total = 0;
+  for (const [seq, bytes] of sizes.sort(([a], [b]) => a - b)) {
+    total += bytes;
+    if (total > maxBytes && seqs.length > 0) break;
+    seqs.push(seq);
+  }
+  const joined = await selectValue<string | null>(
+    db,
+    `SELECT group_concat(entry)
+     FROM (SELECT entry FROM change_log WHERE seq > ? AND seq <= ? AND reason IS NULL ORDER BY seq)`,
+    [afterSeq, seqs.at(-1) ?? afterSeq],
+  );
+  return { seqs, json: `[${joined ?? ''}]` };
+}
+
+export async function removeEntries(db: Database, seqs: readonly number[]): Promise<void> {
+  await db.query(`DELETE FROM change_log WHERE seq IN ${JSON_LIST}`, [JSON.stringify(seqs)]);
+}
+
+/** With no reason, the entry waits to be sent again. */
+export async function setRejection(db: Database, seq: number, reason: string | null): Promise<void> {
+  await db.query('UPDATE change_log SET reason = ? WHERE seq = ?', [reason, seq]);
 }

@@ -1,7 +1,7 @@
 import type { Inspection } from '../types/records.types';
 import type { Instant } from '../types/vocabulary.types';
 
-const CLOCK_TOLERANCE_MS = 5 * 60_000;
+export const CLOCK_TOLERANCE_MS = 5 * 60_000;
 
 export function compareText(a: string, b: string): number {
   return a < b ? -1 : a > b ? 1 : 0;

@@ -5,6 +5,8 @@ export const MAX_TAG_LENGTH = 40;
 export const MAX_NAME_LENGTH = 200;
 export const MAX_NOTE_LENGTH = 4000;
 export const MAX_LOT_MEMBERS = 5000;
+/** A copy that is older than its record's lineage reaches is taken for a conflict, which loses nothing. */
+export const MAX_LINEAGE = 50;
 
 export const idSchema = z.string().regex(/^[\w:-]{1,120}$/);
 export const instantSchema = z.iso.datetime({ precision: 3 });

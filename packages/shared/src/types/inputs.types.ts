@@ -19,6 +19,7 @@ import { ANSWERS, GRADES, SEVERITIES } from './vocabulary.types';
 const ENVELOPE = {
   id: true,
   version: true,
+  lineage: true,
   createdAt: true,
   createdBy: true,
   updatedAt: true,

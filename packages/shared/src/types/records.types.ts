@@ -4,6 +4,7 @@ import {
   daySchema,
   idSchema,
   instantSchema,
+  MAX_LINEAGE,
   MAX_LOT_MEMBERS,
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
@@ -54,6 +55,8 @@ const envelopeSchema = z.object({
   id: idSchema,
   /** The id of the change that wrote this version. */
   version: idSchema,
+  /** The versions that this one was edited from, oldest first. It tells an older copy from a concurrent edit. */
+  lineage: z.array(idSchema).max(MAX_LINEAGE).optional(),
   createdAt: instantSchema,
   createdBy: person,
   updatedAt: instantSchema,

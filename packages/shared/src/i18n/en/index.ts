@@ -1,4 +1,5 @@
 export { access } from './access';
+export { changes } from './changes';
 export { common } from './common';
 export { importing } from './importing';
 export { lotRules } from './lot-rules';

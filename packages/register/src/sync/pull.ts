@@ -1,0 +1,53 @@
+import type { Instant, Mark, PullReply } from '@hei/shared';
+import type { Transaction } from '../register';
+import { acceptRecords } from './held-back';
+import { ahead, call, easeIfUnanswered, type Link, type Timed } from './link';
+import { REQUEST_TARGET_MS } from './pace';
+import { keepReceipt, markOf, readSyncState, type Answered } from './sync-state';
+
+/** A page is stored in one transaction, and a tap waits behind it. */
+const STORE_TARGET_MS = 150;
+/** Below this a page costs mostly its commit, so a smaller one would not be stored any sooner. */
+const SMALL_PAGE = 250;
+
+function fetchPage(link: Link, mark: Mark, since: Instant, count: boolean): Promise<Timed<PullReply>> {
+  const limit = link.paces.pull.size;
+  return call(link, link.paces.pull, { size: limit, divisible: limit > 1 }, (options) =>
+    link.backend.pull({ ...mark, since, limit, count }, options),
+  );
+}
+
+/** Stores nothing if the cursor was moved back in the meantime, and says so. */
+async function keepPage(tx: Transaction, since: Instant, page: Answered<PullReply>): Promise<boolean> {
+  if ((await readSyncState(tx.db)).cursor !== since) return false;
+  await acceptRecords(tx, page.records);
+  await keepReceipt(tx.db, page, { cursor: page.cursor, catchingUp: page.more });
+  return true;
+}
+
+export async function pullChanges(link: Link): Promise<void> {
+  const { register, paces } = link;
+  link.report({ phase: 'pulling', progress: undefined });
+  await easeIfUnanswered(link, paces.pull);
+
+  const state = await register.read(({ db }) => readSyncState(db));
+  let since = state.cursor;
+  let fetching: Promise<Timed<PullReply>> | undefined = fetchPage(link, state.mark, since, true);
+  let done = 0;
+  let total = 0;
+  while (fetching) {
+    const page: Timed<PullReply> = await fetching;
+    const { length } = page.records;
+    fetching = page.more ? ahead(fetchPage(link, markOf(page), page.cursor, false)) : undefined;
+    total = Math.max(total, done + length + (page.remaining ?? 0));
+    if (page.more) link.report({ catchingUp: true, progress: { done, total } });
+
+    const startedAt = register.clock();
+    const kept = await register.write((tx) => keepPage(tx, since, page), length > 0 ? 'sync' : 'draft');
+    if (!kept) return pullChanges(link);
+    const storeLoad = Math.min((register.clock() - startedAt) / STORE_TARGET_MS, length / SMALL_PAGE);
+    if (page.more) paces.pull.learn(length, Math.max(page.elapsedMs / REQUEST_TARGET_MS, storeLoad));
+    since = page.cursor;
+    done += length;
+  }
+}

@@ -1,0 +1,82 @@
+import { MAX_PUSH_ENTRIES, t, type Mark, type PushReply } from '@hei/shared';
+import type { Transaction } from '../register';
+import { countWaitingEntries, readBatch, removeEntries, setRejection, type Batch } from './change-log';
+import { acceptRecords, releaseHeldBack } from './held-back';
+import { ahead, call, easeIfUnanswered, faultOfContent, type Link, type Timed } from './link';
+import { REQUEST_TARGET_MS } from './pace';
+import { keepReceipt, markOf, readSyncState, type Answered } from './sync-state';
+
+/** No entry is smaller, so it bounds how many a batch has to consider. */
+const SMALLEST_ENTRY_BYTES = 300;
+
+function nextBatch({ register, paces }: Link, afterSeq: number): Promise<Batch> {
+  const { size } = paces.push;
+  const maxEntries = Math.min(Math.ceil(size / SMALLEST_ENTRY_BYTES), MAX_PUSH_ENTRIES);
+  return register.read(({ db }) => readBatch(db, afterSeq, size, maxEntries));
+}
+
+async function send(link: Link, mark: Mark, { seqs, json }: Batch): Promise<Timed<PushReply>> {
+  const request = { size: json.length, divisible: seqs.length > 1 };
+  const reply = await call(link, link.paces.push, request, (options) => link.backend.push(mark, json, options));
+  if (reply.results.length !== seqs.length) throw new Error(t('changes.badReply'));
+  link.paces.push.learn(json.length, reply.elapsedMs / REQUEST_TARGET_MS);
+  return reply;
+}
+
+/** Says whether the push was all that the device had left to pull. */
+async function keepReply(tx: Transaction, { seqs }: Batch, reply: Answered<PushReply>): Promise<boolean> {
+  const accepted: number[] = [];
+  for (const [index, { status, reason = '' }] of reply.results.entries()) {
+    const seq = seqs[index] as number;
+    if (status === 'rejected') await setRejection(tx.db, seq, reason);
+    else accepted.push(seq);
+  }
+  await removeEntries(tx.db, accepted);
+  // The reply is newer than whatever was put aside for these entries.
+  await releaseHeldBack(tx.db);
+  await acceptRecords(tx, reply.records);
+
+  const upToDate = (await readSyncState(tx.db)).cursor === reply.cursorBefore;
+  await keepReceipt(tx.db, reply, upToDate ? { cursor: reply.cursor, catchingUp: false } : {});
+  return upToDate;
+}
+
+/** Sends what waits in the ChangeLog, oldest first. Says whether the replies showed that there is nothing to pull. */
+export async function pushChanges(link: Link): Promise<boolean> {
+  const { register, paces } = link;
+  const total = await register.read(({ db }) => countWaitingEntries(db));
+  if (total === 0) return false;
+  link.report({ phase: 'pushing', progress: { done: 0, total } });
+  await easeIfUnanswered(link, paces.push);
+
+  let { mark } = await register.read(({ db }) => readSyncState(db));
+  let done = 0;
+  let upToDate = false;
+  let batch = await nextBatch(link, 0);
+  let sending: Promise<Timed<PushReply>> | undefined;
+  while (batch.seqs.length > 0) {
+    const sent = batch;
+    const lastSeq = sent.seqs.at(-1) as number;
+    let reply: Timed<PushReply>;
+    try {
+      reply = await (sending ?? send(link, mark, sent));
+    } catch (error) {
+      const reason = faultOfContent(error);
+      if (!reason) throw error;
+      if (sent.seqs.length > 1) paces.push.halve(sent.json.length);
+      else await register.write(({ db }) => setRejection(db, lastSeq, reason), 'sync');
+      batch = await nextBatch(link, 0);
+      sending = undefined;
+      continue;
+    }
+
+    // The backend works on the next batch while this one is struck off.
+    mark = markOf(reply);
+    batch = await nextBatch(link, lastSeq);
+    sending = batch.seqs.length > 0 ? ahead(send(link, mark, batch)) : undefined;
+    upToDate = await register.write((tx) => keepReply(tx, sent, reply), 'sync');
+    done += sent.seqs.length;
+    link.report({ progress: { done, total: Math.max(done, total) } });
+  }
+  return upToDate;
+}

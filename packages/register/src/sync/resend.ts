@@ -1,0 +1,51 @@
+import { ENTITIES, type ChangeEntry, type Entity, type TypedRecord } from '@hei/shared';
+import type { Register, Transaction } from '../register';
+import { appendToChangeLog } from './change-log';
+import { PULL_FROM_THE_START, readSyncState, updateSyncState } from './sync-state';
+
+const RECORDS_AT_ONCE = 2000;
+
+/**
+ * Queues stored records, and the photos that they name, to be sent with their own stamps and versions. The backend
+ * takes what it lacks, so sending a record twice, or an older copy of it, changes nothing.
+ */
+export async function queueStoredRecords(tx: Transaction, records: readonly TypedRecord[]): Promise<void> {
+  if (!tx.keepsChangeLog) return;
+  const createdAt = new Date(tx.now).toISOString();
+  const entries = records.map(({ entity, payload }) => {
+    const op = payload.deleted ? 'delete' : 'upsert';
+    return { id: tx.newId(), entityId: payload.id, op, createdAt, carried: [], entity, payload, baseVersion: null };
+  });
+  await appendToChangeLog(tx.db, entries as ChangeEntry[], true);
+}
+
+/** Gives the last row that it queued. A record whose own entry is still here goes with that. */
+async function queueRowsAfter(tx: Transaction, entity: Entity, afterRow: number): Promise<number | undefined> {
+  const rows = await tx.db.query<{ row: number; doc: string }>(
+    `SELECT rowid AS row, doc FROM ${entity} AS own WHERE rowid > ?
+     AND NOT EXISTS (SELECT 1 FROM change_log WHERE version = own.doc->>'version' AND resentId IS NULL)
+     ORDER BY rowid LIMIT ?`,
+    [afterRow, RECORDS_AT_ONCE],
+  );
+  await queueStoredRecords(
+    tx,
+    rows.map(({ doc }) => ({ entity, payload: JSON.parse(doc) as unknown }) as TypedRecord),
+  );
+  return rows.at(-1)?.row;
+}
+
+/** Heals a backend that was restored from a backup. The token goes last, so a run that is cut short is repeated. */
+export async function resendEverything(register: Register, signal: AbortSignal): Promise<void> {
+  for (const entity of ENTITIES) {
+    for (let row: number | undefined = 0; row !== undefined;) {
+      if (signal.aborted) return;
+      const afterRow: number = row;
+      row = await register.write((tx) => queueRowsAfter(tx, entity, afterRow), 'draft');
+    }
+  }
+  await register.write(async ({ db }) => {
+    const { registerId } = (await readSyncState(db)).mark;
+    await db.query('DELETE FROM held_back');
+    await updateSyncState(db, { mark: { registerId }, ...PULL_FROM_THE_START });
+  }, 'sync');
+}

@@ -1,0 +1,79 @@
+import { sha256Schema, type ChangeEntry, type TypedRecord, type WrittenRecord } from '@hei/shared';
+import type { Database } from '../database/database.types';
+import { JSON_LIST, selectValue } from '../database/sql';
+import type { Register, Transaction } from '../register';
+import { refreshCaches } from '../schedule/refresh-caches';
+import { findRecord } from '../store/read-records';
+import { storeRecords } from '../store/store-records';
+import { removeEntries, setRejection } from './change-log';
+import { keyOf, releaseHeldBack } from './held-back';
+import { removeFromPhotoQueue, setPhotoRejection } from './photo-queue';
+import { PULL_FROM_THE_START, updateSyncState } from './sync-state';
+
+const isPhoto = (id: string): boolean => sha256Schema.safeParse(id).success;
+const recordsOf = (entry: ChangeEntry): WrittenRecord[] => [entry, ...entry.carried];
+
+/** Puts a rejected change or photo back among those that wait. */
+export function retryChange(register: Register, id: string): Promise<void> {
+  return register.write(({ db }) =>
+    isPhoto(id) ? setPhotoRejection(db, id, null) : setRejection(db, Number(id), null),
+  );
+}
+
+/** The versions written by the unsent changes that this one was made on top of. */
+async function earlierUnsent(db: Database, records: readonly WrittenRecord[]): Promise<Map<string, TypedRecord>> {
+  const entries = await db.query<{ entry: string }>(
+    `SELECT entry FROM change_log WHERE version IN ${JSON_LIST} ORDER BY seq`,
+    [JSON.stringify(records.flatMap(({ payload }) => payload.lineage ?? []))],
+  );
+  const written = entries.flatMap(({ entry }) => recordsOf(JSON.parse(entry) as ChangeEntry));
+  return new Map(written.map((record) => [keyOf(record), record]));
+}
+
+async function forget(tx: Transaction, records: readonly TypedRecord[]): Promise<void> {
+  for (const { entity, payload } of records) {
+    await tx.db.query(`DELETE FROM ${entity} WHERE id = ?`, [payload.id]);
+    await tx.db.query('DELETE FROM photo_queue WHERE owner = ?', [payload.id]);
+  }
+  await refreshCaches(
+    tx,
+    records.map(({ entity, payload }) => ({ entity, payload: { ...payload, deleted: true } }) as TypedRecord),
+  );
+}
+
+async function undoEntry(tx: Transaction, entry: ChangeEntry): Promise<void> {
+  const earlier = await earlierUnsent(tx.db, recordsOf(entry));
+  const putBack: TypedRecord[] = [];
+  const unmatched: WrittenRecord[] = [];
+  for (const record of recordsOf(entry)) {
+    const stored = await findRecord(tx.db, record.entity, record.payload.id);
+    // A later change has written the record, and stands. Other inspections may share the wording.
+    if (stored?.version !== record.payload.version || record.entity === 'checklist') continue;
+    const before = earlier.get(keyOf(record));
+    if (before) putBack.push(before);
+    else unmatched.push(record);
+  }
+  await storeRecords(tx, putBack);
+
+  const fromBackend = await releaseHeldBack(tx.db);
+  await storeRecords(tx, fromBackend);
+  const replaced = new Set(fromBackend.map(keyOf));
+  const left = unmatched.filter((record) => !replaced.has(keyOf(record)));
+  const isNew = ({ payload }: WrittenRecord): boolean => payload.version === entry.id && !payload.lineage;
+  await forget(tx, left.filter(isNew));
+  // A request that was refused whole brought no versions back, so they have to be pulled.
+  if (!left.every(isNew)) await updateSyncState(tx.db, PULL_FROM_THE_START);
+}
+
+/** Gives up a rejected change: what it added goes, and what it edited returns to the backend's version. */
+export function discardChange(register: Register, id: string): Promise<void> {
+  return register.write(async (tx) => {
+    if (isPhoto(id)) return removeFromPhotoQueue(tx.db, id);
+    const json = await selectValue<string>(tx.db, 'SELECT entry FROM change_log WHERE seq = ? AND reason IS NOT NULL', [
+      Number(id),
+    ]);
+    if (json === undefined) return;
+    await removeEntries(tx.db, [Number(id)]);
+    await undoEntry(tx, JSON.parse(json) as ChangeEntry);
+  });
+}

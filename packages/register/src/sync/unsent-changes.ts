@@ -1,0 +1,64 @@
+import { t, type ChangeEntry, type Inspection, type Instant } from '@hei/shared';
+import type { Database } from '../database/database.types';
+import { PAGE_SIZE, pageOf, type Page } from '../queries/paging';
+import type { Register } from '../register';
+import { recordLabel } from './record-labels';
+
+export interface ChangeSummary {
+  /** For `retryChange` and `discardChange`. */
+  id: string;
+  /** Such as "Inspection of M-101 added". */
+  label: string;
+  author: string;
+  createdAt: Instant;
+  /** Why the backend rejected it. */
+  reason?: string;
+}
+
+interface Row {
+  id: string;
+  kind: 'own' | 'resent' | 'photo';
+  reason: string | null;
+  /** An entry without the records that it carries, or a photo's inspection. */
+  doc: string;
+}
+
+const EDITS = { inspection: 'voided', fault: 'closed', cycle: 'cancelled', conflict: 'settled' } as const;
+
+const ENTRIES = `SELECT CAST(seq AS TEXT) AS id, iif(resentId IS NULL, 'own', 'resent') AS kind, reason,
+  json_remove(entry, '$.carried') AS doc FROM change_log`;
+const PHOTOS = `SELECT hash, 'photo', reason, doc FROM photo_queue JOIN inspection ON inspection.id = owner`;
+
+async function summariseRow(db: Database, { id, kind, reason, doc }: Row): Promise<ChangeSummary> {
+  const shared = { id, reason: reason ?? undefined };
+  if (kind === 'photo') {
+    const payload = JSON.parse(doc) as Inspection;
+    const label = t('changes.photo', { record: await recordLabel(db, { entity: 'inspection', payload }) });
+    return { ...shared, label, author: payload.inspector, createdAt: payload.createdAt };
+  }
+  const entry = JSON.parse(doc) as ChangeEntry;
+  const edit = entry.op === 'delete' ? 'deleted' : (EDITS[entry.entity as keyof typeof EDITS] ?? 'changed');
+  const action = kind === 'resent' ? kind : entry.baseVersion === null ? 'added' : edit;
+  const label = t(`changes.action.${action}`, { record: await recordLabel(db, entry) });
+  return { ...shared, label, author: entry.payload.updatedBy, createdAt: entry.createdAt };
+}
+
+function listRows(register: Register, query: string, offset: number): Promise<Page<ChangeSummary>> {
+  return register.read(async ({ db }) => {
+    const summaries: ChangeSummary[] = [];
+    for (const row of await db.query<Row>(`${query} LIMIT ? OFFSET ?`, [PAGE_SIZE + 1, offset])) {
+      summaries.push(await summariseRow(db, row));
+    }
+    return pageOf(summaries, offset);
+  });
+}
+
+/** In the order in which they will be sent. */
+export function listWaitingChanges(register: Register, offset = 0): Promise<Page<ChangeSummary>> {
+  return listRows(register, `${ENTRIES} WHERE reason IS NULL ORDER BY seq`, offset);
+}
+
+/** Changes, oldest first, and then photos. */
+export function listRejectedChanges(register: Register, offset = 0): Promise<Page<ChangeSummary>> {
+  return listRows(register, `${ENTRIES} WHERE reason IS NOT NULL UNION ALL ${PHOTOS} WHERE reason IS NOT NULL`, offset);
+}

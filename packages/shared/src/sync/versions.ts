@@ -1,0 +1,23 @@
+import { MAX_LINEAGE } from '../types/fields';
+import { ENVELOPE_FIELDS } from '../types/inputs.types';
+import type { Entity, Envelope } from '../types/records.types';
+import { changedFields } from '../utils/changed-fields';
+
+/** Names a record among those of every entity. */
+export function recordKey(entity: Entity, id: string): string {
+  return `${entity}/${id}`;
+}
+
+/** The lineage of the version that follows this one. */
+export function lineageAfter({ lineage = [], version }: Envelope): string[] {
+  return [...lineage, version].slice(-MAX_LINEAGE);
+}
+
+/** What a person would see as different in `to`: not who wrote it, or when. A cleared field is `undefined`. */
+export function differences(from: object, to: object): Record<string, unknown> {
+  return Object.fromEntries(
+    Object.entries(changedFields(from, to)).filter(
+      ([field]) => field === 'deleted' || !ENVELOPE_FIELDS.includes(field),
+    ),
+  );
+}
