@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
-import { Text } from 'react-native';
-import { t } from '@hei/shared';
+import { ModeGate } from './navigation/ModeGate';
+import { ModeProvider } from './providers/ModeProvider';
+import { UiProvider } from './providers/UiProvider';
 
 export function App(): ReactElement {
-  return <Text>{t('common.appName')}</Text>;
+  return (
+    <ModeProvider>
+      <UiProvider>
+        <ModeGate />
+      </UiProvider>
+    </ModeProvider>
+  );
 }

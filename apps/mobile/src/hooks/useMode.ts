@@ -1,14 +1,13 @@
-import { useCallback, useContext, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import type { ModeMachine } from '../mode/mode-machine';
 import type { ConfigPatch, ModeState } from '../mode/mode.types';
 import type { AppConfig } from '../platform/flags';
 import type { SecretStore } from '../platform/secrets.types';
 import { ModeContext } from '../providers/ModeProvider';
+import { useProvided } from './useProvided';
 
 export function useModeMachine(): ModeMachine {
-  const machine = useContext(ModeContext);
-  if (!machine) throw new Error('useModeMachine needs a ModeProvider above it');
-  return machine;
+  return useProvided(ModeContext, 'ModeProvider');
 }
 
 export function useModeState(): ModeState {

@@ -1,17 +1,14 @@
 import { openRegister, setAuthor, type Register } from '@hei/register';
 import { Refusal, t } from '@hei/shared';
 import type { AppConfig, Mode } from '../platform/flags';
+import { messageOf } from './message-of';
 import type { Account, Blocker, ConfigPatch, ModePlatform, ModeState } from './mode.types';
-import { checkPin, nextTryAt, savePin } from './pin';
+import { checkPin, LOCK_AFTER_MS, nextTryAt, savePin } from './pin';
 import { beginStay, type Stay } from './stay';
 import { eraseSecrets, wipe } from './wipe';
 
 type Phase = ModeState['phase'];
 type StateIn<Allowed extends Phase> = Extract<ModeState, { phase: Allowed }>;
-
-function messageOf(error: unknown): string {
-  return error instanceof Error ? error.message : String(error);
-}
 
 /**
  * Which mode the app is in, and every way into and out of one. Moves run one at a time, and a move that the current
@@ -25,6 +22,7 @@ export class ModeMachine {
   private queue: Promise<unknown> = Promise.resolve();
   private register?: Register;
   private claimed = false;
+  private leftAt?: number;
 
   constructor(platform: ModePlatform) {
     this.platform = platform;
@@ -77,9 +75,15 @@ export class ModeMachine {
       else await this.open(state.config).catch((error) => this.blockOpening(error));
     });
 
-  /** Takes effect at once, so that no frame of the register is drawn on the way back from the background. */
-  lock = (): void => {
-    if (this.state.phase === 'open' && this.state.config.mode === 'single') this.enter({ ...this.state, covered: true });
+  /** Skips the queue, so that the lock is up as the app comes back into view. */
+  setInForeground = (isInForeground: boolean): void => {
+    const now = this.platform.clock();
+    const awayMs = now - (this.leftAt ?? now);
+    this.leftAt = isInForeground ? undefined : (this.leftAt ?? now);
+    const { state } = this;
+    // A negative time means that the clock was put back.
+    if (state.phase === 'open' && state.config.mode === 'single' && (awayMs >= LOCK_AFTER_MS || awayMs < 0))
+      this.enter({ ...state, covered: true });
   };
 
   nextPinTryAt = (): Promise<number> => nextTryAt(this.platform);

@@ -4,6 +4,8 @@ import { parseOrRefuse, Refusal, t } from '@hei/shared';
 import type { ModePlatform } from './mode.types';
 
 export const PIN_LENGTH = { min: 4, max: 12 };
+/** Long enough to pocket the phone between two items. */
+export const LOCK_AFTER_MS = 5 * 60_000;
 const FREE_TRIES = 5;
 const FIRST_WAIT_MS = 30_000;
 const LONGEST_WAIT_MS = 3_600_000;
@@ -67,6 +69,8 @@ function refuse(code: string, message: string): never {
 /** Resolves only for the right PIN, outside a wait. */
 export async function checkPin(platform: PinPlatform, pin: string): Promise<void> {
   const { secrets, clock } = platform;
+  // A slip that cannot be a PIN costs no try.
+  parseOrRefuse(pinSchema, pin);
   const tries = await readTries(platform);
   if (clock() < nextTryAfter(tries)) refuse('pin-wait', t('pin.mustWait'));
   const json = (await secrets.get('pin')) ?? refuse('pin-lost', t('modes.blocked.pin-lost.title'));

@@ -2,10 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 import type { Erasable } from './erasable.types';
 
+export const MODES = ['evaluation', 'single', 'sync'] as const;
+
 const CONFIG_KEY = 'appConfig';
 
 const appConfigSchema = z.object({
-  mode: z.enum(['evaluation', 'single', 'sync']),
+  mode: z.enum(MODES),
   /** Missing in Synchronised mode until the first sign-in is complete. */
   backendUrl: z.string().optional(),
   userId: z.string().optional(),

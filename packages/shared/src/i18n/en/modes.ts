@@ -14,13 +14,11 @@ export const modes = {
     single: 'Creating your register…',
     sync: 'Creating your register…',
   },
-  opening: 'Opening the register…',
   evaluationMarker: 'Evaluation · sample data, not a real register',
   otherTab: {
     title: 'Open in another tab',
     body: 'The register can be open in only one tab or window at a time. Carry on there, or close it and this one will open by itself.',
   },
-  tryAgain: 'Try again',
   blocked: {
     'newer-database': {
       title: 'Update the app',

@@ -4,8 +4,6 @@ export const pin = {
   label: 'PIN',
   hint: '{{min}} to {{max}} digits',
   repeat: 'Repeat PIN',
-  name: 'Your name (optional)',
-  nameHint: 'Recorded on your inspections and edits',
   create: 'Create PIN',
   badForm: 'Use {{min}} to {{max}} digits, and nothing else.',
   mismatch: 'The two PINs are not the same.',

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useModeState } from '../hooks/useMode';
+import { BlockedScreen } from '../screens/mode/BlockedScreen';
+import { BusyScreen } from '../screens/mode/BusyScreen';
+import { ModeSelectScreen } from '../screens/mode/ModeSelectScreen';
+import { OtherTabScreen } from '../screens/mode/OtherTabScreen';
+import { CreatePinScreen } from '../screens/pin/CreatePinScreen';
+import { LockCover } from '../screens/pin/LockCover';
+import { UnlockScreen } from '../screens/pin/UnlockScreen';
+import { OpenApp } from './OpenApp';
+
+/** These screens have no address, and the navigator exists only once past them, so no link or Back skips one. */
+export function ModeGate(): ReactElement {
+  const { t } = useTranslation();
+  const state = useModeState();
+  switch (state.phase) {
+    case 'starting':
+      return <BusyScreen />;
+    case 'in-another-tab':
+      return <OtherTabScreen />;
+    case 'choosing':
+      return <ModeSelectScreen setUpError={state.setUpError} />;
+    case 'creating-pin':
+      return <CreatePinScreen />;
+    case 'signed-out':
+      return <BusyScreen />;
+    case 'setting-up':
+      return <BusyScreen message={t(`modes.settingUp.${state.mode}`)} />;
+    case 'locked':
+      return <UnlockScreen />;
+    case 'open':
+      return (
+        <LockCover covered={state.covered}>
+          <OpenApp register={state.register} />
+        </LockCover>
+      );
+    case 'resetting':
+      return <BusyScreen message={t('reset.erasing')} />;
+    case 'blocked':
+      return <BlockedScreen blocker={state.blocker} detail={state.detail} />;
+  }
+}

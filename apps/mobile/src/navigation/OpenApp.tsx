@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import type { Register } from '@hei/register';
+import { ConfirmProvider } from '../providers/ConfirmProvider';
+import { RegisterProvider } from '../providers/RegisterProvider';
+import { EvaluationMarker } from '../screens/mode/EvaluationMarker';
+import { RootNavigator } from './RootNavigator';
+
+/** Everything that lives as long as a register is open. It asks its own questions, so the lock hides them too. */
+export function OpenApp({ register }: { register: Register }): ReactElement {
+  return (
+    <RegisterProvider register={register}>
+      <ConfirmProvider>
+        <RootNavigator banner={<EvaluationMarker />} />
+      </ConfirmProvider>
+    </RegisterProvider>
+  );
+}
