@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { Surface } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCovered } from '../hooks/useCovered';
 import { RADIUS, SPACE, useTheme } from '../theme';
 import { KeyboardSafe } from './KeyboardSafe';
 import { Row } from './Layout';
@@ -20,9 +21,11 @@ interface Props {
 /** Open for as long as it is rendered. Paper's own dialog would not hold the keyboard's focus, so a Modal does. */
 export function Dialog({ title, onDismiss, actions, children, testID }: Props): ReactElement {
   const { colors } = useTheme();
+  const isCovered = useCovered();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
+      visible={!isCovered}
       transparent
       statusBarTranslucent
       aria-label={title}

@@ -106,7 +106,10 @@ export class ModeMachine {
   /** Rejects, with nothing changed, if the order to wipe cannot be recorded. */
   reset = (): Promise<void> => this.move(['open', 'locked', 'blocked'], () => this.orderWipe());
 
-  private move<Allowed extends Phase>(from: Allowed[], work: (state: StateIn<Allowed>) => Promise<void>): Promise<void> {
+  private move<Allowed extends Phase>(
+    from: Allowed[],
+    work: (state: StateIn<Allowed>) => Promise<void>,
+  ): Promise<void> {
     const isAllowed = (state: ModeState): state is StateIn<Allowed> => (from as Phase[]).includes(state.phase);
     // Checked now as well, because work that the wipe is waiting for must not queue behind it.
     if (!isAllowed(this.state)) return Promise.resolve();

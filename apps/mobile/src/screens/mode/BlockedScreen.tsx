@@ -25,7 +25,13 @@ export function BlockedScreen({ blocker, detail }: { blocker: Blocker; detail: s
       {detail !== '' && <Callout tone="neutral" title={t('modes.cause')} message={detail} />}
       <Button icon="refresh" label={t('common.retry')} testID="try-again" onPress={tryAgain} />
       {blocker !== 'wipe-failed' && (
-        <Button variant="plain" tone="fail" label={t('reset.title')} testID="open-reset" onPress={() => setResetting(true)} />
+        <Button
+          variant="plain"
+          tone="fail"
+          label={t('reset.title')}
+          testID="open-reset"
+          onPress={() => setResetting(true)}
+        />
       )}
     </CentredCard>
   );

@@ -36,7 +36,13 @@ export function CreatePinScreen(): ReactElement {
 
   return (
     <CentredCard icon="keypad-outline" title={t('pin.createTitle')} subtitle={t('pin.createBody')}>
-      <PinField autoFocus label={t('pin.label')} hint={t('pin.hint', PIN_LENGTH)} testID="new-pin" {...field('newPin')} />
+      <PinField
+        autoFocus
+        label={t('pin.label')}
+        hint={t('pin.hint', PIN_LENGTH)}
+        testID="new-pin"
+        {...field('newPin')}
+      />
       <PinField label={t('pin.repeat')} testID="repeat-pin" {...field('repeatPin')} />
       <TextField
         optional

@@ -1,6 +1,7 @@
 export const pin = {
   createTitle: 'Create a PIN',
-  createBody: 'It locks the register on this device. A forgotten PIN cannot be recovered, so save backups from Settings.',
+  createBody:
+    'It locks the register on this device. A forgotten PIN cannot be recovered, so save backups from Settings.',
   label: 'PIN',
   hint: '{{min}} to {{max}} digits',
   repeat: 'Repeat PIN',
