@@ -1,15 +1,26 @@
 import type { ExpoConfig } from 'expo/config';
 
+const BRAND_BLUE = '#1565C0';
+
 const config: ExpoConfig = {
   name: 'Ex Inspection',
   slug: 'hazardous-equipment-inspection',
   scheme: 'hazardous-equipment-inspection',
   version: '1.0.0',
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: 'app.hazardousequipmentinspection', supportsTablet: true },
-  android: { package: 'app.hazardousequipmentinspection' },
-  web: { bundler: 'metro', output: 'single' },
+  android: {
+    package: 'app.hazardousequipmentinspection',
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: BRAND_BLUE,
+    },
+  },
+  web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   plugins: [
+    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 160, backgroundColor: BRAND_BLUE }],
     [
       'react-native-nfc-manager',
       {
