@@ -21,5 +21,7 @@ function hashSources(): string {
 const sources = hashSources();
 if (!existsSync(OUTPUT) || !existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
   if (!expoExport('--platform', 'web', '--output-dir', OUTPUT)) process.exit(1);
+  const { buildServiceWorker } = await import('./build-service-worker');
+  await buildServiceWorker(OUTPUT);
   writeFileSync(STAMP, sources);
 }

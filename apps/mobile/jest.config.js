@@ -1,5 +1,15 @@
 /** Packages that ship only ES modules or uncompiled React Native source. */
-const COMPILED = ['react-native', '@react-native', 'expo', '@expo', '@react-navigation', 'standard-navigation', '@sentry', '@shopify', '@noble'];
+const COMPILED = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@sentry',
+  '@shopify',
+  '@noble',
+];
 
 function project(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
@@ -12,7 +22,12 @@ function project(platform) {
       // Named, because Babel would not find the app's configuration for the packages outside its folder.
       '\\.[jt]sx?$': [
         'babel-jest',
-        { configFile: `${__dirname}/babel.config.js`, caller: { name: 'metro', bundler: 'jest', platform } },
+        {
+          configFile: `${__dirname}/babel.config.js`,
+          caller: { name: 'metro', bundler: 'jest', platform },
+          // Jest runs CommonJS, which has no import().
+          plugins: ['@babel/plugin-transform-dynamic-import'],
+        },
       ],
     },
     transformIgnorePatterns: [`/node_modules/(?!${COMPILED.join('|')})`],

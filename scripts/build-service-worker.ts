@@ -1,0 +1,25 @@
+import { join } from 'node:path';
+import { generateSW } from 'workbox-build';
+
+/** Addresses that the backend answers itself, even when typed into the address bar. `/sync` alone is a screen. */
+const BACKEND_ROUTES = [/^\/(auth|sync|photos)\/./, /^\/(health|provision|openapi\.json)\b/];
+
+/** Precaches every file of the web build, and caches nothing else. */
+export async function buildServiceWorker(directory: string): Promise<void> {
+  const { warnings } = await generateSW({
+    globDirectory: directory,
+    globPatterns: ['**/*'],
+    // The default would drop the fonts and the wasm, which Metro files under node_modules.
+    globIgnores: ['metadata.json'],
+    maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
+    swDest: join(directory, 'sw.js'),
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: BACKEND_ROUTES,
+    // The first visit is served from the cache at once. A later version waits: see platform/launch.web.ts.
+    clientsClaim: true,
+    skipWaiting: false,
+  });
+  if (warnings.length > 0) throw new Error(`The app would not work offline: ${warnings.join(' ')}`);
+}
