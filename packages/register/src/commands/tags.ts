@@ -7,13 +7,23 @@ import { edited } from '../store/edits';
 import { requireLive } from '../store/read-records';
 import { planEquipmentUpdate } from './equipment';
 
-/** The code of a refusal that is a question: ask, then link again with its problems as `agreed`. */
-export const LINK_QUESTION = 'link-question';
+/** A refusal that is a question: ask, then link again with these as `agreed`. */
+interface LinkQuestion extends Problem {
+  code: 'moves-tag' | 'replaces-tag';
+}
 
-function linkQuestions({ tagNo, rfidUid }: Equipment, removedHolders: readonly ScheduleRow[]): Problem[] {
-  const messages: string[] = removedHolders.map((holder) => t('scan.link.movesTag', { from: holder.tagNo, to: tagNo }));
-  if (rfidUid) messages.push(t('scan.link.replacesTag', { tagNo, uid: formatUid(rfidUid) }));
-  return messages.map((message) => ({ code: LINK_QUESTION, message }));
+export function isLinkQuestion(problem: Problem): problem is LinkQuestion {
+  return problem.code === 'moves-tag' || problem.code === 'replaces-tag';
+}
+
+function linkQuestions({ tagNo, rfidUid }: Equipment, removedHolders: readonly ScheduleRow[]): LinkQuestion[] {
+  const questions = removedHolders.map((holder): LinkQuestion => ({
+    code: 'moves-tag',
+    message: t('scan.link.moves-tag.message', { from: holder.tagNo, to: tagNo }),
+  }));
+  if (!rfidUid) return questions;
+  const message = t('scan.link.replaces-tag.message', { tagNo, uid: formatUid(rfidUid) });
+  return [...questions, { code: 'replaces-tag', message }];
 }
 
 /**

@@ -58,8 +58,13 @@ export class ScanMachine {
     this.reconsider();
   }
 
-  scan(): void {
+  /** Lets the last tag count again, as after an Undo. */
+  forgetLastTag(): void {
     this.lastUid = undefined;
+  }
+
+  scan(): void {
+    this.forgetLastTag();
     if (this.nfc && !this.session) this.arm();
   }
 

@@ -1,0 +1,48 @@
+import { getEquipmentDetail } from '@hei/register';
+import type { Equipment } from '@hei/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryScreen, Screen } from '../../components';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useRegisterQuery } from '../../hooks/useRegisterQuery';
+import type { RouteProps } from '../../navigation/routes.types';
+import { showToast } from '../../platform/toast';
+import { LinkRefusal } from './LinkRefusal';
+import { ReaderPanel } from './ReaderPanel';
+import { useLinkTag } from './useLinkTag';
+import { useTagReader } from './useTagReader';
+
+function LinkTag({ equipment: { id, tagNo, description, rfidUid } }: { equipment: Equipment }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { link, problems } = useLinkTag();
+  const reader = useTagReader({
+    prompt: t('scan.promptFor', { tagNo }),
+    async onTag({ uid, isScan }) {
+      if ((await link(id, uid)) !== 'linked') return;
+      showToast(t('scan.link.done', { tagNo }));
+      navigation.popTo('EquipmentDetail', { equipmentId: id, scanned: isScan });
+    },
+  });
+  return (
+    <Screen
+      title={t(rfidUid ? 'scan.card.replace' : 'scan.card.link')}
+      subtitle={[tagNo, description].filter(Boolean).join(' · ')}
+      scrollRef={reader.scrollRef}
+    >
+      <ReaderPanel reader={reader} submitLabel={t('scan.entry.link')}>
+        <LinkRefusal problems={problems} />
+      </ReaderPanel>
+    </Screen>
+  );
+}
+
+export function LinkTagScreen({ route }: RouteProps<'LinkTag'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useRegisterQuery(getEquipmentDetail, route.params.equipmentId);
+  return (
+    <QueryScreen title={t('scan.card.link')} query={query}>
+      {({ equipment }) => <LinkTag equipment={equipment} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,141 @@
+import { getTaggingRound, type TaggingRound } from '@hei/register';
+import type { Equipment } from '@hei/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Callout, Card, Columns, EmptyState, ProgressBar, QueryScreen, Screen, Stack, Text } from '../../components';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useSteadyQuery } from '../../hooks/useRegisterQuery';
+import type { RouteProps } from '../../navigation/routes.types';
+import { LinkRefusal } from './LinkRefusal';
+import { ReaderPanel } from './ReaderPanel';
+import { RoundAreaList } from './RoundAreaList';
+import { useLinkTag } from './useLinkTag';
+import { useRoundSteps, type RoundSteps } from './useRoundSteps';
+import { useTagReader } from './useTagReader';
+
+interface Props {
+  round: TaggingRound;
+  steps: RoundSteps;
+}
+
+function Progress({ round: { inService, untagged }, steps: { last } }: Props): ReactElement {
+  const { t } = useTranslation();
+  const counts = { done: inService - untagged, total: inService };
+  return (
+    <>
+      <ProgressBar label={t('scan.round.progress', counts)} {...counts} testID="round-progress" />
+      {last && (
+        <Callout
+          alert
+          tone={last.uid ? 'pass' : 'neutral'}
+          title={t(last.uid ? 'scan.link.done' : 'scan.round.skipped', { tagNo: last.equipment.tagNo })}
+        />
+      )}
+    </>
+  );
+}
+
+function UndoButton({ steps, onUndone }: { steps: RoundSteps; onUndone?(): void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Button
+      variant="outlined"
+      icon="arrow-undo"
+      label={t('scan.round.undo')}
+      disabled={!steps.last}
+      testID="round-undo"
+      onPress={() => steps.undo().then(onUndone)}
+    />
+  );
+}
+
+function NextItem({ round, steps, equipment }: Props & { equipment: Equipment }): ReactElement {
+  const { t } = useTranslation();
+  const { link, problems, clearProblems } = useLinkTag();
+  const reader = useTagReader({
+    prompt: t('scan.promptFor', { tagNo: equipment.tagNo }),
+    isContinuous: true,
+    async onTag({ uid }) {
+      const outcome = await link(equipment.id, uid);
+      if (outcome === 'linked') steps.add({ equipment, uid });
+      if (outcome === 'declined') reader.nextTurn();
+    },
+  });
+
+  function startAfresh(): void {
+    clearProblems();
+    reader.nextTurn();
+  }
+
+  function skip(): void {
+    steps.add({ equipment });
+    startAfresh();
+  }
+
+  return (
+    <Screen
+      title={t('scan.round.title')}
+      subtitle={round.area.name}
+      scrollRef={reader.scrollRef}
+      footer={
+        <Columns minWidth={120}>
+          <UndoButton steps={steps} onUndone={startAfresh} />
+          <Button variant="outlined" icon="play-skip-forward" label={t('scan.round.skip')} testID="round-skip" onPress={skip} />
+        </Columns>
+      }
+    >
+      <Progress round={round} steps={steps} />
+      <Card aria-live="polite">
+        <Stack gap="xs">
+          <Text variant="label" tone="secondary">
+            {t('scan.round.next')}
+          </Text>
+          <Text variant="count" testID="round-next">
+            {equipment.tagNo}
+          </Text>
+          {equipment.description !== '' && <Text>{equipment.description}</Text>}
+        </Stack>
+      </Card>
+      <ReaderPanel reader={reader} submitLabel={t('scan.entry.link')}>
+        <LinkRefusal problems={problems} />
+      </ReaderPanel>
+    </Screen>
+  );
+}
+
+function Finished({ round, steps }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const count = round.untagged;
+  return (
+    <Screen title={t('scan.round.title')} subtitle={round.area.name} footer={<UndoButton steps={steps} />}>
+      <Progress round={round} steps={steps} />
+      <EmptyState
+        icon={count > 0 ? 'play-skip-forward' : 'checkmark-done'}
+        tone={count > 0 ? 'warning' : 'pass'}
+        title={count > 0 ? t('scan.round.leftOver', { count }) : t('scan.round.complete')}
+      >
+        {count > 0 && <Button label={t('scan.round.revisit', { count })} onPress={steps.revisitSkipped} />}
+        <Button variant="outlined" label={t('scan.round.otherArea')} onPress={() => navigation.replace('TaggingRound')} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+function Round({ areaId }: { areaId: string }): ReactElement {
+  const { t } = useTranslation();
+  const steps = useRoundSteps();
+  const query = useSteadyQuery(getTaggingRound, areaId, steps.skippedIds);
+  return (
+    <QueryScreen title={t('scan.round.title')} query={query}>
+      {(round) =>
+        round.next ? <NextItem round={round} steps={steps} equipment={round.next.equipment} /> : <Finished round={round} steps={steps} />
+      }
+    </QueryScreen>
+  );
+}
+
+export function TaggingRoundScreen({ route }: RouteProps<'TaggingRound'>): ReactElement {
+  const areaId = route.params?.areaId;
+  return areaId ? <Round key={areaId} areaId={areaId} /> : <RoundAreaList />;
+}

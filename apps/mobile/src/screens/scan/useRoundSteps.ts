@@ -1,0 +1,38 @@
+import { unlinkTag } from '@hei/register';
+import type { Equipment } from '@hei/shared';
+import { useState } from 'react';
+import { useCommand } from '../../hooks/useCommand';
+
+export interface RoundStep {
+  equipment: Equipment;
+  /** Absent if the item was skipped. */
+  uid?: string;
+}
+
+export interface RoundSteps {
+  last: RoundStep | undefined;
+  skippedIds: string[];
+  add(step: RoundStep): void;
+  /** Takes back the last link or skip, and can be repeated back to the start of the round. */
+  undo(): Promise<void>;
+  revisitSkipped(): void;
+}
+
+/** What was done in this round. The links themselves are already in the register. */
+export function useRoundSteps(): RoundSteps {
+  const [steps, setSteps] = useState<RoundStep[]>([]);
+  const { run } = useCommand();
+  const last = steps.at(-1);
+  return {
+    last,
+    skippedIds: steps.filter(({ uid }) => !uid).map(({ equipment }) => equipment.id),
+    add: (step) => setSteps((earlier) => [...earlier, step]),
+    async undo() {
+      if (!last) return;
+      const { equipment, uid } = last;
+      if (uid && !(await run((register) => unlinkTag(register, equipment.id, uid))).ok) return;
+      setSteps((all) => all.filter((step) => step !== last));
+    },
+    revisitSkipped: () => setSteps((all) => all.filter(({ uid }) => uid)),
+  };
+}
