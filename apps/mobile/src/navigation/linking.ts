@@ -28,7 +28,7 @@ export const STACK_PATHS: Record<StackName, string | PathConfig<object>> = {
   Inspection: 'inspections/:inspectionId',
   Fault: 'faults/:faultId',
   Scan: 'scan',
-  AssignTag: 'scan/assign/:uid',
+  AssignTag: { path: 'scan/assign/:uid', parse: NEVER_SCANNED },
   TaggingRound: 'scan/round',
   Reports: 'reports',
   Import: 'import',

@@ -21,7 +21,7 @@ export type StackParams = {
   Inspection: { inspectionId: string; submitted?: boolean };
   Fault: { faultId: string };
   Scan: undefined;
-  AssignTag: { uid: string };
+  AssignTag: { uid: string; scanned?: boolean };
   LinkTag: { equipmentId: string };
   TaggingRound: { areaId?: string } | undefined;
   Reports: undefined;

@@ -6,6 +6,10 @@ import type { RouteProps, StackName, TabName } from './routes.types';
 // Lots, inspections and faults
 
 // Tags
+import { AssignTagScreen } from '../screens/scan/AssignTagScreen';
+import { LinkTagScreen } from '../screens/scan/LinkTagScreen';
+import { ScanScreen } from '../screens/scan/ScanScreen';
+import { TaggingRoundScreen } from '../screens/scan/TaggingRoundScreen';
 
 // Reports and import
 
@@ -24,6 +28,10 @@ export const SCREENS: Partial<Screens> = {
   // Lots, inspections and faults
 
   // Tags
+  Scan: ScanScreen,
+  AssignTag: AssignTagScreen,
+  LinkTag: LinkTagScreen,
+  TaggingRound: TaggingRoundScreen,
 
   // Reports and import
 

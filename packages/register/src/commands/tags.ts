@@ -4,7 +4,7 @@ import type { Register } from '../register';
 import type { ScheduleRow } from '../schedule/schedule-rows';
 import { commit } from '../store/commit';
 import { edited } from '../store/edits';
-import { requireLive } from '../store/read-records';
+import { requireLive, requireRecord } from '../store/read-records';
 import { planEquipmentUpdate } from './equipment';
 
 /** A refusal that is a question: ask, then link again with these as `agreed`. */
@@ -59,7 +59,8 @@ export function linkTag(
 /** Takes off this tag and no other, so that a late Undo cannot remove one that a sync has brought since. */
 export function unlinkTag(register: Register, equipmentId: string, uid: string): Promise<void> {
   return register.write(async (tx) => {
-    const { rfidUid } = await requireLive(tx.db, 'equipment', equipmentId);
-    if (rfidUid === uid) await commit(tx, [await planEquipmentUpdate(tx, equipmentId, { rfidUid: undefined })]);
+    const { rfidUid, deleted } = await requireRecord(tx.db, 'equipment', equipmentId);
+    if (rfidUid === uid && !deleted)
+      await commit(tx, [await planEquipmentUpdate(tx, equipmentId, { rfidUid: undefined })]);
   });
 }
