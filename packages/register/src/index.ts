@@ -51,3 +51,7 @@ export * from './sync/sync-loop';
 export type * from './sync/sync.types';
 export * from './sync/syncer';
 export { listRejectedChanges, listWaitingChanges, type ChangeSummary } from './sync/unsent-changes';
+export type { BackupJob, BackupProgress, BackupSummary, CheckedBackup } from './backup/backup.types';
+export * from './backup/check-backup';
+export { getRestoreObstacle, restoreBackup, type RestoredBackup } from './backup/restore-backup';
+export { saveBackup, type SavedBackup } from './backup/save-backup';

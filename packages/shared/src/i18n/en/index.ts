@@ -1,5 +1,6 @@
 export { access } from './access';
 export { changes } from './changes';
+export { backup } from './backup';
 export { common } from './common';
 export { importing } from './importing';
 export { lotRules } from './lot-rules';

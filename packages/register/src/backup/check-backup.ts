@@ -1,0 +1,49 @@
+import { ENTITIES, RECORD_SCHEMAS, Refusal, t, type Entity } from '@hei/shared';
+import { z } from 'zod';
+import type { BackupFile, BackupJob, BackupSummary, CheckedBackup } from './backup.types';
+import { aboutSchema, endSchema, entityOf, FIRST_LABEL, jsonOf, photoHashOf } from './frame-contents';
+import { LAST_LABEL, readFrames, type Frame } from './frames';
+import { refusal, report } from './refusals';
+
+function parse<Output>(schema: z.ZodType<Output>, frame: Frame): Output {
+  const result = schema.safeParse(jsonOf(frame));
+  if (!result.success) throw refusal('damaged');
+  return result.data;
+}
+
+function countLiveRecords(entity: Entity, frame: Frame): number {
+  let live = 0;
+  for (const record of parse(z.array(z.unknown()), frame)) {
+    const { data, error } = RECORD_SCHEMAS[entity].safeParse(record);
+    if (error) {
+      const field = error.issues[0]?.path.join('.') || 'id';
+      throw new Refusal([{ code: 'invalid', message: t('backup.refusals.invalid', { entity, field }) }]);
+    }
+    if (!data.deleted) live += 1;
+  }
+  return live;
+}
+
+/** Reads the whole file and checks every byte and record. It has no register, so a refusal can change nothing. */
+export async function checkBackup(file: BackupFile, job: BackupJob = {}): Promise<CheckedBackup> {
+  const counts = Object.fromEntries(ENTITIES.map((entity) => [entity, 0])) as BackupSummary['counts'];
+  let about: z.infer<typeof aboutSchema> | undefined;
+  let end: z.infer<typeof endSchema> | undefined;
+  let photos = 0;
+  const checksums: number[] = [];
+
+  for await (const frame of readFrames(file)) {
+    const entity = entityOf(frame);
+    if (entity) counts[entity] += countLiveRecords(entity, frame);
+    else if (photoHashOf(frame)) photos += 1;
+    else if (frame.label === FIRST_LABEL) about = parse(aboutSchema, frame);
+    else if (frame.label === LAST_LABEL) end = parse(endSchema, frame);
+    // Its checksum held, so it was written on purpose. Skipping it would lose data in silence.
+    else throw refusal('newer');
+    checksums.push(frame.checksum);
+    report(job, 'checking', frame.fraction);
+  }
+
+  if (!about || !end) throw refusal('damaged');
+  return { file, checksums, summary: { ...about, ...end, counts, photos } };
+}

@@ -1,0 +1,75 @@
+export const backup = {
+  title: 'Backup and restore',
+  evaluation: {
+    title: 'Nothing to back up',
+    message:
+      'Evaluation holds only sample data. To keep or restore a real register, change mode with App Reset in Settings.',
+  },
+  steps: {
+    records: 'Saving records',
+    photos: 'Saving photos',
+    checking: 'Checking the file',
+    restoring: 'Restoring',
+  },
+  percent: '{{percent}}% done',
+  keepOpen: 'Keep the app open. If it stops part-way, the register stays as it was.',
+  save: {
+    title: 'Back up',
+    about: 'One file with every record, its history and its photos. It holds no PIN, sign-in or unfinished inspection.',
+    care: 'The file is not encrypted. Keep it somewhere safe, away from this device.',
+    catchingUp:
+      'This device is still catching up with the backend, so a backup saved now holds only part of the register.',
+    action: 'Save a backup',
+    failed: 'No backup was saved',
+    done: 'Backup file made',
+    check: 'Check that {{name}} is where you saved it.',
+    incomplete: 'Backup file made, with photos missing',
+    notDownloaded_one:
+      '{{count}} photo is not on this device and could not be downloaded. Save again once the backend has it and can be reached.',
+    notDownloaded_other:
+      '{{count}} photos are not on this device and could not be downloaded. Save again once the backend has them and can be reached.',
+    lost_one: '{{count}} photo could not be found on this device.',
+    lost_other: '{{count}} photos could not be found on this device.',
+  },
+  restore: {
+    title: 'Restore',
+    about: 'The whole file is checked first, and you see what it holds before anything changes.',
+    choose: 'Choose a backup file',
+    failed: 'Nothing was restored',
+    savedAt: 'Saved',
+    savedBy: 'Saved by',
+    counts: { site: 'Sites', equipment: 'Equipment', lot: 'Lots', inspection: 'Inspections', fault: 'Faults' },
+    photos: 'Photos',
+    missingPhotos_one: '{{count}} photo is missing from this backup. Its inspection is complete otherwise.',
+    missingPhotos_other: '{{count}} photos are missing from this backup. Their inspections are complete otherwise.',
+    sharedTitle: 'This changes the shared register',
+    shared:
+      'These records will be uploaded and appear on every device, which cannot be undone. No newer record is replaced.',
+    action: 'Restore',
+    actionShared: 'Restore and upload',
+    done: 'Backup restored',
+    nothingNew: 'Nothing new in this backup',
+    restored_one: '{{count}} record was restored.',
+    restored_other: '{{count}} records were restored.',
+    known_one: '{{count}} record was already here, the same or newer.',
+    known_other: '{{count}} records were already here, the same or newer.',
+    disputed_one: '{{count}} record was edited in both. The later edit stays, and Sync will list the other for review.',
+    disputed_other:
+      '{{count}} records were edited in both. The later edits stay, and Sync will list the others for review.',
+    uploading: 'The upload carries on while the app is open and the backend can be reached.',
+    seeSync: 'Follow the upload',
+    seeHome: 'Open the register',
+  },
+  refusals: {
+    foreign: 'This is not an Ex Inspection backup. Choose a file that ends in .exbackup.',
+    newer: 'This backup was saved by a newer version of the app. Update the app, then try again.',
+    truncated: 'This backup is cut short, perhaps by an unfinished copy or download. Copy it again, or use another.',
+    damaged: 'This backup is damaged: its contents are not what was saved. Use another copy.',
+    invalid: 'This backup holds a record that this app cannot accept ({{entity}}, field {{field}}).',
+    changed: 'The file changed after it was checked. Choose it again.',
+    sample: 'Evaluation holds only sample data, which cannot be backed up or restored over.',
+    occupied:
+      'In Single Device mode a backup restores only into a register that has never held records. Use App Reset first.',
+    cancelled: 'Cancelled.',
+  },
+} as const;
