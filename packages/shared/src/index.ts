@@ -25,6 +25,8 @@ export * from './rules/sampling';
 export * from './rules/schedule';
 export * from './rules/suitability';
 export * from './rules/tag-uid';
+export * from './sync/mark';
+export * from './sync/merge-push';
 export * from './sync/versions';
 export * from './types/change.types';
 export * from './types/fields';

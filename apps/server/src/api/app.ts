@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import compress from '@fastify/compress';
-import { MAX_BODY_BYTES } from '@hei/shared';
+import { LONGEST_REQUEST_MS, MAX_BODY_BYTES } from '@hei/shared';
 import fastify, { LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { ServerContext } from '../services/context';
@@ -14,7 +14,9 @@ import { healthRoutes } from './health.routes';
 import { limitNesting, limitRate, refuseOldApps } from './limits';
 import { loggerOptions, logRequest, type LogStream } from './logging';
 import { describeApi } from './openapi';
+import { photoRoutes } from './photo.routes';
 import { provisionRoutes } from './provision.routes';
+import { syncRoutes } from './sync.routes';
 import { serveWebApp } from './web-app';
 
 export interface AppOptions {
@@ -25,6 +27,8 @@ export interface AppOptions {
 
 async function dataRoutes(api: Api, context: ServerContext): Promise<void> {
   api.addHook('preParsing', () => requireProvisioned(context.database));
+  await api.register(syncRoutes, context);
+  await api.register(photoRoutes, context);
 }
 
 async function signedInRoutes(api: Api, context: ServerContext): Promise<void> {
@@ -52,7 +56,7 @@ export async function buildApp(context: ServerContext, { webRoot, logStream }: A
     genReqId: () => randomUUID(),
     trustProxy: context.config.TRUSTED_PROXIES,
     bodyLimit: MAX_BODY_BYTES,
-    requestTimeout: 120_000,
+    requestTimeout: LONGEST_REQUEST_MS,
     frameworkErrors: sendError,
   }).withTypeProvider<ZodTypeProvider>();
 

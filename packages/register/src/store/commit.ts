@@ -2,6 +2,7 @@ import {
   changedFields,
   instantAfter,
   lineageAfter,
+  recordsOf,
   Refusal,
   t,
   type ChangeEntry,
@@ -71,10 +72,7 @@ export async function commit(tx: Transaction, actions: readonly Edit[][], option
     entries.push({ id, entityId: main.payload.id, op, createdAt: now, carried, ...main });
   }
 
-  const lost = await storeRecords(
-    tx,
-    entries.flatMap((entry) => [entry, ...entry.carried]),
-  );
+  const lost = await storeRecords(tx, entries.flatMap(recordsOf));
   if (lost.items > 0 && !options.endCover) {
     const message = `${t('refusals.endsCover', { count: lost.items })} ${t('refusals.becomeOverdue', { count: lost.nowOverdue })}`;
     throw new Refusal([{ code: 'ends-cover', message }]);

@@ -1,10 +1,8 @@
-import { groupBy, recordKey, type TypedRecord } from '@hei/shared';
+import { groupBy, keyOf, recordKey, type TypedRecord } from '@hei/shared';
 import type { Database } from '../database/database.types';
 import { JSON_LIST, replaceRows, selectDocs, selectIds, selectValue } from '../database/sql';
 import type { Reader } from '../register';
 import { storeRecords } from '../store/store-records';
-
-export const keyOf = ({ entity, payload }: TypedRecord): string => recordKey(entity, payload.id);
 
 /** The keys of those records whose version on this device has yet to be accepted by the backend. */
 async function pendingKeys(db: Database, records: readonly TypedRecord[]): Promise<Set<string>> {

@@ -1,6 +1,5 @@
-import { REQUEST_TIMEOUT_MS } from '@hei/shared';
+import { LONGEST_REQUEST_MS, REQUEST_TIMEOUT_MS } from '@hei/shared';
 
-const MAX_TIMEOUT_MS = 10 * 60_000;
 const GROWTH = 8;
 const SHRINKAGE = 4;
 
@@ -32,7 +31,7 @@ export class Pace {
   /** The backend is there, so the unanswered request was too much for the link: ask for less, or wait longer. */
   ease(): void {
     if (this.unanswered?.divisible) this.resize(Math.min(this.size, this.unanswered.size) / SHRINKAGE);
-    else this.timeout = Math.min(this.timeout * 2, MAX_TIMEOUT_MS);
+    else this.timeout = Math.min(this.timeout * 2, LONGEST_REQUEST_MS);
     this.unanswered = undefined;
   }
 

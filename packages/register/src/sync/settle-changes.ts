@@ -1,4 +1,4 @@
-import { sha256Schema, type ChangeEntry, type TypedRecord, type WrittenRecord } from '@hei/shared';
+import { keyOf, recordsOf, sha256Schema, type ChangeEntry, type TypedRecord, type WrittenRecord } from '@hei/shared';
 import type { Database } from '../database/database.types';
 import { JSON_LIST, selectValue } from '../database/sql';
 import type { Register, Transaction } from '../register';
@@ -6,12 +6,11 @@ import { refreshCaches } from '../schedule/refresh-caches';
 import { findRecord } from '../store/read-records';
 import { storeRecords } from '../store/store-records';
 import { removeEntries, setRejection } from './change-log';
-import { keyOf, releaseHeldBack } from './held-back';
+import { releaseHeldBack } from './held-back';
 import { removeFromPhotoQueue, setPhotoRejection } from './photo-queue';
 import { PULL_FROM_THE_START, updateSyncState } from './sync-state';
 
 const isPhoto = (id: string): boolean => sha256Schema.safeParse(id).success;
-const recordsOf = (entry: ChangeEntry): WrittenRecord[] => [entry, ...entry.carried];
 
 /** Puts a rejected change or photo back among those that wait. */
 export function retryChange(register: Register, id: string): Promise<void> {

@@ -1,3 +1,5 @@
+export * from './memory-backend';
+export * from './memory-photos';
 export * from './node-database';
 export * from './test-register';
 export * from './test-plant';

@@ -8,6 +8,8 @@ export const MAX_CARRIED_RECORDS = 50_000;
 /** Holds the largest entry that the app can make: a full lot whose members all have the longest texts. */
 export const MAX_PUSH_BYTES = 64 * 1024 * 1024;
 export const MAX_PULL_RECORDS = 10_000;
+/** A page ends early at this size, unless one change time alone is larger. */
+export const MAX_PAGE_BYTES = 8 * 1024 * 1024;
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 export const PHOTO_TYPE = 'image/jpeg';
 
@@ -68,7 +70,7 @@ export const pushReplySchema = receiptSchema.extend({
 });
 
 export const pullReplySchema = receiptSchema.extend({
-  records: recordsSchema.describe('In order of change time, tombstones included'),
+  records: recordsSchema.describe('Each in its present version, tombstones included'),
   cursor: instantSchema,
   more: z.boolean(),
   remaining: z.int().optional(),

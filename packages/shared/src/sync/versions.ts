@@ -1,11 +1,20 @@
+import type { ChangeEntry, WrittenRecord } from '../types/change.types';
 import { MAX_LINEAGE } from '../types/fields';
 import { ENVELOPE_FIELDS } from '../types/inputs.types';
-import type { Entity, Envelope } from '../types/records.types';
+import type { Entity, Envelope, TypedRecord } from '../types/records.types';
 import { changedFields } from '../utils/changed-fields';
 
 /** Names a record among those of every entity. */
 export function recordKey(entity: Entity, id: string): string {
   return `${entity}/${id}`;
+}
+
+export function keyOf({ entity, payload }: TypedRecord): string {
+  return recordKey(entity, payload.id);
+}
+
+export function recordsOf(entry: ChangeEntry): WrittenRecord[] {
+  return [entry, ...entry.carried];
 }
 
 /** The lineage of the version that follows this one. */

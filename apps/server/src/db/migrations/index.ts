@@ -1,4 +1,5 @@
 import { access } from './001-access';
+import { sync } from './001-sync';
 
 export interface Migration {
   name: string;
@@ -9,4 +10,4 @@ export interface Migration {
 export const ACCESS_MIGRATIONS: Migration[] = [access];
 
 /** The register's tables. `POST /provision` first applies them; from then on, opening the database does. */
-export const REGISTER_MIGRATIONS: Migration[] = [];
+export const REGISTER_MIGRATIONS: Migration[] = [sync];

@@ -1,0 +1,33 @@
+import { randomUUID } from 'node:crypto';
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from './database';
+
+export interface Head {
+  registerId: string;
+  token: string;
+  /** The newest change time given out. */
+  changedAt: number;
+  /** The database's clock, which all instances share. */
+  now: number;
+  knowsToken: boolean;
+}
+
+export function headColumns(deviceToken = ''): RawBuilder<unknown> {
+  return sql`head.register_id AS "registerId", head.token, head.changed_at AS "changedAt",
+    floor(extract(epoch FROM clock_timestamp()) * 1000)::bigint AS now,
+    EXISTS (SELECT FROM commits WHERE token = ${deviceToken}) AS "knowsToken"`;
+}
+
+/** Held until commit, so that change times become visible in their own order and no reader steps over one. */
+export async function lockHead(tx: Db, deviceToken: string | undefined): Promise<Head> {
+  const { rows } = await sql<Head>`SELECT ${headColumns(deviceToken)} FROM head FOR UPDATE`.execute(tx);
+  return rows[0] as Head;
+}
+
+/** Gives the head as it will be once the transaction commits. */
+export async function advanceHead(tx: Db, head: Head, changedAt: number): Promise<Head> {
+  const token = randomUUID();
+  await sql`WITH kept AS (INSERT INTO commits VALUES (${token}))
+    UPDATE head SET token = ${token}, changed_at = ${changedAt}`.execute(tx);
+  return { ...head, token, changedAt };
+}

@@ -1,0 +1,31 @@
+import { createHash } from 'node:crypto';
+import { t, type Mark, type Person, type Receipt } from '@hei/shared';
+import type { Database } from '../db/database';
+import { advanceHead, lockHead } from '../db/head';
+import { findPhoto, insertPhoto } from '../db/photos';
+import { ServiceError } from './errors';
+import { receiptOf, requireFittingMark } from './receipts';
+
+export async function storePhoto(
+  database: Database,
+  person: Person,
+  mark: Mark,
+  { hash, bytes }: { hash: string; bytes: Uint8Array },
+): Promise<Receipt> {
+  if (createHash('sha256').update(bytes).digest('hex') !== hash) {
+    throw new ServiceError(400, 'photo-damaged', t('changes.photoDamaged'));
+  }
+  return (await database.connect()).transaction().execute(async (tx) => {
+    const isNew = await insertPhoto(tx, { hash, person_id: person.id, bytes });
+    const head = await lockHead(tx, mark.token);
+    requireFittingMark(mark, head);
+    // It gets a token like any commit, or a restore that lost only photos would go unnoticed.
+    return receiptOf(isNew ? await advanceHead(tx, head, head.changedAt) : head);
+  });
+}
+
+export async function readPhoto(database: Database, hash: string): Promise<Uint8Array> {
+  const bytes = await findPhoto(await database.connect(), hash);
+  if (!bytes) throw new ServiceError(404, 'photo-not-sent', t('changes.photoNotSent'));
+  return bytes;
+}

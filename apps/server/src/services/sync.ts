@@ -1,0 +1,46 @@
+import {
+  checkEntries,
+  mergePush,
+  type ChangeEntry,
+  type Mark,
+  type Person,
+  type PullQuery,
+  type PullReply,
+  type PushReply,
+} from '@hei/shared';
+import type { Database } from '../db/database';
+import { advanceHead, lockHead } from '../db/head';
+import { mergeSource, readPage, storeMerge } from '../db/records';
+import { instantOf, receiptOf, requireFittingMark } from './receipts';
+
+/** Resolves after the commit. */
+export async function push(database: Database, person: Person, mark: Mark, entries: ChangeEntry[]): Promise<PushReply> {
+  const checked = checkEntries(entries);
+  return (await database.connect()).transaction().execute(async (tx) => {
+    const before = await lockHead(tx, mark.token);
+    requireFittingMark(mark, before);
+    const merge = await mergePush(mergeSource(tx), checked, instantOf(before.now));
+
+    let after = before;
+    if (merge.accepted.length > 0) {
+      const firstTime = Math.max(before.changedAt + 1, before.now);
+      await storeMerge(tx, merge, person.id, firstTime);
+      after = await advanceHead(tx, before, firstTime + merge.accepted.length - 1);
+    }
+    const cursors = { cursorBefore: instantOf(before.changedAt), cursor: instantOf(after.changedAt) };
+    return { ...receiptOf(after), ...cursors, results: merge.results, records: merge.news };
+  });
+}
+
+/** Gives a `PullReply` as JSON, so that the records go out as they are stored, unparsed. */
+export async function pull(database: Database, query: PullQuery): Promise<string> {
+  const page = await readPage(await database.connect(), { ...query, since: Date.parse(query.since) });
+  requireFittingMark(query, page);
+  const rest: Omit<PullReply, 'records'> = {
+    ...receiptOf(page),
+    cursor: instantOf(page.more ? page.last : page.changedAt),
+    more: page.more,
+    remaining: page.remaining ?? undefined,
+  };
+  return `{"records":[${page.docs}],${JSON.stringify(rest).slice(1)}`;
+}

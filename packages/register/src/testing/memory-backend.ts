@@ -1,0 +1,128 @@
+import { randomUUID } from 'node:crypto';
+import {
+  ApiError,
+  checkEntries,
+  markRefusal,
+  mergePush,
+  pushBodySchema,
+  sha256Hex,
+  START_OF_TIME,
+  t,
+  type ChangeEntry,
+  type Mark,
+  type MergeSource,
+  type ProvisionReply,
+  type Receipt,
+  type SyncBackend,
+  type TypedRecord,
+} from '@hei/shared';
+
+export interface MemoryBackend extends SyncBackend {
+  /** While it is set, every call fails in that way. */
+  failure: 'time-out' | '401' | undefined;
+  provision(): Promise<ProvisionReply>;
+  /** Takes a backup, and gives the way to restore it. */
+  backUp(): () => void;
+}
+
+const instantOf = (time: number): string => new Date(time).toISOString();
+const refused = (status: number, code: string, message: string): ApiError =>
+  new ApiError('refused', { status, code, message });
+
+/** The backend's routes over maps, with the server's own merge rules. It starts out provisioned. */
+export function createMemoryBackend(clock: () => number = Date.now): MemoryBackend {
+  const registerId = randomUUID();
+  let held = {
+    changedAt: 0,
+    tokens: [randomUUID()] as string[],
+    entryIds: new Set<string>(),
+    records: new Map<string, { changedAt: number; doc: string }>(),
+    photos: new Map<string, Uint8Array>(),
+  };
+  let queue: Promise<unknown> = Promise.resolve();
+
+  const parse = ({ doc }: { doc: string }): TypedRecord => JSON.parse(doc);
+  const receipt = (): Receipt => ({ registerId, token: held.tokens.at(-1)!, serverTime: instantOf(clock()) });
+  const source: MergeSource = {
+    knownEntryIds: async (ids) => ids.filter((id) => held.entryIds.has(id)),
+    records: async (keys) => keys.flatMap((key) => held.records.get(key) ?? []).map(parse),
+  };
+
+  /** One call at a time, as under the server's lock. */
+  function serve<Reply>(mark: Mark, work: () => Reply | Promise<Reply>): Promise<Reply> {
+    const reply = queue.then(() => {
+      const { failure } = backend;
+      if (failure === 'time-out') throw new ApiError('unreachable', { code: 'timeout', message: t('access.timeout') });
+      if (failure)
+        throw new ApiError('signed-out', { status: 401, code: 'signed-out', message: t('access.signedOut') });
+      const refusal = markRefusal(mark, { registerId, knowsToken: held.tokens.includes(mark.token ?? '') });
+      if (refusal) throw refused(409, refusal.code, refusal.message);
+      return work();
+    });
+    queue = reply.catch(() => undefined);
+    return reply;
+  }
+
+  const backend: MemoryBackend = {
+    failure: undefined,
+
+    provision: () =>
+      serve({}, () => ({
+        steps: (['sign-in', 'schema', 'connection'] as const).map((step) => ({ step, message: 'Held in memory.' })),
+      })),
+
+    push: (mark, entriesJson) =>
+      serve(mark, async () => {
+        const body = pushBodySchema.safeParse({ entries: JSON.parse(entriesJson) });
+        if (!body.success) throw refused(400, 'invalid', body.error.message);
+        const now = clock();
+        const entries = checkEntries(body.data.entries as unknown as ChangeEntry[]);
+        const { results, accepted, changed, news } = await mergePush(source, entries, instantOf(now));
+
+        const cursorBefore = instantOf(held.changedAt);
+        const firstTime = Math.max(held.changedAt + 1, now);
+        for (const { id } of accepted) held.entryIds.add(id);
+        for (const [key, { record, step }] of changed) {
+          held.records.set(key, { changedAt: firstTime + step, doc: JSON.stringify(record) });
+        }
+        if (accepted.length > 0) {
+          held.changedAt = firstTime + accepted.length - 1;
+          held.tokens.push(randomUUID());
+        }
+        return { ...receipt(), results, records: news, cursorBefore, cursor: instantOf(held.changedAt) };
+      }),
+
+    pull: ({ since = START_OF_TIME, limit = 1000, count, ...mark }) =>
+      serve(mark, () => {
+        const later = [...held.records.values()]
+          .filter(({ changedAt }) => changedAt > Date.parse(since))
+          .sort((a, b) => a.changedAt - b.changedAt);
+        const last = later.slice(0, limit).at(-1)?.changedAt ?? Date.parse(since);
+        const records = later.filter(({ changedAt }) => changedAt <= last).map(parse);
+        const remaining = later.length - records.length;
+        const cursor = instantOf(remaining > 0 ? last : held.changedAt);
+        return { ...receipt(), records, cursor, more: remaining > 0, remaining: count ? remaining : undefined };
+      }),
+
+    putPhoto: (mark, hash, bytes) =>
+      serve(mark, () => {
+        if (sha256Hex(bytes) !== hash) throw refused(400, 'photo-damaged', t('changes.photoDamaged'));
+        if (!held.photos.has(hash)) held.tokens.push(randomUUID());
+        held.photos.set(hash, new Uint8Array(bytes));
+        return receipt();
+      }),
+
+    getPhoto: (hash) =>
+      serve({}, () => {
+        const bytes = held.photos.get(hash);
+        if (!bytes) throw refused(404, 'photo-not-sent', t('changes.photoNotSent'));
+        return bytes;
+      }),
+
+    backUp() {
+      const copy = structuredClone(held);
+      return () => void (held = structuredClone(copy));
+    },
+  };
+  return backend;
+}
