@@ -25,18 +25,11 @@ export type * from './photos/photo-store.types';
 export * from './sample/load-sample-plant';
 export * from './export/export-register';
 export { IMPORT_FIELDS } from './import/columns';
+export * from './import/describe-row';
 export { HEADER_SEARCH_ROWS } from './import/find-layout';
 export * from './import/import-files';
 export * from './import/import-register';
-export type {
-  ImportChoices,
-  ImportField,
-  Layout,
-  OnProgress,
-  Question,
-  RowProblem,
-  Sheet,
-} from './import/import.types';
+export type { ImportChoices, ImportField, Layout, OnProgress, Question, Sheet } from './import/import.types';
 export type { ImportPlan } from './import/plan-import';
 export * from './import/read-spreadsheet';
 export type { PlannedRow } from './import/row-planner';

@@ -17,6 +17,7 @@ export { Columns, Divided, Row, SectionTitle, Stack } from './Layout';
 export { LinkRow } from './LinkRow';
 export { PagedList } from './PagedList';
 export { ProgressBar } from './ProgressBar';
+export { SaveCsvButton } from './SaveCsvButton';
 export { QueryScreen, Screen } from './Screen';
 export { EmptyState, LoadingState, QueryView } from './States';
 export { BandBadge, DueBadge, ResultBadge, SeverityBadge } from './StatusBadges';

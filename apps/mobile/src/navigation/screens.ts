@@ -12,6 +12,8 @@ import { ScanScreen } from '../screens/scan/ScanScreen';
 import { TaggingRoundScreen } from '../screens/scan/TaggingRoundScreen';
 
 // Reports and import
+import { ImportScreen } from '../screens/import/ImportScreen';
+import { ReportsScreen } from '../screens/reports/ReportsScreen';
 
 // Sync
 
@@ -34,6 +36,8 @@ export const SCREENS: Partial<Screens> = {
   TaggingRound: TaggingRoundScreen,
 
   // Reports and import
+  Import: ImportScreen,
+  Reports: ReportsScreen,
 
   // Sync
 

@@ -42,6 +42,7 @@ export function findLayout(
   const candidates = layouts.filter(({ columns }) => filledCount(columns) >= COLUMNS_OF_A_REGISTER);
   const question: Question = {
     id: 'sheet',
+    title: t('importing.topic.sheet'),
     message: t('importing.ask.sheet'),
     options: sheets.map(({ name }) => ({ value: name, label: name })),
     isAnswered: chosen !== undefined,

@@ -61,6 +61,7 @@ export type Answers = Partial<Record<QuestionId, string>>;
 
 export interface Question {
   id: QuestionId;
+  title: string;
   message: string;
   /** Without options the answer is typed. With an empty list, only choosing a column settles it. */
   options?: { value: string; label: string }[];

@@ -1,4 +1,5 @@
 import type { Reader } from '../register';
+import { IMPORT_FIELDS } from './columns';
 import { findHolders } from './find-holders';
 import type { ImportField, OnProgress, Question, Reading, RowProblem } from './import.types';
 import { PlacePlanner, type PlaceChanges } from './plan-places';
@@ -16,6 +17,10 @@ export interface ImportPlan {
   places: PlaceChanges;
   counts: Record<PlannedRow['action'] | 'refused', number>;
 }
+
+/** A question keeps its place in the list when it is answered. */
+const byColumn = (a: Question, b: Question): number =>
+  IMPORT_FIELDS.indexOf(a.id as ImportField) - IMPORT_FIELDS.indexOf(b.id as ImportField);
 
 /** Works out what loading the rows would do to the register as it is now. */
 export async function planImport(
@@ -51,7 +56,7 @@ export async function planImport(
   );
   return {
     reading,
-    questions: [...reading.questions, ...answered, ...planner.questions.values()],
+    questions: [...reading.questions, ...[...answered, ...planner.questions.values()].sort(byColumn)],
     rows,
     problems: problems.sort((a, b) => a.row - b.row),
     places: places.changes(),

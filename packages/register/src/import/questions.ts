@@ -31,10 +31,9 @@ function optionsFor(field: ImportField): Question['options'] {
 }
 
 export function missingColumnQuestion(field: ImportField, standIns: RowValues): Question {
-  const message = t(field === 'tagNo' ? 'importing.ask.tagNo' : 'importing.ask.missing', {
-    field: t(`importing.field.${field}`),
-  });
-  return { id: field, message, options: optionsFor(field), isAnswered: field in standIns };
+  const title = t(`importing.field.${field}`);
+  const message = t(field === 'tagNo' ? 'importing.ask.tagNo' : 'importing.ask.missing', { field: title });
+  return { id: field, title, message, options: optionsFor(field), isAnswered: field in standIns };
 }
 
 /** The values that were given in place of missing columns. */
@@ -48,6 +47,7 @@ export function dateOrderQuestion(example: string, answers: Answers): Question {
   const readings = readDate(example);
   return {
     id: 'dateOrder',
+    title: t('importing.topic.dateOrder'),
     message: t('importing.ask.dateOrder', { example }),
     options: options(['day-first', 'month-first'] as const, (order) =>
       t(`importing.ask.${order}`, { day: formatDay(readings[order] ?? '') }),
@@ -59,6 +59,7 @@ export function dateOrderQuestion(example: string, answers: Answers): Question {
 export function uidOrderQuestion(row: number, [asWritten = '', reversed = '']: string[], answers: Answers): Question {
   return {
     id: 'uidOrder',
+    title: t('importing.topic.uidOrder'),
     message: t('importing.ask.uidOrder', { row }),
     options: [
       { value: 'as-written', label: t('importing.ask.as-written', { uid: asWritten }) },

@@ -8,6 +8,7 @@ import { inSteps } from './steps';
 
 const DATE_FIELDS: readonly unknown[] = ['lastDetailedAt', 'lastInspectionAt', 'installedAt'];
 const QUOTED_LENGTH = 60;
+const TOTAL = /^\s*(sub|grand )?totals?\b/i;
 
 interface Column {
   field: ImportField;
@@ -23,9 +24,13 @@ function mappedColumns({ columns, headers }: Layout): Column[] {
   );
 }
 
-/** Empty rows, ruled lines and the headings repeated on each page hold no item. */
-function holdsItem(cells: string[], headerCells: string[]): boolean {
-  return cells.some((cell, index) => cell !== headerCells[index] && /[^\s=_*-]/.test(cell));
+/** Empty rows, ruled lines, totals and the headings repeated on each page hold no item. */
+function holdsItem(cells: string[], headerCells: string[], { columns }: Layout): boolean {
+  const tagColumn = columns.indexOf('tagNo');
+  const says = (index: number): boolean => cells[index] !== headerCells[index] && /[^\s=_*`-]/.test(cells[index] ?? '');
+  if (says(tagColumn)) return true;
+  if (TOTAL.test(cells.find(Boolean) ?? '')) return false;
+  return cells.some((_, index) => (tagColumn < 0 || columns[index]) && says(index));
 }
 
 function readValues(cells: string[], columns: Column[], order?: DateOrder): { values: RowValues; problems: Problem[] } {
@@ -54,7 +59,7 @@ export async function readRows(
   const headerCells = sheet.rows[headerRow - 1] ?? [];
   const body = sheet.rows
     .map((cells, index) => ({ cells, row: index + 1 }))
-    .filter(({ cells, row }) => row > headerRow && holdsItem(cells, headerCells));
+    .filter(({ cells, row }) => row > headerRow && holdsItem(cells, headerCells, layout));
 
   const dateColumns = columns.filter(({ field }) => DATE_FIELDS.includes(field));
   const dateCells = new Set(dateColumns.flatMap(({ index }) => body.map(({ cells }) => cells[index] ?? '')));

@@ -81,9 +81,11 @@ export class RowPlanner {
   /** A value is asked for when its whole column is missing, and is the row's own problem when its cell is blank. */
   private missingProblems(missing: ImportField[], { marking, protection }: RowValues): Problem[] {
     const { columns } = this.reading.layout;
+    // With no tag, it is a note or a heading as often as an item, and one cause is enough.
+    const fields = missing.includes('tagNo') && columns.includes('tagNo') ? (['tagNo'] as const) : missing;
     const isRated = (field: ImportField): boolean => field === 'protection' || field === 'epl';
     const problems: Problem[] = [];
-    for (const field of missing) {
+    for (const field of fields) {
       const sources: ImportField[] = isRated(field) ? [field, 'marking', 'protection'] : [field];
       if (!sources.some((source) => columns.includes(source))) {
         this.questions.set(field, this.questions.get(field) ?? missingColumnQuestion(field, this.standIns));

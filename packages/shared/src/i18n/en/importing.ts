@@ -78,5 +78,15 @@ export const importing = {
     'as-written': 'As printed on the tag: {{uid}}',
     reversed: 'Reversed, as Android reads it: {{uid}}',
   },
+  topic: { sheet: 'Sheet', dateOrder: 'Dates', uidOrder: 'RFID UIDs' },
+  describe: {
+    blank: 'blank',
+    inferred: '{{epl}} (inferred)',
+    risk: 'risk {{likelihood}} × {{consequence}}',
+    detailed: 'Detailed {{day}}',
+    inspected: 'inspected {{day}}',
+    edit: '{{field}}: {{from}} → {{to}}',
+    moves: 'Moves to {{place}}',
+  },
   refusedFile: { row: 'Source row', cause: 'Why it was refused' },
 } as const;

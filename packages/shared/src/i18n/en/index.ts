@@ -2,6 +2,7 @@ export { access } from './access';
 export { changes } from './changes';
 export { backup } from './backup';
 export { common } from './common';
+export { importScreen } from './import-screen';
 export { importing } from './importing';
 export { lotRules } from './lot-rules';
 export { modes } from './modes';

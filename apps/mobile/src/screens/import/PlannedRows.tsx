@@ -1,0 +1,30 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeRow, type ImportPlan } from '@hei/register';
+import { Badge, Card, LinkRow } from '../../components';
+import { ShortList } from './ShortList';
+
+export function PlannedRows({ plan }: { plan: ImportPlan }): ReactElement | null {
+  const { t } = useTranslation();
+  // What is about to be overwritten matters most, so updates come first.
+  const rows = useMemo(
+    () => ['update', 'create'].flatMap((kind) => plan.rows.filter(({ action }) => action === kind)),
+    [plan],
+  );
+  if (rows.length === 0) return null;
+  return (
+    <Card title={t('importScreen.willLoad')} testID="import-rows">
+      <ShortList items={rows}>
+        {(planned) => (
+          <LinkRow
+            key={planned.row}
+            title={planned.changes.tagNo ?? planned.current?.tagNo ?? t('importScreen.row', { row: planned.row })}
+            subtitle={describeRow(planned).join('\n')}
+          >
+            <Badge tone={planned.current ? 'primary' : 'pass'} label={t(`importScreen.action.${planned.action}`)} />
+          </LinkRow>
+        )}
+      </ShortList>
+    </Card>
+  );
+}

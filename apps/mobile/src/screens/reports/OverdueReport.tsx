@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  countOverdueReport,
+  listOverdueReport,
+  overdueReportCsv,
+  type OverdueItem,
+  type Page,
+  type Register,
+} from '@hei/register';
+import { Badge, DueBadge, EmptyState, PagedList, Row, SaveCsvButton, Text, Tiles } from '../../components';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useRegisterQuery } from '../../hooks/useRegisterQuery';
+import { useToday } from '../../hooks/useToday';
+import { ReportRow } from './ReportRow';
+
+const listPage = (register: Register, _: null, offset: number): Promise<Page<OverdueItem>> =>
+  listOverdueReport(register, offset);
+
+function OverdueRow({ item }: { item: OverdueItem }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <ReportRow {...item} onPress={() => navigation.navigate('EquipmentDetail', { equipmentId: item.equipment.id })}>
+      <Row>
+        <DueBadge due={item.due} />
+        {item.due && <Badge label={t(`terms.grade.${item.due.nextGrade}`)} />}
+      </Row>
+      {item.highFaults.map(({ description, daysOpen }, index) => (
+        <Text key={index} variant="caption" tone="fail">
+          {t('reports.highFault', { description, count: daysOpen })}
+        </Text>
+      ))}
+    </ReportRow>
+  );
+}
+
+export function OverdueReport(): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { data: counts } = useRegisterQuery(countOverdueReport);
+  const query = usePagedQuery(listPage, null);
+  return (
+    <PagedList
+      query={query}
+      keyOf={({ equipment }) => equipment.id}
+      renderItem={(item) => <OverdueRow item={item} />}
+      header={
+        counts && (
+          <>
+            <Tiles
+              tiles={(['overdue', 'withHighFault'] as const).map((kind) => ({
+                label: t(`reports.count.${kind}`),
+                value: counts[kind],
+                tone: counts[kind] > 0 ? 'fail' : undefined,
+                testID: `report-count-${kind === 'overdue' ? kind : 'high'}`,
+              }))}
+            />
+            <SaveCsvButton
+              variant="filled"
+              label={t('reports.export')}
+              fileName={`overdue-${today}`}
+              csv={overdueReportCsv}
+              testID="report-export"
+            />
+          </>
+        )
+      }
+      empty={
+        <EmptyState
+          icon="checkmark-circle"
+          tone="pass"
+          title={t('reports.noneOverdue.title')}
+          message={t('reports.noneOverdue.message')}
+        />
+      }
+    />
+  );
+}

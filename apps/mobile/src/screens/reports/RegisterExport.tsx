@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { countEquipment, registerCsv } from '@hei/register';
+import { Button, Card, QueryView, SaveCsvButton, Text } from '../../components';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useRegisterQuery } from '../../hooks/useRegisterQuery';
+import { useToday } from '../../hooks/useToday';
+
+export function RegisterExport(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const query = useRegisterQuery(countEquipment, {});
+  return (
+    <ScrollView>
+      <QueryView query={query}>
+        {(count) => (
+          <Card title={t('reports.register.title', { count })}>
+            <Text>{t('reports.register.message')}</Text>
+            <Text tone="secondary">{t('reports.register.notBackup')}</Text>
+            <SaveCsvButton
+              variant="filled"
+              label={t('reports.export')}
+              fileName={`register-${today}`}
+              csv={registerCsv}
+              disabled={count === 0}
+              testID="report-export"
+            />
+            <Button variant="outlined" label={t('importScreen.title')} onPress={() => navigation.navigate('Import')} />
+          </Card>
+        )}
+      </QueryView>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,58 @@
+import { CONCEPTS, EPLS } from '@hei/shared';
+import fc from 'fast-check';
+import Papa from 'papaparse';
+import { expect, test } from 'vitest';
+import { createEquipment, importTemplateCsv, loadSamplePlant, registerCsv } from '..';
+import { addPlant, equipmentInput, openTestRegister } from '../testing';
+import { importFile, previewFile, textOf } from '../testing/test-import';
+
+const parse = (text) => Papa.parse(text, { header: true, skipEmptyLines: true }).data;
+
+async function expectRoundTrip(register, answers = {}) {
+  const text = await textOf(registerCsv(register));
+  const back = await previewFile(register, text);
+  expect([back.problems, back.questions, back.places.edits]).toEqual([[], [], []]);
+  expect(back.rows.filter(({ action }) => action !== 'unchanged')).toEqual([]);
+
+  const empty = await openTestRegister();
+  await importFile(empty, text, { answers });
+  const imported = parse(await textOf(registerCsv(empty)));
+  const ownColumns = ({ lot, intervalMonths, nextDueAt, nextGrade, dueStatus, ...columns }) => columns;
+  expect(imported.map(ownColumns)).toEqual(parse(text).map(ownColumns));
+  return text;
+}
+
+test('the sample plant exports with its schedule and suitability, and imports back unchanged', async () => {
+  const register = await openTestRegister();
+  await loadSamplePlant(register);
+  const text = await expectRoundTrip(register);
+  expect(text.startsWith(await textOf(importTemplateCsv()).then((header) => header.trimEnd()))).toBe(true);
+  expect(text[0]).toBe('\uFEFF');
+  const rows = parse(text);
+  expect(rows.find(({ tagNo }) => tagNo === 'LF-3104')).toMatchObject({ suitability: 'unsuitable' });
+  expect(rows.filter(({ dueStatus }) => dueStatus === 'overdue')).toHaveLength(4);
+});
+
+test('any text imports back unchanged, and no cell can run as a formula', async () => {
+  const text = fc.string({ unit: fc.constantFrom(...'=+-@\'";,\t\n aé0'), maxLength: 8 }).map((value) => value.trim());
+  const items = fc.sample(
+    fc.record({
+      description: text,
+      serial: text.map((value) => value || undefined),
+      protection: fc.subarray([...CONCEPTS], { minLength: 1 }),
+      epl: fc.constantFrom(...EPLS),
+    }),
+    { seed: 7, numRuns: 300 },
+  );
+  const register = await openTestRegister();
+  const { areaId } = await addPlant(register, 0);
+  const tags = ['007', '-X1', '=1+1', "'=A1", '-', 'n/a', '1e5'];
+  for (const [index, fields] of items.entries())
+    await createEquipment(register, equipmentInput(areaId, tags[index] ?? `T${index}`, fields));
+
+  const exported = await expectRoundTrip(register);
+  for (const delimiter of [',', ';']) {
+    const cells = Papa.parse(exported, { delimiter }).data.flat();
+    expect(cells.filter((cell) => /^\s*[=+\-@]/.test(cell))).toEqual([]);
+  }
+});
