@@ -1,3 +1,4 @@
 export { expect } from '@playwright/test';
+export * from './files';
 export * from './modes';
 export * from './test';
