@@ -38,7 +38,10 @@ test('an embedded database has one server, takes commands through it, and outliv
   await expect(startTestServer(env)).rejects.toThrow(/Another server is using/);
 
   const [admin, member] = [await signIn(first.url, 'admin'), await signIn(first.url, 'member')];
-  expect(await run(['revoke', ACCOUNTS.member.oid], env)).toMatchObject({ code: 0, stdout: expect.stringContaining('signed out') });
+  expect(await run(['revoke', ACCOUNTS.member.oid], env)).toMatchObject({
+    code: 0,
+    stdout: expect.stringContaining('signed out'),
+  });
   await expect(provisionBackend(member)).rejects.toMatchObject({ kind: 'signed-out' });
 
   await first.stop('SIGKILL');

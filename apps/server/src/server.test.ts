@@ -1,6 +1,14 @@
 import { provisionBackend, signOut } from '@hei/shared';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
-import { runSql, signIn, skipPostgres, spawnServer, startIdentityProvider, startPostgres, startTestServer } from './testing';
+import {
+  runSql,
+  signIn,
+  skipPostgres,
+  spawnServer,
+  startIdentityProvider,
+  startPostgres,
+  startTestServer,
+} from './testing';
 
 describe.skipIf(skipPostgres)('on PostgreSQL (apt-get install postgresql)', () => {
   let provider, postgres;
@@ -62,7 +70,11 @@ describe.skipIf(skipPostgres)('on PostgreSQL (apt-get install postgresql)', () =
     const server = await serve(await postgres.createDatabase());
     const client = await signIn(server.url);
     await postgres.stop();
-    await expect(provisionBackend(client)).rejects.toMatchObject({ kind: 'refused', code: 'database-down' });
+    await expect(provisionBackend(client)).rejects.toMatchObject({
+      kind: 'refused',
+      code: 'database-down',
+      details: { step: 'sign-in' },
+    });
     expect((await server.app.inject('/health')).statusCode).toBe(503);
 
     await postgres.start();

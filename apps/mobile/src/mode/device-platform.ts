@@ -8,6 +8,7 @@ import { flagStore, strayFlags } from '../platform/flags';
 import { photoStore } from '../platform/photos';
 import { secretStore } from '../platform/secrets';
 import { slowHash } from '../platform/slow-hash';
+import { readSignIn, revokeSignIn } from '../sign-in/token-store';
 import type { ModePlatform } from './mode.types';
 
 export const devicePlatform: ModePlatform = {
@@ -21,7 +22,7 @@ export const devicePlatform: ModePlatform = {
     [t('reset.stores.caches')]: caches,
     [t('reset.stores.flags')]: strayFlags,
   },
-  revokeSignIn: () => Promise.resolve(),
+  revokeSignIn: () => readSignIn(secretStore).then(revokeSignIn),
   loadSample: loadSamplePlant,
   clock: () => Date.now(),
   newId: randomUUID,

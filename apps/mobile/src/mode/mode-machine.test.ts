@@ -34,10 +34,10 @@ describe('moves', () => {
   test('an unfinished sign-in survives a relaunch, and going back drops its tokens', async () => {
     const machine = await launchMachine();
     await machine.choose('sync');
-    await machine.stay.secrets.set('refreshToken', 'token');
+    await machine.stay.secrets.set('signIn', 'token');
     const relaunched = await launchMachine();
     expect(relaunched.state.phase).toBe('signed-out');
-    expect(await relaunched.stay.secrets.get('refreshToken')).toBe('token');
+    expect(await relaunched.stay.secrets.get('signIn')).toBe('token');
     await relaunched.backToModeSelect();
     expect([relaunched.state.phase, storedData()]).toEqual(['choosing', {}]);
   });

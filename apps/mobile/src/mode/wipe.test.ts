@@ -40,7 +40,7 @@ async function launchMarked(mode) {
     new Directory(Paths.cache, folder).create();
     new File(Paths.cache, folder, 'left').write(MARKER);
   }
-  if (mode === 'sync') await machine.stay.secrets.set('refreshToken', MARKER);
+  if (mode === 'sync') await machine.stay.secrets.set('signIn', MARKER);
   device.asyncStorage.set('another flag', MARKER);
   return machine;
 }
@@ -102,14 +102,14 @@ describe.each(MODES)('%s', (mode) => {
 test('the wipe stops running work and waits for it, then revokes, then erases', async () => {
   const events = [];
   const machine = await launchMachine({
-    revokeSignIn: async () => void events.push(`revoke ${await devicePlatform.secrets.get('refreshToken')}`),
+    revokeSignIn: async () => void events.push(`revoke ${await devicePlatform.secrets.get('signIn')}`),
   });
   await setUpMode(machine, 'sync');
   const { stay } = machine;
   const register = registerOf(machine);
   stay.beforeWipe(async () => {
     await createSite(register, { name: MARKER });
-    await stay.secrets.set('refreshToken', 'rotated');
+    await stay.secrets.set('signIn', 'rotated');
     events.push('stopped');
   });
   stay.beforeWipe(() => {
@@ -137,7 +137,7 @@ test('work that hangs is left behind, and cannot write into the next mode', asyn
   await setUpMode(machine, 'sync');
 
   await expect(createSite(register, { name: MARKER })).rejects.toThrow('closed');
-  await expect(stay.secrets.set('refreshToken', MARKER)).rejects.toThrow('closed');
+  await expect(stay.secrets.set('signIn', MARKER)).rejects.toThrow('closed');
   await machine.updateConfig(stay, { userId: MARKER });
   expect(JSON.stringify(storedData())).not.toContain(MARKER);
 });

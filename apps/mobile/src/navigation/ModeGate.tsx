@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useModeState } from '../hooks/useMode';
+import { LoginScreen } from '../screens/login/LoginScreen';
 import { BlockedScreen } from '../screens/mode/BlockedScreen';
 import { BusyScreen } from '../screens/mode/BusyScreen';
 import { ModeSelectScreen } from '../screens/mode/ModeSelectScreen';
@@ -24,7 +25,7 @@ export function ModeGate(): ReactElement {
     case 'creating-pin':
       return <CreatePinScreen />;
     case 'signed-out':
-      return <BusyScreen />;
+      return <LoginScreen />;
     case 'setting-up':
       return <BusyScreen message={t(`modes.settingUp.${state.mode}`)} />;
     case 'locked':

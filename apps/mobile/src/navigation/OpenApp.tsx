@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import type { Register } from '@hei/register';
 import { ConfirmProvider } from '../providers/ConfirmProvider';
 import { RegisterProvider } from '../providers/RegisterProvider';
+import { SyncProvider } from '../providers/SyncProvider';
 import { EvaluationMarker } from '../screens/mode/EvaluationMarker';
+import { SyncBanner } from '../screens/sync/SyncBanner';
 import { RootNavigator } from './RootNavigator';
 
 /** Everything that lives as long as a register is open. It asks its own questions, so the lock hides them too. */
@@ -10,7 +12,16 @@ export function OpenApp({ register }: { register: Register }): ReactElement {
   return (
     <RegisterProvider register={register}>
       <ConfirmProvider>
-        <RootNavigator banner={<EvaluationMarker />} />
+        <SyncProvider>
+          <RootNavigator
+            banner={
+              <>
+                <EvaluationMarker />
+                <SyncBanner />
+              </>
+            }
+          />
+        </SyncProvider>
       </ConfirmProvider>
     </RegisterProvider>
   );

@@ -1,5 +1,6 @@
 import type { LinkingOptions, PathConfig } from '@react-navigation/native';
 import { DUE_STATUSES } from '@hei/shared';
+import { signInBrowser } from '../platform/sign-in';
 import type { StackName, StackParams, TabName } from './routes.types';
 
 const TAB_PATHS: Record<TabName, string> = {
@@ -41,6 +42,8 @@ export const STACK_PATHS: Record<StackName, string | PathConfig<object>> = {
 
 export const linking: LinkingOptions<StackParams> = {
   prefixes: ['hazardous-equipment-inspection://'],
+  // A redirect from Microsoft names no screen.
+  filter: (url) => !url.startsWith(signInBrowser.redirectUri),
   config: {
     // Puts Home beneath a screen that was opened by its address.
     initialRouteName: 'Tabs',

@@ -16,6 +16,7 @@ import { ImportScreen } from '../screens/import/ImportScreen';
 import { ReportsScreen } from '../screens/reports/ReportsScreen';
 
 // Sync
+import { SyncScreen } from '../screens/sync/SyncScreen';
 
 // Backup
 
@@ -40,6 +41,7 @@ export const SCREENS: Partial<Screens> = {
   Reports: ReportsScreen,
 
   // Sync
+  Sync: SyncScreen,
 
   // Backup
 

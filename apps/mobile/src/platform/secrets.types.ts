@@ -1,5 +1,5 @@
 /** Every secret is named here, because a keychain cannot list its entries and the wipe must find them all. */
-export const SECRET_NAMES = ['pin', 'pinTries', 'accessToken', 'refreshToken'] as const;
+export const SECRET_NAMES = ['pin', 'pinTries', 'signIn', 'signInAttempt'] as const;
 
 export type SecretName = (typeof SECRET_NAMES)[number];
 

@@ -33,7 +33,9 @@ async function claims(changes = {}) {
 }
 
 async function idToken(changes = {}, jwk = provider.issuer.keys.toJSON(true)[0]) {
-  return new SignJWT(await claims(changes)).setProtectedHeader({ alg: jwk.alg, kid: jwk.kid }).sign(await importJWK(jwk));
+  return new SignJWT(await claims(changes))
+    .setProtectedHeader({ alg: jwk.alg, kid: jwk.kid })
+    .sign(await importJWK(jwk));
 }
 
 const signInWith = async (token, app) => post('/auth/microsoft', { idToken: await token }, app);
@@ -72,7 +74,8 @@ describe('signing in', () => {
 
   test('refuses any algorithm but RS256, and any key but the provider’s', async () => {
     const [published] = provider.issuer.keys.toJSON();
-    const sign = async (alg, key) => new SignJWT(await claims()).setProtectedHeader({ alg, kid: published.kid }).sign(key);
+    const sign = async (alg, key) =>
+      new SignJWT(await claims()).setProtectedHeader({ alg, kid: published.kid }).sign(key);
     const tokens = [
       new UnsecuredJWT(await claims()).encode(),
       await sign('HS256', Buffer.from(published.n)),
@@ -111,7 +114,9 @@ describe('signing in', () => {
   });
 
   test('a listed account id gives a role, for as long as it is listed', async () => {
-    const listing = await instanceWith({ ADMIN_ACCOUNT_IDS: `${randomUUID()}, ${ACCOUNTS.outsider.oid.toUpperCase()}` });
+    const listing = await instanceWith({
+      ADMIN_ACCOUNT_IDS: `${randomUUID()}, ${ACCOUNTS.outsider.oid.toUpperCase()}`,
+    });
     const { accessToken } = (await signInWith(idToken(ACCOUNTS.outsider), listing)).json();
     expect((await provisionWith(accessToken, listing)).statusCode).toBe(200);
     expect((await provisionWith(accessToken)).statusCode).toBe(401);
@@ -185,7 +190,9 @@ test('every route but sign-in and health refuses a missing, expired or altered t
   const { paths } = (await server.app.inject('/openapi.json')).json();
   const routes = Object.entries(paths)
     .filter(([path]) => !/^\/(auth\/|health$)/.test(path))
-    .flatMap(([path, methods]) => Object.keys(methods).map((method) => ({ method, url: path.replace(/{.*}/, 'a'.repeat(64)) })));
+    .flatMap(([path, methods]) =>
+      Object.keys(methods).map((method) => ({ method, url: path.replace(/{.*}/, 'a'.repeat(64)) })),
+    );
   expect(routes).toEqual(
     expect.arrayContaining([
       { method: 'post', url: '/provision' },
@@ -200,7 +207,14 @@ test('every route but sign-in and health refuses a missing, expired or altered t
   const { accessToken: good } = (await refresh(refreshToken)).json();
   const [header, , signature] = expired.split('.');
   const prolonged = Buffer.from(JSON.stringify({ ...decodeJwt(expired), exp: seconds(DAY) })).toString('base64url');
-  const bad = [undefined, expired, `${header}.${prolonged}.${signature}`, new UnsecuredJWT(decodeJwt(good)).encode(), refreshToken, await idToken()];
+  const bad = [
+    undefined,
+    expired,
+    `${header}.${prolonged}.${signature}`,
+    new UnsecuredJWT(decodeJwt(good)).encode(),
+    refreshToken,
+    await idToken(),
+  ];
 
   for (const route of routes) {
     const statusWith = async (token) =>
@@ -259,7 +273,11 @@ describe('limits', () => {
   test('each signed-in device has its own allowance, and strangers share their address’s', async () => {
     const app = await instanceWith({ REQUESTS_PER_MINUTE: '2' });
     const thrice = async (token) => {
-      const responses = [await provisionWith(token, app), await provisionWith(token, app), await provisionWith(token, app)];
+      const responses = [
+        await provisionWith(token, app),
+        await provisionWith(token, app),
+        await provisionWith(token, app),
+      ];
       expect(Number(responses[2].headers['retry-after'])).toBeGreaterThan(0);
       return responses.map(({ statusCode }) => statusCode);
     };

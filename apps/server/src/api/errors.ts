@@ -22,11 +22,16 @@ function explain(error: FastifyError, request: FastifyRequest): ServiceError {
   return new ServiceError(500, 'internal', 'The backend failed. Its log has the cause, under this request id.');
 }
 
-export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+export function sendError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+  defaults: Partial<ErrorBody> = {},
+): void {
   const { status, code, message, details } = explain(error, request);
   request.log[status < 500 ? 'info' : 'error']({ code, err: status < 500 ? undefined : error }, 'request failed');
   if (status === 401) reply.header('www-authenticate', 'Bearer');
-  const body: ErrorBody = { code, message, requestId: request.id, ...details };
+  const body: ErrorBody = { ...defaults, code, message, requestId: request.id, ...details };
   // A route that was about to send a photo has already named another type.
   void reply.status(status).type('application/json').header('cache-control', 'no-store').send(body);
 }

@@ -21,15 +21,21 @@ afterAll(async () => {
   rmSync(folder, { recursive: true });
 });
 
-test.each(['/', '/sync', '/settings', '/equipment/a:1?scanned=true', '/signed-in?code=a.b'])('%s is the app', async (url) => {
-  const { statusCode, body, headers } = await server.app.inject(url);
-  expect([statusCode, body, headers['cache-control']]).toEqual([200, '<title>The app</title>', 'no-cache']);
-});
+test.each(['/', '/sync', '/settings', '/equipment/a:1?scanned=true', '/signed-in?code=a.b'])(
+  '%s is the app',
+  async (url) => {
+    const { statusCode, body, headers } = await server.app.inject(url);
+    expect([statusCode, body, headers['cache-control']]).toEqual([200, '<title>The app</title>', 'no-cache']);
+  },
+);
 
-test.each(['/sync/nothing', '/auth/nothing', '/provision', '/photos', '/js/gone.js'])('%s is a JSON 404', async (url) => {
-  const response = await server.app.inject({ url, headers: { accept: 'text/html' } });
-  expect([response.statusCode, response.json().code]).toEqual([404, 'not-found']);
-});
+test.each(['/sync/nothing', '/auth/nothing', '/provision', '/photos', '/js/gone.js'])(
+  '%s is a JSON 404',
+  async (url) => {
+    const response = await server.app.inject({ url, headers: { accept: 'text/html' } });
+    expect([response.statusCode, response.json().code]).toEqual([404, 'not-found']);
+  },
+);
 
 test('a malformed URL gets the error shape', async () => {
   expect((await server.app.inject('/%zz')).json()).toMatchObject({ code: 'malformed', requestId: expect.any(String) });
@@ -51,7 +57,9 @@ test('pages forbid inline scripts and framing, and are not isolated', async () =
 test('only a listed origin may call the API from another page', async () => {
   const allowed = async (origin) => {
     const headers = { origin, 'access-control-request-method': 'POST' };
-    return (await server.app.inject({ method: 'OPTIONS', url: '/sync/push', headers })).headers['access-control-allow-origin'];
+    return (await server.app.inject({ method: 'OPTIONS', url: '/sync/push', headers })).headers[
+      'access-control-allow-origin'
+    ];
   };
   expect(await allowed('https://desk.example.com')).toBe('https://desk.example.com');
   expect(await allowed('https://other.example.com')).toBeUndefined();

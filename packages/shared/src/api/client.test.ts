@@ -18,7 +18,12 @@ const json = (status, body, headers) => (response) =>
 const refusal = (status, code, headers) => json(status, { code, message: code, requestId: '1' }, headers);
 
 /** A backend that accepts only the token named "new", and answers a refresh as told. */
-async function setUp({ held = tokensFor('old'), onRefresh = json(200, tokensFor('new')), onData = json(200, 'data'), clock } = {}) {
+async function setUp({
+  held = tokensFor('old'),
+  onRefresh = json(200, tokensFor('new')),
+  onData = json(200, 'data'),
+  clock,
+} = {}) {
   const seen = [];
   const server = createServer(async (request, response) => {
     await text(request);

@@ -1,0 +1,106 @@
+import { AuthRequest, exchangeCodeAsync, Prompt, TokenError } from 'expo-auth-session';
+import {
+  createApiClient,
+  createMemoryTokenStore,
+  fetchSignInSettings,
+  microsoftEndpoints,
+  REQUEST_TIMEOUT_MS,
+  signInWithIdToken,
+  t,
+  type ApiClient,
+  type Person,
+} from '@hei/shared';
+import type { SecretStore } from '../platform/secrets.types';
+import { signInBrowser } from '../platform/sign-in';
+
+export interface SignInRequest {
+  backendUrl: string;
+  /** True when the sign-in is the first step of Set up backend. */
+  setsUp?: boolean;
+}
+
+/** Stored, because the app may not live through the visit to Microsoft. */
+interface Attempt extends SignInRequest {
+  state: string;
+  codeVerifier: string;
+  clientId: string;
+  tokenEndpoint: string;
+}
+
+export interface SignedIn extends SignInRequest {
+  /** Holds the new tokens in memory only. */
+  client: ApiClient;
+  person: Person;
+  provisioned: boolean;
+}
+
+const { redirectUri } = signInBrowser;
+
+const newClient = (baseUrl: string): ApiClient => createApiClient({ baseUrl, tokens: createMemoryTokenStore() });
+const paramsOf = (redirectUrl: string): URLSearchParams => new URL(redirectUrl).searchParams;
+
+export async function readAttempt(secrets: SecretStore): Promise<Attempt | undefined> {
+  const json = await secrets.get('signInAttempt');
+  return json === undefined ? undefined : (JSON.parse(json) as Attempt);
+}
+
+/** Begins a new attempt, with its own nonce, state and PKCE verifier, and gives the address to open. */
+export async function beginAttempt(secrets: SecretStore, { backendUrl, setsUp }: SignInRequest): Promise<string> {
+  const { authority, tenantId, clientId, nonce } = await fetchSignInSettings(newClient(backendUrl));
+  const { authorizationEndpoint, tokenEndpoint } = microsoftEndpoints(authority, tenantId);
+  const request = new AuthRequest({
+    clientId,
+    redirectUri,
+    // Without "profile", the ID token has no account id.
+    scopes: ['openid', 'profile'],
+    // Devices are shared between shifts, so the browser's last account is not assumed.
+    prompt: Prompt.SelectAccount,
+    extraParams: { nonce },
+  });
+  const url = await request.makeAuthUrlAsync({ authorizationEndpoint });
+  const { state, codeVerifier = '' } = request;
+  const attempt: Attempt = { backendUrl, setsUp, state, codeVerifier, clientId, tokenEndpoint };
+  await secrets.set('signInAttempt', JSON.stringify(attempt));
+  return url;
+}
+
+/** The attempt that a redirect answers, once. A redirect with any other state ends nothing. */
+export async function takeAttempt(secrets: SecretStore, redirectUrl: string): Promise<Attempt | undefined> {
+  const attempt = await readAttempt(secrets);
+  if (attempt?.state !== paramsOf(redirectUrl).get('state')) return undefined;
+  await secrets.remove('signInAttempt');
+  return attempt;
+}
+
+async function redeemCode({ clientId, tokenEndpoint, codeVerifier }: Attempt, code: string): Promise<string> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  try {
+    const { idToken = '' } = await Promise.race([
+      exchangeCodeAsync(
+        { clientId, code, redirectUri, extraParams: { code_verifier: codeVerifier } },
+        { tokenEndpoint },
+      ),
+      // The library waits for ever.
+      new Promise<never>((_resolve, reject) => (timer = setTimeout(reject, REQUEST_TIMEOUT_MS))),
+    ]);
+    return idToken;
+  } catch (cause) {
+    const reason = cause instanceof TokenError && (cause.params.error_description ?? cause.code);
+    throw new Error(reason ? t('login.microsoftRefused', { reason }) : t('login.microsoftUnreachable'), { cause });
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+export async function completeAttempt(attempt: Attempt, redirectUrl: string): Promise<SignedIn> {
+  const params = paramsOf(redirectUrl);
+  const code = params.get('code');
+  if (!code) {
+    throw new Error(
+      t('login.microsoftRefused', { reason: params.get('error_description') ?? params.get('error') ?? '' }),
+    );
+  }
+  const { backendUrl, setsUp } = attempt;
+  const client = newClient(backendUrl);
+  return { backendUrl, setsUp, client, ...(await signInWithIdToken(client, await redeemCode(attempt, code))) };
+}
