@@ -17,6 +17,7 @@ const SUITES: Suite[] = [
   { name: 'lint', command: 'eslint --max-warnings 0 .' },
   { name: 'types', command: 'tsc -p . && tsc -p apps/mobile' },
   { name: 'unit', command: 'vitest run' },
+  { name: 'simulation', command: 'tsx simulation/simulate.ts --seed 1 --runs 36' },
   { name: 'native', command: 'jest --config apps/mobile/jest.config.js' },
   { name: 'phone-bundles', command: 'tsx scripts/build-phones.ts' },
   { name: 'browser', command: 'tsx scripts/build-web.ts && playwright test', missing: needsChromium },

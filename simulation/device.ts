@@ -1,0 +1,87 @@
+import { createSyncer, openRegister, setAuthor } from '@hei/register';
+import type { Database, Register, SyncLoop, SyncStatus } from '@hei/register';
+import { createMemoryPhotoStore, openNodeDatabase } from '@hei/register/testing';
+import { createApiClient, createMemoryTokenStore, createSyncApi, type ApiClient, type ChangeEntry } from '@hei/shared';
+import { signInClient } from '../apps/server/src/testing';
+import { connect, type Connection } from './network';
+import type { World } from './world.types';
+
+/** The app's own register, sync and API client, on a disk that outlives the process. */
+export class Device {
+  readonly photos = createMemoryPhotoStore();
+  readonly disk = openNodeDatabase();
+  readonly connection: Connection;
+  clockError = 0;
+  syncing = false;
+  register!: Register;
+  syncer!: SyncLoop;
+  private readonly tokens = createMemoryTokenStore();
+  private client!: ApiClient;
+  /** Counts down to the statement at which the process dies. */
+  private statementsLeft = Infinity;
+  private notedSeq = 0;
+
+  constructor(
+    private readonly world: World,
+    readonly name: string,
+  ) {
+    this.connection = connect(world, name);
+  }
+
+  get doomed(): boolean {
+    return this.statementsLeft !== Infinity;
+  }
+
+  async launch(): Promise<void> {
+    this.statementsLeft = Infinity;
+    const alive = (): Database => {
+      if (--this.statementsLeft < 0) throw new Error('The device was killed.');
+      return this.disk;
+    };
+    const database: Database = {
+      exec: async (sql) => alive().exec(sql),
+      query: async (sql, params) => alive().query(sql, params),
+      close: async () => undefined,
+    };
+    const clock = (): number => Date.now() + this.clockError;
+    this.register = await openRegister({ database, clock, newId: this.world.dice.id, keepsChangeLog: true });
+    await setAuthor(this.register, this.name);
+    const { tokens, photos, register, connection } = this;
+    this.client = createApiClient({ baseUrl: 'http://127.0.0.1', tokens, clock, adapter: connection.adapter });
+    this.syncer = createSyncer({ register, photos, backend: createSyncApi(this.client) });
+  }
+
+  async signIn(): Promise<void> {
+    await signInClient(this.client, 'member');
+  }
+
+  async sync(): Promise<SyncStatus> {
+    this.syncing = true;
+    const status = await this.syncer.syncNow();
+    await this.connection.drained();
+    this.syncing = false;
+    return status;
+  }
+
+  /** Dies at a statement of the next sync, as likely as not inside a transaction, and starts again. */
+  async syncAndDie(atStatement: number): Promise<void> {
+    this.statementsLeft = atStatement;
+    await this.sync();
+    await this.syncer.stop();
+    // What SQLite does with the journal of a process that died.
+    await this.disk.exec('ROLLBACK').catch(() => undefined);
+    await this.launch();
+  }
+
+  /** Copies what the person has just done into the ledger, before a sync can strike it off. */
+  async noteNewEntries(): Promise<void> {
+    const rows = await this.disk.query<{ seq: number; entry: string }>(
+      'SELECT seq, entry FROM change_log WHERE seq > ? AND resentId IS NULL ORDER BY seq',
+      [this.notedSeq],
+    );
+    for (const { seq, entry } of rows) {
+      this.world.ledger.noteEntry(JSON.parse(entry) as ChangeEntry);
+      this.notedSeq = seq;
+    }
+  }
+}
