@@ -4,6 +4,10 @@ import type { RouteProps, StackName, TabName } from './routes.types';
 // Register
 
 // Lots, inspections and faults
+import { FaultScreen } from '../screens/faults/FaultScreen';
+import { InspectionFormScreen } from '../screens/inspection/InspectionFormScreen';
+import { InspectionScreen } from '../screens/inspection/InspectionScreen';
+import { LotScreen } from '../screens/lots/LotScreen';
 
 // Tags
 import { AssignTagScreen } from '../screens/scan/AssignTagScreen';
@@ -29,6 +33,10 @@ export const SCREENS: Partial<Screens> = {
   // Register
 
   // Lots, inspections and faults
+  Lot: LotScreen,
+  InspectionForm: InspectionFormScreen,
+  Inspection: InspectionScreen,
+  Fault: FaultScreen,
 
   // Tags
   Scan: ScanScreen,

@@ -4,6 +4,12 @@ import type { DevicePhotoStore } from './photos.types';
 // iOS moves the app's folder on an update, so a photo's path is worked out from its hash each time.
 const folder = (): Directory => new Directory(Paths.document, 'photos');
 const fileOf = (hash: string): File => new File(folder(), `${hash}.jpg`);
+/** The camera and the image manipulator name these two. A kill while a photo is being taken can leave a file there. */
+const allFolders = (): Directory[] => [
+  folder(),
+  new Directory(Paths.cache, 'Camera'),
+  new Directory(Paths.cache, 'ImageManipulator'),
+];
 
 export const photoStore: DevicePhotoStore = {
   has: async (hash) => fileOf(hash).exists,
@@ -28,8 +34,8 @@ export const photoStore: DevicePhotoStore = {
   },
 
   async wipe() {
-    if (folder().exists) folder().delete();
+    for (const each of allFolders()) if (each.exists) each.delete();
   },
 
-  isEmpty: async () => !folder().exists || folder().list().length === 0,
+  isEmpty: async () => allFolders().every((each) => !each.exists || each.list().length === 0),
 };

@@ -8,6 +8,11 @@ jest.mock('expo-sqlite', () => require('./doubles/sqlite'));
 jest.mock('../../../../node_modules/expo-file-system/src/ExpoFileSystem', () => require('./doubles/file-system'));
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => require('./doubles/secure-store'));
 jest.mock('@react-native-async-storage/async-storage', () => require('./doubles/async-storage'));
+jest.mock('expo-camera', () => require('./doubles/camera').expoCamera);
+jest.mock('../../../../node_modules/expo-image-manipulator/src/NativeImageManipulatorModule', () => ({
+  __esModule: true,
+  default: require('./doubles/camera').imageManipulator,
+}));
 jest.mock('expo-crypto', () => {
   const { randomUUID, getRandomValues } = require('node:crypto');
   return { ...jest.requireActual<object>('expo-crypto'), randomUUID, getRandomValues };

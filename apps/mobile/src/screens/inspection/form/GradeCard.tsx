@@ -1,0 +1,39 @@
+import { GRADES, isAtLeast, type Grade } from '@hei/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Callout, Card, ChoiceField } from '../../../components';
+
+interface Props {
+  grade: Grade;
+  dueGrade: Grade;
+  isPick: boolean;
+  onChange(grade: Grade): void;
+}
+
+export function GradeCard({ grade, dueGrade, isPick, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const due = t(`terms.grade.${dueGrade}`);
+  const counts = isAtLeast(grade, dueGrade);
+  const warning = t('inspection.form.lower', { due, grade: t(`terms.grade.${grade}`) });
+  return (
+    <Card>
+      <ChoiceField
+        label={t('inspection.form.grade')}
+        hint={counts ? t('inspection.form.gradeDue', { grade: due }) : undefined}
+        options={GRADES.map((value) => ({ value, label: t(`terms.grade.${value}`) }))}
+        value={grade}
+        testID="grade"
+        onChange={onChange}
+      />
+      {!counts && (
+        <Callout
+          alert
+          tone="warning"
+          title={t('inspection.form.lowerTitle')}
+          message={isPick ? `${warning} ${t('inspection.form.lowerPick')}` : warning}
+          testID="lower-grade"
+        />
+      )}
+    </Card>
+  );
+}

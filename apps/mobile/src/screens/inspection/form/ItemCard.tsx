@@ -1,0 +1,54 @@
+import type { EquipmentDetail } from '@hei/register';
+import { conceptKey } from '@hei/shared';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, Callout, Card, DueBadge, Row, Stack, Text } from '../../../components';
+
+const listed = (parts: (string | undefined)[], separator: string): string => parts.filter(Boolean).join(separator);
+
+/** What the inspector needs in order to answer the checks, and to know that this is the right item. */
+export const ItemCard = memo(function ItemCard({ detail }: { detail: EquipmentDetail }): ReactElement {
+  const { t } = useTranslation();
+  const { equipment, area, site, lot, due, isPick, openFaults } = detail;
+  const rating = ['Ex', conceptKey(equipment.protection), equipment.group, equipment.tempClass, equipment.epl];
+  const areaNeeds = area && [t('terms.zone', { zone: area.zone }), area.gasGroup, area.dustGroup, area.tempClass];
+  const facts = {
+    areaNeeds: listed(areaNeeds ?? [], ', '),
+    nameplate: equipment.marking || listed(rating, ' '),
+    certificate: equipment.certNo,
+  };
+  return (
+    <Card testID="inspected-item">
+      <Stack gap="xs">
+        <Text variant="heading">{equipment.description || equipment.tagNo}</Text>
+        <Text variant="caption" tone="secondary">
+          {listed([site?.name, area?.name], ' · ')}
+        </Text>
+        {(['areaNeeds', 'nameplate', 'certificate'] as const).map(
+          (name) =>
+            !!facts[name] && (
+              <Text key={name} variant="caption">
+                <Text variant="label">{`${t(`inspection.form.${name}`)}: `}</Text>
+                {facts[name]}
+              </Text>
+            ),
+        )}
+      </Stack>
+      <Row>
+        <DueBadge due={due} />
+        {lot && <Badge icon="layers-outline" label={lot.name} />}
+      </Row>
+      {!due && <Callout tone="warning" message={t('inspection.form.notInService')} />}
+      {isPick && <Callout message={t('inspection.form.pick')} />}
+      {openFaults.length > 0 && (
+        <Callout
+          tone="warning"
+          title={t('inspection.form.openFaults', { count: openFaults.length })}
+          message={openFaults
+            .map((fault) => fault.note ?? t('faults.failedCheck', { check: fault.description }))
+            .join('\n')}
+        />
+      )}
+    </Card>
+  );
+});

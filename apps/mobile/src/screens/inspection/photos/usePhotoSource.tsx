@@ -1,0 +1,28 @@
+import { useCallback, useState } from 'react';
+import { useCameraAccess } from '../../../platform/camera';
+import { CameraSheet } from './CameraSheet';
+import type { PhotoSource } from './photo-source.types';
+import { useKeepPhoto } from './useKeepPhoto';
+
+export function usePhotoSource(): PhotoSource {
+  const { isDenied, request, reconsider } = useCameraAccess();
+  const { keep, pending } = useKeepPhoto();
+  const [shoot, setShoot] = useState<{ resolve(jpeg: Uint8Array | undefined): void }>();
+
+  const capture = useCallback(
+    () => keep(async () => ((await request()) ? new Promise((resolve) => setShoot({ resolve })) : undefined)),
+    [keep, request],
+  );
+
+  function finish(jpeg: Uint8Array | undefined): void {
+    shoot?.resolve(jpeg);
+    setShoot(undefined);
+  }
+
+  return {
+    capture,
+    pending,
+    reconsider: isDenied ? reconsider : undefined,
+    overlay: shoot && <CameraSheet onFinish={finish} />,
+  };
+}

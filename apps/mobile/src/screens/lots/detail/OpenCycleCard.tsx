@@ -1,0 +1,80 @@
+import { cancelCycle, type CycleSummary } from '@hei/register';
+import { formatDay } from '@hei/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Callout, Card, Heading, ProgressBar, Text } from '../../../components';
+import { useCommand } from '../../../hooks/useCommand';
+import { useConfirm } from '../../../hooks/useConfirm';
+import { remainingPicks } from '../cycle-picks';
+import { ItemRows } from './ItemRows';
+import { PickResult } from './PickResult';
+
+interface Props {
+  lotId: string;
+  cycle: CycleSummary;
+  strandedPicks: number;
+}
+
+export function OpenCycleCard({ lotId, cycle, strandedPicks }: Props): ReactElement {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const command = useCommand();
+  const progress = { done: cycle.doneIds.length, total: cycle.pickIds.length };
+
+  async function cancel(): Promise<void> {
+    const agreed = await confirm({
+      title: t('lots.detail.cancelTitle'),
+      message: t('lots.detail.cancelMessage'),
+      confirmLabel: t('lots.detail.cancel'),
+      cancelLabel: t('lots.detail.keep'),
+      destructive: true,
+    });
+    if (agreed) await command.run((register) => cancelCycle(register, lotId));
+  }
+
+  const cancelButton = (
+    <Button
+      variant={strandedPicks > 0 ? 'outlined' : 'plain'}
+      tone="fail"
+      label={t('lots.detail.cancel')}
+      busy={command.pending}
+      testID="cancel-cycle"
+      onPress={cancel}
+    />
+  );
+
+  return (
+    <Card title={t('lots.detail.openCycle', { day: formatDay(cycle.openedOn) })} testID="open-cycle">
+      <ProgressBar label={t('lots.detail.progress', progress)} {...progress} />
+      {cycle.failedIds.length > 0 ? (
+        <Callout tone="warning" message={t('lots.detail.hasFailure')} />
+      ) : (
+        <Text>{t('lots.detail.willSave', { count: cycle.saved, members: cycle.members })}</Text>
+      )}
+      {strandedPicks > 0 && (
+        <Callout tone="fail" message={t('lots.detail.stranded', { count: strandedPicks })} testID="stranded">
+          {cancelButton}
+        </Callout>
+      )}
+      <View>
+        <Heading level={3} variant="label" tone="secondary">
+          {t('lots.detail.toInspect')}
+        </Heading>
+        <ItemRows filter={{ ids: remainingPicks(cycle) }} opens="InspectionForm" testID="pick" />
+      </View>
+      {progress.done > 0 && (
+        <View>
+          <Heading level={3} variant="label" tone="secondary">
+            {t('lots.detail.inspected')}
+          </Heading>
+          <ItemRows
+            filter={{ ids: cycle.doneIds }}
+            badge={({ equipment }) => <PickResult cycle={cycle} itemId={equipment.id} />}
+          />
+        </View>
+      )}
+      {strandedPicks === 0 && cancelButton}
+    </Card>
+  );
+}
