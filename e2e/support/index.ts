@@ -3,3 +3,4 @@ export * from './files';
 export * from './modes';
 export * from './sync';
 export * from './test';
+export * from './inspection';
