@@ -23,6 +23,7 @@ import { ReportsScreen } from '../screens/reports/ReportsScreen';
 import { SyncScreen } from '../screens/sync/SyncScreen';
 
 // Backup
+import { BackupScreen } from '../screens/backup/BackupScreen';
 
 // Settings
 
@@ -52,6 +53,7 @@ export const SCREENS: Partial<Screens> = {
   Sync: SyncScreen,
 
   // Backup
+  Backup: BackupScreen,
 
   // Settings
 };
