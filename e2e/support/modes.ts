@@ -10,6 +10,7 @@ async function choose(page: Page, mode: string): Promise<void> {
 /** From Mode Select, or a page not yet opened, to Home with the sample plant. */
 export async function startEvaluation(page: Page): Promise<void> {
   await choose(page, 'evaluation');
+  await page.getByTestId('tutorial-decline').click();
   await expect(page.getByTestId('open-app')).toBeVisible();
 }
 

@@ -5,6 +5,7 @@ import { RegisterProvider } from '../providers/RegisterProvider';
 import { SyncProvider } from '../providers/SyncProvider';
 import { EvaluationMarker } from '../screens/mode/EvaluationMarker';
 import { SyncBanner } from '../screens/sync/SyncBanner';
+import { TutorialProvider } from '../screens/tutorial/TutorialProvider';
 import { RootNavigator } from './RootNavigator';
 
 /** Everything that lives as long as a register is open. It asks its own questions, so the lock hides them too. */
@@ -13,14 +14,16 @@ export function OpenApp({ register }: { register: Register }): ReactElement {
     <RegisterProvider register={register}>
       <ConfirmProvider>
         <SyncProvider>
-          <RootNavigator
-            banner={
-              <>
-                <EvaluationMarker />
-                <SyncBanner />
-              </>
-            }
-          />
+          <TutorialProvider>
+            <RootNavigator
+              banner={
+                <>
+                  <EvaluationMarker />
+                  <SyncBanner />
+                </>
+              }
+            />
+          </TutorialProvider>
         </SyncProvider>
       </ConfirmProvider>
     </RegisterProvider>

@@ -1,3 +1,4 @@
+import { forgetAddress } from './address';
 import type { Erasable } from './erasable.types';
 
 /** The service worker's cache stays: it holds the app itself, and nothing of the user's. */
@@ -5,7 +6,7 @@ export const caches: Erasable = {
   async erase() {
     sessionStorage.clear();
     // Or the next mode would open at the App Reset address.
-    history.replaceState(null, '', '/');
+    forgetAddress();
   },
   exists: async () => sessionStorage.length > 0,
 };

@@ -1,9 +1,10 @@
 export { access } from './access';
-export { changes } from './changes';
 export { backup } from './backup';
+export { changes } from './changes';
 export { common } from './common';
 export { importScreen } from './import-screen';
 export { faults } from './faults';
+export { crash } from './crash';
 export { importing } from './importing';
 export { login } from './login';
 export { inspection } from './inspection';
@@ -22,4 +23,5 @@ export { settings } from './settings';
 export { suitability } from './suitability';
 export { sync } from './sync';
 export { terms } from './terms';
+export { tutorial } from './tutorial';
 export { validation } from './validation';

@@ -1,0 +1,4 @@
+/** Makes the navigator open at Home the next time that it starts. */
+export function forgetAddress(): void {
+  history.replaceState(null, '', '/');
+}

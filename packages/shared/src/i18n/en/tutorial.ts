@@ -1,0 +1,52 @@
+export const tutorial = {
+  offer: {
+    title: 'Take a short tour?',
+    message: 'It takes a minute, and shows how the app decides what to inspect. You can replay it from Settings.',
+    start: 'Start the tutorial',
+    decline: 'Not now',
+  },
+  position: 'Step {{step}} of {{total}}',
+  skip: 'Skip',
+  next: 'Next',
+  finish: 'Finish',
+  steps: {
+    counts: {
+      title: 'See what is due',
+      message:
+        'These count overdue equipment, what falls due in the next 30 days, and open faults. Each opens its list.',
+    },
+    scan: {
+      title: 'Scan the tag',
+      message:
+        'Hold the phone to an item’s RFID tag to open its record, with no signal needed. A new tag can be assigned on the spot.',
+    },
+    search: {
+      title: 'Or search for it',
+      message: 'Search by tag number, and filter by zone, protection concept, lot or due status.',
+    },
+    schedule: {
+      title: 'Risk sets the date',
+      message:
+        'Likelihood and consequence set the interval, and the zone and environment can shorten it. Each item shows why it is due, and at which grade.',
+    },
+    inspect: {
+      title: 'Inspect',
+      message:
+        'Mark each check Pass, Fail or N/A, with a note or photo. Submitting raises a fault for each Fail and sets the next date.',
+    },
+    lots: {
+      title: 'Sample with lots',
+      message:
+        'Group like equipment and inspect a sample of it, for up to 80% fewer inspections. One failure makes the whole lot due.',
+    },
+    faults: {
+      title: 'Close the faults',
+      message: 'A fault stays open until its repair is recorded. A high-severity one keeps its equipment due today.',
+    },
+    settings: {
+      title: 'Choose how you work',
+      message:
+        'App Reset erases this device’s data and lets you choose a mode: Evaluation, Single Device or Synchronised.',
+    },
+  },
+} as const;
