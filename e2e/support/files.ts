@@ -1,20 +1,20 @@
 import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
 
-/** On the Import screen, chooses a file of fixtures/registers by its name, or one that holds the given text. */
-export async function chooseRegister(page: Page, name: string, text?: string): Promise<void> {
+/** On the Import screen, chooses a file of fixtures/registers by its name, or one that holds the given content. */
+export async function chooseRegister(page: Page, name: string, content?: string | Uint8Array): Promise<void> {
   const buffer =
-    text === undefined
+    content === undefined
       ? await readFile(new URL(`../../fixtures/registers/${name}`, import.meta.url))
-      : Buffer.from(text);
+      : Buffer.from(content);
   const chooser = page.waitForEvent('filechooser');
   await page.getByTestId('import-pick').click();
   await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
 }
 
 /** From the Import screen to its result. */
-export async function importRegister(page: Page, name: string, text?: string): Promise<void> {
-  await chooseRegister(page, name, text);
+export async function importRegister(page: Page, name: string): Promise<void> {
+  await chooseRegister(page, name);
   await page.getByTestId('import-load').click();
   await expect(page.getByTestId('import-done')).toBeVisible();
 }

@@ -32,7 +32,7 @@ function optionsFor(field: ImportField): Question['options'] {
 
 export function missingColumnQuestion(field: ImportField, standIns: RowValues): Question {
   const title = t(`importing.field.${field}`);
-  const message = t(field === 'tagNo' ? 'importing.ask.tagNo' : 'importing.ask.missing', { field: title });
+  const message = t('importing.ask.missing', { field: title });
   return { id: field, title, message, options: optionsFor(field), isAnswered: field in standIns };
 }
 

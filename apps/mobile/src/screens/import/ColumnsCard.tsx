@@ -2,44 +2,22 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HEADER_SEARCH_ROWS, IMPORT_FIELDS, type ImportChoices, type ImportField, type Layout } from '@hei/register';
 import { Button, Card, Columns, DropdownField, Text } from '../../components';
-
-const MOST_COLUMNS_SHOWN = 200;
-const ROWS_SEARCHED_FOR_AN_EXAMPLE = 20;
-const EXCERPT_LENGTH = 40;
+import { excerpt, fileColumns, withColumn } from './file-columns';
 
 interface Props {
   layout: Layout;
   choices: ImportChoices;
-  /** A question may be settled here. */
-  startsOpen: boolean;
   disabled: boolean;
   onChoose(choices: ImportChoices): void;
 }
 
-const excerpt = (text: string): string => (text.length > EXCERPT_LENGTH ? `${text.slice(0, EXCERPT_LENGTH)}…` : text);
-
-export function ColumnsCard({ layout, choices, startsOpen, disabled, onChoose }: Props): ReactElement {
+export function ColumnsCard({ layout, choices, disabled, onChoose }: Props): ReactElement {
   const { t } = useTranslation();
-  const [isOpen, setOpen] = useState(startsOpen);
-  const { sheet, headerRow, headers } = layout;
+  const [isOpen, setOpen] = useState(false);
+  const { sheet, headerRow } = layout;
   const columns = choices.columns ?? layout.columns;
-  const firstRows = sheet.rows.slice(headerRow, headerRow + ROWS_SEARCHED_FOR_AN_EXAMPLE);
-  const shown = headers
-    .slice(0, MOST_COLUMNS_SHOWN)
-    .map((heading, index) => ({ heading, index, example: firstRows.find((cells) => cells[index]?.trim())?.[index] }))
-    .filter(({ heading, example }) => heading || example)
-    .map((column) => ({
-      ...column,
-      heading: excerpt(column.heading) || t('importScreen.unnamedColumn', { number: column.index + 1 }),
-    }));
-  const unused = shown.filter(({ index }) => !columns[index]).map(({ heading }) => heading);
-
-  function assign(index: number, field: ImportField | undefined): void {
-    onChoose({
-      ...choices,
-      columns: columns.map((other, at) => (at === index ? field : other === field ? undefined : other)),
-    });
-  }
+  const shown = fileColumns(layout);
+  const unused = shown.filter(({ index }) => !columns[index]).map(({ heading }) => `“${heading}”`);
 
   return (
     <Card
@@ -82,7 +60,9 @@ export function ColumnsCard({ layout, choices, startsOpen, disabled, onChoose }:
                   { value: 'unused', label: t('importScreen.notImported') },
                   ...IMPORT_FIELDS.map((field) => ({ value: field, label: t(`importing.field.${field}`) })),
                 ]}
-                onChange={(field) => assign(index, field === 'unused' ? undefined : field)}
+                onChange={(field) =>
+                  onChoose(withColumn(choices, layout, index, field === 'unused' ? undefined : field))
+                }
                 testID={`import-column-${index}`}
               />
             ))}

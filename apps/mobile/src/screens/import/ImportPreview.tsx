@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ImportChoices, ImportPlan, Question } from '@hei/register';
 import { Button, Callout } from '../../components';
 import { ColumnsCard } from './ColumnsCard';
+import { withColumn } from './file-columns';
 import { ImportCounts } from './ImportCounts';
 import { PlannedRows } from './PlannedRows';
 import { QuestionCard } from './QuestionCard';
@@ -39,18 +40,14 @@ export function ImportPreview({ plan, choices, locked, onChoose, onPick }: Props
           question={question}
           answer={choices.answers[question.id]}
           disabled={locked}
+          layout={layout}
+          onChooseColumn={(index, field) => onChoose(withColumn(choices, layout, index, field))}
           onAnswer={(value) => answer(question, value)}
         />
       ))}
       <ImportCounts plan={plan} />
       <RefusedRows plan={plan} />
-      <ColumnsCard
-        layout={layout}
-        choices={choices}
-        startsOpen={!layout.columns.includes('tagNo')}
-        disabled={locked}
-        onChoose={onChoose}
-      />
+      <ColumnsCard layout={layout} choices={choices} disabled={locked} onChoose={onChoose} />
       <PlannedRows plan={plan} />
       <Button
         variant="outlined"

@@ -22,6 +22,7 @@ export function ReportsScreen(): ReactElement {
         label={t('reports.choose')}
         options={REPORTS.map((value) => ({ value, label: t(`reports.name.${value}`) }))}
         value={report}
+        minWidth={100}
         onChange={setReport}
         testID="report"
       />

@@ -69,8 +69,7 @@ export const importing = {
   },
   ask: {
     sheet: 'The workbook has several sheets, and one is imported at a time. Which one?',
-    tagNo: 'No column was recognised as the tag number. Choose it under Columns.',
-    missing: 'No column was recognised as {{field}}. Choose its column, or give one value for every row that needs it.',
+    missing: 'No column was recognised as {{field}}.',
     dateOrder: 'The file does not show whether the day or the month comes first. Which date is {{example}}?',
     'day-first': '{{day}} (day first)',
     'month-first': '{{day}} (month first)',

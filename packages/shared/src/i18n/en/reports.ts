@@ -5,9 +5,9 @@ export const reports = {
   export: 'Export as CSV',
   writing: 'Writing the file',
   count: { overdue: 'Overdue', withHighFault: 'With an open high fault' },
-  highFault_zero: 'High fault, raised today: {{description}}',
-  highFault_one: 'High fault, open {{count}} day: {{description}}',
-  highFault_other: 'High fault, open {{count}} days: {{description}}',
+  highFault_zero: 'High fault, raised today. Failed check: “{{description}}”',
+  highFault_one: 'High fault, open {{count}} day. Failed check: “{{description}}”',
+  highFault_other: 'High fault, open {{count}} days. Failed check: “{{description}}”',
   noneOverdue: {
     title: 'Nothing is overdue',
     message: 'Equipment appears here when it passes its due date or has an open high fault.',
@@ -28,8 +28,8 @@ export const reports = {
     notBackup: 'It holds no inspection records, faults or photos, so it is not a backup.',
   },
   periodBackwards: 'The period cannot end before it starts.',
-  faultAge_one: '{{description}} (open {{count}} day)',
-  faultAge_other: '{{description}} (open {{count}} days)',
+  faultAge_one: 'Failed “{{description}}” (open {{count}} day)',
+  faultAge_other: 'Failed “{{description}}” (open {{count}} days)',
   yes: 'Yes',
   no: 'No',
   column: {
