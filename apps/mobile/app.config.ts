@@ -12,6 +12,8 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: 'app.hazardousequipmentinspection', supportsTablet: true },
   android: {
     package: 'app.hazardousequipmentinspection',
+    // Android would copy the register to the cloud, and restore it without the PIN or sign-in that goes with it.
+    allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',

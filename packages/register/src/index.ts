@@ -12,6 +12,7 @@ export * from './queries/equipment-detail';
 export type { EquipmentFilter } from './queries/equipment-filter';
 export { countEquipment, listEquipment, listEquipmentIds, type EquipmentSummary } from './queries/equipment-list';
 export { getFault, listFaults, type FaultSummary } from './queries/faults';
+export * from './queries/holdings';
 export * from './queries/inspections';
 export * from './queries/lots';
 export * from './queries/overview';

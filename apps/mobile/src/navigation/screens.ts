@@ -26,6 +26,9 @@ import { SyncScreen } from '../screens/sync/SyncScreen';
 import { BackupScreen } from '../screens/backup/BackupScreen';
 
 // Settings
+import { ChangePinScreen } from '../screens/pin/ChangePinScreen';
+import { AppResetScreen } from '../screens/reset/AppResetScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 
 type Screens = Record<TabName, ComponentType> & { [Name in StackName]: ComponentType<RouteProps<Name>> };
 
@@ -56,4 +59,7 @@ export const SCREENS: Partial<Screens> = {
   Backup: BackupScreen,
 
   // Settings
+  Settings: SettingsScreen,
+  ChangePin: ChangePinScreen,
+  AppReset: AppResetScreen,
 };

@@ -1,0 +1,65 @@
+import Constants from 'expo-constants';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LinkRow, RowsCard, Screen, Text, type IconName } from '../../components';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useMode } from '../../hooks/useMode';
+import { useTutorial } from '../../hooks/useTutorial';
+import { ModeCard } from './ModeCard';
+import { NameRow } from './NameRow';
+
+const LINKS = {
+  Sync: { icon: 'cloud-outline', testID: 'settings-sync' },
+  ChangePin: { icon: 'keypad-outline', testID: 'settings-pin' },
+  Reports: { icon: 'document-text-outline', testID: 'settings-reports' },
+  Import: { icon: 'enter-outline', testID: 'settings-import' },
+  Backup: { icon: 'archive-outline', testID: 'settings-backup' },
+  AppReset: { icon: 'trash-outline', testID: 'settings-reset', tone: 'fail' },
+} as const satisfies Record<string, { icon: IconName; testID: string; tone?: 'fail' }>;
+
+function Link({ to }: { to: keyof typeof LINKS }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <LinkRow
+      {...LINKS[to]}
+      title={t(`settings.links.${to}.title`)}
+      subtitle={t(`settings.links.${to}.hint`)}
+      onPress={() => navigation.navigate(to)}
+    />
+  );
+}
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { mode } = useMode();
+  const tutorial = useTutorial();
+  return (
+    <Screen title={t('settings.title')}>
+      <ModeCard />
+      <RowsCard>
+        <NameRow />
+        {mode === 'single' && <Link to="ChangePin" />}
+        {mode === 'sync' && <Link to="Sync" />}
+        <LinkRow
+          icon="school-outline"
+          title={t('settings.tutorial')}
+          subtitle={t('settings.tutorialHint')}
+          testID="settings-tutorial"
+          onPress={tutorial.start}
+        />
+      </RowsCard>
+      <RowsCard>
+        <Link to="Reports" />
+        <Link to="Import" />
+        {mode !== 'evaluation' && <Link to="Backup" />}
+      </RowsCard>
+      <RowsCard>
+        <Link to="AppReset" />
+      </RowsCard>
+      <Text variant="caption" tone="secondary" centred selectable>
+        {t('settings.version', { version: Constants.expoConfig?.version ?? '' })}
+      </Text>
+    </Screen>
+  );
+}
