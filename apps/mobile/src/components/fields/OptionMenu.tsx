@@ -2,6 +2,7 @@ import { createContext, useContext, useEffect, useMemo, useRef, useState, type R
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, useWindowDimensions, View, type CellRendererProps, type ViewStyle } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { useCovered } from '../../hooks/useCovered';
 import { useIsWide } from '../../hooks/useIsWide';
 import { RADIUS, SPACE, useTheme } from '../../theme';
 import { Icon } from '../Icon';
@@ -73,7 +74,8 @@ export function OptionMenu<Value>({ label, options, value, onChange, onClose, an
   const isWide = useIsWide();
   const dropdown = useRef<IDropdownRef>(null);
   const entries = useMemo(() => options.map((option, position) => ({ label: option.label, position })), [options]);
-  useEffect(() => dropdown.current?.open(), []);
+  const isCovered = useCovered();
+  useEffect(() => (isCovered ? dropdown.current?.close() : dropdown.current?.open()), [isCovered]);
 
   function choose(position: number): void {
     onChange((options[position] as Option<Value>).value);

@@ -1,0 +1,72 @@
+import { expect, jest, test } from '@jest/globals';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { createSite } from '@hei/register';
+import { device, storedData } from '../testing/device';
+import { launchApp, launchAppIn, unlock } from '../testing/launch-app';
+import { PIN } from '../testing/launch-machine';
+
+const press = async (testId) => fireEvent.press(await screen.findByTestId(testId));
+const type = async (testId, text) => fireEvent.changeText(await screen.findByTestId(testId), text);
+
+function stayAway(minutes) {
+  const listeners = jest.mocked(AppState.addEventListener).mock.calls.filter(([event]) => event === 'change');
+  const announce = (state) => act(() => listeners.forEach(([, listener]) => listener(state)));
+  announce('background');
+  const now = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + minutes * 60_000);
+  announce('active');
+  now.mockRestore();
+}
+
+test('a PIN is created, asked for after time away and at launch, and changed', async () => {
+  await launchApp();
+  await press('mode-single');
+  await type('new-pin', PIN);
+  await type('repeat-pin', PIN);
+  await press('create-pin');
+  await press('nav-settings');
+  await press('settings-pin');
+  await type('field-new-pin', '7777');
+
+  stayAway(4);
+  expect(screen.queryByTestId('pin')).toBeNull();
+  stayAway(5);
+  expect(screen.queryByTestId('field-new-pin')).toBeNull();
+  await unlock();
+  expect(screen.getByTestId('field-new-pin').props.value).toBe('7777');
+
+  await type('field-repeat-pin', '7777');
+  await type('field-pin', '0000');
+  await press('save');
+  expect(await screen.findByTestId('field-pin-error')).toHaveTextContent(/Wrong PIN/);
+  await type('field-pin', PIN);
+  await press('save');
+  await screen.findByTestId('settings-pin');
+
+  await launchApp();
+  await unlock('7777');
+});
+
+test('App Reset shows the counts, says when it could not start or finish, and ends at Mode Select', async () => {
+  await launchAppIn('single', (register) => createSite(register, { name: 'Terminal' }));
+  await press('nav-settings');
+  await press('settings-reset');
+  expect(await screen.findByTestId('reset-sites-value')).toHaveTextContent('1');
+  expect(screen.getByTestId('reset-confirm')).toBeDisabled();
+  await type('reset-word', 'RESET');
+
+  device.beforeWrite = () => {
+    throw new Error('Disk full');
+  };
+  await press('reset-confirm');
+  await screen.findByText('Disk full');
+
+  device.beforeWrite = (step) => (step === 'remove secret pin' ? 'ignore' : undefined);
+  await press('reset-confirm');
+  await screen.findByText('Still on this device: the PIN or sign-in.');
+
+  device.beforeWrite = undefined;
+  await press('try-again');
+  await screen.findByTestId('mode-select');
+  expect(storedData()).toEqual({});
+});
