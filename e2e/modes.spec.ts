@@ -1,6 +1,15 @@
 import { existsSync } from 'node:fs';
 import type { Page } from '@playwright/test';
-import { confirmReset, expect, expectAccessible, PIN, startEvaluation, startSingleDevice, test, unlock } from './support';
+import {
+  confirmReset,
+  expect,
+  expectAccessible,
+  PIN,
+  startEvaluation,
+  startSingleDevice,
+  test,
+  unlock,
+} from './support';
 import { dumpStorage } from './support/storage';
 
 async function setVisibility(page: Page, state: 'hidden' | 'visible') {

@@ -5,6 +5,7 @@ import { useMode } from '../../hooks/useMode';
 import { useSync } from '../../hooks/useSync';
 import { RestoreCard } from './RestoreCard';
 import { SaveBackupButton } from './SaveBackupButton';
+import { useBackupJob } from './useBackupJob';
 
 function CatchingUpWarning(): ReactElement | null {
   const { t } = useTranslation();
@@ -14,6 +15,7 @@ function CatchingUpWarning(): ReactElement | null {
 export function BackupScreen(): ReactElement {
   const { t } = useTranslation();
   const { mode } = useMode();
+  const saving = useBackupJob();
   return (
     <Screen title={t('backup.title')} testID="backup-screen">
       {mode === 'evaluation' ? (
@@ -28,7 +30,7 @@ export function BackupScreen(): ReactElement {
             <Text>{t('backup.save.about')}</Text>
             <Text tone="secondary">{t('backup.save.care')}</Text>
             {mode === 'sync' && <CatchingUpWarning />}
-            <SaveBackupButton />
+            <SaveBackupButton job={saving} />
           </Card>
           <RestoreCard />
         </>

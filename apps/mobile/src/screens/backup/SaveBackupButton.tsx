@@ -6,12 +6,11 @@ import { usePhotoDownload } from '../../hooks/usePhotoDownload';
 import { saveFile } from '../../platform/files';
 import { photoStore } from '../../platform/photos';
 import { JobStatus } from './JobStatus';
-import { useBackupJob } from './useBackupJob';
+import type { BackupJobState } from './useBackupJob';
 
 /** The button with its progress and outcome, for any screen of a real mode. */
-export function SaveBackupButton(): ReactElement {
+export function SaveBackupButton({ job }: { job: BackupJobState }): ReactElement {
   const { t } = useTranslation();
-  const job = useBackupJob();
   const fetchPhoto = usePhotoDownload();
   const [saved, setSaved] = useState<SavedBackup>();
   const missing = saved?.missingPhotos ?? 0;

@@ -4,10 +4,11 @@ import { countHoldings } from '@hei/register';
 import { Callout, Card, QueryView, Text, Tiles } from '../../components';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import { SaveBackupButton } from '../backup/SaveBackupButton';
+import type { BackupJobState } from '../backup/useBackupJob';
 
 const KINDS = ['sites', 'equipment', 'lots', 'inspections', 'faults', 'drafts'] as const;
 
-export function OnlyCopyWarning(): ReactElement {
+export function OnlyCopyWarning({ backup }: { backup: BackupJobState }): ReactElement {
   const { t } = useTranslation();
   const holdings = useRegisterQuery(countHoldings);
   return (
@@ -32,7 +33,7 @@ export function OnlyCopyWarning(): ReactElement {
       <Card title={t('reset.backUp.title')}>
         <Text>{t('reset.backUp.body')}</Text>
         {!!holdings.data?.drafts && <Text>{t('reset.backUp.drafts')}</Text>}
-        <SaveBackupButton />
+        <SaveBackupButton job={backup} />
       </Card>
     </>
   );

@@ -20,6 +20,7 @@ export const reset = {
   backUp: {
     title: 'Save a backup first',
     body: 'A backup restores into Single Device or Synchronised mode, on this device or another.',
+    wait: 'The reset can go ahead once the backup has finished.',
     drafts: 'A backup leaves out drafts, so submit those inspections first.',
   },
   allSent: 'No pending changes: everything has been synced',
