@@ -8,6 +8,8 @@ export * from './commands/lots';
 export * from './commands/places';
 export * from './commands/tags';
 export type * from './database/database.types';
+export * from './queries/choices';
+export * from './queries/edit-history';
 export * from './queries/equipment-detail';
 export type { EquipmentFilter } from './queries/equipment-filter';
 export { countEquipment, listEquipment, listEquipmentIds, type EquipmentSummary } from './queries/equipment-list';

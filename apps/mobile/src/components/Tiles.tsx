@@ -27,7 +27,7 @@ function TileView({ label, value, note, tone, onPress, testID }: Tile): ReactEle
         tone={tone}
         testID={testID && `${testID}-value`}
       >
-        {value.toLocaleString('en')}
+        {value}
       </Text>
       <Text centred variant="label" tone="secondary">
         {label}

@@ -2,6 +2,15 @@ import type { ComponentType } from 'react';
 import { NotFoundScreen } from '../screens/not-found/NotFoundScreen';
 import type { RouteProps, StackName, TabName } from './routes.types';
 // Register
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { EquipmentScreen } from '../screens/equipment/EquipmentScreen';
+import { EquipmentListScreen } from '../screens/equipment/EquipmentListScreen';
+import { EquipmentDetailScreen } from '../screens/equipment/EquipmentDetailScreen';
+import { EquipmentEditScreen } from '../screens/equipment/EquipmentEditScreen';
+import { SiteScreen } from '../screens/places/SiteScreen';
+import { SiteEditScreen } from '../screens/places/SiteEditScreen';
+import { AreaScreen } from '../screens/places/AreaScreen';
+import { AreaEditScreen } from '../screens/places/AreaEditScreen';
 
 // Lots, inspections and faults
 import { FaultScreen } from '../screens/faults/FaultScreen';
@@ -35,6 +44,15 @@ type Screens = Record<TabName, ComponentType> & { [Name in StackName]: Component
 export const SCREENS: Partial<Screens> = {
   NotFound: NotFoundScreen,
   // Register
+  Home: HomeScreen,
+  Equipment: EquipmentScreen,
+  EquipmentList: EquipmentListScreen,
+  EquipmentDetail: EquipmentDetailScreen,
+  EquipmentEdit: EquipmentEditScreen,
+  Site: SiteScreen,
+  SiteEdit: SiteEditScreen,
+  Area: AreaScreen,
+  AreaEdit: AreaEditScreen,
 
   // Lots, inspections and faults
   Lot: LotScreen,

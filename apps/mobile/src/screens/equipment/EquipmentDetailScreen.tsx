@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { deleteEquipment, getEquipmentDetail } from '@hei/register';
+import type { Equipment } from '@hei/shared';
+import { Button, Columns, EditHistory, QueryScreen, Screen, Stack } from '../../components';
+import { useCommand } from '../../hooks/useCommand';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useRegisterQuery } from '../../hooks/useRegisterQuery';
+import type { RouteProps } from '../../navigation/routes.types';
+import { showToast } from '../../platform/toast';
+import { EquipmentFacts } from './EquipmentFacts';
+import { InspectionHistory } from './InspectionHistory';
+import { NextInspectionCard } from './NextInspectionCard';
+import { OpenFaultsCard } from './OpenFaultsCard';
+
+export function EquipmentDetailScreen({ navigation, route }: RouteProps<'EquipmentDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const command = useCommand();
+  const { equipmentId } = route.params;
+  const query = useRegisterQuery(getEquipmentDetail, equipmentId);
+
+  async function remove({ tagNo }: Equipment): Promise<void> {
+    const agreed = await confirm({
+      title: t('equipment.detail.deleteTitle', { tagNo }),
+      message: t('equipment.detail.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (!agreed || !(await command.run((register) => deleteEquipment(register, equipmentId))).ok) return;
+    showToast(t('equipment.detail.deletedToast', { tagNo }));
+    navigation.goBack();
+  }
+
+  return (
+    <QueryScreen title={t('equipment.title')} query={query}>
+      {(detail) => {
+        const { equipment, due, draft } = detail;
+        return (
+          <Screen
+            title={equipment.tagNo}
+            subtitle={equipment.description}
+            width="table"
+            testID="equipment-detail-screen"
+            actions={
+              !equipment.deleted && (
+                <Button
+                  variant="outlined"
+                  icon="create-outline"
+                  label={t('common.edit')}
+                  testID="edit-equipment"
+                  onPress={() => navigation.navigate('EquipmentEdit', { equipmentId })}
+                />
+              )
+            }
+            footer={
+              due && (
+                <Button
+                  icon="clipboard-outline"
+                  label={t(draft ? 'equipment.detail.resume' : 'equipment.detail.inspect')}
+                  testID="inspect"
+                  onPress={() => navigation.navigate('InspectionForm', route.params)}
+                />
+              )
+            }
+          >
+            <Columns minWidth={380}>
+              <Stack>
+                <NextInspectionCard detail={detail} />
+                <OpenFaultsCard faults={detail.openFaults} />
+                <InspectionHistory detail={detail} />
+              </Stack>
+              <Stack>
+                <EquipmentFacts detail={detail} />
+                <EditHistory record={equipment} />
+                {!equipment.deleted && (
+                  <Button
+                    variant="outlined"
+                    tone="fail"
+                    icon="trash-outline"
+                    label={t('equipment.detail.delete')}
+                    testID="delete-equipment"
+                    onPress={() => void remove(equipment)}
+                  />
+                )}
+              </Stack>
+            </Columns>
+          </Screen>
+        );
+      }}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { EquipmentDetail } from '@hei/register';
+import { formatDay } from '@hei/shared';
+import { Badge, Callout, Card, dotted, DueBadge, Row, Stack, Text } from '../../components';
+import { RiskSummary } from './RiskSummary';
+
+export function NextInspectionCard({ detail }: { detail: EquipmentDetail }): ReactElement {
+  const { t } = useTranslation();
+  const { equipment, area, lot, schedule, due, isPick, draft } = detail;
+  return (
+    <Card testID="next-inspection">
+      {due ? (
+        <Stack gap="xs">
+          <Text variant="label" tone="secondary">
+            {t('equipment.detail.next')}
+          </Text>
+          <Text variant="title" testID="next-due">
+            {dotted(t(`terms.grade.${due.nextGrade}`), formatDay(due.nextDueAt))}
+          </Text>
+          <Row gap="xs">
+            {due.status !== 'later' && <DueBadge due={due} />}
+            {isPick && <Badge tone="primary" icon="layers" label={t('equipment.detail.pick')} />}
+          </Row>
+          <Text tone="secondary" testID="due-reason">
+            {due.explanation}
+          </Text>
+        </Stack>
+      ) : (
+        <Callout
+          tone="neutral"
+          message={t(equipment.deleted ? 'equipment.detail.deleted' : 'equipment.detail.removed')}
+        />
+      )}
+      {due && draft && <Callout message={t('equipment.detail.draft', { grade: t(`terms.grade.${draft.grade}`) })} />}
+      <RiskSummary risk={schedule} factors={equipment} surroundings={area} lot={lot} />
+    </Card>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { SiteSummary } from '@hei/register';
+import { Badge, Button, Card, dotted, EmptyState, LinkRow, RowsCard, ShortList } from '../../components';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+
+const SITES_SHOWN_AT_FIRST = 10;
+
+export function SitesCard({ sites }: { sites: SiteSummary[] }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const addSite = {
+    icon: 'add',
+    label: t('places.addSite'),
+    testID: 'add-site',
+    onPress: () => navigation.navigate('SiteEdit'),
+  } as const;
+
+  if (sites.length === 0) {
+    return (
+      <Card testID="home-sites">
+        <EmptyState icon="business-outline" title={t('home.empty.title')} message={t('home.empty.message')}>
+          <Button
+            icon="cloud-upload-outline"
+            label={t('home.empty.import')}
+            testID="import-register"
+            onPress={() => navigation.navigate('Import')}
+          />
+          <Button variant="outlined" {...addSite} />
+        </EmptyState>
+      </Card>
+    );
+  }
+  return (
+    <RowsCard testID="home-sites" title={t('home.sites')} action={<Button variant="plain" {...addSite} />}>
+      <ShortList limit={SITES_SHOWN_AT_FIRST}>
+        {sites.map(({ id, name, areas, equipment, overdue }) => (
+          <LinkRow
+            key={id}
+            icon="business-outline"
+            title={name}
+            subtitle={dotted(t('places.areas', { count: areas }), t('equipment.count', { count: equipment }))}
+            testID="site-row"
+            onPress={() => navigation.navigate('Site', { siteId: id })}
+          >
+            {overdue > 0 && <Badge tone="fail" label={t('places.overdue', { count: overdue })} />}
+          </LinkRow>
+        ))}
+      </ShortList>
+    </RowsCard>
+  );
+}

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Area } from '@hei/shared';
+import { Badge } from '../../components';
+
+export function AreaBadges({ area }: { area: Area }): ReactElement {
+  const { t } = useTranslation();
+  const atmosphere = [area.gasGroup, area.dustGroup, area.tempClass].filter(Boolean).join(' ');
+  return (
+    <>
+      <Badge tone="primary" label={t('terms.zone', { zone: area.zone })} />
+      <Badge label={t(`terms.environment.${area.environment}`)} />
+      {atmosphere !== '' && <Badge label={atmosphere} />}
+    </>
+  );
+}

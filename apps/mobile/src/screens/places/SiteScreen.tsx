@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getSite, listAreas, type AreaSummary } from '@hei/register';
+import {
+  Badge,
+  Button,
+  EmptyState,
+  LinkRow,
+  PagedList,
+  QueryScreen,
+  Row,
+  RowsCard,
+  Screen,
+  SectionTitle,
+} from '../../components';
+import { useRegisterQuery } from '../../hooks/useRegisterQuery';
+import type { RouteProps } from '../../navigation/routes.types';
+import { AreaBadges } from './AreaBadges';
+import { PlaceCard } from './PlaceCard';
+
+function AreaCard({ area, onPress }: { area: AreaSummary; onPress(): void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <RowsCard>
+      <LinkRow
+        title={area.name}
+        subtitle={t('equipment.count', { count: area.equipment })}
+        testID="area-row"
+        onPress={onPress}
+      >
+        <Row gap="xs">
+          <AreaBadges area={area} />
+          {area.overdue > 0 && <Badge tone="fail" label={t('places.overdue', { count: area.overdue })} />}
+        </Row>
+      </LinkRow>
+    </RowsCard>
+  );
+}
+
+export function SiteScreen({ navigation, route }: RouteProps<'Site'>): ReactElement {
+  const { t } = useTranslation();
+  const { siteId } = route.params;
+  const siteQuery = useRegisterQuery(getSite, siteId);
+  const areasQuery = useRegisterQuery(listAreas, siteId);
+  const areas = areasQuery.data ?? [];
+  const equipment = areas.reduce((sum, area) => sum + area.equipment, 0);
+
+  return (
+    <QueryScreen title={t('places.site')} query={siteQuery}>
+      {(site) => (
+        <Screen title={site.name} scroll={false} width="reading" testID="site-screen">
+          <PagedList
+            query={areasQuery}
+            keyOf={(area) => area.id}
+            renderItem={(area) => (
+              <AreaCard area={area} onPress={() => navigation.navigate('Area', { areaId: area.id })} />
+            )}
+            header={
+              <>
+                <PlaceCard kind="Site" place={site} onEdit={() => navigation.navigate('SiteEdit', { siteId })}>
+                  <Badge label={t('places.areas', { count: areas.length })} />
+                  <Badge label={t('equipment.count', { count: equipment })} />
+                </PlaceCard>
+                {equipment > 0 && (
+                  <RowsCard>
+                    <LinkRow
+                      icon="search"
+                      title={t('places.siteEquipment')}
+                      testID="site-equipment"
+                      onPress={() => navigation.navigate('EquipmentList', { siteId })}
+                    />
+                  </RowsCard>
+                )}
+                <SectionTitle
+                  title={t('places.areasTitle')}
+                  action={
+                    <Button
+                      variant="pill"
+                      icon="add"
+                      label={t('places.addArea')}
+                      testID="add-area"
+                      onPress={() => navigation.navigate('AreaEdit', { siteId })}
+                    />
+                  }
+                />
+              </>
+            }
+            empty={
+              <EmptyState icon="map-outline" title={t('places.noAreas.title')} message={t('places.noAreas.message')} />
+            }
+          />
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,20 @@
+export const home = {
+  total_one: '{{count}} item of equipment',
+  total_other: '{{count}} items of equipment',
+  scanHint: 'Open equipment by its RFID tag',
+  overdue: 'Overdue',
+  dueSoon: 'Due in 30 days',
+  openFaults: 'Open faults',
+  highFaults: '{{count}} high',
+  sites: 'Sites',
+  tools: 'Register',
+  findHint: 'Search and filter every site',
+  find: 'Find equipment',
+  reportsHint: 'Overdue equipment and inspections done',
+  importHint: 'Load equipment from a spreadsheet',
+  empty: {
+    title: 'Start your register',
+    message: 'Import the spreadsheet that you already keep, or add a site and build from there.',
+    import: 'Import a register',
+  },
+} as const;
