@@ -42,6 +42,15 @@ describe('moves', () => {
     expect([relaunched.state.phase, storedData()]).toEqual(['choosing', {}]);
   });
 
+  test('a Single Device register outlives the loss of its flags, still behind its PIN', async () => {
+    await createSite(registerOf(await launchIn('single')), { name: 'Terminal' });
+    device.asyncStorage.clear();
+    const machine = await launchMachine();
+    expect(machine.state.phase).toBe('locked');
+    await machine.unlock(PIN);
+    expect(await listSites(registerOf(machine))).toMatchObject([{ name: 'Terminal' }]);
+  });
+
   test('a paused sign-in still opens the register after a relaunch', async () => {
     const machine = await launchIn('sync');
     await machine.updateConfig(machine.stay, { paused: true });
@@ -63,7 +72,7 @@ describe('a register that cannot be opened is left untouched', () => {
       },
     ],
     'a lost PIN hash': ['pin-lost', () => device.keychain.clear()],
-    'lost flags': ['cannot-open', () => device.asyncStorage.clear()],
+    'lost flags and PIN': ['cannot-open', () => [device.asyncStorage, device.keychain].map((store) => store.clear())],
     'damaged flags': ['cannot-open', () => device.asyncStorage.set('appConfig', '{"mode":"other"}')],
   };
 

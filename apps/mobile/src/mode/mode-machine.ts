@@ -143,14 +143,23 @@ export class ModeMachine {
     const config = await flags.read();
     if (config === 'wipe-pending') return this.finishWipe();
     if (!config) {
-      // Every set-up records itself first, so this is someone's register, and only they may order it erased.
-      if (await databaseFile.exists()) throw new Error(t('modes.flagsLost'));
+      if (await databaseFile.exists()) return this.resumeWithoutFlags();
       await eraseSecrets(secrets);
       return this.enter({ phase: 'choosing' });
     }
     if (config.mode === 'sync' && !config.backendUrl) return this.enter({ phase: 'signed-out' });
     if (config.mode !== 'single') return this.open(config);
     return (await secrets.get('pin')) ? this.enter({ phase: 'locked', config }) : this.block('pin-lost');
+  }
+
+  /** Every set-up records itself first, so this is someone's register, and only they may order it erased. */
+  private async resumeWithoutFlags(): Promise<void> {
+    const { flags, secrets } = this.platform;
+    // A PIN marks Single Device mode, whose register may be the only copy.
+    if (!(await secrets.get('pin'))) throw new Error(t('modes.flagsLost'));
+    const config: AppConfig = { mode: 'single' };
+    await flags.write(config);
+    this.enter({ phase: 'locked', config });
   }
 
   private async connect(mode: Mode): Promise<Register> {

@@ -1,4 +1,5 @@
 import { forgetAddress } from './address';
+import { t } from '@hei/shared';
 import type { Erasable } from './erasable.types';
 
 /** The service worker's cache stays: it holds the app itself, and nothing of the user's. */

@@ -1,6 +1,6 @@
 export const reset = {
   title: 'App Reset',
-  subtitle: 'Leave {{mode}} and return to Mode Select',
+  subtitle: 'Leave {{mode}}',
   sample: {
     title: 'Only the sample plant goes',
     body: 'Anything that you added or imported in Evaluation goes with it. Real modes start empty.',
@@ -42,11 +42,11 @@ export const reset = {
     rejected: 'A rejected change needs your decision before it is sent again.',
     review: 'See what is waiting',
   },
-  erase: 'Erase this device’s data',
+  erase: 'Erase the app’s data',
   erases: {
-    evaluation: 'The sample register, any photos and the app’s settings are erased.',
-    single: 'The register with all its history and photos, your PIN and the app’s settings are erased.',
-    sync: 'This device’s copy of the register, its photos and the app’s settings are erased, and you are signed out.',
+    evaluation: 'The sample register, any photos and the app’s settings are erased. You return to Mode Select.',
+    single: 'The register with all its history and photos, your PIN and the app’s settings are erased. You return to Mode Select.',
+    sync: 'This device’s copy of the register, its photos and the app’s settings are erased, and you are signed out. You return to Mode Select.',
   },
   typeWord: 'Type {{word}} to confirm',
   inCapitals: 'In capital letters. This cannot be undone.',
@@ -54,10 +54,10 @@ export const reset = {
   closed: {
     forgottenPin: 'A PIN cannot be recovered. The only way on is to erase the register and start again.',
     blocked: 'Reset only if there is no other way to open this register.',
-    title: 'Everything on this device will be erased',
+    title: 'All of the app’s data here will be erased',
     body: 'That is all equipment, inspections, faults, photos and unsent changes, with the PIN or sign-in. A backup that you saved earlier can be restored afterwards.',
   },
-  erasing: 'Erasing this device’s data…',
+  erasing: 'Erasing the app’s data…',
   stillThere: 'Still on this device: {{name}}.',
   stores: {
     database: 'the register',

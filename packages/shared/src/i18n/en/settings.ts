@@ -19,7 +19,7 @@ export const settings = {
     Reports: { title: 'Reports', hint: 'Overdue equipment and inspections done' },
     Import: { title: 'Import', hint: 'Load equipment from a spreadsheet' },
     Backup: { title: 'Backup and restore', hint: 'The whole register in one file' },
-    AppReset: { title: 'App Reset', hint: 'Erase this device’s data and choose a mode again' },
+    AppReset: { title: 'App Reset', hint: 'Erase the app’s data and change mode' },
   },
   version: 'Version {{version}}',
 } as const;
