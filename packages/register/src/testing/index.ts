@@ -3,3 +3,4 @@ export * from './memory-photos';
 export * from './node-database';
 export * from './test-register';
 export * from './test-plant';
+export { backupOf, busyDevice } from './test-backup';

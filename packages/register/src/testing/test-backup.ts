@@ -6,10 +6,10 @@ import { saveBackup, type SaveBackupOptions } from '../backup/save-backup';
 import { generateSample } from '../commands/cycles';
 import { deleteEquipment, updateEquipment } from '../commands/equipment';
 import { submitInspection } from '../commands/inspections';
-import type { PhotoStore } from '../photos/photo-store.types';
 import type { Register, RegisterOptions } from '../register';
 import { requireRecord } from '../store/read-records';
 import { storeRecords } from '../store/store-records';
+import { createMemoryPhotoStore } from './memory-photos';
 import { addLot, addPlant } from './test-plant';
 import { inspect, openTestRegister } from './test-register';
 
@@ -17,12 +17,7 @@ type Device = Awaited<ReturnType<typeof emptyDevice>>;
 
 export async function emptyDevice(options?: Partial<RegisterOptions>) {
   const files = new Map<string, Uint8Array>();
-  const photos: PhotoStore = {
-    has: async (hash) => files.has(hash),
-    read: async (hash) => files.get(hash),
-    write: async (hash, bytes) => void files.set(hash, bytes),
-  };
-  return { register: await openTestRegister(options), photos, files };
+  return { register: await openTestRegister(options), photos: createMemoryPhotoStore(files), files };
 }
 
 /** Holds every kind of record, a tombstone, a field from a newer release and two photos. */
