@@ -21,7 +21,7 @@ async function openReset(page: Page) {
 }
 
 async function expectEmptyRegister(page: Page) {
-  await expect(page.getByTestId('empty-state').first()).toBeVisible();
+  await expect(page.getByTestId('import-register')).toBeVisible();
   await expect(page.getByTestId('evaluation-marker')).toBeHidden();
   expect(JSON.stringify(await dumpStorage(page))).not.toMatch(new RegExp(`${MARKER}|Harbour`));
 }
