@@ -29,3 +29,4 @@ export { BandBadge, DueBadge, ResultBadge, SeverityBadge } from './StatusBadges'
 export { Tappable } from './Tappable';
 export { Heading, Text } from './Text';
 export { Tiles } from './Tiles';
+export { TutorialTarget } from './TutorialTarget';

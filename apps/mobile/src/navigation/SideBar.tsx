@@ -2,7 +2,7 @@ import { StackActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Icon, Tappable, Text, type IconName } from '../components';
+import { Icon, Tappable, Text, type IconName, TutorialTarget } from '../components';
 import { RADIUS, scalable, SPACE, useTheme } from '../theme';
 import { TAB_ICONS, TAB_NAMES } from './destinations';
 import { navigationRef, openTab } from './navigation-ref';
@@ -61,13 +61,9 @@ export function SideBar({ trail }: { trail: string[] }): ReactElement {
           <Text variant="heading">{t('common.appName')}</Text>
         </View>
         {TAB_NAMES.map((name) => (
-          <Item
-            key={name}
-            name={name}
-            icon={TAB_ICONS[name]}
-            isCurrent={name === current}
-            onPress={() => openTab(name)}
-          />
+          <TutorialTarget key={name} name={name}>
+            <Item name={name} icon={TAB_ICONS[name]} isCurrent={name === current} onPress={() => openTab(name)} />
+          </TutorialTarget>
         ))}
         <View style={[styles.rule, { backgroundColor: colors.border }]} />
         {TOOL_NAMES.map((name) => (

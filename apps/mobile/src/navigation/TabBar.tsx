@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Tappable, Text } from '../components';
+import { Icon, Tappable, Text, TutorialTarget } from '../components';
 import { useIsWide } from '../hooks/useIsWide';
 import { SPACE, useTheme } from '../theme';
 import { TAB_ICONS, TAB_NAMES } from './destinations';
@@ -23,19 +23,20 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           const isCurrent = state.index === index;
           const tone = isCurrent ? 'primary' : 'neutral';
           return (
-            <Tappable
-              key={name}
-              role="tab"
-              aria-selected={isCurrent}
-              testID={`nav-${name.toLowerCase()}`}
-              style={styles.tab}
-              onPress={() => navigation.navigate(name)}
-            >
-              <Icon name={isCurrent ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`} size={24} tone={tone} />
-              <Text variant="badge" tone={tone} maxFontSizeMultiplier={1.5}>
-                {t(`navigation.${name}`)}
-              </Text>
-            </Tappable>
+            <TutorialTarget key={name} name={name} fills>
+              <Tappable
+                role="tab"
+                aria-selected={isCurrent}
+                testID={`nav-${name.toLowerCase()}`}
+                style={styles.tab}
+                onPress={() => navigation.navigate(name)}
+              >
+                <Icon name={isCurrent ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`} size={24} tone={tone} />
+                <Text variant="badge" tone={tone} maxFontSizeMultiplier={1.5}>
+                  {t(`navigation.${name}`)}
+                </Text>
+              </Tappable>
+            </TutorialTarget>
           );
         })}
       </View>

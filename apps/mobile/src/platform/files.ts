@@ -14,6 +14,8 @@ async function* readChunks(file: File): AsyncIterable<Uint8Array> {
   try {
     for (let chunk = handle.readBytes(CHUNK_BYTES); chunk.length > 0; chunk = handle.readBytes(CHUNK_BYTES)) {
       yield chunk;
+      // These reads are synchronous, so the screen gets its turn here.
+      await new Promise((resolve) => setTimeout(resolve));
     }
   } finally {
     handle.close();

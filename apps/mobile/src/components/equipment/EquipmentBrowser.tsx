@@ -8,6 +8,7 @@ import { Button } from '../Button';
 import { PagedList } from '../PagedList';
 import { EmptyState } from '../States';
 import { Text } from '../Text';
+import { TutorialTarget } from '../TutorialTarget';
 import { EquipmentFilters } from './EquipmentFilters';
 import { EquipmentRow, EquipmentTableHead } from './EquipmentRow';
 import { SelectionBar, withSelected, type Selection } from './SelectionBar';
@@ -78,7 +79,9 @@ export function EquipmentBrowser({
       header={
         <>
           {header}
-          <EquipmentFilters scope={scope} filter={chosen} onChange={choose} />
+          <TutorialTarget name="search">
+            <EquipmentFilters scope={scope} filter={chosen} onChange={choose} />
+          </TutorialTarget>
           {selection && <SelectionBar selection={selection} filter={filter} />}
           <Text variant="label" tone="secondary" aria-live="polite" testID="equipment-count">
             {count === undefined ? ' ' : t('equipment.count', { count })}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteEquipment, getEquipmentDetail } from '@hei/register';
 import type { Equipment } from '@hei/shared';
-import { Button, Columns, EditHistory, QueryScreen, Screen, Stack } from '../../components';
+import { Button, Columns, EditHistory, QueryScreen, Screen, Stack, TutorialTarget } from '../../components';
 import { useCommand } from '../../hooks/useCommand';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
@@ -55,18 +55,22 @@ export function EquipmentDetailScreen({ navigation, route }: RouteProps<'Equipme
             }
             footer={
               due && (
-                <Button
-                  icon="clipboard-outline"
-                  label={t(draft ? 'equipment.detail.resume' : 'equipment.detail.inspect')}
-                  testID="inspect"
-                  onPress={() => navigation.navigate('InspectionForm', route.params)}
-                />
+                <TutorialTarget name="inspect">
+                  <Button
+                    icon="clipboard-outline"
+                    label={t(draft ? 'equipment.detail.resume' : 'equipment.detail.inspect')}
+                    testID="inspect"
+                    onPress={() => navigation.navigate('InspectionForm', route.params)}
+                  />
+                </TutorialTarget>
               )
             }
           >
             <Columns minWidth={380}>
               <Stack>
-                <NextInspectionCard detail={detail} />
+                <TutorialTarget name="schedule">
+                  <NextInspectionCard detail={detail} />
+                </TutorialTarget>
                 <OpenFaultsCard faults={detail.openFaults} />
                 <InspectionHistory detail={detail} />
               </Stack>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { getHomeCounts, listSites } from '@hei/register';
-import { Columns, LinkRow, QueryView, RowsCard, Stack } from '../../components';
+import { Columns, LinkRow, QueryView, RowsCard, Stack, TutorialTarget } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import { openTab } from '../../navigation/navigation-ref';
@@ -27,8 +27,12 @@ export function HomeScreen(): ReactElement {
         <Stack style={styles.content}>
           <HomeSyncNotices />
           <Columns minWidth={COLUMN_WIDTH}>
-            <ScanCard />
-            <QueryView query={counts}>{(data) => <DueCounts counts={data} />}</QueryView>
+            <TutorialTarget name="scan" fills>
+              <ScanCard />
+            </TutorialTarget>
+            <TutorialTarget name="counts" fills>
+              <QueryView query={counts}>{(data) => <DueCounts counts={data} />}</QueryView>
+            </TutorialTarget>
           </Columns>
           <Columns minWidth={COLUMN_WIDTH}>
             <QueryView query={sites}>{(data) => <SitesCard sites={data} />}</QueryView>

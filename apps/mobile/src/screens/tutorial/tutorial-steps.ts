@@ -3,15 +3,17 @@ import type { TargetName } from '../../components/TutorialTarget';
 import { navigationRef, openTab } from '../../navigation/navigation-ref';
 import type { TabName } from '../../navigation/routes.types';
 
+type StepName = Exclude<TargetName, 'Home' | 'Equipment'>;
+
 export interface TutorialStep {
-  name: TargetName;
+  name: StepName;
   /** Brings the step's screen to the front. */
   open(): void;
 }
 
-const onTab = (name: TargetName, tab: TabName): TutorialStep => ({ name, open: () => openTab(tab) });
+const onTab = (name: StepName, tab: TabName): TutorialStep => ({ name, open: () => openTab(tab) });
 
-function onEquipment(name: TargetName, equipmentId: string): TutorialStep {
+function onEquipment(name: StepName, equipmentId: string): TutorialStep {
   return {
     name,
     open() {
@@ -28,8 +30,8 @@ export function tutorialSteps(equipmentId: string | undefined): TutorialStep[] {
     onTab('scan', 'Home'),
     onTab('search', 'Equipment'),
     ...(equipmentId ? [onEquipment('schedule', equipmentId), onEquipment('inspect', equipmentId)] : []),
-    onTab('lots', 'Lots'),
-    onTab('faults', 'Faults'),
-    onTab('settings', 'Settings'),
+    onTab('Lots', 'Lots'),
+    onTab('Faults', 'Faults'),
+    onTab('Settings', 'Settings'),
   ];
 }

@@ -34,16 +34,16 @@ export const tutorial = {
       message:
         'Mark each check Pass, Fail or N/A, with a note or photo. Submitting raises a fault for each Fail and sets the next date.',
     },
-    lots: {
+    Lots: {
       title: 'Sample with lots',
       message:
         'Group like equipment and inspect a sample of it, for up to 80% fewer inspections. One failure makes the whole lot due.',
     },
-    faults: {
+    Faults: {
       title: 'Close the faults',
       message: 'A fault stays open until its repair is recorded. A high-severity one keeps its equipment due today.',
     },
-    settings: {
+    Settings: {
       title: 'Choose how you work',
       message:
         'App Reset erases this device’s data and lets you choose a mode: Evaluation, Single Device or Synchronised.',
