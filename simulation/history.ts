@@ -1,5 +1,6 @@
 import { createArea, createLot } from '@hei/register';
 import { addPlant } from '@hei/register/testing';
+import { t } from '@hei/shared';
 import type { InstalledClock } from '@sinonjs/fake-timers';
 import { act } from './actions';
 import { checkOutcome } from './checks';
@@ -13,15 +14,14 @@ const DAY = 86_400_000;
 const FIRST_DAY = Date.parse('2027-01-06T08:00:00Z');
 const CLOCK_ERRORS = [0, 0, 0, 90_000, -90_000, 365 * DAY, -365 * DAY];
 const PAUSES = [0, 1, 1000, 60_000, 60_000, 60_000, 3_600_000];
-
-/** The name of the backup that holds a provisioned server and nothing else. */
-export const EMPTY = 'empty';
+/** Failures that the next attempt mends: also a second restore while healing, or a second 401 after a refresh. */
+const PASSING_FAILURES: string[] = [t('access.databaseDown'), t('changes.restored'), t('access.signedOut')];
 
 async function syncOrSignIn(world: World, device: Device): Promise<void> {
   if (device.syncing) return;
   world.note('sync', device.name);
   const { problem } = await device.sync();
-  if (problem?.kind === 'failed' && !/database/.test(problem.message)) throw new Error(problem.message);
+  if (problem?.kind === 'failed' && !PASSING_FAILURES.includes(problem.message)) throw new Error(problem.message);
   if (problem?.kind !== 'signed-out') return;
   world.note('signed out', device.name);
   if (world.calm || (!device.connection.offline && world.dice.chance(70))) await device.signIn();
@@ -29,7 +29,7 @@ async function syncOrSignIn(world: World, device: Device): Promise<void> {
 
 async function restoreServer(world: World): Promise<void> {
   world.note('server restore');
-  await world.host.restore('latest');
+  await world.host.restore();
   world.ledger.noteRestore();
 }
 
@@ -61,7 +61,7 @@ async function step(world: World): Promise<void> {
   if (event === 'days pass') world.wait(dice.between(1, 45) * DAY);
   if (event === 'late request arrives') await world.delayed.shift()?.();
   if (event === 'server restart') await host.restart();
-  if (event === 'server backup') await host.backUp('latest');
+  if (event === 'server backup') await host.backUp();
 }
 
 /** While a reply is on its way, people go on working, on the syncing device too, and other devices sync. */
@@ -90,7 +90,7 @@ async function setUp(world: World): Promise<void> {
   await createLot(first.register, lot);
   await first.noteNewEntries();
   for (let count = world.dice.between(3, 5); count > 1; count--) await addDevice(world);
-  await world.host.backUp('latest');
+  await world.host.backUp();
   for (const device of world.devices) if (world.dice.chance(85)) await device.sync();
 }
 
@@ -108,8 +108,8 @@ async function settle(world: World): Promise<void> {
 
 /** Acts out the history of one seed, and throws if anything was lost or differs between the devices. */
 export async function runHistory(host: Host, clock: InstalledClock, seed: number, note: World['note']): Promise<void> {
+  await host.reset();
   clock.setSystemTime(FIRST_DAY);
-  await host.restore(EMPTY);
   const world: World = {
     host,
     note,

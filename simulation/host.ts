@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import type { InjectOptions, LightMyRequestResponse } from 'fastify';
 import { sql } from 'kysely';
 import type { Api } from '../apps/server/src/api/api.types';
 import { buildApp } from '../apps/server/src/api/app';
@@ -15,12 +16,14 @@ const TABLES = ['people', 'sessions', 'head', 'commits', 'records', 'entries', '
 
 /** The real server on its embedded database, with an administrator's and an accident's powers over it. */
 export interface Host {
-  inject: Api['inject'];
+  inject(request: InjectOptions): Promise<LightMyRequestResponse>;
   /** Makes the server's nth next query fail, which rolls back its transaction. Undefined calls that off. */
   failAtQuery(nth: number | undefined): void;
   restart(): Promise<void>;
-  backUp(name: string): Promise<void>;
-  restore(name: string): Promise<void>;
+  backUp(): Promise<void>;
+  restore(): Promise<void>;
+  /** Back to a server that is provisioned and holds nothing. */
+  reset(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -47,26 +50,32 @@ export async function startHost(): Promise<Host> {
 
   const run = async (statements: string[]): Promise<void> =>
     void (await sql.raw(`DO $$ BEGIN ${statements.join('; ')}; END $$`).execute(db));
-  const copy = (from: string, to: string): Promise<void> =>
-    run([
-      // DELETE would leave dead rows, and the embedded database has no vacuum running.
-      `TRUNCATE ${TABLES.map((table) => `${to}.${table}`).join(', ')}`,
-      ...TABLES.map((table) => `INSERT INTO ${to}.${table} TABLE ${from}.${table}`),
+  const emptied = (schema: string): string[] => TABLES.toReversed().map((table) => `DELETE FROM ${schema}.${table}`);
+  const filled = (schema: string, from: string): string[] =>
+    TABLES.map((table) => `INSERT INTO ${schema}.${table} TABLE ${from}.${table}`);
+  for (const schema of ['provisioned', 'backup']) {
+    await run([
+      `CREATE SCHEMA ${schema}`,
+      ...TABLES.map((table) => `CREATE TABLE ${schema}.${table} AS TABLE ${table}`),
     ]);
+  }
 
   return {
-    inject: ((request: never) => app.inject(request)) as Api['inject'],
+    inject: (request) => app.inject(request),
     failAtQuery: (nth) => void (queriesLeft = nth),
     async restart() {
       await app.close();
       app = await build();
     },
-    async backUp(name) {
-      const tables = TABLES.map((table) => `CREATE TABLE IF NOT EXISTS ${name}.${table} (LIKE ${table})`);
-      await run([`CREATE SCHEMA IF NOT EXISTS ${name}`, ...tables]);
-      await copy('public', name);
-    },
-    restore: (name) => copy(name, 'public'),
+    backUp: () => run([...emptied('backup'), ...filled('backup', 'public')]),
+    restore: () => run([...emptied('public'), ...filled('public', 'backup')]),
+    reset: () =>
+      run([
+        `TRUNCATE ${TABLES.flatMap((table) => [table, `backup.${table}`]).join(', ')}`,
+        ...filled('public', 'provisioned'),
+        // Or the timer that it would set for this is left waiting on a clock that is about to go back.
+        'PERFORM pg_stat_force_next_flush()',
+      ]),
     async close() {
       await app.close();
       await embedded.close();

@@ -1,10 +1,14 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
-import { install } from '@sinonjs/fake-timers';
-import { EMPTY, runHistory } from './history';
-import { startHost } from './host';
+import type { Outcome } from './worker';
 
 const USAGE = `Usage: npm run simulate -- [--seed S] [--runs N]
 Acts out N histories (100), with the seeds S (1), S + 1 and so on. A single run also prints its events.`;
+/** Each has an embedded database of its own, which takes seconds to make and much memory. */
+const MAX_WORKERS = 4;
+const RUNS_WORTH_A_WORKER = 50;
 
 function readArguments(): { seed: number; runs: number } {
   try {
@@ -21,35 +25,30 @@ function readArguments(): { seed: number; runs: number } {
 }
 
 const { seed: firstSeed, runs } = readArguments();
-// The devices, the server, its embedded database and the identity provider all read this one clock.
-const clock = install({ now: Date.now(), toFake: ['Date'] });
-const host = await startHost();
-await host.backUp(EMPTY);
-
 const tally = new Map<string, number>();
-function note(event: string, who = ''): void {
-  tally.set(event, (tally.get(event) ?? 0) + 1);
-  if (runs === 1) console.log(`${new Date().toISOString()}  ${event}  ${who}`);
-}
+let ended = 0;
+let passed = 0;
 
-let failed = 0;
-for (let run = 1; run <= runs; run++) {
-  const seed = firstSeed + run - 1;
-  try {
-    await runHistory(host, clock, seed, note);
-  } catch (error) {
-    failed += 1;
-    console.log(`FAIL  ${(error as Error).message}\n      Replay: npm run simulate -- --seed ${seed} --runs 1`);
+function report({ seed, events, failure }: Outcome): void {
+  for (const { at, event, who } of events) {
+    tally.set(event, (tally.get(event) ?? 0) + 1);
+    if (runs === 1) console.log(`${at}  ${event}  ${who}`);
   }
-  if (run % 100 === 0 && run < runs) console.log(`${run} of ${runs}`);
+  if (failure === undefined) passed += 1;
+  else console.log(`FAIL  ${failure}\n      Replay: npm run simulate -- --seed ${seed} --runs 1`);
+  if (++ended % 100 === 0) console.log(`${ended} of ${runs}`);
 }
-await host.close();
 
-console.log(
-  [...tally.keys()]
-    .sort()
-    .map((event) => `${event}: ${tally.get(event)}`)
-    .join(', '),
+const workers = Math.min(availableParallelism(), MAX_WORKERS, Math.ceil(runs / RUNS_WORTH_A_WORKER));
+const firstSeedOf = (worker: number): number => firstSeed + Math.floor((runs * worker) / workers);
+await Promise.all(
+  Array.from({ length: workers }, (_, worker) => {
+    const seeds = [firstSeedOf(worker), firstSeedOf(worker + 1) - 1].map(String);
+    return once(fork(new URL('worker.ts', import.meta.url), seeds).on('message', report), 'close');
+  }),
 );
-console.log(`${runs - failed} passed, ${failed} failed`);
-process.exitCode = failed > 0 ? 1 : 0;
+
+for (const event of [...tally.keys()].sort()) console.log(`${String(tally.get(event)).padStart(7)}  ${event}`);
+// A history whose worker died before it counts as failed.
+console.log(`${passed} passed, ${runs - passed} failed`);
+process.exitCode = passed < runs ? 1 : 0;

@@ -4,6 +4,9 @@ import { JSON_LIST, replaceRows, selectDocs, selectIds, selectValue } from '../d
 import type { Reader } from '../register';
 import { storeRecords } from '../store/store-records';
 
+/** What the backend has of a pending record. With `absent` it has nothing, and the payload only names the record. */
+type HeldBack = TypedRecord & { absent?: true };
+
 /** The keys of those records whose version on this device has yet to be accepted by the backend. */
 async function pendingKeys(db: Database, records: readonly TypedRecord[]): Promise<Set<string>> {
   const keys = new Set<string>();
@@ -31,9 +34,18 @@ export async function acceptRecords(tx: Reader, records: readonly TypedRecord[])
   await storeRecords(tx, parts.get(false) ?? []);
 }
 
+/** Notes that the backend never had these records, for those that a later change still keeps pending. */
+export async function holdAsAbsent(db: Database, records: readonly TypedRecord[]): Promise<void> {
+  const pending = await pendingKeys(db, records);
+  for (const { entity, payload } of records.filter((record) => pending.has(keyOf(record)))) {
+    const absence = JSON.stringify({ entity, payload, absent: true });
+    await db.query('INSERT OR IGNORE INTO held_back VALUES (?, ?)', [recordKey(entity, payload.id), absence]);
+  }
+}
+
 /** Removes and gives the records put aside for edits that are no longer pending. */
-export async function releaseHeldBack(db: Database): Promise<TypedRecord[]> {
-  const held = await selectDocs<TypedRecord>(db, 'SELECT doc FROM held_back');
+export async function releaseHeldBack(db: Database): Promise<HeldBack[]> {
+  const held = await selectDocs<HeldBack>(db, 'SELECT doc FROM held_back');
   if (held.length === 0) return [];
   const pending = await pendingKeys(db, held);
   const released = held.filter((record) => !pending.has(keyOf(record)));

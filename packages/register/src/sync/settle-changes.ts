@@ -6,7 +6,7 @@ import { refreshCaches } from '../schedule/refresh-caches';
 import { findRecord } from '../store/read-records';
 import { storeRecords } from '../store/store-records';
 import { removeEntries, setRejection } from './change-log';
-import { releaseHeldBack } from './held-back';
+import { holdAsAbsent, releaseHeldBack } from './held-back';
 import { removeFromPhotoQueue, setPhotoRejection } from './photo-queue';
 import { PULL_FROM_THE_START, updateSyncState } from './sync-state';
 
@@ -41,25 +41,27 @@ async function forget(tx: Transaction, records: readonly TypedRecord[]): Promise
 }
 
 async function undoEntry(tx: Transaction, entry: ChangeEntry): Promise<void> {
-  const earlier = await earlierUnsent(tx.db, recordsOf(entry));
-  const putBack: TypedRecord[] = [];
-  const unmatched: WrittenRecord[] = [];
-  for (const record of recordsOf(entry)) {
+  // Other inspections may share the wording.
+  const records = recordsOf(entry).filter(({ entity }) => entity !== 'checklist');
+  const isNew = ({ payload }: TypedRecord): boolean => payload.version === entry.id && !payload.lineage;
+  await holdAsAbsent(tx.db, records.filter(isNew));
+
+  // Where a later change has written the record, that stands.
+  const standing: WrittenRecord[] = [];
+  for (const record of records) {
     const stored = await findRecord(tx.db, record.entity, record.payload.id);
-    // A later change has written the record, and stands. Other inspections may share the wording.
-    if (stored?.version !== record.payload.version || record.entity === 'checklist') continue;
-    const before = earlier.get(keyOf(record));
-    if (before) putBack.push(before);
-    else unmatched.push(record);
+    if (stored?.version === record.payload.version) standing.push(record);
   }
+  const earlier = await earlierUnsent(tx.db, standing);
+  const putBack = standing.flatMap((record) => earlier.get(keyOf(record)) ?? []);
   await storeRecords(tx, putBack);
 
-  const fromBackend = await releaseHeldBack(tx.db);
+  const held = await releaseHeldBack(tx.db);
+  const fromBackend = held.filter(({ absent }) => !absent);
   await storeRecords(tx, fromBackend);
-  const replaced = new Set(fromBackend.map(keyOf));
-  const left = unmatched.filter((record) => !replaced.has(keyOf(record)));
-  const isNew = ({ payload }: WrittenRecord): boolean => payload.version === entry.id && !payload.lineage;
-  await forget(tx, left.filter(isNew));
+  const settled = new Set([...putBack, ...held].map(keyOf));
+  const left = standing.filter((record) => !settled.has(keyOf(record)));
+  await forget(tx, [...held.filter(({ absent }) => absent), ...left.filter(isNew)]);
   // A request that was refused whole brought no versions back, so they have to be pulled.
   if (!left.every(isNew)) await updateSyncState(tx.db, PULL_FROM_THE_START);
 }

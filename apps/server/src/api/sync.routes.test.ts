@@ -1,0 +1,100 @@
+import { addingEntry, addLot, allRecords, equipmentInput, openTestDevice, syncInTurn } from '@hei/register/testing';
+import { createSyncApi, MAX_LOT_MEMBERS, MAX_PAGE_BYTES, MAX_PHOTO_BYTES, MAX_PUSH_BYTES } from '@hei/shared';
+import { MAX_PUSH_ENTRIES, provisionBackend, type SyncBackend } from '@hei/shared';
+import { sql } from 'kysely';
+import { afterAll, beforeAll, expect, it } from 'vitest';
+import { ACCOUNTS, signIn, startIdentityProvider, startTestServer, type TestServer } from '../testing';
+
+let server: TestServer;
+let backend: SyncBackend;
+let authorization: string;
+let closeProvider: () => Promise<void>;
+
+beforeAll(async () => {
+  const provider = await startIdentityProvider();
+  closeProvider = provider.close;
+  server = await startTestServer(provider.env);
+  const client = await signIn(server.url);
+  await provisionBackend(client);
+  backend = createSyncApi(client);
+  authorization = `Bearer ${(await client.tokens.read())!.accessToken}`;
+});
+afterAll(async () => {
+  await server.close();
+  await closeProvider();
+});
+
+const good = addingEntry('site', { name: 'Terminal' });
+const body = (...entries: unknown[]) => JSON.stringify({ entries: [good, ...entries] });
+const PUSH = 'POST /sync/push';
+const PHOTO = `/photos/${'0'.repeat(64)}`;
+
+function send(route: string, payload?: string, headers: object = {}) {
+  const [method, url] = route.split(' ') as ['GET', string];
+  const type = payload === undefined ? {} : { 'content-type': method === 'PUT' ? 'image/jpeg' : 'application/json' };
+  return server.app.inject({ method, url, payload, headers: { authorization, ...type, ...headers } });
+}
+
+it.each([
+  ['cut-off JSON', PUSH, () => body().slice(0, -2), 400, 'malformed'],
+  ['no entries', PUSH, () => '{}', 400, 'invalid'],
+  ['an entry that is no object', PUSH, () => body(null), 400, 'invalid'],
+  ['an unknown entity', PUSH, () => body({ ...good, entity: 'setting' }), 400, 'invalid'],
+  ['an id with a line feed', PUSH, () => body({ ...good, id: 'a\nb' }), 400, 'invalid'],
+  ['a prototype key', PUSH, () => body().replace('"name"', '"__proto__":{},"name"'), 400, 'malformed'],
+  ['too many entries', PUSH, () => body(...Array(MAX_PUSH_ENTRIES).fill(good)), 400, 'invalid'],
+  ['deep nesting', PUSH, () => body().replace('"Terminal"', '['.repeat(1e5) + ']'.repeat(1e5)), 400, 'too-deep'],
+  ['an oversized push', PUSH, () => body().padEnd(MAX_PUSH_BYTES + 1), 413, 'too-large'],
+  ['a cursor that is no time', 'GET /sync/pull?since=yesterday', () => undefined, 400, 'invalid'],
+  ['an oversized page', 'GET /sync/pull?limit=1000000', () => undefined, 400, 'invalid'],
+  ['a token with a NUL', 'GET /sync/pull?token=%00', () => undefined, 400, 'invalid'],
+  ['a photo name that is no hash', 'GET /photos/..%2Fsecret', () => undefined, 400, 'invalid'],
+  ['a photo with no body', `PUT ${PHOTO}`, () => undefined, 400, 'photo-damaged'],
+  ['an oversized photo', `PUT ${PHOTO}`, () => 'x'.repeat(MAX_PHOTO_BYTES + 1), 413, 'too-large'],
+])('refuses %s, and changes nothing', async (_, route, payload, status, code) => {
+  const before = await backend.pull({});
+  const response = await send(route, payload());
+  expect([response.statusCode, response.json().code]).toEqual([status, code]);
+  expect((await backend.pull({})).token).toBe(before.token);
+});
+
+it.each([PUSH, 'GET /sync/pull', `PUT ${PHOTO}`, `GET ${PHOTO}`])(
+  'closes %s to strangers and old apps',
+  async (route) => {
+    const payload = route.startsWith('GET') ? undefined : body();
+    for (const token of ['', `${authorization.slice(0, -4)}AAAA`]) {
+      expect((await send(route, payload, { authorization: token })).statusCode).toBe(401);
+    }
+    expect((await send(route, payload, { 'x-protocol-version': '0' })).json().code).toBe('app-too-old');
+  },
+);
+
+it('keeps each accepted entry as it was sent, with the person who sent it', async () => {
+  const entry = { ...good, fromTheFuture: true };
+  await backend.push({}, JSON.stringify([entry, addingEntry('site', { name: '' })]));
+  const { rows } = await sql`SELECT person_id, doc::json FROM entries`.execute(await server.context.database.connect());
+  expect(rows).toEqual([{ person_id: expect.stringContaining(ACCOUNTS.admin.oid), doc: entry }]);
+});
+
+it('carries a lot of the largest size, which is one entry, from one device to another', async () => {
+  const items = Array.from({ length: MAX_LOT_MEMBERS }, (_, index) =>
+    addingEntry('equipment', { ...equipmentInput('area', `E${index}`), createdOn: '2020-01-01' }),
+  );
+  const area = addingEntry('area', { id: 'area', siteId: good.entityId, name: 'Yard', zone: 1, environment: 'benign' });
+  await backend.push({}, JSON.stringify([good, { ...area, entityId: 'area' }, ...items]));
+  const [a, b] = [await openTestDevice(backend, 'Day shift'), await openTestDevice(backend, 'Night shift')];
+  await syncInTurn(a);
+  await addLot(a, { siteId: good.entityId, areaId: 'area', items: items.map(({ entityId }) => entityId) });
+  await syncInTurn(a, b);
+  const arrived = await allRecords(b);
+  expect(arrived.filter(({ entity, payload }) => entity === 'equipment' && payload.lotId)).toHaveLength(
+    MAX_LOT_MEMBERS,
+  );
+});
+
+it('ends a page early when its records are large', async () => {
+  const large = [1, 2, 3].map(() => addingEntry('site', { name: 'Large', notes: 'x'.repeat(MAX_PAGE_BYTES * 0.4) }));
+  const { cursorBefore } = await backend.push({}, JSON.stringify(large));
+  const page = await backend.pull({ since: cursorBefore });
+  expect([page.records.length, page.more]).toEqual([2, true]);
+});

@@ -1,0 +1,25 @@
+import type { SyncBackend } from '@hei/shared';
+import { setAuthor } from '../commands/author';
+import type { PhotoStore } from '../photos/photo-store.types';
+import type { SyncLoop } from '../sync/sync.types';
+import { createSyncer } from '../sync/syncer';
+import { createMemoryPhotoStore } from './memory-photos';
+import { openTestRegister, type TestRegister } from './test-register';
+
+export type TestDevice = TestRegister & SyncLoop & { photos: PhotoStore };
+
+/** A register in Synchronised mode that syncs only when told to. Its `subscribe` is the register's. */
+export async function openTestDevice(backend: SyncBackend, author: string, clock = Date.now): Promise<TestDevice> {
+  const register = await openTestRegister({ keepsChangeLog: true, clock });
+  await setAuthor(register, author);
+  const photos = createMemoryPhotoStore();
+  return { ...createSyncer({ register, backend, photos }), ...register, photos } as TestDevice;
+}
+
+/** Syncs each in turn, and throws if one cannot. */
+export async function syncInTurn(...devices: SyncLoop[]): Promise<void> {
+  for (const device of devices) {
+    const { problem } = await device.syncNow();
+    if (problem) throw new Error(problem.message);
+  }
+}
