@@ -9,6 +9,7 @@ const COMPILED = [
   '@sentry',
   '@shopify',
   '@noble',
+  '@exodus',
 ];
 
 function project(platform) {

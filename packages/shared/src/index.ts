@@ -14,6 +14,7 @@ export * from './rules/answers';
 export * from './rules/due';
 export * from './rules/eligibility';
 export * from './rules/entered-dates';
+export * from './rules/follow-marking';
 export * from './rules/grades';
 export * from './rules/inspection-order';
 export * from './rules/lot-effects';

@@ -11,6 +11,7 @@ import { Row } from '../Layout';
 import { BandBadge, DueBadge } from '../StatusBadges';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
+import { SuitabilityBadge } from './SuitabilityBadge';
 import { conceptCodes, dotted, zoneName } from './wording';
 
 /** The table's columns, and each one's share of the width. */
@@ -42,6 +43,7 @@ function Alerts({ summary, children }: Pick<Props, 'summary' | 'children'>): Rea
   return (
     <>
       {summary.hasHighFault && <Badge tone="fail" icon="warning" label={t('equipment.highFault')} />}
+      <SuitabilityBadge summary={summary} />
       {children}
     </>
   );

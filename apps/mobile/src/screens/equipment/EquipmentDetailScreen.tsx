@@ -12,6 +12,7 @@ import { EquipmentFacts } from './EquipmentFacts';
 import { InspectionHistory } from './InspectionHistory';
 import { NextInspectionCard } from './NextInspectionCard';
 import { OpenFaultsCard } from './OpenFaultsCard';
+import { SuitabilityCallout } from './SuitabilityCallout';
 
 export function EquipmentDetailScreen({ navigation, route }: RouteProps<'EquipmentDetail'>): ReactElement {
   const { t } = useTranslation();
@@ -71,6 +72,7 @@ export function EquipmentDetailScreen({ navigation, route }: RouteProps<'Equipme
                 <TutorialTarget name="schedule">
                   <NextInspectionCard detail={detail} />
                 </TutorialTarget>
+                {due && <SuitabilityCallout item={equipment} area={detail.area} testID="suitability" />}
                 <OpenFaultsCard faults={detail.openFaults} />
                 <InspectionHistory detail={detail} />
               </Stack>

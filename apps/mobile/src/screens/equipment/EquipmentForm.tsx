@@ -65,7 +65,7 @@ export function EquipmentForm({ areas, detail, preset }: Props): ReactElement {
         <TextField optional label={t('changes.field.description')} {...form.field('description')} />
         <DropdownField label={t('changes.field.areaId')} options={areaOptions} {...form.field('areaId')} />
       </Card>
-      <ProtectionFields form={form} />
+      <ProtectionFields form={form} area={area} />
       <RiskFields form={form} area={area} lot={lots.find(({ id }) => id === form.values.lotId)} />
       <ServiceFields form={form} lots={lots} isDetailedLocked={detail?.isDetailedLocked ?? false} />
       <Card title={t('equipment.section.maker')}>

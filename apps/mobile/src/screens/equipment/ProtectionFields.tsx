@@ -1,6 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DUST_GROUPS, EPLS, GAS_GROUPS, TEMP_CLASSES } from '@hei/shared';
+import {
+  DUST_GROUPS,
+  EPLS,
+  followMarking,
+  GAS_GROUPS,
+  MAX_NOTE_LENGTH,
+  readMarking,
+  TEMP_CLASSES,
+  type Area,
+} from '@hei/shared';
 import {
   Card,
   ChoiceField,
@@ -13,9 +22,18 @@ import {
 } from '../../components';
 import type { Form } from '../../hooks/useForm';
 import type { EquipmentValues } from './equipment-form';
+import { SuitabilityCallout } from './SuitabilityCallout';
 
-export function ProtectionFields({ form }: { form: Form<EquipmentValues> }): ReactElement {
+export function ProtectionFields({
+  form,
+  area,
+}: {
+  form: Form<EquipmentValues>;
+  area: Area | undefined;
+}): ReactElement {
   const { t } = useTranslation();
+  const { marking, epl, eplInferred } = form.values;
+  const isUnread = !!marking?.trim() && readMarking(marking).protection.length === 0;
   return (
     <Card title={t('equipment.section.protection')}>
       <TextField
@@ -23,7 +41,10 @@ export function ProtectionFields({ form }: { form: Form<EquipmentValues> }): Rea
         label={t('changes.field.marking')}
         autoCapitalize="none"
         autoCorrect={false}
+        hint={t(isUnread ? 'suitability.markingUnread' : 'suitability.markingHint')}
+        maxLength={MAX_NOTE_LENGTH}
         {...form.field('marking')}
+        onChange={(text) => form.setValues(followMarking(form.values, text, area?.zone))}
       />
       <MultiChoiceField
         label={t('equipment.form.concepts')}
@@ -35,8 +56,9 @@ export function ProtectionFields({ form }: { form: Form<EquipmentValues> }): Rea
         label={t('equipment.form.epl')}
         options={plainOptions(EPLS)}
         minWidth={84}
+        hint={eplInferred ? t('suitability.inferred') : undefined}
         {...form.field('epl')}
-        onChange={(epl) => form.setValues({ epl, eplInferred: undefined })}
+        onChange={(chosen) => form.setValues({ epl: chosen, eplInferred: undefined })}
       />
       <Columns>
         <DropdownField
@@ -59,6 +81,9 @@ export function ProtectionFields({ form }: { form: Form<EquipmentValues> }): Rea
         autoCorrect={false}
         {...form.field('certNo')}
       />
+      {area && epl && (
+        <SuitabilityCallout item={{ ...form.values, epl, eplInferred: false }} area={area} testID="form-suitability" />
+      )}
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeRow, type ImportPlan } from '@hei/register';
 import { Badge, Card, LinkRow } from '../../components';
-import { ShortList } from './ShortList';
+import { GrowingList } from './GrowingList';
 
 export function PlannedRows({ plan }: { plan: ImportPlan }): ReactElement | null {
   const { t } = useTranslation();
@@ -14,7 +14,7 @@ export function PlannedRows({ plan }: { plan: ImportPlan }): ReactElement | null
   if (rows.length === 0) return null;
   return (
     <Card title={t('importScreen.willLoad')} testID="import-rows">
-      <ShortList items={rows}>
+      <GrowingList items={rows}>
         {(planned) => (
           <LinkRow
             key={planned.row}
@@ -24,7 +24,7 @@ export function PlannedRows({ plan }: { plan: ImportPlan }): ReactElement | null
             <Badge tone={planned.current ? 'primary' : 'pass'} label={t(`importScreen.action.${planned.action}`)} />
           </LinkRow>
         )}
-      </ShortList>
+      </GrowingList>
     </Card>
   );
 }

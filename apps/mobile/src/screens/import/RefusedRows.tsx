@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { refusedRowsCsv, type ImportPlan } from '@hei/register';
 import { groupBy } from '@hei/shared';
 import { Card, LinkRow, SaveCsvButton, Text } from '../../components';
-import { ShortList } from './ShortList';
+import { GrowingList } from './GrowingList';
 
 export function RefusedRows({ plan }: { plan: ImportPlan }): ReactElement | null {
   const { t } = useTranslation();
@@ -12,7 +12,7 @@ export function RefusedRows({ plan }: { plan: ImportPlan }): ReactElement | null
   return (
     <Card title={t('importScreen.refused', { count: rows.length })} testID="import-refused">
       <Text tone="secondary">{t('importScreen.refusedHint')}</Text>
-      <ShortList items={rows}>
+      <GrowingList items={rows}>
         {([row, problems]) => (
           <LinkRow
             key={row}
@@ -22,7 +22,7 @@ export function RefusedRows({ plan }: { plan: ImportPlan }): ReactElement | null
             subtitle={problems.map(({ message }) => message).join('\n')}
           />
         )}
-      </ShortList>
+      </GrowingList>
       <SaveCsvButton
         label={t('importScreen.saveRefused')}
         fileName="rows-not-imported"

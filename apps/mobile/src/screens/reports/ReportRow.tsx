@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReportedInspection } from '@hei/register';
-import { Card, Columns, Stack, Text } from '../../components';
+import { Card, Columns, dotted, Stack, Text, zoneName } from '../../components';
 
 interface Props extends Pick<ReportedInspection, 'equipment' | 'area' | 'siteName'> {
   onPress(): void;
@@ -11,7 +11,6 @@ interface Props extends Pick<ReportedInspection, 'equipment' | 'area' | 'siteNam
 
 export function ReportRow({ equipment, area, siteName, onPress, children }: Props): ReactElement {
   const { t } = useTranslation();
-  const place = [siteName, area?.name, area && t('terms.zone', { zone: area.zone })].filter(Boolean).join(' · ');
   return (
     <Card onPress={onPress} testID="report-row">
       <Columns>
@@ -19,7 +18,7 @@ export function ReportRow({ equipment, area, siteName, onPress, children }: Prop
           <Text variant="heading">{equipment?.tagNo ?? t('common.notRecorded')}</Text>
           {!!equipment?.description && <Text numberOfLines={2}>{equipment.description}</Text>}
           <Text variant="caption" tone="secondary">
-            {place}
+            {dotted(siteName, area?.name, zoneName(area))}
           </Text>
         </Stack>
         <Stack gap="sm">{children}</Stack>

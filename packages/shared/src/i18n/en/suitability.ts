@@ -1,5 +1,7 @@
 export const suitability = {
-  status: { suitable: 'Suitable', unsuitable: 'Unsuitable', unknown: 'Unknown' },
+  badge: { unsuitable: 'Unsuitable', unknown: 'Suitability unknown' },
+  markingHint: 'As on the nameplate, such as II 2 G Ex db IIC T4 Gb. It fills in the fields below.',
+  markingUnread: 'No protection concept could be read from this. Choose the fields below yourself.',
   title: { suitable: 'Suitable for its area', unsuitable: 'Unsuitable for its area', unknown: 'Suitability unknown' },
   meets: 'EPL {{epl}} serves Zone {{zone}}, and the item meets any group and temperature class that the area states.',
   inferred: 'The EPL is inferred: the marking prints none.',

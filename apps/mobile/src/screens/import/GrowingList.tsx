@@ -6,7 +6,7 @@ const AT_FIRST = 5;
 const AT_EACH_TAP = 50;
 
 /** Shows the first few of what may be thousands, and more on request. */
-export function ShortList<Item>({
+export function GrowingList<Item>({
   items,
   children,
 }: {
