@@ -11,11 +11,12 @@ export function dumpStorage(page: Page): Promise<Record<string, string>> {
       });
 
     async function readFolder(folder: FileSystemDirectoryHandle): Promise<string> {
+      // SQLite keeps a pool of files, each with a header that only names what it holds.
+      const header = folder.name === 'expo-sqlite' ? 4096 : 0;
       let text = '';
       for await (const entry of folder.values())
-        text += entry.kind === 'file' ? await textOf(await entry.getFile()) : await readFolder(entry);
-      // What is left of SQLite's pool of files is a header of zeros and a checksum.
-      return text.replace(/[^ -~]/g, '');
+        text += entry.kind === 'file' ? await (await entry.getFile()).slice(header).text() : await readFolder(entry);
+      return text;
     }
 
     let indexed = '';
