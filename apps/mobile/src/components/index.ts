@@ -26,6 +26,7 @@ export { QueryScreen, Screen } from './Screen';
 export { ShortList } from './ShortList';
 export { EmptyState, LoadingState, QueryView } from './States';
 export { BandBadge, DueBadge, ResultBadge, SeverityBadge } from './StatusBadges';
+export { ListItem, TableHead } from './Table';
 export { Tappable } from './Tappable';
 export { Heading, Text } from './Text';
 export { Tiles } from './Tiles';

@@ -16,6 +16,9 @@ import { AreaEditScreen } from '../screens/places/AreaEditScreen';
 import { FaultScreen } from '../screens/faults/FaultScreen';
 import { InspectionFormScreen } from '../screens/inspection/InspectionFormScreen';
 import { InspectionScreen } from '../screens/inspection/InspectionScreen';
+import { FaultsScreen } from '../screens/faults/FaultsScreen';
+import { LotEditScreen } from '../screens/lots/LotEditScreen';
+import { LotsScreen } from '../screens/lots/LotsScreen';
 import { LotScreen } from '../screens/lots/LotScreen';
 
 // Tags
@@ -55,9 +58,12 @@ export const SCREENS: Partial<Screens> = {
   AreaEdit: AreaEditScreen,
 
   // Lots, inspections and faults
+  Lots: LotsScreen,
   Lot: LotScreen,
+  LotEdit: LotEditScreen,
   InspectionForm: InspectionFormScreen,
   Inspection: InspectionScreen,
+  Faults: FaultsScreen,
   Fault: FaultScreen,
 
   // Tags

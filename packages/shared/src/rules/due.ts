@@ -21,6 +21,10 @@ export function dueSoonHorizon(today: Day): Day {
   return addDays(today, DUE_SOON_DAYS);
 }
 
+export function dueStatusOf(nextDueAt: Day, today: Day): DueStatus {
+  return nextDueAt < today ? 'overdue' : nextDueAt <= dueSoonHorizon(today) ? 'due-soon' : 'later';
+}
+
 export function dueAsOf(
   schedule: Pick<Schedule, 'dueOn' | 'detailedBy' | 'routineGrade' | 'hasHighFault'>,
   today: Day,
@@ -30,7 +34,7 @@ export function dueAsOf(
   return {
     nextDueAt,
     nextGrade: schedule.detailedBy <= addDays(visitDay, DETAILED_MERGE_DAYS) ? 'detailed' : schedule.routineGrade,
-    status: nextDueAt < today ? 'overdue' : nextDueAt <= dueSoonHorizon(today) ? 'due-soon' : 'later',
+    status: dueStatusOf(nextDueAt, today),
   };
 }
 

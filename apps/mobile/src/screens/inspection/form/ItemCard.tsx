@@ -1,8 +1,8 @@
 import type { EquipmentDetail } from '@hei/register';
-import { conceptKey } from '@hei/shared';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Callout, Card, DueBadge, Row, Stack, Text } from '../../../components';
+import { conceptCodes, dotted, zoneName } from '../../../components/equipment/wording';
 
 const listed = (parts: (string | undefined)[], separator: string): string => parts.filter(Boolean).join(separator);
 
@@ -10,10 +10,10 @@ const listed = (parts: (string | undefined)[], separator: string): string => par
 export const ItemCard = memo(function ItemCard({ detail }: { detail: EquipmentDetail }): ReactElement {
   const { t } = useTranslation();
   const { equipment, area, site, lot, due, isPick, openFaults } = detail;
-  const rating = ['Ex', conceptKey(equipment.protection), equipment.group, equipment.tempClass, equipment.epl];
-  const areaNeeds = area && [t('terms.zone', { zone: area.zone }), area.gasGroup, area.dustGroup, area.tempClass];
+  const rating = [conceptCodes(equipment), equipment.group, equipment.tempClass, equipment.epl];
+  const areaNeeds = [zoneName(area), area?.gasGroup, area?.dustGroup, area?.tempClass];
   const facts = {
-    areaNeeds: listed(areaNeeds ?? [], ', '),
+    areaNeeds: listed(areaNeeds, ', '),
     nameplate: equipment.marking || listed(rating, ' '),
     certificate: equipment.certNo,
   };
@@ -22,7 +22,7 @@ export const ItemCard = memo(function ItemCard({ detail }: { detail: EquipmentDe
       <Stack gap="xs">
         <Text variant="heading">{equipment.description || equipment.tagNo}</Text>
         <Text variant="caption" tone="secondary">
-          {listed([site?.name, area?.name], ' · ')}
+          {dotted(site?.name, area?.name)}
         </Text>
         {(['areaNeeds', 'nameplate', 'certificate'] as const).map(
           (name) =>

@@ -2,6 +2,7 @@ import { listEquipment, type EquipmentFilter, type EquipmentSummary } from '@hei
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Button, Divided, DueBadge, LinkRow, QueryView, Row } from '../../../components';
+import { dotted } from '../../../components/equipment/wording';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 
@@ -37,7 +38,7 @@ export function ItemRows({ filter, opens = 'EquipmentDetail', badge, testID }: P
               <LinkRow
                 key={equipment.id}
                 title={equipment.tagNo}
-                subtitle={[equipment.description, area?.name].filter(Boolean).join(' · ')}
+                subtitle={dotted(equipment.description, area?.name)}
                 testID={testID}
                 onPress={() => navigation.push(opens, { equipmentId: equipment.id })}
               >

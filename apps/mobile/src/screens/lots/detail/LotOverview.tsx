@@ -2,6 +2,7 @@ import { deleteLot, type LotDetail } from '@hei/register';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Callout, Card, ProblemsCallout, RowsCard, Screen, Text, Tiles } from '../../../components';
+import { dotted } from '../../../components/equipment/wording';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCommand } from '../../../hooks/useCommand';
 import { useConfirm } from '../../../hooks/useConfirm';
@@ -40,7 +41,7 @@ export function LotOverview({ detail }: { detail: LotDetail }): ReactElement {
   return (
     <Screen
       title={lot.name}
-      subtitle={[detail.siteName, t('lots.detail.interval', { count: lot.intervalMonths })].filter(Boolean).join(' · ')}
+      subtitle={dotted(detail.siteName, t('lots.detail.interval', { count: lot.intervalMonths }))}
       actions={
         <Button variant="plain" icon="create-outline" label={t('common.edit')} testID="edit-lot" onPress={edit} />
       }

@@ -1,0 +1,79 @@
+import type { LotDetail, SiteSummary } from '@hei/register';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Callout, Choices, Heading, Screen, Stack, Text } from '../../../components';
+import { EquipmentBrowser } from '../../../components/equipment/EquipmentBrowser';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { LotEditorFooter } from './LotEditorFooter';
+import { LotFields } from './LotFields';
+import { useLotForm } from './useLotForm';
+
+interface Props {
+  title: string;
+  /** Missing for a new lot, which has `sites` to choose from instead. */
+  detail: LotDetail | undefined;
+  sites: SiteSummary[] | undefined;
+  siteId: string | undefined;
+  onSaved(lotId: string): void;
+}
+
+export function LotEditor({ title, detail, sites, siteId: initialSiteId, onSaved }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [form, review] = useLotForm({ detail, siteId: initialSiteId, onSaved });
+  const { siteId, memberIds } = form.values;
+  const ids = useMemo(() => new Set(memberIds), [memberIds]);
+  // A snapshot, so that a row unticked by mistake stays in view. It is no site's, so a member that moved is listed too.
+  const [listed, setListed] = useState(detail?.memberIds.length ? { siteId, ids: detail.memberIds } : undefined);
+  const chosenOnly = listed?.siteId === siteId ? listed?.ids : undefined;
+  const isLocked = detail?.cycles[0]?.status === 'open';
+  const canChoose = siteId !== undefined && !isLocked;
+  useLeaveGuard(form.hasUnsavedChanges);
+
+  const fields = <LotFields form={form} review={review} sites={sites} />;
+  return (
+    <Screen
+      title={title}
+      subtitle={detail?.siteName}
+      scroll={!canChoose}
+      width="table"
+      footer={<LotEditorFooter form={form} review={review} />}
+      testID="lot-editor"
+    >
+      {canChoose ? (
+        <EquipmentBrowser
+          scope={chosenOnly ? { ids: chosenOnly } : { siteId }}
+          selection={{ ids, onChange: (chosen) => form.setValues({ memberIds: [...chosen] }) }}
+          header={
+            <>
+              {fields}
+              <Stack gap="xs">
+                <Heading>{t('lots.columns.members')}</Heading>
+                <Text variant="caption" tone="secondary">
+                  {t('lots.editor.rule')}
+                </Text>
+              </Stack>
+              <Choices
+                label={t('lots.editor.show')}
+                options={[
+                  { value: 'site', label: t('lots.editor.wholeSite') },
+                  { value: 'chosen', label: t('lots.editor.chosen') },
+                ]}
+                value={chosenOnly ? 'chosen' : 'site'}
+                disabled={!chosenOnly && memberIds.length === 0}
+                testID="show"
+                onChange={(show) =>
+                  setListed(show === 'chosen' && memberIds.length > 0 ? { siteId, ids: memberIds } : undefined)
+                }
+              />
+            </>
+          }
+        />
+      ) : (
+        <>
+          {fields}
+          <Callout message={t(isLocked ? 'lots.editor.locked' : 'lots.editor.chooseSite')} />
+        </>
+      )}
+    </Screen>
+  );
+}

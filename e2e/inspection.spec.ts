@@ -1,0 +1,91 @@
+import type { Page } from '@playwright/test';
+import {
+  answerTheRest,
+  attachPhoto,
+  expect,
+  expectAccessible,
+  finishInspection,
+  startEvaluation,
+  test,
+} from './support';
+
+/** A Close is due on it, and it has no inspection yet. */
+async function inspectPumpMotor(page: Page) {
+  await startEvaluation(page);
+  await page.getByTestId('count-overdue').click();
+  await page.getByTestId('equipment-row-M-1110').click();
+  await page.getByTestId('inspect').click();
+  await expect(page.getByTestId('grade-close')).toBeChecked();
+}
+
+test('a draft survives a reload, and its note and photo reach the answer and the fault', async ({ page }) => {
+  await inspectPumpMotor(page);
+  await expect(page.getByTestId('inspection-progress')).toContainText('0 of 16 answered');
+  await attachPhoto(page, 'case-sound', Buffer.from('not a picture'));
+  await expect(page.getByText('photo.png is not a picture')).toBeVisible();
+  await page.getByRole('button', { name: 'OK' }).click();
+
+  await page.getByTestId('check-case-sound-answer-fail').click();
+  await expect(page.getByTestId('check-case-sound-severity-high')).toBeChecked();
+  await page.getByTestId('check-case-sound-severity-medium').click();
+  await page.getByTestId('check-case-sound-note').fill('Fan cowl cracked');
+  await attachPhoto(page, 'case-sound');
+  await expect(page.getByTestId('photo')).toBeVisible();
+  await expectAccessible(page);
+
+  // Reads wait for earlier writes, so the draft is on disk once the item's screen has shown it.
+  const form = page.url();
+  await page.getByTestId('back').filter({ visible: true }).click();
+  await page.getByTestId('inspect').click();
+  await expect(page.getByTestId('draft-restored')).toBeVisible();
+  await page.goto(form);
+  await expect(page.getByTestId('inspection-progress')).toContainText('1 of 16 answered, 1 failed');
+  await expect(page.getByTestId('check-case-sound-note')).toHaveValue('Fan cowl cracked');
+
+  await finishInspection(page, 'Day shift inspector');
+  await expect(page.getByTestId('answer-case-sound').getByTestId('photo')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByTestId('raised-fault').click();
+  const fault = page.getByTestId('fault-detail');
+  await expect(fault).toContainText(/Medium severity.*Fan cowl cracked/);
+  await expect(fault.locator('img')).toHaveJSProperty('naturalWidth', 390);
+});
+
+test('the form warns of a lower grade, finds unanswered checks and refuses all N/A', async ({ page }) => {
+  await inspectPumpMotor(page);
+  await page.getByTestId('grade-visual').click();
+  await expect(page.getByTestId('lower-grade')).toContainText('does not move the due date');
+
+  await page.getByTestId('check-suits-zone-answer-na').click();
+  await page.getByTestId('field-notes').scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: 'Go to check 2' }).click();
+  await expect(page.getByTestId('check-circuit-label')).toBeInViewport({ ratio: 1 });
+  await page.keyboard.press('Tab');
+  await expect(page.getByTestId('check-circuit-label-answer-pass')).toBeFocused();
+
+  await answerTheRest(page, 'na');
+  await page.getByTestId('submit-inspection').click();
+  await expect(page.getByTestId('problems')).toContainText('nothing was inspected');
+  await page.getByTestId('check-dirt-answer-pass').click();
+  await finishInspection(page, 'Day shift inspector');
+  await expect(page.getByText('this one did not move the due date')).toBeVisible();
+});
+
+test('a double tap makes one inspection, and voiding it brings the due date back', async ({ page }) => {
+  await inspectPumpMotor(page);
+  await finishInspection(page, 'Day shift inspector');
+  await page.getByTestId('void').click();
+  await page.getByTestId('field-note').fill('Wrong motor');
+  await page.getByTestId('save-note').click();
+  await expect(page.getByTestId('voided')).toContainText(/Day shift inspector.*Wrong motor/);
+  await page.getByTestId('back').filter({ visible: true }).click();
+  const item = page.getByTestId('equipment-detail-screen');
+  await expect(item).toContainText('Overdue');
+
+  await page.getByTestId('inspect').click();
+  await answerTheRest(page);
+  await page.getByTestId('submit-inspection').dblclick();
+  await page.getByTestId('leave-inspection').click();
+  await expect(page.getByTestId('inspection-row')).toHaveCount(2);
+  await expect(item).not.toContainText('Overdue');
+});
