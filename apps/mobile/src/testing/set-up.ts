@@ -4,6 +4,16 @@ import { configure } from '@testing-library/react-native';
 import { emptyDevice, removeDevice } from './device';
 import { installNfc } from './doubles/nfc';
 
+// A phone has no Buffer. Finding Node's, this library would take Expo's UTF-8-only TextDecoder for Node's too.
+jest.mock('@exodus/bytes/encoding.js', () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  try {
+    return jest.requireActual('@exodus/bytes/encoding.js');
+  } finally {
+    globalThis.Buffer = Buffer;
+  }
+});
 jest.mock('expo-sqlite', () => require('./doubles/sqlite'));
 jest.mock('../../../../node_modules/expo-file-system/src/ExpoFileSystem', () => require('./doubles/file-system'));
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => require('./doubles/secure-store'));
@@ -17,6 +27,7 @@ jest.mock('expo-crypto', () => {
   const { randomUUID, getRandomValues } = require('node:crypto');
   return { ...jest.requireActual<object>('expo-crypto'), randomUUID, getRandomValues };
 });
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));

@@ -1,6 +1,7 @@
 import { t } from '@hei/shared';
 import { matchColumns } from './columns';
 import type { ImportChoices, Layout, Question, Sheet } from './import.types';
+import { MAX_COLUMNS } from './limits';
 
 export const HEADER_SEARCH_ROWS = 50;
 /** A sheet with this many known columns may be the register. */
@@ -9,7 +10,7 @@ const COLUMNS_OF_A_REGISTER = 3;
 const filledCount = (cells: readonly unknown[]): number => cells.filter(Boolean).length;
 
 function layoutAt(sheet: Sheet, headerRow: number): Layout {
-  const cells = sheet.rows[headerRow - 1] ?? [];
+  const cells = sheet.rows[headerRow - 1]?.slice(0, MAX_COLUMNS) ?? [];
   const before = sheet.rows[headerRow - 2] ?? [];
   // Above a row of data lie the headings themselves, and a lone cell is a title.
   const above = filledCount(before) > 1 && filledCount(matchColumns(cells)) > 1 ? before : [];

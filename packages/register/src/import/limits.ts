@@ -2,7 +2,10 @@ import { Refusal, t } from '@hei/shared';
 
 const MEGABYTE = 1024 * 1024;
 
-const LIMITS = {
+/** Columns further right are not read. */
+export const MAX_COLUMNS = 256;
+
+export const LIMITS = {
   fileMegabytes: 50,
   unpackedMegabytes: 200,
   sheets: 50,

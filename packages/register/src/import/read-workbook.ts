@@ -1,7 +1,7 @@
 import { unzipSync } from 'fflate';
-import { readXlsx, type Cell, type CellValue, type Sheet as Worksheet } from 'hucre/xlsx';
+import { rangeRef, readXlsx, type Cell, type CellValue, type Sheet as Worksheet } from 'hucre/xlsx';
 import type { Sheet } from './import.types';
-import { megabytes, refuseOver } from './limits';
+import { LIMITS, MAX_COLUMNS, megabytes, refuseOver } from './limits';
 
 /** Deflate cannot expand data more than this many times. */
 const GREATEST_EXPANSION = 1032;
@@ -53,6 +53,8 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
     visibleCount = 0;
     const workbook = await readXlsx(bytes, {
       readStyles: true,
+      // Borders are often drawn to the sheet's last row. One row past the limit shows whether data goes on.
+      range: rangeRef(0, 0, LIMITS.rows, MAX_COLUMNS - 1),
       sheets: ({ hidden, veryHidden }) => !hidden && !veryHidden && visibleCount++ === sheets.length,
     });
     const [sheet] = workbook.sheets;

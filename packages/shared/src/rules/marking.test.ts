@@ -61,6 +61,8 @@ test.each([
   ['II (1) G [Ex ia Ga] IIC', '- - IIC -'],
   ['I M2 Ex d I Mb', 'd - - -'],
   ['Group II Category 2 G', '- Gb? - -'],
+  ['de IIB T4', 'de Gb? IIB T4'],
+  ['II 2 GD Ex tb IIIC T80°C Db', 't Db IIIC -'],
   ['Exempt', '- - - -'],
   ['Exp. proof', '- - - -'],
   ['Explosion proof, Class I Div 1 Groups C, D', '- - - -'],

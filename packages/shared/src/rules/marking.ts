@@ -94,7 +94,9 @@ function gatherClaims(text: string): { protection: Set<Concept>; claims: Record<
   for (const group of groupsIn(text)) claims[isDustGroup(group) ? 'D' : 'G'].groups.push(group);
 
   for (const [index, part] of text.split(EX).entries()) {
-    const { concepts, rest } = index === 0 ? { concepts: [], rest: part } : readConcepts(part);
+    const listed = readConcepts(part);
+    // Before any "Ex", letters are concepts only if a group follows at once, as in "d IIB T4".
+    const { concepts, rest } = index > 0 || /^I{2,3}[ABC]/i.test(listed.rest) ? listed : { concepts: [], rest: part };
     for (const [, atmosphere = '', level = ''] of rest.matchAll(PRINTED_EPL))
       claims[atmosphere.toUpperCase() as Atmosphere].printed.push(level.toLowerCase());
 
@@ -119,7 +121,9 @@ function levelOf({ printed, categories, concepts }: Claims): string | undefined 
 export function readMarking(marking: string, zone?: Zone): MarkingReading {
   const text = tidy(marking);
   const { protection, claims } = gatherClaims(text);
-  const isDustOnly = [claims.G.printed, claims.G.categories, claims.G.groups].every((found) => found.length === 0);
+  const { printed, categories, groups, concepts } = claims.G;
+  const hasOnlyDustConcepts = concepts.length === 0 && claims.D.concepts.length > 0;
+  const isDustOnly = printed.length === 0 && (hasOnlyDustConcepts || categories.length + groups.length === 0);
   const order: Atmosphere[] = (zone === undefined ? isDustOnly : atmosphereOf(zone) === 'D') ? ['D', 'G'] : ['G', 'D'];
   const atmosphere =
     order.find((candidate) => levelOf(claims[candidate])) ??

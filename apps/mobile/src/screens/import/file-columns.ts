@@ -1,7 +1,6 @@
 import type { ImportChoices, ImportField, Layout } from '@hei/register';
 import { t } from '@hei/shared';
 
-const MOST_COLUMNS_SHOWN = 200;
 const ROWS_SEARCHED_FOR_AN_EXAMPLE = 20;
 const EXCERPT_LENGTH = 40;
 
@@ -18,7 +17,7 @@ export function excerpt(text: string): string {
 /** The columns that a person would recognise: those with a heading or something in their first rows. */
 export function fileColumns({ sheet, headerRow, headers }: Layout): FileColumn[] {
   const firstRows = sheet.rows.slice(headerRow, headerRow + ROWS_SEARCHED_FOR_AN_EXAMPLE);
-  return headers.slice(0, MOST_COLUMNS_SHOWN).flatMap((heading, index) => {
+  return headers.flatMap((heading, index) => {
     const example = firstRows.find((cells) => cells[index]?.trim())?.[index];
     if (!heading && !example) return [];
     return { index, example, heading: excerpt(heading) || t('importScreen.unnamedColumn', { number: index + 1 }) };
