@@ -86,7 +86,7 @@ function checkNothingLost({ ledger }: World, records: TypedRecord[]): void {
 export async function checkOutcome(world: World): Promise<void> {
   const { devices, ledger } = world;
   const newcomer = devices.at(-1) as Device;
-  assert.deepEqual(ledger.wrongAnswers, [], ledger.wrongAnswers[0]);
+  assert.deepEqual(ledger.violations, [], ledger.violations[0]);
   await checkAgreement(devices, newcomer);
 
   const records = await allRecords(newcomer.register);

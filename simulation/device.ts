@@ -1,7 +1,8 @@
 import { createSyncer, openRegister, setAuthor } from '@hei/register';
 import type { Database, Register, SyncLoop, SyncStatus } from '@hei/register';
 import { createMemoryPhotoStore, openNodeDatabase } from '@hei/register/testing';
-import { createApiClient, createMemoryTokenStore, createSyncApi, type ApiClient, type ChangeEntry } from '@hei/shared';
+import { createApiClient, createMemoryTokenStore, createSyncApi, keyOf, recordsOf } from '@hei/shared';
+import type { ApiClient, ChangeEntry } from '@hei/shared';
 import { signInClient } from '../apps/server/src/testing';
 import { connect, type Connection } from './network';
 import type { World } from './world.types';
@@ -60,7 +61,32 @@ export class Device {
     const status = await this.syncer.syncNow();
     await this.connection.drained();
     this.syncing = false;
+    await this.checkPendingEdits();
     return status;
+  }
+
+  /** Whatever a sync brought, the person still sees each edit that has yet to be sent. */
+  private async checkPendingEdits(): Promise<void> {
+    const written = (await this.entriesAfter(0)).flatMap(({ entry }) => recordsOf(entry));
+    for (const [key, { entity, payload }] of new Map(written.map((record) => [keyOf(record), record]))) {
+      const [row] = await this.disk.query<{ doc: string }>(`SELECT doc FROM ${entity} WHERE id = ?`, [payload.id]);
+      if (entity !== 'checklist' && row?.doc !== JSON.stringify(payload)) {
+        this.world.ledger.violations.push(`${this.name} lost sight of its pending edit of ${key}.`);
+      }
+    }
+  }
+
+  private async entriesAfter(afterSeq: number): Promise<{ seq: number; entry: ChangeEntry }[]> {
+    const rows = await this.disk.query<{ seq: number; entry: string }>(
+      'SELECT seq, entry FROM change_log WHERE seq > ? AND resentId IS NULL ORDER BY seq',
+      [afterSeq],
+    );
+    return rows.map(({ seq, entry }) => ({ seq, entry: JSON.parse(entry) as ChangeEntry }));
+  }
+
+  /** Sends entries that are not in the ChangeLog, as a request from long ago would. */
+  async push(entries: ChangeEntry[]): Promise<void> {
+    await createSyncApi(this.client).push({}, JSON.stringify(entries));
   }
 
   /** Dies at a statement of the next sync, as likely as not inside a transaction, and starts again. */
@@ -75,12 +101,8 @@ export class Device {
 
   /** Copies what the person has just done into the ledger, before a sync can strike it off. */
   async noteNewEntries(): Promise<void> {
-    const rows = await this.disk.query<{ seq: number; entry: string }>(
-      'SELECT seq, entry FROM change_log WHERE seq > ? AND resentId IS NULL ORDER BY seq',
-      [this.notedSeq],
-    );
-    for (const { seq, entry } of rows) {
-      this.world.ledger.noteEntry(JSON.parse(entry) as ChangeEntry);
+    for (const { seq, entry } of await this.entriesAfter(this.notedSeq)) {
+      this.world.ledger.noteEntry(entry);
       this.notedSeq = seq;
     }
   }

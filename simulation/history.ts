@@ -66,7 +66,8 @@ async function step(world: World): Promise<void> {
 
 /** While a reply is on its way, people go on working, on the syncing device too, and other devices sync. */
 async function meanwhile(world: World): Promise<void> {
-  const device = world.dice.pick(world.devices);
+  const syncing = world.devices.filter((device) => device.syncing);
+  const device = world.dice.pick(world.dice.chance(50) ? syncing : world.devices);
   if (device.doomed) return;
   if (device.syncing || world.dice.chance(50)) await act(world, device);
   else if (world.dice.chance(90)) await syncOrSignIn(world, device);
@@ -94,7 +95,10 @@ async function setUp(world: World): Promise<void> {
   for (const device of world.devices) if (world.dice.chance(85)) await device.sync();
 }
 
-/** Everyone is back in range, and syncs twice: once to send, and once to hear the others. Then a new device joins. */
+/**
+ * Everyone is back in range, and syncs twice: once to send, and once to hear the others. In between, a new device
+ * joins, and every accepted entry arrives once more.
+ */
 async function settle(world: World): Promise<void> {
   world.calm = true;
   for (const device of world.devices) {
@@ -102,7 +106,8 @@ async function settle(world: World): Promise<void> {
     await device.signIn();
     await device.sync();
   }
-  await addDevice(world);
+  const newcomer = await addDevice(world);
+  await newcomer.push([...world.ledger.accepted.values()]);
   for (const device of world.devices) await device.sync();
 }
 

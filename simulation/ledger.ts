@@ -5,9 +5,10 @@ export class Ledger {
   /** Every version that a person wrote, by record. */
   readonly versions = new Map<string, WrittenRecord[]>();
   readonly photos = new Map<string, Uint8Array>();
-  /** Answers that the server should not have given. */
-  readonly wrongAnswers: string[] = [];
-  private readonly acceptedIds = new Set<string>();
+  /** What went wrong along the way. */
+  readonly violations: string[] = [];
+  /** The entries that the server has accepted since it was last restored. */
+  readonly accepted = new Map<string, ChangeEntry>();
 
   noteEntry(entry: ChangeEntry): void {
     for (const record of recordsOf(entry)) {
@@ -21,17 +22,17 @@ export class Ledger {
     return hash;
   }
 
-  noteResults(results: readonly EntryResult[]): void {
-    for (const { id, status } of results) {
+  noteResults(entries: readonly ChangeEntry[], results: readonly EntryResult[]): void {
+    for (const [index, { id, status }] of results.entries()) {
       if (status === 'duplicate') continue;
-      if (status === 'rejected') this.wrongAnswers.push(`Entry ${id} was rejected.`);
-      if (this.acceptedIds.has(id)) this.wrongAnswers.push(`Entry ${id} was accepted twice.`);
-      this.acceptedIds.add(id);
+      if (status === 'rejected') this.violations.push(`Entry ${id} was rejected.`);
+      if (this.accepted.has(id)) this.violations.push(`Entry ${id} was accepted twice.`);
+      this.accepted.set(id, entries[index] as ChangeEntry);
     }
   }
 
   /** The server has forgotten some entries, and may rightly accept them again. */
   noteRestore(): void {
-    this.acceptedIds.clear();
+    this.accepted.clear();
   }
 }

@@ -32,8 +32,10 @@ async function deliver({ host, ledger }: World, config: Request, headers?: objec
     payload: config.data instanceof ArrayBuffer ? Buffer.from(config.data) : config.data,
   });
   const { statusCode: status, statusMessage: statusText } = response;
-  if (status === 500) ledger.wrongAnswers.push(`${config.url} failed with 500.`);
-  if (status === 200 && config.url === '/sync/push') ledger.noteResults(response.json<PushReply>().results);
+  if (status === 500) ledger.violations.push(`${config.url} failed with 500.`);
+  if (status === 200 && config.url === '/sync/push') {
+    ledger.noteResults(JSON.parse(config.data).entries, response.json<PushReply>().results);
+  }
   const data = config.responseType === 'arraybuffer' ? new Uint8Array(response.rawPayload).buffer : response.body;
   return { status, statusText, data, headers: {}, config };
 }
@@ -62,7 +64,7 @@ async function tempt(world: World, who: string, config: Request): Promise<AxiosR
   if (fate === 'server died mid-request') host.failAtQuery(dice.between(1, 7));
   const response = await deliver(world, config, fate === 'token refused' ? { authorization: 'Bearer altered' } : {});
   host.failAtQuery(undefined);
-  if (dice.chance(15)) await world.meanwhile();
+  if (dice.chance(20)) await world.meanwhile();
   return fate === 'lost reply' ? timeOut(world) : response;
 }
 
