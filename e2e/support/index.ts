@@ -1,4 +1,5 @@
 export { expect } from '@playwright/test';
+export * from './accessibility';
 export * from './files';
 export * from './modes';
 export * from './sync';

@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useCovered } from '../../hooks/useCovered';
 import { SPACE, TARGET, useTheme } from '../../theme';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
@@ -33,6 +34,7 @@ function Control<Value>({
   style,
   children,
 }: ControlProps<Value>): ReactElement {
+  const isCovered = useCovered();
   const control = useRef<View>(null);
   const [isOpen, setIsOpen] = useState(false);
   const [anchorY, setAnchorY] = useState(0);
@@ -47,7 +49,7 @@ function Control<Value>({
 
   return (
     <View style={styles.anchor}>
-      {isOpen && (
+      {isOpen && !isCovered && (
         <OptionMenu<Value | undefined>
           label={label}
           options={all}

@@ -4,6 +4,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { RADIUS, SPACE, TARGET, useTheme } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { useRevealWhen } from './reveal-error';
 
 export interface FieldProps {
   label: string;
@@ -26,8 +27,9 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
+  const ref = useRevealWhen(error !== undefined);
   return (
-    <View style={styles.field}>
+    <View ref={ref} style={styles.field}>
       <Text variant="label">
         {label}
         {optional && <Text variant="caption" tone="secondary">{` ${t('common.optional')}`}</Text>}

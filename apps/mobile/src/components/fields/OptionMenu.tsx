@@ -19,15 +19,26 @@ interface Entry {
   position: number;
 }
 
-const MenuContext = createContext<{ chosen: number; choose(position: number): void } | undefined>(undefined);
+const MenuContext = createContext<{ chosen: number; hasSearch: boolean; choose(position: number): void } | undefined>(
+  undefined,
+);
 
 /** Replaces the library's own row, which has no role for a screen reader. */
-function OptionRow({ item, onLayout }: CellRendererProps<Entry>): ReactElement {
+function OptionRow({ item, index, onLayout }: CellRendererProps<Entry>): ReactElement {
   const { colors } = useTheme();
   const menu = useContext(MenuContext);
   const isChosen = menu?.chosen === item.position;
+  const row = useRef<View>(null);
+  const takesFocus = menu !== undefined && !menu.hasSearch && index === Math.max(0, menu.chosen);
+  useEffect(() => {
+    if (!takesFocus || Platform.OS !== 'web') return undefined;
+    // After the modal has noted where to return the focus to.
+    const frame = requestAnimationFrame(() => row.current?.focus());
+    return () => cancelAnimationFrame(frame);
+  }, [takesFocus]);
   return (
     <Tappable
+      ref={row}
       role="radio"
       aria-checked={isChosen}
       onLayout={onLayout}
@@ -72,6 +83,7 @@ export function OptionMenu<Value>({ label, options, value, onChange, onClose, an
   const { colors } = useTheme();
   const window = useWindowDimensions();
   const isWide = useIsWide();
+  const hasSearch = options.length >= SEARCH_FROM;
   const dropdown = useRef<IDropdownRef>(null);
   const entries = useMemo(() => options.map((option, position) => ({ label: option.label, position })), [options]);
   const isCovered = useCovered();
@@ -83,7 +95,7 @@ export function OptionMenu<Value>({ label, options, value, onChange, onClose, an
   }
 
   return (
-    <MenuContext value={{ chosen: options.findIndex((option) => option.value === value), choose }}>
+    <MenuContext value={{ chosen: options.findIndex((option) => option.value === value), hasSearch, choose }}>
       <Dropdown
         ref={dropdown}
         data={entries}
@@ -97,7 +109,7 @@ export function OptionMenu<Value>({ label, options, value, onChange, onClose, an
         inverted={false}
         autoScroll={false}
         maxHeight={MENU_HEIGHT}
-        search={options.length >= SEARCH_FROM}
+        search={hasSearch}
         renderInputSearch={(onSearch) => <MenuSearch onSearch={onSearch} />}
         renderRightIcon={() => null}
         backgroundColor={isWide ? undefined : colors.backdrop}

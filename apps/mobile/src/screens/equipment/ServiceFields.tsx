@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { identifyTag } from '@hei/register';
 import { formatUid, type Lot } from '@hei/shared';
 import { Card, ChoiceField, Columns, DateField, DropdownField, TextField } from '../../components';
 import type { Form } from '../../hooks/useForm';
+import { SKIP, useRegisterQuery } from '../../hooks/useRegisterQuery';
 import { useToday } from '../../hooks/useToday';
 import { uidReadings, type EquipmentValues } from './equipment-form';
 
@@ -16,6 +18,8 @@ export function ServiceFields({ form, lots, isDetailedLocked }: Props): ReactEle
   const { t } = useTranslation();
   const today = useToday();
   const readings = uidReadings(form.values);
+  // Where the register already holds one reading, that is the tag, and saving it names its holder.
+  const tags = useRegisterQuery(identifyTag, readings.length === 2 ? readings : SKIP).data;
   const statuses = (['active', 'removed'] as const).map((value) => ({ value, label: t(`changes.status.${value}`) }));
   return (
     <Card title={t('equipment.section.service')}>
@@ -50,11 +54,11 @@ export function ServiceFields({ form, lots, isDetailedLocked }: Props): ReactEle
         autoCorrect={false}
         {...form.field('rfidUid')}
       />
-      {readings.length === 2 && (
+      {tags && (
         <ChoiceField
           label={t('equipment.form.uidOrder')}
           hint={t('equipment.form.uidOrderHint')}
-          options={readings.map((uid) => ({ value: uid, label: formatUid(uid) }))}
+          options={tags.map(({ uid }) => ({ value: uid, label: formatUid(uid) }))}
           minWidth={220}
           {...form.field('uidOrder')}
         />

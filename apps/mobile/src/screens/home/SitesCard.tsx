@@ -3,12 +3,19 @@ import { useTranslation } from 'react-i18next';
 import type { SiteSummary } from '@hei/register';
 import { Badge, Button, Card, dotted, EmptyState, LinkRow, RowsCard, ShortList } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsSynchronised, useSync } from '../../hooks/useSync';
 
 const SITES_SHOWN_AT_FIRST = 10;
+
+/** While a first sync is still bringing the register, an empty one is no reason to start another. */
+function UnlessCatchingUp({ children }: { children: ReactElement }): ReactElement | null {
+  return useSync().status.catchingUp ? null : children;
+}
 
 export function SitesCard({ sites }: { sites: SiteSummary[] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isSynchronised = useIsSynchronised();
   const addSite = {
     icon: 'add',
     label: t('places.addSite'),
@@ -17,7 +24,7 @@ export function SitesCard({ sites }: { sites: SiteSummary[] }): ReactElement {
   } as const;
 
   if (sites.length === 0) {
-    return (
+    const invitation = (
       <Card testID="home-sites">
         <EmptyState icon="business-outline" title={t('home.empty.title')} message={t('home.empty.message')}>
           <Button
@@ -30,6 +37,7 @@ export function SitesCard({ sites }: { sites: SiteSummary[] }): ReactElement {
         </EmptyState>
       </Card>
     );
+    return isSynchronised ? <UnlessCatchingUp>{invitation}</UnlessCatchingUp> : invitation;
   }
   return (
     <RowsCard testID="home-sites" title={t('home.sites')} action={<Button variant="plain" {...addSite} />}>

@@ -1,0 +1,62 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+/** Text that runs off the side of the window, or that a box cuts off. A summary clamped to a few lines is meant. */
+function cutOffText(page: Page): Promise<string[]> {
+  return page.evaluate(() => {
+    const found: string[] = [];
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    while (walker.nextNode()) {
+      const parent = walker.currentNode.parentElement!;
+      if (!parent.checkVisibility({ visibilityProperty: true }) || parent.closest('[aria-hidden=true]')) continue;
+      const range = document.createRange();
+      range.selectNode(walker.currentNode);
+      const text = range.getBoundingClientRect();
+      if (text.width === 0) continue;
+      let isCut = text.left < -1 || text.right > innerWidth + 1;
+      let scrolls = false;
+      for (let box: Element | null = parent; box && !isCut; box = box.parentElement) {
+        const { overflowX, overflowY, webkitLineClamp } = getComputedStyle(box);
+        const edges = box.getBoundingClientRect();
+        scrolls ||= overflowY === 'auto' || overflowY === 'scroll' || webkitLineClamp !== 'none';
+        isCut ||= overflowX !== 'visible' && (text.left < edges.left - 1 || text.right > edges.right + 1);
+        isCut ||= !scrolls && overflowY === 'hidden' && text.bottom > edges.bottom + 2;
+      }
+      if (isCut) found.push(walker.currentNode.textContent!);
+    }
+    return found;
+  });
+}
+
+async function seriousFindings(axe: AxeBuilder): Promise<string[]> {
+  // The app has no frames, and the default mode opens a second page for each run.
+  const { violations } = await axe.setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+export async function expectAccessible(page: Page): Promise<void> {
+  expect(await seriousFindings(new AxeBuilder({ page }))).toEqual([]);
+}
+
+async function useScheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  const pageColor = colorScheme === 'light' ? 'rgb(245, 245, 245)' : 'rgb(20, 20, 20)';
+  await expect(page.locator('#root > div').first()).toHaveCSS('background-color', pageColor);
+}
+
+/** Runs axe on what is shown, in light and dark, then checks it with text at 150%. Every finding is reported. */
+export async function auditScreen(page: Page, name: string): Promise<void> {
+  await expect(page.getByTestId('loading-state').filter({ visible: true })).toHaveCount(0);
+  expect.soft(await seriousFindings(new AxeBuilder({ page })), `${name}, light`).toEqual([]);
+  await useScheme(page, 'dark');
+  // Only the colours differ.
+  expect.soft(await seriousFindings(new AxeBuilder({ page }).withRules('color-contrast')), `${name}, dark`).toEqual([]);
+  await useScheme(page, 'light');
+
+  // This is what a browser's text size setting changes.
+  const largeText = await page.addStyleTag({ content: 'html { font-size: 150% }' });
+  expect.soft(await cutOffText(page), `${name}, text at 150%`).toEqual([]);
+  await largeText.evaluate((style) => (style as Element).remove());
+}
