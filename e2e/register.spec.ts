@@ -1,12 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, startEvaluation, startSingleDevice, test, unlock } from './support';
-
-/** Screens under the open one stay in the page, hidden. */
-const shown = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true });
-
-async function tap(page: Page, ...testIds: string[]) {
-  for (const testId of testIds) await shown(page, testId).click();
-}
+import { expect, shown, startEvaluation, startSingleDevice, tap, test, unlock } from './support';
 
 async function pick(page: Page, testId: string, option: string | RegExp) {
   await tap(page, testId);

@@ -5,3 +5,4 @@ export * from './modes';
 export * from './sync';
 export * from './test';
 export * from './inspection';
+export * from './screens';

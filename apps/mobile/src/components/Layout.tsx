@@ -52,7 +52,7 @@ export function SectionTitle({ title, action }: { title: string; action?: ReactN
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', maxWidth: '100%' },
   columns: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
   column: { flexGrow: 1, flexShrink: 1 },
   hairline: { height: StyleSheet.hairlineWidth },

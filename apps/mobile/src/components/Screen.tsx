@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../hooks/useIsWide';
-import { MAX_WIDTH, SPACE, TARGET, useTheme } from '../theme';
+import { MAX_WIDTH, scalable, SPACE, TARGET, useTheme } from '../theme';
 import { IconButton } from './Button';
 import { Row } from './Layout';
 import { QueryFallback, type Loadable } from './States';
@@ -64,11 +64,11 @@ export function Screen({
         )}
         <Row style={styles.titleRow}>
           <View style={styles.titles}>
-            <Heading level={1} testID="screen-title">
+            <Heading level={1} numberOfLines={3} testID="screen-title">
               {title}
             </Heading>
             {!!subtitle && (
-              <Text variant="caption" tone="secondary">
+              <Text variant="caption" tone="secondary" numberOfLines={2}>
                 {subtitle}
               </Text>
             )}
@@ -124,7 +124,7 @@ const styles = StyleSheet.create({
   wideHeader: { paddingTop: SPACE.xl },
   back: { marginLeft: -SPACE.md },
   titleRow: { flex: 1 },
-  titles: { flexGrow: 1, flexShrink: 1, minHeight: TARGET, justifyContent: 'center' },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(112), minHeight: TARGET, justifyContent: 'center' },
   content: { gap: SPACE.md, paddingTop: SPACE.xs },
   footer: { borderTopWidth: StyleSheet.hairlineWidth },
   footerContent: { paddingVertical: SPACE.md, gap: SPACE.sm },

@@ -3,7 +3,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { NotFoundScreen } from '../screens/not-found/NotFoundScreen';
 import { TAB_NAMES } from './destinations';
 import { STACK_PATHS } from './linking';
 import type { StackName, StackParams, TabParams } from './routes.types';
@@ -29,7 +28,7 @@ function Tabs(): ReactElement {
       tabBar={(props) => <TabBar {...props} />}
     >
       {TAB_NAMES.map((name) => (
-        <Tab.Screen key={name} name={name} component={SCREENS[name] ?? NotFoundScreen} />
+        <Tab.Screen key={name} name={name} component={SCREENS[name]} />
       ))}
     </Tab.Navigator>
   );
@@ -40,7 +39,7 @@ export function StackOverTabs(): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={Tabs} />
       {STACK_NAMES.map((name) => (
-        <Stack.Screen key={name} name={name} component={(SCREENS[name] ?? NotFoundScreen) as ComponentType} />
+        <Stack.Screen key={name} name={name} component={SCREENS[name] as ComponentType} />
       ))}
     </Stack.Navigator>
   );

@@ -44,7 +44,7 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 
 type Screens = Record<TabName, ComponentType> & { [Name in StackName]: ComponentType<RouteProps<Name>> };
 
-export const SCREENS: Partial<Screens> = {
+export const SCREENS: Screens = {
   NotFound: NotFoundScreen,
   // Register
   Home: HomeScreen,

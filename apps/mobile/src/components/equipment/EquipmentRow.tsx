@@ -15,7 +15,7 @@ import { SuitabilityBadge } from './SuitabilityBadge';
 import { conceptCodes, dotted, zoneName } from './wording';
 
 /** The table's columns, and each one's share of the width. */
-const COLUMNS = { tag: 6, place: 5, protection: 4, risk: 4, next: 6 } as const;
+const COLUMNS = { tag: 11, place: 12, protection: 9, risk: 7, next: 11 } as const;
 type Column = keyof typeof COLUMNS;
 const COLUMN_NAMES = Object.keys(COLUMNS) as Column[];
 const MARK_SIZE = 24;

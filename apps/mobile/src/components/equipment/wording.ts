@@ -1,17 +1,21 @@
 import { CONCEPTS, t, type Area, type Equipment } from '@hei/shared';
 import type { Option } from '../fields/Choices';
 
+function unbroken(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 export function dotted(...parts: (string | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
 export function zoneName(area: Pick<Area, 'zone'> | undefined): string | undefined {
-  return area && t('terms.zone', { zone: area.zone });
+  return area && unbroken(t('terms.zone', { zone: area.zone }));
 }
 
 /** Such as "Ex d e". */
 export function conceptCodes({ protection }: Pick<Equipment, 'protection'>): string {
-  return t('equipment.concepts', { codes: protection.join(' ') });
+  return unbroken(t('equipment.concepts', { codes: protection.join(' ') }));
 }
 
 export const CONCEPT_OPTIONS = CONCEPTS.map((code) => ({

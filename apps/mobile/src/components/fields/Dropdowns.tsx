@@ -37,13 +37,13 @@ function Control<Value>({
   const isCovered = useCovered();
   const control = useRef<View>(null);
   const [isOpen, setIsOpen] = useState(false);
-  const [anchorY, setAnchorY] = useState(0);
+  const [anchor, setAnchor] = useState({ x: 0, y: 0 });
   const chosenLabel = options.find((option) => option.value === value)?.label;
   const all = noneLabel === undefined ? options : [{ value: undefined, label: noneLabel }, ...options];
 
   function open(): void {
     Keyboard.dismiss();
-    control.current?.measureInWindow((_x, y) => setAnchorY(y));
+    control.current?.measureInWindow((x, y) => setAnchor({ x, y }));
     setIsOpen(true);
   }
 
@@ -56,7 +56,7 @@ function Control<Value>({
           value={value}
           onChange={onChange}
           onClose={() => setIsOpen(false)}
-          anchorY={anchorY}
+          anchor={anchor}
         />
       )}
       <Tappable

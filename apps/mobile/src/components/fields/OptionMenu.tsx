@@ -12,7 +12,8 @@ import type { Option } from './Choices';
 import { SearchField } from './SearchField';
 
 const SEARCH_FROM = 12;
-const MENU_HEIGHT = 400;
+const MENU_HEIGHT = 420;
+const MENU_WIDTH = 240;
 
 interface Entry {
   label: string;
@@ -71,15 +72,15 @@ interface Props<Value> {
   value: Value;
   onChange(value: Value): void;
   onClose(): void;
-  /** How far down the window its control is. */
-  anchorY: number;
+  /** Where in the window its control is. */
+  anchor: { x: number; y: number };
 }
 
 /**
  * The open list of a dropdown, laid under the control that it belongs to. The library places, filters and dismisses
  * the list; its own control stays hidden, since a screen reader cannot tell that it is one.
  */
-export function OptionMenu<Value>({ label, options, value, onChange, onClose, anchorY }: Props<Value>): ReactElement {
+export function OptionMenu<Value>({ label, options, value, onChange, onClose, anchor }: Props<Value>): ReactElement {
   const { colors } = useTheme();
   const window = useWindowDimensions();
   const isWide = useIsWide();
@@ -105,7 +106,7 @@ export function OptionMenu<Value>({ label, options, value, onChange, onClose, an
         onChange={(entry: Entry) => choose(entry.position)}
         onBlur={onClose}
         mode={isWide ? 'auto' : 'modal'}
-        dropdownPosition={isWide && anchorY > window.height / 2 ? 'top' : 'bottom'}
+        dropdownPosition={isWide && anchor.y > window.height / 2 ? 'top' : 'bottom'}
         inverted={false}
         autoScroll={false}
         maxHeight={MENU_HEIGHT}
@@ -123,7 +124,9 @@ export function OptionMenu<Value>({ label, options, value, onChange, onClose, an
         containerStyle={[
           styles.menu,
           { backgroundColor: colors.card, borderColor: colors.border },
-          !isWide && { width: Math.min(window.width - 2 * SPACE.xl, 400), marginVertical: SPACE.xl },
+          isWide
+            ? { marginLeft: Math.min(0, window.width - SPACE.lg - MENU_WIDTH - anchor.x) }
+            : { width: Math.min(window.width - 2 * SPACE.xl, 400), marginVertical: SPACE.xl },
         ]}
       />
     </MenuContext>
@@ -134,7 +137,7 @@ export function OptionMenu<Value>({ label, options, value, onChange, onClose, an
 const hidden = (Platform.OS === 'web' ? { visibility: 'hidden' } : { opacity: 0 }) as ViewStyle;
 
 const styles = StyleSheet.create({
-  menu: { minWidth: 240, borderRadius: RADIUS.card, borderWidth: 1, overflow: 'hidden' },
+  menu: { minWidth: MENU_WIDTH, borderRadius: RADIUS.card, borderWidth: 1, overflow: 'hidden' },
   option: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -19,7 +19,7 @@ interface Props {
 export function SearchField({ label, value, onChange, autoFocus, testID = 'search' }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const box = useControlStyle({});
+  const { paddingHorizontal, ...box } = useControlStyle({});
   return (
     <View style={styles.search}>
       <TextInput
@@ -56,7 +56,7 @@ export function SearchField({ label, value, onChange, autoFocus, testID = 'searc
 
 const styles = StyleSheet.create({
   search: { justifyContent: 'center' },
-  input: { ...TYPE.input, paddingLeft: 40, paddingVertical: SPACE.sm },
+  input: { ...TYPE.input, paddingLeft: 40, paddingRight: SPACE.md, paddingVertical: SPACE.sm },
   clearable: { paddingRight: TARGET },
   icon: { position: 'absolute', left: SPACE.md, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },

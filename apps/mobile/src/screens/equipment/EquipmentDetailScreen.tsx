@@ -5,6 +5,7 @@ import type { Equipment } from '@hei/shared';
 import { Button, Columns, EditHistory, QueryScreen, Screen, Stack, TutorialTarget } from '../../components';
 import { useCommand } from '../../hooks/useCommand';
 import { useConfirm } from '../../hooks/useConfirm';
+import { useIsWide } from '../../hooks/useIsWide';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import type { RouteProps } from '../../navigation/routes.types';
 import { showToast } from '../../platform/toast';
@@ -17,6 +18,7 @@ import { SuitabilityCallout } from './SuitabilityCallout';
 export function EquipmentDetailScreen({ navigation, route }: RouteProps<'EquipmentDetail'>): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
+  const isWide = useIsWide();
   const command = useCommand();
   const { equipmentId } = route.params;
   const query = useRegisterQuery(getEquipmentDetail, equipmentId);
@@ -37,6 +39,16 @@ export function EquipmentDetailScreen({ navigation, route }: RouteProps<'Equipme
     <QueryScreen title={t('equipment.title')} query={query}>
       {(detail) => {
         const { equipment, due, draft } = detail;
+        const inspect = due && (
+          <TutorialTarget name="inspect">
+            <Button
+              icon="clipboard-outline"
+              label={t(draft ? 'equipment.detail.resume' : 'equipment.detail.inspect')}
+              testID="inspect"
+              onPress={() => navigation.navigate('InspectionForm', route.params)}
+            />
+          </TutorialTarget>
+        );
         return (
           <Screen
             title={equipment.tagNo}
@@ -44,28 +56,20 @@ export function EquipmentDetailScreen({ navigation, route }: RouteProps<'Equipme
             width="table"
             testID="equipment-detail-screen"
             actions={
-              !equipment.deleted && (
-                <Button
-                  variant="outlined"
-                  icon="create-outline"
-                  label={t('common.edit')}
-                  testID="edit-equipment"
-                  onPress={() => navigation.navigate('EquipmentEdit', { equipmentId })}
-                />
-              )
-            }
-            footer={
-              due && (
-                <TutorialTarget name="inspect">
+              <>
+                {!equipment.deleted && (
                   <Button
-                    icon="clipboard-outline"
-                    label={t(draft ? 'equipment.detail.resume' : 'equipment.detail.inspect')}
-                    testID="inspect"
-                    onPress={() => navigation.navigate('InspectionForm', route.params)}
+                    variant="outlined"
+                    icon="create-outline"
+                    label={t('common.edit')}
+                    testID="edit-equipment"
+                    onPress={() => navigation.navigate('EquipmentEdit', { equipmentId })}
                   />
-                </TutorialTarget>
-              )
+                )}
+                {isWide && inspect}
+              </>
             }
+            footer={!isWide && inspect}
           >
             <Columns minWidth={380}>
               <Stack>

@@ -5,6 +5,17 @@ import { formatDay } from '@hei/shared';
 import { CONCEPT_OPTIONS, dotted, FactRow, LinkRow, RowsCard, zoneName } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 
+const PLAIN_FIELDS = [
+  'group',
+  'tempClass',
+  'marking',
+  'certNo',
+  'manufacturer',
+  'model',
+  'serial',
+  'description',
+] as const;
+
 export function EquipmentFacts({ detail }: { detail: EquipmentDetail }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -45,7 +56,7 @@ export function EquipmentFacts({ detail }: { detail: EquipmentDetail }): ReactEl
           label={t('changes.field.epl')}
           value={equipment.eplInferred ? t('equipment.detail.inferred', { epl }) : epl}
         />
-        {(['group', 'tempClass', 'marking', 'certNo', 'manufacturer', 'model', 'serial'] as const).map((field) => (
+        {PLAIN_FIELDS.map((field) => (
           <FactRow key={field} label={t(`changes.field.${field}`)} value={equipment[field]} />
         ))}
       </RowsCard>

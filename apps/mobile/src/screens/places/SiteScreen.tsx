@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { getSite, listAreas, type AreaSummary } from '@hei/register';
 import {
   Badge,
@@ -28,7 +29,7 @@ function AreaCard({ area, onPress }: { area: AreaSummary; onPress(): void }): Re
         testID="area-row"
         onPress={onPress}
       >
-        <Row gap="xs">
+        <Row gap="xs" style={styles.badges}>
           <AreaBadges area={area} />
           {area.overdue > 0 && <Badge tone="fail" label={t('places.overdue', { count: area.overdue })} />}
         </Row>
@@ -94,3 +95,5 @@ export function SiteScreen({ navigation, route }: RouteProps<'Site'>): ReactElem
     </QueryScreen>
   );
 }
+
+const styles = StyleSheet.create({ badges: { width: '100%' } });
