@@ -83,3 +83,26 @@ test('reports list and export, and the exported register imports back unchanged'
   await expect(page.getByTestId('import-unchanged-value')).toHaveText(String(exported.trim().split('\r\n').length - 1));
   await expect(page.getByTestId('import-load')).toHaveText('Nothing to import');
 });
+
+test('a marking fills the form, and an unsuitable item is saved with a warning', async ({ page }) => {
+  await startEvaluation(page);
+  await page.getByTestId('nav-equipment').click();
+  await page.getByTestId('add-equipment').click();
+  await page.getByTestId('field-tag-no').fill('AA-1');
+  await page.getByTestId('field-area-id').click();
+  await page.getByRole('radio', { name: /Tank Farm/ }).click();
+  await page.getByTestId('field-marking').pressSequentially('Ex nA [ia Ga] IIC T4');
+  await expect(page.getByTestId('field-protection-n')).toBeChecked();
+  await expect(page.getByTestId('field-protection-i')).not.toBeChecked();
+  await expect(page.getByTestId('field-epl-Gc')).toBeChecked();
+  await expect(page.getByText('The EPL is inferred')).toBeVisible();
+  await expect(page.getByTestId('form-suitability')).toContainText('Unsuitable');
+  await page.getByTestId('field-likelihood-2').click();
+  await page.getByTestId('field-consequence-2').click();
+  await page.getByTestId('save').click();
+
+  await expect(page.getByTestId('suitability')).toContainText('Zone 1 needs at least EPL Gb, and this is Gc.');
+  await expectAccessible(page);
+  await page.goto('/equipment');
+  await expect(page.getByTestId('equipment-row-AA-1').getByTestId('suitability-badge')).toHaveText('Unsuitable');
+});
