@@ -1,8 +1,8 @@
 import { join } from 'node:path';
 import { generateSW } from 'workbox-build';
 
-/** Addresses that the backend answers itself, even when typed into the address bar. `/sync` alone is a screen. */
-const BACKEND_ROUTES = [/^\/(auth|sync|photos)\/./, /^\/(health|provision|openapi\.json)\b/];
+/** Addresses that the backend answers itself, even when typed into the address bar. */
+const BACKEND_ROUTES = /^\/(auth|sync|photos|health|provision|openapi\.json)\b/;
 
 /** Precaches every file of the web build, and caches nothing else. */
 export async function buildServiceWorker(directory: string): Promise<void> {
@@ -16,7 +16,7 @@ export async function buildServiceWorker(directory: string): Promise<void> {
     inlineWorkboxRuntime: true,
     sourcemap: false,
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: BACKEND_ROUTES,
+    navigateFallbackDenylist: [BACKEND_ROUTES],
     // The first visit is served from the cache at once. A later version waits: see platform/launch.web.ts.
     clientsClaim: true,
     skipWaiting: false,

@@ -4,7 +4,7 @@ import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Card, Heading, Row, Stack, Text } from '../../components';
 import { useCovered } from '../../hooks/useCovered';
-import { SPACE } from '../../theme';
+import { SPACE, useTheme } from '../../theme';
 import { Spotlight } from './Spotlight';
 import { cardArea, spotlightOn } from './tutorial-layout';
 import type { TutorialStep } from './tutorial-steps';
@@ -12,6 +12,7 @@ import { useTargetBox } from './useTargetBox';
 
 export function TutorialOverlay({ steps, onEnd }: { steps: TutorialStep[]; onEnd(): void }): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isCovered = useCovered();
@@ -34,7 +35,7 @@ export function TutorialOverlay({ steps, onEnd }: { steps: TutorialStep[]; onEnd
     >
       <Spotlight box={spot ?? { x: window.width / 2, y: window.height / 2, width: 0, height: 0 }} />
       <View style={[styles.area, cardArea(spot, window, insets, window.fontScale)]}>
-        <Card testID="tutorial-step" style={styles.card}>
+        <Card testID="tutorial-step" style={[styles.card, { borderColor: colors.outline }]}>
           <ScrollView tabIndex={0} style={styles.words}>
             <Stack gap="xs" aria-live="polite">
               <Text variant="label" tone="secondary">
@@ -76,7 +77,7 @@ export function TutorialOverlay({ steps, onEnd }: { steps: TutorialStep[]; onEnd
 
 const styles = StyleSheet.create({
   area: { position: 'absolute', paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
-  card: { maxHeight: '100%' },
+  card: { maxHeight: '100%', borderWidth: 1 },
   words: { flexGrow: 0, outlineWidth: 0, outlineStyle: 'solid' },
   buttons: { justifyContent: 'flex-end' },
   skip: { marginRight: 'auto', marginLeft: -SPACE.sm, paddingHorizontal: SPACE.sm },

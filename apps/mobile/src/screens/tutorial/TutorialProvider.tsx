@@ -19,9 +19,9 @@ export function TutorialProvider({ children }: { children: ReactNode }): ReactEl
   const tutorial = useMemo(
     () => ({
       async start() {
-        const example = await listEquipment(register, { due: 'due-soon' }).catch(() => undefined);
+        const page = await listEquipment(register, {}).catch(() => undefined);
         setIsOffered(false);
-        setSteps(tutorialSteps(example?.items[0]?.equipment.id));
+        setSteps(tutorialSteps(page?.items.find(({ due }) => due)?.equipment.id));
       },
     }),
     [register],

@@ -1,0 +1,112 @@
+import { readFileSync } from 'node:fs';
+import type { Page } from '@playwright/test';
+import {
+  attachPhoto,
+  confirmReset,
+  expect,
+  expectAccessible,
+  finishInspection,
+  importRegister,
+  startSingleDevice,
+  startSynchronised,
+  syncTest as test,
+} from './support';
+
+async function goToTab(page: Page, tab: string): Promise<void> {
+  await page.getByTestId(`nav-${tab}`).click();
+}
+
+async function openBackup(page: Page): Promise<void> {
+  await goToTab(page, 'settings');
+  await page.getByTestId('settings-backup').click();
+}
+
+async function saveBackup(page: Page): Promise<Buffer> {
+  const download = page.waitForEvent('download');
+  await page.getByTestId('save-backup').click();
+  const bytes = readFileSync(await (await download).path());
+  await expect(page.getByTestId('backup-saved')).not.toContainText('missing');
+  return bytes;
+}
+
+async function chooseBackup(page: Page, buffer: Buffer): Promise<void> {
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByTestId('choose-backup').click();
+  await (await chooser).setFiles({ name: 'plant.exbackup', mimeType: 'application/octet-stream', buffer });
+}
+
+/** Each row has the item's tag, grade and due date. */
+async function equipmentRows(page: Page): Promise<string[]> {
+  await goToTab(page, 'equipment');
+  const rows = page.getByTestId(/^equipment-row-/);
+  await expect(page.getByTestId('equipment-row-JB-1001')).toContainText('High fault');
+  await expect(rows).toHaveCount(
+    Number.parseInt(await page.getByTestId('equipment-count').filter({ hasText: /\d/ }).innerText()),
+  );
+  return (await rows.allInnerTexts()).sort();
+}
+
+function recordsIn(backup: Buffer): string[] {
+  return backup
+    .toString('latin1')
+    .match(/\{"id":"[^"]+","version".*\}/g)!
+    .sort();
+}
+
+// Tall enough for the list to draw every row.
+const viewport = { width: 1280, height: 2000 };
+test.use({ viewport });
+
+test('Single Device, backup, reset, Synchronised, restore: a second device has it all', async ({
+  page,
+  backend,
+  newDevice,
+}) => {
+  await page.goto(backend.url);
+  await startSingleDevice(page, 'Day shift inspector');
+  await page.getByTestId('nav-import').click();
+  await importRegister(page, 'clean.csv');
+  await goToTab(page, 'equipment');
+  await page.getByTestId('equipment-row-JB-1001').click();
+  await page.getByTestId('inspect').click();
+  await page.getByTestId('check-case-sound-answer-fail').click();
+  await attachPhoto(page, 'case-sound');
+  await expect(page.getByTestId('photo')).toBeVisible();
+  await finishInspection(page);
+  const rows = await equipmentRows(page);
+
+  await goToTab(page, 'settings');
+  await page.getByTestId('settings-reset').click();
+  const backup = await saveBackup(page);
+  await confirmReset(page);
+  await startSynchronised(page, backend);
+
+  await openBackup(page);
+  await chooseBackup(page, backup.subarray(0, -200));
+  await expect(page.getByTestId('problems')).toContainText('cut short');
+  await chooseBackup(page, backup);
+  await expect(page.getByTestId('backup-equipment')).toHaveText(String(rows.length));
+  await expect(page.getByTestId('backup-photos')).toHaveText('1');
+  await expectAccessible(page);
+  const photoSent = page.waitForResponse((response) => /\/photos\//.test(response.url()) && response.ok());
+  await page.getByTestId('restore-backup').click();
+  await expect(page.getByTestId('restore-result')).toContainText(`${recordsIn(backup).length} records were restored`);
+  await photoSent;
+
+  await chooseBackup(page, backup);
+  await page.getByTestId('restore-backup').click();
+  await expect(page.getByTestId('restore-result')).toContainText('Nothing new');
+
+  const second = await newDevice({ viewport });
+  await startSynchronised(second, backend, 'nightMember');
+  expect(await equipmentRows(second)).toEqual(rows);
+  await goToTab(second, 'faults');
+  await second.getByTestId('fault-row').click();
+  await expect(second.getByTestId('photo').locator('img')).toHaveAttribute('src', /^blob:/);
+
+  await openBackup(second);
+  const secondBackup = await saveBackup(second);
+  expect(recordsIn(secondBackup)).toEqual(recordsIn(backup));
+  const photoHash = /^photo:\w+ \d+/m;
+  expect(photoHash.exec(secondBackup.toString())![0]).toBe(photoHash.exec(backup.toString())![0]);
+});
