@@ -139,6 +139,22 @@ test('a second tab waits through a reset, and takes over the new mode when the f
   await expect(second.getByTestId('settings-name')).toContainText('Day shift inspector');
 });
 
+test('a reload in the middle of a long statement still opens the register', async ({ page }) => {
+  await page.addInitScript(() => {
+    const post = Worker.prototype.postMessage;
+    const source = 'WITH RECURSIVE n(x) AS (SELECT 1 UNION ALL SELECT x + 1 FROM n) SELECT count(*) FROM n';
+    Worker.prototype.postMessage = function (message) {
+      if (message.type === 'exec')
+        window.startEndlessStatement = () => post.call(this, { ...message, data: { ...message.data, source } });
+      post.call(this, message);
+    };
+  });
+  await startEvaluation(page);
+  await page.evaluate(() => window.startEndlessStatement());
+  await page.reload();
+  await expect(page.getByTestId('home-screen')).toBeVisible();
+});
+
 test('a newer database is left untouched, and a wipe cut short finishes at the next launch', async ({ page }) => {
   await startEvaluation(page);
   await page.goto('/health');

@@ -1,15 +1,15 @@
 import type { Page } from '@playwright/test';
 import { signIn } from '../apps/server/src/testing';
-import { confirmReset, expect, expectAccessible, startEvaluation, startSingleDevice, unlock } from './support';
+import { confirmReset, expect, expectAccessible, startEvaluation, startSingleDevice } from './support';
 import { dumpStorage, markOtherStorage } from './support/storage';
 import { chooseAccount, openLogin, setBackendReachable, startSynchronised, syncTest as test } from './support/sync';
 
 const MARKER = 'MARKER-7f3a';
 const NOTHING = { files: '', indexed: '', local: '', session: '', cookies: '', caches: '' };
 
-async function addSite(page: Page, name: string, isLocked = false) {
-  await page.goto(new URL('/sites/edit', page.url()).href);
-  if (isLocked) await unlock(page);
+async function addSite(page: Page, name: string) {
+  await page.getByTestId('nav-home').click();
+  await page.getByTestId('add-site').click();
   await page.getByTestId('field-name').fill(name);
   await page.getByTestId('save').click();
   await expect(page.getByTestId('field-name')).toBeHidden();
@@ -48,7 +48,7 @@ test('every mode leads to every mode, and leaves nothing behind', async ({ page,
 
       // Or the marker would rightly come back from the backend.
       await setBackendReachable(page, false);
-      await addSite(page, MARKER, mode === 'single');
+      await addSite(page, MARKER);
       await markOtherStorage(page, MARKER);
       const { cookies, caches, ...marked } = await dumpStorage(page);
       expect(Object.values(marked).map((text) => text.includes(MARKER))).toEqual([true, true, true, true]);

@@ -21,6 +21,8 @@ export const syncTest = test.extend<Fixtures>({
   async newBackend({ context }, use) {
     const provider = await startIdentityProvider();
     const server = await startTestServer(provider.env);
+    // Creating the embedded database can outlast a request's time limit on a busy machine.
+    await server.context.database.connect();
     await use(server);
     // A connection that a browser opened ahead of need would hold the stop up.
     await context.close();

@@ -4,6 +4,9 @@ import type { DatabaseFile } from './database.types';
 import { connect, DATABASE_NAME } from './sqlite-connection';
 
 const TAB_LOCK = 'register';
+const RELOADED_KEY = 'reloadedForDatabase';
+/** Chromium ends a busy worker two seconds after its page. */
+const WORKER_EXIT_MS = 2_500;
 const FILE_SUFFIXES = ['', '-journal', '-wal', '-shm'];
 
 /** Keeps the lock until the page goes, since SQLite's worker keeps its files open just as long. */
@@ -18,6 +21,22 @@ function takeLock(options: LockOptions): Promise<boolean> {
   });
 }
 
+/**
+ * A page closed in the middle of a long statement frees its lock at once, but its worker keeps the files a little
+ * longer. Our own worker cannot start twice, so the page reloads, once.
+ */
+async function onceFilesAreFree<Result>(work: Promise<Result>): Promise<Result> {
+  const hasReloaded = sessionStorage.getItem(RELOADED_KEY) !== null;
+  sessionStorage.removeItem(RELOADED_KEY);
+  try {
+    return await work;
+  } catch (error) {
+    if (hasReloaded || !String(error).includes('NoModificationAllowedError')) throw error;
+    sessionStorage.setItem(RELOADED_KEY, 'true');
+    return new Promise(() => setTimeout(() => location.reload(), WORKER_EXIT_MS));
+  }
+}
+
 export const databaseFile: DatabaseFile = {
   async claim(onWait) {
     if (!isSecureContext) throw new Error(t('modes.insecureAddress'));
@@ -28,10 +47,10 @@ export const databaseFile: DatabaseFile = {
   open() {
     // Not awaited: Firefox asks the user, and the register works whatever the answer.
     void navigator.storage.persist();
-    return connect();
+    return onceFilesAreFree(connect());
   },
   async exists() {
-    const database = await connect();
+    const database = await onceFilesAreFree(connect());
     try {
       return (await database.query('SELECT 1 FROM sqlite_schema LIMIT 1')).length > 0;
     } finally {
@@ -39,6 +58,6 @@ export const databaseFile: DatabaseFile = {
     }
   },
   async erase() {
-    for (const suffix of FILE_SUFFIXES) await deleteDatabaseAsync(DATABASE_NAME + suffix);
+    for (const suffix of FILE_SUFFIXES) await onceFilesAreFree(deleteDatabaseAsync(DATABASE_NAME + suffix));
   },
 };
