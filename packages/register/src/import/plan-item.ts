@@ -11,7 +11,7 @@ import type { ItemFacts } from '../schedule/load-facts';
 import type { RowValues } from './import.types';
 
 export type ItemFields = Partial<EquipmentInput>;
-export type MarkingReader = typeof readMarking;
+type MarkingReader = typeof readMarking;
 
 const COPIED = [
   'tagNo',
@@ -26,7 +26,7 @@ const COPIED = [
   'status',
 ] as const;
 
-export function withoutBlanks<Fields extends object>(fields: Fields): Partial<Fields> {
+function withoutBlanks<Fields extends object>(fields: Fields): Partial<Fields> {
   const filled: Partial<Fields> = {};
   for (const field in fields) if (fields[field] !== undefined) filled[field] = fields[field];
   return filled;

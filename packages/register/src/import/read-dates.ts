@@ -3,7 +3,7 @@ import { addDays, daySchema, type Day } from '@hei/shared';
 export type DateOrder = 'day-first' | 'month-first';
 
 /** The day that a text stands for under each order. Both are the same unless it is all numbers with the year last. */
-export type DateReadings = Record<DateOrder, Day | undefined>;
+type DateReadings = Record<DateOrder, Day | undefined>;
 
 // English, then the German, French, Spanish and Dutch names that begin differently.
 const MONTHS = [

@@ -3,7 +3,7 @@ import type { Concept } from '../types/vocabulary.types';
 /** As in an EPL: a is the most protective. */
 export type Level = 'a' | 'b' | 'c';
 
-export interface MarkedConcept {
+interface MarkedConcept {
   concept: Concept;
   /** Missing where the symbol alone does not say, as in "Ex i". */
   level: Level | undefined;

@@ -12,13 +12,13 @@ import { useCommand } from '../../hooks/useCommand';
 import { useRegister } from '../../hooks/useRegister';
 import { pickFile } from '../../platform/files';
 
-export interface OpenFile {
+interface OpenFile {
   name: string;
   sheets: Sheet[];
   choices: ImportChoices;
 }
 
-export interface ImportState {
+interface ImportState {
   file?: OpenFile;
   /** Stays on screen while a newer one is being made. */
   plan?: ImportPlan;

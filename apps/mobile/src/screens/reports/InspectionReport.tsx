@@ -24,9 +24,10 @@ import {
   Text,
 } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsWide } from '../../hooks/useIsWide';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { SKIP, useSteadyQuery } from '../../hooks/useRegisterQuery';
-import { ReportRow } from './ReportRow';
+import { ReportHead, ReportRow } from './ReportRow';
 
 /** While a date is half typed there is no period, and nothing to list. */
 async function listPage(register: Register, period: Period | null, offset: number): Promise<Page<ReportedInspection>> {
@@ -62,6 +63,7 @@ export function InspectionReport({
   const { t } = useTranslation();
   const { data: valid, error } = periodSchema.safeParse(period);
   const { data: count } = useSteadyQuery(countInspectionReport, valid ?? SKIP);
+  const isWide = useIsWide();
   const query = usePagedQuery(listPage, valid ?? null);
   const header = (
     <>
@@ -93,11 +95,13 @@ export function InspectionReport({
           testID="report-export"
         />
       )}
+      {!!query.data?.length && <ReportHead resultLabel={t('reports.column.result')} />}
     </>
   );
   return (
     <PagedList
       query={query}
+      joined={isWide}
       keyOf={({ inspection }) => inspection.id}
       renderItem={(item) => <InspectionRow item={item} />}
       header={header}

@@ -10,10 +10,11 @@ import {
 } from '@hei/register';
 import { Badge, DueBadge, EmptyState, PagedList, Row, SaveCsvButton, Text, Tiles } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsWide } from '../../hooks/useIsWide';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import { useToday } from '../../hooks/useToday';
-import { ReportRow } from './ReportRow';
+import { ReportHead, ReportRow } from './ReportRow';
 
 const listPage = (register: Register, _: null, offset: number): Promise<Page<OverdueItem>> =>
   listOverdueReport(register, offset);
@@ -40,10 +41,12 @@ export function OverdueReport(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const { data: counts } = useRegisterQuery(countOverdueReport);
+  const isWide = useIsWide();
   const query = usePagedQuery(listPage, null);
   return (
     <PagedList
       query={query}
+      joined={isWide}
       keyOf={({ equipment }) => equipment.id}
       renderItem={(item) => <OverdueRow item={item} />}
       header={
@@ -64,6 +67,7 @@ export function OverdueReport(): ReactElement {
               csv={overdueReportCsv}
               testID="report-export"
             />
+            {!!query.data?.length && <ReportHead resultLabel={t('reports.column.due')} />}
           </>
         )
       }

@@ -17,7 +17,7 @@ export function ReportsScreen(): ReactElement {
   const [period, setPeriod] = useState<Partial<Period>>({ from: addMonths(today, -1), to: today });
 
   return (
-    <Screen title={t('reports.title')} scroll={false} width="reading" testID="reports-screen">
+    <Screen title={t('reports.title')} scroll={false} testID="reports-screen">
       <Choices
         label={t('reports.choose')}
         options={REPORTS.map((value) => ({ value, label: t(`reports.name.${value}`) }))}
