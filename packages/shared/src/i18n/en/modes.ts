@@ -16,7 +16,7 @@ export const modes = {
   },
   evaluationMarker: 'Evaluation · sample data, not a real register',
   otherTab: {
-    title: 'Open in another tab',
+    title: 'Already open in another tab',
     body: 'The register can be open in only one tab or window at a time. Carry on there, or close it and this one will open by itself.',
   },
   blocked: {
