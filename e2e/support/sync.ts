@@ -24,11 +24,8 @@ export const syncTest = test.extend<Fixtures>({
     // Creating the embedded database can outlast a request's time limit on a busy machine.
     await server.context.database.connect();
     await use(server);
-    // A connection that a browser opened ahead of need would hold the stop up.
     await context.close();
-    const closed = server.close();
-    server.app.server.closeAllConnections();
-    await Promise.all([closed, provider.close()]);
+    await Promise.all([server.close(), provider.close()]);
   },
   async backend({ newBackend }, use) {
     await provisionBackend(await signIn(newBackend.url));

@@ -12,9 +12,23 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
+/** Clients keep their connections open, which would hold a stop up, so they are cut once every request is answered. */
+function closerOf(app: Api): () => Promise<void> {
+  let underWay = 0;
+  app.server.on('request', (_request, response) => {
+    underWay++;
+    response.once('close', () => underWay--);
+  });
+  return async () => {
+    const sweep = setInterval(() => underWay === 0 && app.server.closeAllConnections(), 50);
+    await app.close().finally(() => clearInterval(sweep));
+  };
+}
+
 export async function startServer(context: ServerContext, options: AppOptions): Promise<RunningServer> {
   const { config, database } = context;
   const app = await buildApp(context, options);
+  const close = closerOf(app);
   let stopCommands: (() => void) | undefined;
   app.addHook('onClose', async () => {
     stopCommands?.();
@@ -39,5 +53,5 @@ export async function startServer(context: ServerContext, options: AppOptions): 
   const host = family === 'IPv6' ? `[${address}]` : address;
   // A browser gives storage and the camera to a plain-http page only on loopback, so that is the address to print.
   const url = `http://${['0.0.0.0', '::'].includes(address) ? '127.0.0.1' : host}:${port}`;
-  return { url, app, close: () => app.close() };
+  return { url, app, close };
 }

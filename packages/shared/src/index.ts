@@ -37,5 +37,6 @@ export * from './types/vocabulary.types';
 export * from './utils/changed-fields';
 export * from './utils/collections';
 export * from './utils/days';
+export * from './utils/deadline';
 export * from './utils/refusal';
 export * from './utils/hash';

@@ -7,6 +7,7 @@ import {
   REQUEST_TIMEOUT_MS,
   signInWithIdToken,
   t,
+  withDeadline,
   type ApiClient,
   type Person,
 } from '@hei/shared';
@@ -34,10 +35,14 @@ export interface SignedIn extends SignInRequest {
   provisioned: boolean;
 }
 
+type Params = Partial<Record<string, string>>;
+
 const { redirectUri } = signInBrowser;
 
 const newClient = (baseUrl: string): ApiClient => createApiClient({ baseUrl, tokens: createMemoryTokenStore() });
-const paramsOf = (redirectUrl: string): URLSearchParams => new URL(redirectUrl).searchParams;
+const paramsOf = (redirectUrl: string): Params => Object.fromEntries(new URL(redirectUrl).searchParams);
+const refusedBy = ({ error = '', error_description: reason = error }: Params): Error =>
+  new Error(t('login.microsoftRefused', { reason }));
 
 export async function readAttempt(secrets: SecretStore): Promise<Attempt | undefined> {
   const json = await secrets.get('signInAttempt');
@@ -67,39 +72,23 @@ export async function beginAttempt(secrets: SecretStore, { backendUrl, setsUp }:
 /** The attempt that a redirect answers, once. A redirect with any other state ends nothing. */
 export async function takeAttempt(secrets: SecretStore, redirectUrl: string): Promise<Attempt | undefined> {
   const attempt = await readAttempt(secrets);
-  if (attempt?.state !== paramsOf(redirectUrl).get('state')) return undefined;
+  if (!attempt || attempt.state !== paramsOf(redirectUrl).state) return undefined;
   await secrets.remove('signInAttempt');
   return attempt;
 }
 
 async function redeemCode({ clientId, tokenEndpoint, codeVerifier }: Attempt, code: string): Promise<string> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  try {
-    const { idToken = '' } = await Promise.race([
-      exchangeCodeAsync(
-        { clientId, code, redirectUri, extraParams: { code_verifier: codeVerifier } },
-        { tokenEndpoint },
-      ),
-      // The library waits for ever.
-      new Promise<never>((_resolve, reject) => (timer = setTimeout(reject, REQUEST_TIMEOUT_MS))),
-    ]);
-    return idToken;
-  } catch (cause) {
-    const reason = cause instanceof TokenError && (cause.params.error_description ?? cause.code);
-    throw new Error(reason ? t('login.microsoftRefused', { reason }) : t('login.microsoftUnreachable'), { cause });
-  } finally {
-    clearTimeout(timer);
-  }
+  const unreachable = (): Error => new Error(t('login.microsoftUnreachable'));
+  const extraParams = { code_verifier: codeVerifier };
+  const exchange = exchangeCodeAsync({ clientId, code, redirectUri, extraParams }, { tokenEndpoint }).catch((error) => {
+    throw error instanceof TokenError ? refusedBy(error.params) : unreachable();
+  });
+  return (await withDeadline(exchange, REQUEST_TIMEOUT_MS, unreachable)).idToken ?? '';
 }
 
 export async function completeAttempt(attempt: Attempt, redirectUrl: string): Promise<SignedIn> {
-  const params = paramsOf(redirectUrl);
-  const code = params.get('code');
-  if (!code) {
-    throw new Error(
-      t('login.microsoftRefused', { reason: params.get('error_description') ?? params.get('error') ?? '' }),
-    );
-  }
+  const { code, ...failure } = paramsOf(redirectUrl);
+  if (!code) throw refusedBy(failure);
   const { backendUrl, setsUp } = attempt;
   const client = newClient(backendUrl);
   return { backendUrl, setsUp, client, ...(await signInWithIdToken(client, await redeemCode(attempt, code))) };

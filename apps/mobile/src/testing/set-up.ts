@@ -1,3 +1,4 @@
+import './doubles/network';
 import 'react-native-gesture-handler/jestSetup';
 import { afterAll, beforeEach, jest } from '@jest/globals';
 import { configure } from '@testing-library/react-native';

@@ -80,7 +80,8 @@ describe('signing in', () => {
       new UnsecuredJWT(await claims()).encode(),
       await sign('HS256', Buffer.from(published.n)),
       await sign('RS256', (await generateKeyPair('RS256')).privateKey),
-      await idToken({}, await provider.issuer.keys.generate('ES256')),
+      await sign('ES256', (await generateKeyPair('ES256')).privateKey),
+      await idToken({}, { ...provider.issuer.keys.toJSON(true)[0], alg: 'PS256' }),
       'not a token',
     ];
     for (const token of tokens) expect((await signInWith(token)).json().code).toBe('invalid-id-token');

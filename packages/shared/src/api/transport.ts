@@ -1,6 +1,7 @@
-import axios, { AxiosError, type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import axios, { type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { z } from 'zod';
 import { t } from '../i18n';
+import { withDeadline } from '../utils/deadline';
 import { ApiError, errorBodySchema } from './api-error';
 import { PROTOCOL_HEADER, PROTOCOL_VERSION, REQUEST_TIMEOUT_MS } from './protocol';
 
@@ -12,7 +13,9 @@ export interface ApiRequest<Reply> extends AxiosRequestConfig {
 export type Send = <Reply = unknown>(request: ApiRequest<Reply>) => Promise<Reply>;
 
 function notABackend(status: number): ApiError {
-  return new ApiError('unreachable', { code: 'not-a-backend', message: t('access.notABackend'), status });
+  // A 5xx is most likely a proxy whose backend is down.
+  const message = status >= 500 ? t('access.unavailable', { status }) : t('access.notABackend');
+  return new ApiError('unreachable', { code: 'not-a-backend', message, status });
 }
 
 async function errorOf({ status, headers, data }: AxiosResponse): Promise<ApiError> {
@@ -29,11 +32,7 @@ async function decodeJson(bytes: ArrayBuffer): Promise<unknown> {
   return JSON.parse(new TextDecoder().decode(bytes));
 }
 
-function noAnswer(error: unknown): never {
-  const timedOut = axios.isAxiosError(error) && error.code === AxiosError.ETIMEDOUT;
-  const code = timedOut ? 'timeout' : 'network';
-  throw new ApiError('unreachable', { code, message: t(`access.${code}`) });
-}
+const noAnswer = (code: 'timeout' | 'network'): ApiError => new ApiError('unreachable', { code, message: t(`access.${code}`) });
 
 /** Sends one request to the backend, and turns every failure into an `ApiError`. */
 export function createTransport(baseUrl: string, adapter?: AxiosAdapter): Send {
@@ -43,13 +42,16 @@ export function createTransport(baseUrl: string, adapter?: AxiosAdapter): Send {
     // XMLHttpRequest always follows redirects, which would carry a token elsewhere.
     adapter: adapter ?? 'fetch',
     maxRedirects: 0,
-    timeout: REQUEST_TIMEOUT_MS,
+    // Said again, because React Native's Request forgets it.
+    fetchOptions: { redirect: 'manual' },
     headers: { [PROTOCOL_HEADER]: String(PROTOCOL_VERSION) },
     validateStatus: null,
   });
 
-  return async ({ reply, ...config }) => {
-    const response = await http.request(config).catch(noAnswer);
+  return async ({ reply, timeout = REQUEST_TIMEOUT_MS, ...config }) => {
+    const sent = http.request({ ...config, timeout }).catch(() => Promise.reject(noAnswer('network')));
+    // axios's own time-out drops the request, but on a phone it cannot be told from a broken connection.
+    const response = await withDeadline(sent, timeout, () => noAnswer('timeout'));
     if (response.status < 200 || response.status > 299) throw await errorOf(response);
     if (!reply) return response.data;
     const parsed = reply.safeParse(response.data);

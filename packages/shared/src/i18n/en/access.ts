@@ -4,6 +4,7 @@ export const access = {
   urlInsecure: 'The address must start with https://, unless it is on this computer.',
   network: 'The backend could not be reached. Check the connection and the address.',
   timeout: 'The backend took too long to answer.',
+  unavailable: 'The backend is not available at the moment (HTTP {{status}}).',
   notABackend: 'Something other than the backend answered. Check the address, or sign in to the network.',
   signedOut: 'The sign-in has expired. Sign in again to sync.',
   notConfigured: 'Microsoft sign-in is not set up on this backend. Its administrator must set {{settings}}.',

@@ -1,0 +1,145 @@
+import { createHash } from 'node:crypto';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { afterAll, afterEach, beforeAll, beforeEach, expect, jest, test } from '@jest/globals';
+import { cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { requireNativeModule } from 'expo';
+import { AppState, Linking, Platform } from 'react-native';
+import { createApiClient, createMemoryTokenStore, createSyncApi, sha256Hex, signOut } from '@hei/shared';
+import { secretStore } from '../../platform/secrets';
+import { readSignIn } from '../../sign-in/token-store';
+import { startDemoBackend } from '../../testing/demo-backend';
+import { launchApp } from '../../testing/launch-app';
+
+const mockBrowser = { openBrowserAsync: jest.fn(), openAuthSessionAsync: jest.fn() };
+jest.mock('expo-web-browser/build/ExpoWebBrowser', () => ({
+  __esModule: true,
+  default: {
+    openBrowserAsync: (url) => mockBrowser.openBrowserAsync(url),
+    openAuthSessionAsync: (url) => mockBrowser.openAuthSessionAsync(url),
+  },
+}));
+
+const listeners = { url: new Set(), change: new Set() };
+const emit = (event, value) => [...listeners[event]].forEach((listener) => listener(value));
+function listen(event, listener) {
+  listeners[event]?.add(listener);
+  return { remove: () => listeners[event]?.delete(listener) };
+}
+
+let backend;
+beforeAll(async () => void (backend = await startDemoBackend()));
+afterAll(() => backend.stop());
+afterEach(cleanupAsync);
+beforeEach(() => {
+  jest.mocked(Linking.addEventListener).mockImplementation(listen);
+  jest.mocked(AppState.addEventListener).mockImplementation(listen);
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
+  requireNativeModule('ExpoCrypto').digestStringAsync = async (_algorithm, text) => createHash('sha256').update(text).digest('base64');
+});
+
+/** Presses a button that opens the browser. iOS has a sign-in sheet; Android has a tab, and hears of a redirect as a link. */
+async function openBrowser(testID) {
+  let closeSheet;
+  const opened = new Promise((resolve) => {
+    mockBrowser.openBrowserAsync.mockImplementation(async (url) => (resolve(url), { type: 'opened' }));
+    mockBrowser.openAuthSessionAsync.mockImplementation((url) => (resolve(url), new Promise((close) => (closeSheet = close))));
+  });
+  fireEvent.press(await screen.findByTestId(testID));
+  const url = await opened;
+  await new Promise(setImmediate);
+  return {
+    query: new URL(url).searchParams,
+    redirectFor: async (account) => (await fetch(`${url}&login_hint=${account}`, { redirect: 'manual' })).headers.get('location'),
+    close(redirect) {
+      if (Platform.OS === 'ios') return closeSheet(redirect ? { type: 'success', url: redirect } : { type: 'cancel' });
+      if (redirect) emit('url', { url: redirect });
+      emit('change', 'active');
+    },
+  };
+}
+
+async function openLogin(address = backend.url) {
+  await launchApp();
+  fireEvent.press(await screen.findByTestId('mode-sync'));
+  fireEvent.changeText(await screen.findByTestId('backend-url'), address);
+}
+
+async function signInAs(account, testID = 'sign-in') {
+  const browser = await openBrowser(testID);
+  browser.close(await browser.redirectFor(account));
+  return browser.query;
+}
+
+const firstSync = () => screen.findByText(/^Last sync \d/);
+const whenIdle = () => waitFor(() => expect(screen.getByTestId('sign-in')).not.toBeBusy());
+
+test('an Admin sets the backend up, syncs, and signs in again once the sign-in has ended', async () => {
+  await openLogin();
+  const refused = await signInAs('outsider');
+  expect(await screen.findByTestId('refused-account')).toHaveTextContent(/Visitor\s+Account id: aaaaaaaa-.*4\s+Tenant id/);
+
+  const accepted = await signInAs('admin', 'set-up-backend');
+  expect(Object.fromEntries(accepted)).toMatchObject({
+    redirect_uri: 'hazardous-equipment-inspection://signed-in',
+    code_challenge_method: 'S256',
+  });
+  for (const name of ['nonce', 'state', 'code_challenge']) expect(accepted.get(name)).not.toBe(refused.get(name));
+  fireEvent.press(await screen.findByText('OK'));
+  await firstSync();
+
+  const client = createApiClient({ baseUrl: backend.url, tokens: createMemoryTokenStore(await readSignIn(secretStore)) });
+  const photo = Uint8Array.of(0xff, 0xd8, 0xff, 0x00, 0x80, 0xff, 0xd9);
+  await createSyncApi(client).putPhoto({}, sha256Hex(photo), photo);
+  expect([...(await createSyncApi(client).getPhoto(sha256Hex(photo)))]).toEqual([...photo]);
+
+  await signOut(client);
+  emit('change', 'active');
+  fireEvent.press(await screen.findByText('Sign-in expired. Sync is paused.'));
+  await signInAs('member');
+  await screen.findByText('Day shift inspector');
+  await screen.findByText('Online');
+  expect(screen.queryByTestId('sync-banner')).toBeNull();
+});
+
+test('a redirect that comes after the browser has reported a dismissal still signs in, if its state matches', async () => {
+  await openLogin();
+  const browser = await openBrowser('sign-in');
+  browser.close();
+  await whenIdle();
+
+  const stranger = await browser.redirectFor('outsider');
+  emit('url', { url: stranger.replace(/state=\w+/, 'state=other') });
+  emit('url', { url: await browser.redirectFor('admin') });
+  await firstSync();
+});
+
+test('a sign-in survives the app being killed while the browser is open', async () => {
+  await openLogin();
+  const browser = await openBrowser('sign-in');
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(await browser.redirectFor('member'));
+  await cleanupAsync();
+  browser.close();
+  await launchApp();
+  await firstSync();
+  expect(await secretStore.get('signInAttempt')).toBeUndefined();
+});
+
+test('a refusal by Microsoft is explained, and a plain-http address is not tried', async () => {
+  await openLogin();
+  const browser = await openBrowser('sign-in');
+  const query = `error=access_denied&error_description=Consent+was+declined&state=${browser.query.get('state')}`;
+  browser.close(`${browser.query.get('redirect_uri')}?${query}`);
+  await screen.findByText(/Consent was declined/);
+
+  fireEvent.changeText(screen.getByTestId('backend-url'), 'http://plant.example.com');
+  fireEvent.press(screen.getByTestId('sign-in'));
+  await screen.findByText(/must start with https/);
+});
+
+test('the phone’s fetch follows no redirect from a backend', async () => {
+  const server = createServer((_request, response) => response.writeHead(307, { location: `${backend.url}/health` }).end());
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const client = createApiClient({ baseUrl: `http://127.0.0.1:${server.address().port}`, tokens: createMemoryTokenStore() });
+  await expect(client.requestPublic({ url: '/' }).finally(() => server.close())).rejects.toMatchObject({ status: 307 });
+});
