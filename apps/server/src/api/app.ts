@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import compress from '@fastify/compress';
-import { LONGEST_REQUEST_MS, MAX_BODY_BYTES } from '@hei/shared';
+import { LONGEST_REQUEST_MS } from '@hei/shared';
 import fastify, { LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { ServerContext } from '../services/context';
@@ -55,7 +55,8 @@ export async function buildApp(context: ServerContext, { webRoot, logStream }: A
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     trustProxy: context.config.TRUSTED_PROXIES,
-    bodyLimit: MAX_BODY_BYTES,
+    // Pushes and photos, which need a sign-in, raise it for themselves.
+    bodyLimit: 64 * 1024,
     requestTimeout: LONGEST_REQUEST_MS,
     frameworkErrors: sendError,
   }).withTypeProvider<ZodTypeProvider>();

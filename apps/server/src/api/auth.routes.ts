@@ -11,8 +11,6 @@ import { endSession, refreshSession } from '../services/sessions';
 import { createSignInService, registrationOf } from '../services/sign-in';
 import type { Api } from './api.types';
 
-const bodyLimit = 64 * 1024;
-
 export async function authRoutes(api: Api, context: ServerContext): Promise<void> {
   const signIn = createSignInService(context);
   api.addHook('preHandler', async () => void registrationOf(context.config));
@@ -24,7 +22,6 @@ export async function authRoutes(api: Api, context: ServerContext): Promise<void
   api.post(
     '/auth/microsoft',
     {
-      bodyLimit,
       schema: {
         summary: 'Sign in with a Microsoft ID token',
         body: signInRequestSchema,
@@ -36,13 +33,13 @@ export async function authRoutes(api: Api, context: ServerContext): Promise<void
 
   api.post(
     '/auth/refresh',
-    { bodyLimit, schema: { summary: 'Get new tokens', body: refreshRequestSchema, response: { 200: tokensSchema } } },
+    { schema: { summary: 'Get new tokens', body: refreshRequestSchema, response: { 200: tokensSchema } } },
     ({ body }) => refreshSession(context, body.refreshToken),
   );
 
   api.post(
     '/auth/sign-out',
-    { bodyLimit, schema: { summary: 'End a sign-in', body: refreshRequestSchema, response: { 200: z.object({}) } } },
+    { schema: { summary: 'End a sign-in', body: refreshRequestSchema, response: { 200: z.object({}) } } },
     async ({ body }) => {
       await endSession(context, body.refreshToken);
       return {};

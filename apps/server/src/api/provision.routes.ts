@@ -10,7 +10,7 @@ export async function provisionRoutes(api: Api, { database }: ServerContext): Pr
   api.setErrorHandler<FastifyError>((error, request, reply) => sendError(error, request, reply, { step: 'sign-in' }));
   api.post(
     '/provision',
-    { bodyLimit: 1024, schema: { summary: 'Create the schema (Admin only)', response: { 200: provisionReplySchema } } },
+    { schema: { summary: 'Create the schema (Admin only)', response: { 200: provisionReplySchema } } },
     ({ person }) => provision(database, person),
   );
 }

@@ -5,5 +5,4 @@ export const PROTOCOL_HEADER = 'x-protocol-version';
 export const REQUEST_TIMEOUT_MS = 10_000;
 /** What a request that cannot be divided may come to be given, on a link that has proved slow. */
 export const LONGEST_REQUEST_MS = 10 * 60_000;
-export const MAX_BODY_BYTES = 16 * 1024 * 1024;
 export const MAX_BODY_DEPTH = 32;
