@@ -1,0 +1,198 @@
+import type { Page } from '@playwright/test';
+import { sql } from 'kysely';
+import { ACCOUNTS, signIn, type TestServer } from '../apps/server/src/testing';
+import { createSyncer, updateEquipment } from '../packages/register/src';
+import { addPlant, createMemoryPhotoStore, openTestRegister } from '../packages/register/src/testing';
+import { createSyncApi } from '../packages/shared/src';
+import {
+  attachPhoto,
+  chooseAccount,
+  expect,
+  expectAccessible,
+  finishInspection,
+  promptSync,
+  setBackendReachable,
+  startSynchronised,
+  syncTest as test,
+} from './support';
+
+const DESKTOP = { viewport: { width: 1280, height: 800 } };
+
+/** A device with no screen, which puts E00 and E01 on the backend. */
+async function fillBackend(backend: TestServer) {
+  const register = await openTestRegister({ keepsChangeLog: true, clock: Date.now });
+  const { items } = await addPlant(register, 2);
+  const api = createSyncApi(await signIn(backend.url));
+  const { syncNow } = createSyncer({ register, backend: api, photos: createMemoryPhotoStore() });
+  expect((await syncNow()).problem).toBeUndefined();
+  return { register, items, syncNow };
+}
+
+async function openEquipment(page: Page, tagNo: string): Promise<void> {
+  await page.getByTestId('nav-equipment').click();
+  await page.getByTestId('equipment-list').getByText(tagNo, { exact: true }).first().click();
+}
+
+async function edit(page: Page, field: string, value: string): Promise<void> {
+  await page.getByTestId('edit-equipment').click();
+  await save(page, field, value);
+}
+
+async function save(page: Page, field: string, value: string): Promise<void> {
+  await page.getByTestId(`field-${field}`).fill(value);
+  await page.getByTestId('save').click();
+  await expect(page.getByTestId('equipment-edit-screen')).toBeHidden();
+}
+
+/** Syncs again and again, since the other device may still be sending. */
+function expectAfterSync(page: Page, check: () => Promise<unknown>): Promise<void> {
+  return expect(() => promptSync(page).then(check)).toPass({ timeout: 60_000 });
+}
+
+const expectOnDetail = (page: Page, text: string) =>
+  expectAfterSync(page, () => expect(page.getByTestId('equipment-detail-screen')).toContainText(text, { timeout: 2000 }));
+
+test('Acceptance check 10: an offline edit reaches the other device, and a conflict is settled for both', async ({
+  page: a,
+  newDevice,
+  backend,
+}) => {
+  await fillBackend(backend);
+  const b = await newDevice(DESKTOP);
+  // This copy of the app comes from another origin than the backend.
+  await a.goto('/');
+  await Promise.all([startSynchronised(a, backend, 'member'), startSynchronised(b, backend, 'admin')]);
+  await Promise.all([openEquipment(a, 'E00'), openEquipment(b, 'E00')]);
+
+  await a.context().setOffline(true);
+  await edit(a, 'description', 'Edited offline');
+  await expect(a.getByTestId('sync-banner')).toContainText('Offline: 1 pending change');
+  await a.context().setOffline(false);
+  await expect(a.getByTestId('sync-banner')).toBeHidden();
+  await expectOnDetail(b, 'Edited offline');
+
+  await setBackendReachable(a, false);
+  await edit(a, 'description', 'Earlier, on A');
+  await edit(b, 'description', 'Later, on B');
+  await setBackendReachable(a, true);
+  await expectOnDetail(a, 'Later, on B');
+
+  await b.getByTestId('nav-home').click();
+  await expectAfterSync(b, () => expect(b.getByTestId('needs-attention')).toContainText('1 conflict', { timeout: 2000 }));
+  await b.getByTestId('needs-attention').click();
+  await expect(b.getByTestId('conflict-current')).toContainText(/Inspection engineer.*Description.*Later, on B/);
+  await expect(b.getByTestId('conflict-other')).toContainText(/Day shift inspector.*Description.*Earlier, on A/);
+  await expectAccessible(b);
+  await b.getByTestId('restore').click();
+  await expect(b.getByText('No conflicts')).toBeVisible();
+  await expectOnDetail(a, 'Earlier, on A');
+});
+
+test('Acceptance check 12: an inspection waits while the backend is away, outlasts an expired sign-in, and arrives with its photo', async ({
+  page: a,
+  newDevice,
+  backend,
+}) => {
+  const { items } = await fillBackend(backend);
+  await startSynchronised(a, backend, 'member');
+  await setBackendReachable(a, false);
+  await openEquipment(a, 'E00');
+  await a.getByTestId('inspect').click();
+  await attachPhoto(a, 'case-sound');
+  await expect(a.getByTestId('photo')).toBeVisible();
+  await finishInspection(a);
+
+  await a.goto(backend.url);
+  await expect(a.getByTestId('sync-badge-pending')).toHaveText('1 pending change');
+  await a.getByTestId('sync-badge').click();
+  await expect(a.getByTestId('change')).toContainText(/Inspection of E00 added.*Day shift inspector/);
+
+  await (await backend.context.database.connect()).updateTable('sessions').set({ expires_at: new Date() }).execute();
+  await setBackendReachable(a, true);
+  await a.getByTestId('sync-now').click();
+  await expect(a.getByTestId('sync-banner')).toContainText('Sign-in expired');
+  await expect(a.getByTestId('pending-value')).toHaveText('1');
+  await expectAccessible(a);
+
+  await a.getByTestId('sign-in').click();
+  await chooseAccount(a, 'nightMember');
+  await expect(a.getByTestId('account-name')).toHaveText('Night shift inspector');
+  await expect(a.getByTestId('pending')).toHaveText('0Pending');
+  await expect(a.getByTestId('sync-banner')).toBeHidden();
+
+  const b = await newDevice(DESKTOP);
+  await startSynchronised(b, backend, 'admin');
+  await b.goto(`${backend.url}/equipment/${items[0]}`);
+  await b.getByTestId('inspection-row').click();
+  await expect(b.getByTestId('inspector')).toHaveText('Day shift inspector');
+  await expect
+    .poll(() => b.getByTestId('photo').locator('img').evaluate((image: HTMLImageElement) => image.naturalWidth))
+    .toBeGreaterThan(0);
+});
+
+test('a person settles a duplicate and a rejected change', async ({ page, backend }) => {
+  const other = await fillBackend(backend);
+  await startSynchronised(page, backend);
+  await openEquipment(page, 'E00');
+  await setBackendReachable(page, false);
+  await edit(page, 'tag-no', 'Twin');
+  await edit(page, 'description', 'The database refuses \0');
+  await updateEquipment(other.register, other.items[1], { tagNo: 'Twin' });
+  await other.syncNow();
+  await setBackendReachable(page, true);
+
+  await page.goto(backend.url);
+  await expect(page.getByTestId('needs-attention')).toContainText('1 duplicate, 1 rejected change');
+  await page.getByTestId('needs-attention').click();
+  await page.getByTestId('duplicate-item').filter({ hasNotText: 'refuses' }).getByTestId('settle-duplicate').click();
+  await save(page, 'tag-no', 'Twin 2');
+  await expect(page.getByText('No duplicates')).toBeVisible();
+
+  await page.getByTestId('sync-list-rejected').click();
+  const resent = page.waitForRequest((request) => request.postData()?.includes('The database refuses') === true);
+  await page.getByTestId('retry-change').click();
+  await resent;
+  await page.getByTestId('sync-now').click();
+  await expect(page.getByTestId('sync-now')).not.toHaveAttribute('aria-busy', 'true');
+  await page.getByTestId('discard-change').click();
+  await page.getByTestId('confirm-accept').click();
+  await expect(page.getByText('Nothing was rejected')).toBeVisible();
+});
+
+test('Login explains each refusal, and the wizard names a failing step and goes on with Retry', async ({ page, newBackend, baseURL }) => {
+  const error = page.getByTestId('sign-in-error');
+  await page.goto('/');
+  await page.getByTestId('mode-sync').click();
+  await expect(page.getByTestId('backend-url')).toHaveValue(baseURL!);
+  await page.getByTestId('sign-in').click();
+  await expect(error).toContainText('must set MICROSOFT_TENANT_ID and MICROSOFT_CLIENT_ID');
+
+  await page.getByTestId('backend-url').fill(newBackend.url);
+  await page.getByTestId('sign-in').click();
+  await chooseAccount(page, 'outsider');
+  await expect(error).toContainText(ACCOUNTS.outsider.oid);
+  await expectAccessible(page);
+  await page.getByTestId('sign-in').click();
+  await chooseAccount(page, 'member');
+  await expect(error).toContainText('has not been set up yet');
+
+  await page.getByTestId('set-up-backend').click();
+  await chooseAccount(page, 'member');
+  await expect(page.getByTestId('step-sign-in')).toContainText('Failed');
+  await expect(error).toContainText('Only an Admin');
+
+  const db = await newBackend.context.database.connect();
+  await sql`CREATE TABLE photos (in_the_way text)`.execute(db);
+  await page.getByTestId('set-up-retry').click();
+  await chooseAccount(page, 'admin');
+  await expect(page.getByTestId('step-schema')).toContainText('Failed');
+  await expect(page.getByTestId('step-sign-in')).toContainText('Done');
+  await expectAccessible(page);
+
+  await sql`DROP TABLE photos`.execute(db);
+  await page.getByTestId('set-up-retry').click();
+  await expect(page.getByRole('dialog')).toContainText('The embedded database is in use');
+  await page.getByRole('button', { name: 'OK' }).click();
+  await expect(page.getByTestId('sync-badge-time')).toContainText('Last sync');
+  await expect(page).toHaveURL(`${baseURL}/`);
+});
