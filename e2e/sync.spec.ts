@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Request } from '@playwright/test';
 import { sql } from 'kysely';
 import { ACCOUNTS, signIn, type TestServer } from '../apps/server/src/testing';
 import { createSyncer, updateEquipment } from '../packages/register/src';
@@ -136,10 +136,12 @@ test('a person settles a duplicate and a rejected change', async ({ page, backen
   await openEquipment(page, 'E00');
   await setBackendReachable(page, false);
   await edit(page, 'tag-no', 'Twin');
-  await edit(page, 'description', 'The database refuses \0');
+  await edit(page, 'description', 'The proxy refuses this');
   await updateEquipment(other.register, other.items[1], { tagNo: 'Twin' });
   await other.syncNow();
   await setBackendReachable(page, true);
+  const isRefused = (request: Request) => request.postData()?.includes('The proxy refuses') === true;
+  await page.route(/sync\/push/, (route) => (isRefused(route.request()) ? route.fulfill({ status: 413 }) : route.fallback()));
 
   await page.goto(backend.url);
   await expect(page.getByTestId('needs-attention')).toContainText('1 duplicate, 1 rejected change');
@@ -149,7 +151,7 @@ test('a person settles a duplicate and a rejected change', async ({ page, backen
   await expect(page.getByText('No duplicates')).toBeVisible();
 
   await page.getByTestId('sync-list-rejected').click();
-  const resent = page.waitForRequest((request) => request.postData()?.includes('The database refuses') === true);
+  const resent = page.waitForRequest(isRefused);
   await page.getByTestId('retry-change').click();
   await resent;
   await page.getByTestId('sync-now').click();

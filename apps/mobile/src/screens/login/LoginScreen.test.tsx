@@ -1,9 +1,7 @@
-import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, jest, test } from '@jest/globals';
 import { cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { requireNativeModule } from 'expo';
 import { AppState, Linking, Platform } from 'react-native';
 import { createApiClient, createMemoryTokenStore, createSyncApi, sha256Hex, signOut } from '@hei/shared';
 import { secretStore } from '../../platform/secrets';
@@ -35,7 +33,6 @@ beforeEach(() => {
   jest.mocked(Linking.addEventListener).mockImplementation(listen);
   jest.mocked(AppState.addEventListener).mockImplementation(listen);
   jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
-  requireNativeModule('ExpoCrypto').digestStringAsync = async (_algorithm, text) => createHash('sha256').update(text).digest('base64');
 });
 
 /** Presses a button that opens the browser. iOS has a sign-in sheet; Android has a tab, and hears of a redirect as a link. */
