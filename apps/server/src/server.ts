@@ -36,12 +36,11 @@ export async function startServer(context: ServerContext, options: AppOptions): 
   });
 
   try {
-    if (database.engine === 'embedded' && missingSignInSettings(config).length === 0) {
-      database.claim();
-      stopCommands = await acceptCommands(context);
+    // Opened now if it is in use, so that a newer database or a failed migration stops the start.
+    if (database.exists() || missingSignInSettings(config).length === 0) {
+      await database.connect();
+      if (database.engine === 'embedded') stopCommands = await acceptCommands(context);
     }
-    // A database that is newer, or cannot be migrated, stops the start.
-    if (database.exists()) await database.connect();
     await app.listen({ host: config.HOST, port: config.PORT });
   } catch (error) {
     await app.close();

@@ -29,8 +29,14 @@ function useSyncLoop(backendUrl: string): SyncLoop | undefined {
   useLayoutEffect(() => {
     const client = createApiClient({ baseUrl: backendUrl, tokens: createTokenStore(secrets, backendUrl) });
     const started = startSync({ register, backend: createSyncApi(client), photos: photoStore });
+    let wasCatchingUp = false;
     const stops = [
-      started.subscribe(() => void queries.invalidateQueries({ queryKey: SYNC_STATUS_KEY })),
+      started.subscribe(() => {
+        const { catchingUp } = started.getStatus();
+        // Once the warning goes, no count from part of the register may stay on the screen.
+        void queries.invalidateQueries(wasCatchingUp && !catchingUp ? undefined : { queryKey: SYNC_STATUS_KEY });
+        wasCatchingUp = catchingUp;
+      }),
       onChanceToSync(() => void started.syncNow()),
       started.stop,
     ];

@@ -15,6 +15,7 @@ jest.mock('@exodus/bytes/encoding.js', () => {
     globalThis.Buffer = Buffer;
   }
 });
+jest.mock('../../../../node_modules/expo/src/winter/fetch/ExpoFetchModule', () => require('./doubles/network'));
 jest.mock('expo-sqlite', () => require('./doubles/sqlite'));
 jest.mock('../../../../node_modules/expo-file-system/src/ExpoFileSystem', () => require('./doubles/file-system'));
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => require('./doubles/secure-store'));
@@ -25,8 +26,10 @@ jest.mock('../../../../node_modules/expo-image-manipulator/src/NativeImageManipu
   default: require('./doubles/camera').imageManipulator,
 }));
 jest.mock('expo-crypto', () => {
-  const { randomUUID, getRandomValues } = require('node:crypto');
-  return { ...jest.requireActual<object>('expo-crypto'), randomUUID, getRandomValues };
+  const { randomUUID, getRandomValues, createHash } = require('node:crypto');
+  const digestStringAsync = async (algorithm: string, text: string, { encoding }: { encoding: string }) =>
+    createHash(algorithm).update(text).digest(encoding);
+  return { ...jest.requireActual<object>('expo-crypto'), randomUUID, getRandomValues, digestStringAsync };
 });
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));

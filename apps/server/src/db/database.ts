@@ -14,8 +14,6 @@ export interface Database {
   engine: 'embedded' | 'postgres';
   /** False for an embedded database that nothing has needed yet. It costs much memory, so it waits for that. */
   exists(): boolean;
-  /** Keeps other processes out of an embedded database's folder, without opening it. */
-  claim(): void;
   /** Opens and migrates on first use. */
   connect(): Promise<Db>;
   close(): Promise<void>;
@@ -27,12 +25,8 @@ export function createDatabase({ DATABASE_URL, DATA_DIR }: Pick<Config, 'DATABAS
   let opening: Promise<Db> | undefined;
   let closed = false;
 
-  function claim(): void {
-    if (!DATABASE_URL) unlock ??= lockFolder(DATA_DIR);
-  }
-
   async function open(): Promise<Db> {
-    claim();
+    if (!DATABASE_URL) unlock ??= lockFolder(DATA_DIR);
     const pool = DATABASE_URL ? openPostgresPool(DATABASE_URL) : await openEmbeddedPool(folder);
     const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
     try {
@@ -47,7 +41,6 @@ export function createDatabase({ DATABASE_URL, DATA_DIR }: Pick<Config, 'DATABAS
   return {
     engine: DATABASE_URL ? 'postgres' : 'embedded',
     exists: () => DATABASE_URL !== undefined || existsSync(folder),
-    claim,
     async connect() {
       if (closed) throw new Error('The database is closed.');
       return (opening ??= open().catch((error: unknown) => {

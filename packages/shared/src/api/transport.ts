@@ -49,8 +49,8 @@ export function createTransport(baseUrl: string, adapter?: AxiosAdapter): Send {
   });
 
   return async ({ reply, timeout = REQUEST_TIMEOUT_MS, ...config }) => {
-    const sent = http.request({ ...config, timeout }).catch(() => Promise.reject(noAnswer('network')));
-    // axios's own time-out drops the request, but on a phone it cannot be told from a broken connection.
+    // axios drops the request just after the deadline. On a phone, its time-out looks like a broken connection.
+    const sent = http.request({ ...config, timeout: timeout + 100 }).catch(() => Promise.reject(noAnswer('network')));
     const response = await withDeadline(sent, timeout, () => noAnswer('timeout'));
     if (response.status < 200 || response.status > 299) throw await errorOf(response);
     if (!reply) return response.data;

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, jest, test } from '@jest/globals';
-import { cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, Linking, Platform } from 'react-native';
 import { createApiClient, createMemoryTokenStore, createSyncApi, sha256Hex, signOut } from '@hei/shared';
 import { secretStore } from '../../platform/secrets';
@@ -68,8 +68,11 @@ async function signInAs(account, testID = 'sign-in') {
   return browser.query;
 }
 
-const firstSync = () => screen.findByText(/^Last sync \d/);
-const whenIdle = () => waitFor(() => expect(screen.getByTestId('sign-in')).not.toBeBusy());
+async function expectSetUpAndSynced() {
+  fireEvent.press(await screen.findByText('OK'));
+  await screen.findByText(/^Last sync \d/);
+}
+
 
 test('an Admin sets the backend up, syncs, and signs in again once the sign-in has ended', async () => {
   await openLogin();
@@ -82,8 +85,7 @@ test('an Admin sets the backend up, syncs, and signs in again once the sign-in h
     code_challenge_method: 'S256',
   });
   for (const name of ['nonce', 'state', 'code_challenge']) expect(accepted.get(name)).not.toBe(refused.get(name));
-  fireEvent.press(await screen.findByText('OK'));
-  await firstSync();
+  await expectSetUpAndSynced();
 
   const client = createApiClient({ baseUrl: backend.url, tokens: createMemoryTokenStore(await readSignIn(secretStore)) });
   const photo = Uint8Array.of(0xff, 0xd8, 0xff, 0x00, 0x80, 0xff, 0xd9);
@@ -101,24 +103,24 @@ test('an Admin sets the backend up, syncs, and signs in again once the sign-in h
 
 test('a redirect that comes after the browser has reported a dismissal still signs in, if its state matches', async () => {
   await openLogin();
-  const browser = await openBrowser('sign-in');
+  const browser = await openBrowser('set-up-backend');
   browser.close();
-  await whenIdle();
+  await screen.findByTestId('login');
 
   const stranger = await browser.redirectFor('outsider');
   emit('url', { url: stranger.replace(/state=\w+/, 'state=other') });
   emit('url', { url: await browser.redirectFor('admin') });
-  await firstSync();
+  await expectSetUpAndSynced();
 });
 
 test('a sign-in survives the app being killed while the browser is open', async () => {
   await openLogin();
-  const browser = await openBrowser('sign-in');
-  jest.mocked(Linking.getInitialURL).mockResolvedValue(await browser.redirectFor('member'));
+  const browser = await openBrowser('set-up-backend');
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(await browser.redirectFor('admin'));
   await cleanupAsync();
   browser.close();
   await launchApp();
-  await firstSync();
+  await expectSetUpAndSynced();
   expect(await secretStore.get('signInAttempt')).toBeUndefined();
 });
 

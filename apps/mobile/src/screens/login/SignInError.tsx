@@ -9,6 +9,7 @@ export function SignInError({ error, title }: { error: Error; title?: string }):
   const account = error instanceof ApiError ? error.details.account : undefined;
   return (
     <Callout alert tone="fail" title={title ?? t('login.failed')} message={error.message} testID="sign-in-error">
+      {error instanceof ApiError && error.code === 'network' && <Text>{t('login.checkAddress')}</Text>}
       {account && (
         <>
           <Text variant="strong">{t('login.sendToAdministrator')}</Text>

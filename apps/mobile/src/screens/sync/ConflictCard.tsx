@@ -3,35 +3,35 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { keepCurrent, restoreOther, type ConflictSummary } from '@hei/register';
 import { formatInstant } from '@hei/shared';
-import { Button, Card, Columns, Divided, FactRow, Text } from '../../components';
+import { Button, Card, Divided, Text } from '../../components';
 import { useCommand } from '../../hooks/useCommand';
 import { showToast } from '../../platform/toast';
-import { RADIUS, SPACE, useTheme } from '../../theme';
+import { SPACE } from '../../theme';
 
-interface VersionProps {
-  conflict: ConflictSummary;
-  side: 'current' | 'other';
-  children: ReactNode;
-}
+const SIDES = ['current', 'other'] as const;
+const CHOICES = {
+  current: { name: 'keep', command: keepCurrent },
+  other: { name: 'restore', command: restoreOther },
+} as const;
 
-function Version({ conflict, side, children }: VersionProps): ReactElement {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { by, at } = conflict[side];
+type Side = (typeof SIDES)[number];
+
+/** One row of the comparison, with the version that stands on the left. */
+function SideBySide({ label, children }: { label?: string; children(side: Side): ReactNode }): ReactElement {
   return (
-    <View style={[styles.version, { borderColor: colors.border }]} testID={`conflict-${side}`}>
-      <Text variant="strong">{t(`sync.conflict.${side}`)}</Text>
-      <Text variant="caption" tone="secondary">
-        {t('sync.byAt', { by, at: formatInstant(at) })}
-      </Text>
-      <View style={styles.fields}>
-        <Divided>
-          {conflict.fields.map((field) => (
-            <FactRow key={field.field} label={field.label} value={field[side]} />
-          ))}
-        </Divided>
+    <View style={styles.row}>
+      {label !== undefined && (
+        <Text variant="label" tone="secondary">
+          {label}
+        </Text>
+      )}
+      <View style={styles.sides}>
+        {SIDES.map((side) => (
+          <View key={side} style={styles.side} testID={`conflict-${side}`}>
+            {children(side)}
+          </View>
+        ))}
       </View>
-      {children}
     </View>
   );
 }
@@ -40,39 +40,49 @@ export function ConflictCard({ conflict }: { conflict: ConflictSummary }): React
   const { t } = useTranslation();
   const { run, pending } = useCommand();
 
-  async function settle(command: typeof keepCurrent): Promise<void> {
-    const { ok } = await run((register, options) => command(register, conflict.id, options));
+  async function choose(side: Side): Promise<void> {
+    const { ok } = await run((register, options) => CHOICES[side].command(register, conflict.id, options));
     if (ok) showToast(t('sync.conflict.settled'));
   }
 
   return (
-    <Card title={conflict.label} testID="conflict">
+    <Card title={conflict.label} testID="conflict" style={styles.card}>
+      <Divided>
+        <SideBySide>
+          {(side) => (
+            <>
+              <Text variant="strong">{t(`sync.conflict.${side}`)}</Text>
+              <Text variant="caption" tone="secondary">
+                {`${conflict[side].by}\n${formatInstant(conflict[side].at)}`}
+              </Text>
+            </>
+          )}
+        </SideBySide>
+        {conflict.fields.map((field) => (
+          <SideBySide key={field.field} label={field.label}>
+            {(side) => <Text selectable>{field[side]}</Text>}
+          </SideBySide>
+        ))}
+      </Divided>
       {conflict.fields.length === 0 && <Text tone="secondary">{t('sync.conflict.alike')}</Text>}
-      <Columns minWidth={280}>
-        <Version conflict={conflict} side="current">
+      <SideBySide>
+        {(side) => (
           <Button
             variant="outlined"
-            label={t('sync.conflict.keep')}
+            label={t(`sync.conflict.${CHOICES[side].name}`)}
             disabled={pending}
-            testID="keep"
-            onPress={() => void settle(keepCurrent)}
+            testID={CHOICES[side].name}
+            onPress={() => void choose(side)}
           />
-        </Version>
-        <Version conflict={conflict} side="other">
-          <Button
-            variant="outlined"
-            label={t('sync.conflict.restore')}
-            disabled={pending}
-            testID="restore"
-            onPress={() => void settle(restoreOther)}
-          />
-        </Version>
-      </Columns>
+        )}
+      </SideBySide>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  version: { flexGrow: 1, padding: SPACE.md, borderWidth: 1, borderRadius: RADIUS.control },
-  fields: { flexGrow: 1, paddingVertical: SPACE.xs },
+  card: { gap: 0, paddingBottom: SPACE.sm },
+  row: { paddingVertical: SPACE.sm, gap: 2 },
+  sides: { flexDirection: 'row', gap: SPACE.md },
+  side: { flex: 1 },
 });

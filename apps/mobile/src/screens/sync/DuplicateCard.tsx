@@ -49,13 +49,9 @@ function Holder({ kind, summary }: { kind: Duplicate['kind']; summary: Equipment
 
 export function DuplicateCard({ duplicate: { kind, value, items } }: { duplicate: Duplicate }): ReactElement {
   const { t } = useTranslation();
-  const title = t(`sync.duplicate.${kind}.title`, {
-    value: kind === 'rfidUid' ? formatUid(value) : value,
-    number: items.length,
-  });
   return (
-    <Card title={title} testID="duplicate">
-      <Text tone="secondary">{t(`sync.duplicate.${kind}.advice`)}</Text>
+    <Card title={t(`sync.duplicate.${kind}.title`, { number: items.length })} testID="duplicate">
+      <Text tone="secondary">{t(`sync.duplicate.${kind}.advice`, { value: kind === 'rfidUid' ? formatUid(value) : value })}</Text>
       <Divided>
         {items.map((summary) => (
           <Holder key={summary.equipment.id} kind={kind} summary={summary} />

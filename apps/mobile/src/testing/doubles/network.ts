@@ -62,7 +62,9 @@ class NativeRequest extends SharedObject {
   }
 }
 
-// A phone has Expo's fetch over React Native's Request. This is the native half, and it reaches loopback only.
+/** The native half of Expo's fetch. It reaches loopback only. */
+export const ExpoFetchModule = { NativeRequest, NativeResponse };
+
+// On a phone, that fetch is handed React Native's Request. The polyfill looks at fetch as it loads, so it comes last.
 const { Headers, Request, Response } = require('whatwg-fetch');
 Object.assign(globalThis, { Headers, Request, Response });
-globalThis.expo.modules.ExpoFetchModule = { NativeRequest, NativeResponse };

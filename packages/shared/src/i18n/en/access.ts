@@ -2,7 +2,7 @@ export const access = {
   urlInvalid: 'Enter the whole address, such as https://inspection.example.com.',
   urlHasExtras: 'Enter the address with no user name, ? or # part.',
   urlInsecure: 'The address must start with https://, unless it is on this computer.',
-  network: 'The backend could not be reached. Check the connection and the address.',
+  network: 'The backend could not be reached.',
   timeout: 'The backend took too long to answer.',
   unavailable: 'The backend is not available at the moment (HTTP {{status}}).',
   notABackend: 'Something other than the backend answered. Check the address, or sign in to the network.',

@@ -5,6 +5,7 @@ export const login = {
   backendUrlHint: 'Your administrator has this address.',
   signIn: 'Sign in with Microsoft',
   failed: 'Not signed in',
+  checkAddress: 'Check the connection and the backend URL, then try again.',
   microsoftRefused: 'Microsoft did not complete the sign-in: {{reason}}',
   microsoftUnreachable: 'Microsoft could not be reached. Check the connection, then try again.',
   sendToAdministrator: 'Send this to your administrator:',

@@ -83,20 +83,20 @@ export const sync = {
   conflict: {
     current: 'Current version',
     other: 'Replaced version',
-    keep: 'Keep current',
-    restore: 'Restore this version',
+    keep: 'Keep',
+    restore: 'Restore',
     alike: 'A later edit has made the two versions alike.',
     settled: 'Conflict settled',
   },
   duplicate: {
     tagNo: {
-      title: '{{number}} items are numbered {{value}}',
-      advice: 'Renumber one. If both are the same equipment, open the spare and delete it.',
+      title: '{{number}} items have one tag number',
+      advice: 'Only one can be {{value}}, so renumber the other. If both are the same equipment, open the spare and delete it.',
       action: 'Renumber',
     },
     rfidUid: {
-      title: '{{number}} items hold RFID tag {{value}}',
-      advice: 'Unlink the tag from the item that it is not fixed to.',
+      title: '{{number}} items hold one RFID tag',
+      advice: 'Unlink {{value}} from the item that it is not fixed to.',
       action: 'Unlink tag',
     },
     unlinkTitle: 'Unlink the tag from {{tagNo}}?',
