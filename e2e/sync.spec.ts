@@ -50,7 +50,9 @@ function expectAfterSync(page: Page, check: () => Promise<unknown>): Promise<voi
 }
 
 const expectOnDetail = (page: Page, text: string) =>
-  expectAfterSync(page, () => expect(page.getByTestId('equipment-detail-screen')).toContainText(text, { timeout: 2000 }));
+  expectAfterSync(page, () =>
+    expect(page.getByTestId('equipment-detail-screen')).toContainText(text, { timeout: 2000 }),
+  );
 
 test('Acceptance check 10: an offline edit reaches the other device, and a conflict is settled for both', async ({
   page: a,
@@ -78,7 +80,9 @@ test('Acceptance check 10: an offline edit reaches the other device, and a confl
   await expectOnDetail(a, 'Later, on B');
 
   await b.getByTestId('nav-home').click();
-  await expectAfterSync(b, () => expect(b.getByTestId('needs-attention')).toContainText('1 conflict', { timeout: 2000 }));
+  await expectAfterSync(b, () =>
+    expect(b.getByTestId('needs-attention')).toContainText('1 conflict', { timeout: 2000 }),
+  );
   await b.getByTestId('needs-attention').click();
   await expect(b.getByTestId('conflict-current')).toContainText(['Inspection engineer', 'Later, on B', 'Keep']);
   await expect(b.getByTestId('conflict-other')).toContainText(['Day shift inspector', 'Earlier, on A', 'Restore']);
@@ -126,13 +130,40 @@ test('Acceptance check 12: an inspection waits while the backend is away, outlas
   await b.getByTestId('inspection-row').click();
   await expect(b.getByTestId('inspector')).toHaveText('Day shift inspector');
   await expect
-    .poll(() => b.getByTestId('photo').locator('img').evaluate((image: HTMLImageElement) => image.naturalWidth))
+    .poll(() =>
+      b
+        .getByTestId('photo')
+        .locator('img')
+        .evaluate((image: HTMLImageElement) => image.naturalWidth),
+    )
     .toBeGreaterThan(0);
 });
 
-test('a person settles a duplicate and a rejected change', async ({ page, backend }) => {
+test('a first sync shows its progress, and a person settles a duplicate and a rejected change', async ({
+  page,
+  backend,
+}) => {
   const other = await fillBackend(backend);
+  await updateEquipment(other.register, other.items[1], { description: 'On a second page' });
+  await other.syncNow();
+  let pulls = 0;
+  await page.route(
+    /sync\/pull/,
+    async (route) => {
+      if (++pulls === 1)
+        return route.continue({
+          url: route
+            .request()
+            .url()
+            .replace(/limit=\d+/, 'limit=1'),
+        });
+      await expect(page.getByTestId('sync-progress')).toContainText(/Receiving records: \d+ of \d+/);
+      await route.continue();
+    },
+    { times: 2 },
+  );
   await startSynchronised(page, backend);
+  expect(pulls).toBe(2);
   await openEquipment(page, 'E00');
   await setBackendReachable(page, false);
   await edit(page, 'tag-no', 'Twin');
@@ -141,7 +172,9 @@ test('a person settles a duplicate and a rejected change', async ({ page, backen
   await other.syncNow();
   await setBackendReachable(page, true);
   const isRefused = (request: Request) => request.postData()?.includes('The proxy refuses') === true;
-  await page.route(/sync\/push/, (route) => (isRefused(route.request()) ? route.fulfill({ status: 413 }) : route.fallback()));
+  await page.route(/sync\/push/, (route) =>
+    isRefused(route.request()) ? route.fulfill({ status: 413 }) : route.fallback(),
+  );
 
   await page.goto(backend.url);
   await expect(page.getByTestId('needs-attention')).toContainText('1 duplicate, 1 rejected change');
@@ -161,7 +194,11 @@ test('a person settles a duplicate and a rejected change', async ({ page, backen
   await expect(page.getByText('Nothing was rejected')).toBeVisible();
 });
 
-test('Login explains each refusal, and the wizard names a failing step and goes on with Retry', async ({ page, newBackend, baseURL }) => {
+test('Login explains each refusal, and the wizard names a failing step and goes on with Retry', async ({
+  page,
+  newBackend,
+  baseURL,
+}) => {
   const error = page.getByTestId('sign-in-error');
   await page.goto('/');
   await page.getByTestId('mode-sync').click();

@@ -32,7 +32,8 @@ async function decodeJson(bytes: ArrayBuffer): Promise<unknown> {
   return JSON.parse(new TextDecoder().decode(bytes));
 }
 
-const noAnswer = (code: 'timeout' | 'network'): ApiError => new ApiError('unreachable', { code, message: t(`access.${code}`) });
+const noAnswer = (code: 'timeout' | 'network'): ApiError =>
+  new ApiError('unreachable', { code, message: t(`access.${code}`) });
 
 /** Sends one request to the backend, and turns every failure into an `ApiError`. */
 export function createTransport(baseUrl: string, adapter?: AxiosAdapter): Send {

@@ -40,14 +40,17 @@ async function openBrowser(testID) {
   let closeSheet;
   const opened = new Promise((resolve) => {
     mockBrowser.openBrowserAsync.mockImplementation(async (url) => (resolve(url), { type: 'opened' }));
-    mockBrowser.openAuthSessionAsync.mockImplementation((url) => (resolve(url), new Promise((close) => (closeSheet = close))));
+    mockBrowser.openAuthSessionAsync.mockImplementation(
+      (url) => (resolve(url), new Promise((close) => (closeSheet = close))),
+    );
   });
   fireEvent.press(await screen.findByTestId(testID));
   const url = await opened;
   await new Promise(setImmediate);
   return {
     query: new URL(url).searchParams,
-    redirectFor: async (account) => (await fetch(`${url}&login_hint=${account}`, { redirect: 'manual' })).headers.get('location'),
+    redirectFor: async (account) =>
+      (await fetch(`${url}&login_hint=${account}`, { redirect: 'manual' })).headers.get('location'),
     close(redirect) {
       if (Platform.OS === 'ios') return closeSheet(redirect ? { type: 'success', url: redirect } : { type: 'cancel' });
       if (redirect) emit('url', { url: redirect });
@@ -73,11 +76,12 @@ async function expectSetUpAndSynced() {
   await screen.findByText(/^Last sync \d/);
 }
 
-
 test('an Admin sets the backend up, syncs, and signs in again once the sign-in has ended', async () => {
   await openLogin();
   const refused = await signInAs('outsider');
-  expect(await screen.findByTestId('refused-account')).toHaveTextContent(/Visitor\s+Account id: aaaaaaaa-.*4\s+Tenant id/);
+  expect(await screen.findByTestId('refused-account')).toHaveTextContent(
+    /Visitor\s+Account id: aaaaaaaa-.*4\s+Tenant id/,
+  );
 
   const accepted = await signInAs('admin', 'set-up-backend');
   expect(Object.fromEntries(accepted)).toMatchObject({
@@ -87,7 +91,10 @@ test('an Admin sets the backend up, syncs, and signs in again once the sign-in h
   for (const name of ['nonce', 'state', 'code_challenge']) expect(accepted.get(name)).not.toBe(refused.get(name));
   await expectSetUpAndSynced();
 
-  const client = createApiClient({ baseUrl: backend.url, tokens: createMemoryTokenStore(await readSignIn(secretStore)) });
+  const client = createApiClient({
+    baseUrl: backend.url,
+    tokens: createMemoryTokenStore(await readSignIn(secretStore)),
+  });
   const photo = Uint8Array.of(0xff, 0xd8, 0xff, 0x00, 0x80, 0xff, 0xd9);
   await createSyncApi(client).putPhoto({}, sha256Hex(photo), photo);
   expect([...(await createSyncApi(client).getPhoto(sha256Hex(photo)))]).toEqual([...photo]);
@@ -137,8 +144,13 @@ test('a refusal by Microsoft is explained, and a plain-http address is not tried
 });
 
 test('the phone’s fetch follows no redirect from a backend', async () => {
-  const server = createServer((_request, response) => response.writeHead(307, { location: `${backend.url}/health` }).end());
+  const server = createServer((_request, response) =>
+    response.writeHead(307, { location: `${backend.url}/health` }).end(),
+  );
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  const client = createApiClient({ baseUrl: `http://127.0.0.1:${server.address().port}`, tokens: createMemoryTokenStore() });
+  const client = createApiClient({
+    baseUrl: `http://127.0.0.1:${server.address().port}`,
+    tokens: createMemoryTokenStore(),
+  });
   await expect(client.requestPublic({ url: '/' }).finally(() => server.close())).rejects.toMatchObject({ status: 307 });
 });

@@ -51,7 +51,9 @@ export function DuplicateCard({ duplicate: { kind, value, items } }: { duplicate
   const { t } = useTranslation();
   return (
     <Card title={t(`sync.duplicate.${kind}.title`, { number: items.length })} testID="duplicate">
-      <Text tone="secondary">{t(`sync.duplicate.${kind}.advice`, { value: kind === 'rfidUid' ? formatUid(value) : value })}</Text>
+      <Text tone="secondary">
+        {t(`sync.duplicate.${kind}.advice`, { value: kind === 'rfidUid' ? formatUid(value) : value })}
+      </Text>
       <Divided>
         {items.map((summary) => (
           <Holder key={summary.equipment.id} kind={kind} summary={summary} />

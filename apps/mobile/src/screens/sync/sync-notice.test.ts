@@ -13,11 +13,25 @@ test.each([
   ['offline with a change', { problem: offline }, { pending: 1 }, 'primary Offline: 1 pending change'],
   ['offline with photos only', { problem: offline }, { photos: 2 }, 'primary Offline: 2 photos to send'],
   ['a first sync', { catchingUp: true }, {}, 'warning Catching up with the backend…'],
-  ['a first sync cut short', { catchingUp: true, problem: offline }, {}, 'warning Offline, with only part of the register'],
+  [
+    'a first sync cut short',
+    { catchingUp: true, problem: offline },
+    {},
+    'warning Offline, with only part of the register',
+  ],
   ['an old app', { problem: { kind: 'app-too-old' } }, {}, 'fail Update the app to sync again.'],
-  ['a clock that is ahead', { clockErrorMs: 3 * HOUR, problem: offline }, {}, 'fail This device’s clock is 3 hours ahead'],
+  [
+    'a clock that is ahead',
+    { clockErrorMs: 3 * HOUR, problem: offline },
+    {},
+    'fail This device’s clock is 3 hours ahead',
+  ],
   ['a clock that is behind', { clockErrorMs: -365 * 24 * HOUR }, {}, 'fail This device’s clock is 365 days behind'],
 ])('the banner for %s', (_name, { isSlow = false, ...status }, unsent, expected) => {
-  const notice = syncNotice({ phase: 'idle', catchingUp: false, ...status }, { pending: 0, photos: 0, ...unsent }, isSlow);
+  const notice = syncNotice(
+    { phase: 'idle', catchingUp: false, ...status },
+    { pending: 0, photos: 0, ...unsent },
+    isSlow,
+  );
   expect(notice && `${notice.tone} ${notice.headline}`).toBe(expected);
 });

@@ -46,10 +46,14 @@ class NativeRequest extends SharedObject {
   async start(url: string, init: Init, body: Uint8Array | null): Promise<void> {
     if (!url.startsWith('http://127.0.0.1:')) throw new Error('Network request failed');
     const answer = await new Promise<Answer>((resolve, reject) => {
-      this.sent = httpRequest(url, { method: init.method, headers: Object.fromEntries(init.headers), agent: false }, (reply) => {
-        const headers = Object.entries(reply.headers) as Answer['headers'];
-        buffer(reply).then((bytes) => resolve({ status: reply.statusCode!, headers, body: bytes }), reject);
-      });
+      this.sent = httpRequest(
+        url,
+        { method: init.method, headers: Object.fromEntries(init.headers), agent: false },
+        (reply) => {
+          const headers = Object.entries(reply.headers) as Answer['headers'];
+          buffer(reply).then((bytes) => resolve({ status: reply.statusCode!, headers, body: bytes }), reject);
+        },
+      );
       this.sent.on('error', reject).end(body ? Buffer.from(body) : undefined);
     });
     const { location } = Object.fromEntries(answer.headers);

@@ -91,7 +91,8 @@ export const sync = {
   duplicate: {
     tagNo: {
       title: '{{number}} items have one tag number',
-      advice: 'Only one can be {{value}}, so renumber the other. If both are the same equipment, open the spare and delete it.',
+      advice:
+        'Only one can be {{value}}, so renumber the other. If both are the same equipment, open the spare and delete it.',
       action: 'Renumber',
     },
     rfidUid: {
