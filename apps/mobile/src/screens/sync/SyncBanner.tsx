@@ -27,7 +27,9 @@ function Banner(): ReactElement | null {
   const notice = syncNotice(status, unsent, useHasLasted(status.phase !== 'idle'));
   if (!notice) return null;
 
-  const { fill, onFill } = colors[notice.tone];
+  const tone = colors[notice.tone];
+  // The light theme's warning fill is too near red to tell from a failure.
+  const [fill, onFill] = notice.tone === 'warning' ? [tone.tint, tone.text] : [tone.fill, tone.onFill];
   return (
     // A count that runs would be read out without end.
     <View role="banner" aria-live={notice.icon === 'sync' ? 'off' : 'polite'}>
