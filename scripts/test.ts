@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import which from 'which';
+import { postgresMissing } from '../apps/server/src/testing/postgres';
 import { ROOT } from './expo-export';
 
 interface Suite {
@@ -17,6 +18,8 @@ const SUITES: Suite[] = [
   { name: 'lint', command: 'eslint --max-warnings 0 .' },
   { name: 'types', command: 'tsc -p . && tsc -p apps/mobile' },
   { name: 'unit', command: 'vitest run' },
+  // Its tests are among the unit tests, which skip them. This names them in the summary.
+  ...(postgresMissing ? [{ name: 'postgresql', command: '', missing: postgresMissing }] : []),
   { name: 'simulation', command: 'tsx simulation/simulate.ts --seed 1 --runs 36' },
   { name: 'native', command: 'jest --config apps/mobile/jest.config.js' },
   { name: 'phone-bundles', command: 'tsx scripts/build-phones.ts' },

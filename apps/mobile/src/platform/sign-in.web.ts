@@ -1,6 +1,7 @@
 import { REDIRECT_PATH, type SignInBrowser } from './sign-in.types';
 
 const RETURN_KEY = 'signInReturnPath';
+const LEAVING_MS = 4000;
 
 // Taken as the page loads, before the navigator reads the address, so that the code stays out of the history.
 const arrival = location.pathname === `/${REDIRECT_PATH}` ? location.href : undefined;
@@ -13,7 +14,8 @@ export const signInBrowser: SignInBrowser = {
   async open(url) {
     sessionStorage.setItem(RETURN_KEY, location.pathname);
     location.assign(url);
-    return undefined;
+    // The page shows that it is busy until it has gone. If it is still here, the person chose to stay.
+    return new Promise((resolve) => setTimeout(() => resolve(undefined), LEAVING_MS));
   },
   onRedirect(listener) {
     if (arrival) listener(arrival);

@@ -2,7 +2,7 @@ import { createApiClient, createMemoryTokenStore, signOut, type Tokens, type Tok
 import type { SecretStore } from '../platform/secrets.types';
 
 /** One secret, so that a kill cannot part the two tokens, and they go to no backend but their own. */
-export type StoredSignIn = Tokens & { backendUrl: string };
+type StoredSignIn = Tokens & { backendUrl: string };
 
 export async function readSignIn(secrets: SecretStore): Promise<StoredSignIn | undefined> {
   const json = await secrets.get('signIn');

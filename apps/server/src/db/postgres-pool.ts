@@ -2,7 +2,7 @@ import type { PostgresPool } from 'kysely';
 import pg from 'pg';
 
 /** The database could not be reached. The message holds no part of the connection string's password. */
-export class DatabaseDown extends Error {}
+class DatabaseDown extends Error {}
 
 // SQLSTATE classes 08 (connection) and 57P (shutdown), and a socket that broke under a query.
 const LOST_CONNECTION = /^(08|57P|ECONNRESET|EPIPE|ETIMEDOUT)/;

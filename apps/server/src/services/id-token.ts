@@ -5,7 +5,7 @@ import { ServiceError } from './errors';
 
 export type Registration = Omit<SignInSettings, 'nonce'>;
 
-export interface Identity {
+interface Identity {
   account: Account;
   roles: string[];
   nonce: string;

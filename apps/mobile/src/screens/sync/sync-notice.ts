@@ -2,7 +2,7 @@ import type { SyncStatus, UnsentCounts } from '@hei/register';
 import { t } from '@hei/shared';
 import type { IconName } from '../../components';
 
-export interface SyncNotice {
+interface SyncNotice {
   tone: 'fail' | 'warning' | 'primary';
   icon: IconName;
   /** One line, for the banner. */
