@@ -9,10 +9,18 @@ function cutOffText(page: Page): Promise<string[]> {
     while (walker.nextNode()) {
       const parent = walker.currentNode.parentElement!;
       if (!parent.checkVisibility({ visibilityProperty: true }) || parent.closest('[aria-hidden=true]')) continue;
+      // Word by word, since the space at the end of a line hangs outside its box.
       const range = document.createRange();
-      range.selectNode(walker.currentNode);
-      const text = range.getBoundingClientRect();
-      if (text.width === 0) continue;
+      const words = [...walker.currentNode.textContent!.matchAll(/\S+/g)].map(({ index, 0: word }) => {
+        range.setStart(walker.currentNode, index);
+        range.setEnd(walker.currentNode, index + word.length);
+        return range.getBoundingClientRect();
+      });
+      const text = {
+        left: Math.min(...words.map(({ left }) => left)),
+        right: Math.max(...words.map(({ right }) => right)),
+        bottom: Math.max(...words.map(({ bottom }) => bottom)),
+      };
       let isCut = text.left < -1 || text.right > innerWidth + 1;
       let scrolls = false;
       for (let box: Element | null = parent; box && !isCut; box = box.parentElement) {

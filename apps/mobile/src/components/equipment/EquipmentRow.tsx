@@ -56,7 +56,8 @@ function CardBody({ summary, children }: Pick<Props, 'summary' | 'children'>): R
     <View style={styles.cardBody}>
       <Text variant="heading">{equipment.tagNo}</Text>
       {!!equipment.description && <Text numberOfLines={3}>{equipment.description}</Text>}
-      <Caption>{dotted(siteName, area?.name, zoneName(area), conceptCodes(equipment), lotName)}</Caption>
+      <Caption>{dotted(siteName, area?.name)}</Caption>
+      <Caption>{dotted(zoneName(area), conceptCodes(equipment), lotName)}</Caption>
       <Row gap="xs" style={styles.badges}>
         <DueBadge due={due} />
         {due && <Badge tone="primary" label={t(`terms.grade.${due.nextGrade}`)} />}

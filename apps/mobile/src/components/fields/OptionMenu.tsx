@@ -20,7 +20,14 @@ interface Entry {
   position: number;
 }
 
-const MenuContext = createContext<{ chosen: number; hasSearch: boolean; choose(position: number): void } | undefined>(
+interface Menu {
+  label: string;
+  chosen: number;
+  hasSearch: boolean;
+  choose(position: number): void;
+}
+
+const MenuContext = createContext<Menu | undefined>(
   undefined,
 );
 
@@ -30,6 +37,12 @@ function OptionRow({ item, index, onLayout }: CellRendererProps<Entry>): ReactEl
   const menu = useContext(MenuContext);
   const isChosen = menu?.chosen === item.position;
   const row = useRef<View>(null);
+  const menuLabel = menu?.label ?? '';
+  useEffect(() => {
+    // The library passes nothing on to its modal, which a browser would announce with no name.
+    if (Platform.OS !== 'web') return;
+    (row.current as HTMLElement | null)?.closest('[aria-modal]')?.setAttribute('aria-label', menuLabel);
+  }, [menuLabel]);
   const takesFocus = menu !== undefined && !menu.hasSearch && index === Math.max(0, menu.chosen);
   useEffect(() => {
     if (!takesFocus || Platform.OS !== 'web') return undefined;
@@ -96,7 +109,7 @@ export function OptionMenu<Value>({ label, options, value, onChange, onClose, an
   }
 
   return (
-    <MenuContext value={{ chosen: options.findIndex((option) => option.value === value), hasSearch, choose }}>
+    <MenuContext value={{ label, chosen: options.findIndex((option) => option.value === value), hasSearch, choose }}>
       <Dropdown
         ref={dropdown}
         data={entries}
