@@ -27,9 +27,7 @@ interface Menu {
   choose(position: number): void;
 }
 
-const MenuContext = createContext<Menu | undefined>(
-  undefined,
-);
+const MenuContext = createContext<Menu | undefined>(undefined);
 
 /** Replaces the library's own row, which has no role for a screen reader. */
 function OptionRow({ item, index, onLayout }: CellRendererProps<Entry>): ReactElement {

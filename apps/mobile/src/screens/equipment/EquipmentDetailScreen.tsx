@@ -9,6 +9,7 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import type { RouteProps } from '../../navigation/routes.types';
 import { showToast } from '../../platform/toast';
+import { RfidCard } from '../scan/RfidCard';
 import { EquipmentFacts } from './EquipmentFacts';
 import { InspectionHistory } from './InspectionHistory';
 import { NextInspectionCard } from './NextInspectionCard';
@@ -81,6 +82,7 @@ export function EquipmentDetailScreen({ navigation, route }: RouteProps<'Equipme
                 <InspectionHistory detail={detail} />
               </Stack>
               <Stack>
+                {!equipment.deleted && <RfidCard equipment={equipment} />}
                 <EquipmentFacts detail={detail} />
                 <EditHistory record={equipment} />
                 {!equipment.deleted && (
