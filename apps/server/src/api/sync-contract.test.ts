@@ -33,6 +33,8 @@ for (const engine of ['the stand-in', 'PGlite', 'PostgreSQL']) {
       closers.push(provider.close, async () => postgres?.close());
       const server = await startTestServer({ ...provider.env, DATABASE_URL: (await postgres?.createDatabase()) ?? '' });
       closers.unshift(server.close);
+      // Creating the embedded database can outlast a request's time-out.
+      await server.context.database.connect();
       await provisionBackend(await signIn(server.url, 'admin'));
       backend = createSyncApi(await signIn(server.url, 'member'));
     });

@@ -14,6 +14,8 @@ beforeAll(async () => {
   const provider = await startIdentityProvider();
   closeProvider = provider.close;
   server = await startTestServer(provider.env);
+  // Creating the embedded database can outlast a request's time-out.
+  await server.context.database.connect();
   const client = await signIn(server.url);
   await provisionBackend(client);
   backend = createSyncApi(client);
@@ -26,6 +28,7 @@ afterAll(async () => {
 
 const good = addingEntry('site', { name: 'Terminal' });
 const body = (...entries: unknown[]) => JSON.stringify({ entries: [good, ...entries] });
+const malformed = { ...good, carried: Array(50_000).fill(0) };
 const PUSH = 'POST /sync/push';
 const PHOTO = `/photos/${'0'.repeat(64)}`;
 
@@ -43,6 +46,7 @@ it.each([
   ['an id with a line feed', PUSH, () => body({ ...good, id: 'a\nb' }), 400, 'invalid'],
   ['a prototype key', PUSH, () => body().replace('"name"', '"__proto__":{},"name"'), 400, 'malformed'],
   ['too many entries', PUSH, () => body(...Array(MAX_PUSH_ENTRIES).fill(good)), 400, 'invalid'],
+  ['millions of malformed records', PUSH, () => body(...Array(100).fill(malformed)), 400, 'invalid'],
   ['deep nesting', PUSH, () => body().replace('"Terminal"', '['.repeat(1e5) + ']'.repeat(1e5)), 400, 'too-deep'],
   ['an oversized push', PUSH, () => body().padEnd(MAX_PUSH_BYTES + 1), 413, 'too-large'],
   ['a cursor that is no time', 'GET /sync/pull?since=yesterday', () => undefined, 400, 'invalid'],
@@ -68,6 +72,11 @@ it.each([PUSH, 'GET /sync/pull', `PUT ${PHOTO}`, `GET ${PHOTO}`])(
     expect((await send(route, payload, { 'x-protocol-version': '0' })).json().code).toBe('app-too-old');
   },
 );
+
+it('rejects a record with an endless list unread', async () => {
+  const { results } = await backend.push({}, JSON.stringify([addingEntry('cycle', { memberIds: Array(2e6).fill(0) })]));
+  expect(results).toMatchObject([{ status: 'rejected', reason: expect.stringContaining('more than 50000 items') }]);
+});
 
 it('keeps each accepted entry as it was sent, with the person who sent it', async () => {
   const entry = { ...good, fromTheFuture: true };

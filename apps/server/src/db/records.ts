@@ -3,7 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Db } from './database';
 import { headColumns, type Head } from './head';
 
-export interface RecordPage extends Head {
+interface RecordPage extends Head {
   /** The records as JSON, joined by commas. */
   docs: string;
   /** The page's last change time, or `since` if it is empty. */

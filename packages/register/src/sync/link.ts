@@ -28,7 +28,7 @@ export async function easeIfUnanswered({ backend, signal }: Link, pace: Pace): P
 
 /** Sends a request, and notes its fate for the next. */
 export async function call<Reply extends Receipt>(
-  { register, signal }: Link,
+  { register, signal, report }: Link,
   pace: Pace,
   request: { size: number; divisible: boolean },
   send: (options: CallOptions) => Promise<Reply>,
@@ -39,6 +39,7 @@ export async function call<Reply extends Receipt>(
     const arrivedAt = register.clock();
     const elapsedMs = Math.max(0, arrivedAt - startedAt);
     pace.answered(elapsedMs);
+    report({ problem: undefined });
     // Measured on arrival, so that the corrected clock is never ahead of the backend's.
     return { ...reply, elapsedMs, clockOffset: Date.parse(reply.serverTime) - arrivedAt };
   } catch (error) {

@@ -11,7 +11,8 @@ export async function queuePhotos(db: Database, records: readonly TypedRecord[])
 }
 
 export function countPhotos(db: Database, state: 'waiting' | 'rejected'): Promise<number> {
-  return selectCount(db, `photo_queue WHERE reason IS ${state === 'waiting' ? '' : 'NOT'} NULL`);
+  const reason = state === 'waiting' ? 'NULL' : 'NOT NULL';
+  return selectCount(db, `(SELECT DISTINCT hash FROM photo_queue WHERE reason IS ${reason})`);
 }
 
 export function nextWaitingPhoto(db: Database): Promise<string | undefined> {

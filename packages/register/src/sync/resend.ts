@@ -1,6 +1,7 @@
 import { ENTITIES, type ChangeEntry, type Entity, type TypedRecord } from '@hei/shared';
 import type { Register, Transaction } from '../register';
 import { appendToChangeLog } from './change-log';
+import { queuePhotos } from './photo-queue';
 import { PULL_FROM_THE_START, readSyncState, updateSyncState } from './sync-state';
 
 const RECORDS_AT_ONCE = 2000;
@@ -19,18 +20,21 @@ export async function queueStoredRecords(tx: Transaction, records: readonly Type
   await appendToChangeLog(tx.db, entries as ChangeEntry[], true);
 }
 
-/** Gives the last row that it queued. A record whose own entry is still here goes with that. */
+/** Gives the last row that it read. */
 async function queueRowsAfter(tx: Transaction, entity: Entity, afterRow: number): Promise<number | undefined> {
-  const rows = await tx.db.query<{ row: number; doc: string }>(
-    `SELECT rowid AS row, doc FROM ${entity} AS own WHERE rowid > ?
-     AND NOT EXISTS (SELECT 1 FROM change_log WHERE version = own.doc->>'version' AND resentId IS NULL)
-     ORDER BY rowid LIMIT ?`,
+  const rows = await tx.db.query<{ row: number; doc: string; hasOwnEntry: number }>(
+    `SELECT rowid AS row, doc,
+       EXISTS (SELECT 1 FROM change_log WHERE version = own.doc->>'version' AND resentId IS NULL) AS hasOwnEntry
+     FROM ${entity} AS own WHERE rowid > ? ORDER BY rowid LIMIT ?`,
     [afterRow, RECORDS_AT_ONCE],
   );
-  await queueStoredRecords(
-    tx,
-    rows.map(({ doc }) => ({ entity, payload: JSON.parse(doc) as unknown }) as TypedRecord),
-  );
+  const recordsWhere = (hasOwnEntry: number): TypedRecord[] =>
+    rows
+      .filter((row) => row.hasOwnEntry === hasOwnEntry)
+      .map(({ doc }) => ({ entity, payload: JSON.parse(doc) as unknown }) as TypedRecord);
+  await queueStoredRecords(tx, recordsWhere(0));
+  // Such a record goes with its entry, but its photos may have gone ahead of that, and been lost.
+  await queuePhotos(tx.db, recordsWhere(1));
   return rows.at(-1)?.row;
 }
 

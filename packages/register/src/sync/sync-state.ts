@@ -4,7 +4,7 @@ import { CLOCK_OFFSET_SETTING, readSetting, writeSetting } from '../database/set
 
 const SYNC_SETTING = 'sync';
 
-export interface SyncState {
+interface SyncState {
   mark: Mark;
   /** Every change up to this one has been pulled. */
   cursor: Instant;

@@ -23,7 +23,7 @@ export interface SyncStatus {
   /** The device holds only part of the register, so its counts and dates may be incomplete. */
   catchingUp: boolean;
   lastSyncAt?: Instant;
-  /** Why the last attempt failed. It stays until one succeeds. */
+  /** Why the last attempt failed. It stays until the backend next takes or gives something. */
   problem?: SyncProblem;
   /** Set while the device's clock is far from the backend's. Positive when it is ahead. */
   clockErrorMs?: number;

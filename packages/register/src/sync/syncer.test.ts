@@ -136,6 +136,23 @@ describe('photos', () => {
     expect(await b.photos.read(hash)).toEqual(bytes);
   });
 
+  it('are sent again when a restore loses one that went ahead of its inspection', async () => {
+    const { backend, a, b, item } = await twoDevices();
+    const restore = backend.backUp();
+    const { pull } = backend;
+    let hash = '';
+    vi.spyOn(backend, 'pull').mockImplementationOnce(async (query) => {
+      hash = await inspectWithPhoto(a, item, new Uint8Array([4]));
+      return pull(query);
+    });
+    await syncInTurn(a);
+    expect(await app.countUnsent(a)).toEqual({ ...NOTHING_UNSENT, pending: 1 });
+    restore();
+    await syncInTurn(a);
+    await b.fetchPhoto(hash);
+    expect(await b.photos.has(hash)).toBe(true);
+  });
+
   it('are checked by hash both ways, and a damaged one blocks no other', async () => {
     const { backend, a, b, item } = await twoDevices();
     await inspectWithPhoto(a, item, new Uint8Array([1]), 'f'.repeat(64));

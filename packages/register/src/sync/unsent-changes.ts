@@ -60,5 +60,9 @@ export function listWaitingChanges(register: Register, offset = 0): Promise<Page
 
 /** Changes, oldest first, and then photos. */
 export function listRejectedChanges(register: Register, offset = 0): Promise<Page<ChangeSummary>> {
-  return listRows(register, `${ENTRIES} WHERE reason IS NOT NULL UNION ALL ${PHOTOS} WHERE reason IS NOT NULL`, offset);
+  return listRows(
+    register,
+    `${ENTRIES} WHERE reason IS NOT NULL UNION ALL ${PHOTOS} WHERE reason IS NOT NULL GROUP BY hash`,
+    offset,
+  );
 }

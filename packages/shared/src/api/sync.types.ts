@@ -29,13 +29,20 @@ const writtenSchema = recordSchema.extend({
   baseVersion: idSchema.nullable().default(null).describe('The version that the edit began from'),
 });
 
+/** Or a body of nothing but malformed records would cost an error for each, and far more memory than its size. */
+function untilFirstMalformed(list: unknown): unknown {
+  if (!Array.isArray(list)) return list;
+  const index = list.findIndex((record) => !writtenSchema.safeParse(record).success);
+  return index < 0 ? list : list.slice(0, index + 1);
+}
+
 const entrySchema = z.looseObject({
   id: idSchema.describe('Random. An entry is applied once, however often it is sent'),
   entityId: idSchema,
   op: z.enum(['upsert', 'delete']),
   createdAt: instantSchema,
   ...writtenSchema.shape,
-  carried: listOf(writtenSchema, MAX_CARRIED_RECORDS).default([]),
+  carried: z.preprocess(untilFirstMalformed, listOf(writtenSchema, MAX_CARRIED_RECORDS)).default([]),
 });
 
 export const pushBodySchema = z.object({ entries: listOf(entrySchema, MAX_PUSH_ENTRIES) });

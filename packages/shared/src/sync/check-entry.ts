@@ -3,7 +3,16 @@ import type { ChangeEntry } from '../types/change.types';
 import { RECORD_SCHEMAS, type Entity } from '../types/records.types';
 import { keyOf, recordsOf } from './versions';
 
-function schemaProblem(entity: Entity, record: unknown): string | undefined {
+/** Far above any real list. A longer one is refused unread, since checking it could cost an error for each item. */
+const MAX_LIST_LENGTH = 50_000;
+
+function schemaProblem(entity: Entity, record: Record<string, unknown>): string | undefined {
+  for (const field in record) {
+    const value = record[field];
+    if (Array.isArray(value) && value.length > MAX_LIST_LENGTH) {
+      return t('changes.invalid', { entity, field, problem: t('changes.listTooLong', { max: MAX_LIST_LENGTH }) });
+    }
+  }
   const [issue] = RECORD_SCHEMAS[entity].safeParse(record).error?.issues ?? [];
   return issue && t('changes.invalid', { entity, field: issue.path.join('.'), problem: issue.message });
 }

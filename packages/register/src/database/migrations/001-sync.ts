@@ -13,6 +13,6 @@ export const SYNC_TABLES = `
   -- The backend's versions of pending records, kept in case the change is discarded.
   CREATE TABLE held_back (key TEXT PRIMARY KEY, doc TEXT NOT NULL);
 
-  -- The owner is the inspection that shows the photo.
-  CREATE TABLE photo_queue (hash TEXT PRIMARY KEY, owner TEXT NOT NULL, reason TEXT);
+  -- The owner is an inspection that shows the photo.
+  CREATE TABLE photo_queue (hash TEXT NOT NULL, owner TEXT NOT NULL, reason TEXT, PRIMARY KEY (hash, owner));
 `;

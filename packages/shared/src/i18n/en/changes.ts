@@ -5,6 +5,7 @@ export const changes = {
   failed: 'Sync stopped on this device: {{reason}}',
   badReply: 'The backend did not answer for every change.',
   invalid: 'The backend refused “{{field}}” of the {{entity}} record: {{problem}}',
+  listTooLong: 'It lists more than {{max}} items.',
   mismatched: 'The change does not name the record that it holds, or holds one record twice.',
   inspectionChanged: 'A submitted inspection cannot be changed. It can only be voided.',
   tooLarge: 'It is larger than the backend, or a proxy in front of it, accepts.',
