@@ -4,7 +4,7 @@ import { generateSW } from 'workbox-build';
 /** Addresses that the backend answers itself, even when typed into the address bar. */
 const BACKEND_ROUTES = /^\/(auth|sync|photos|health|provision|openapi\.json)\b/;
 
-/** Precaches every file of the web build, and caches nothing else. */
+/** Precaches every file of the web build, and nothing that the backend answers. */
 export async function buildServiceWorker(directory: string): Promise<void> {
   const { warnings } = await generateSW({
     globDirectory: directory,
@@ -17,9 +17,17 @@ export async function buildServiceWorker(directory: string): Promise<void> {
     sourcemap: false,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [BACKEND_ROUTES],
-    // The first visit is served from the cache at once. A later version waits: see platform/launch.web.ts.
     clientsClaim: true,
-    skipWaiting: false,
+    skipWaiting: true,
+    importScripts: ['/keep-previous-version.js'],
+    // These files have their hash in their names, so one that the precache lacks belongs to an earlier version.
+    runtimeCaching: [
+      {
+        urlPattern: /\/(_expo|assets)\//,
+        handler: 'CacheFirst',
+        options: { cacheName: 'previous-version', matchOptions: { ignoreSearch: true } },
+      },
+    ],
   });
   if (warnings.length > 0) throw new Error(`The app would not work offline: ${warnings.join(' ')}`);
 }

@@ -3,7 +3,8 @@ import 'intl-pluralrules';
 import { registerRootComponent } from 'expo';
 import { App } from './src/App';
 import { startCrashReports } from './src/crash-reports/crash-reports';
-import { launch } from './src/platform/launch';
+import { cacheAppForOffline } from './src/platform/offline-cache';
 
 void startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
-launch(() => registerRootComponent(App));
+cacheAppForOffline();
+registerRootComponent(App);

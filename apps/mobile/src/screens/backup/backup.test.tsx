@@ -1,0 +1,80 @@
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { allRecords, backupOf, busyDevice } from '@hei/register/testing';
+import { expect, jest, test } from '@jest/globals';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { filesAreWiped, pickFile, saveFile, wipeFiles } from '../../platform/files';
+import { device, storedData } from '../../testing/device';
+import { launchAppIn } from '../../testing/launch-app';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+/** As the native modules do: iOS always leaves a copy in its inbox, and both copy to the cache when asked. */
+function willPick(name: string, bytes: Uint8Array): void {
+  jest.mocked(getDocumentAsync).mockImplementationOnce(async (options) => {
+    const copies = [
+      ...(Platform.OS === 'ios' ? [`tmp/Inbox/${name}`] : []),
+      ...(options?.copyToCacheDirectory ? ['cache/DocumentPicker/copy'] : []),
+    ].map((path) => join(device.root, path));
+    for (const path of copies) {
+      mkdirSync(dirname(path), { recursive: true });
+      writeFileSync(path, bytes);
+    }
+    return { canceled: false, assets: [{ name, uri: `file://${encodeURI(copies.at(-1)!)}`, lastModified: 0 }] };
+  });
+}
+
+const sharedPath = () => fileURLToPath(jest.mocked(shareAsync).mock.lastCall![0]);
+const press = async (testID: string) => fireEvent.press(await screen.findByTestId(testID));
+
+test('a phone refuses a cut-short backup, restores a whole one, and shares the same register again', async () => {
+  const source = await busyDevice();
+  const { bytes } = await backupOf(source);
+  await launchAppIn('single');
+  await press('nav-settings');
+  await press('settings-backup');
+
+  willPick('plant.exbackup', bytes.subarray(0, -5));
+  await press('choose-backup');
+  await screen.findByText(/cut short/);
+  expect(Object.keys(storedData()).filter((name) => name.startsWith('document/photos'))).toEqual([]);
+
+  willPick('plant.exbackup', bytes);
+  await press('choose-backup');
+  await press('restore-backup');
+  await screen.findByText('Backup restored');
+
+  await press('save-backup');
+  await screen.findByText('Backup file made');
+  const shared = readFileSync(sharedPath(), 'utf8');
+  for (const { payload } of await allRecords(source.register)) expect(shared).toContain(JSON.stringify(payload));
+  for (const photo of source.files.values()) expect(shared).toContain(Buffer.from(photo).toString());
+  for (const secret of device.keychain.values()) expect(shared).not.toContain(secret);
+});
+
+test('files are read in chunks more than once, a failed save is not shared, and the wipe leaves no copy', async () => {
+  const bytes = Buffer.alloc(2_500_000, 'register');
+  willPick('big file.csv', bytes);
+  const file = (await pickFile())!;
+  for (const name of ['first.csv', 'second.csv']) {
+    await saveFile({ name, mimeType: 'text/csv', chunks: file.chunks() });
+    expect(readFileSync(sharedPath()).equals(bytes)).toBe(true);
+  }
+
+  async function* failing() {
+    yield 'half';
+    throw new Error('Stopped');
+  }
+  await expect(saveFile({ name: 'half.csv', mimeType: 'text/csv', chunks: failing() })).rejects.toThrow('Stopped');
+  expect(sharedPath()).toMatch(/second\.csv$/);
+  expect(existsSync(join(dirname(sharedPath()), 'half.csv'))).toBe(false);
+
+  expect(await filesAreWiped()).toBe(false);
+  await wipeFiles();
+  expect([await filesAreWiped(), storedData()]).toEqual([true, {}]);
+});
