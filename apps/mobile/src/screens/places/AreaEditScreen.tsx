@@ -29,6 +29,11 @@ import type { RouteProps } from '../../navigation/routes.types';
 import { showToast } from '../../platform/toast';
 
 const fieldsSchema = areaInputSchema.omit({ siteId: true });
+const ATMOSPHERE = [
+  ['gasGroup', GAS_GROUPS],
+  ['dustGroup', DUST_GROUPS],
+  ['tempClass', TEMP_CLASSES],
+] as const;
 
 function AreaForm({ siteId, area }: { siteId: string; area?: Area }): ReactElement {
   const { t } = useTranslation();
@@ -83,24 +88,15 @@ function AreaForm({ siteId, area }: { siteId: string; area?: Area }): ReactEleme
           {t('places.atmosphereHint')}
         </Text>
         <Columns minWidth={200}>
-          <DropdownField
-            optional
-            label={t('changes.field.gasGroup')}
-            options={plainOptions(GAS_GROUPS)}
-            {...form.field('gasGroup')}
-          />
-          <DropdownField
-            optional
-            label={t('changes.field.dustGroup')}
-            options={plainOptions(DUST_GROUPS)}
-            {...form.field('dustGroup')}
-          />
-          <DropdownField
-            optional
-            label={t('changes.field.tempClass')}
-            options={plainOptions(TEMP_CLASSES)}
-            {...form.field('tempClass')}
-          />
+          {ATMOSPHERE.map(([name, values]) => (
+            <DropdownField
+              key={name}
+              optional
+              label={t(`changes.field.${name}`)}
+              options={plainOptions(values)}
+              {...form.field(name)}
+            />
+          ))}
         </Columns>
       </Card>
     </FormScreen>

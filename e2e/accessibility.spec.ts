@@ -1,0 +1,67 @@
+import type { Page } from '@playwright/test';
+import { auditScreen, expect, finishInspection, shown, startEvaluation, startSingleDevice, tap, test } from './support';
+
+test.use({ viewport: { width: 360, height: 740 }, contextOptions: { reducedMotion: 'reduce' } });
+
+/** Taps its way to a screen, waits for `landmark` on it, and audits it. */
+async function visit(page: Page, taps: string[], landmark: string) {
+  await tap(page, ...taps);
+  await expect(shown(page, landmark).first()).toBeVisible();
+  await auditScreen(page, landmark);
+}
+
+test('Mode Select, the PIN screens and an empty register are accessible', async ({ page }) => {
+  await page.goto('/');
+  await visit(page, [], 'mode-select');
+  await visit(page, ['mode-single', 'create-pin'], 'new-pin-error');
+  await tap(page, 'back-to-mode-select');
+  await startSingleDevice(page);
+  await visit(page, [], 'import-register');
+  await visit(page, ['nav-settings', 'settings-pin'], 'save');
+  await visit(page, ['back', 'settings-backup'], 'backup-screen');
+  await page.goto('/');
+  await visit(page, [], 'unlock');
+});
+
+test('the register and tag screens are accessible', async ({ page }) => {
+  await startEvaluation(page);
+  await visit(page, [], 'site-row');
+  await visit(page, ['site-row'], 'area-row');
+  await visit(page, ['delete-place'], 'confirm-dialog');
+  await visit(page, ['confirm-cancel', 'edit-place'], 'site-edit-screen');
+  await visit(page, ['back', 'add-area', 'save'], 'field-zone-error');
+  await visit(page, ['back', 'area-row'], 'equipment-row-HS-1321');
+  await visit(page, ['filter-zone'], 'option-menu');
+  await page.keyboard.press('Escape');
+  await visit(page, ['equipment-row-HS-1321'], 'edit-history');
+  await visit(page, ['edit-equipment'], 'equipment-edit-screen');
+  await visit(page, ['back', 'link-rfid'], 'uid-field');
+  await visit(page, ['back', 'back', 'back', 'back', 'scan-tag'], 'scan-screen');
+  await shown(page, 'uid-field').fill('E004015000009999');
+  await visit(page, ['uid-submit'], 'assign-tag');
+  await visit(page, ['assign-tag'], 'tag-candidate');
+  await page.goto('/scan/round');
+  await visit(page, [], 'round-area');
+  await visit(page, ['round-area'], 'round-progress');
+});
+
+test('the lot, inspection, fault, report and settings screens are accessible', async ({ page }) => {
+  await startEvaluation(page);
+  await visit(page, ['nav-lots'], 'lot-row');
+  await visit(page, ['lot-row'], 'open-cycle');
+  await visit(page, ['edit-lot'], 'lot-editor');
+  await visit(page, ['back', 'back', 'nav-faults'], 'fault-row');
+  await visit(page, ['fault-row'], 'fault-detail');
+  await visit(page, ['open-equipment', 'inspect', 'check-case-sound-answer-fail'], 'check-case-sound-severity');
+  await finishInspection(page, 'Day shift inspector');
+  await visit(page, [], 'outcome');
+  await page.goto('/settings');
+  await visit(page, [], 'current-mode');
+  await visit(page, ['settings-reports'], 'report-row');
+  await visit(page, ['report-inspections'], 'report-count');
+  await visit(page, ['back', 'settings-import'], 'import-pick');
+  await visit(page, ['back', 'settings-reset'], 'reset-word');
+
+  await page.setViewportSize({ width: 900, height: 740 });
+  await visit(page, ['nav-equipment'], 'equipment-row-HS-1112');
+});
