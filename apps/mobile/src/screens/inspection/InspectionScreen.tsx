@@ -3,6 +3,7 @@ import { formatDay, formatInstant } from '@hei/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Callout, LinkRow, QueryScreen, RowsCard, Screen, SeverityBadge } from '../../components';
+import { dotted } from '../../components/equipment/wording';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import type { RouteProps } from '../../navigation/routes.types';
 import { equipmentName } from './EquipmentLink';
@@ -21,8 +22,11 @@ export function InspectionScreen({ route, navigation }: RouteProps<'Inspection'>
         const { voided } = inspection;
         return (
           <Screen
-            title={t('inspection.record.title', { grade: t(`terms.grade.${inspection.grade}`) })}
-            subtitle={`${equipmentName(equipment)} · ${formatDay(inspection.performedOn)}`}
+            title={t('inspection.record.title', { tagNo: equipmentName(equipment) })}
+            subtitle={dotted(
+              t('inspection.record.grade', { grade: t(`terms.grade.${inspection.grade}`) }),
+              formatDay(inspection.performedOn),
+            )}
             testID="inspection-record"
           >
             {voided && (

@@ -72,7 +72,7 @@ function LotItem({ lot }: { lot: LotSummary }): ReactElement {
       onPress={() => navigation.navigate('Lot', { lotId: lot.id })}
     >
       {cells.lot}
-      <Text style={styles.figures}>
+      <Text variant="caption" style={styles.figures}>
         {dotted(t('lots.members', { count: lot.members }), t('lots.sampleOf', { percent }), interval)}
       </Text>
       {cells.status}

@@ -10,7 +10,7 @@ export const inspection = {
     nameplate: 'Nameplate',
     certificate: 'Certificate',
     grade: 'Grade',
-    gradeDue: 'A {{grade}} inspection is the next that is due.',
+    gradeDue: 'The grade that is due is {{grade}}.',
     lowerTitle: 'This will not count',
     lower:
       'A {{due}} inspection is due. A {{grade}} one is saved and raises its faults, but it does not move the due date.',
@@ -55,7 +55,8 @@ export const inspection = {
     done: 'Done',
   },
   record: {
-    title: '{{grade}} inspection',
+    title: 'Inspection of {{tagNo}}',
+    grade: '{{grade}} grade',
     result: 'Result',
     performed: 'Performed',
     found: 'Identified by',

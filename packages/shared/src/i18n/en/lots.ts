@@ -78,7 +78,7 @@ export const lots = {
     import: 'Import a register',
     show: 'Equipment to show',
     wholeSite: 'Whole site',
-    chosen: 'Only those chosen',
+    chosen: 'Chosen only',
     locked: 'The members cannot change while a cycle is open. A new percentage applies from the next cycle.',
     blocked: 'This cannot be saved',
     chosenMembers_zero: 'No members yet.',

@@ -1,8 +1,10 @@
 import type { EquipmentDetail } from '@hei/register';
+import { assessSuitability } from '@hei/shared';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Callout, Card, DueBadge, Row, Stack, Text } from '../../../components';
 import { conceptCodes, dotted, zoneName } from '../../../components/equipment/wording';
+import { SuitabilityCallout } from '../../equipment/SuitabilityCallout';
 
 const listed = (parts: (string | undefined)[], separator: string): string => parts.filter(Boolean).join(separator);
 
@@ -39,6 +41,9 @@ export const ItemCard = memo(function ItemCard({ detail }: { detail: EquipmentDe
         {lot && <Badge icon="layers-outline" label={lot.name} />}
       </Row>
       {!due && <Callout tone="warning" message={t('inspection.form.notInService')} />}
+      {assessSuitability(equipment, area).status === 'unsuitable' && (
+        <SuitabilityCallout item={equipment} area={area} testID="unsuitable" />
+      )}
       {isPick && <Callout message={t('inspection.form.pick')} />}
       {openFaults.length > 0 && (
         <Callout

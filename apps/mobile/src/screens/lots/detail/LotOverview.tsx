@@ -1,12 +1,13 @@
 import { deleteLot, type LotDetail } from '@hei/register';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Callout, Card, ProblemsCallout, RowsCard, Screen, Text, Tiles } from '../../../components';
-import { dotted } from '../../../components/equipment/wording';
+import { StyleSheet } from 'react-native';
+import { Button, Callout, Card, ProblemsCallout, Row, RowsCard, Screen, Text, Tiles } from '../../../components';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCommand } from '../../../hooks/useCommand';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { showToast } from '../../../platform/toast';
+import { SPACE } from '../../../theme';
 import { Expandable } from './Expandable';
 import { ItemRows } from './ItemRows';
 import { NextCycleCard } from './NextCycleCard';
@@ -39,14 +40,7 @@ export function LotOverview({ detail }: { detail: LotDetail }): ReactElement {
   }
 
   return (
-    <Screen
-      title={lot.name}
-      subtitle={dotted(detail.siteName, t('lots.detail.interval', { count: lot.intervalMonths }))}
-      actions={
-        <Button variant="plain" icon="create-outline" label={t('common.edit')} testID="edit-lot" onPress={edit} />
-      }
-      testID="lot-detail"
-    >
+    <Screen title={lot.name} subtitle={detail.siteName} testID="lot-detail">
       <Tiles
         tiles={[
           {
@@ -63,6 +57,10 @@ export function LotOverview({ detail }: { detail: LotDetail }): ReactElement {
           },
         ]}
       />
+      <Row style={styles.settings}>
+        <Text tone="secondary">{t('lots.detail.interval', { count: lot.intervalMonths })}</Text>
+        <Button variant="plain" icon="create-outline" label={t('common.edit')} testID="edit-lot" onPress={edit} />
+      </Row>
       <ProblemsCallout title={t('lots.detail.ineligible')} problems={detail.eligibility} />
       {detail.isHeld && <Callout tone="warning" title={t('lots.detail.heldTitle')} message={t('lots.detail.held')} />}
       {open ? (
@@ -107,3 +105,5 @@ export function LotOverview({ detail }: { detail: LotDetail }): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ settings: { justifyContent: 'space-between', marginVertical: -SPACE.sm } });

@@ -7,7 +7,7 @@ import type { Form } from '../../../hooks/useForm';
 import type { LotValues } from './useLotForm';
 
 const LABELLED_FIELDS = ['name', 'siteId', 'samplePercent', 'intervalMonths'] as const;
-const MOST_OF_WINDOW = 0.25;
+const MOST_OF_WINDOW = 0.22;
 
 /** The fields have usually scrolled out of view, so a problem here names its own. */
 function labelled(problem: Problem): Problem {
@@ -47,7 +47,7 @@ export function LotEditorFooter({
           <ProblemsCallout title={title} problems={problems} />
         </ScrollView>
       )}
-      {review && (
+      {review && problems.length === 0 && (
         <Text variant="label" tone="secondary" testID="lot-summary">
           {summaryOf(review, form.values.samplePercent)}
         </Text>
