@@ -1,22 +1,13 @@
-import { expect, jest, test } from '@jest/globals';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { expect, test } from '@jest/globals';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createSite } from '@hei/register';
+import { stayAway } from '../testing/app-state';
 import { device, storedData } from '../testing/device';
 import { launchApp, launchAppIn, unlock } from '../testing/launch-app';
 import { PIN } from '../testing/launch-machine';
 
 const press = async (testId) => fireEvent.press(await screen.findByTestId(testId));
 const type = async (testId, text) => fireEvent.changeText(await screen.findByTestId(testId), text);
-
-function stayAway(minutes) {
-  const listeners = jest.mocked(AppState.addEventListener).mock.calls.filter(([event]) => event === 'change');
-  const announce = (state) => act(() => listeners.forEach(([, listener]) => listener(state)));
-  announce('background');
-  const now = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + minutes * 60_000);
-  announce('active');
-  now.mockRestore();
-}
 
 test('a PIN is created, asked for after time away and at launch, and changed', async () => {
   await launchApp();

@@ -5,6 +5,7 @@ import { QueryScreen } from '../../components';
 import { SKIP, useRegisterQuery } from '../../hooks/useRegisterQuery';
 import type { RouteProps } from '../../navigation/routes.types';
 import { EquipmentListView } from '../equipment/EquipmentListView';
+import { TaggingRoundLink } from '../scan/TaggingRoundLink';
 import { AreaBadges } from './AreaBadges';
 import { PlaceCard } from './PlaceCard';
 
@@ -22,13 +23,16 @@ export function AreaScreen({ navigation, route }: RouteProps<'Area'>): ReactElem
           testID="area-screen"
           scope={{ areaId, siteId: area.siteId }}
           header={
-            <PlaceCard
-              kind="Area"
-              place={area}
-              onEdit={() => navigation.navigate('AreaEdit', { siteId: area.siteId, areaId })}
-            >
-              <AreaBadges area={area} />
-            </PlaceCard>
+            <>
+              <PlaceCard
+                kind="Area"
+                place={area}
+                onEdit={() => navigation.navigate('AreaEdit', { siteId: area.siteId, areaId })}
+              >
+                <AreaBadges area={area} />
+              </PlaceCard>
+              <TaggingRoundLink areaId={areaId} />
+            </>
           }
         />
       )}

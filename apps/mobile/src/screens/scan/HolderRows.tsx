@@ -1,11 +1,11 @@
 import type { EquipmentSummary } from '@hei/register';
 import type { ReactElement } from 'react';
-import { DueBadge, LinkRow, RowsCard } from '../../components';
+import { dotted, DueBadge, LinkRow, RowsCard } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 
 /** Tag numbers repeat between sites, so an item is always shown with its place. */
 export function describeItem({ equipment, siteName, area }: EquipmentSummary): string {
-  return [equipment.description, siteName, area?.name].filter(Boolean).join(' · ');
+  return dotted(equipment.description, siteName, area?.name);
 }
 
 /** Links to the equipment that holds a tag. */

@@ -2,7 +2,7 @@ import { getEquipmentDetail } from '@hei/register';
 import type { Equipment } from '@hei/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryScreen, Screen } from '../../components';
+import { dotted, QueryScreen, Screen } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import type { RouteProps } from '../../navigation/routes.types';
@@ -27,7 +27,7 @@ function LinkTag({ equipment: { id, tagNo, description, rfidUid } }: { equipment
   return (
     <Screen
       title={t(rfidUid ? 'scan.card.replace' : 'scan.card.link')}
-      subtitle={[tagNo, description].filter(Boolean).join(' · ')}
+      subtitle={dotted(tagNo, description)}
       scrollRef={reader.scrollRef}
     >
       <ReaderPanel reader={reader} submitLabel={t('scan.entry.link')}>

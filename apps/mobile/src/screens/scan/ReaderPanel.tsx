@@ -1,7 +1,7 @@
 import { formatUid } from '@hei/shared';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Callout } from '../../components';
+import { Button, Callout, dotted } from '../../components';
 import { useMode } from '../../hooks/useMode';
 import { ReaderStatus } from './ReaderStatus';
 import { SampleTags } from './SampleTags';
@@ -16,7 +16,7 @@ function OrderQuestion({ reader: { candidates, machine } }: { reader: TagReader 
         <Button
           key={uid}
           variant="outlined"
-          label={[formatUid(uid), ...holders.map(({ equipment }) => equipment.tagNo)].join(' · ')}
+          label={dotted(formatUid(uid), ...holders.map(({ equipment }) => equipment.tagNo))}
           onPress={() => machine.accept({ readings: [uid], isScan })}
         />
       ))}

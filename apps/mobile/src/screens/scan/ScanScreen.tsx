@@ -1,11 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, LinkRow, RowsCard, Screen } from '../../components';
+import { Button, Screen } from '../../components';
 import type { RouteProps } from '../../navigation/routes.types';
 import { haptic } from '../../platform/haptics';
 import { ReaderPanel } from './ReaderPanel';
 import { ScanResult } from './ScanResult';
+import { TaggingRoundLink } from './TaggingRoundLink';
 import { useTagReader, type FoundTag } from './useTagReader';
 
 export function ScanScreen({ navigation }: RouteProps<'Scan'>): ReactElement {
@@ -41,15 +42,7 @@ export function ScanScreen({ navigation }: RouteProps<'Scan'>): ReactElement {
       <ReaderPanel reader={reader} submitLabel={t('scan.entry.lookUp')}>
         {unopened && <ScanResult tag={unopened} />}
       </ReaderPanel>
-      <RowsCard>
-        <LinkRow
-          icon="pricetags"
-          title={t('scan.round.title')}
-          subtitle={t('scan.round.hint')}
-          testID="open-tagging-round"
-          onPress={() => navigation.navigate('TaggingRound')}
-        />
-      </RowsCard>
+      <TaggingRoundLink />
     </Screen>
   );
 }

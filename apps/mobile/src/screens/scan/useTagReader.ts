@@ -4,7 +4,8 @@ import { useEffect, useLayoutEffect, useRef, useState, useSyncExternalStore, typ
 import { useTranslation } from 'react-i18next';
 import { AppState, type ScrollView } from 'react-native';
 import { useConfirm } from '../../hooks/useConfirm';
-import { useMode, useStopBeforeWipe } from '../../hooks/useMode';
+import { useCovered } from '../../hooks/useCovered';
+import { useStopBeforeWipe } from '../../hooks/useMode';
 import { useRegister } from '../../hooks/useRegister';
 import { nfc } from '../../platform/nfc';
 import { ScanMachine, type ReaderPhase, type TagRead } from './scan-machine';
@@ -47,7 +48,7 @@ function useIsInBackground(): boolean {
 function useReaderLifetime(machine: ScanMachine): void {
   const isFocused = useIsFocused();
   const isInBackground = useIsInBackground();
-  const { covered } = useMode();
+  const covered = useCovered();
   useEffect(() => machine.setForeground(!isInBackground && !covered), [machine, isInBackground, covered]);
   useEffect(() => {
     machine.setFocused(isFocused);

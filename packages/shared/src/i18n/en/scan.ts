@@ -20,7 +20,10 @@ export const scan = {
     cancelled: { title: 'Scan cancelled', message: 'Scan again when you are at the tag.' },
     'timed-out': { title: 'No tag was found in time', message: 'Scan again, with the top of the phone on the tag.' },
     busy: { title: 'The reader is busy', message: 'Wait a few seconds, then scan again.' },
-    'tag-lost': { title: 'The tag moved away too soon', message: 'Scan again, and hold still until the phone vibrates.' },
+    'tag-lost': {
+      title: 'The tag moved away too soon',
+      message: 'Scan again, and hold still until the phone vibrates.',
+    },
     'wrong-tag': {
       title: 'Wrong kind of tag',
       message: 'Only ISO 15693 tags are read. Move cards and passes away from the phone, then scan again.',
@@ -37,7 +40,8 @@ export const scan = {
     lookUp: 'Look up',
     link: 'Link tag',
     invalid: 'A tag UID is 16 characters, 0–9 and A–F, with E0 at one end.',
-    invalidRead: 'The reader sent “{{text}}”, which is not an ISO 15693 UID. Set it to send hexadecimal, or try another tag.',
+    invalidRead:
+      'The reader sent “{{text}}”, which is not an ISO 15693 UID. Set it to send hexadecimal, or try another tag.',
   },
   order: {
     title: 'Which UID is printed on the tag?',
@@ -58,7 +62,8 @@ export const scan = {
     },
     duplicate: {
       title: 'This tag is on more than one item',
-      message: 'It was linked on different devices before they synchronised. Unlink it from the item that it is not fitted to.',
+      message:
+        'It was linked on different devices before they synchronised. Unlink it from the item that it is not fitted to.',
     },
     assign: 'Assign to equipment',
     create: 'New equipment',
@@ -98,7 +103,7 @@ export const scan = {
   },
   round: {
     title: 'Tagging round',
-    hint: 'Fit tags to a whole area, one scan each',
+    hint: 'Fit tags, one scan each',
     chooseArea: 'Choose an area',
     untagged: '{{count}} untagged',
     nothingToTag: 'Nothing needs a tag',
