@@ -2,9 +2,9 @@ import { byId, type Area } from '@hei/shared';
 import { JSON_LIST, selectCount } from '../database/sql';
 import type { Register } from '../register';
 import type { ScheduleRow } from '../schedule/schedule-rows';
-import { findRecords, requireRecord } from '../store/read-records';
+import { requireRecord } from '../store/read-records';
+import { listAreaChoices } from './choices';
 import { summarise, type EquipmentSummary } from './equipment-list';
-import { byName } from './overview';
 
 export interface AreaToTag {
   id: string;
@@ -26,31 +26,17 @@ const IN_SERVICE = 'dueOn IS NOT NULL';
 const UNTAGGED = `${IN_SERVICE} AND rfidUid IS NULL`;
 
 /** The areas that still hold untagged equipment, by site and name. */
-export function listAreasToTag(register: Register): Promise<AreaToTag[]> {
-  return register.read(async ({ db }) => {
-    const counts = byId(
-      await db.query<{ id: string; untagged: number }>(
+export async function listAreasToTag(register: Register): Promise<AreaToTag[]> {
+  const counts = byId(
+    await register.read(({ db }) =>
+      db.query<{ id: string; untagged: number }>(
         `SELECT areaId AS id, count(*) AS untagged FROM schedule WHERE ${UNTAGGED} GROUP BY areaId`,
       ),
-    );
-    const areas = await findRecords(db, 'area', 'id', counts.keys());
-    const sites = byId(
-      await findRecords(
-        db,
-        'site',
-        'id',
-        areas.map((area) => area.siteId),
-      ),
-    );
-    return areas
-      .map(({ id, name, siteId }) => ({
-        id,
-        name,
-        siteName: sites.get(siteId)?.name ?? '',
-        untagged: counts.get(id)?.untagged ?? 0,
-      }))
-      .sort((a, b) => byName({ name: a.siteName }, { name: b.siteName }) || byName(a, b));
-  });
+    ),
+  );
+  return (await listAreaChoices(register))
+    .map(({ id, name, siteName }) => ({ id, name, siteName, untagged: counts.get(id)?.untagged ?? 0 }))
+    .filter(({ untagged }) => untagged > 0);
 }
 
 export function getTaggingRound(

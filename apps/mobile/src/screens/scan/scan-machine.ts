@@ -10,7 +10,7 @@ export interface TagRead {
   isScan: boolean;
 }
 
-export interface ScanHost {
+interface ScanHost {
   prompt(): string;
   /** Nothing else is read until this settles. It reports its own errors. */
   onRead(read: TagRead): Promise<void>;
