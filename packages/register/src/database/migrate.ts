@@ -14,9 +14,10 @@ export async function migrate(db: Database): Promise<void> {
   if (applied > MIGRATIONS.length)
     throw new Refusal([{ code: 'newer-database', message: t('refusals.newerDatabase') }]);
 
+  // Large pages, because a browser pays for each one that it writes.
   // FULL, because a power cut must not take a submitted inspection. Browsers have no WAL and ignore the request.
   await db.exec(
-    'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA cache_size = -65536; PRAGMA temp_store = MEMORY',
+    'PRAGMA page_size = 32768; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA cache_size = -65536; PRAGMA temp_store = MEMORY',
   );
   for (const [index, migration] of MIGRATIONS.entries()) {
     if (index >= applied) await inTransaction(db, () => db.exec(`${migration}; PRAGMA user_version = ${index + 1}`));

@@ -45,7 +45,8 @@ export const reset = {
   erase: 'Erase the app’s data',
   erases: {
     evaluation: 'The sample register, any photos and the app’s settings are erased. You return to Mode Select.',
-    single: 'The register with all its history and photos, your PIN and the app’s settings are erased. You return to Mode Select.',
+    single:
+      'The register with all its history and photos, your PIN and the app’s settings are erased. You return to Mode Select.',
     sync: 'This device’s copy of the register, its photos and the app’s settings are erased, and you are signed out. You return to Mode Select.',
   },
   typeWord: 'Type {{word}} to confirm',
