@@ -42,7 +42,10 @@ export async function runCommand(context: ServerContext, command: PeopleCommand)
     return await runPeopleCommand(context.database, command);
   } catch (error) {
     if (!(error instanceof FolderInUse && existsSync(addressFile(context)))) throw error;
-    const response = await fetch(readFileSync(addressFile(context), 'utf8'), { method: 'POST', body: JSON.stringify(command) });
+    const response = await fetch(readFileSync(addressFile(context), 'utf8'), {
+      method: 'POST',
+      body: JSON.stringify(command),
+    });
     if (!response.ok) throw new Error(await response.text(), { cause: error });
     return await response.text();
   } finally {

@@ -24,7 +24,7 @@ export function beginStay(store: SecretStore): Stay {
     if (ended) throw new Refusal([{ code: 'closed', message: t('refusals.closed') }]);
   }
 
-  async function use<Result>(work: () => Promise<Result>): Promise<Result> {
+  async function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
     assertCurrent();
     const result = writes.then(work);
     writes = result.catch(() => undefined);
@@ -33,9 +33,9 @@ export function beginStay(store: SecretStore): Stay {
 
   return {
     secrets: {
-      get: (name) => use(() => store.get(name)),
-      set: (name, value) => use(() => store.set(name, value)),
-      remove: (name) => use(() => store.remove(name)),
+      get: (name) => inTurn(() => store.get(name)),
+      set: (name, value) => inTurn(() => store.set(name, value)),
+      remove: (name) => inTurn(() => store.remove(name)),
     },
     assertCurrent,
     beforeWipe(stop) {

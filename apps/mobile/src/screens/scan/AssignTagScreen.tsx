@@ -26,15 +26,31 @@ export function AssignTagScreen({ navigation, route }: RouteProps<'AssignTag'>):
   }
 
   return (
-    <Screen title={t('scan.result.assign')} subtitle={t('scan.uid', { uid: formatUid(uid) })} scroll={false} width="reading">
+    <Screen
+      title={t('scan.result.assign')}
+      subtitle={t('scan.uid', { uid: formatUid(uid) })}
+      scroll={false}
+      width="reading"
+    >
       <LinkRefusal problems={problems} />
-      <SearchField label={t('scan.assign.search')} value={search} onChange={setSearch} autoFocus={isWide} testID="assign-search" />
+      <SearchField
+        label={t('scan.assign.search')}
+        value={search}
+        onChange={setSearch}
+        autoFocus={isWide}
+        testID="assign-search"
+      />
       <PagedList
         query={query}
         keyOf={({ equipment }) => equipment.id}
         renderItem={(item) => (
           <RowsCard>
-            <LinkRow title={item.equipment.tagNo} subtitle={describeItem(item)} testID="tag-candidate" onPress={() => assign(item.equipment)}>
+            <LinkRow
+              title={item.equipment.tagNo}
+              subtitle={describeItem(item)}
+              testID="tag-candidate"
+              onPress={() => assign(item.equipment)}
+            >
               {item.equipment.rfidUid ? (
                 <Badge icon="pricetag" label={t('scan.assign.tagged')} />
               ) : (
@@ -44,8 +60,16 @@ export function AssignTagScreen({ navigation, route }: RouteProps<'AssignTag'>):
           </RowsCard>
         )}
         empty={
-          <EmptyState icon="search" title={t(search ? 'scan.assign.noMatch' : 'scan.assign.empty')} message={t('scan.assign.emptyHint')}>
-            <Button icon="add" label={t('scan.result.create')} onPress={() => navigation.replace('EquipmentEdit', { rfidUid: uid })} />
+          <EmptyState
+            icon="search"
+            title={t(search ? 'scan.assign.noMatch' : 'scan.assign.empty')}
+            message={t('scan.assign.emptyHint')}
+          >
+            <Button
+              icon="add"
+              label={t('scan.result.create')}
+              onPress={() => navigation.replace('EquipmentEdit', { rfidUid: uid })}
+            />
           </EmptyState>
         }
       />

@@ -37,7 +37,11 @@ export function RfidCard({ equipment: { id, tagNo, rfidUid } }: { equipment: Equ
       </Text>
       {otherHolders.length > 0 && (
         <>
-          <Callout tone="warning" title={t('scan.result.duplicate.title')} message={t('scan.result.duplicate.message')} />
+          <Callout
+            tone="warning"
+            title={t('scan.result.duplicate.title')}
+            message={t('scan.result.duplicate.message')}
+          />
           <HolderRows holders={otherHolders} />
         </>
       )}
@@ -50,7 +54,13 @@ export function RfidCard({ equipment: { id, tagNo, rfidUid } }: { equipment: Equ
           onPress={() => navigation.navigate('LinkTag', { equipmentId: id })}
         />
         {rfidUid && (
-          <Button variant="plain" tone="fail" label={t('scan.card.unlink')} testID="unlink-rfid" onPress={() => unlink(rfidUid)} />
+          <Button
+            variant="plain"
+            tone="fail"
+            label={t('scan.card.unlink')}
+            testID="unlink-rfid"
+            onPress={() => unlink(rfidUid)}
+          />
         )}
       </Row>
     </Card>

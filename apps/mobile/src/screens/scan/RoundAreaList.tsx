@@ -16,13 +16,22 @@ export function RoundAreaList(): ReactElement {
         keyOf={({ id }) => id}
         renderItem={({ id, name, siteName, untagged }) => (
           <RowsCard>
-            <LinkRow title={name} subtitle={siteName} testID="round-area" onPress={() => navigation.replace('TaggingRound', { areaId: id })}>
+            <LinkRow
+              title={name}
+              subtitle={siteName}
+              testID="round-area"
+              onPress={() => navigation.replace('TaggingRound', { areaId: id })}
+            >
               <Badge tone="primary" label={t('scan.round.untagged', { count: untagged })} />
             </LinkRow>
           </RowsCard>
         )}
         empty={
-          <EmptyState icon="pricetags-outline" title={t('scan.round.nothingToTag')} message={t('scan.round.nothingToTagHint')}>
+          <EmptyState
+            icon="pricetags-outline"
+            title={t('scan.round.nothingToTag')}
+            message={t('scan.round.nothingToTagHint')}
+          >
             <Button variant="outlined" label={t('common.back')} onPress={navigation.goBack} />
           </EmptyState>
         }

@@ -2,7 +2,18 @@ import { getTaggingRound, type TaggingRound } from '@hei/register';
 import type { Equipment } from '@hei/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Callout, Card, Columns, EmptyState, ProgressBar, QueryScreen, Screen, Stack, Text } from '../../components';
+import {
+  Button,
+  Callout,
+  Card,
+  Columns,
+  EmptyState,
+  ProgressBar,
+  QueryScreen,
+  Screen,
+  Stack,
+  Text,
+} from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSteadyQuery } from '../../hooks/useRegisterQuery';
 import type { RouteProps } from '../../navigation/routes.types';
@@ -80,7 +91,13 @@ function NextItem({ round, steps, equipment }: Props & { equipment: Equipment })
       footer={
         <Columns minWidth={120}>
           <UndoButton steps={steps} onUndone={startAfresh} />
-          <Button variant="outlined" icon="play-skip-forward" label={t('scan.round.skip')} testID="round-skip" onPress={skip} />
+          <Button
+            variant="outlined"
+            icon="play-skip-forward"
+            label={t('scan.round.skip')}
+            testID="round-skip"
+            onPress={skip}
+          />
         </Columns>
       }
     >
@@ -116,7 +133,11 @@ function Finished({ round, steps }: Props): ReactElement {
         title={count > 0 ? t('scan.round.leftOver', { count }) : t('scan.round.complete')}
       >
         {count > 0 && <Button label={t('scan.round.revisit', { count })} onPress={steps.revisitSkipped} />}
-        <Button variant="outlined" label={t('scan.round.otherArea')} onPress={() => navigation.replace('TaggingRound')} />
+        <Button
+          variant="outlined"
+          label={t('scan.round.otherArea')}
+          onPress={() => navigation.replace('TaggingRound')}
+        />
       </EmptyState>
     </Screen>
   );
@@ -129,7 +150,11 @@ function Round({ areaId }: { areaId: string }): ReactElement {
   return (
     <QueryScreen title={t('scan.round.title')} query={query}>
       {(round) =>
-        round.next ? <NextItem round={round} steps={steps} equipment={round.next.equipment} /> : <Finished round={round} steps={steps} />
+        round.next ? (
+          <NextItem round={round} steps={steps} equipment={round.next.equipment} />
+        ) : (
+          <Finished round={round} steps={steps} />
+        )
       }
     </QueryScreen>
   );
