@@ -65,6 +65,10 @@ export async function auditScreen(page: Page, name: string): Promise<void> {
 
   // This is what a browser's text size setting changes.
   const largeText = await page.addStyleTag({ content: 'html { font-size: 150% }' });
-  expect.soft(await cutOffText(page), `${name}, text at 150%`).toEqual([]);
+  // A list takes a moment to fit its rows to a side bar that grew with the text.
+  await expect
+    .configure({ soft: true })
+    .poll(() => cutOffText(page), `${name}, text at 150%`)
+    .toEqual([]);
   await largeText.evaluate((style) => (style as Element).remove());
 }
