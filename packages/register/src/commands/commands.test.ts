@@ -178,6 +178,21 @@ describe('lots', () => {
     expect((await api.getLotDetail(register, lotId)).strandedPicks).toBe(1);
   });
 
+  it('stop picking an item that has left, when a void reopens their cycle', async () => {
+    await api.updateEquipment(register, first, { enteredDetailedAt: '2026-06-01' });
+    const oldLotId = await addLot(register, plant, 100);
+    const made = [];
+    for (const pick of await api.generateSample(register, oldLotId))
+      made.push([pick, await inspect(register, pick, 'close')]);
+    const newLotId = await addLot(register, plant, 100);
+    for (const [, id] of made) await api.voidInspection(register, id, 'Wrong items');
+    expect((await listedDue(register, first)).nextDueAt).toBe('2028-06-01');
+
+    await api.generateSample(register, newLotId);
+    const failed = await inspect(register, first, 'close', 'low');
+    expect((await api.getInspectionDetail(register, failed)).sample.lotId).toBe(newLotId);
+  });
+
   it('list who needs a Detailed regardless, and who has long been unseen', async () => {
     await api.updateEquipment(register, first, { enteredDetailedAt: '2022-01-06' });
     const detail = await api.getLotDetail(register, await addLot(register, plant));

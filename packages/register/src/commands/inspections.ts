@@ -33,7 +33,7 @@ async function planInspection(tx: Transaction, input: InspectionInput): Promise<
 
   const facts = await loadItemFacts(tx.db, equipment);
   const schedule = computeSchedule(facts);
-  const openRound = facts.rounds.find((round) => isOpenPick(round, equipmentId));
+  const openRound = facts.rounds.find((round) => isOpenPick(round, equipmentId, facts.lot?.id));
   const performedAt = instantAfter(tx.now, [
     ...facts.inspections.map((earlier) => earlier.performedAt),
     ...facts.rounds.map((round) => round.lastEventAt),

@@ -73,7 +73,7 @@ export function getEquipmentDetail(register: Register, id: string): Promise<Equi
       lot,
       schedule,
       due: isScheduled ? { ...dueAsOf(schedule, today), explanation: explainDue(schedule, today) } : undefined,
-      isPick: rounds.some((round) => isOpenPick(round, id)),
+      isPick: rounds.some((round) => isOpenPick(round, id, lot?.id)),
       isDetailedLocked: facts.inspections.some(({ grade, voided }) => grade === 'detailed' && !voided),
       inspections: [...facts.inspections].sort(byTimePerformed).reverse(),
       covers: rounds

@@ -63,6 +63,7 @@ export function standingRecalls(
   );
 }
 
-export function isOpenPick(round: Round, itemId: string): boolean {
-  return round.status === 'open' && round.picks.has(itemId);
+/** Voiding an inspection can reopen a cycle of a lot that the item has since left. */
+export function isOpenPick(round: Round, itemId: string, lotId: string | undefined): boolean {
+  return round.status === 'open' && round.lotId === lotId && round.picks.has(itemId);
 }

@@ -117,7 +117,7 @@ export function computeSchedule(facts: ScheduleFacts): Schedule {
   }
 
   for (const round of rounds) {
-    if (!isOpenPick(round, equipment.id) || round.done.has(equipment.id)) continue;
+    if (!isOpenPick(round, equipment.id, lot?.id) || round.done.has(equipment.id)) continue;
     deadlines.push({
       dueOn: addDays(round.openedOn, DAYS_TO_INSPECT_A_PICK),
       reason: { kind: 'pick', since: round.openedOn },
