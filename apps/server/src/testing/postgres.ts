@@ -41,8 +41,8 @@ async function freePort(): Promise<number> {
   return port;
 }
 
-/** A throwaway PostgreSQL on loopback. */
-export async function startPostgres(): Promise<Postgres> {
+/** A throwaway PostgreSQL on loopback. Only a benchmark needs it to wait for the disk. */
+export async function startPostgres({ fsync = false } = {}): Promise<Postgres> {
   if (!BIN) throw new Error(`PostgreSQL is not installed. To run this suite: ${postgresMissing}`);
   const folder = mkdtempSync(join(tmpdir(), 'hei-postgres-'));
   // PostgreSQL refuses to run as root.
@@ -55,7 +55,7 @@ export async function startPostgres(): Promise<Postgres> {
 
   await run('initdb', '--no-sync', '--auth=trust', '--username=postgres', '--encoding=UTF8', '--locale=C');
   const port = await freePort();
-  const options = `-p ${port} -h 127.0.0.1 -k '' -c fsync=off`;
+  const options = `-p ${port} -h 127.0.0.1 -k '' -c fsync=${fsync}`;
   const start = (): Promise<void> => run('pg_ctl', 'start', '--wait', '--log=log', '-o', options);
   const stop = (): Promise<void> => run('pg_ctl', 'stop', '--wait', '--mode=immediate');
   await start();
