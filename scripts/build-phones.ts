@@ -1,5 +1,6 @@
 import { join } from 'node:path';
-import { expoExport, ROOT } from './expo-export';
+import { expoExport } from './expo-export';
+import { ROOT } from './root';
 
 // Needs no phone SDK, and catches an import that only the web accepts. Hermes has no compiler for Arm Linux.
 const output = join(ROOT, 'dist/phones');

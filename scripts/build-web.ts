@@ -2,16 +2,20 @@ import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { globSync } from 'tinyglobby';
-import { expoExport, ROOT } from './expo-export';
+import { expoExport } from './expo-export';
+import { ROOT } from './root';
 
 const OUTPUT = join(ROOT, 'dist/web');
 const STAMP = join(ROOT, 'dist/web.sha256');
 
 function hashSources(): string {
-  const files = globSync(['apps/mobile/**', 'packages/*/src/**', 'scripts/build-*', 'pnpm-lock.yaml'], {
-    cwd: ROOT,
-    ignore: ['**/node_modules/**', '**/*.test.*', '**/*.tsbuildinfo', 'apps/mobile/{android,ios}/**'],
-  });
+  const files = globSync(
+    ['apps/mobile/**', 'packages/*/src/**', 'scripts/build-{web,service-worker}.ts', 'pnpm-lock.yaml'],
+    {
+      cwd: ROOT,
+      ignore: ['**/node_modules/**', '**/*.test.*', '**/*.tsbuildinfo', 'apps/mobile/{android,ios}/**'],
+    },
+  );
   const inlinedSettings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
   const hash = createHash('sha256').update(JSON.stringify(inlinedSettings));
   for (const file of files.sort()) hash.update(file).update(readFileSync(join(ROOT, file)));

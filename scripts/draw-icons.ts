@@ -1,7 +1,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { Resvg } from '@resvg/resvg-js';
-import { ROOT } from './expo-export';
+import { ROOT } from './root';
 
 const BLUE = '#1565C0';
 const AMBER = '#FFC53D';

@@ -1,8 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { createRequire } from 'node:module';
-import { fileURLToPath } from 'node:url';
-
-export const ROOT = fileURLToPath(new URL('..', import.meta.url));
+import { ROOT } from './root';
 
 /** Runs `expo export` without the network, and says whether it succeeded. */
 export function expoExport(...args: string[]): boolean {

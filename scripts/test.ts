@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import which from 'which';
 import { postgresMissing } from '../apps/server/src/testing/postgres';
-import { ROOT } from './expo-export';
+import { ROOT } from './root';
 
 interface Suite {
   name: string;

@@ -1,0 +1,45 @@
+import { copyFileSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { build } from 'esbuild';
+import { globSync } from 'tinyglobby';
+import { ROOT } from './root';
+
+const OUTPUT = join(ROOT, 'dist/server');
+// As deep as apps/server/src, so that main.ts finds dist/web by the same relative path.
+const BIN = join(OUTPUT, 'bin');
+
+// The bundled CommonJS libraries expect `require`.
+const PRELUDE = `#!/usr/bin/env node
+import { createRequire as createBundleRequire } from 'node:module';
+const require = createBundleRequire(import.meta.url);`;
+
+function licencesOf(bundledFiles: string[]): string {
+  const packages = new Set(bundledFiles.flatMap((file) => /^.*node_modules\/(@[^/]+\/)?[^/]+/.exec(file)?.[0] ?? []));
+  const notices = [...packages].sort().map((folder) => {
+    const cwd = join(ROOT, folder);
+    const { name, version, license } = JSON.parse(readFileSync(join(cwd, 'package.json'), 'utf8'));
+    const files = globSync('{licen[cs]e,notice}*', { cwd, absolute: true, caseSensitiveMatch: false });
+    return [`== ${name} ${version} (${license})`, ...files.map((file) => readFileSync(file, 'utf8'))].join('\n\n');
+  });
+  return notices.join('\n\n');
+}
+
+rmSync(OUTPUT, { recursive: true, force: true });
+const { metafile } = await build({
+  absWorkingDir: ROOT,
+  entryPoints: ['apps/server/src/main.ts'],
+  outdir: BIN,
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  banner: { js: PRELUDE },
+  metafile: true,
+  logLevel: 'error',
+});
+
+// The embedded database reads its engine from beside its code.
+const engine = globSync('node_modules/@electric-sql/pglite/dist/*.{wasm,data}', { cwd: ROOT, absolute: true });
+for (const file of engine) copyFileSync(file, join(BIN, basename(file)));
+
+writeFileSync(join(OUTPUT, 'THIRD-PARTY-LICENCES.txt'), licencesOf(Object.keys(metafile.inputs)));
