@@ -51,3 +51,4 @@ export type { BackupJob, BackupProgress, BackupSummary, CheckedBackup } from './
 export * from './backup/check-backup';
 export { getRestoreObstacle, restoreBackup, type RestoredBackup } from './backup/restore-backup';
 export { saveBackup, type SavedBackup } from './backup/save-backup';
+export { undoUnfinishedRestore } from './backup/unfinished-restore';

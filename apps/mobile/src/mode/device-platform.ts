@@ -1,5 +1,5 @@
 import { getRandomValues, randomUUID } from 'expo-crypto';
-import { loadSamplePlant } from '@hei/register';
+import { loadSamplePlant, undoUnfinishedRestore } from '@hei/register';
 import { t } from '@hei/shared';
 import { caches } from '../platform/caches';
 import { databaseFile } from '../platform/database';
@@ -24,6 +24,7 @@ export const devicePlatform: ModePlatform = {
   },
   revokeSignIn: () => readSignIn(secretStore).then(revokeSignIn),
   loadSample: loadSamplePlant,
+  recover: (register) => undoUnfinishedRestore(register, photoStore),
   clock: () => Date.now(),
   newId: randomUUID,
   randomBytes: (count) => getRandomValues(new Uint8Array(count)),

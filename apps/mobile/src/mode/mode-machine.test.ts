@@ -2,6 +2,8 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, test } from '@jest/globals';
 import { createSite, listSites } from '@hei/register';
+import { backupOf, busyDevice, restoreInto } from '@hei/register/testing';
+import { photoStore } from '../platform/photos';
 import { closeConnections, device, storedData } from '../testing/device';
 import { ACCOUNT, launchMachine, PIN, registerOf, setUpMode } from '../testing/launch-machine';
 import { devicePlatform } from './device-platform';
@@ -56,6 +58,19 @@ describe('moves', () => {
     await machine.updateConfig(machine.stay, { paused: true });
     expect((await launchMachine()).state).toMatchObject({ phase: 'open', config: { paused: true } });
   });
+});
+
+test('a launch removes the photos that a killed restore had written', async () => {
+  const { bytes } = await backupOf(await busyDevice());
+  const register = registerOf(await launchIn('single'));
+  await new Promise((kill) => {
+    const write = (hash, jpeg) => photoStore.write(hash, jpeg).then(() => new Promise(() => kill(undefined)));
+    void restoreInto({ register, photos: { ...photoStore, write } }, bytes);
+  });
+  expect(await photoStore.isEmpty()).toBe(false);
+
+  await (await launchMachine()).unlock(PIN);
+  expect(await photoStore.isEmpty()).toBe(true);
 });
 
 describe('a register that cannot be opened is left untouched', () => {

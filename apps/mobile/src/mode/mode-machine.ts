@@ -174,7 +174,10 @@ export class ModeMachine {
   }
 
   private async open(config: AppConfig): Promise<void> {
-    this.enter({ phase: 'open', config, register: await this.connect(config.mode), covered: false });
+    const register = await this.connect(config.mode);
+    // Leftovers must not keep anyone from the register, and the next launch tries again.
+    await this.platform.recover(register).catch(() => undefined);
+    this.enter({ phase: 'open', config, register, covered: false });
   }
 
   /** The order to wipe stands until the last write replaces it, so a set-up cut short leaves nothing behind. */

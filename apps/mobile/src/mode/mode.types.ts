@@ -41,6 +41,8 @@ export interface ModePlatform {
   /** Asks the backend to end this device's sign-in, if it has one. */
   revokeSignIn(): Promise<void>;
   loadSample(register: Register): Promise<unknown>;
+  /** Clears up after work that a kill cut short. */
+  recover(register: Register): Promise<void>;
   clock(): number;
   newId(): string;
   randomBytes(count: number): Uint8Array;

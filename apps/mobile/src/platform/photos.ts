@@ -4,6 +4,7 @@ import type { DevicePhotoStore } from './photos.types';
 // iOS moves the app's folder on an update, so a photo's path is worked out from its hash each time.
 const folder = (): Directory => new Directory(Paths.document, 'photos');
 const fileOf = (hash: string): File => new File(folder(), `${hash}.jpg`);
+const partialOf = (hash: string): File => new File(folder(), `${hash}.part`);
 /** The camera and the image manipulator name these two. A kill while a photo is being taken can leave a file there. */
 const allFolders = (): Directory[] => [
   folder(),
@@ -22,10 +23,14 @@ export const photoStore: DevicePhotoStore = {
   async write(hash, bytes) {
     if (fileOf(hash).exists) return;
     // Named only once it is whole, so a kill or a full disk never leaves half a photo under its hash.
-    const partial = new File(folder(), `${hash}.part`);
+    const partial = partialOf(hash);
     partial.create({ intermediates: true, overwrite: true });
     partial.write(bytes);
     partial.moveSync(fileOf(hash));
+  },
+
+  async remove(hash) {
+    for (const file of [fileOf(hash), partialOf(hash)]) if (file.exists) file.delete();
   },
 
   async displayUri(hash) {

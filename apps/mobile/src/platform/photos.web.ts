@@ -1,4 +1,4 @@
-import { clear, createStore, get, keys, set } from 'idb-keyval';
+import { clear, createStore, del, get, keys, set } from 'idb-keyval';
 import type { DevicePhotoStore } from './photos.types';
 
 const store = createStore('photos', 'photos');
@@ -15,6 +15,8 @@ export const photoStore: DevicePhotoStore = {
   },
 
   write: (hash, bytes) => set(hash, new Blob([bytes as Uint8Array<ArrayBuffer>], { type: 'image/jpeg' }), store),
+
+  remove: (hash) => del(hash, store),
 
   async displayUri(hash) {
     const blob = await blobOf(hash);

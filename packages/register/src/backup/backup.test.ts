@@ -2,9 +2,17 @@ import { cpSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { checkBackup, createSite, getRestoreObstacle, loadSamplePlant, restoreBackup, updateEquipment } from '..';
+import {
+  checkBackup,
+  createSite,
+  getRestoreObstacle,
+  loadSamplePlant,
+  restoreBackup,
+  undoUnfinishedRestore,
+  updateEquipment,
+} from '..';
 import { writeSetting } from '../database/settings';
-import { addPlant, allRecords, openNodeDatabase, openTestRegister } from '../testing';
+import { addPlant, allRecords, createMemoryPhotoStore, openNodeDatabase, openTestRegister } from '../testing';
 import { backupOf, busyDevice, cachesOf, emptyDevice, fileOf, restoreInto } from '../testing/test-backup';
 
 describe('a backup', () => {
@@ -94,26 +102,29 @@ describe('restoring in Single Device mode', () => {
     await expect(restoreInto(target, bytes)).rejects.toThrow('never held records');
   });
 
-  it('leaves no record if it is killed at any frame', async () => {
+  it('leaves no record or photo if it is killed at any frame', async () => {
     const folder = mkdtempSync(join(tmpdir(), 'hei-restore-'));
     onTestFinished(() => rmSync(folder, { recursive: true }));
     mkdirSync(`${folder}/live`);
     const target = await emptyDevice({ database: openNodeDatabase(`${folder}/live/db`) });
     // A cache this small makes SQLite write the open transaction to disk, as a large restore does.
     await target.register.read(({ db }) => db.exec('PRAGMA cache_size = 1'));
-    const kills: string[] = [];
+    const kills = [];
     const onProgress = () => {
-      kills.push(`${folder}/${kills.length}`);
-      cpSync(`${folder}/live`, kills.at(-1)!, { recursive: true });
+      kills.push({ path: `${folder}/${kills.length}`, files: new Map(target.files) });
+      cpSync(`${folder}/live`, kills.at(-1).path, { recursive: true });
     };
     await restoreInto(target, (await backupOf(await busyDevice())).bytes, { onProgress });
 
     expect(kills).toHaveLength(14);
-    for (const kill of kills) {
-      const relaunched = await openTestRegister({ database: openNodeDatabase(`${kill}/db`) });
-      expect(await allRecords(relaunched)).toEqual([]);
+    for (const { path, files } of kills) {
+      const relaunched = await openTestRegister({ database: openNodeDatabase(`${path}/db`) });
+      await undoUnfinishedRestore(relaunched, createMemoryPhotoStore(files));
+      expect([await allRecords(relaunched), files.size]).toEqual([[], 0]);
       await relaunched.close();
     }
+    await undoUnfinishedRestore(target.register, target.photos);
+    expect(target.files.size).toBe(2);
   });
 
   it('keeps no record if a photo cannot be stored, and works at the next try', async () => {

@@ -35,4 +35,5 @@ export interface CheckedBackup {
   summary: BackupSummary;
   /** One for each frame. */
   checksums: number[];
+  photoHashes: string[];
 }

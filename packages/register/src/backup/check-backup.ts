@@ -29,13 +29,14 @@ export async function checkBackup(file: BackupFile, job: BackupJob = {}): Promis
   const counts = Object.fromEntries(ENTITIES.map((entity) => [entity, 0])) as BackupSummary['counts'];
   let about: z.infer<typeof aboutSchema> | undefined;
   let end: z.infer<typeof endSchema> | undefined;
-  let photos = 0;
+  const photoHashes: string[] = [];
   const checksums: number[] = [];
 
   for await (const frame of readFrames(file)) {
     const entity = entityOf(frame);
+    const hash = photoHashOf(frame);
     if (entity) counts[entity] += countLiveRecords(entity, frame);
-    else if (photoHashOf(frame)) photos += 1;
+    else if (hash) photoHashes.push(hash);
     else if (frame.label === FIRST_LABEL) about = parse(aboutSchema, frame);
     else if (frame.label === LAST_LABEL) end = parse(endSchema, frame);
     // Its checksum held, so it was written on purpose. Skipping it would lose data in silence.
@@ -45,5 +46,5 @@ export async function checkBackup(file: BackupFile, job: BackupJob = {}): Promis
   }
 
   if (!about || !end) throw refusal('damaged');
-  return { file, checksums, summary: { ...about, ...end, counts, photos } };
+  return { file, checksums, photoHashes, summary: { ...about, ...end, counts, photos: photoHashes.length } };
 }

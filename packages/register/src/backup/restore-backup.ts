@@ -9,6 +9,7 @@ import { entityOf, jsonOf, photoHashOf } from './frame-contents';
 import { readFrames } from './frames';
 import { mergeRecords, type Merged } from './merge-records';
 import { refusal, report } from './refusals';
+import { writeWithPhotos } from './unfinished-restore';
 
 export interface RestoreOptions extends BackupJob {
   photos: PhotoStore;
@@ -31,17 +32,14 @@ export async function getRestoreObstacle(register: Register): Promise<string | n
   return (await register.read(({ db }) => isOccupied(db, register))) ? refusal('occupied').message : null;
 }
 
-/**
- * One transaction, which commits only once every photo is stored, so a kill leaves the register whole or as it was.
- * Photos that a stopped restore leaves are named by no record, and the next try uses them.
- */
+/** One transaction, which commits only once every photo is stored, so a kill leaves the register whole or as it was. */
 export async function restoreBackup(
   register: Register,
   backup: CheckedBackup,
   options: RestoreOptions,
 ): Promise<RestoredBackup> {
   if (await holdsSampleData(register)) throw refusal('sample');
-  return register.write(async (tx) => {
+  return writeWithPhotos(register, options.photos, backup.photoHashes, async (tx) => {
     if (await isOccupied(tx.db, register)) throw refusal('occupied');
     const result = { restored: 0, known: 0, disputed: 0, missingPhotos: backup.summary.missingPhotos };
     let index = 0;

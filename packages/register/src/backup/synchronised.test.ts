@@ -48,6 +48,12 @@ describe('restoring in Synchronised mode', () => {
     expect(await allRecords(first.register)).toEqual(records);
   });
 
+  it('keeps the photos that the device already had when it is cancelled', async () => {
+    const { source, bytes, first } = await moved();
+    await expect(restoreInto(first, bytes, { signal: AbortSignal.abort() })).rejects.toThrow('Cancelled');
+    expect(first.files).toEqual(source.files);
+  });
+
   it('never replaces a newer record, even from a device that has not pulled it', async () => {
     const source = await busyDevice({ clock });
     const { bytes } = await backupOf(source);
@@ -91,13 +97,21 @@ describe('restoring in Synchronised mode', () => {
     expect(await countToSettle(first.register)).toMatchObject({ conflicts: 1, rejected: 0 });
   });
 
-  it('uploads photos that a lost device had not sent with its inspections', async () => {
+  it('uploads photos that a lost device had not sent with its inspections, also at the second try', async () => {
     const backend = createMemoryBackend(clock);
     const lost = await busyDevice({ keepsChangeLog: true, clock });
     const putPhoto = () => Promise.reject(new Error('Out of signal'));
     await createSyncer({ ...lost, backend: { ...backend, putPhoto } }).syncNow();
     const replacement = await join(backend);
-    await restoreInto(replacement, (await backupOf(lost)).bytes);
+    const { bytes: backup } = await backupOf(lost);
+    const controller = new AbortController();
+    const onProgress = () => replacement.files.size > 0 && controller.abort();
+    await expect(restoreInto(replacement, backup, { onProgress, signal: controller.signal })).rejects.toThrow(
+      'Cancelled',
+    );
+    expect(replacement.files.size).toBe(0);
+
+    await restoreInto(replacement, backup);
     await replacement.sync();
     for (const [hash, bytes] of lost.files) expect(await backend.getPhoto(hash, {})).toEqual(bytes);
   });

@@ -4,4 +4,6 @@ export interface PhotoStore {
   read(hash: string): Promise<Uint8Array | undefined>;
   /** Resolves once the whole file is safely stored. */
   write(hash: string, bytes: Uint8Array): Promise<void>;
+  /** Does nothing if the photo is not there. */
+  remove(hash: string): Promise<void>;
 }

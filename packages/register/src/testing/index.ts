@@ -5,4 +5,4 @@ export * from './test-register';
 export * from './test-device';
 export * from './test-entries';
 export * from './test-plant';
-export { backupOf, busyDevice } from './test-backup';
+export { backupOf, busyDevice, restoreInto } from './test-backup';

@@ -5,5 +5,6 @@ export function createMemoryPhotoStore(files = new Map<string, Uint8Array>()): P
     has: async (hash) => files.has(hash),
     read: async (hash) => files.get(hash),
     write: async (hash, bytes) => void files.set(hash, bytes),
+    remove: async (hash) => void files.delete(hash),
   };
 }
