@@ -11,12 +11,18 @@ interface MarkedConcept {
 }
 
 /** Ex tD A21, Ex iaD 20 and their like, from before dust had EPLs. */
-const OLD_DUST_SYMBOL = /^(t|i[ab]|m[abc]|p)d(?: ?[ab]? ?2([012]))?(?![a-z\d])/i;
-const SYMBOL = /p[xy]b?|pzc?|n[acrl]+|[dimt][abc]|[eoq][bc]|[deimnopqt]/g;
+const OLD_DUST_SYMBOL =
+  /^(t|i[ab]|m[abc]|p|[im](?=d ?2))d(?:(?: IP ?\d[\dX])? ?(?:[ab]? ?2[01] ?\/ ?)?[ab]? ?2([012])(?!\d)|(?![a-z\d]| II[ABC]))/i;
+const SYMBOL = /p[xy]b?|pzc?|n[aclprz]+|[dimt][abc]|[eoq][bc]|[deimnopqt]/g;
 /** These stand alone, or words such as "exit" and "in" would read as concepts. */
 const LONE_SYMBOLS = ['i', 'n', 't'];
-/** Optical, special and non-electrical protection have no checklist here, and do not end the list. */
-const PASSED_OVER = /^(?:[\s,/+&.-]+|(?:op ?(?:is|pr|sh)|s[abc]?|h|and|or)(?![a-z\d]))/i;
+/** Optical, special, trace-heating and non-electrical protection have no checklist here, and do not end the list. */
+const PASSED_OVER = /^(?:[\s,/+&.:–-]+|(?:op ?(?:is|pr|sh)|s[abc]?|[hck]|60079-30(?:-1)?|and|or)(?![a-z\d]))/i;
+/** Special protection run together with another concept, as in "EEx ds". */
+const SPECIAL = /^s(?=[de]$)|(?<=^[de]|i[ab])s$/;
+
+/** From the last digit of a zone's number. */
+export const levelOfZone = (digit: string | undefined): Level => 'abc'.charAt(Number(digit)) as Level;
 
 function levelOf(symbol: string): Level | undefined {
   if (/^(n|pz)/.test(symbol)) return 'c';
@@ -48,19 +54,21 @@ export function readConcepts(text: string): { concepts: MarkedConcept[]; rest: s
     const isSomethingElse =
       concepts.length > 0 &&
       (/^(D[abc]|T[aA]|I)$/.test(word) || (/^d[abc]$/i.test(word) && concepts.every((c) => c.isForDust)));
-    const found = isSomethingElse ? [] : readWord(word.toLowerCase());
+    const found = isSomethingElse ? [] : readWord(word.toLowerCase().replace(SPECIAL, ''));
     if (passed) {
       rest = rest.slice(passed[0].length);
     } else if (oldDust) {
       const symbol = (oldDust[1] as string).toLowerCase();
-      const level = oldDust[2] ? ('abc'[Number(oldDust[2])] as Level) : levelOf(symbol);
+      const level = oldDust[2] ? levelOfZone(oldDust[2]) : levelOf(symbol);
       concepts.push({ concept: symbol[0] as Concept, level, isForDust: true });
       rest = rest.slice(oldDust[0].length);
     } else if (found.length > 0) {
       concepts.push(...found);
       rest = rest.slice(word.length);
     } else {
-      return { concepts, rest };
+      // "Ex i (ia)" names one concept twice, and only once with its level.
+      const hasLevel = (concept: Concept): boolean => concepts.some((c) => c.concept === concept && c.level);
+      return { concepts: concepts.filter(({ concept, level }) => level ?? !hasLevel(concept)), rest };
     }
   }
 }

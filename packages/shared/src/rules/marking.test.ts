@@ -63,6 +63,32 @@ test.each([
   ['Group II Category 2 G', '- Gb? - -'],
   ['de IIB T4', 'de Gb? IIB T4'],
   ['II 2 GD Ex tb IIIC T80°C Db', 't Db IIIC -'],
+  ['IECEx ABC 12.0001X (Ex ec IIB T3 Gc)', 'e Gc IIB T3'],
+  ['Ex eb IIB 180 °C (T3) Gb', 'e Gb IIB T3'],
+  ['Ex (e) II T4', 'e Gb? - T4'],
+  ['EEx (ib) IIB', '- - IIB -'],
+  ['Ex db (cable (blue) Ga) IIA T4', 'd Gb? IIA T4'],
+  ['Ex II 2G de IIA T3', 'de Gb? IIA T3'],
+  ['Ex db IIB T5 Gb, tb IIIB T95°C Db', 'dt Gb IIB T5'],
+  ['Class I, Zone 2, AEx ia IIB T4', 'i Gc? IIB T4'],
+  ['Class I, Zone 0, AEx ib IIB T4', 'i Gb? IIB T4'],
+  ['Ex e II T5, 48 DC', 'e Gb? - T5'],
+  ['EX TC IIIB T90C DC', 't Dc IIIB -'],
+  ['ExtbIIIBT90°CDb', 't Db IIIB -'],
+  ['Ex d 11B T5,4,3', 'd Gb? IIB T3'],
+  ['Ex: d II-A T-3', 'd Gb? IIA T3'],
+  ['Ex nP II T4', 'n Gc? - T4'],
+  ['EEx ds IIB T5', 'd Gb? IIB T5'],
+  ['Ex eb 60079-30-1 mb IIB T3', 'em Gb? IIB T3'],
+  ['Ex tD A21/A22 T95°C', 't Dc? - -'],
+  ['Ex mD 21 T95°C', 'm Db? - -'],
+  ['EEx mbd IIB T4', 'dm Gb? IIB T4'],
+  ['DIP B22 T90°C', 't Dc? - -'],
+  ['Ex i ib IIB T4', 'i Gb? IIB T4'],
+  ['IECEx PTB 12.0001X Ex eb IIB T3', 'e Gb? IIB T3'],
+  ['IECEx IBE 12.0001 Ex ia IIB T3', 'i Ga? IIB T3'],
+  ['Ex N/A', '- - - -'],
+  ['Ex TBD', '- - - -'],
   ['Exempt', '- - - -'],
   ['Exp. proof', '- - - -'],
   ['Explosion proof, Class I Div 1 Groups C, D', '- - - -'],
@@ -76,8 +102,15 @@ test('a plate for gas and dust is read for the zone', () => {
   expect(summary(plate)).toBe('dt Gb IIB T6');
   expect(summary(plate, 1)).toBe('dt Gb IIB T6');
   expect(summary(plate, 22)).toBe('dt Dc IIIC T6');
-  expect(summary('Ex d IIC T6', 21)).toBe('d Gb? IIC T6');
+  expect(summary('Ex ib IIB T4 IIIB T120°C', 21)).toBe('i Db? IIIB T4');
 });
+
+test.each(['Ex d IIC T6', 'Ex d IIC T6 105 dB', 'Ex d IIC T6 DC24V', 'II 2G d IIC T6'])(
+  '%s claims nothing for dust',
+  (plate) => {
+    expect(summary(plate, 21)).toBe('d Gb? IIC T6');
+  },
+);
 
 test('nothing in brackets changes the reading', () => {
   const inside = fc.array(fc.constantFrom('Ex', 'ia', 'Ga', 'IIA', 'T1', 'Dc', '1G', '(1)'), { maxLength: 6 });

@@ -7,7 +7,8 @@ import {
   type TempClass,
   type Zone,
 } from '../types/vocabulary.types';
-import { readConcepts, type Level } from './marking-concepts';
+import { levelOfZone, readConcepts, type Level } from './marking-concepts';
+import { GROUP, tidyMarking } from './marking-text';
 import { atmosphereOf, type Atmosphere } from './suitability';
 
 /** What a nameplate says of the item itself. Whatever it does not say is left out. */
@@ -28,42 +29,17 @@ interface Claims {
   groups: string[];
 }
 
-const BRACKETS = /\[[^[\]]*(\]|$)|\([^()]*(\)|$)/g;
-/** Supply voltages, Chinese standards and "exp. proof", which look like Dc, Gb and Ex p. */
-const LOOKALIKES = /\d ?V ?DC|GB(\/T)? ?\d{4}|\bexp(\.|[ -]proof)/gi;
 const EX = /(?:(?<![a-z])(?:IEC|[AE])?|(?<=\d[GD]{1,2})E?)Ex/i;
-const GROUP = /(I{2,3}) ?([ABC](?:\/[ABC](?![a-z]))*)(?=[^a-z]|$|T ?\d|[GD][abc]|IP)/gi;
-const BARE_GROUP = /II(?= ?T\d)/g;
 const PRINTED_EPL = /(?<![a-z])([GD])([abc])(?=[XU]?(?![a-z]))/gi;
 const CATEGORY = /(?<![\dT.])([123](?: ?\/ ?[123])*) ?(G ?[/,+&-]? ?D(?![a-z])|[GD](?=E?Ex|T ?\d|[^a-z]|$))/gi;
 /** Eurasian markings put the zone first, as in "2ExdIIBT4". */
 const ZONE_PREFIX = /(?<![\da-z])([012])Ex/gi;
-const TEMP_CLASS = /(?<![a-hj-z])T ?([1-6](?: ?(?:\/|-|–|\.{2,}) ?[1-6](?!\d))*)(?!\d| ?[°º])/gi;
+/** North American ones name it, as in "Class I, Zone 2, AEx ia". */
+const NAMED_ZONE = /Zone ?(2?)([012]),? ?A?Ex/gi;
+const TEMP_CLASS = /(?<![a-hj-z])T[ -]?([1-6](?:(?:,| ?(?:[/~–-]|\.{2,}|to|or) ?)[1-6](?!\d))*)(?!\d| ?[°º])/gi;
 const MINING = /(?<![a-zA-Z])(M[ab12]|I)(?![a-zA-Z\d])/;
-const CYRILLIC_TWINS: Record<string, string> = {
-  А: 'A',
-  В: 'B',
-  С: 'C',
-  Е: 'E',
-  Т: 'T',
-  Х: 'X',
-  а: 'a',
-  е: 'e',
-  х: 'x',
-};
-
-/** Leaves only what describes the item, with its parts set apart. */
-function tidy(marking: string): string {
-  return marking
-    .normalize('NFKC')
-    .replace(/[АВСЕТХаех]/g, (letter) => CYRILLIC_TWINS[letter] ?? letter)
-    .replace(BRACKETS, ' ')
-    .replace(/["'‘’“”]/g, ' ')
-    .replace(LOOKALIKES, ' ')
-    .replace(GROUP, (group) => ` ${group.replace(' ', '')} `)
-    .replace(BARE_GROUP, ' II ')
-    .replace(/\s+/g, ' ');
-}
+/** The only concepts besides t that protect against dust. */
+const ALSO_FOR_DUST: Concept[] = ['i', 'm', 'p'];
 
 function groupsIn(text: string): string[] {
   return [...text.toUpperCase().matchAll(GROUP)].flatMap(([, numeral, letters = '']) =>
@@ -90,24 +66,36 @@ function gatherClaims(text: string): { protection: Set<Concept>; claims: Record<
     for (const atmosphere of letters.toUpperCase().match(/[GD]/g) ?? [])
       claims[atmosphere as Atmosphere].categories.push(...levels);
   }
-  for (const [, zone] of text.matchAll(ZONE_PREFIX)) claims.G.categories.push('abc'.charAt(Number(zone)));
+  for (const [, zone] of text.matchAll(ZONE_PREFIX)) claims.G.categories.push(levelOfZone(zone));
   for (const group of groupsIn(text)) claims[isDustGroup(group) ? 'D' : 'G'].groups.push(group);
 
   for (const [index, part] of text.split(EX).entries()) {
     const listed = readConcepts(part);
     // Before any "Ex", letters are concepts only if a group follows at once, as in "d IIB T4".
     const { concepts, rest } = index > 0 || /^I{2,3}[ABC]/i.test(listed.rest) ? listed : { concepts: [], rest: part };
-    for (const [, atmosphere = '', level = ''] of rest.matchAll(PRINTED_EPL))
-      claims[atmosphere.toUpperCase() as Atmosphere].printed.push(level.toLowerCase());
-
     const groups = groupsIn(rest);
     const namesGas = groups.some((group) => !isDustGroup(group)) || tempClassesIn(rest).length > 0;
-    const namesDust = groups.some(isDustGroup) || /\bD[abc]\b/.test(rest) || concepts.some((c) => c.isForDust);
+    const namesDust = groups.some(isDustGroup) || /\bD[abc]X?\b/.test(rest) || concepts.some((c) => c.isForDust);
+    // On a plate for gas alone, "DC" is the supply and "dB" the loudness.
+    const isGasAlone = concepts.length > 0 && !namesDust && claims.D.categories.length === 0;
+    for (const [epl, atmosphere = '', level = ''] of rest.matchAll(PRINTED_EPL)) {
+      if (isGasAlone && /d[bc]/i.test(epl)) continue;
+      claims[atmosphere.toUpperCase() as Atmosphere].printed.push(level.toLowerCase());
+    }
+
     const isForMines = !namesGas && !namesDust && MINING.test(rest);
     for (const { concept, level, isForDust } of concepts) {
       protection.add(concept);
-      if (!isForMines) claims[isForDust || (namesDust && !namesGas) ? 'D' : 'G'].concepts.push(level);
+      if (isForMines) continue;
+      const isDustOnly = isForDust || (namesDust && !namesGas);
+      if (!isDustOnly) claims.G.concepts.push(level);
+      if (isDustOnly || (groups.some(isDustGroup) && ALSO_FOR_DUST.includes(concept))) claims.D.concepts.push(level);
     }
+  }
+  // The zone only limits what the concepts would allow.
+  for (const [, dust, digit] of text.matchAll(NAMED_ZONE)) {
+    const { concepts } = claims[dust ? 'D' : 'G'];
+    if (concepts.length > 0) concepts.push(levelOfZone(digit));
   }
   return { protection, claims };
 }
@@ -119,7 +107,7 @@ function levelOf({ printed, categories, concepts }: Claims): string | undefined 
 
 /** Of a plate rated for both gas and dust, it reads the rating for the zone's atmosphere, or else the one for gas. */
 export function readMarking(marking: string, zone?: Zone): MarkingReading {
-  const text = tidy(marking);
+  const text = tidyMarking(marking);
   const { protection, claims } = gatherClaims(text);
   const { printed, categories, groups, concepts } = claims.G;
   const hasOnlyDustConcepts = concepts.length === 0 && claims.D.concepts.length > 0;
