@@ -1,6 +1,7 @@
 export * from './commands/author';
 export * from './commands/cycles';
 export { discardDraft, saveDraft } from './commands/drafts';
+export { listDrafts } from './queries/drafts';
 export { createEquipment, deleteEquipment, updateEquipment } from './commands/equipment';
 export * from './commands/faults';
 export * from './commands/inspections';

@@ -35,7 +35,7 @@ export function Card({ title, action, onPress, style, children, ...props }: Prop
 /** A card of rows, such as `LinkRow`s, with hairlines between them. */
 export function RowsCard({ children, style, ...props }: Omit<Props, 'onPress'>): ReactElement {
   return (
-    <Card {...props} style={[styles.rows, props.title !== undefined && styles.titled, style]}>
+    <Card {...props} style={[styles.rows, props.title !== undefined && !props.action && styles.titled, style]}>
       <Divided>{children}</Divided>
     </Card>
   );

@@ -106,6 +106,19 @@ describe('inspections', () => {
     },
   });
 
+  it('keep the day on which a draft was started, until it is discarded', async () => {
+    await api.saveDraft(register, form('na'));
+    register.setToday('2027-04-20');
+    await api.saveDraft(register, { ...form('pass'), grade: 'detailed' });
+    expect(await api.listDrafts(register)).toEqual([
+      { equipmentId: first, tagNo: 'E00', grade: 'detailed', startedOn: '2027-01-06' },
+    ]);
+
+    await api.discardDraft(register, first);
+    await api.saveDraft(register, form('pass'));
+    expect((await api.getEquipmentDetail(register, first)).draft.startedOn).toBe('2027-04-20');
+  });
+
   it('make one record from a double tap, with a fault for each Fail and the wording asked', async () => {
     const filled = form('pass', { 'd-gap': { answer: 'fail', note: '0.4 mm' }, dirt: { answer: 'fail' } });
     await api.saveDraft(register, filled);

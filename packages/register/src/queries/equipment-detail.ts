@@ -13,13 +13,12 @@ import {
   type Equipment,
   type Fault,
   type Inspection,
-  type InspectionInput,
   type Lot,
   type Revision,
   type Schedule,
   type Site,
 } from '@hei/shared';
-import { findDraft } from '../commands/drafts';
+import { findDraft, type Draft } from '../commands/drafts';
 import type { Register } from '../register';
 import { loadItemFacts } from '../schedule/load-facts';
 import { findRecord, findRecords, requireRecord } from '../store/read-records';
@@ -49,7 +48,7 @@ export interface EquipmentDetail {
   /** The clean samples that stood in for an inspection, newest first. */
   covers: SampleCover[];
   openFaults: Fault[];
-  draft: InspectionInput | undefined;
+  draft: Draft | undefined;
 }
 
 export function getEquipmentDetail(register: Register, id: string): Promise<EquipmentDetail> {

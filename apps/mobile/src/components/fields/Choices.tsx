@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { RADIUS, scalable, SPACE, useTheme, type Tone } from '../../theme';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
+import { ARROWS_CHOOSE } from './arrow-keys';
 import { Field, type FieldProps } from './Field';
 
 export interface Option<Value> {
@@ -40,8 +41,17 @@ function Buttons<Value>({
   const edge = error === undefined ? colors.outline : colors.fail.text;
   const longest = Math.max(...options.map((option) => option.label.length));
   const flexBasis = scalable(minWidth ?? Math.min(140, Math.max(48, 20 + longest * 8)));
+  // In a browser, Tab stops once in a radio group.
+  const isOneStop = !multiple && Platform.OS === 'web';
+  const stop = options.find((option) => isChosen(option.value)) ?? options[0];
   return (
-    <View role={multiple ? 'group' : 'radiogroup'} aria-label={label} testID={testID} style={styles.group}>
+    <View
+      role={multiple ? 'group' : 'radiogroup'}
+      aria-label={label}
+      testID={testID}
+      style={styles.group}
+      {...ARROWS_CHOOSE}
+    >
       {options.map((option) => {
         const chosen = isChosen(option.value);
         const { fill, onFill } = colors[option.tone ?? 'primary'];
@@ -53,6 +63,7 @@ function Buttons<Value>({
             aria-checked={chosen}
             aria-label={option.label}
             disabled={disabled}
+            tabIndex={isOneStop && option !== stop ? -1 : undefined}
             testID={testID && `${testID}-${String(option.value)}`}
             onPress={() => onPress(option.value)}
             style={[

@@ -8,6 +8,7 @@ import { RADIUS, SPACE, useTheme } from '../../theme';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
+import { ARROWS_MOVE } from './arrow-keys';
 import type { Option } from './Choices';
 import { SearchField } from './SearchField';
 
@@ -130,6 +131,7 @@ export function OptionMenu<Value>({ label, options, value, onChange, onClose, an
           role: 'radiogroup',
           'aria-label': label,
           testID: 'option-menu',
+          ...ARROWS_MOVE,
         }}
         style={[StyleSheet.absoluteFill, hidden]}
         containerStyle={[

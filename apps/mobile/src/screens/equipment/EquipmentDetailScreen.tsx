@@ -77,8 +77,8 @@ export function EquipmentDetailScreen({ navigation, route }: RouteProps<'Equipme
                 <TutorialTarget name="schedule">
                   <NextInspectionCard detail={detail} />
                 </TutorialTarget>
-                {due && <SuitabilityCallout item={equipment} area={detail.area} testID="suitability" />}
                 <OpenFaultsCard faults={detail.openFaults} />
+                {due && <SuitabilityCallout item={equipment} area={detail.area} testID="suitability" />}
                 <InspectionHistory detail={detail} />
               </Stack>
               <Stack>

@@ -32,7 +32,14 @@ export function NextInspectionCard({ detail }: { detail: EquipmentDetail }): Rea
           message={t(equipment.deleted ? 'equipment.detail.deleted' : 'equipment.detail.removed')}
         />
       )}
-      {due && draft && <Callout message={t('equipment.detail.draft', { grade: t(`terms.grade.${draft.grade}`) })} />}
+      {due && draft && (
+        <Callout
+          message={t('equipment.detail.draft', {
+            grade: t(`terms.grade.${draft.grade}`),
+            day: formatDay(draft.startedOn),
+          })}
+        />
+      )}
       <RiskSummary risk={schedule} factors={equipment} surroundings={area} lot={lot} />
     </Card>
   );

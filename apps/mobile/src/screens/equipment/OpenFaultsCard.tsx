@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatDay, SEVERITIES, type Fault } from '@hei/shared';
 import { LinkRow, RowsCard, SeverityBadge, ShortList } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { faultHeadline } from '../faults/fault-wording';
 
 const worstFirst = (a: Fault, b: Fault): number => SEVERITIES.indexOf(b.severity) - SEVERITIES.indexOf(a.severity);
 
@@ -16,7 +17,7 @@ export function OpenFaultsCard({ faults }: { faults: Fault[] }): ReactElement | 
         {[...faults].sort(worstFirst).map((fault) => (
           <LinkRow
             key={fault.id}
-            title={fault.description}
+            title={faultHeadline(fault)}
             subtitle={t('equipment.detail.raised', { day: formatDay(fault.raisedOn) })}
             testID="open-fault-row"
             onPress={() => navigation.navigate('Fault', { faultId: fault.id })}

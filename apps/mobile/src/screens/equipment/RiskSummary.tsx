@@ -33,7 +33,7 @@ export function RiskSummary({ risk, factors, surroundings, lot }: Props): ReactE
     lot && t('equipment.risk.lotCap', { interval: t('terms.months', { count: lot.intervalMonths }) }),
   ];
   return (
-    <View aria-live="polite" style={[styles.box, { backgroundColor: colors[tone].tint }]}>
+    <View aria-live="polite" style={[styles.box, { backgroundColor: colors.page }]}>
       <Row gap="md">
         {(['score', 'band', 'interval'] as const).map((name) => (
           <View key={name} style={styles.figure}>

@@ -57,16 +57,6 @@ export function FaultScreen({ route, navigation }: RouteProps<'Fault'>): ReactEl
               {fault.photo && <Photo hash={fault.photo} />}
               {isOpen && fault.severity === 'high' && <Callout tone="fail" message={t('faults.detail.holdsDue')} />}
             </Card>
-            <RowsCard>
-              <EquipmentLink equipment={equipment} />
-              <LinkRow
-                icon="clipboard-outline"
-                title={t('faults.detail.inspection')}
-                subtitle={signed(fault.createdBy, fault.raisedAt)}
-                testID="open-inspection"
-                onPress={() => navigation.push('Inspection', { inspectionId: fault.inspectionId })}
-              />
-            </RowsCard>
             <Card>
               {isOpen ? (
                 <SignedNoteForm
@@ -83,6 +73,16 @@ export function FaultScreen({ route, navigation }: RouteProps<'Fault'>): ReactEl
                 </Stack>
               )}
             </Card>
+            <RowsCard>
+              <EquipmentLink equipment={equipment} />
+              <LinkRow
+                icon="clipboard-outline"
+                title={t('faults.detail.inspection')}
+                subtitle={signed(fault.createdBy, fault.raisedAt)}
+                testID="open-inspection"
+                onPress={() => navigation.push('Inspection', { inspectionId: fault.inspectionId })}
+              />
+            </RowsCard>
           </Screen>
         );
       }}

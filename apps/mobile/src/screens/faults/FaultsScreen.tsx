@@ -19,13 +19,13 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { MAX_WIDTH, SPACE } from '../../theme';
 import { equipmentName } from '../inspection/EquipmentLink';
+import { faultHeadline } from './fault-wording';
 import { FaultAge } from './FaultAge';
 
 const COLUMNS = { equipment: 4, fault: 9, severity: 3, age: 4 };
 const STATUSES = ['open', 'closed'] as const;
 
 function FaultItem({ summary }: { summary: FaultSummary }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { fault, equipment, area } = summary;
   const cells = {
@@ -37,7 +37,7 @@ function FaultItem({ summary }: { summary: FaultSummary }): ReactElement {
         </Text>
       </>
     ),
-    fault: <Text numberOfLines={3}>{fault.note ?? t('faults.failedCheck', { check: fault.description })}</Text>,
+    fault: <Text numberOfLines={3}>{faultHeadline(fault)}</Text>,
     severity: <SeverityBadge severity={fault.severity} />,
     age: <FaultAge summary={summary} />,
   };

@@ -1,25 +1,26 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { getHomeCounts, listSites } from '@hei/register';
-import { Columns, LinkRow, QueryView, RowsCard, Stack, TutorialTarget } from '../../components';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { Columns, QueryView, Stack, TutorialTarget } from '../../components';
+import { useIsWide } from '../../hooks/useIsWide';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
-import { openTab } from '../../navigation/navigation-ref';
 import { MAX_WIDTH, SPACE } from '../../theme';
 import { HomeSyncNotices } from '../sync/HomeSyncNotices';
+import { DraftsCard } from './DraftsCard';
 import { DueCounts } from './DueCounts';
 import { HomeHeader } from './HomeHeader';
 import { ScanCard } from './ScanCard';
 import { SitesCard } from './SitesCard';
+import { ToolsCard } from './ToolsCard';
+import { UpNextCard } from './UpNextCard';
 
 const COLUMN_WIDTH = 380;
 
 export function HomeScreen(): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const isWide = useIsWide();
   const counts = useRegisterQuery(getHomeCounts);
   const sites = useRegisterQuery(listSites);
+  const urgent = counts.data?.overdue ? 'overdue' : counts.data?.dueSoon ? 'due-soon' : undefined;
   return (
     <View role="main" testID="home-screen" style={styles.fill}>
       <ScrollView>
@@ -34,32 +35,12 @@ export function HomeScreen(): ReactElement {
               <QueryView query={counts}>{(data) => <DueCounts counts={data} />}</QueryView>
             </TutorialTarget>
           </Columns>
+          <DraftsCard />
           <Columns minWidth={COLUMN_WIDTH}>
             <QueryView query={sites}>{(data) => <SitesCard sites={data} />}</QueryView>
-            <RowsCard title={t('home.tools')}>
-              <LinkRow
-                icon="search"
-                title={t('home.find')}
-                subtitle={t('home.findHint')}
-                testID="home-find"
-                onPress={() => openTab('Equipment')}
-              />
-              <LinkRow
-                icon="document-text-outline"
-                title={t('navigation.Reports')}
-                subtitle={t('home.reportsHint')}
-                testID="home-reports"
-                onPress={() => navigation.navigate('Reports')}
-              />
-              <LinkRow
-                icon="cloud-upload-outline"
-                title={t('navigation.Import')}
-                subtitle={t('home.importHint')}
-                testID="home-import"
-                onPress={() => navigation.navigate('Import')}
-              />
-            </RowsCard>
+            {urgent && <UpNextCard due={urgent} />}
           </Columns>
+          {!isWide && <ToolsCard />}
         </Stack>
       </ScrollView>
     </View>

@@ -35,7 +35,7 @@ export const equipment = {
     next: 'Next inspection',
     inspect: 'Inspect',
     resume: 'Resume inspection',
-    draft: 'An unfinished {{grade}} inspection is kept on this device.',
+    draft: 'An unfinished {{grade}} inspection, started on {{day}}, is kept on this device.',
     pick: 'Picked for its lot’s sample',
     removed: 'This item is removed from service, so it has no due date and is in no count.',
     deleted: 'This item was deleted. Its inspections and faults are kept.',

@@ -20,6 +20,11 @@ export const inspection = {
     openFaults_one: '{{count}} fault is already open',
     openFaults_other: '{{count}} faults are already open',
     restored: 'Your unfinished inspection is as you left it.',
+    oldTitle: 'Started on {{day}}',
+    old: 'It will be recorded as today’s inspection. Check each answer at the equipment, or start again.',
+    oldQuestion:
+      'This is recorded as made today, and the next due date counts from today. Does every answer still hold?',
+    submitAsToday: 'Submit as today’s',
     startAgain: 'Start again',
     startAgainTitle: 'Discard this inspection?',
     startAgainMessage: 'Its answers, notes and photos will be lost.',

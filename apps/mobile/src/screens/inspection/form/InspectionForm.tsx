@@ -1,5 +1,13 @@
 import { submitInspection, type EquipmentDetail } from '@hei/register';
-import { answerProblems, checklistFor, dueAsOf, type InspectionInput, type Problem } from '@hei/shared';
+import {
+  answerProblems,
+  checklistFor,
+  dueAsOf,
+  formatDay,
+  type Day,
+  type InspectionInput,
+  type Problem,
+} from '@hei/shared';
 import { Fragment, useDeferredValue, useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +20,7 @@ import { useToday } from '../../../hooks/useToday';
 import { SPACE } from '../../../theme';
 import { usePhotoSource } from '../photos/usePhotoSource';
 import { CheckCard } from './CheckCard';
+import { DraftNotice } from './DraftNotice';
 import { FormFooter } from './FormFooter';
 import { GradeCard } from './GradeCard';
 import { ItemCard } from './ItemCard';
@@ -42,10 +51,13 @@ export function InspectionForm({ detail, author, scanned, onSubmitted }: Props):
   const [stopped, setStopped] = useState<{ values: InspectionInput; problems: Problem[] }>();
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { equipment } = detail;
-  const dueGrade = dueAsOf(detail.schedule, useToday()).nextGrade;
+  const today = useToday();
+  const dueGrade = dueAsOf(detail.schedule, today).nextGrade;
 
   const draft = useInspectionDraft({ detail, dueGrade, scanned, onSubmit: save });
   const { values } = draft;
+  const oldSince =
+    detail.draft?.id === values.id && detail.draft.startedOn < today ? detail.draft.startedOn : undefined;
   const checks = useMemo(() => checklistFor(equipment, values.grade), [equipment, values.grade]);
   const drawn = useDeferredValue(checks.length, CHECKS_DRAWN_FIRST);
 
@@ -61,11 +73,20 @@ export function InspectionForm({ detail, author, scanned, onSubmitted }: Props):
     else if (outcome.problems.length > 0) setStopped({ values: submitted, problems: outcome.problems });
   }
 
-  function submit(): void {
+  async function submit(): Promise<void> {
     const problems = answerProblems(checks, values.answers);
-    if (problems.length > 0) setStopped({ values, problems });
-    else if (author) draft.submit();
+    if (problems.length > 0) return setStopped({ values, problems });
+    if (oldSince && !(await confirmOldAnswers(oldSince))) return;
+    if (author) draft.submit();
     else setAskingName('to-submit');
+  }
+
+  function confirmOldAnswers(day: Day): Promise<boolean> {
+    return confirm({
+      title: t('inspection.form.oldTitle', { day: formatDay(day) }),
+      message: t('inspection.form.oldQuestion'),
+      confirmLabel: t('inspection.form.submitAsToday'),
+    });
   }
 
   async function startAgain(): Promise<void> {
@@ -96,13 +117,7 @@ export function InspectionForm({ detail, author, scanned, onSubmitted }: Props):
       }
     >
       <View ref={contentRef} collapsable={false} style={styles.content}>
-        {draft.isRestored && (
-          <Callout message={t('inspection.form.restored')} testID="draft-restored">
-            <Row>
-              <Button variant="outlined" label={t('inspection.form.startAgain')} onPress={startAgain} />
-            </Row>
-          </Callout>
-        )}
+        {(draft.isRestored || oldSince) && <DraftNotice oldSince={oldSince} onStartAgain={startAgain} />}
         <ItemCard detail={detail} />
         <GradeCard grade={values.grade} dueGrade={dueGrade} isPick={detail.isPick} onChange={draft.setGrade} />
         {photos.reconsider && (

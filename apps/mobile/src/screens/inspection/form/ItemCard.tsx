@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Callout, Card, DueBadge, Row, Stack, Text } from '../../../components';
 import { conceptCodes, dotted, zoneName } from '../../../components/equipment/wording';
 import { SuitabilityCallout } from '../../equipment/SuitabilityCallout';
+import { faultHeadline } from '../../faults/fault-wording';
 
 const listed = (parts: (string | undefined)[], separator: string): string => parts.filter(Boolean).join(separator);
 
@@ -49,9 +50,7 @@ export const ItemCard = memo(function ItemCard({ detail }: { detail: EquipmentDe
         <Callout
           tone="warning"
           title={t('inspection.form.openFaults', { count: openFaults.length })}
-          message={openFaults
-            .map((fault) => fault.note ?? t('faults.failedCheck', { check: fault.description }))
-            .join('\n')}
+          message={openFaults.map(faultHeadline).join('\n')}
         />
       )}
     </Card>

@@ -1,25 +1,21 @@
 import { listEquipment, type EquipmentFilter, type EquipmentSummary } from '@hei/register';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, Divided, DueBadge, LinkRow, QueryView, Row } from '../../../components';
-import { dotted } from '../../../components/equipment/wording';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { Button, Divided, QueryView } from '../../../components';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
+import { DueRow, type DueRowProps } from '../../equipment/DueRow';
 
 const ROWS_AT_A_TIME = 10;
 
-interface Props {
+interface Props extends Pick<DueRowProps, 'opens' | 'testID'> {
   filter: EquipmentFilter;
-  opens?: 'EquipmentDetail' | 'InspectionForm';
   /** In place of the next grade and due date. */
   badge?(summary: EquipmentSummary): ReactNode;
-  testID?: string;
 }
 
 /** Some of a lot's equipment, a few rows at a time, since a lot can hold thousands. */
-export function ItemRows({ filter, opens = 'EquipmentDetail', badge, testID }: Props): ReactElement {
+export function ItemRows({ filter, badge, ...row }: Props): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const query = usePagedQuery(listEquipment, filter);
   const [shown, setShown] = useState(ROWS_AT_A_TIME);
 
@@ -32,25 +28,11 @@ export function ItemRows({ filter, opens = 'EquipmentDetail', badge, testID }: P
     <QueryView query={query}>
       {(items) => (
         <Divided>
-          {items.slice(0, shown).map((summary) => {
-            const { equipment, area, due } = summary;
-            return (
-              <LinkRow
-                key={equipment.id}
-                title={equipment.tagNo}
-                subtitle={dotted(equipment.description, area?.name)}
-                testID={testID}
-                onPress={() => navigation.push(opens, { equipmentId: equipment.id })}
-              >
-                {badge?.(summary) ?? (
-                  <Row gap="xs">
-                    <DueBadge due={due} />
-                    {due && <Badge label={t(`terms.grade.${due.nextGrade}`)} />}
-                  </Row>
-                )}
-              </LinkRow>
-            );
-          })}
+          {items.slice(0, shown).map((summary) => (
+            <DueRow key={summary.equipment.id} summary={summary} {...row}>
+              {badge?.(summary)}
+            </DueRow>
+          ))}
           {(items.length > shown || query.loadMore) && (
             <Button variant="plain" label={t('lots.detail.showMore')} onPress={() => showMore(items.length)} />
           )}

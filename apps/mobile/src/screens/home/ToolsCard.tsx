@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LinkRow, RowsCard } from '../../components';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { openTab } from '../../navigation/navigation-ref';
+
+/** On a phone, the ways in that a wide window has in its side bar. */
+export function ToolsCard(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <RowsCard title={t('home.tools')}>
+      <LinkRow
+        icon="search"
+        title={t('home.find')}
+        subtitle={t('home.findHint')}
+        testID="home-find"
+        onPress={() => openTab('Equipment')}
+      />
+      <LinkRow
+        icon="document-text-outline"
+        title={t('navigation.Reports')}
+        subtitle={t('home.reportsHint')}
+        testID="home-reports"
+        onPress={() => navigation.navigate('Reports')}
+      />
+      <LinkRow
+        icon="cloud-upload-outline"
+        title={t('navigation.Import')}
+        subtitle={t('home.importHint')}
+        testID="home-import"
+        onPress={() => navigation.navigate('Import')}
+      />
+    </RowsCard>
+  );
+}
