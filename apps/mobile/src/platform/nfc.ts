@@ -5,11 +5,19 @@ import type { Nfc, NfcOutcome, NfcProblem, NfcRequest } from './nfc.types';
 
 const isIos = Platform.OS === 'ios';
 
-// NFC-A is polled only so that a pass or a sticker can be named as the wrong kind of tag.
 const READER_MODE = {
   isReaderModeEnabled: true,
-  readerModeFlags: NfcAdapter.FLAG_READER_NFC_V | NfcAdapter.FLAG_READER_NFC_A | NfcAdapter.FLAG_READER_SKIP_NDEF_CHECK,
+  readerModeFlags:
+    NfcAdapter.FLAG_READER_NFC_V |
+    // Polled only so that a pass or a sticker can be named as the wrong kind of tag.
+    NfcAdapter.FLAG_READER_NFC_A |
+    NfcAdapter.FLAG_READER_SKIP_NDEF_CHECK |
+    // Android would chime for every tag that it finds, also one that the app ignores or refuses.
+    NfcAdapter.FLAG_READER_NO_PLATFORM_SOUNDS,
 };
+
+// iOS stops polling at the first tag of any kind. After one that was not asked for, its sheet would sit deaf.
+const TECHS = isIos ? [NfcTech.Iso15693IOS, NfcTech.MifareIOS] : [NfcTech.NfcV];
 
 // These errors have empty messages, so only their class tells them apart.
 const PROBLEMS: [new () => Error, NfcProblem][] = [
@@ -47,9 +55,10 @@ async function findObstacle(): Promise<NfcOutcome | undefined> {
 
 /** The UID is known from discovery, so the tag is sent no command. */
 async function waitForTag(alertMessage: string): Promise<NfcOutcome> {
-  const isConnected = await NfcManager.requestTechnology(NfcTech.NfcV, { ...READER_MODE, alertMessage });
+  const connected = await NfcManager.requestTechnology(TECHS, { ...READER_MODE, alertMessage });
+  if (connected === NfcTech.MifareIOS) return { problem: 'wrong-tag' };
   const tag = await NfcManager.getTag({ readNdef: false });
-  if (!isConnected) return { problem: tag?.techTypes?.includes('android.nfc.tech.NfcV') ? 'tag-lost' : 'wrong-tag' };
+  if (!connected) return { problem: tag?.techTypes?.includes('android.nfc.tech.NfcV') ? 'tag-lost' : 'wrong-tag' };
   if (tag?.id === undefined) return { problem: 'tag-lost' };
   const [uid] = readUid(isIos ? 'ios' : 'android', tag.id);
   return uid ? { uid } : { problem: 'unreadable' };

@@ -73,6 +73,7 @@ const OUTCOMES: Record<string, () => void> = isIos
       'tag-lost': () => ios().endSession('tagLost'),
       'switched-off': () => ios().endSession('radioDisabled'),
       failed: () => ios().endSession('unexpected'),
+      'wrong-tag': () => ios().touch({ uid: '0451AAC3790000', isNfcA: true }),
       unreadable: () => ios().touch({ uid: '0000000001000000' }),
     }
   : {
@@ -111,6 +112,7 @@ test('a round hands over a tag once while the phone rests on it, and goes on to 
     machine.scan();
   } else {
     expect(phone.radio.reads).toBeGreaterThan(2);
+    expect(android().chimes).toBe(0);
     android().restingOn = undefined;
   }
   await settle();

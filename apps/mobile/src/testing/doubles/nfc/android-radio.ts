@@ -5,12 +5,13 @@ interface ReaderOptions {
   readerModeFlags: number;
 }
 
-const FLAGS = { nfcA: 0x1, nfcV: 0x8, skipNdefCheck: 0x80 };
+const FLAGS = { nfcA: 0x1, nfcV: 0x8, skipNdefCheck: 0x80, noSounds: 0x100 };
 const DISCOVERY_MS = 50;
 
 /** Follows NfcManager.java and TagTechnologyRequest.java. */
 export class AndroidRadio extends Radio {
   settingsOpened = 0;
+  chimes = 0;
   /** The phone rests on this tag, so it is found again whenever polling starts. */
   restingOn: Tag | undefined;
   private isOn = true;
@@ -73,6 +74,7 @@ export class AndroidRadio extends Radio {
     const tech = tag.isNfcA ? 'NfcA' : 'NfcV';
     this.request = { techs: request.techs, tag };
     this.reads++;
+    if (!(this.polledFlags & FLAGS.noSounds)) this.chimes++;
     request.reply(null, request.techs.includes(tech) && !tag.slipsAway ? tech : null);
   }
 

@@ -4,12 +4,15 @@ import { Radio, type Reply, type Tag } from './radio';
 const ENDINGS = { radioDisabled: 6, tagLost: 100, userCancel: 200, timeout: 201, unexpected: 202, systemBusy: 203 };
 const CLOSING_MS = 300;
 
+const techOf = (tag: Tag) => (tag.isNfcA ? 'mifare' : 'iso15693');
+
 interface Session {
   techs: string[];
   prompt: string;
   reply?: Reply;
   onClosed?: Reply;
   tag?: Tag;
+  hasStoppedPolling?: boolean;
 }
 
 /** Follows RNNfcManager.swift and its session delegate. */
@@ -21,7 +24,7 @@ export class IosRadio extends Radio {
   }
 
   get isListening() {
-    return this.session?.reply !== undefined && !this.session.onClosed;
+    return this.session?.reply !== undefined && !this.session.onClosed && !this.session.hasStoppedPolling;
   }
 
   methods = {
@@ -41,15 +44,17 @@ export class IosRadio extends Radio {
     getTag: (readNdef: boolean, reply: Reply) => {
       if (readNdef) this.forbiddenCalls.push('NDEF read');
       if (!this.session) return reply('No session available');
-      reply(null, this.session.tag ? { tech: 'iso15693', id: this.session.tag.uid } : {});
+      reply(null, this.session.tag ? { tech: techOf(this.session.tag), id: this.session.tag.uid } : {});
     },
   };
 
-  /** Another kind of tag is ignored, and one that slips away only restarts the polling. */
+  /** A tag that slips away restarts the polling. One of a kind not asked for is ignored, and restarts nothing. */
   touch(tag: Tag) {
     const { session } = this;
-    const tech = tag.isNfcA ? 'mifare' : 'iso15693';
-    if (!session?.reply || !this.isListening || !session.techs.includes(tech) || tag.slipsAway) return;
+    const tech = techOf(tag);
+    if (!session?.reply || !this.isListening || tag.slipsAway) return;
+    session.hasStoppedPolling = true;
+    if (!session.techs.includes(tech)) return;
     const { reply } = session;
     Object.assign(session, { tag, reply: undefined });
     this.reads++;
