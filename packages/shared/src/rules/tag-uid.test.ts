@@ -25,6 +25,19 @@ test('typed input with E0 at both ends has two readings, unless they are the sam
 });
 
 test.each([
+  '0xE00401007E113CAD',
+  '0xE0, 0x04, 0x01, 0x00, 0x7E, 0x11, 0x3C, 0xAD',
+  '0xad 0x3c 0x11 0x7e 0x00 0x01 0x04 0xe0',
+  'E0\u201304\u201301\u201300\u20137E\u201311\u20133C\u2013AD',
+  'E004\u00a00100\u00a07E11\u00a03CAD\t',
+])('"%s" is a spelling of one UID', (read) => {
+  expect(readUid('typed', read)).toEqual(['E00401007E113CAD']);
+});
+
+test.each([
+  ['typed', 'E0:4:1:0:7E:11:3C:AD'],
+  ['typed', BigInt('0xE00401007E113CAD').toString()],
+  ['typed', 'E004010x007E113CAD'],
   ['android', 'E00401007E113CAD'],
   ['ios', 'AD3C117E000104E0'],
   ['typed', 'E00401007E113CA'],

@@ -5,7 +5,8 @@ export type UidSource = 'android' | 'ios' | 'typed';
 /** One stored form, or two when the input does not show its byte order. The form as given comes first. */
 export type UidReadings = [] | [string] | [string, string];
 
-const SEPARATORS = /[\s:-]/g;
+/** What labels and reader software put around the bytes. A document may have turned a hyphen into another dash. */
+const SEPARATORS = /\b0x|[\s:,\u2010-\u2015-]/gi;
 
 function reverseBytes(hex: string): string {
   return hex.split(/(..)/).reverse().join('');
