@@ -9,11 +9,21 @@ const config: ExpoConfig = {
   version: '1.0.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'app.hazardousequipmentinspection', supportsTablet: true },
+  ios: {
+    bundleIdentifier: 'app.hazardousequipmentinspection',
+    supportsTablet: true,
+    infoPlist: { NSLocalNetworkUsageDescription: 'Ex Inspection synchronises with a backend on your site’s network.' },
+  },
   android: {
     package: 'app.hazardousequipmentinspection',
     // Android would copy the register to the cloud, and restore it without the PIN or sign-in that goes with it.
     allowBackup: false,
+    // Expo's template asks for these. Files come and go through the system's picker and share sheet, which need none.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -37,8 +47,11 @@ const config: ExpoConfig = {
         cameraPermission: 'Ex Inspection takes photos of equipment for inspection records.',
         microphonePermission: false,
         recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
       },
     ],
+    // From Android 12, `allowBackup` does not stop a transfer to a new phone. This plugin's rules do.
+    ['expo-secure-store', { faceIDPermission: false }],
   ],
 };
 

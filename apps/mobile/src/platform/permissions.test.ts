@@ -28,10 +28,11 @@ if (Platform.OS === 'ios') {
     expect(infoPlist.NFCReaderUsageDescription).toMatch(/RFID tag/);
     expect(infoPlist.UIRequiredDeviceCapabilities).not.toContain('nfc');
     expect(Object.keys(infoPlist)).toContain('NSCameraUsageDescription');
-    expect(Object.keys(infoPlist).join()).not.toMatch(/Microphone|Location/);
+    expect(infoPlist.NSLocalNetworkUsageDescription).toMatch(/backend/);
+    expect(Object.keys(infoPlist).join()).not.toMatch(/Microphone|Location|FaceID/);
   });
 } else {
-  test('Android may use NFC, installs without it, and asks for no microphone or location', () => {
+  test('Android may use NFC, installs without it, asks for no microphone or location, and copies no register', () => {
     const { manifest } = introspect().android.manifest;
     const own = manifest['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove');
     // The build merges in each library's manifest, which introspection does not show.
@@ -40,7 +41,13 @@ if (Platform.OS === 'ios') {
       .filter((path) => existsSync(path))
       .map((path) => readFileSync(path, 'utf8'))
       .join();
-    expect(own.map(({ $ }) => $['android:name'])).toContain('android.permission.NFC');
+    expect(own.map(({ $ }) => $['android:name']).sort()).toEqual(
+      ['CAMERA', 'INTERNET', 'NFC', 'VIBRATE'].map((name) => `android.permission.${name}`),
+    );
+    expect(manifest.application[0].$).toMatchObject({
+      'android:allowBackup': 'false',
+      'android:dataExtractionRules': '@xml/secure_store_data_extraction_rules',
+    });
     expect(libraries).toContain('<uses-feature android:name="android.hardware.nfc" android:required="false" />');
     expect(JSON.stringify(manifest['uses-feature'] ?? [])).not.toMatch(/nfc/);
     expect(JSON.stringify(own) + libraries).not.toMatch(/permission\.(RECORD_AUDIO|\w+_LOCATION)/);
