@@ -1,10 +1,10 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { formatDay, localDay, type Day } from '@hei/shared';
 import { SPACE } from '../../theme';
-import { IconButton } from '../Button';
+import { Button, IconButton } from '../Button';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
@@ -19,11 +19,21 @@ export function DateField({ value, onChange, max, ...field }: DateFieldProps): R
   const box = useControlStyle(field);
   const [isOpen, setIsOpen] = useState(false);
   const shown = value ? formatDay(value) : t('common.chooseDate');
+  const day = value ?? localDay(Date.now());
 
-  function pick(date: Date): void {
+  // Given a new handler, Android's open picker goes back to the stored day and drops the one being chosen.
+  const latestOnChange = useRef(onChange);
+  useLayoutEffect(() => void (latestOnChange.current = onChange));
+  const close = useCallback(() => setIsOpen(false), []);
+  const pick = useCallback((_event: unknown, date: Date) => {
     // Android's picker is a dialog that has closed. The iOS calendar also reports each change of month or year.
     if (Platform.OS === 'android') setIsOpen(false);
-    onChange(localDay(date));
+    latestOnChange.current(localDay(date));
+  }, []);
+
+  function clear(): void {
+    close();
+    onChange(undefined);
   }
 
   return (
@@ -47,7 +57,7 @@ export function DateField({ value, onChange, max, ...field }: DateFieldProps): R
             icon="close-circle"
             tone="neutral"
             label={t('common.clearField', { field: field.label })}
-            onPress={() => onChange(undefined)}
+            onPress={clear}
           />
         )}
       </View>
@@ -55,12 +65,16 @@ export function DateField({ value, onChange, max, ...field }: DateFieldProps): R
         <DateTimePicker
           mode="date"
           display={Platform.OS === 'ios' ? 'inline' : 'default'}
-          value={localNoon(value ?? localDay(Date.now()))}
+          value={localNoon(day)}
           maximumDate={max ? localNoon(max) : undefined}
-          onValueChange={(_event, date) => pick(date)}
-          onDismiss={() => setIsOpen(false)}
+          onValueChange={pick}
+          onDismiss={close}
           testID="date-picker"
         />
+      )}
+      {/* The iOS calendar opens with today marked, and does not report a tap on the marked day. */}
+      {isOpen && !value && Platform.OS === 'ios' && (
+        <Button variant="outlined" label={t('common.chooseToday')} onPress={() => onChange(day)} />
       )}
     </Field>
   );

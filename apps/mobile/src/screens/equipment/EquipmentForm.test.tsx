@@ -1,6 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { createArea, createSite } from '@hei/register';
 import { launchAppIn } from '../../testing/launch-app';
 
@@ -26,6 +26,15 @@ test('equipment is added with the phone’s dropdown and date picker', async () 
 
   await press('field-installed-at');
   const picker = screen.UNSAFE_getByProps({ mode: 'date', testID: 'date-picker' });
+  // A new handler would put Android's open picker back to its first day.
+  const { onValueChange, onDismiss } = picker.props;
+  await act(async () => fireEvent.changeText(screen.getByTestId('field-serial'), 'S-1'));
+  expect(picker.props.onValueChange).toBe(onValueChange);
+  expect(picker.props.onDismiss).toBe(onDismiss);
+  if (Platform.OS === 'ios') {
+    fireEvent.press(screen.getByText('Choose today'));
+    await screen.findByLabelText(/^Install.*: \d/);
+  }
   await act(async () => picker.props.onValueChange({}, new Date(2020, 1, 29, 23, 30)));
   await press('save');
   const detail = within(await screen.findByTestId('equipment-detail-screen'));

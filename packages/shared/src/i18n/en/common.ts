@@ -6,6 +6,7 @@ export const common = {
   cancel: 'Cancel',
   choose: 'Choose…',
   chooseDate: 'Choose a date',
+  chooseToday: 'Choose today',
   clearField: 'Clear {{field}}',
   clearSearch: 'Clear search',
   delete: 'Delete',
