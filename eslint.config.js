@@ -19,6 +19,7 @@ const NO_UI = layer('Platform modules sit below the interface.', '**/components/
 const NO_ROUTES = layer('Routes sit above services and the database.', '**/api/**');
 const NO_SERVICES = layer('Services sit above the database.', '**/services/**');
 const NO_SQL = layer('Only db/ writes SQL.', 'kysely', 'pg', '@electric-sql/*');
+const NOT_ON_PHONES = 'The types and Node have this, but phones do not.';
 
 const forbid = (files, patterns) => ({
   files: [files],
@@ -62,6 +63,23 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]', message: 'Take colours from the theme.' },
+      ],
+    },
+  },
+  {
+    files: ['apps/mobile/src/**', 'packages/*/src/**'],
+    ignores: ['**/*.web.*', ...TESTS],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['toSorted', 'throwIfAborted'].map((property) => ({ property, message: NOT_ON_PHONES })),
+      ],
+      'no-restricted-globals': [
+        'error',
+        ...['crypto', 'CompressionStream', 'DecompressionStream', 'MessageChannel'].map((name) => ({
+          name,
+          message: NOT_ON_PHONES,
+        })),
       ],
     },
   },

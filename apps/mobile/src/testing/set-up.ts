@@ -49,6 +49,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// Hermes lacks these, so libraries must take the other path that they take on a phone.
+delete globalThis.CompressionStream;
+delete globalThis.DecompressionStream;
+delete Array.prototype.toSorted;
+
 // Generous, because a wait costs nothing once its element is there, and CI machines can be slow.
 configure({ asyncUtilTimeout: 30_000 });
 beforeEach(emptyDevice);
