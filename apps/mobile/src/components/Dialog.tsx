@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { Surface } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 import { useCovered } from '../hooks/useCovered';
 import { RADIUS, SPACE, useTheme } from '../theme';
 import { KeyboardSafe } from './KeyboardSafe';
@@ -14,15 +15,17 @@ interface Props {
   onDismiss(): void;
   /** Buttons, the main one last. */
   actions?: ReactNode;
+  /** It may open over another dialog, or just as one opens or closes. On iOS it would cover a share sheet too. */
+  isTopmost?: boolean;
   children?: ReactNode;
   testID?: string;
 }
 
-/** Open for as long as it is rendered. Paper's own dialog would not hold the keyboard's focus, so a Modal does. */
-export function Dialog({ title, onDismiss, actions, children, testID }: Props): ReactElement {
-  const { colors } = useTheme();
+/** Paper's own dialog would not hold the keyboard's focus, so a Modal does. */
+function Layer({ title, onDismiss, isTopmost, children }: Props): ReactElement | null {
   const isCovered = useCovered();
-  const { top, bottom } = useSafeAreaInsets();
+  // iOS drops a Modal, for good, if the screen that it belongs to is already presenting one.
+  if (isTopmost && Platform.OS === 'ios') return isCovered ? null : <FullWindowOverlay>{children}</FullWindowOverlay>;
   return (
     <Modal
       visible={!isCovered}
@@ -32,6 +35,17 @@ export function Dialog({ title, onDismiss, actions, children, testID }: Props): 
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onDismiss}
     >
+      {children}
+    </Modal>
+  );
+}
+
+/** Open for as long as it is rendered. */
+export function Dialog({ title, onDismiss, actions, isTopmost, children, testID }: Props): ReactElement {
+  const { colors } = useTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Layer title={title} onDismiss={onDismiss} isTopmost={isTopmost}>
       <KeyboardSafe style={{ backgroundColor: colors.backdrop }}>
         <View style={[styles.centre, { marginTop: top, marginBottom: bottom }]}>
           <Surface elevation={3} testID={testID} style={[styles.dialog, { backgroundColor: colors.card }]}>
@@ -48,7 +62,7 @@ export function Dialog({ title, onDismiss, actions, children, testID }: Props): 
           </Surface>
         </View>
       </KeyboardSafe>
-    </Modal>
+    </Layer>
   );
 }
 

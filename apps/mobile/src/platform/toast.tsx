@@ -1,8 +1,14 @@
+import { Platform } from 'react-native';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { Snackbar } from 'react-native-snackbar';
+import { CLEAR_OF_FOOTER } from './toast.types';
+
+// A snackbar takes the taps meant for what is under it. Given a margin, only Android's adds the system bar's height.
+const marginBottom = CLEAR_OF_FOOTER + (Platform.OS === 'ios' ? (initialWindowMetrics?.insets.bottom ?? 0) : 0);
 
 /** Confirms something that went well. A failure needs a message that stays. */
 export function showToast(text: string): void {
-  Snackbar.show({ text, duration: Snackbar.LENGTH_LONG, numberOfLines: 4 });
+  Snackbar.show({ text, duration: Snackbar.LENGTH_LONG, numberOfLines: 4, marginBottom });
 }
 
 /** The system draws a phone's snackbar. */

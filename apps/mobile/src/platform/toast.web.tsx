@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { CLEAR_OF_FOOTER } from './toast.types';
 
 const DURATION_MS = 3500;
-const CLEAR_OF_FOOTER = 76;
 
 let show: ((text: string) => void) | undefined;
 

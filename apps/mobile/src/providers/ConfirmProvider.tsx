@@ -26,6 +26,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
       {children}
       {question && (
         <Dialog
+          isTopmost
           title={question.title}
           testID="confirm-dialog"
           onDismiss={() => answer(false)}

@@ -40,6 +40,7 @@ export function TutorialProvider({ children }: { children: ReactNode }): ReactEl
       {children}
       {isOffered && (
         <Dialog
+          isTopmost
           title={t('tutorial.offer.title')}
           testID="tutorial-offer"
           onDismiss={end}
