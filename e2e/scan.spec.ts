@@ -54,7 +54,11 @@ test('Acceptance checks 5 and 6: an assigned tag opens its item, and is refused 
 });
 
 test('two taps and a scan reach the checklist, and only a read is recorded as a scan', async ({ page }) => {
-  await sendFromReader(page, 'E004015000001110');
+  // A click has taken the focus from the field, where a slip was left selected.
+  await page.keyboard.type('E00');
+  await shown(page, 'uid-field').selectText();
+  await shown(page, 'screen-title').click();
+  await page.keyboard.type('E004015000001110\n');
   await tap(page, 'inspect');
   await finishInspection(page, 'Day shift inspector');
   await expect(shown(page, 'identified-by')).toHaveText(t('inspection.record.byScan'));

@@ -16,7 +16,7 @@ const NEVER_SCANNED = { scanned: () => false };
 
 export const STACK_PATHS: Record<StackName, string | PathConfig<object>> = {
   EquipmentList: { path: 'equipment/list', parse: { due: (due) => DUE_STATUSES.find((status) => status === due) } },
-  EquipmentEdit: 'equipment/edit',
+  EquipmentEdit: { path: 'equipment/edit', parse: NEVER_SCANNED },
   EquipmentDetail: { path: 'equipment/:equipmentId', parse: NEVER_SCANNED },
   InspectionForm: { path: 'equipment/:equipmentId/inspect', parse: NEVER_SCANNED },
   LinkTag: 'equipment/:equipmentId/link-tag',

@@ -14,7 +14,7 @@ export type StackParams = {
   AreaEdit: { siteId: string; areaId?: string };
   /** `scanned` says that the person got here by reading the item's RFID tag. */
   EquipmentDetail: { equipmentId: string; scanned?: boolean };
-  EquipmentEdit: { equipmentId?: string; areaId?: string; rfidUid?: string } | undefined;
+  EquipmentEdit: { equipmentId?: string; areaId?: string; rfidUid?: string; scanned?: boolean } | undefined;
   Lot: { lotId: string };
   LotEdit: { lotId?: string; siteId?: string } | undefined;
   InspectionForm: { equipmentId: string; scanned?: boolean };

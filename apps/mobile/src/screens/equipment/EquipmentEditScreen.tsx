@@ -23,13 +23,13 @@ async function loadForm(
 
 export function EquipmentEditScreen({ route }: RouteProps<'EquipmentEdit'>): ReactElement {
   const { t } = useTranslation();
-  const { equipmentId, areaId, rfidUid } = route.params ?? {};
+  const { equipmentId, areaId, rfidUid, scanned } = route.params ?? {};
   const query = useRegisterQuery(loadForm, equipmentId);
   return (
     <QueryScreen title={t('equipment.title')} query={query}>
       {({ detail, areas }) =>
         detail || areas.length > 0 ? (
-          <EquipmentForm areas={areas} detail={detail} preset={{ areaId, rfidUid }} />
+          <EquipmentForm areas={areas} detail={detail} preset={{ areaId, rfidUid }} scanned={scanned} />
         ) : (
           <Screen title={t('equipment.form.new')}>
             <EmptyState

@@ -17,9 +17,11 @@ interface Props {
   /** Absent for new equipment, which starts from `preset`. */
   detail: EquipmentDetail | undefined;
   preset: Partial<EquipmentInput>;
+  /** The preset's UID was read from a tag. */
+  scanned?: boolean;
 }
 
-export function EquipmentForm({ areas, detail, preset }: Props): ReactElement {
+export function EquipmentForm({ areas, detail, preset, scanned }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const stored = detail?.equipment;
@@ -37,9 +39,10 @@ export function EquipmentForm({ areas, detail, preset }: Props): ReactElement {
     onSaved(equipmentId) {
       showToast(t('equipment.form.saved'));
       if (stored) navigation.goBack();
-      else navigation.replace('EquipmentDetail', { equipmentId });
+      else navigation.replace('EquipmentDetail', { equipmentId, scanned: keepsScannedTag() });
     },
   });
+  const keepsScannedTag = (): boolean | undefined => scanned && toInput(form.values).rfidUid === preset.rfidUid;
   const area = areas.find(({ id }) => id === form.values.areaId);
   const siteLots = useRegisterQuery(listLotChoices, area?.siteId ?? SKIP).data ?? [];
   // An item moved to another site still shows the lot that it is in, so that it can be taken out.

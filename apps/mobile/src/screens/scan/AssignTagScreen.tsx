@@ -68,7 +68,7 @@ export function AssignTagScreen({ navigation, route }: RouteProps<'AssignTag'>):
             <Button
               icon="add"
               label={t('scan.result.create')}
-              onPress={() => navigation.replace('EquipmentEdit', { rfidUid: uid })}
+              onPress={() => navigation.replace('EquipmentEdit', { rfidUid: uid, scanned })}
             />
           </EmptyState>
         }

@@ -34,7 +34,8 @@ export function ScanResult({ tag: { uid, holders, isScan } }: { tag: FoundTag })
             variant="outlined"
             icon="add"
             label={t('scan.result.create')}
-            onPress={() => navigation.navigate('EquipmentEdit', { rfidUid: uid })}
+            testID="new-equipment"
+            onPress={() => navigation.navigate('EquipmentEdit', { rfidUid: uid, scanned: isScan })}
           />
         </Columns>
       )}

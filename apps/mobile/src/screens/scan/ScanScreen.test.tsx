@@ -7,6 +7,7 @@ import { announceAppState, stayAway } from '../../testing/app-state';
 import { phone } from '../../testing/doubles/nfc';
 import { AndroidRadio } from '../../testing/doubles/nfc/android-radio';
 import { launchAppIn, unlock } from '../../testing/launch-app';
+import { listening, press, released, touch } from '../../testing/scanning';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual<object>('expo-haptics'),
@@ -14,14 +15,6 @@ jest.mock('expo-haptics', () => ({
 }));
 
 const UID = 'E00403501B3249E0';
-const press = async (testId) => fireEvent.press(await screen.findByTestId(testId));
-const listening = () => waitFor(() => expect(phone.radio.isListening).toBe(true));
-const released = () => waitFor(() => expect(phone.radio.isOpen).toBe(false));
-
-async function touch(uid: string) {
-  await listening();
-  act(() => phone.radio.touch({ uid }));
-}
 
 async function expectDetailOf(tagNo: string) {
   await screen.findByTestId('equipment-detail-screen');

@@ -4,6 +4,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { Button, Card, TextField } from '../../components';
+import { onStrayKey } from '../../platform/stray-keys';
 import { cameFromReader } from './keystrokes';
 import type { TagReader } from './useTagReader';
 
@@ -27,9 +28,11 @@ export function UidField({ reader, submitLabel }: { reader: TagReader; submitLab
   useEffect(() => {
     if (isFocused && isDesktop()) input.current?.focus();
   }, [isFocused, reader.turn]);
+  useEffect(() => (isFocused ? onStrayKey(() => input.current?.focus()) : undefined), [isFocused]);
 
   function edit(next: string): void {
-    editTimes.current = next ? [...editTimes.current, Date.now()] : [];
+    // A first character may have replaced selected text.
+    editTimes.current = [...(next.length > 1 ? editTimes.current : []), Date.now()];
     setText(next);
     setError(undefined);
   }

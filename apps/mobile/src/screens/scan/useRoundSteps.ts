@@ -26,7 +26,9 @@ export function useRoundSteps(): RoundSteps {
   return {
     last,
     skippedIds: steps.filter(({ uid }) => !uid).map(({ equipment }) => equipment.id),
-    add: (step) => setSteps((earlier) => [...earlier, step]),
+    // An item stays on the screen until the next has loaded, which is time enough for a second tap or read.
+    add: (step) =>
+      setSteps((earlier) => [...earlier.filter(({ equipment }) => equipment.id !== step.equipment.id), step]),
     async undo() {
       if (!last) return;
       const { equipment, uid } = last;
