@@ -3,6 +3,7 @@ import type { Database } from './database/database.types';
 import { migrate } from './database/migrate';
 import { AUTHOR_SETTING, CLOCK_OFFSET_SETTING, readSetting } from './database/settings';
 import { inTransaction } from './database/sql';
+import { forgetRounds } from './schedule/load-rounds';
 
 export interface RegisterOptions {
   database: Database;
@@ -60,13 +61,22 @@ export async function openRegister({ database: db, clock, newId, keepsChangeLog 
     return { db, newId, keepsChangeLog, author, now: time + offset, today: localDay(time) };
   }
 
+  async function transact<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
+    try {
+      return await inTransaction(db, async () => work(await begin()));
+    } catch (error) {
+      forgetRounds(db);
+      throw error;
+    }
+  }
+
   return {
     clock,
     newId,
     keepsChangeLog,
     read: (work) => enqueue(() => work({ db, today: localDay(clock()) })),
     async write(work, kind = 'edit') {
-      const result = await enqueue(() => inTransaction(db, async () => work(await begin())));
+      const result = await enqueue(() => transact(work));
       for (const listener of listeners) listener(kind);
       return result;
     },

@@ -27,6 +27,9 @@ export function selectIds(db: Database, sql: string, params?: SqlValue[]): Promi
   return selectDocs<string>(db, `SELECT DISTINCT json_quote(id) AS doc FROM (${sql})`, params);
 }
 
+/** Takes rows as arrays. Materialised, so that each is parsed once and not once for each column. */
+const WITH_INCOMING = 'WITH incoming AS MATERIALIZED (SELECT jsonb(value) AS cells FROM json_each(?))';
+
 /** Writes all rows in one statement, which is some thirty times faster in a browser than one by one. */
 export async function replaceRows(
   db: Database,
@@ -36,12 +39,23 @@ export async function replaceRows(
 ): Promise<void> {
   if (rows.length === 0) return;
   const values = columns.map((_, index) => `cells->>${index}`).join(', ');
-  // Materialised, so that each row is parsed once and not once for each column.
   await db.query(
-    `WITH incoming AS MATERIALIZED (SELECT jsonb(value) AS cells FROM json_each(?))
-     INSERT OR REPLACE INTO ${table} (${columns.join(', ')}) SELECT ${values} FROM incoming`,
+    `${WITH_INCOMING} INSERT OR REPLACE INTO ${table} (${columns.join(', ')}) SELECT ${values} FROM incoming`,
     [JSON.stringify(rows)],
   );
+}
+
+export async function updateRows<Row extends { id: string }>(
+  db: Database,
+  table: string,
+  columns: readonly (keyof Row & string)[],
+  rows: readonly Row[],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const settings = columns.map((name, index) => `${name} = cells->>${index + 1}`).join(', ');
+  await db.query(`${WITH_INCOMING} UPDATE ${table} SET ${settings} FROM incoming WHERE id = cells->>0`, [
+    JSON.stringify(rows.map((row) => [row.id, ...columns.map((name) => row[name])])),
+  ]);
 }
 
 export async function inTransaction<Result>(db: Database, work: () => Promise<Result>): Promise<Result> {

@@ -30,10 +30,13 @@ export function identifyTag(register: Register, readings: readonly string[]): Pr
 export function listTagCandidates(register: Register, search: string, offset = 0): Promise<Page<EquipmentSummary>> {
   return register.read(async (reader) => {
     const { sql, params } = filterCondition({ search }, reader.today);
+    const firstWhereUid = (state: string): string =>
+      `SELECT * FROM (SELECT * FROM schedule INDEXED BY schedule_by_tag
+       WHERE rfidUid IS ${state} AND ${sql} AND dueOn IS NOT NULL ORDER BY tagKey LIMIT ?)`;
+    const firstParams = [...params, offset + PAGE_SIZE + 1];
     const rows = await reader.db.query<ScheduleRow>(
-      `SELECT * FROM schedule WHERE dueOn IS NOT NULL AND ${sql}
-       ORDER BY rfidUid IS NOT NULL, tagKey, rowid LIMIT ? OFFSET ?`,
-      [...params, PAGE_SIZE + 1, offset],
+      `${firstWhereUid('NULL')} UNION ALL ${firstWhereUid('NOT NULL')} LIMIT ? OFFSET ?`,
+      [...firstParams, ...firstParams, PAGE_SIZE + 1, offset],
     );
     return pageOf(await summarise(reader, rows), offset);
   });

@@ -113,3 +113,14 @@ it('schedules by the stricter version until a conflict is reviewed', async () =>
   expect(await intervals('open')).toEqual([9, 18, 18, 18, 18]);
   expect(await intervals('kept')).toEqual([24, 24, 24, 24, 24]);
 });
+
+it('keeps nothing of a failure whose transaction was rolled back', async () => {
+  const [pick] = await generateSample(a, lotId);
+  await hand(a, b);
+  await inspect(b, pick, 'close', 'low');
+  const records = await allRecords(b);
+
+  const cutShort = a.write((tx) => storeRecords(tx, records).then(() => Promise.reject(new Error('Disk full'))));
+  await expect(cutShort).rejects.toThrow('Disk full');
+  expect(await getLotDetail(a, lotId)).toMatchObject({ samplePercent: 40, cycles: [{ status: 'open' }] });
+});

@@ -1,20 +1,16 @@
-import { byId, chunks, type Day, type Equipment, type TypedRecord } from '@hei/shared';
+import { chunks, type Equipment, type TypedRecord } from '@hei/shared';
 import type { Database } from '../database/database.types';
 import { JSON_LIST, replaceRows, selectIds } from '../database/sql';
 import type { Reader } from '../register';
 import { findRecords } from '../store/read-records';
 import { loadFacts, openConflicts } from './load-facts';
-import type { RoundsByLot } from './load-rounds';
+import { outdateRounds, type RoundsByLot } from './load-rounds';
 import { refreshLots } from './refresh-lots';
-import { scheduleRowOf, type ScheduleRow } from './schedule-rows';
+import { scheduleRowOf } from './schedule-rows';
+import { writeSchedules, type LostCover } from './write-schedules';
 
 /** Bounds the facts held in memory at once. */
 const ITEMS_AT_ONCE = 5000;
-
-export interface LostCover {
-  items: number;
-  nowOverdue: number;
-}
 
 interface Touched {
   written: Map<string, Equipment>;
@@ -71,25 +67,11 @@ async function affectedItems(db: Database, touched: Touched, rounds: RoundsByLot
   ]);
 }
 
-/** Compares rows about to be written with the cache. Cover that a newer inspection or sample replaces is not lost. */
-async function countLostCover({ db, today }: Reader, rows: ScheduleRow[], lost: LostCover): Promise<void> {
-  const candidates = byId(rows.filter((row) => row.dueOn !== null && row.lastCountedOn !== null));
-  const covered = await db.query<{ id: string; dueOn: Day; coveredOn: Day }>(
-    `SELECT id, dueOn, coveredOn FROM schedule WHERE id IN ${JSON_LIST} AND coveredOn IS NOT NULL AND dueOn IS NOT NULL`,
-    [JSON.stringify([...candidates.keys()])],
-  );
-  for (const before of covered) {
-    const after = candidates.get(before.id);
-    if ((after?.coveredOn ?? after?.lastCountedOn ?? '') >= before.coveredOn) continue;
-    lost.items += 1;
-    if (before.dueOn >= today && (after?.dueOn ?? today) < today) lost.nowOverdue += 1;
-  }
-}
-
 /** Brings every cached row that depends on these records up to date. */
 export async function refreshCaches(reader: Reader, records: readonly TypedRecord[]): Promise<LostCover> {
   const { db } = reader;
   const touched = touchedBy(records);
+  outdateRounds(db, touched.inspected, touched.lots);
   await replaceRows(db, 'cycle_member', ['equipmentId', 'lotId'], touched.memberships);
 
   const rounds: RoundsByLot = new Map();
@@ -106,9 +88,7 @@ export async function refreshCaches(reader: Reader, records: readonly TypedRecor
       await db.query(`DELETE FROM schedule WHERE id IN ${JSON_LIST}`, [JSON.stringify(deletedIds)]);
 
     const live = items.filter((item) => !item.deleted);
-    const rows = (await loadFacts(db, live, rounds)).map(scheduleRowOf);
-    await countLostCover(reader, rows, lost);
-    await replaceRows(db, 'schedule', Object.keys(rows[0] ?? {}), rows.map(Object.values));
+    await writeSchedules(reader, (await loadFacts(db, live, rounds)).map(scheduleRowOf), lost);
   }
   return lost;
 }

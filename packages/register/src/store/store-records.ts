@@ -1,6 +1,7 @@
 import { groupBy, type TypedRecord } from '@hei/shared';
 import type { Reader } from '../register';
-import { refreshCaches, type LostCover } from '../schedule/refresh-caches';
+import { refreshCaches } from '../schedule/refresh-caches';
+import type { LostCover } from '../schedule/write-schedules';
 
 /**
  * The one way in for facts, whether typed here, pulled or restored: stores them as they are, and recomputes the
@@ -8,11 +9,11 @@ import { refreshCaches, type LostCover } from '../schedule/refresh-caches';
  */
 export async function storeRecords(tx: Reader, records: readonly TypedRecord[]): Promise<LostCover> {
   for (const [entity, group] of groupBy(records, (record) => record.entity)) {
-    const docs = group.map(({ payload }) => `${JSON.stringify(payload.id)}:${JSON.stringify(payload)}`);
+    const docs = Object.fromEntries(group.map(({ payload }) => [payload.id, payload]));
     await tx.db.query(
       `INSERT INTO ${entity} (id, doc) SELECT key, value FROM json_each(?) WHERE true
        ON CONFLICT (id) DO UPDATE SET doc = excluded.doc`,
-      [`{${docs.join(',')}}`],
+      [JSON.stringify(docs)],
     );
   }
   return refreshCaches(tx, records);

@@ -23,12 +23,11 @@ export const CACHE_TABLES = `
     coveredOn TEXT
   );
   -- The trailing columns let searches, filters and counts be answered without visiting the table.
-  CREATE INDEX schedule_by_tag ON schedule (tagKey, zone, protection, siteId);
+  CREATE INDEX schedule_by_tag ON schedule (tagKey, zone, protection, siteId, rfidUid);
   CREATE INDEX schedule_by_due ON schedule (hasHighFault DESC, dueOn, tagKey, zone, protection, siteId);
   CREATE INDEX schedule_by_area ON schedule (areaId, tagKey, dueOn, rfidUid);
   CREATE INDEX schedule_by_lot ON schedule (lotId, tagKey) WHERE lotId IS NOT NULL;
   CREATE INDEX schedule_by_uid ON schedule (rfidUid) WHERE rfidUid IS NOT NULL;
-  CREATE INDEX schedule_untagged_first ON schedule (rfidUid IS NOT NULL, tagKey) WHERE dueOn IS NOT NULL;
 
   -- A lot's cycles go on affecting an item after it has left the lot.
   CREATE TABLE cycle_member (equipmentId TEXT, lotId TEXT, PRIMARY KEY (equipmentId, lotId)) WITHOUT ROWID;
