@@ -3,6 +3,7 @@ import compress from '@fastify/compress';
 import { LONGEST_REQUEST_MS } from '@hei/shared';
 import fastify, { LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import type { ServerContext } from '../services/context';
 import { requireProvisioned } from '../services/provision';
 import type { Api } from './api.types';
@@ -61,7 +62,7 @@ export async function buildApp(context: ServerContext, { webRoot, logStream }: A
     frameworkErrors: sendError,
   }).withTypeProvider<ZodTypeProvider>();
 
-  app.setValidatorCompiler(validatorCompiler);
+  app.setValidatorCompiler<z.ZodType>((route) => validatorCompiler({ ...route, schema: z.compile(route.schema) }));
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
   limitNesting(app);

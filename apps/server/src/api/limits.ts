@@ -5,15 +5,20 @@ import type { Config } from '../config';
 import { ServiceError } from '../services/errors';
 import type { Api } from './api.types';
 
+const [QUOTE, BACKSLASH, OPEN_BRACE, CLOSE_BRACE, OPEN_BRACKET, CLOSE_BRACKET] = Buffer.from('"\\{}[]');
+
 function nestsTooDeep(json: string): boolean {
   let depth = 0;
-  let inString = false;
   for (let index = 0; index < json.length && depth <= MAX_BODY_DEPTH; index++) {
-    const character = json[index];
-    if (character === '"') inString = !inString;
-    else if (inString) index += character === '\\' ? 1 : 0;
-    else if (character === '{' || character === '[') depth++;
-    else if (character === '}' || character === ']') depth--;
+    const code = json.charCodeAt(index);
+    if (code === QUOTE) {
+      while (++index < json.length) {
+        const inside = json.charCodeAt(index);
+        if (inside === QUOTE) break;
+        if (inside === BACKSLASH) index++;
+      }
+    } else if (code === OPEN_BRACE || code === OPEN_BRACKET) depth++;
+    else if (code === CLOSE_BRACE || code === CLOSE_BRACKET) depth--;
   }
   return depth > MAX_BODY_DEPTH;
 }

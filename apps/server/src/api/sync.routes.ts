@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import {
   markSchema,
   MAX_PUSH_BYTES,
@@ -12,11 +13,18 @@ import type { ServerContext } from '../services/context';
 import { pull, push } from '../services/sync';
 import type { Api } from './api.types';
 
+// Records shrink nearly as much at the quickest setting, in a third of the time.
+const compress = {
+  zlibOptions: { level: constants.Z_BEST_SPEED, chunkSize: 256 * 1024 },
+  brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 }, chunkSize: 256 * 1024 },
+};
+
 export async function syncRoutes(api: Api, { database }: ServerContext): Promise<void> {
   api.post(
     '/sync/push',
     {
       bodyLimit: MAX_PUSH_BYTES,
+      compress,
       schema: {
         summary: 'Apply ChangeLog entries, each one whole and once',
         querystring: markSchema,
@@ -30,6 +38,7 @@ export async function syncRoutes(api: Api, { database }: ServerContext): Promise
   api.get(
     '/sync/pull',
     {
+      compress,
       schema: {
         summary: 'A page of the records changed since a cursor',
         querystring: pullQuerySchema,

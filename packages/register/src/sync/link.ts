@@ -40,8 +40,7 @@ export async function call<Reply extends Receipt>(
     const elapsedMs = Math.max(0, arrivedAt - startedAt);
     pace.answered(elapsedMs);
     report({ problem: undefined });
-    // Measured on arrival, so that the corrected clock is never ahead of the backend's.
-    return { ...reply, elapsedMs, clockOffset: Date.parse(reply.serverTime) - arrivedAt };
+    return { ...reply, elapsedMs, arrivedAt };
   } catch (error) {
     if (error instanceof ApiError && error.kind === 'unreachable' && !faultOfContent(error)) pace.unanswered = request;
     throw error;

@@ -3,7 +3,7 @@ import type { Transaction } from '../register';
 import { acceptRecords } from './held-back';
 import { ahead, call, easeIfUnanswered, type Link, type Timed } from './link';
 import { REQUEST_TARGET_MS } from './pace';
-import { keepReceipt, markOf, readSyncState, type Answered } from './sync-state';
+import { caughtUp, keepReceipt, markOf, readSyncState, type Answered } from './sync-state';
 
 /** A page is stored in one transaction, and a tap waits behind it. */
 const STORE_TARGET_MS = 150;
@@ -21,7 +21,7 @@ function fetchPage(link: Link, mark: Mark, since: Instant, count: boolean): Prom
 async function keepPage(tx: Transaction, since: Instant, page: Answered<PullReply>): Promise<boolean> {
   if ((await readSyncState(tx.db)).cursor !== since) return false;
   await acceptRecords(tx, page.records);
-  await keepReceipt(tx.db, page, { cursor: page.cursor, catchingUp: page.more });
+  await keepReceipt(tx.db, page, page.more ? { cursor: page.cursor, catchingUp: true } : caughtUp(page));
   return true;
 }
 

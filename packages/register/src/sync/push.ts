@@ -4,7 +4,7 @@ import { countWaitingEntries, readBatch, removeEntries, setRejection, type Batch
 import { acceptRecords, releaseHeldBack } from './held-back';
 import { ahead, call, easeIfUnanswered, faultOfContent, type Link, type Timed } from './link';
 import { REQUEST_TARGET_MS } from './pace';
-import { keepReceipt, markOf, readSyncState, type Answered } from './sync-state';
+import { caughtUp, keepReceipt, markOf, readSyncState, type Answered } from './sync-state';
 
 /** No entry is smaller, so it bounds how many a batch has to consider. */
 const SMALLEST_ENTRY_BYTES = 300;
@@ -37,7 +37,7 @@ async function keepReply(tx: Transaction, { seqs }: Batch, reply: Answered<PushR
   await acceptRecords(tx, reply.records);
 
   const upToDate = (await readSyncState(tx.db)).cursor === reply.cursorBefore;
-  await keepReceipt(tx.db, reply, upToDate ? { cursor: reply.cursor, catchingUp: false } : {});
+  await keepReceipt(tx.db, reply, upToDate ? caughtUp(reply) : {});
   return upToDate;
 }
 

@@ -4,14 +4,12 @@ import { uploadPhotos } from './photo-transfer';
 import { pullChanges } from './pull';
 import { pushChanges } from './push';
 import { resendEverything } from './resend';
-import { updateSyncState } from './sync-state';
+import { readSyncState } from './sync-state';
 import type { SyncProblem } from './sync.types';
 
 async function exchange(link: Link, isWanted: () => boolean): Promise<void> {
-  const { register } = link;
   if (!(await pushChanges(link))) await pullChanges(link);
-  const lastSyncAt = new Date(register.clock()).toISOString();
-  await register.write(({ db }) => updateSyncState(db, { lastSyncAt }), 'draft');
+  const { lastSyncAt } = await link.register.read(({ db }) => readSyncState(db));
   link.report({ lastSyncAt, catchingUp: false });
   await uploadPhotos(link, isWanted);
 }

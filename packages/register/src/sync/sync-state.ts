@@ -13,8 +13,8 @@ interface SyncState {
   lastSyncAt?: Instant;
 }
 
-/** A reply, with what its moment of arrival showed. */
-export type Answered<Reply> = Reply & { clockOffset: number };
+/** A reply, with its moment of arrival by the device's own clock. */
+export type Answered<Reply> = Reply & { arrivedAt: number };
 
 export const PULL_FROM_THE_START = { cursor: START_OF_TIME, catchingUp: true };
 
@@ -33,5 +33,11 @@ export function markOf({ registerId, token }: Receipt): Mark {
 /** Belongs in the transaction that stores what the reply brought, or a restored backend could go unnoticed. */
 export async function keepReceipt(db: Database, reply: Answered<Receipt>, change?: Partial<SyncState>): Promise<void> {
   await updateSyncState(db, { mark: markOf(reply), ...change });
-  await writeSetting(db, CLOCK_OFFSET_SETTING, reply.clockOffset);
+  // Measured on arrival, so that the corrected clock is never ahead of the backend's.
+  await writeSetting(db, CLOCK_OFFSET_SETTING, Date.parse(reply.serverTime) - reply.arrivedAt);
+}
+
+/** The state of a device that had all of the backend's changes when this reply came. */
+export function caughtUp({ cursor, arrivedAt }: Answered<{ cursor: Instant }>): Partial<SyncState> {
+  return { cursor, catchingUp: false, lastSyncAt: new Date(arrivedAt).toISOString() };
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, sha256Schema } from '../types/fields';
+import { ID_PATTERN, idSchema, instantSchema, sha256Schema } from '../types/fields';
 import { ENTITIES, type TypedRecord } from '../types/records.types';
 import type { Instant } from '../types/vocabulary.types';
 
@@ -21,8 +21,17 @@ function listOf<Item extends z.ZodType>(item: Item, max: number): z.ZodType<z.ou
   return z.preprocess((list) => (Array.isArray(list) ? list.slice(0, max + 1) : list), z.array(item).max(max));
 }
 
-// The fields of a record are checked entry by entry, so that one bad record rejects only its own entry.
-const recordSchema = z.object({ entity: z.enum(ENTITIES), payload: z.looseObject({ id: idSchema }) });
+function hasId(value: unknown): boolean {
+  const id = (value as { id?: unknown } | null | undefined)?.id;
+  return typeof id === 'string' && ID_PATTERN.test(id);
+}
+
+// Passed on uncopied. Its fields are checked entry by entry, so that one bad record rejects only its own entry.
+const payloadSchema = z
+  .custom<{ id: string }>(hasId, 'Expected a record with an id')
+  .meta({ type: 'object', required: ['id'], properties: { id: { type: 'string', pattern: ID_PATTERN.source } } });
+
+const recordSchema = z.object({ entity: z.enum(ENTITIES), payload: payloadSchema });
 const recordsSchema = z.array(recordSchema) as unknown as z.ZodType<TypedRecord[]>;
 
 const writtenSchema = recordSchema.extend({
@@ -32,7 +41,7 @@ const writtenSchema = recordSchema.extend({
 /** Or a body of nothing but malformed records would cost an error for each, and far more memory than its size. */
 function untilFirstMalformed(list: unknown): unknown {
   if (!Array.isArray(list)) return list;
-  const index = list.findIndex((record) => !writtenSchema.safeParse(record).success);
+  const index = list.findIndex((record) => !z.validate(writtenSchema, record));
   return index < 0 ? list : list.slice(0, index + 1);
 }
 

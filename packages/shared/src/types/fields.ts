@@ -8,7 +8,8 @@ export const MAX_LOT_MEMBERS = 5000;
 /** A copy that is older than its record's lineage reaches is taken for a conflict, which loses nothing. */
 export const MAX_LINEAGE = 50;
 
-export const idSchema = z.string().regex(/^[\w:-]{1,120}$/);
+export const ID_PATTERN = /^[\w:-]{1,120}$/;
+export const idSchema = z.string().regex(ID_PATTERN);
 export const instantSchema = z.iso.datetime({ precision: 3 });
 export const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
 export const uidSchema = z.string().regex(/^E0[0-9A-F]{14}$/, t('validation.uid'));
