@@ -1,0 +1,42 @@
+import fs from 'node:fs';
+import { hostname, tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { sql } from 'kysely';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { createDatabase } from './database';
+import { MAX_LOG_BYTES, USES_BETWEEN_UPKEEP } from './embedded-pool';
+
+describe('the embedded database', () => {
+  const DATA_DIR = fs.mkdtempSync(join(tmpdir(), 'hei-data-'));
+  const database = createDatabase({ DATA_DIR });
+  const run = async (statement) => (await sql.raw(statement).execute(await database.connect())).rows[0];
+  beforeAll(async () => {
+    // As a power cut leaves it: the process id is now that of another program.
+    fs.writeFileSync(join(DATA_DIR, 'server.lock'), `${process.ppid}@${hostname()}@an-earlier-boot`);
+    await database.connect();
+  }, 120_000);
+  afterAll(() => database.close().then(() => fs.rmSync(DATA_DIR, { recursive: true })));
+
+  test('has a commit on the disk before it answers, and waits for no disk to read', async () => {
+    const { name } = await run('SELECT pg_walfile_name(pg_current_wal_lsn()) AS name');
+    const { fsyncSync } = fs;
+    const flushed = [];
+    const spy = vi.spyOn(fs, 'fsyncSync').mockImplementation((descriptor) => {
+      flushed.push(fs.fstatSync(descriptor).ino);
+      fsyncSync(descriptor);
+    });
+    await run('SELECT FROM nonces');
+    expect(flushed).toEqual([]);
+    await run("INSERT INTO nonces VALUES ('one', now())");
+    expect(flushed).toEqual([fs.statSync(join(DATA_DIR, 'database/pg_wal', name)).ino]);
+    spy.mockRestore();
+  });
+
+  test('keeps its write-ahead log short', async () => {
+    const logBytes = async () =>
+      (await run('SELECT (pg_current_wal_lsn() - redo_lsn)::int AS bytes FROM pg_control_checkpoint()')).bytes;
+    while ((await logBytes()) <= MAX_LOG_BYTES) await run('SELECT txid_current(), pg_switch_wal()');
+    for (let use = 0; use < USES_BETWEEN_UPKEEP; use++) await run('SELECT');
+    expect(await logBytes()).toBeLessThan(MAX_LOG_BYTES / 10);
+  });
+});
