@@ -1,7 +1,11 @@
 import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
+import { requireRecord } from '../packages/register/src/store/read-records';
+import { storeRecords } from '../packages/register/src/store/store-records';
+import { backupOf, busyDevice } from '../packages/register/src/testing';
 import {
   attachPhoto,
+  auditScreen,
   confirmReset,
   expect,
   expectAccessible,
@@ -10,6 +14,7 @@ import {
   startSingleDevice,
   startSynchronised,
   syncTest as test,
+  tap,
 } from './support';
 
 async function goToTab(page: Page, tab: string): Promise<void> {
@@ -109,4 +114,45 @@ test('Single Device, backup, reset, Synchronised, restore: a second device has i
   expect(recordsIn(secondBackup)).toEqual(recordsIn(backup));
   const photoHash = /^photo:\w+ \d+/m;
   expect(photoHash.exec(secondBackup.toString())![0]).toBe(photoHash.exec(backup.toString())![0]);
+});
+
+test('conflicts and duplicates restored into Single Device can be settled there, on a small phone', async ({
+  page,
+}) => {
+  const source = await busyDevice();
+  const [, , , item, twin] = source.items;
+  await source.register.write(async (tx) => {
+    const [held, other] = [
+      await requireRecord(tx.db, 'equipment', item),
+      await requireRecord(tx.db, 'equipment', twin),
+    ];
+    const loser = { ...held, likelihood: 5, consequence: 5 };
+    await storeRecords(tx, [
+      {
+        entity: 'conflict',
+        payload: { ...held, id: 'open', entity: 'equipment', entityId: item, status: 'open', loser },
+      },
+      { entity: 'equipment', payload: { ...other, tagNo: held.tagNo } },
+    ]);
+  });
+  await page.setViewportSize({ width: 360, height: 740 });
+  await startSingleDevice(page);
+  await openBackup(page);
+  await chooseBackup(page, (await backupOf(source)).bytes);
+  await expect(page.getByTestId('backup-preview')).toBeVisible();
+  await auditScreen(page, 'backup-preview');
+  await tap(page, 'restore-backup');
+  await expect(page.getByTestId('review-duplicates')).toBeVisible();
+  await auditScreen(page, 'restore-result');
+
+  await tap(page, 'review-duplicates');
+  await expect(page.getByTestId('duplicate-item')).toHaveCount(2);
+  await tap(page, 'back', 'restore-next', 'review-conflicts');
+  await expect(page.getByTestId('conflict')).toContainText('Likelihood');
+  await auditScreen(page, 'review');
+  await tap(page, 'keep');
+  await expect(page.getByText('No conflicts')).toBeVisible();
+  await tap(page, 'back');
+  await expect(page.getByTestId('home-screen')).toBeVisible();
+  await expect(page.getByTestId('review-conflicts')).toHaveCount(0);
 });

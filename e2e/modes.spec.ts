@@ -7,6 +7,7 @@ import {
   PIN,
   startEvaluation,
   startSingleDevice,
+  tap,
   test,
   unlock,
 } from './support';
@@ -91,13 +92,13 @@ test('no address or Back gets round the PIN, wrong tries bring a wait, and a for
   await expectAccessible(page);
 
   await page.getByTestId('forgotten-pin').click();
-  await expect(page.getByRole('button')).toHaveText([/Erase and reset/, 'Cancel']);
+  await expect(page.getByRole('button')).toHaveText([/Erase and reset/, 'Keep the register']);
   await confirmReset(page);
   await page.goForward();
   await expect(page.getByTestId('mode-select')).toBeVisible();
 });
 
-test('the lock after time away hides dialogs and keeps a half-filled form', async ({ page }) => {
+test('the lock after time away hides dialogs and the title, and keeps a half-filled form', async ({ page }) => {
   await page.clock.install();
   await startSingleDevice(page);
   await page.goto('/sites/edit');
@@ -106,14 +107,19 @@ test('the lock after time away hides dialogs and keeps a half-filled form', asyn
   await page.getByTestId('back').click();
   await expect(page.getByTestId('confirm-dialog')).toBeVisible();
 
+  const title = await page.title();
+  expect(title).toContain('New site');
+
   await setVisibility(page, 'hidden');
   await page.clock.fastForward('05:00');
+  await expect(page).toHaveTitle('Ex Inspection');
   await setVisibility(page, 'visible');
   await expect(page.getByTestId('pin')).toBeVisible();
   await expect(page.getByTestId('confirm-dialog')).toBeHidden();
   await expect(page.getByTestId('field-name')).toBeHidden();
 
   await unlock(page);
+  await expect(page).toHaveTitle(title);
   await page.getByTestId('confirm-cancel').click();
   await expect(page.getByTestId('field-name')).toHaveValue('Half a na');
 });
@@ -173,6 +179,12 @@ test('a newer database is left untouched, and a wipe cut short finishes at the n
   const before = await dumpStorage(page);
 
   await page.goto('/');
+  await expect(page.getByTestId('blocked-newer-database')).toContainText('Do not clear this site’s data');
+  await expect(page.getByRole('button')).toHaveText([/Try again/, 'Still cannot open it?']);
+  await tap(page, 'open-reset');
+  await expect(page.getByText('Nothing is wrong with this register')).toBeVisible();
+  await tap(page, 'reset-cancel');
+  await Promise.all([page.waitForEvent('load'), tap(page, 'try-again')]);
   await expect(page.getByTestId('blocked-newer-database')).toBeVisible();
   expect(await dumpStorage(page)).toEqual(before);
 

@@ -1,6 +1,18 @@
 import type { Page } from '@playwright/test';
 import { signIn } from '../apps/server/src/testing';
-import { confirmReset, expect, expectAccessible, startEvaluation, startSingleDevice } from './support';
+import {
+  attachPhoto,
+  auditScreen,
+  confirmReset,
+  downloadText,
+  expect,
+  expectAccessible,
+  finishInspection,
+  importRegister,
+  startEvaluation,
+  startSingleDevice,
+  tap,
+} from './support';
 import { dumpStorage, markOtherStorage } from './support/storage';
 import { chooseAccount, openLogin, setBackendReachable, startSynchronised, syncTest as test } from './support/sync';
 
@@ -89,6 +101,36 @@ test('Acceptance check 11: App Reset counts pending changes, and proceeds only a
   await confirmReset(page);
   const data = { refreshToken: JSON.parse(signedIn).refreshToken };
   expect((await page.request.post(`${backend.url}/auth/refresh`, { data })).status()).toBe(401);
+});
+
+test('App Reset also counts rejected changes, unsent photos and drafts, and offers a backup of them', async ({
+  page,
+  backend,
+}) => {
+  await startSynchronised(page, backend);
+  await tap(page, 'nav-import');
+  await importRegister(page, 'clean.csv');
+  await openReset(page);
+  await expect(page.getByTestId('reset-warning')).toContainText('No pending changes');
+
+  await page.route(/sync\/push/, (route) => route.fulfill({ status: 413 }));
+  await addSite(page, 'Refused by a proxy');
+  await openReset(page);
+  await expect(page.getByTestId('reset-warning')).toContainText('1 rejected change');
+
+  await setBackendReachable(page, false);
+  await tap(page, 'nav-equipment', 'equipment-row-JB-1001', 'inspect', 'check-case-sound-answer-fail');
+  await attachPhoto(page, 'case-sound');
+  await expect(page.getByTestId('photo')).toBeVisible();
+  await finishInspection(page);
+  await tap(page, 'nav-equipment', 'equipment-row-JB-1001', 'inspect', 'check-case-sound-answer-pass');
+  await openReset(page);
+  await expect(page.getByTestId('reset-warning').getByText('•')).toHaveText(
+    ['1 pending change', '1 rejected change', '1 unsent photo', '1 draft inspection'].map((line) => `• ${line}`),
+  );
+  expect(await downloadText(page, 'save-backup')).toMatch(/Refused by a proxy[^]*\nphoto:/);
+  await page.setViewportSize({ width: 360, height: 740 });
+  await auditScreen(page, 'reset-warning');
 });
 
 test('a reset during a push or a pull changes nothing on the server, and the late reply is lost', async ({

@@ -13,9 +13,11 @@ export function dumpStorage(page: Page): Promise<Record<string, string>> {
     async function readFolder(folder: FileSystemDirectoryHandle): Promise<string> {
       // SQLite keeps a pool of files, each with a header that only names what it holds.
       const header = folder.name === 'expo-sqlite' ? 4096 : 0;
+      // One character for each byte, where UTF-8 would make many different bytes alike.
+      const read = async (file: File) => new TextDecoder('latin1').decode(await file.slice(header).arrayBuffer());
       let text = '';
       for await (const entry of folder.values())
-        text += entry.kind === 'file' ? await (await entry.getFile()).slice(header).text() : await readFolder(entry);
+        text += entry.kind === 'file' ? await read(await entry.getFile()) : await readFolder(entry);
       return text;
     }
 

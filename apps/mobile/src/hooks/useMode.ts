@@ -16,8 +16,6 @@ export function useModeState(): ModeState {
 }
 
 interface OpenMode extends AppConfig {
-  /** The PIN screen is over the app. */
-  covered: boolean;
   updateConfig(patch: ConfigPatch): Promise<void>;
 }
 
@@ -28,7 +26,7 @@ export function useMode(): OpenMode {
   const { stay } = machine;
   const updateConfig = useCallback((patch: ConfigPatch) => machine.updateConfig(stay, patch), [machine, stay]);
   if (state.phase !== 'open') throw new Error('useMode needs an open register');
-  return { ...state.config, covered: state.covered, updateConfig };
+  return { ...state.config, updateConfig };
 }
 
 /** Refuses every call after a reset, so that a late reply cannot leave a token in the next mode. */

@@ -17,7 +17,7 @@ export const devicePlatform: ModePlatform = {
   secrets: secretStore,
   slowHash,
   stores: {
-    [t('reset.stores.photos')]: { erase: () => photoStore.wipe(), exists: async () => !(await photoStore.isEmpty()) },
+    [t('reset.stores.photos')]: { erase: () => photoStore.wipe(), exists: async () => (await photoStore.count()) > 0 },
     [t('reset.stores.files')]: { erase: wipeFiles, exists: async () => !(await filesAreWiped()) },
     [t('reset.stores.caches')]: caches,
     [t('reset.stores.flags')]: strayFlags,

@@ -67,17 +67,21 @@ test('a launch removes the photos that a killed restore had written', async () =
     const write = (hash, jpeg) => photoStore.write(hash, jpeg).then(() => new Promise(() => kill(undefined)));
     void restoreInto({ register, photos: { ...photoStore, write } }, bytes);
   });
-  expect(await photoStore.isEmpty()).toBe(false);
+  expect(await photoStore.count()).toBe(1);
 
   await (await launchMachine()).unlock(PIN);
-  expect(await photoStore.isEmpty()).toBe(true);
+  expect(await photoStore.count()).toBe(0);
 });
 
 describe('a register that cannot be opened is left untouched', () => {
   const CAUSES = {
     'a newer database': [
       'newer-database',
-      (register) => register.read(({ db }) => db.exec('PRAGMA user_version = 99')),
+      // With other pragmas than ours, so that setting one would show in the file.
+      (register) =>
+        register.read(({ db }) =>
+          db.exec('PRAGMA journal_mode = DELETE; PRAGMA page_size = 4096; VACUUM; PRAGMA user_version = 99'),
+        ),
     ],
     'a damaged file': [
       'cannot-open',

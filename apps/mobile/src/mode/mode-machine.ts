@@ -3,7 +3,7 @@ import { Refusal, t } from '@hei/shared';
 import type { AppConfig, Mode } from '../platform/flags';
 import { messageOf } from './message-of';
 import type { Account, Blocker, ConfigPatch, ModePlatform, ModeState } from './mode.types';
-import { checkPin, LOCK_AFTER_MS, nextTryAt, savePin } from './pin';
+import { checkPin, nextTryAt, savePin } from './pin';
 import { beginStay, type Stay } from './stay';
 import { eraseSecrets, wipe } from './wipe';
 
@@ -22,7 +22,6 @@ export class ModeMachine {
   private queue: Promise<unknown> = Promise.resolve();
   private register?: Register;
   private claimed = false;
-  private leftAt?: number;
 
   constructor(platform: ModePlatform) {
     this.platform = platform;
@@ -76,14 +75,9 @@ export class ModeMachine {
     });
 
   /** Skips the queue, so that the lock is up as the app comes back into view. */
-  setInForeground = (isInForeground: boolean): void => {
-    const now = this.platform.clock();
-    const awayMs = now - (this.leftAt ?? now);
-    this.leftAt = isInForeground ? undefined : (this.leftAt ?? now);
+  lock = (): void => {
     const { state } = this;
-    // A negative time means that the clock was put back.
-    if (state.phase === 'open' && state.config.mode === 'single' && (awayMs >= LOCK_AFTER_MS || awayMs < 0))
-      this.enter({ ...state, covered: true });
+    if (state.phase === 'open' && state.config.mode === 'single') this.enter({ ...state, covered: true });
   };
 
   nextPinTryAt = (): Promise<number> => nextTryAt(this.platform);
@@ -128,7 +122,8 @@ export class ModeMachine {
   }
 
   private blockOpening(error: unknown): void {
-    if (error instanceof Refusal && error.problems[0]?.code === 'newer-database') this.block('newer-database');
+    const code = error instanceof Refusal && error.problems[0]?.code;
+    if (code === 'newer-database' || code === 'insecure-address') this.block(code);
     else this.block('cannot-open', error);
   }
 
@@ -203,13 +198,13 @@ export class ModeMachine {
   private async finishWipe(setUpError?: string): Promise<void> {
     // Begun before the screens go, since they withdraw their work as they do.
     const stopped = this.stay.end();
-    this.enter({ phase: 'resetting' });
+    this.enter({ phase: 'resetting', progress: { label: t('reset.steps.stopping'), done: 0, total: 1 } });
     try {
       await stopped;
       const { register } = this;
       this.register = undefined;
       await register?.close();
-      await wipe(this.platform);
+      await wipe(this.platform, (progress) => this.enter({ phase: 'resetting', progress }));
       this.stay = beginStay(this.platform.secrets);
       this.enter({ phase: 'choosing', setUpError });
     } catch (error) {

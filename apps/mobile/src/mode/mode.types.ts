@@ -6,7 +6,14 @@ import type { SecretStore } from '../platform/secrets.types';
 import type { SlowHash } from '../platform/slow-hash.types';
 
 /** Why the app cannot go on. Only a failed wipe has changed anything. */
-export type Blocker = 'newer-database' | 'cannot-open' | 'pin-lost' | 'wipe-failed';
+export type Blocker = 'newer-database' | 'insecure-address' | 'cannot-open' | 'pin-lost' | 'wipe-failed';
+
+export interface WipeProgress {
+  /** The step under way. */
+  label: string;
+  done: number;
+  total: number;
+}
 
 export type ModeState =
   | { phase: 'starting' }
@@ -17,9 +24,9 @@ export type ModeState =
   | { phase: 'setting-up'; mode: Mode }
   /** At launch. The register is not opened until the PIN is right. */
   | { phase: 'locked'; config: AppConfig }
-  /** `covered` is the lock after time in the background, which keeps the screens alive beneath it. */
+  /** `covered` is the lock on an open register, which keeps the screens alive beneath it. */
   | { phase: 'open'; config: AppConfig; register: Register; covered: boolean }
-  | { phase: 'resetting' }
+  | { phase: 'resetting'; progress: WipeProgress }
   | { phase: 'blocked'; blocker: Blocker; detail: string };
 
 export interface Account {

@@ -4,8 +4,6 @@ import { parseOrRefuse, Refusal, t } from '@hei/shared';
 import type { ModePlatform } from './mode.types';
 
 export const PIN_LENGTH = { min: 4, max: 12 };
-/** Long enough to pocket the phone between two items. */
-export const LOCK_AFTER_MS = 5 * 60_000;
 const FREE_TRIES = 5;
 const FIRST_WAIT_MS = 30_000;
 const LONGEST_WAIT_MS = 3_600_000;

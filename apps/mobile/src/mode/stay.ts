@@ -8,8 +8,6 @@ const STOP_LIMIT_MS = 15_000;
 /** The time from one wipe to the next. What it hands out stops working when it ends. */
 export interface Stay {
   secrets: SecretStore;
-  /** Throws once the stay is over. */
-  assertCurrent(): void;
   /** Adds work for the wipe to stop and await before it erases anything. Returns the way to withdraw it. */
   beforeWipe(stop: () => unknown): () => void;
   end(): Promise<void>;
@@ -20,12 +18,8 @@ export function beginStay(store: SecretStore): Stay {
   let writes: Promise<unknown> = Promise.resolve();
   let ended = false;
 
-  function assertCurrent(): void {
-    if (ended) throw new Refusal([{ code: 'closed', message: t('refusals.closed') }]);
-  }
-
   async function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    assertCurrent();
+    if (ended) throw new Refusal([{ code: 'closed', message: t('refusals.closed') }]);
     const result = writes.then(work);
     writes = result.catch(() => undefined);
     return result;
@@ -37,7 +31,6 @@ export function beginStay(store: SecretStore): Stay {
       set: (name, value) => inTurn(() => store.set(name, value)),
       remove: (name) => inTurn(() => store.remove(name)),
     },
-    assertCurrent,
     beforeWipe(stop) {
       stops.add(stop);
       return () => stops.delete(stop);

@@ -116,8 +116,15 @@ test('the wipe stops running work and waits for it, then revokes, then erases', 
     throw new Error('A reader that fails to stop does not hold up the reset');
   });
 
+  const fractions = [];
+  machine.subscribe(() => {
+    const { progress } = machine.state;
+    if (progress) fractions.push(progress.done / progress.total);
+  });
+
   await machine.reset();
   expect(events).toEqual(['stopped', 'revoke rotated']);
+  expect(fractions).toEqual([0, 0, 1, 2, 3, 4, 5, 6, 7].map((done) => done / 8));
   expect(storedData()).toEqual({});
 });
 

@@ -1,7 +1,7 @@
 import { t } from '@hei/shared';
 import type { Erasable } from '../platform/erasable.types';
 import { SECRET_NAMES, type SecretStore } from '../platform/secrets.types';
-import type { ModePlatform } from './mode.types';
+import type { ModePlatform, WipeProgress } from './mode.types';
 import { settleWithin } from './settle-within';
 
 /** A reset must work with no signal, so the backend gets this long and no more. */
@@ -28,10 +28,18 @@ export function eraseSecrets(store: SecretStore): Promise<void> {
 }
 
 /** Safe to repeat from any point. The flags hold the order to wipe, so they go last. */
-export async function wipe(platform: ModePlatform): Promise<void> {
+export async function wipe(platform: ModePlatform, report: (progress: WipeProgress) => void): Promise<void> {
+  const stores: [string, Erasable][] = [
+    [t('reset.stores.database'), platform.databaseFile],
+    ...Object.entries(platform.stores),
+    [t('reset.stores.secrets'), allSecrets(platform.secrets)],
+    [t('reset.stores.flags'), platform.flags],
+  ];
+  const total = stores.length + 1;
+  report({ label: t('reset.steps.signingOut'), done: 0, total });
   await settleWithin(REVOKE_LIMIT_MS, platform.revokeSignIn());
-  await eraseAndCheck(t('reset.stores.database'), platform.databaseFile);
-  for (const [name, store] of Object.entries(platform.stores)) await eraseAndCheck(name, store);
-  await eraseSecrets(platform.secrets);
-  await eraseAndCheck(t('reset.stores.flags'), platform.flags);
+  for (const [index, [name, store]] of stores.entries()) {
+    report({ label: t('reset.steps.erasing', { name }), done: index + 1, total });
+    await eraseAndCheck(name, store);
+  }
 }

@@ -34,6 +34,8 @@ test('a PIN is created, asked for after time away and at launch, and changed', a
   await press('save');
   await screen.findByTestId('settings-pin');
 
+  await press('lock-now');
+  await unlock('7777');
   await launchApp();
   await unlock('7777');
 });

@@ -9,6 +9,7 @@ import { OtherTabScreen } from '../screens/mode/OtherTabScreen';
 import { CreatePinScreen } from '../screens/pin/CreatePinScreen';
 import { LockCover } from '../screens/pin/LockCover';
 import { UnlockScreen } from '../screens/pin/UnlockScreen';
+import { ResettingScreen } from '../screens/reset/ResettingScreen';
 import { OpenApp } from './OpenApp';
 
 /** These screens have no address, and the navigator exists only once past them, so no link or Back skips one. */
@@ -37,7 +38,7 @@ export function ModeGate(): ReactElement {
         </LockCover>
       );
     case 'resetting':
-      return <BusyScreen message={t('reset.erasing')} />;
+      return <ResettingScreen progress={state.progress} />;
     case 'blocked':
       return <BlockedScreen blocker={state.blocker} detail={state.detail} />;
   }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardSafe } from '../components/KeyboardSafe';
+import { useCovered } from '../hooks/useCovered';
 import { useIsWide } from '../hooks/useIsWide';
 import { useTheme } from '../theme';
 import { linking } from './linking';
@@ -29,6 +30,8 @@ export function RootNavigator({ banner, overlay }: Props): ReactElement {
   const { colors, navigation: theme } = useTheme();
   const { top, left, right } = useSafeAreaInsets();
   const isWide = useIsWide();
+  // A title can name equipment, so the lock hides it too.
+  const isCovered = useCovered();
   const [trail, setTrail] = useState(['Home']);
   // Made once, so that a new trail does not render every screen again.
   const [screens] = useState(<StackOverTabs />);
@@ -42,7 +45,7 @@ export function RootNavigator({ banner, overlay }: Props): ReactElement {
       linking={linking}
       documentTitle={{
         formatter: (options) =>
-          options?.title ? t('navigation.documentTitle', { title: options.title }) : t('common.appName'),
+          options?.title && !isCovered ? t('navigation.documentTitle', { title: options.title }) : t('common.appName'),
       }}
       onReady={followState}
       onStateChange={followState}

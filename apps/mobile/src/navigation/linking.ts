@@ -35,6 +35,7 @@ export const STACK_PATHS: Record<StackName, string | PathConfig<object>> = {
   Import: 'import',
   Sync: 'settings/sync',
   Backup: 'settings/backup',
+  Review: 'settings/backup/:list(conflicts|duplicates)',
   ChangePin: 'settings/pin',
   AppReset: 'settings/reset',
   NotFound: '*',

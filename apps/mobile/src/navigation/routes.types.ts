@@ -28,6 +28,7 @@ export type StackParams = {
   Import: undefined;
   Sync: undefined;
   Backup: undefined;
+  Review: { list: 'conflicts' | 'duplicates' };
   ChangePin: undefined;
   AppReset: undefined;
   NotFound: undefined;

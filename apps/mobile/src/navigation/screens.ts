@@ -36,6 +36,7 @@ import { SyncScreen } from '../screens/sync/SyncScreen';
 
 // Backup
 import { BackupScreen } from '../screens/backup/BackupScreen';
+import { ReviewScreen } from '../screens/backup/ReviewScreen';
 
 // Settings
 import { ChangePinScreen } from '../screens/pin/ChangePinScreen';
@@ -81,6 +82,7 @@ export const SCREENS: Screens = {
 
   // Backup
   Backup: BackupScreen,
+  Review: ReviewScreen,
 
   // Settings
   Settings: SettingsScreen,

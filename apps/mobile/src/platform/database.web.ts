@@ -1,5 +1,5 @@
 import { deleteDatabaseAsync } from 'expo-sqlite';
-import { t } from '@hei/shared';
+import { Refusal, t } from '@hei/shared';
 import type { DatabaseFile } from './database.types';
 import { connect, DATABASE_NAME } from './sqlite-connection';
 
@@ -39,7 +39,8 @@ async function onceFilesAreFree<Result>(work: Promise<Result>): Promise<Result> 
 
 export const databaseFile: DatabaseFile = {
   async claim(onWait) {
-    if (!isSecureContext) throw new Error(t('modes.insecureAddress'));
+    if (!isSecureContext)
+      throw new Refusal([{ code: 'insecure-address', message: t('modes.blocked.insecure-address.body') }]);
     if (await takeLock({ ifAvailable: true })) return;
     onWait();
     await takeLock({});

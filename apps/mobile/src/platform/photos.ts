@@ -5,12 +5,6 @@ import type { DevicePhotoStore } from './photos.types';
 const folder = (): Directory => new Directory(Paths.document, 'photos');
 const fileOf = (hash: string): File => new File(folder(), `${hash}.jpg`);
 const partialOf = (hash: string): File => new File(folder(), `${hash}.part`);
-/** The camera and the image manipulator name these two. A kill while a photo is being taken can leave a file there. */
-const allFolders = (): Directory[] => [
-  folder(),
-  new Directory(Paths.cache, 'Camera'),
-  new Directory(Paths.cache, 'ImageManipulator'),
-];
 
 export const photoStore: DevicePhotoStore = {
   has: async (hash) => fileOf(hash).exists,
@@ -38,9 +32,9 @@ export const photoStore: DevicePhotoStore = {
     return file.exists ? file.uri : undefined;
   },
 
-  async wipe() {
-    for (const each of allFolders()) if (each.exists) each.delete();
-  },
+  count: async () => (folder().exists ? folder().list().length : 0),
 
-  isEmpty: async () => allFolders().every((each) => !each.exists || each.list().length === 0),
+  async wipe() {
+    if (folder().exists) folder().delete();
+  },
 };

@@ -24,11 +24,11 @@ export const photoStore: DevicePhotoStore = {
     return objectUrls.get(hash);
   },
 
+  count: async () => (await keys(store)).length,
+
   async wipe() {
     for (const url of objectUrls.values()) URL.revokeObjectURL(url);
     objectUrls.clear();
     await clear(store);
   },
-
-  isEmpty: async () => (await keys(store)).length === 0,
 };

@@ -24,6 +24,8 @@ async function countRejected(db: Database): Promise<number> {
   return (await countRejectedEntries(db)) + (await countPhotos(db, 'rejected'));
 }
 
+const OPEN_CONFLICTS = `conflict WHERE status = 'open'`;
+
 export function countUnsent(register: Register): Promise<UnsentCounts> {
   return register.read(async ({ db }) => ({
     pending: await countWaitingEntries(db),
@@ -33,10 +35,15 @@ export function countUnsent(register: Register): Promise<UnsentCounts> {
   }));
 }
 
+/** Unlike `countToSettle`, this does not search the register for duplicates. */
+export function countConflicts(register: Register): Promise<Pick<CountsToSettle, 'conflicts'>> {
+  return register.read(async ({ db }) => ({ conflicts: await selectCount(db, OPEN_CONFLICTS) }));
+}
+
 export function countToSettle(register: Register): Promise<CountsToSettle> {
   return register.read(async ({ db }) => ({
     rejected: await countRejected(db),
-    conflicts: await selectCount(db, `conflict WHERE status = 'open'`),
+    conflicts: await selectCount(db, OPEN_CONFLICTS),
     duplicates: await countDuplicates(db),
   }));
 }

@@ -1,16 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Callout, Card, EmptyState, Screen, Text } from '../../components';
+import { countToSettle } from '@hei/register';
+import { Card, EmptyState, Screen, Text } from '../../components';
 import { useMode } from '../../hooks/useMode';
-import { useSync } from '../../hooks/useSync';
 import { RestoreCard } from './RestoreCard';
+import { ReviewLinks } from './ReviewLinks';
 import { SaveBackupButton } from './SaveBackupButton';
 import { useBackupJob } from './useBackupJob';
-
-function CatchingUpWarning(): ReactElement | null {
-  const { t } = useTranslation();
-  return useSync().status.catchingUp ? <Callout tone="warning" message={t('backup.save.catchingUp')} /> : null;
-}
 
 export function BackupScreen(): ReactElement {
   const { t } = useTranslation();
@@ -29,10 +25,10 @@ export function BackupScreen(): ReactElement {
           <Card title={t('backup.save.title')}>
             <Text>{t('backup.save.about')}</Text>
             <Text tone="secondary">{t('backup.save.care')}</Text>
-            {mode === 'sync' && <CatchingUpWarning />}
             <SaveBackupButton job={saving} />
           </Card>
           <RestoreCard />
+          {mode === 'single' && <ReviewLinks count={countToSettle} />}
         </>
       )}
     </Screen>

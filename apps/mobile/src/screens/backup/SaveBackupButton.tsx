@@ -2,15 +2,27 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { saveBackup, type SavedBackup } from '@hei/register';
 import { Button, Callout, Stack, Text } from '../../components';
+import { useIsSynchronised, useSync } from '../../hooks/useSync';
 import { usePhotoDownload } from '../../hooks/usePhotoDownload';
 import { saveFile } from '../../platform/files';
 import { photoStore } from '../../platform/photos';
 import { JobStatus } from './JobStatus';
 import type { BackupJobState } from './useBackupJob';
 
-/** The button with its progress and outcome, for any screen of a real mode. */
-export function SaveBackupButton({ job }: { job: BackupJobState }): ReactElement {
+function CatchingUpWarning(): ReactElement | null {
   const { t } = useTranslation();
+  return useSync().status.catchingUp ? <Callout tone="warning" message={t('backup.save.catchingUp')} /> : null;
+}
+
+interface Props {
+  job: BackupJobState;
+  variant?: 'filled' | 'outlined';
+}
+
+/** The button with its progress and outcome, for any screen of a real mode. */
+export function SaveBackupButton({ job, variant }: Props): ReactElement {
+  const { t } = useTranslation();
+  const isSynchronised = useIsSynchronised();
   const fetchPhoto = usePhotoDownload();
   const [saved, setSaved] = useState<SavedBackup>();
   const missing = saved?.missingPhotos ?? 0;
@@ -26,7 +38,9 @@ export function SaveBackupButton({ job }: { job: BackupJobState }): ReactElement
 
   return (
     <Stack>
+      {isSynchronised && <CatchingUpWarning />}
       <Button
+        variant={variant}
         icon="download-outline"
         label={t('backup.save.action')}
         busy={job.pending}

@@ -1,13 +1,15 @@
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { allRecords, backupOf, busyDevice } from '@hei/register/testing';
+import { saveDraft } from '@hei/register';
+import { allRecords, backupOf, busyDevice, restoreInto } from '@hei/register/testing';
 import { expect, jest, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { filesAreWiped, pickFile, saveFile, wipeFiles } from '../../platform/files';
+import { photoStore } from '../../platform/photos';
 import { device, storedData } from '../../testing/device';
 import { launchAppIn } from '../../testing/launch-app';
 
@@ -55,6 +57,32 @@ test('a phone refuses a cut-short backup, restores a whole one, and shares the s
   for (const { payload } of await allRecords(source.register)) expect(shared).toContain(JSON.stringify(payload));
   for (const photo of source.files.values()) expect(shared).toContain(Buffer.from(photo).toString());
   for (const secret of device.keychain.values()) expect(shared).not.toContain(secret);
+});
+
+test('App Reset waits for its counts, which include photos and drafts, and for a backup being saved', async () => {
+  const source = await busyDevice();
+  const { bytes } = await backupOf(source);
+  await launchAppIn('single', async (register) => {
+    await restoreInto({ register, photos: photoStore }, bytes);
+    await saveDraft(register, { id: 'draft', equipmentId: source.items[0], grade: 'close', answers: {} });
+  });
+  await press('nav-settings');
+  await press('settings-reset');
+  expect(screen.getByTestId('reset-warning')).toBeOnTheScreen();
+  expect(screen.queryByTestId('reset-word')).toBeNull();
+  expect(await screen.findByTestId('reset-photos-value')).toHaveTextContent('2');
+  expect(screen.getByTestId('reset-drafts')).toHaveTextContent(/1 draft inspection/);
+  fireEvent.changeText(screen.getByTestId('reset-word'), 'RESET');
+
+  let closeSheet;
+  const sheet = new Promise<void>((close) => (closeSheet = close));
+  jest.mocked(shareAsync).mockReturnValueOnce(sheet);
+  fireEvent.press(screen.getByTestId('save-backup'));
+  await screen.findByTestId('reset-held', { includeHiddenElements: true });
+  expect(screen.queryByTestId('reset-confirm', { includeHiddenElements: true })).toBeNull();
+  closeSheet();
+  await screen.findByText('Backup file made');
+  expect(screen.getByTestId('reset-confirm')).toBeDisabled();
 });
 
 test('files are read in chunks more than once, a failed save is not shared, and the wipe leaves no copy', async () => {

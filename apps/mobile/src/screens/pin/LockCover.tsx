@@ -1,17 +1,10 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AppState, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { CoveredContext } from '../../hooks/useCovered';
-import { useModeMachine } from '../../hooks/useMode';
 import { UnlockScreen } from './UnlockScreen';
 
 /** Hides the app behind the PIN without unmounting it, so that a half-filled form is still there afterwards. */
 export function LockCover({ covered, children }: { covered: boolean; children: ReactNode }): ReactElement {
-  const machine = useModeMachine();
-  useEffect(() => {
-    const listener = AppState.addEventListener('change', (state) => machine.setInForeground(state === 'active'));
-    return () => listener.remove();
-  }, [machine]);
-
   return (
     <>
       <View testID="open-app" style={covered ? styles.hidden : styles.shown}>

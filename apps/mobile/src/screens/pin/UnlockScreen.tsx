@@ -20,7 +20,7 @@ export function UnlockScreen(): ReactElement {
   // Back must not reach the screens that are waiting beneath the lock.
   useAndroidBack(() => BackHandler.exitApp());
 
-  if (isForgotten) return <ClosedResetScreen reason="forgottenPin" onCancel={() => setForgotten(false)} />;
+  if (isForgotten) return <ClosedResetScreen reason="forgotten-pin" onCancel={() => setForgotten(false)} />;
 
   const submit = (): void => {
     if (!wait) void run(() => machine.unlock(pin).finally(() => setPin('')));

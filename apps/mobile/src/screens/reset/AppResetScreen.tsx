@@ -2,26 +2,39 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout, Card, Screen, Text } from '../../components';
 import { useMode } from '../../hooks/useMode';
+import { SaveBackupButton } from '../backup/SaveBackupButton';
 import { useBackupJob } from '../backup/useBackupJob';
 import { OnlyCopyWarning } from './OnlyCopyWarning';
 import { ResetConfirmation } from './ResetConfirmation';
+import { SampleWarning } from './SampleWarning';
 import { UnsentWarning } from './UnsentWarning';
+
+/** Each holds its children back until it has said what will go, or that it cannot tell. */
+const WARNINGS = { evaluation: SampleWarning, single: OnlyCopyWarning, sync: UnsentWarning };
 
 export function AppResetScreen(): ReactElement {
   const { t } = useTranslation();
   const { mode } = useMode();
   const backup = useBackupJob();
+  const Warning = WARNINGS[mode];
   return (
     <Screen title={t('reset.title')} subtitle={t('reset.subtitle', { mode: t(`modes.names.${mode}`) })}>
-      {mode === 'evaluation' && (
-        <Callout title={t('reset.sample.title')} message={t('reset.sample.body')} testID="reset-warning" />
-      )}
-      {mode === 'single' && <OnlyCopyWarning backup={backup} />}
-      {mode === 'sync' && <UnsentWarning />}
-      <Card title={t('reset.erase')}>
-        <Text>{t(`reset.erases.${mode}`)}</Text>
-        {backup.pending ? <Callout tone="warning" message={t('reset.backUp.wait')} /> : <ResetConfirmation />}
-      </Card>
+      <Warning>
+        {mode !== 'evaluation' && (
+          <Card title={t('reset.backUp.title')}>
+            <Text>{t(`reset.backUp.${mode}`)}</Text>
+            <SaveBackupButton job={backup} variant={mode === 'sync' ? 'outlined' : 'filled'} />
+          </Card>
+        )}
+        <Card title={t('reset.erase')}>
+          <Text>{t(`reset.erases.${mode}`)}</Text>
+          {backup.pending ? (
+            <Callout tone="warning" message={t('reset.backUp.wait')} testID="reset-held" />
+          ) : (
+            <ResetConfirmation />
+          )}
+        </Card>
+      </Warning>
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { ResetConfirmation } from './ResetConfirmation';
 
 interface Props {
-  reason: 'forgottenPin' | 'blocked';
+  reason: 'forgotten-pin' | 'newer-database' | 'cannot-open' | 'pin-lost';
   onCancel(): void;
 }
 
@@ -17,7 +17,7 @@ export function ClosedResetScreen({ reason, onCancel }: Props): ReactElement {
     <CentredCard icon="warning-outline" tone="fail" title={t('reset.title')} subtitle={t(`reset.closed.${reason}`)}>
       <Callout tone="fail" title={t('reset.closed.title')} message={t('reset.closed.body')} testID="reset-warning" />
       <ResetConfirmation />
-      <Button variant="plain" label={t('common.cancel')} testID="reset-cancel" onPress={onCancel} />
+      <Button variant="outlined" label={t('reset.closed.keep')} testID="reset-cancel" onPress={onCancel} />
     </CentredCard>
   );
 }

@@ -1,16 +1,19 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { countHoldings } from '@hei/register';
-import { Callout, Card, QueryView, Text, Tiles } from '../../components';
+import { countHoldings, type Holdings, type Register } from '@hei/register';
+import { Callout, QueryView, Tiles } from '../../components';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
-import { SaveBackupButton } from '../backup/SaveBackupButton';
-import type { BackupJobState } from '../backup/useBackupJob';
+import { photoStore } from '../../platform/photos';
 
-const KINDS = ['sites', 'equipment', 'lots', 'inspections', 'faults', 'drafts'] as const;
+const KINDS = ['sites', 'equipment', 'lots', 'inspections', 'faults', 'photos'] as const;
 
-export function OnlyCopyWarning({ backup }: { backup: BackupJobState }): ReactElement {
+async function countWithPhotos(register: Register): Promise<Holdings & { photos: number }> {
+  return { ...(await countHoldings(register)), photos: await photoStore.count() };
+}
+
+export function OnlyCopyWarning({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation();
-  const holdings = useRegisterQuery(countHoldings);
+  const holdings = useRegisterQuery(countWithPhotos);
   return (
     <>
       <Callout
@@ -21,20 +24,26 @@ export function OnlyCopyWarning({ backup }: { backup: BackupJobState }): ReactEl
       />
       <QueryView query={holdings}>
         {(counts) => (
-          <Tiles
-            tiles={KINDS.map((kind) => ({
-              label: t(`reset.counts.${kind}`),
-              value: counts[kind],
-              testID: `reset-${kind}`,
-            }))}
-          />
+          <>
+            <Tiles
+              tiles={KINDS.map((kind) => ({
+                label: t(`reset.counts.${kind}`),
+                value: counts[kind],
+                testID: `reset-${kind}`,
+              }))}
+            />
+            {counts.drafts > 0 && (
+              <Callout
+                tone="warning"
+                title={t('reset.unsent.drafts', { count: counts.drafts })}
+                message={t('reset.onlyCopy.drafts')}
+                testID="reset-drafts"
+              />
+            )}
+          </>
         )}
       </QueryView>
-      <Card title={t('reset.backUp.title')}>
-        <Text>{t('reset.backUp.body')}</Text>
-        {!!holdings.data?.drafts && <Text>{t('reset.backUp.drafts')}</Text>}
-        <SaveBackupButton job={backup} />
-      </Card>
+      {!holdings.isPending && children}
     </>
   );
 }

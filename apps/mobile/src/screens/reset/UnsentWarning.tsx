@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countUnsent, type UnsentCounts } from '@hei/register';
 import { Button, Callout, Card, QueryView, Text } from '../../components';
@@ -8,9 +8,14 @@ import { SyncNowButton } from '../sync/SyncNowButton';
 
 const KINDS = ['pending', 'rejected', 'photos', 'drafts'] as const;
 
-export function UnsentWarning(): ReactElement {
+export function UnsentWarning({ children }: PropsWithChildren): ReactElement {
   const unsent = useRegisterQuery(countUnsent);
-  return <QueryView query={unsent}>{(counts) => <Warning counts={counts} />}</QueryView>;
+  return (
+    <>
+      <QueryView query={unsent}>{(counts) => <Warning counts={counts} />}</QueryView>
+      {!unsent.isPending && children}
+    </>
+  );
 }
 
 function Warning({ counts }: { counts: UnsentCounts }): ReactElement {

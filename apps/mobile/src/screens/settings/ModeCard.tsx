@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Text } from '../../components';
-import { useMode } from '../../hooks/useMode';
+import { Button, Card, Text } from '../../components';
+import { useMode, useModeMachine } from '../../hooks/useMode';
 import { ModeSummary } from '../mode/ModeSummary';
 import { SyncNowButton } from '../sync/SyncNowButton';
 
 export function ModeCard(): ReactElement {
   const { t } = useTranslation();
   const { mode, backendUrl = '' } = useMode();
+  const machine = useModeMachine();
   return (
     <Card testID="current-mode">
       <Text variant="label" tone="secondary">
@@ -15,6 +16,15 @@ export function ModeCard(): ReactElement {
       </Text>
       <ModeSummary mode={mode} summary={t(`settings.modeHints.${mode}`, { backendUrl })} />
       {mode === 'sync' && <SyncNowButton />}
+      {mode === 'single' && (
+        <Button
+          variant="outlined"
+          icon="lock-closed-outline"
+          label={t('pin.lockNow')}
+          testID="lock-now"
+          onPress={machine.lock}
+        />
+      )}
     </Card>
   );
 }

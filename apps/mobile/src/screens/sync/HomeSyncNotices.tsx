@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { countToSettle } from '@hei/register';
+import { countConflicts, countToSettle } from '@hei/register';
 import { Callout, LinkRow, RowsCard } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import { useIsSynchronised, useSync } from '../../hooks/useSync';
+import { ReviewLinks } from '../backup/ReviewLinks';
 import { TO_SETTLE } from './sync-lists';
 import { SyncProgress } from './SyncProgress';
 
@@ -41,6 +42,6 @@ function Notices(): ReactElement {
 }
 
 /** The progress of a first sync, and whatever a person has to settle. */
-export function HomeSyncNotices(): ReactElement | null {
-  return useIsSynchronised() ? <Notices /> : null;
+export function HomeSyncNotices(): ReactElement {
+  return useIsSynchronised() ? <Notices /> : <ReviewLinks count={countConflicts} />;
 }

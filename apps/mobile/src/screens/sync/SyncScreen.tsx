@@ -6,17 +6,10 @@ import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import { useIsSynchronised, useSync } from '../../hooks/useSync';
 import { AccountCard } from './AccountCard';
-import { ChangeCard } from './ChangeCard';
-import { ConflictCard } from './ConflictCard';
-import { DuplicateCard } from './DuplicateCard';
-import { listSyncItems, SYNC_LISTS, TO_SETTLE, type SyncItem, type SyncList } from './sync-lists';
+import { listSyncItems, SYNC_LISTS, TO_SETTLE, type SyncList } from './sync-lists';
+import { SyncItemCard } from './SyncItemCard';
 import { SyncNowButton } from './SyncNowButton';
 import { SyncSummary } from './SyncSummary';
-
-function renderItem(item: SyncItem): ReactElement {
-  if ('conflict' in item) return <ConflictCard conflict={item.conflict} />;
-  return 'duplicate' in item ? <DuplicateCard duplicate={item.duplicate} /> : <ChangeCard change={item.change} />;
-}
 
 function Lists({ toSettle }: { toSettle: CountsToSettle }): ReactElement {
   const { t } = useTranslation();
@@ -33,7 +26,7 @@ function Lists({ toSettle }: { toSettle: CountsToSettle }): ReactElement {
       <PagedList
         query={query}
         keyOf={({ key }) => key}
-        renderItem={renderItem}
+        renderItem={(item) => <SyncItemCard item={item} />}
         header={
           <>
             <SyncSummary />

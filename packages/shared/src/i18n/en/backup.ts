@@ -60,6 +60,7 @@ export const backup = {
     seeSync: 'Follow the upload',
     seeHome: 'Open the register',
   },
+  review: { conflicts: 'Conflicts', duplicates: 'Duplicates', origin: 'Left unsettled in a restored backup' },
   refusals: {
     foreign: 'This is not an Ex Inspection backup. Choose a file that ends in .exbackup.',
     newer: 'This backup was saved by a newer version of the app. Update the app, then try again.',

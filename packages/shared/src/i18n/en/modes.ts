@@ -22,7 +22,11 @@ export const modes = {
   blocked: {
     'newer-database': {
       title: 'Update the app',
-      body: 'This register was saved by a newer version of the app, and has been left untouched. Update the app to open it.',
+      body: 'A newer version of the app saved this register. It has been left untouched, and opens as usual after the update.',
+    },
+    'insecure-address': {
+      title: 'Open the app at a secure address',
+      body: 'Browsers allow the storage that this app needs only at an address that starts with https://, or on localhost. Ask whoever runs the server for its https:// address.',
     },
     'cannot-open': {
       title: 'The register could not be opened',
@@ -37,7 +41,12 @@ export const modes = {
       body: 'Some data could not be erased. No mode can start until it is gone. The reset also carries on at the next launch.',
     },
   },
+  update: {
+    browser:
+      'Connect to the network and press Try again. If this page stays, ask whoever runs the server to update it. Do not clear this site’s data, which would erase the register.',
+    phone: 'Install the latest version over this one. Do not uninstall first, which would erase the register.',
+  },
+  lastResort: 'Still cannot open it?',
   cause: 'Cause',
   flagsLost: 'There is a register on this device, but the record of its mode is gone.',
-  insecureAddress: 'Browsers allow offline storage only at an https:// address or on localhost.',
 } as const;

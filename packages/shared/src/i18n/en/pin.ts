@@ -10,6 +10,7 @@ export const pin = {
   mismatch: 'The two PINs are not the same.',
   unlockTitle: 'Enter your PIN',
   unlock: 'Unlock',
+  lockNow: 'Lock now',
   wrong: 'Wrong PIN.',
   wrongWithTries_one: 'Wrong PIN. {{count}} more try before a wait.',
   wrongWithTries_other: 'Wrong PIN. {{count}} more tries before a wait.',

@@ -8,6 +8,7 @@ export const reset = {
   onlyCopy: {
     title: 'This is the only copy of your register',
     body: 'Nothing below is kept anywhere else. Without a backup it cannot be brought back.',
+    drafts: 'A backup leaves out drafts, so submit those inspections first.',
   },
   counts: {
     sites: 'Sites',
@@ -15,13 +16,13 @@ export const reset = {
     lots: 'Lots',
     inspections: 'Inspections',
     faults: 'Faults',
-    drafts: 'Drafts',
+    photos: 'Photos',
   },
   backUp: {
     title: 'Save a backup first',
-    body: 'A backup restores into Single Device or Synchronised mode, on this device or another.',
+    single: 'A backup restores into Single Device or Synchronised mode, on this device or another.',
+    sync: 'If syncing is not possible, a backup keeps this device’s unsent changes and photos, but not its drafts.',
     wait: 'The reset can go ahead once the backup has finished.',
-    drafts: 'A backup leaves out drafts, so submit those inspections first.',
   },
   allSent: 'No pending changes: everything has been synced',
   sharedStays: 'The shared register and other devices stay untouched.',
@@ -53,12 +54,18 @@ export const reset = {
   inCapitals: 'In capital letters. This cannot be undone.',
   confirm: 'Erase and reset',
   closed: {
-    forgottenPin: 'A PIN cannot be recovered. The only way on is to erase the register and start again.',
-    blocked: 'Reset only if there is no other way to open this register.',
+    'forgotten-pin': 'A PIN cannot be recovered. The only way on is to erase the register and start again.',
+    'newer-database':
+      'Nothing is wrong with this register: the newer version opens it. Reset only if you no longer need it.',
+    'cannot-open': 'Restart the device and try again first. Reset only if there is no other way to open this register.',
+    'pin-lost': 'Restart the device and try again first. Reset only if the PIN is still missing then.',
+    keep: 'Keep the register',
     title: 'All of the app’s data here will be erased',
     body: 'That is all equipment, inspections, faults, photos and unsent changes, with the PIN or sign-in. A backup that you saved earlier can be restored afterwards.',
   },
   erasing: 'Erasing the app’s data…',
+  carriesOn: 'If the app is closed now, the reset finishes at the next launch.',
+  steps: { stopping: 'Stopping work under way', signingOut: 'Signing out', erasing: 'Erasing {{name}}' },
   stillThere: 'Still on this device: {{name}}.',
   stores: {
     database: 'the register',

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, PagedList, Screen, Text } from '../../components';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import type { RouteProps } from '../../navigation/routes.types';
+import { listSyncItems } from '../sync/sync-lists';
+import { SyncItemCard } from '../sync/SyncItemCard';
+
+/** Single Device mode has no Sync screen, yet a backup from Synchronised mode can bring it things to settle. */
+export function ReviewScreen({ route }: RouteProps<'Review'>): ReactElement {
+  const { t } = useTranslation();
+  const { list } = route.params;
+  const query = usePagedQuery(listSyncItems, list);
+  return (
+    <Screen title={t(`backup.review.${list}`)} subtitle={t('backup.review.origin')} scroll={false} width="reading">
+      <PagedList
+        query={query}
+        keyOf={({ key }) => key}
+        renderItem={(item) => <SyncItemCard item={item} />}
+        header={!!query.data?.length && <Text tone="secondary">{t(`sync.list.${list}.about`)}</Text>}
+        empty={<EmptyState icon="checkmark-done" tone="pass" title={t(`sync.list.${list}.empty`)} />}
+      />
+    </Screen>
+  );
+}
