@@ -18,7 +18,10 @@ async function inspectPumpMotor(page: Page) {
   await expect(page.getByTestId('grade-close')).toBeChecked();
 }
 
-test('a draft survives a reload, and its note and photo reach the answer and the fault', async ({ page }) => {
+test('a draft survives a reload, shows its age, and its note and photo reach the answer and the fault', async ({
+  page,
+}) => {
+  await page.clock.setSystemTime(new Date('2027-01-06T10:00:00'));
   await inspectPumpMotor(page);
   await expect(page.getByTestId('inspection-progress')).toContainText('0 of 16 answered');
   await attachPhoto(page, 'case-sound', Buffer.from('not a picture'));
@@ -34,15 +37,22 @@ test('a draft survives a reload, and its note and photo reach the answer and the
   await expectAccessible(page);
 
   // Reads wait for earlier writes, so the draft is on disk once the item's screen has shown it.
-  const form = page.url();
   await page.getByTestId('back').filter({ visible: true }).click();
-  await page.getByTestId('inspect').click();
-  await expect(page.getByTestId('draft-restored')).toBeVisible();
-  await page.goto(form);
+  await page.getByRole('button', { name: 'Resume inspection' }).click();
+  await expect(page.getByTestId('draft-restored')).toContainText('as you left it');
+  await page.clock.setSystemTime(new Date('2027-04-20T10:00:00'));
+  await page.goto('/');
+  await expect(page.getByTestId('draft-row')).toContainText(/M-1110.*started on 6 Jan 2027/);
+  await page.getByTestId('draft-row').click();
+  await expect(page.getByTestId('draft-restored')).toContainText('Started on 6 Jan 2027');
   await expect(page.getByTestId('inspection-progress')).toContainText('1 of 16 answered, 1 failed');
   await expect(page.getByTestId('check-case-sound-note')).toHaveValue('Fan cowl cracked');
 
-  await finishInspection(page, 'Day shift inspector');
+  await answerTheRest(page);
+  await page.getByTestId('submit-inspection').click();
+  await page.getByRole('button', { name: 'Submit as today’s' }).click();
+  await page.getByTestId('field-inspector').fill('Day shift inspector');
+  await page.getByTestId('save-name').click();
   await expect(page.getByTestId('answer-case-sound').getByTestId('photo')).toBeVisible();
   await expectAccessible(page);
   await page.getByTestId('raised-fault').click();
@@ -62,6 +72,8 @@ test('the form warns of a lower grade, finds unanswered checks and refuses all N
   await expect(page.getByTestId('check-circuit-label')).toBeInViewport({ ratio: 1 });
   await page.keyboard.press('Tab');
   await expect(page.getByTestId('check-circuit-label-answer-pass')).toBeFocused();
+  await page.keyboard.press('ArrowLeft');
+  await expect(page.getByTestId('check-circuit-label-answer-na')).toBeChecked();
 
   await answerTheRest(page, 'na');
   await page.getByTestId('submit-inspection').click();

@@ -135,6 +135,7 @@ test('the sample sites, counts, search and filters lead to their equipment, also
     'Riverside Flour Mill',
     'Upland Compressor Station',
   ]);
+  await expect(page.getByTestId('up-next-row')).toContainText(['M-1110', 'JB-3105', 'XV-3103', 'HS-1321']);
   const count = shown(page, 'equipment-count');
   await tap(page, 'count-overdue');
   await expect(count).toHaveText('4 items');
@@ -150,7 +151,7 @@ test('the sample sites, counts, search and filters lead to their equipment, also
 
   await shown(page, 'filter-zone').press('Enter');
   await expect(page.getByRole('radio', { name: 'Any' })).toBeFocused();
-  await page.keyboard.press('Tab');
+  await page.keyboard.press('ArrowDown');
   await page.keyboard.press('Space');
   await expect(shown(page, 'filter-zone')).toBeFocused();
   await expect(shown(page, 'filter-zone')).toHaveAccessibleName('Zone: Zone 0');

@@ -38,7 +38,7 @@ async function attempt<Result>(
     if (!endsCover || options.endCover) return { ok: false, problems };
     const agreed = await confirm({
       title: t('common.endCover.title'),
-      message: endsCover.message,
+      message: `${endsCover.message}\n\n${t('common.endCover.why')}`,
       confirmLabel: t('common.endCover.confirm'),
     });
     return agreed ? attempt(work, register, confirm, { endCover: true }) : { ok: false, problems: [] };

@@ -153,6 +153,16 @@ describe('inspections', () => {
 });
 
 describe('lots', () => {
+  it('say of a member that a sample may cover it, unless it is a pick or recalled', async () => {
+    const mayBeCovered = async (id) => (await api.getEquipmentDetail(register, id)).mayBeCovered;
+    const last = plant.items.at(-1);
+    expect(await mayBeCovered(last)).toBe(false);
+    const [pick] = await api.generateSample(register, await addLot(register, plant));
+    expect([await mayBeCovered(pick), await mayBeCovered(last)]).toEqual([false, true]);
+    await inspect(register, pick, 'close', 'low');
+    expect(await mayBeCovered(last)).toBe(false);
+  });
+
   it('say how many items become overdue before an edit ends cover', async () => {
     const lotId = await addLot(register, plant);
     await inspect(register, (await api.generateSample(register, lotId))[0], 'close');

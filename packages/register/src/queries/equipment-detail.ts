@@ -3,8 +3,11 @@ import {
   compareText,
   computeSchedule,
   covers,
+  currentPercent,
   dueAsOf,
   explainDue,
+  FULL_PERCENT,
+  isCoverable,
   isOpenPick,
   wasUnsampledMember,
   type Area,
@@ -41,6 +44,8 @@ export interface EquipmentDetail {
   due: (Due & { explanation: string }) | undefined;
   /** An inspection now would be part of its lot's sample. */
   isPick: boolean;
+  /** It is not a pick, and a clean sample of its lot would stand in for its next inspection. */
+  mayBeCovered: boolean;
   /** A Detailed is recorded here, so the typed date cannot change. */
   isDetailedLocked: boolean;
   /** Newest first, voided ones included. */
@@ -65,6 +70,9 @@ export function getEquipmentDetail(register: Register, id: string): Promise<Equi
       band: schedule.band,
       protection: equipment.protection,
     };
+    const isPick = rounds.some((round) => isOpenPick(round, id, lot?.id));
+    const lotRounds = rounds.filter((round) => round.lotId === lot?.id);
+    const isSampled = lot !== undefined && currentPercent(lot, lotRounds) < FULL_PERCENT;
     return {
       equipment,
       area,
@@ -72,7 +80,8 @@ export function getEquipmentDetail(register: Register, id: string): Promise<Equi
       lot,
       schedule,
       due: isScheduled ? { ...dueAsOf(schedule, today), explanation: explainDue(schedule, today) } : undefined,
-      isPick: rounds.some((round) => isOpenPick(round, id, lot?.id)),
+      isPick,
+      mayBeCovered: isSampled && !isPick && isCoverable(schedule, today),
       isDetailedLocked: facts.inspections.some(({ grade, voided }) => grade === 'detailed' && !voided),
       inspections: [...facts.inspections].sort(byTimePerformed).reverse(),
       covers: rounds

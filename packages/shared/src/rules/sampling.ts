@@ -48,6 +48,12 @@ export function needsDetailedRegardless(member: Pick<Schedule, 'detailedBy' | 'i
   return member.detailedBy < addMonths(today, member.intervalMonths);
 }
 
+/** Only the routine date makes it due, and a clean sample opened today would move that by a whole interval. */
+export function isCoverable(item: Schedule, today: Day): boolean {
+  const isRoutine = item.reason.kind === 'routine' || item.reason.kind === 'cover';
+  return isRoutine && !item.hasHighFault && item.band !== 'high' && !needsDetailedRegardless(item, today);
+}
+
 export function isLongUnseen(member: Pick<Schedule, 'lastSeenOn'>, today: Day): boolean {
   return addMonths(member.lastSeenOn, LONGEST_UNSEEN_MONTHS) < today;
 }

@@ -2,11 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EquipmentDetail } from '@hei/register';
 import { formatDay } from '@hei/shared';
-import { Badge, Callout, Card, dotted, DueBadge, Row, Stack, Text } from '../../components';
+import { Badge, Button, Callout, Card, dotted, DueBadge, Row, Stack, Text } from '../../components';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { RiskSummary } from './RiskSummary';
 
 export function NextInspectionCard({ detail }: { detail: EquipmentDetail }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { equipment, area, lot, schedule, due, isPick, draft } = detail;
   return (
     <Card testID="next-inspection">
@@ -39,6 +41,17 @@ export function NextInspectionCard({ detail }: { detail: EquipmentDetail }): Rea
             day: formatDay(draft.startedOn),
           })}
         />
+      )}
+      {lot && detail.mayBeCovered && due && due.status !== 'later' && (
+        <Callout message={t('equipment.detail.mayBeCovered')} testID="may-be-covered">
+          <Row>
+            <Button
+              variant="outlined"
+              label={t('equipment.detail.openLot')}
+              onPress={() => navigation.navigate('Lot', { lotId: lot.id })}
+            />
+          </Row>
+        </Callout>
       )}
       <RiskSummary risk={schedule} factors={equipment} surroundings={area} lot={lot} />
     </Card>

@@ -24,7 +24,11 @@ export const common = {
   writeFailed: 'Nothing was saved. Check that this device has free storage, then try again. Cause: {{cause}}',
   fixFields_one: 'Not saved: {{count}} field needs correcting.',
   fixFields_other: 'Not saved: {{count}} fields need correcting.',
-  endCover: { title: 'End sample cover?', confirm: 'End cover and save' },
+  endCover: {
+    title: 'End sample cover?',
+    confirm: 'End cover and save',
+    why: 'Their lot’s clean sample will no longer stand in for an inspection, so their due dates can come forward.',
+  },
   leave: {
     title: 'Discard your changes?',
     message: 'What you entered here has not been saved.',

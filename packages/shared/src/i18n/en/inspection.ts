@@ -2,7 +2,7 @@ export const inspection = {
   title: 'Inspection',
   inspector: 'Inspector',
   yourName: 'Your name',
-  nameHint: 'Asked once. It goes on the inspections and changes made on this device.',
+  nameHint: 'It goes on the inspections and changes made on this device.',
   notes: 'Inspection notes',
   form: {
     title: 'Inspect {{tagNo}}',

@@ -24,7 +24,7 @@ export function NextCycleCard({ detail }: { detail: LotDetail }): ReactElement {
       )}
       {nothingDue && <Text variant="strong">{nothingDue.message}</Text>}
       <Button
-        icon="shuffle"
+        icon="list"
         label={t(followsFailedSample ? 'inspection.outcome.openFullCycle' : 'lots.detail.generate')}
         disabled={nothingDue !== undefined || eligibility.length > 0}
         busy={command.pending}

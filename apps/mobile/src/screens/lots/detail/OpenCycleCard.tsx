@@ -47,9 +47,8 @@ export function OpenCycleCard({ lotId, cycle, strandedPicks }: Props): ReactElem
   return (
     <Card title={t('lots.detail.openCycle', { day: formatDay(cycle.openedOn) })} testID="open-cycle">
       <ProgressBar label={t('lots.detail.progress', progress)} {...progress} />
-      {cycle.failedIds.length > 0 ? (
-        <Callout tone="warning" message={t('lots.detail.hasFailure')} />
-      ) : (
+      {cycle.failedIds.length > 0 && <Callout tone="warning" message={t('lots.detail.hasFailure')} />}
+      {cycle.failedIds.length === 0 && strandedPicks === 0 && (
         <Text>{t('lots.detail.willSave', { count: cycle.saved, members: cycle.members })}</Text>
       )}
       {strandedPicks > 0 && (

@@ -1,8 +1,8 @@
 import type { LotDetail, SiteSummary } from '@hei/register';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Callout, Choices, Heading, Screen, Stack, Text } from '../../../components';
-import { EquipmentBrowser } from '../../../components/equipment/EquipmentBrowser';
+import { View } from 'react-native';
+import { Button, Callout, EquipmentBrowser, Screen, SectionTitle, Text } from '../../../components';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { LotEditorFooter } from './LotEditorFooter';
 import { LotFields } from './LotFields';
@@ -46,25 +46,23 @@ export function LotEditor({ title, detail, sites, siteId: initialSiteId, onSaved
           header={
             <>
               {fields}
-              <Stack gap="xs">
-                <Heading>{t('lots.columns.members')}</Heading>
+              <View>
+                <SectionTitle
+                  title={t('lots.columns.members')}
+                  action={
+                    <Button
+                      variant="plain"
+                      label={t(chosenOnly ? 'lots.editor.wholeSite' : 'lots.editor.chosen')}
+                      disabled={!chosenOnly && memberIds.length === 0}
+                      testID="switch-members"
+                      onPress={() => setListed(chosenOnly ? undefined : { siteId, ids: memberIds })}
+                    />
+                  }
+                />
                 <Text variant="caption" tone="secondary">
                   {t('lots.editor.rule')}
                 </Text>
-              </Stack>
-              <Choices
-                label={t('lots.editor.show')}
-                options={[
-                  { value: 'site', label: t('lots.editor.wholeSite') },
-                  { value: 'chosen', label: t('lots.editor.chosen') },
-                ]}
-                value={chosenOnly ? 'chosen' : 'site'}
-                disabled={!chosenOnly && memberIds.length === 0}
-                testID="show"
-                onChange={(show) =>
-                  setListed(show === 'chosen' && memberIds.length > 0 ? { siteId, ids: memberIds } : undefined)
-                }
-              />
+              </View>
             </>
           }
         />

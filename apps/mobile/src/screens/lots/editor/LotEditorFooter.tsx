@@ -1,10 +1,13 @@
 import type { LotReview } from '@hei/register';
 import { sampleSize, t, type Problem } from '@hei/shared';
 import type { ReactElement } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, ProblemsCallout, Text } from '../../../components';
 import type { Form } from '../../../hooks/useForm';
+import { useIsWide } from '../../../hooks/useIsWide';
+import { SPACE } from '../../../theme';
 import type { LotValues } from './useLotForm';
+import { isViolation, ViolationsInBrief } from './ViolationsInBrief';
 
 const LABELLED_FIELDS = ['name', 'siteId', 'samplePercent', 'intervalMonths'] as const;
 const MOST_OF_WINDOW = 0.22;
@@ -37,22 +40,35 @@ export function LotEditorFooter({
   review: LotReview | undefined;
 }): ReactElement {
   const { height } = useWindowDimensions();
-  const live = review?.problems.filter(({ field }) => field === 'memberIds') ?? [];
-  const problems = [...form.problems, ...live].map(labelled);
-  const title = t(form.problems.length > 0 ? 'common.notSaved' : 'lots.editor.blocked');
+  const isWide = useIsWide();
+  const refused = form.problems.filter(isViolation);
+  const violations = refused.length > 0 ? refused : (review?.problems.filter(isViolation) ?? []);
+  const others = form.problems.filter((problem) => !isViolation(problem));
   return (
-    <>
-      {problems.length > 0 && (
-        <ScrollView persistentScrollbar tabIndex={0} style={{ maxHeight: height * MOST_OF_WINDOW }}>
-          <ProblemsCallout title={title} problems={problems} />
-        </ScrollView>
-      )}
-      {review && problems.length === 0 && (
-        <Text variant="label" tone="secondary" testID="lot-summary">
-          {summaryOf(review, form.values.samplePercent)}
-        </Text>
-      )}
-      <Button label={t('common.save')} busy={form.pending} testID="save" onPress={form.submit} />
-    </>
+    <View style={[styles.footer, isWide && styles.wide]}>
+      <View style={[styles.footer, isWide && styles.status]}>
+        {others.length > 0 && (
+          <ScrollView persistentScrollbar tabIndex={0} style={{ maxHeight: height * MOST_OF_WINDOW }}>
+            <ProblemsCallout problems={others.map(labelled)} />
+          </ScrollView>
+        )}
+        {violations.length > 0 && (
+          <ViolationsInBrief problems={violations} stoppedSaves={refused.length > 0 ? form.failures : 0} />
+        )}
+        {violations.length + others.length === 0 && (
+          <Text variant="label" tone="secondary" testID="lot-summary">
+            {review && summaryOf(review, form.values.samplePercent)}
+          </Text>
+        )}
+      </View>
+      <Button label={t('common.save')} busy={form.pending} testID="save" style={styles.save} onPress={form.submit} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { gap: SPACE.sm },
+  wide: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg },
+  status: { flex: 1 },
+  save: { minWidth: 200 },
+});
