@@ -28,7 +28,7 @@ export type { CommitOptions } from './store/commit';
 export type * from './photos/photo-store.types';
 export * from './sample/load-sample-plant';
 export * from './export/export-register';
-export { IMPORT_FIELDS } from './import/columns';
+export { IMPORT_FIELDS } from './import/headings';
 export * from './import/describe-row';
 export { HEADER_SEARCH_ROWS } from './import/find-layout';
 export * from './import/import-files';

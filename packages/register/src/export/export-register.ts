@@ -8,7 +8,7 @@ import {
   type Day,
   type Grade,
 } from '@hei/shared';
-import { IMPORT_FIELDS } from '../import/columns';
+import { IMPORT_FIELDS } from '../import/headings';
 import type { ImportField, OnProgress } from '../import/import.types';
 import type { Reader, Register } from '../register';
 import { loadFacts, type ItemFacts } from '../schedule/load-facts';

@@ -1,90 +1,67 @@
+import { matchHeading, type Match } from './headings';
 import type { ColumnMapping, ImportField } from './import.types';
 
-/** The usual names of each column, the surest first. The order of the fields is the template's. */
-const HEADINGS: Record<ImportField, string> = {
-  site: 'site, plant, facility, installation, asset site, terminal, platform',
-  area: 'area, location, plant area, process area, area description, location description, hazardous area, building, room, module, functional location, unit',
-  zone: 'zone, area zone, hazardous zone, hazardous area zone, zone classification, area classification, hazardous area classification, area class, classification, hac',
-  environment:
-    'environment, environmental conditions, environmental severity, environment severity, area environment, env, exposure',
-  tagNo:
-    'tag, tag id, asset tag, instrument tag, equipment no id, equipment id, equipment no, equipment number, equipment ref, asset id, asset, item id, kks, id, ref, reference',
-  description:
-    'description, desc, item description, asset description, tag description, service description, service, equipment name, equipment type, equipment',
-  protection:
-    'protection, protection concept, protection concepts, protection type, type protection, protection method, method protection, protection technique, concept, concepts, ex type, technique',
-  epl: 'epl, protection level, atex category',
-  likelihood:
-    'likelihood, likelihood failure, failure likelihood, likelihood ignition, ignition likelihood, probability, probability failure, probability ignition, pof, lof',
-  consequence: 'consequence, consequences, consequence failure, consequence ignition, cof, severity, impact',
-  lastDetailedAt:
-    'last detailed, last detailed inspection, last detailed insp, last detail inspection, previous detailed inspection, detailed inspection',
-  rfidUid: 'rfid uid, rfid, uid, rfid tag, rfid id, rfid tag id, rfid tag uid, tag uid, nfc uid, nfc, nfc id, nfc tag',
-  marking:
-    'marking, markings, nameplate marking, nameplate, ex code, ex rating, ex classification, certification code, ex string, ex certification, certification',
-  eplInferred: 'epl inferred',
-  group: 'group, gas group, gas dust group, apparatus group, explosion group, dust group',
-  tempClass: 'temp class, temperature class, t class, t rating, temperature rating, temp rating, t code, temp code',
-  certNo: 'cert, certificate, certification no, certification number, certificate ref, cert ref',
-  manufacturer: 'manufacturer, make, maker, mfr, mfg, oem, brand, vendor',
-  model: 'model, model type, type model, part',
-  serial: 'serial, s n',
-  installedAt: 'installed, installation date, install, commissioned, commissioning, in service date',
-  lastInspectionAt:
-    'last inspection, last inspected, last insp, previous inspection, inspection date, date inspected, inspected',
-  lastInspectionGrade:
-    'last inspection grade, last grade, inspection grade, grade inspection, grade last inspection, last inspection type, inspection type, grade',
-  status: 'status, service status',
-  areaGroup:
-    'area group, area gas group, area dust group, area gas dust group, required group, required gas group, zone gas group',
-  areaTempClass:
-    'area temp class, area temperature class, area t class, required temp class, required temperature class, required t class',
+/** Ratings that a register gives twice: what the area requires, and what the item has. A required EPL is not kept. */
+const AREA_TWINS: Partial<Record<ImportField, ImportField | null>> = {
+  group: 'areaGroup',
+  tempClass: 'areaTempClass',
+  epl: null,
 };
-
-export const IMPORT_FIELDS = Object.keys(HEADINGS) as ImportField[];
-
-const FILLER = /\b(equipment|equip|ex|atex|iecex|no|nr|num|number|name|date|at|on|of|the|score|rating|text)\b/g;
 const AREA_FIELDS: readonly unknown[] = ['zone', 'areaGroup', 'areaTempClass'];
-const AREA_TWINS: Partial<Record<ImportField, ImportField>> = { group: 'areaGroup', tempClass: 'areaTempClass' };
-const LONGEST_HEADING = 120;
+const INSPECTION_FIELDS: readonly unknown[] = ['lastDetailedAt', 'lastInspectionAt', 'lastInspectionGrade'];
+const OF_THE_AREA = /\b(area|zone|required|req|min(imum)?)\b/i;
+const OF_THE_ITEM = /\b(equip(ment)?|installed|actual|nameplate|apparatus|device)\b/i;
+const AREA_BANNER = /^((hazardous )?(area|zone)( (classification|requirements?|data|details))?|require(d|ments?))$/i;
+const FUTURE = /\b(next|due|planned|scheduled)\b/i;
 
-interface Match {
-  field: ImportField;
-  rank: number;
+interface Heading extends Match {
+  column: number;
+  text: string;
+  /** The heading in the row above, which may be merged across several columns, and the column where it starts. */
+  banner: { text: string; column: number };
 }
 
-const MATCHES = new Map<string, Match>(
-  IMPORT_FIELDS.flatMap((field) =>
-    [field.toLowerCase(), ...HEADINGS[field].split(',')].map((name, rank): [string, Match] => [
-      name.replaceAll(' ', ''),
-      { field, rank },
-    ]),
-  ),
-);
+function knownHeadings(headings: readonly string[], above: readonly string[]): Heading[] {
+  let banner = { text: '', column: -1 };
+  return headings.flatMap((text, column) => {
+    if (above[column]?.trim()) banner = { text: above[column].trim(), column };
+    const whole = text.trim() || banner.column === column ? `${banner.text} ${text}` : '';
+    const match = matchHeading(whole) ?? matchHeading(text);
+    // A plain "Grade" belongs to the date before it.
+    const context = match?.field === 'lastInspectionGrade' ? `${headings[column - 1]} ${whole}` : whole;
+    const isFuture = INSPECTION_FIELDS.includes(match?.field) && FUTURE.test(context) && !/last/i.test(whole);
+    return match && !isFuture ? { ...match, column, text, banner } : [];
+  });
+}
 
-function matchHeading(heading: string): Match | undefined {
-  if (heading.length > LONGEST_HEADING) return undefined;
-  const words = heading
-    .normalize('NFKC')
-    .replace(/\(.*?\)|\[.*?\]|\d ?(-|–|to) ?\d/g, '')
-    .toLowerCase()
-    .replace(/[^a-z\d]+/g, ' ');
-  return MATCHES.get(words.replaceAll(' ', '')) ?? MATCHES.get(words.replace(FILLER, '').replaceAll(' ', ''));
+/** What a heading says decides, then where it stands. To take the area's rating for the item's would hide a misfit. */
+function isOfTheArea(heading: Heading, all: Heading[], previous: ImportField | undefined): boolean {
+  const { field, column, text, banner } = heading;
+  if (OF_THE_AREA.test(text) || OF_THE_ITEM.test(text)) return OF_THE_AREA.test(text);
+  if (AREA_BANNER.test(banner.text)) return true;
+  const zone = all.find((other) => other.field === 'zone')?.column;
+  if (zone === undefined || (banner.column > zone && OF_THE_ITEM.test(banner.text))) return false;
+  const twin = all.find((other) => other !== heading && other.field === field && other.rank === heading.rank);
+  if (twin && OF_THE_AREA.test(twin.text)) return false;
+  if (twin) return OF_THE_ITEM.test(twin.text) || Math.abs(column - zone) < Math.abs(twin.column - zone);
+  return field !== 'epl' && AREA_FIELDS.includes(previous);
 }
 
 /** `above` is the row before the headings, which may hold their first half. */
 export function matchColumns(headings: readonly string[], above: readonly string[] = []): ColumnMapping {
-  const best = new Map<ImportField, { column: number; rank: number }>();
+  const known = knownHeadings(headings, above);
+  const best = new Map<string, Heading>();
   let previous: ImportField | undefined;
-  headings.forEach((heading, column) => {
-    const match = matchHeading(`${above[column] ?? ''} ${heading}`) ?? matchHeading(heading);
-    if (!match) return;
-    // A group or class that follows the zone is part of the area's classification.
-    const field = (AREA_FIELDS.includes(previous) && AREA_TWINS[match.field]) || match.field;
+  for (const heading of known) {
+    const twin = AREA_TWINS[heading.field];
+    const field = twin !== undefined && isOfTheArea(heading, known, previous) ? twin : heading.field;
+    if (!field) continue;
     previous = field;
-    if (match.rank < (best.get(field)?.rank ?? Infinity)) best.set(field, { column, rank: match.rank });
-  });
+    // A field may have one column for gas and another for dust.
+    const key = /^(?!.*gas).*\bdust\b/is.test(heading.text) ? `${field} for dust` : field;
+    if (heading.rank < (best.get(key)?.rank ?? Infinity)) best.set(key, { ...heading, field });
+  }
   const columns: ColumnMapping = headings.map(() => undefined);
-  for (const [field, { column }] of best) columns[column] = field;
+  for (const { column, field } of best.values()) columns[column] = field;
   return columns;
 }

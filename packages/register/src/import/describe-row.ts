@@ -1,5 +1,5 @@
 import { formatDay, t } from '@hei/shared';
-import { IMPORT_FIELDS } from './columns';
+import { IMPORT_FIELDS } from './headings';
 import type { ImportField } from './import.types';
 import type { ItemFields } from './plan-item';
 import type { PlannedRow } from './row-planner';
@@ -44,7 +44,8 @@ export function describeRow({ place, current, changes }: PlannedRow): string[] {
     return [description ? brief(description) : '', where, rating].filter(Boolean);
   }
   const before = inWords(current);
-  const edits = IMPORT_FIELDS.filter((field) => next[field] !== undefined).map((field) =>
+  const isCleared = (field: ImportField): boolean => (field === 'group' || field === 'tempClass') && field in changes;
+  const edits = IMPORT_FIELDS.filter((field) => next[field] !== undefined || isCleared(field)).map((field) =>
     t('importing.describe.edit', {
       field: t(`importing.field.${field}`),
       from: brief(before[field]),

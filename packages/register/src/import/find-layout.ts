@@ -1,11 +1,17 @@
 import { t } from '@hei/shared';
 import { matchColumns } from './columns';
-import type { ImportChoices, Layout, Question, Sheet } from './import.types';
+import type { ImportChoices, ImportField, Layout, Question, Sheet } from './import.types';
 import { MAX_COLUMNS } from './limits';
 
 export const HEADER_SEARCH_ROWS = 50;
 /** A sheet with this many known columns may be the register. */
 const COLUMNS_OF_A_REGISTER = 3;
+
+/** What registers often keep under the same heading as one of our fields. */
+const SOMETHING_ELSE: Partial<Record<ImportField, RegExp>> = {
+  status: /^(pass|fail|ok|(non.?)?compliant|(un)?satisfactory|(over)?due|open|closed|complete)/i,
+  protection: /^IP ?\d/i,
+};
 
 const filledCount = (cells: readonly unknown[]): number => cells.filter(Boolean).length;
 
@@ -18,6 +24,15 @@ function layoutAt(sheet: Sheet, headerRow: number): Layout {
   return { sheet, headerRow, headers, columns: matchColumns(cells, above) };
 }
 
+/** Leaves out a column whose first value shows that it holds something else. */
+function fittingColumns({ sheet, headerRow, columns }: Layout): Layout['columns'] {
+  const firstRows = sheet.rows.slice(headerRow, headerRow + HEADER_SEARCH_ROWS);
+  return columns.map((field, column) => {
+    const first = firstRows.find((cells) => cells[column]?.trim())?.[column] ?? '';
+    return field && SOMETHING_ELSE[field]?.test(first.trim()) ? undefined : field;
+  });
+}
+
 /** The first of those with the most known columns, and then with the most headings. */
 function likeliest(layouts: Layout[]): Layout {
   const lead = (a: Layout, b: Layout): number =>
@@ -28,6 +43,10 @@ function likeliest(layouts: Layout[]): Layout {
 
 function findHeader(sheet: Sheet): Layout {
   return likeliest(sheet.rows.slice(0, HEADER_SEARCH_ROWS).map((_, index) => layoutAt(sheet, index + 1)));
+}
+
+export function knownColumnCount(rows: string[][]): number {
+  return rows.length > 0 ? filledCount(findHeader({ name: '', rows }).columns) : 0;
 }
 
 /** Finds the register's sheet, its headings and their meaning, except where the person has chosen. */
@@ -49,7 +68,7 @@ export function findLayout(
     isAnswered: chosen !== undefined,
   };
   return {
-    layout: { ...layout, columns: choices.columns ?? layout.columns },
+    layout: { ...layout, columns: choices.columns ?? fittingColumns(layout) },
     questions: sheets.length > 1 && candidates.length !== 1 ? [question] : [],
   };
 }

@@ -1,6 +1,6 @@
 import { groupBy, t } from '@hei/shared';
 import { csvFile, unguard } from '../export/csv';
-import { IMPORT_FIELDS } from './columns';
+import { IMPORT_FIELDS } from './headings';
 import type { ImportPlan } from './plan-import';
 import { inSteps } from './steps';
 

@@ -2,7 +2,6 @@ import type {
   Day,
   DustGroup,
   Environment,
-  Epl,
   EquipmentInput,
   GasGroup,
   Grade,
@@ -27,7 +26,8 @@ export interface CellValues {
   description: string;
   /** Written as a marking, because "Ex ia" says more than the concept alone. */
   protection: string;
-  epl: Epl;
+  /** As written, since it may give one for gas and one for dust, or only an ATEX category. */
+  epl: string;
   likelihood: number;
   consequence: number;
   lastDetailedAt: Day;
@@ -35,7 +35,8 @@ export interface CellValues {
   rfidUid: string[];
   marking: string;
   eplInferred: boolean;
-  group: GasGroup | DustGroup;
+  /** As written, like the EPL. */
+  group: string;
   tempClass: TempClass;
   certNo: string;
   manufacturer: string;
@@ -52,7 +53,7 @@ export interface CellValues {
 export type ImportField = keyof CellValues;
 /** Blank cells are left out. */
 export type RowValues = Partial<CellValues>;
-/** The field that each column holds, by position. */
+/** The field that each column holds, by position. A field's columns for gas and for dust are read as one. */
 export type ColumnMapping = (ImportField | undefined)[];
 
 /** A question named after a field asks for one value in place of its missing column. */

@@ -1,5 +1,5 @@
 import type { Reader } from '../register';
-import { IMPORT_FIELDS } from './columns';
+import { IMPORT_FIELDS } from './headings';
 import { findHolders } from './find-holders';
 import type { ImportField, OnProgress, Question, Reading, RowProblem } from './import.types';
 import { PlacePlanner, type PlaceChanges } from './plan-places';

@@ -43,6 +43,14 @@ export function rememberingMarkings(): MarkingReader {
   };
 }
 
+type Level = Pick<ItemFields, 'epl' | 'eplInferred'>;
+
+/** The EPL column's reading. A category there yields to an EPL that is printed, and takes its atmosphere if it has none. */
+function columnLevel(text: string, zone: Zone | undefined, known: Level, read: MarkingReader): Level | undefined {
+  const level = read(/^\d$/.test(text) ? text + (known.epl?.[0] ?? '') : text, zone);
+  return level.eplInferred && known.epl && !known.eplInferred ? undefined : level;
+}
+
 /** A column wins over the marking. A marking that the item already has is not read again, so corrections stay. */
 function rating(values: RowValues, zone: Zone | undefined, current: ItemFields, read: MarkingReader): ItemFields {
   const listed = values.protection === undefined ? undefined : read(values.protection, zone);
@@ -53,17 +61,23 @@ function rating(values: RowValues, zone: Zone | undefined, current: ItemFields, 
   const concepts = listed?.protection ?? (plate?.protection.length ? plate.protection : undefined);
   const hasNewConcepts = concepts && conceptKey(concepts) !== conceptKey(current.protection ?? []);
   const source = plate?.epl ? plate : hasNewConcepts && (!current.epl || current.eplInferred) ? listed : undefined;
-  const epl = values.epl ?? source?.epl;
-  const isInferred =
-    values.eplInferred ?? (values.epl ? values.epl === current.epl && current.eplInferred : source?.eplInferred);
-  return {
+  const column = values.epl === undefined ? undefined : columnLevel(values.epl, zone, source ?? current, read);
+  const { epl, eplInferred } = column ?? source ?? {};
+  const isInferred = values.eplInferred ?? (eplInferred || (column && epl === current.epl && current.eplInferred));
+
+  const fields = withoutBlanks<ItemFields>({
     marking,
     protection: hasNewConcepts ? concepts : undefined,
     epl,
     eplInferred: epl && Boolean(isInferred) !== Boolean(current.eplInferred) ? Boolean(isInferred) : undefined,
-    group: values.group ?? plate?.group,
+    group: values.group === undefined ? plate?.group : read(values.group, zone).group,
     tempClass: values.tempClass ?? plate?.tempClass,
-  };
+  });
+  // What only the replaced marking said no longer holds.
+  const replaced = plate && current.marking ? read(current.marking, zone) : undefined;
+  for (const part of ['group', 'tempClass'] as const)
+    if (replaced?.[part] && replaced[part] === current[part]) fields[part] ??= undefined;
+  return fields;
 }
 
 /** Leaves out what the item's history already says, so that an export imports back unchanged. */
@@ -91,10 +105,10 @@ export function itemChanges(
   read: MarkingReader,
 ): ItemFields {
   const current: ItemFields = facts?.equipment ?? {};
-  const given: Record<string, unknown> = withoutBlanks({
+  const given: Record<string, unknown> = {
     ...rating(values, zone, current, read),
-    ...pastInspections(values, facts),
-  });
+    ...withoutBlanks(pastInspections(values, facts)),
+  };
   for (const field of COPIED) if (values[field] !== undefined) given[field] = values[field];
   return facts ? changedFields(current, { ...current, ...given }) : given;
 }

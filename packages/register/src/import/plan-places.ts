@@ -8,8 +8,8 @@ import type { CellValues, RowValues } from './import.types';
 export type Place = Pick<CellValues, 'site' | 'area' | 'zone' | 'environment'>;
 type Demands = Pick<AreaInput, 'gasGroup' | 'dustGroup' | 'tempClass'>;
 
-/** An accent can be stored as one character or two, and a Mac and Windows choose differently. */
-export const placeKey = (name: string): string => nameKey(name.normalize());
+/** An accent can be stored as one character or two, and pasted text brings no-break and double spaces. */
+export const placeKey = (name: string): string => nameKey(name.normalize().replace(/\s+/g, ' '));
 const areaKey = ({ site, area, zone, environment }: Place): string =>
   [placeKey(site), placeKey(area), zone, environment].join('\0');
 

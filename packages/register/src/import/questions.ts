@@ -1,5 +1,5 @@
 import { CONCEPTS, ENVIRONMENTS, EPLS, formatDay, GRADES, t, ZONES } from '@hei/shared';
-import { IMPORT_FIELDS } from './columns';
+import { IMPORT_FIELDS } from './headings';
 import type { Answers, ImportField, Question, Reading, RowValues } from './import.types';
 import { readCell } from './read-cells';
 import { readDate } from './read-dates';

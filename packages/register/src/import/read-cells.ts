@@ -2,12 +2,12 @@ import {
   areaInputSchema,
   CONCEPTS,
   equipmentInputSchema,
+  ratingsIn,
   readMarking,
   readUid,
   siteInputSchema,
   t,
   ZONES,
-  type MarkingReading,
 } from '@hei/shared';
 import type { z } from 'zod';
 import { unguard } from '../export/csv';
@@ -26,6 +26,11 @@ const LONGEST_CODE = 400;
 const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!)$/;
 const PLACEHOLDER = /^([-–—?]+|n\/?a|n\.a\.?|none|null|nil|never|unknown|tb[acd])$/;
 const NOT_HAZARDOUS = /^(non|not|un)[- ]?(haz|class|zoned|ex)|^safe|^nha?$/;
+/** All that a zone's cell may hold besides its number, as in "Class I, Zone 2, Gr. IIA, T3". */
+const BESIDE_A_ZONE =
+  /class ?[i1](?![i\d])|i{2,3}[ -]?[abc](\/[abc])*|\+ ?h2|t ?\d+(\/\d)*( ?°? ?c)?|z(on[ea]s?)?|(at)?ex|gas|dust|[gd][abc]|gr(oup|p)?|hazardous|area|and|or/g;
+const DITTO = /^(ditto|-do-|(same )?as above|["”〃])$/i;
+const SHORTENED_NUMBER = /^\d[.,]\d+E\+\d+$/;
 /** Names for concepts besides our own. */
 const CONCEPT_NAMES = {
   i: 'intrinsically safe|^is$',
@@ -46,30 +51,43 @@ const words =
   (text) =>
     checked(schema, unguard(text)) as CellReading<NonNullable<Value>>;
 
+/** A name that tells one place or item from another. */
+const name =
+  (schema: z.ZodType<string>, mishap: RegExp, cause: () => string): CellReader<string> =>
+  (text) =>
+    mishap.test(text) ? { cause: cause() } : words(schema)(text);
+
+export const isPlaceholder = (cell: string): boolean => PLACEHOLDER.test(cell.trim().toLowerCase());
 export const tidyCode = (text: string): string => text.slice(0, LONGEST_CODE).normalize('NFKC').trim();
 
 /** A cell that holds a code, a number or a date, where "n/a" and its like mean blank. */
 const code =
   <Value>(read: CellReader<Value>): CellReader<Value> =>
   (text, dateOrder) =>
-    PLACEHOLDER.test(text.toLowerCase()) ? {} : read(tidyCode(text), dateOrder);
+    isPlaceholder(text) ? {} : read(tidyCode(text), dateOrder);
 
 const named = <Value>(names: [Value, RegExp][], cause: () => string): CellReader<Value> =>
   code((text) => found(names.find(([, name]) => name.test(text))?.[0], cause));
 
-const marked = <Part extends 'epl' | 'group' | 'tempClass'>(
-  part: Part,
-): CellReader<NonNullable<MarkingReading[Part]>> =>
-  code((text) => {
-    // The plain group II of older equipment, and a dust temperature, have no place in these fields.
-    if (part === 'group' ? /^III?$/i.test(text) : part === 'tempClass' && /^T? ?\d{2,3} ?[°º]?C?$/i.test(text))
-      return {};
-    return found(readMarking(text)[part] ?? undefined, () => t(`importing.cause.${part}`));
-  });
+const epl = code((text) => {
+  const category = /^(?:II ?|cat(?:egory|\.)? ?)?([123])$/i.exec(text)?.[1];
+  return found(category ?? (readMarking(text).epl && text), () => t('importing.cause.epl'));
+});
+
+// The plain group II of older equipment, and a dust temperature, have no place in these two fields.
+const group = code((text) =>
+  /^III?$/i.test(text) ? {} : found(readMarking(text).group && text, () => t('importing.cause.group')),
+);
+const tempClass = code<CellValues['tempClass']>((text) =>
+  /^T? ?\d{2,3} ?[°º]?C?$/i.test(text) ? {} : found(readMarking(text).tempClass, () => t('importing.cause.tempClass')),
+);
+
+const asNumber = (text = ''): number => (text ? Number(text.replace(',', '.')) : NaN);
 
 const score = code((text) => {
-  const digits = /^(\d+)(?:[.,]0+)?(?:$|[\s:=(–-]+[a-z])/i.exec(text)?.[1];
-  return checked(equipmentInputSchema.shape.likelihood, Number(digits));
+  // One number, alone or beside its name, as in "4 - Likely" and "Likely (4)".
+  const named = /^(\d)[\s:=(–-]+[a-z]\D*$|^[a-z ]+\((\d)\)$/i.exec(text);
+  return checked(equipmentInputSchema.shape.likelihood, asNumber(named?.[1] ?? named?.[2] ?? text));
 });
 
 const date = code<string>((text, order) => {
@@ -83,14 +101,10 @@ const date = code<string>((text, order) => {
 const zone = code<CellValues['zone']>((text) => {
   const lower = text.toLowerCase();
   if (NOT_HAZARDOUS.test(lower)) return { cause: t('importing.cause.notHazardous') };
-  if (/\d\s*([/&+;-]|, |and|or)\s*(zone\s*)?\d/.test(lower)) return { cause: t('importing.cause.severalZones') };
-  const digits = /^(?:(?:atex|ex)[ -]?)?(?:z(?:on[ea])?[ .:-]*)?(\d\d?)(?:[.,]0+)?\.?(?:$|[ ,(]+(?:gas|dust|ii))/.exec(
-    lower,
-  )?.[1];
-  return found(
-    ZONES.find((known) => known === Number(digits)),
-    () => t('importing.cause.zone'),
-  );
+  const numbers = lower.replace(BESIDE_A_ZONE, ' ').match(/\d+[.,]0+(?:e\+\d+)?|\d\.\d+e\+\d+|[\p{L}\d?]+/gu) ?? [];
+  const zones = numbers.map((number) => ZONES.find((known) => known === asNumber(number)));
+  if (zones.length === 0 || zones.includes(undefined)) return { cause: t('importing.cause.zone') };
+  return zones.length > 1 ? { cause: t('importing.cause.severalZones') } : { value: zones[0] };
 });
 
 const protection = code<string>((text) => {
@@ -106,11 +120,7 @@ const protection = code<string>((text) => {
 });
 
 const areaGroup = code<CellValues['areaGroup']>((text) => {
-  const groups =
-    text
-      .toUpperCase()
-      .match(/\bI{2,3}[ABC]\b/g)
-      ?.sort() ?? [];
+  const { groups } = ratingsIn(text);
   // An area that names several groups needs the most demanding.
   const gasGroup = groups.findLast((group) => !group.startsWith('III'));
   const dustGroup = groups.findLast((group) => group.startsWith('III'));
@@ -119,20 +129,16 @@ const areaGroup = code<CellValues['areaGroup']>((text) => {
 });
 
 const areaTempClass = code<CellValues['areaTempClass']>((text) => {
-  const coolest = text
-    .toUpperCase()
-    .match(/\bT[1-6]\b/g)
-    ?.sort()
-    .at(-1);
-  return coolest ? { value: coolest as CellValues['areaTempClass'] } : READERS.tempClass(text);
+  const coolest = ratingsIn(text).tempClasses.at(-1);
+  return coolest ? { value: coolest } : tempClass(text);
 });
 
 const item = equipmentInputSchema.shape;
 
 const READERS: { [Field in ImportField]: CellReader<CellValues[Field]> } = {
-  site: words(siteInputSchema.shape.name),
-  area: words(areaInputSchema.shape.name),
-  tagNo: words(item.tagNo),
+  site: name(siteInputSchema.shape.name, DITTO, () => t('importing.cause.ditto')),
+  area: name(areaInputSchema.shape.name, DITTO, () => t('importing.cause.ditto')),
+  tagNo: name(item.tagNo, SHORTENED_NUMBER, () => t('importing.cause.shortened')),
   description: words(item.description),
   marking: words(item.marking),
   certNo: words(item.certNo),
@@ -143,9 +149,9 @@ const READERS: { [Field in ImportField]: CellReader<CellValues[Field]> } = {
   protection,
   areaGroup,
   areaTempClass,
-  epl: marked('epl'),
-  group: marked('group'),
-  tempClass: marked('tempClass'),
+  epl,
+  group,
+  tempClass,
   likelihood: score,
   consequence: score,
   lastDetailedAt: date,

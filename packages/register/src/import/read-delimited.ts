@@ -2,11 +2,25 @@ import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { Refusal, t } from '@hei/shared';
 import chardet from 'chardet';
 import Papa from 'papaparse';
+import { knownColumnCount } from './find-layout';
 import type { Sheet } from './import.types';
 import { refuseOver } from './limits';
 
 /** Detection is slow, so it is shown only this much on each side of the first byte that is not ASCII. */
 const SAMPLE_BYTES = 32_768;
+
+const SEPARATORS = [',', ';', '\t', '|'];
+/** The headings lie within this many characters of the start. */
+const HEAD_LENGTH = 100_000;
+
+/** The one that splits a row into known headings. Counting alone is misled by titles and by commas in cells. */
+function findSeparator(head: string): string {
+  const counts = SEPARATORS.map((delimiter) => knownColumnCount(Papa.parse<string[]>(head, { delimiter }).data));
+  const most = Math.max(...counts);
+  return most > 1
+    ? (SEPARATORS[counts.indexOf(most)] as string)
+    : Papa.parse(head, { preview: 1, skipEmptyLines: 'greedy' }).meta.delimiter;
+}
 
 export function readDelimited(bytes: Uint8Array): Sheet[] {
   const middle = bytes.findIndex((byte) => byte > 0x7f);
@@ -14,11 +28,10 @@ export function readDelimited(bytes: Uint8Array): Sheet[] {
   const text = legacyHookDecode(bytes, encoding ?? undefined).replace(/\r\n?/g, '\n');
   if (text.includes('\0')) throw new Refusal([{ code: 'unreadable', message: t('importing.notSpreadsheet') }]);
 
-  const { delimiter } = Papa.parse(text, { preview: 1, skipEmptyLines: 'greedy' }).meta;
   const rows: string[][] = [];
   let cells = 0;
   Papa.parse<string[]>(text, {
-    delimiter,
+    delimiter: findSeparator(text.slice(0, HEAD_LENGTH)),
     newline: '\n',
     step({ data, errors }) {
       refuseOver('rows', rows.push(data));

@@ -105,6 +105,18 @@ function levelOf({ printed, categories, concepts }: Claims): string | undefined 
   return last(printed) ?? last(categories) ?? weakestConcept;
 }
 
+/** Every group and class that a text names, the least demanding first, as an area's classification does. */
+export function ratingsIn(classification: string): { groups: string[]; tempClasses: TempClass[] } {
+  // Round brackets hide nothing here, and hydrogen is a gas of group IIC.
+  const text = tidyMarking(classification.replace(/[()]/g, ' ').replace(/\+ ?H[2₂]/gi, ' IIC '));
+  return {
+    groups: groupsIn(text).sort(),
+    tempClasses: tempClassesIn(text)
+      .sort()
+      .map((digit) => `T${digit}` as TempClass),
+  };
+}
+
 /** Of a plate rated for both gas and dust, it reads the rating for the zone's atmosphere, or else the one for gas. */
 export function readMarking(marking: string, zone?: Zone): MarkingReading {
   const text = tidyMarking(marking);
