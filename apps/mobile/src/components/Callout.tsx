@@ -63,5 +63,5 @@ export function ProblemsCallout({
 
 const styles = StyleSheet.create({
   callout: { flexDirection: 'row', gap: SPACE.sm, padding: SPACE.md, borderRadius: RADIUS.control, borderLeftWidth: 4 },
-  body: { flex: 1, gap: SPACE.xs },
+  body: { flex: 1, gap: 6 },
 });

@@ -15,9 +15,9 @@ export function Row({ gap = 'sm', style, ...props }: Props): ReactElement {
 }
 
 /** Equal columns, which stack once each would be narrower than `minWidth`. */
-export function Columns({ minWidth = 240, children }: { minWidth?: number; children: ReactNode }): ReactElement {
+export function Columns({ minWidth = 240, gap = 'md', children }: Pick<Props, 'gap' | 'children'> & { minWidth?: number }): ReactElement {
   return (
-    <View style={styles.columns}>
+    <View style={[styles.columns, { columnGap: SPACE[gap] }]}>
       {Children.toArray(children).map((child, index) => (
         <View key={isValidElement(child) ? child.key : index} style={[styles.column, { flexBasis: minWidth }]}>
           {child}
@@ -53,7 +53,7 @@ export function SectionTitle({ title, action }: { title: string; action?: ReactN
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', maxWidth: '100%' },
-  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.md },
   column: { flexGrow: 1, flexShrink: 1 },
   hairline: { height: StyleSheet.hairlineWidth },
   sectionTitle: { justifyContent: 'space-between' },

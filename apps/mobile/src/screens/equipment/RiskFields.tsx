@@ -20,7 +20,7 @@ export function RiskFields({ form, area, lot }: Props): ReactElement {
   const factors = likelihood && consequence ? { likelihood, consequence } : undefined;
   return (
     <Card title={t('equipment.section.risk')}>
-      <Columns minWidth={300}>
+      <Columns minWidth={300} gap="xl">
         {(['likelihood', 'consequence'] as const).map((name) => (
           <ChoiceField
             key={name}

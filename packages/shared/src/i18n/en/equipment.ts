@@ -37,7 +37,7 @@ export const equipment = {
     resume: 'Resume inspection',
     draft: 'An unfinished {{grade}} inspection, started on {{day}}, is kept on this device.',
     pick: 'Picked for its lot’s sample',
-    mayBeCovered: 'Its lot is sampled, so this inspection may not be needed. A clean cycle stands in for it.',
+    mayBeCovered: 'It stays due until it is inspected, or until a clean sample of its lot stands in for that.',
     openLot: 'Open the lot',
     removed: 'This item is removed from service, so it has no due date and is in no count.',
     deleted: 'This item was deleted. Its inspections and faults are kept.',

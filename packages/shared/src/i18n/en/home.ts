@@ -8,7 +8,7 @@ export const home = {
   highFaults: '{{count}} high',
   drafts: 'Unfinished inspections',
   draft: '{{grade}}, started on {{day}}',
-  upNext: { overdue: 'Most urgent', 'due-soon': 'Due next' },
+  upNext: { overdue: 'Most overdue', 'due-soon': 'Due next' },
   seeAll: 'See all',
   sites: 'Sites',
   tools: 'Register',
