@@ -83,6 +83,7 @@ test('a tagging round links one item a scan, and skips and undoes', async ({ pag
   await expect(next).not.toHaveText(second);
   await sendFromReader(page, 'E00401007E113CAD');
   await expect(shown(page, 'problems')).toContainText(`already linked to ${second}`);
+  await expect(page.getByText(`Tag linked to ${second}`)).toBeHidden();
   await auditScreen(page, 'tagging-round');
 
   await tap(page, 'round-undo');

@@ -1,7 +1,7 @@
 import { formatUid } from '@hei/shared';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Callout, dotted } from '../../components';
+import { Button, Callout, dotted, Stack } from '../../components';
 import { useMode } from '../../hooks/useMode';
 import { ReaderStatus } from './ReaderStatus';
 import { SampleTags } from './SampleTags';
@@ -12,14 +12,16 @@ function OrderQuestion({ reader: { candidates, machine } }: { reader: TagReader 
   const { t } = useTranslation();
   return (
     <Callout alert tone="warning" title={t('scan.order.title')} message={t('scan.order.message')}>
-      {candidates.map(({ uid, holders, isScan }) => (
-        <Button
-          key={uid}
-          variant="outlined"
-          label={dotted(formatUid(uid), ...holders.map(({ equipment }) => equipment.tagNo))}
-          onPress={() => machine.accept({ readings: [uid], isScan })}
-        />
-      ))}
+      <Stack>
+        {candidates.map(({ uid, holders, isScan }) => (
+          <Button
+            key={uid}
+            variant="outlined"
+            label={dotted(formatUid(uid), ...holders.map(({ equipment }) => equipment.tagNo))}
+            onPress={() => machine.accept({ readings: [uid], isScan })}
+          />
+        ))}
+      </Stack>
     </Callout>
   );
 }

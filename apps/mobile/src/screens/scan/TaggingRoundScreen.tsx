@@ -21,7 +21,7 @@ import { LinkRefusal } from './LinkRefusal';
 import { ReaderPanel } from './ReaderPanel';
 import { RoundAreaList } from './RoundAreaList';
 import { useLinkTag } from './useLinkTag';
-import { useRoundSteps, type RoundSteps } from './useRoundSteps';
+import { useRoundSteps, type RoundStep, type RoundSteps } from './useRoundSteps';
 import { useTagReader } from './useTagReader';
 
 interface Props {
@@ -29,7 +29,13 @@ interface Props {
   steps: RoundSteps;
 }
 
-function Progress({ round: { inService, untagged }, steps: { last } }: Props): ReactElement {
+function Progress({
+  round: { inService, untagged },
+  last,
+}: {
+  round: TaggingRound;
+  last: RoundStep | undefined;
+}): ReactElement {
   const { t } = useTranslation();
   const counts = { done: inService - untagged, total: inService };
   return (
@@ -101,7 +107,8 @@ function NextItem({ round, steps, equipment }: Props & { equipment: Equipment })
         </Columns>
       }
     >
-      <Progress round={round} steps={steps} />
+      {/* Beside a refusal, the last success would read as this tag's. */}
+      <Progress round={round} last={problems.length > 0 ? undefined : steps.last} />
       <Card aria-live="polite">
         <Stack gap="xs">
           <Text variant="label" tone="secondary">
@@ -126,7 +133,7 @@ function Finished({ round, steps }: Props): ReactElement {
   const count = round.untagged;
   return (
     <Screen title={t('scan.round.title')} subtitle={round.area.name} footer={<UndoButton steps={steps} />}>
-      <Progress round={round} steps={steps} />
+      <Progress round={round} last={steps.last} />
       <EmptyState
         icon={count > 0 ? 'play-skip-forward' : 'checkmark-done'}
         tone={count > 0 ? 'warning' : 'pass'}

@@ -10,7 +10,7 @@ import { CLEAR_OF_FOOTER } from '../../platform/toast.types';
 import { device } from '../../testing/device';
 import { phone } from '../../testing/doubles/nfc';
 import { launchAppIn } from '../../testing/launch-app';
-import { listening, press, touch } from '../../testing/scanning';
+import { listening, press, released, touch } from '../../testing/scanning';
 
 const UID = 'E00403501B3249E0';
 const OTHER_UID = 'E00401007E113CAD';
@@ -46,6 +46,7 @@ test('a new tag becomes new equipment, whose inspection began from a scan, and S
   await press('unlink-rfid');
   await screen.findByTestId('confirm-dialog');
   expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
+  await released();
 });
 
 test('an area’s tagging round links, skips and undoes, and App Reset lets go of the reader first', async () => {
@@ -65,8 +66,10 @@ test('an area’s tagging round links, skips and undoes, and App Reset lets go o
   await nextIs('E01');
   await press('round-undo');
   await nextIs('E00');
-  if (Platform.OS === 'ios') fireEvent.press(screen.getByText('Scan a tag'));
-  await touch(UID);
+  // A plug-in reader's second tag comes while the first is being saved.
+  for (const text of [OTHER_UID, UID])
+    fireEvent(screen.getByTestId('uid-field'), 'submitEditing', { nativeEvent: { text } });
+  await screen.findByText(t('scan.entry.tooSoon', { text: UID }));
   await nextIs('E01');
 
   if (Platform.OS === 'ios') fireEvent.press(screen.getByText('Scan a tag'));

@@ -97,7 +97,7 @@ test.each(Object.keys(OUTCOMES))('%s is told apart, and a rescan at once works',
 test('a phone without NFC says so, and still takes a typed UID', async () => {
   phone.radio.hasHardware = false;
   const { machine, handled } = await open();
-  void machine.accept({ readings: [UID], isScan: false });
+  machine.accept({ readings: [UID], isScan: false });
   await settle();
   expect([machine.getPhase(), handled]).toEqual(['no-hardware', [UID]]);
 });
@@ -155,7 +155,7 @@ test('random events never leave a session open, hang, or handle one tag twice', 
       const actions = {
         touch: () => radio.touch({ uid: newUid() }),
         wrong: () => radio.touch({ uid: '0451AAC3790000', isNfcA: true }),
-        type: () => void machine.accept({ readings: [newUid()], isScan: false }),
+        type: () => machine.accept({ readings: [newUid()], isScan: false }),
         scan: () => machine.scan(),
         cancel: () => machine.cancel(),
         blur: () => machine.setFocused((isFocused = false)),

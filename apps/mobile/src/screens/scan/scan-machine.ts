@@ -77,9 +77,15 @@ export class ScanMachine {
     if (ARMED.includes(this.phase) || this.phase === 'switched-off') this.arm();
   }
 
-  /** The one way in for a tag, from the phone's reader or from anywhere else. */
-  async accept(read: TagRead): Promise<void> {
-    if (this.isHandling || !this.isFocused) return;
+  /** The one way in for a tag, from the phone's reader or from anywhere else. Says whether it was taken. */
+  accept(read: TagRead): boolean {
+    // Kept for later, it could land on an item that the person has not seen yet.
+    if (this.isHandling || !this.isFocused) return false;
+    void this.handle(read);
+    return true;
+  }
+
+  private async handle(read: TagRead): Promise<void> {
     this.isHandling = true;
     // A system sheet would hide the result and the screen's own buttons, so it waits to be asked for.
     const listensAgain = this.host.isContinuous && !this.nfc?.hasSheet;
@@ -103,12 +109,12 @@ export class ScanMachine {
       .then((outcome) => (session.signal.aborted ? undefined : this.finish(outcome)));
   }
 
-  private async finish(outcome: NfcOutcome): Promise<void> {
+  private finish(outcome: NfcOutcome): void {
     if ('problem' in outcome) return this.stop(outcome.problem);
     // A phone that is still resting on the last tag finds it again as soon as it listens.
     if (outcome.uid === this.lastUid) return this.arm();
     this.lastUid = outcome.uid;
-    return this.accept({ readings: [outcome.uid], isScan: true });
+    this.accept({ readings: [outcome.uid], isScan: true });
   }
 
   private stop(phase: ReaderPhase): void {

@@ -40,6 +40,7 @@ export const scan = {
     lookUp: 'Look up',
     link: 'Link tag',
     invalid: 'A tag UID is 16 characters, 0–9 and A–F, with E0 at one end.',
+    tooSoon: '{{text}} was not used, because the last tag was still being handled. Enter it again.',
     invalidRead:
       'The reader sent “{{text}}”, which is not an ISO 15693 UID. Set it to send hexadecimal, or try another tag.',
   },
