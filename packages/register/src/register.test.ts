@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { getHomeCounts, listEquipment } from '.';
+import { selectValue } from './database/sql';
 import { addPlant, allRecords, inspect, openNodeDatabase, openTestRegister } from './testing';
 
 it('changes nothing when a write fails at any statement', async () => {
@@ -27,6 +28,33 @@ it('changes nothing when a write fails at any statement', async () => {
   }
   expect(failAt).toBeGreaterThan(20);
   expect((await getHomeCounts(register)).highFaults).toBe(1);
+});
+
+it('commits the parts of a sync every few seconds and before any write, whose refusal leaves them be', async () => {
+  const database = openNodeDatabase();
+  let time = 0;
+  const register = await openTestRegister({ database, clock: () => time });
+  const commits = [];
+  register.subscribe((kind) => commits.push(kind));
+  const part = (name) => register.writePart(({ db }) => db.query(`INSERT INTO draft VALUES (?, '')`, [name]));
+  const held = () => register.read(({ db }) => selectValue(db, 'SELECT group_concat(equipmentId) FROM draft'));
+
+  await part('a');
+  expect([await held(), commits]).toEqual(['a', []]);
+  time += 5000;
+  await part('b');
+  expect(commits).toEqual(['sync']);
+
+  await part('c');
+  await expect(register.write(() => Promise.reject(new Error('refused')))).rejects.toThrow('refused');
+  await part('d');
+  await expect(part('d')).rejects.toThrow('UNIQUE');
+  expect(await held()).toBe('a,b,c');
+
+  await part('e');
+  await register.commitParts();
+  await expect(database.exec('ROLLBACK')).rejects.toThrow('no transaction is active');
+  expect(await held()).toBe('a,b,c,e');
 });
 
 it('leaves a database from a newer release untouched', async () => {

@@ -2,8 +2,11 @@ import { localDay, Refusal, t, type Day } from '@hei/shared';
 import type { Database } from './database/database.types';
 import { migrate } from './database/migrate';
 import { AUTHOR_SETTING, CLOCK_OFFSET_SETTING, readSetting } from './database/settings';
-import { inTransaction } from './database/sql';
+import { Transactions } from './database/transactions';
 import { forgetRounds } from './schedule/load-rounds';
+
+/** The most of a long sync that a kill can make the device repeat. */
+const PARTS_COMMIT_MS = 5000;
 
 export interface RegisterOptions {
   database: Database;
@@ -34,6 +37,13 @@ export interface Register extends Pick<RegisterOptions, 'clock' | 'newId' | 'kee
   read<Result>(work: (reader: Reader) => Promise<Result>): Promise<Result>;
   /** One transaction: if the work throws, nothing is changed. */
   write<Result>(work: (tx: Transaction) => Promise<Result>, kind?: WriteKind): Promise<Result>;
+  /**
+   * For a page of a long sync, which can be had again if it is lost. Parts share a transaction, since on a large
+   * register each commit rewrites most pages of its indexes. It is committed every few seconds, and before any
+   * `write`. If a part throws, those not yet committed are undone too.
+   */
+  writePart<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
+  commitParts(): Promise<void>;
   /** Called after each commit. Returns the way to stop. */
   subscribe(listener: (kind: WriteKind) => void): () => void;
   /** Finishes the queued work, and refuses any that comes later. */
@@ -44,6 +54,8 @@ export async function openRegister({ database: db, clock, newId, keepsChangeLog 
   await migrate(db);
 
   const listeners = new Set<(kind: WriteKind) => void>();
+  const transactions = new Transactions(db, () => forgetRounds(db));
+  let firstPartAt = 0;
   let queue: Promise<unknown> = Promise.resolve();
   let closing: Promise<void> | undefined;
 
@@ -61,13 +73,28 @@ export async function openRegister({ database: db, clock, newId, keepsChangeLog 
     return { db, newId, keepsChangeLog, author, now: time + offset, today: localDay(time) };
   }
 
+  function announce(kind: WriteKind): void {
+    for (const listener of listeners) listener(kind);
+  }
+
+  async function commitParts(): Promise<void> {
+    if (!transactions.isOpen) return;
+    await transactions.commit();
+    announce('sync');
+  }
+
   async function transact<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
-    try {
-      return await inTransaction(db, async () => work(await begin()));
-    } catch (error) {
-      forgetRounds(db);
-      throw error;
-    }
+    await commitParts();
+    const result = await transactions.run(async () => work(await begin()));
+    await transactions.commit();
+    return result;
+  }
+
+  async function addPart<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
+    if (!transactions.isOpen) firstPartAt = clock();
+    const result = await transactions.run(async () => work(await begin()));
+    if (Math.abs(clock() - firstPartAt) >= PARTS_COMMIT_MS) await commitParts();
+    return result;
   }
 
   return {
@@ -77,13 +104,15 @@ export async function openRegister({ database: db, clock, newId, keepsChangeLog 
     read: (work) => enqueue(() => work({ db, today: localDay(clock()) })),
     async write(work, kind = 'edit') {
       const result = await enqueue(() => transact(work));
-      for (const listener of listeners) listener(kind);
+      announce(kind);
       return result;
     },
+    writePart: (work) => enqueue(() => addPart(work)),
+    commitParts: () => enqueue(commitParts),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    close: () => (closing ??= enqueue(() => db.close())),
+    close: () => (closing ??= enqueue(() => commitParts().finally(() => db.close()))),
   };
 }

@@ -4,7 +4,8 @@ import { CACHE_TABLES } from './migrations/001-caches';
 import { DEVICE_TABLES } from './migrations/001-device';
 import { RECORD_TABLES } from './migrations/001-records';
 import { SYNC_TABLES } from './migrations/001-sync';
-import { inTransaction, selectValue } from './sql';
+import { selectValue } from './sql';
+import { Transactions } from './transactions';
 
 /** A released migration never changes. The database's `user_version` counts those applied. */
 const MIGRATIONS: readonly string[] = [RECORD_TABLES + CACHE_TABLES + DEVICE_TABLES + SYNC_TABLES];
@@ -19,7 +20,10 @@ export async function migrate(db: Database): Promise<void> {
   await db.exec(
     'PRAGMA page_size = 32768; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA cache_size = -65536; PRAGMA temp_store = MEMORY',
   );
+  const transactions = new Transactions(db);
   for (const [index, migration] of MIGRATIONS.entries()) {
-    if (index >= applied) await inTransaction(db, () => db.exec(`${migration}; PRAGMA user_version = ${index + 1}`));
+    if (index < applied) continue;
+    await transactions.run(() => db.exec(`${migration}; PRAGMA user_version = ${index + 1}`));
+    await transactions.commit();
   }
 }

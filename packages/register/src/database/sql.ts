@@ -57,16 +57,3 @@ export async function updateRows<Row extends { id: string }>(
     JSON.stringify(rows.map((row) => [row.id, ...columns.map((name) => row[name])])),
   ]);
 }
-
-export async function inTransaction<Result>(db: Database, work: () => Promise<Result>): Promise<Result> {
-  await db.exec('BEGIN IMMEDIATE');
-  try {
-    const result = await work();
-    await db.exec('COMMIT');
-    return result;
-  } catch (error) {
-    // After a full disk SQLite has rolled back already, and the first error is the one to report.
-    await db.exec('ROLLBACK').catch(() => undefined);
-    throw error;
-  }
-}

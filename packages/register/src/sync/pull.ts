@@ -5,7 +5,7 @@ import { ahead, call, easeIfUnanswered, type Link, type Timed } from './link';
 import { REQUEST_TARGET_MS } from './pace';
 import { caughtUp, keepReceipt, markOf, readSyncState, type Answered } from './sync-state';
 
-/** A page is stored in one transaction, and a tap waits behind it. */
+/** A tap waits behind the page that is being stored. */
 const STORE_TARGET_MS = 150;
 /** Below this a page costs mostly its commit, so a smaller one would not be stored any sooner. */
 const SMALL_PAGE = 250;
@@ -43,7 +43,8 @@ export async function pullChanges(link: Link): Promise<void> {
     if (page.more) link.report({ catchingUp: true, progress: { done, total } });
 
     const startedAt = register.clock();
-    const kept = await register.write((tx) => keepPage(tx, since, page), length > 0 ? 'sync' : 'draft');
+    const keep = (tx: Transaction): Promise<boolean> => keepPage(tx, since, page);
+    const kept = await (page.more ? register.writePart(keep) : register.write(keep, length > 0 ? 'sync' : 'draft'));
     if (!kept) return pullChanges(link);
     const storeLoad = Math.min((register.clock() - startedAt) / STORE_TARGET_MS, length / SMALL_PAGE);
     if (page.more) paces.pull.learn(length, Math.max(page.elapsedMs / REQUEST_TARGET_MS, storeLoad));

@@ -74,7 +74,8 @@ export async function pushChanges(link: Link): Promise<boolean> {
     mark = markOf(reply);
     batch = await nextBatch(link, lastSeq);
     sending = batch.seqs.length > 0 ? ahead(send(link, mark, batch)) : undefined;
-    upToDate = await register.write((tx) => keepReply(tx, sent, reply), 'sync');
+    const keep = (tx: Transaction): Promise<boolean> => keepReply(tx, sent, reply);
+    upToDate = await (sending ? register.writePart(keep) : register.write(keep, 'sync'));
     done += sent.seqs.length;
     link.report({ progress: { done, total: Math.max(done, total) } });
   }

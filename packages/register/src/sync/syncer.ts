@@ -37,7 +37,7 @@ export function createSyncer(options: SyncOptions): SyncLoop {
     let problem: SyncProblem | undefined;
     try {
       report(await register.read(storedStatus));
-      await syncOnce(link, () => waiting !== undefined);
+      await syncOnce(link, () => waiting !== undefined).finally(register.commitParts);
     } catch (error) {
       problem = link.signal.aborted ? status.problem : problemOf(error);
     }
