@@ -1,4 +1,4 @@
-import { copyFileSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { chmodSync, copyFileSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { build } from 'esbuild';
 import { globSync } from 'tinyglobby';
@@ -37,6 +37,9 @@ const { metafile } = await build({
   metafile: true,
   logLevel: 'error',
 });
+
+// npm does not always do this for a global install from a git URL.
+chmodSync(join(BIN, 'main.js'), 0o755);
 
 // The embedded database reads its engine from beside its code.
 const engine = globSync('node_modules/@electric-sql/pglite/dist/*.{wasm,data}', { cwd: ROOT, absolute: true });

@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
-import which from 'which';
 import { postgresMissing } from '../apps/server/src/testing/postgres';
+import { chromiumPath } from '../e2e/support/chromium';
 import { ROOT } from './root';
 
 interface Suite {
@@ -10,8 +10,7 @@ interface Suite {
   missing?: string;
 }
 
-const chromium = which.sync(process.env.CHROMIUM_PATH ?? 'chromium', { nothrow: true });
-const needsChromium = chromium ? undefined : 'apt-get install chromium, or set CHROMIUM_PATH';
+const needsChromium = chromiumPath ? undefined : 'apt-get install chromium, or set CHROMIUM_PATH';
 
 const SUITES: Suite[] = [
   { name: 'format', command: 'prettier --check --log-level warn .' },
@@ -23,6 +22,7 @@ const SUITES: Suite[] = [
   { name: 'simulation', command: 'tsx simulation/simulate.ts --seed 1 --runs 36' },
   { name: 'native', command: 'jest --config apps/mobile/jest.config.js' },
   { name: 'phone-bundles', command: 'tsx scripts/build-phones.ts' },
+  { name: 'package', command: 'tsx scripts/check-package.ts' },
   { name: 'browser', command: 'tsx scripts/build-web.ts && playwright test', missing: needsChromium },
 ];
 

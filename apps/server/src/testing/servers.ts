@@ -43,8 +43,9 @@ export interface ServerProcess {
 /** The real command, in a process of its own. Give it a DATABASE_URL or a DATA_DIR, and a PORT to restart it in place. */
 export async function spawnServer(
   env: Env & ({ DATABASE_URL: string } | { DATA_DIR: string }),
+  nodeArguments = MAIN_ARGUMENTS,
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, MAIN_ARGUMENTS, { cwd: ROOT, env: { PORT: '0', LOG_LEVEL: 'error', ...env } });
+  const child = spawn(process.execPath, nodeArguments, { cwd: ROOT, env: { PORT: '0', LOG_LEVEL: 'error', ...env } });
   const exited = once(child, 'close');
   let errors = '';
   child.stderr.on('data', (chunk) => (errors += chunk));
