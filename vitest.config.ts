@@ -1,5 +1,7 @@
-import { defineConfig } from 'vitest/config';
-
-export default defineConfig({
-  test: { include: ['{packages/*,apps/server}/src/**/*.test.ts'], testTimeout: 60_000, hookTimeout: 60_000 },
-});
+export default {
+  test: {
+    include: ['{packages/*,apps/server}/src/**/*.test.ts', 'scripts/**/*.test.ts'],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+};

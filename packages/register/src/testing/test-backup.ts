@@ -13,7 +13,7 @@ import { createMemoryPhotoStore } from './memory-photos';
 import { addLot, addPlant } from './test-plant';
 import { inspect, openTestRegister } from './test-register';
 
-type Device = Awaited<ReturnType<typeof emptyDevice>>;
+type Device = Pick<Awaited<ReturnType<typeof emptyDevice>>, 'register' | 'photos'>;
 
 export async function emptyDevice(options?: Partial<RegisterOptions>) {
   const files = new Map<string, Uint8Array>();
