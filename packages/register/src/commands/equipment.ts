@@ -1,6 +1,7 @@
 import {
   enteredDateProblems,
   equipmentInputSchema,
+  isDetailedLocked,
   parseOrRefuse,
   refuseIfAny,
   t,
@@ -55,10 +56,9 @@ async function checkChange(
 ): Promise<void> {
   if (changed.areaId) await requireLive(tx.db, 'area', changed.areaId, 'areaId');
   const inspections = await findRecords(tx.db, 'inspection', 'equipmentId', [id]);
-  const hasRecordedDetailed = inspections.some(({ grade, voided }) => grade === 'detailed' && !voided);
   refuseIfAny([
     ...(await takenProblems(tx, id, next, changed)),
-    ...enteredDateProblems(changed, tx.today, hasRecordedDetailed),
+    ...enteredDateProblems(changed, tx.today, isDetailedLocked(inspections)),
   ]);
 }
 

@@ -1,4 +1,12 @@
-import { enteredDateProblems, formatDay, t, type Day, type Equipment, type Problem } from '@hei/shared';
+import {
+  enteredDateProblems,
+  formatDay,
+  isDetailedLocked,
+  t,
+  type Day,
+  type Equipment,
+  type Problem,
+} from '@hei/shared';
 import { itemKey, type Holders } from './find-holders';
 import type { ImportField, Question, QuestionId, Reading, ReadRow, RowValues } from './import.types';
 import { itemChanges, rememberingMarkings, type ItemFields } from './plan-item';
@@ -58,8 +66,7 @@ export class RowPlanner {
       ...(current ? [] : NEEDED_OF_AN_ITEM.filter((field) => changes[field] === undefined)),
     ];
     if (values.lastInspectionAt && !values.lastInspectionGrade) missing.push('lastInspectionGrade');
-    const hasRecordedDetailed =
-      facts?.inspections.some(({ grade, voided }) => grade === 'detailed' && !voided) ?? false;
+    const hasRecordedDetailed = isDetailedLocked(facts?.inspections ?? []);
     const problems = [
       ...this.missingProblems(missing, values),
       ...this.tagProblems(given.tagNo ? key : undefined, row, twin !== undefined),

@@ -8,6 +8,7 @@ import {
   explainDue,
   FULL_PERCENT,
   isCoverable,
+  isDetailedLocked,
   isOpenPick,
   wasUnsampledMember,
   type Area,
@@ -56,13 +57,17 @@ export interface EquipmentDetail {
   draft: Draft | undefined;
 }
 
+export function explainedDue({ status, deleted }: Equipment, schedule: Schedule, today: Day): EquipmentDetail['due'] {
+  if (status !== 'active' || deleted) return undefined;
+  return { ...dueAsOf(schedule, today), explanation: explainDue(schedule, today) };
+}
+
 export function getEquipmentDetail(register: Register, id: string): Promise<EquipmentDetail> {
   return register.read(async ({ db, today }) => {
     const equipment = await requireRecord(db, 'equipment', id);
     const facts = await loadItemFacts(db, equipment);
     const { area, lot, rounds } = facts;
     const schedule = computeSchedule(facts);
-    const isScheduled = equipment.status === 'active' && !equipment.deleted;
     const candidate = {
       ...facts.surroundings,
       id,
@@ -79,10 +84,10 @@ export function getEquipmentDetail(register: Register, id: string): Promise<Equi
       site: await findRecord(db, 'site', area?.siteId),
       lot,
       schedule,
-      due: isScheduled ? { ...dueAsOf(schedule, today), explanation: explainDue(schedule, today) } : undefined,
+      due: explainedDue(equipment, schedule, today),
       isPick,
       mayBeCovered: isSampled && !isPick && isCoverable(schedule, today),
-      isDetailedLocked: facts.inspections.some(({ grade, voided }) => grade === 'detailed' && !voided),
+      isDetailedLocked: isDetailedLocked(facts.inspections),
       inspections: [...facts.inspections].sort(byTimePerformed).reverse(),
       covers: rounds
         .filter((round) => round.status === 'clean' && wasUnsampledMember(round, id))

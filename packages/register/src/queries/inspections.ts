@@ -1,7 +1,20 @@
-import { counts, FULL_PERCENT, t, type Answer, type Equipment, type Fault, type Inspection } from '@hei/shared';
+import {
+  computeSchedule,
+  counts,
+  FULL_PERCENT,
+  openRound,
+  t,
+  type Answer,
+  type Equipment,
+  type Fault,
+  type Inspection,
+} from '@hei/shared';
+import type { Database } from '../database/database.types';
 import type { Register } from '../register';
+import { loadItemFacts } from '../schedule/load-facts';
 import { roundsOf } from '../schedule/load-rounds';
 import { findRecord, findRecords, requireRecord } from '../store/read-records';
+import { explainedDue, type EquipmentDetail } from './equipment-detail';
 
 export interface AnsweredCheck {
   checkId: string;
@@ -12,29 +25,54 @@ export interface AnsweredCheck {
   photo?: string;
 }
 
+/** The lot whose sample an inspection was part of, as it stands now. */
+export interface InspectedSample {
+  lotId: string;
+  lotName: string | undefined;
+  /** Of its open cycle, if it has one. */
+  picksLeft: number;
+  /** Its latest cycle ended clean. */
+  isClean: boolean;
+  /** Its last cycle ended on this failed sample. */
+  awaitsFullCycle: boolean;
+}
+
 export interface InspectionDetail {
   inspection: Inspection;
   equipment: Equipment | undefined;
   counts: boolean;
   answers: AnsweredCheck[];
   faults: Fault[];
-  /** The lot whose sample it was part of. `awaitsFullCycle` holds while its last cycle ended on a failed sample. */
-  sample: { lotId: string; lotName: string | undefined; awaitsFullCycle: boolean } | undefined;
+  /** The item's next inspection, as of now. */
+  due: EquipmentDetail['due'];
+  sample: InspectedSample | undefined;
+}
+
+async function sampleOf(db: Database, { cycleId, result }: Inspection): Promise<InspectedSample | undefined> {
+  const cycle = await findRecord(db, 'cycle', cycleId);
+  if (!cycle) return undefined;
+  const rounds = await roundsOf(db, cycle.lotId);
+  const open = openRound(rounds);
+  const last = rounds.findLast(({ status }) => status !== 'cancelled');
+  const isFailedSample = result === 'fail' && cycle.percent < FULL_PERCENT;
+  return {
+    lotId: cycle.lotId,
+    lotName: (await findRecord(db, 'lot', cycle.lotId))?.name,
+    picksLeft: open ? open.picks.size - open.done.size : 0,
+    isClean: (open ?? rounds.at(-1))?.status === 'clean',
+    awaitsFullCycle: isFailedSample && last?.status === 'failed' && last.number === cycle.round,
+  };
 }
 
 export function getInspectionDetail(register: Register, id: string): Promise<InspectionDetail> {
-  return register.read(async ({ db }) => {
+  return register.read(async ({ db, today }) => {
     const inspection = await requireRecord(db, 'inspection', id);
     const checklist = await findRecord(db, 'checklist', inspection.checklistId);
     const faults = await findRecords(db, 'fault', 'equipmentId', [inspection.equipmentId]);
-    const cycle = await findRecord(db, 'cycle', inspection.cycleId);
-    const failedSample = cycle && inspection.result === 'fail' && cycle.percent < FULL_PERCENT;
-    const lastRound = failedSample
-      ? (await roundsOf(db, cycle.lotId)).findLast(({ status }) => status !== 'cancelled')
-      : undefined;
+    const equipment = await findRecord(db, 'equipment', inspection.equipmentId);
     return {
       inspection,
-      equipment: await findRecord(db, 'equipment', inspection.equipmentId),
+      equipment,
       counts: counts(inspection),
       answers: inspection.answers.map((answer, index) => {
         const check = checklist?.checks[index] ?? { id: String(index), text: t('terms.wordingPending') };
@@ -42,11 +80,8 @@ export function getInspectionDetail(register: Register, id: string): Promise<Ins
         return { ...remark, checkId: check.id, text: check.text, answer };
       }),
       faults: faults.filter((fault) => fault.inspectionId === id),
-      sample: cycle && {
-        lotId: cycle.lotId,
-        lotName: (await findRecord(db, 'lot', cycle.lotId))?.name,
-        awaitsFullCycle: lastRound?.status === 'failed' && lastRound.number === cycle.round,
-      },
+      due: equipment && explainedDue(equipment, computeSchedule(await loadItemFacts(db, equipment)), today),
+      sample: await sampleOf(db, inspection),
     };
   });
 }

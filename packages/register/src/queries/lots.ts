@@ -20,22 +20,6 @@ import type { Register } from '../register';
 import { roundsOf } from '../schedule/load-rounds';
 import { activeMembers, memberRows } from '../schedule/lot-members';
 import { findRecord, requireRecord } from '../store/read-records';
-import { byName } from './overview';
-
-export interface LotSummary {
-  id: string;
-  name: string;
-  siteId: string;
-  siteName: string | null;
-  intervalMonths: number;
-  samplePercent: number;
-  members: number;
-  /** When its first member falls due. */
-  nextDueAt: Day | null;
-  /** Null unless a cycle is open. */
-  openPicks: number | null;
-  openPicksDone: number | null;
-}
 
 export interface CycleSummary {
   status: RoundStatus;
@@ -71,23 +55,6 @@ export interface LotDetail {
   strandedPicks: number;
   needDetailedIds: string[];
   longUnseenIds: string[];
-}
-
-export function listLots(register: Register, siteId?: string): Promise<LotSummary[]> {
-  return register.read(async ({ db, today }) => {
-    const lots = await db.query<LotSummary>(
-      `SELECT lot.id, lot.doc->>'name' AS name, lot.siteId, site.doc->>'name' AS siteName,
-              lot.doc->>'intervalMonths' AS intervalMonths, samplePercent, openPicks, openPicksDone,
-              count(dueOn) AS members, min(iif(hasHighFault, min(dueOn, ?), dueOn)) AS nextDueAt
-       FROM lot JOIN lot_state USING (id)
-       LEFT JOIN site ON site.id = lot.siteId
-       LEFT JOIN schedule ON schedule.lotId = lot.id
-       WHERE NOT lot.doc->>'deleted' AND lot.siteId = coalesce(?, lot.siteId)
-       GROUP BY lot.id`,
-      [today, siteId ?? null],
-    );
-    return lots.sort(byName);
-  });
 }
 
 function summariseRound(round: Round): CycleSummary {

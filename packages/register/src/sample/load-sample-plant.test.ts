@@ -39,7 +39,7 @@ describe('the sample plant', () => {
         highFaults: 1,
       });
       const [open, due, proven] = await Promise.all(
-        (await listLots(register)).map(({ id }) => getLotDetail(register, id)),
+        (await listLots(register)).items.map(({ id }) => getLotDetail(register, id)),
       );
       expect(open!.cycles).toMatchObject([{ status: 'open', doneIds: { length: 1 }, pickIds: { length: 3 } }]);
       expect(proven!.cycles.map(({ status }) => status)).toEqual(['clean', 'clean']);

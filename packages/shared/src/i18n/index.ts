@@ -13,6 +13,9 @@ void i18n.init({
   lng: 'en',
   resources: { en: { translation: { ...en } } },
   initAsync: false,
+  // Said outright, or every lookup would guess at them from its key.
+  keySeparator: '.',
+  nsSeparator: ':',
   // Nothing here is HTML: React renders these strings as text.
   interpolation: { escapeValue: false },
 });

@@ -18,7 +18,7 @@ import {
 import { dotted } from '../../components/equipment/wording';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsWide } from '../../hooks/useIsWide';
-import { useRegisterQuery } from '../../hooks/useRegisterQuery';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useToday } from '../../hooks/useToday';
 import { SPACE } from '../../theme';
 
@@ -83,7 +83,7 @@ function LotItem({ lot }: { lot: LotSummary }): ReactElement {
 export function LotsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const query = useRegisterQuery(listLots);
+  const query = usePagedQuery(listLots, undefined);
   const isWide = useIsWide();
   const add = { icon: 'add', label: t('lots.add'), onPress: () => navigation.navigate('LotEdit') } as const;
   return (

@@ -117,7 +117,12 @@ export class CaseSite {
         deepStrictEqual({ [tag]: actual }, { [tag]: expected });
       }
     }
-    const percents = Object.fromEntries((await listLots(this.register)).map((lot) => [lot.name, lot.samplePercent]));
+    const percents: Record<string, number> = {};
+    for (let offset: number | null = 0; offset !== null;) {
+      const { items, nextOffset } = await listLots(this.register, undefined, offset);
+      for (const lot of items) percents[lot.name] = lot.samplePercent;
+      offset = nextOffset;
+    }
     deepStrictEqual(percents, { ...percents, ...samplePercent });
     const counts = await getHomeCounts(this.register);
     deepStrictEqual(counts, { ...counts, ...home });

@@ -1,21 +1,17 @@
-import { generateSample, getEquipmentDetail, getLotDetail, type InspectionDetail } from '@hei/register';
+import { generateSample, type InspectionDetail } from '@hei/register';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Callout, Card, Columns, Stack, Text } from '../../../components';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCommand } from '../../../hooks/useCommand';
-import { SKIP, useRegisterQuery } from '../../../hooks/useRegisterQuery';
-import { remainingPicks } from '../../lots/cycle-picks';
 
 /** What follows Submit. Its buttons are not in the footer, where the second half of a double tap would land. */
 export function OutcomeCard({ detail }: { detail: InspectionDetail }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const command = useCommand();
-  const { inspection, faults, sample } = detail;
-  const due = useRegisterQuery(getEquipmentDetail, inspection.equipmentId).data?.due;
-  const cycle = useRegisterQuery(getLotDetail, sample?.lotId ?? SKIP).data?.cycles[0];
-  const picksLeft = cycle?.status === 'open' ? remainingPicks(cycle).length : 0;
+  const { inspection, faults, due, sample } = detail;
+  const picksLeft = sample?.picksLeft ?? 0;
   const mainAction = sample?.awaitsFullCycle ? 'full-cycle' : inspection.fromScan ? 'scan' : 'leave';
 
   async function openFullCycle(lotId: string): Promise<void> {
@@ -34,7 +30,7 @@ export function OutcomeCard({ detail }: { detail: InspectionDetail }): ReactElem
             ? t('inspection.outcome.pass')
             : t('inspection.outcome.fail', { count: faults.length })
         }
-        message={cycle?.status === 'clean' ? t('inspection.outcome.cycleClean') : undefined}
+        message={sample?.isClean ? t('inspection.outcome.cycleClean') : undefined}
       />
       {due && (
         <Stack gap="xs">
