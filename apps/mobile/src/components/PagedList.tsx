@@ -20,6 +20,9 @@ interface Props<Item> {
   testID?: string;
 }
 
+/** As on phones. A browser's default is twice this, which doubles the rows to draw for each keystroke. */
+const DRAWN_BEYOND_VIEW = 250;
+
 function Gap(): ReactElement {
   return <View style={styles.gap} />;
 }
@@ -45,6 +48,7 @@ export function PagedList<Item>({
         ListHeaderComponent={header ? <Stack style={!joined && styles.header}>{header}</Stack> : undefined}
         ListFooterComponent={footer ? <Stack style={styles.footer}>{footer}</Stack> : undefined}
         ListEmptyComponent={query.data && !query.error ? empty : <QueryFallback query={query} />}
+        drawDistance={DRAWN_BEYOND_VIEW}
         onEndReached={query.loadMore}
         onEndReachedThreshold={1}
         maintainVisibleContentPosition={{ disabled: true }}

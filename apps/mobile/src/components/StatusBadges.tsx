@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { daysBetween, formatDay, type Band, type Due, type Severity } from '@hei/shared';
+import { daysBetween, formatDay, t, type Band, type Due, type Severity } from '@hei/shared';
 import { useToday } from '../hooks/useToday';
 import type { Tone } from '../theme';
 import { Badge } from './Badge';
@@ -9,7 +8,6 @@ const LEVEL_TONES: Record<Band, Tone> = { low: 'neutral', medium: 'warning', hig
 
 /** Without a due date, the equipment is removed. */
 export function DueBadge({ due }: { due: Pick<Due, 'nextDueAt' | 'status'> | undefined }): ReactElement {
-  const { t } = useTranslation();
   const today = useToday();
   if (!due) return <Badge icon="remove-circle-outline" label={t('common.due.removed')} />;
   const days = daysBetween(today, due.nextDueAt);
@@ -23,17 +21,14 @@ export function DueBadge({ due }: { due: Pick<Due, 'nextDueAt' | 'status'> | und
 }
 
 export function BandBadge({ band }: { band: Band }): ReactElement {
-  const { t } = useTranslation();
   return <Badge tone={LEVEL_TONES[band]} label={t('common.bandBadge', { band: t(`terms.band.${band}`) })} />;
 }
 
 export function SeverityBadge({ severity }: { severity: Severity }): ReactElement {
-  const { t } = useTranslation();
   const label = t('common.severityBadge', { severity: t(`terms.severity.${severity}`) });
   return <Badge tone={LEVEL_TONES[severity]} icon={severity === 'high' ? 'warning' : undefined} label={label} />;
 }
 
 export function ResultBadge({ result }: { result: 'pass' | 'fail' }): ReactElement {
-  const { t } = useTranslation();
   return <Badge tone={result} icon={result === 'pass' ? 'checkmark' : 'close'} label={t(`terms.answer.${result}`)} />;
 }

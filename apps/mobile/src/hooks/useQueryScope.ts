@@ -1,5 +1,5 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { useCallback, useContext, useSyncExternalStore } from 'react';
+import { useContext } from 'react';
 
 // The build minifies function names, so a query is known by its identity.
 const queryIds = new WeakMap<object, number>();
@@ -11,24 +11,14 @@ function idOf(query: object): number {
   return id;
 }
 
-/** Unlike the navigator's own hook, this also works above the navigator, where everything is in view. */
-function useIsInView(): boolean {
-  const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (notify: () => void) => {
-      const stops = [navigation?.addListener('focus', notify), navigation?.addListener('blur', notify)];
-      return () => stops.forEach((stop) => stop?.());
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
-}
-
 /**
  * The database does one thing at a time, so a hidden screen waits until it is back in view. Each screen has its own
  * copy of a result, so a form never starts from one that a hidden screen let go stale.
  */
-export function useQueryScope(query: object, args: unknown[]): { queryKey: unknown[]; enabled: boolean } {
+export function useQueryScope(query: object, args: unknown[]): { queryKey: unknown[]; enabled(): boolean } {
   const route = useContext(NavigationRouteContext);
-  return { queryKey: [idOf(query), route?.key, ...args], enabled: useIsInView() };
+  // Missing above the navigator, where everything is in view.
+  const navigation = useContext(NavigationContext);
+  // Focus is asked for and not kept as state, which would draw each screen again as it is covered. `Scene` catches up.
+  return { queryKey: [idOf(query), route?.key, ...args], enabled: () => navigation?.isFocused() ?? true };
 }

@@ -18,7 +18,7 @@ function useRead<Args extends unknown[], Result>(
   const { queryKey, enabled } = useQueryScope(query, args);
   return useQuery({
     queryKey,
-    enabled: enabled && !args.includes(SKIP),
+    enabled: !args.includes(SKIP) && enabled,
     queryFn: () => query(register, ...(args as Args)),
     placeholderData: keepsPrevious ? keepPreviousData : undefined,
   });

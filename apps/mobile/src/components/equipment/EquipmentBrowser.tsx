@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import { countEquipment, listEquipment, type EquipmentFilter, type EquipmentSummary } from '@hei/register';
 import { useIsWide } from '../../hooks/useIsWide';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
@@ -30,6 +31,16 @@ interface Props {
   badges?(summary: EquipmentSummary): ReactNode;
 }
 
+function Count({ filter }: { filter: EquipmentFilter }): ReactElement {
+  const { t } = useTranslation();
+  const count = useSteadyQuery(countEquipment, filter).data;
+  return (
+    <Text variant="label" tone="secondary" aria-live="polite" testID="equipment-count">
+      {count === undefined ? ' ' : t('equipment.count', { count })}
+    </Text>
+  );
+}
+
 /** A searchable, filterable list of equipment. It fills a `Screen` that has `scroll={false}`. */
 export function EquipmentBrowser({
   scope = {},
@@ -46,7 +57,6 @@ export function EquipmentBrowser({
   const [chosen, setChosen] = useState(initialFilter);
   const filter = { ...scope, ...chosen };
   const query = usePagedQuery(listEquipment, filter);
-  const count = useSteadyQuery(countEquipment, filter).data;
   const isNarrowed = Object.values(chosen).some((value) => value !== undefined && value !== '');
   const hasRows = !!query.data?.length;
 
@@ -55,11 +65,12 @@ export function EquipmentBrowser({
     onFilterChange?.(next);
   }
 
-  function press(summary: EquipmentSummary): void {
+  // The same function each time, so that a keystroke does not draw the old rows again before the new ones.
+  const press = useLatestCallback((summary: EquipmentSummary): void => {
     const { id } = summary.equipment;
     if (selection) selection.onChange(withSelected(selection.ids, [id], !selection.ids.has(id)));
     else onPress?.(summary);
-  }
+  });
 
   return (
     <PagedList
@@ -68,11 +79,7 @@ export function EquipmentBrowser({
       testID="equipment-list"
       keyOf={(summary) => summary.equipment.id}
       renderItem={(summary) => (
-        <EquipmentRow
-          summary={summary}
-          selected={selection?.ids.has(summary.equipment.id)}
-          onPress={() => press(summary)}
-        >
+        <EquipmentRow summary={summary} selected={selection?.ids.has(summary.equipment.id)} onPress={press}>
           {badges?.(summary)}
         </EquipmentRow>
       )}
@@ -83,9 +90,7 @@ export function EquipmentBrowser({
             <EquipmentFilters scope={scope} filter={chosen} onChange={choose} />
           </TutorialTarget>
           {selection && <SelectionBar selection={selection} filter={filter} />}
-          <Text variant="label" tone="secondary" aria-live="polite" testID="equipment-count">
-            {count === undefined ? ' ' : t('equipment.count', { count })}
-          </Text>
+          <Count filter={filter} />
           {hasRows && <EquipmentTableHead />}
         </>
       }

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { listLotChoices, type EquipmentFilter } from '@hei/register';
 import { DUE_STATUSES, ZONES } from '@hei/shared';
-import { useRegisterQuery } from '../../hooks/useRegisterQuery';
+import { SKIP, useRegisterQuery } from '../../hooks/useRegisterQuery';
 import { FilterChip } from '../fields/Dropdowns';
 import { SearchField } from '../fields/SearchField';
 import { Row } from '../Layout';
@@ -18,7 +18,9 @@ interface Props {
 /** The search and the four filters, less any that the scope has settled. */
 export function EquipmentFilters({ scope, filter, onChange }: Props): ReactElement {
   const { t } = useTranslation();
-  const lots = useRegisterQuery(listLotChoices, scope.siteId).data ?? [];
+  // Asked for after the list, which would otherwise wait behind it.
+  const siteId = useDeferredValue<string | undefined | typeof SKIP>(scope.siteId, SKIP);
+  const lots = useRegisterQuery(listLotChoices, siteId).data ?? [];
 
   function chip<Name extends 'zone' | 'concept' | 'lotId' | 'due'>(
     name: Name,

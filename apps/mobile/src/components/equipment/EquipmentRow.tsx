@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { EquipmentSummary } from '@hei/register';
 import { t } from '@hei/shared';
@@ -17,7 +17,7 @@ type Column = keyof typeof COLUMNS;
 
 interface Props {
   summary: EquipmentSummary;
-  onPress(): void;
+  onPress(summary: EquipmentSummary): void;
   /** Makes the row a checkbox. */
   selected?: boolean;
   /** More badges. */
@@ -61,7 +61,7 @@ function CardBody({ summary, children }: Pick<Props, 'summary' | 'children'>): R
   );
 }
 
-function cellsOf(summary: EquipmentSummary, children: ReactNode): Record<Column, ReactNode> {
+function Cell({ column, summary, children }: Pick<Props, 'summary' | 'children'> & { column: Column }): ReactElement {
   const { equipment, area, siteName, lotName, band, intervalMonths, due } = summary;
   const cell = (main: ReactNode, caption: string | undefined): ReactElement => (
     <>
@@ -69,23 +69,33 @@ function cellsOf(summary: EquipmentSummary, children: ReactNode): Record<Column,
       <Caption>{caption}</Caption>
     </>
   );
-  return {
-    tag: cell(<Text variant="strong">{equipment.tagNo}</Text>, equipment.description),
-    place: cell(<Text>{area?.name}</Text>, dotted(siteName, zoneName(area))),
-    protection: cell(<Text>{`${conceptCodes(equipment)} ${equipment.epl}`}</Text>, lotName),
-    risk: cell(<BandBadge band={band} />, t('terms.months', { count: intervalMonths })),
-    next: cell(
-      <Row gap="xs">
-        <DueBadge due={due} />
-        <Alerts summary={summary}>{children}</Alerts>
-      </Row>,
-      due && t(`terms.grade.${due.nextGrade}`),
-    ),
-  };
+  switch (column) {
+    case 'tag':
+      return cell(<Text variant="strong">{equipment.tagNo}</Text>, equipment.description);
+    case 'place':
+      return cell(<Text>{area?.name}</Text>, dotted(siteName, zoneName(area)));
+    case 'protection':
+      return cell(<Text>{`${conceptCodes(equipment)} ${equipment.epl}`}</Text>, lotName);
+    case 'risk':
+      return cell(<BandBadge band={band} />, t('terms.months', { count: intervalMonths }));
+    case 'next':
+      return cell(
+        <Row gap="xs">
+          <DueBadge due={due} />
+          <Alerts summary={summary}>{children}</Alerts>
+        </Row>,
+        due && t(`terms.grade.${due.nextGrade}`),
+      );
+  }
 }
 
 /** A card on a phone. In a wide window it is a table row, to go under `EquipmentTableHead` with no gap. */
-export function EquipmentRow({ summary, onPress, selected, children }: Props): ReactElement {
+export const EquipmentRow = memo(function EquipmentRow({ summary, onPress, selected, children }: Props): ReactElement {
+  const cell = (column: Column): ReactElement => (
+    <Cell column={column} summary={summary}>
+      {children}
+    </Cell>
+  );
   const checkbox = selected !== undefined && {
     role: 'checkbox' as const,
     'aria-checked': selected,
@@ -94,15 +104,21 @@ export function EquipmentRow({ summary, onPress, selected, children }: Props): R
   return (
     <ListItem
       columns={COLUMNS}
-      cells={cellsOf(summary, children)}
+      cells={{
+        tag: cell('tag'),
+        place: cell('place'),
+        protection: cell('protection'),
+        risk: cell('risk'),
+        next: cell('next'),
+      }}
       testID={`equipment-row-${summary.equipment.tagNo}`}
-      onPress={onPress}
+      onPress={() => onPress(summary)}
       {...checkbox}
     >
       <CardBody summary={summary}>{children}</CardBody>
     </ListItem>
   );
-}
+});
 
 export function EquipmentTableHead(): ReactElement {
   return <TableHead columns={COLUMNS} labelOf={(column) => t(`equipment.column.${column}`)} />;

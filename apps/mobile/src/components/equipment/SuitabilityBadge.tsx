@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { EquipmentSummary } from '@hei/register';
-import { assessSuitability } from '@hei/shared';
+import { assessSuitability, t } from '@hei/shared';
 import { Badge } from '../Badge';
 
 /** A warning, so suitable and removed equipment has none. */
 export function SuitabilityBadge({ summary: { equipment, area } }: { summary: EquipmentSummary }): ReactElement | null {
-  const { t } = useTranslation();
   const { status } = assessSuitability(equipment, area);
   if (status === 'suitable' || equipment.status === 'removed') return null;
   const look =

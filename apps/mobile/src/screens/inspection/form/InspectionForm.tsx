@@ -8,7 +8,7 @@ import {
   type InspectionInput,
   type Problem,
 } from '@hei/shared';
-import { Fragment, useDeferredValue, useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
+import { Fragment, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Callout, Card, Heading, Row, Screen, Text } from '../../../components';
@@ -49,7 +49,6 @@ export function InspectionForm({ detail, author, scanned, onSubmitted }: Props):
   const { scrollRef, contentRef, onMount, soughtId, jumpTo } = useJumpToCheck();
   const [askingName, setAskingName] = useState<'to-submit' | 'to-change'>();
   const [stopped, setStopped] = useState<{ values: InspectionInput; problems: Problem[] }>();
-  const [isSubmitted, setIsSubmitted] = useState(false);
   const { equipment } = detail;
   const today = useToday();
   const dueGrade = dueAsOf(detail.schedule, today).nextGrade;
@@ -61,16 +60,14 @@ export function InspectionForm({ detail, author, scanned, onSubmitted }: Props):
   const checks = useMemo(() => checklistFor(equipment, values.grade), [equipment, values.grade]);
   const drawn = useDeferredValue(checks.length, CHECKS_DRAWN_FIRST);
 
-  useLeaveGuard(draft.isUnsaved && !isSubmitted);
-  const announceSubmitted = useEffectEvent(() => onSubmitted(values.id));
-  useEffect(() => {
-    if (isSubmitted) announceSubmitted();
-  }, [isSubmitted]);
+  const releaseGuard = useLeaveGuard(draft.isUnsaved);
 
   async function save(submitted: InspectionInput): Promise<void> {
     const outcome = await command.run((register) => submitInspection(register, submitted));
-    if (outcome.ok) setIsSubmitted(true);
-    else if (outcome.problems.length > 0) setStopped({ values: submitted, problems: outcome.problems });
+    if (outcome.ok) {
+      releaseGuard();
+      onSubmitted(submitted.id);
+    } else if (outcome.problems.length > 0) setStopped({ values: submitted, problems: outcome.problems });
   }
 
   async function submit(): Promise<void> {
