@@ -10,16 +10,21 @@ import { Transactions } from './transactions';
 /** A released migration never changes. The database's `user_version` counts those applied. */
 const MIGRATIONS: readonly string[] = [RECORD_TABLES + CACHE_TABLES + DEVICE_TABLES + SYNC_TABLES];
 
+/** A browser pays for each page that it writes, and a phone for each byte. */
+export const BROWSER_PAGES = 'PRAGMA page_size = 32768';
+
+// WAL fixes the page size at SQLite's own, so the large pages reach only browsers, which have no WAL.
+// FULL, because a power cut must not take a submitted inspection.
+const SETTINGS = `
+  PRAGMA journal_mode = WAL; ${BROWSER_PAGES}; PRAGMA wal_autocheckpoint = 4000; PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -65536; PRAGMA temp_store = MEMORY`;
+
 export async function migrate(db: Database): Promise<void> {
   const applied = (await selectValue<number>(db, 'PRAGMA user_version')) ?? 0;
   if (applied > MIGRATIONS.length)
     throw new Refusal([{ code: 'newer-database', message: t('refusals.newerDatabase') }]);
 
-  // Large pages, because a browser pays for each one that it writes.
-  // FULL, because a power cut must not take a submitted inspection. Browsers have no WAL and ignore the request.
-  await db.exec(
-    'PRAGMA page_size = 32768; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA cache_size = -65536; PRAGMA temp_store = MEMORY',
-  );
+  await db.exec(SETTINGS);
   const transactions = new Transactions(db);
   for (const [index, migration] of MIGRATIONS.entries()) {
     if (index < applied) continue;
