@@ -15,6 +15,7 @@ import type { Api } from './api.types';
 
 // Records shrink nearly as much at the quickest setting, in a third of the time.
 const compress = {
+  threshold: 16 * 1024,
   zlibOptions: { level: constants.Z_BEST_SPEED, chunkSize: 256 * 1024 },
   brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 }, chunkSize: 256 * 1024 },
 };
@@ -25,6 +26,8 @@ export async function syncRoutes(api: Api, { database }: ServerContext): Promise
     {
       bodyLimit: MAX_PUSH_BYTES,
       compress,
+      // The reply is the server's own, and checking it would copy every result.
+      serializerCompiler: () => JSON.stringify,
       schema: {
         summary: 'Apply ChangeLog entries, each one whole and once',
         querystring: markSchema,

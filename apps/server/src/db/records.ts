@@ -18,15 +18,13 @@ function lines(values: readonly (string | number)[]): RawBuilder<string[]> {
 }
 
 export function mergeSource(tx: Db): MergeSource {
-  return {
-    async knownEntryIds(ids) {
-      const { rows } = await sql<{ id: string }>`SELECT id FROM entries WHERE id = ANY(${lines(ids)})`.execute(tx);
-      return rows.map(({ id }) => id);
-    },
-    async records(keys) {
-      const { rows } = await sql<{ doc: string }>`SELECT doc FROM records WHERE key = ANY(${lines(keys)})`.execute(tx);
-      return rows.map(({ doc }) => JSON.parse(doc) as TypedRecord);
-    },
+  return async (entryIds, recordKeys) => {
+    const { rows } = await sql<{ knownEntryIds: string[]; docs: string | null }>`
+      SELECT ARRAY(SELECT id FROM entries WHERE id = ANY(${lines(entryIds)})) AS "knownEntryIds",
+        string_agg(doc, ',') AS docs
+      FROM records WHERE key = ANY(${lines(recordKeys)})`.execute(tx);
+    const [{ knownEntryIds, docs }] = rows as [(typeof rows)[number]];
+    return { knownEntryIds, records: JSON.parse(`[${docs ?? ''}]`) as TypedRecord[] };
   };
 }
 

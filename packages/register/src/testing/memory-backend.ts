@@ -43,10 +43,10 @@ export function createMemoryBackend(clock: () => number = Date.now): MemoryBacke
 
   const parse = ({ doc }: { doc: string }): TypedRecord => JSON.parse(doc);
   const receipt = (): Receipt => ({ registerId, token: held.tokens.at(-1)!, serverTime: instantOf(clock()) });
-  const source: MergeSource = {
-    knownEntryIds: async (ids) => ids.filter((id) => held.entryIds.has(id)),
-    records: async (keys) => keys.flatMap((key) => held.records.get(key) ?? []).map(parse),
-  };
+  const source: MergeSource = async (ids, keys) => ({
+    knownEntryIds: ids.filter((id) => held.entryIds.has(id)),
+    records: keys.flatMap((key) => held.records.get(key) ?? []).map(parse),
+  });
 
   /** One call at a time, as under the server's lock. */
   function serve<Reply>(mark: Mark, work: () => Reply | Promise<Reply>): Promise<Reply> {

@@ -13,11 +13,11 @@ export interface CheckedEntry {
   problem: string | undefined;
 }
 
-/** What a backend holds. Nothing else may write to it until the merge is stored. */
-export interface MergeSource {
-  knownEntryIds(ids: string[]): Promise<string[]>;
-  records(keys: string[]): Promise<TypedRecord[]>;
-}
+/** Finds what a backend holds of these. Nothing else may write to it until the merge is stored. */
+export type MergeSource = (
+  entryIds: string[],
+  recordKeys: string[],
+) => Promise<{ knownEntryIds: string[]; records: TypedRecord[] }>;
 
 export interface Merge {
   results: EntryResult[];
@@ -45,9 +45,11 @@ const conflictKey = (record: TypedRecord, version: string): string =>
   recordKey('conflict', conflictId(record, version));
 
 async function load(source: MergeSource, entries: readonly ChangeEntry[], now: Instant): Promise<Working> {
-  const known = new Set(await source.knownEntryIds(entries.map(({ id }) => id)));
   const written = entries.flatMap(recordsOf);
-  const stored = new Map((await source.records(written.map(keyOf))).map((record) => [keyOf(record), record]));
+  const entryIds = entries.map(({ id }) => id);
+  const { knownEntryIds, records } = await source(entryIds, written.map(keyOf));
+  const known = new Set(knownEntryIds);
+  const stored = new Map(records.map((record) => [keyOf(record), record]));
 
   const conflictKeys = written.flatMap((record) => {
     const current = stored.size > 0 ? stored.get(keyOf(record))?.payload.version : undefined;
@@ -55,7 +57,7 @@ async function load(source: MergeSource, entries: readonly ChangeEntry[], now: I
     const versions = [current, record.payload.version, record.baseVersion];
     return versions.flatMap((version) => (version ? conflictKey(record, version) : []));
   });
-  const conflicts = conflictKeys.length > 0 ? await source.records(conflictKeys) : [];
+  const conflicts = conflictKeys.length > 0 ? (await source([], conflictKeys)).records : [];
   for (const conflict of conflicts) stored.set(keyOf(conflict), conflict);
   return { now, known, stored, accepted: [], changed: new Map(), newsKeys: new Set(conflicts.map(keyOf)) };
 }
