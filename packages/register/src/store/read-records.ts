@@ -26,7 +26,7 @@ export function liveRecords<E extends 'site' | 'area' | 'lot'>(db: Database, ent
   return selectDocs(db, `SELECT doc FROM ${entity} WHERE NOT doc->>'deleted'`);
 }
 
-export function gone(field?: string): Refusal {
+function gone(field?: string): Refusal {
   return new Refusal([{ code: 'gone', field, message: t('refusals.gone') }]);
 }
 

@@ -4,7 +4,7 @@ import { ENTITIES, type TypedRecord } from '../types/records.types';
 import type { Instant } from '../types/vocabulary.types';
 
 export const MAX_PUSH_ENTRIES = 10_000;
-export const MAX_CARRIED_RECORDS = 50_000;
+const MAX_CARRIED_RECORDS = 50_000;
 /** Holds the largest entry that the app can make: a full lot whose members all have the longest texts. */
 export const MAX_PUSH_BYTES = 64 * 1024 * 1024;
 export const MAX_PULL_RECORDS = 10_000;

@@ -3,7 +3,7 @@ import type { Lot } from '../types/records.types';
 import type { Problem } from '../utils/refusal';
 import { FULL_PERCENT, type Round } from './rounds';
 
-export const MIN_PERCENT = 20;
+const MIN_PERCENT = 20;
 const CLEAN_ROUNDS_TO_LOWER = 2;
 
 export type PercentFacts = Pick<Lot, 'chosenPercent' | 'settledFailureIds' | 'inheritedHold'>;

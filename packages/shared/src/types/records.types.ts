@@ -116,7 +116,7 @@ export const lotSchema = envelopeSchema.extend({
   inheritedHold: z.boolean(),
 });
 
-export const cycleSchema = envelopeSchema.extend({
+const cycleSchema = envelopeSchema.extend({
   lotId: idSchema,
   /** Cycles that devices opened unaware of each other share a round, and count as one. */
   round: z.int().positive(),
@@ -132,11 +132,11 @@ export const cycleSchema = envelopeSchema.extend({
 });
 
 /** The wording that was asked. Its id is a hash of the checks, so inspections share one copy that never changes. */
-export const checklistSchema = envelopeSchema.extend({
+const checklistSchema = envelopeSchema.extend({
   checks: z.array(z.object({ id: idSchema, text: note })).max(500),
 });
 
-export const inspectionSchema = envelopeSchema.extend({
+const inspectionSchema = envelopeSchema.extend({
   equipmentId: idSchema,
   grade: oneOf(GRADES),
   dueGrade: oneOf(GRADES),
@@ -157,7 +157,7 @@ export const inspectionSchema = envelopeSchema.extend({
   voided: z.object({ at: instantSchema, by: person, reason: note }).optional(),
 });
 
-export const faultSchema = envelopeSchema.extend({
+const faultSchema = envelopeSchema.extend({
   equipmentId: idSchema,
   inspectionId: idSchema,
   /** The wording of the check that failed. */
@@ -175,14 +175,14 @@ export const faultSchema = envelopeSchema.extend({
 });
 
 /** One edit of one record. The envelope says who made it and when; a missing `from` or `to` was blank. */
-export const revisionSchema = envelopeSchema.extend({
+const revisionSchema = envelopeSchema.extend({
   entity: oneOf(ENTITIES),
   entityId: idSchema,
   changes: z.array(z.object({ field: z.string(), from: z.unknown().optional(), to: z.unknown().optional() })),
 });
 
 /** Two versions of a record that were edited unaware of each other. */
-export const conflictSchema = envelopeSchema.extend({
+const conflictSchema = envelopeSchema.extend({
   entity: oneOf(ENTITIES),
   entityId: idSchema,
   loser: z.record(z.string(), z.unknown()),
