@@ -22,6 +22,7 @@ export const devicePlatform: ModePlatform = {
     [t('reset.stores.caches')]: caches,
     [t('reset.stores.flags')]: strayFlags,
   },
+  signedInTo: async () => (await readSignIn(secretStore))?.backendUrl,
   revokeSignIn: () => readSignIn(secretStore).then(revokeSignIn),
   loadSample: loadSamplePlant,
   recover: (register) => undoUnfinishedRestore(register, photoStore),

@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, test } from '@jest/globals';
-import { createSite, listSites } from '@hei/register';
+import { countUnsent, createSite, listSites } from '@hei/register';
 import { backupOf, busyDevice, restoreInto } from '@hei/register/testing';
 import { photoStore } from '../platform/photos';
 import { closeConnections, device, storedData } from '../testing/device';
@@ -44,13 +44,29 @@ describe('moves', () => {
     expect([relaunched.state.phase, storedData()]).toEqual(['choosing', {}]);
   });
 
-  test('a Single Device register outlives the loss of its flags, still behind its PIN', async () => {
-    await createSite(registerOf(await launchIn('single')), { name: 'Terminal' });
-    device.asyncStorage.clear();
-    const machine = await launchMachine();
-    expect(machine.state.phase).toBe('locked');
-    await machine.unlock(PIN);
-    expect(await listSites(registerOf(machine))).toMatchObject([{ name: 'Terminal' }]);
+  describe.each([
+    ['lost', () => device.asyncStorage.clear()],
+    ['damaged', () => device.asyncStorage.set('appConfig', '{"mode":')],
+  ])('with its flags %s', (_, spoil) => {
+    test('a Single Device register opens, still behind its PIN', async () => {
+      await createSite(registerOf(await launchIn('single')), { name: 'Terminal' });
+      spoil();
+      const machine = await launchMachine();
+      expect(machine.state.phase).toBe('locked');
+      await machine.unlock(PIN);
+      expect(await listSites(registerOf(machine))).toMatchObject([{ name: 'Terminal' }]);
+    });
+
+    test('a Synchronised register opens, with its unsent changes', async () => {
+      const { backendUrl } = ACCOUNT;
+      const first = await launchIn('sync');
+      await first.stay.secrets.set('signIn', JSON.stringify({ backendUrl }));
+      await createSite(registerOf(first), { name: 'Terminal' });
+      spoil();
+      const machine = await launchMachine();
+      expect(machine.state).toMatchObject({ config: { mode: 'sync', backendUrl } });
+      expect(await countUnsent(registerOf(machine))).toMatchObject({ pending: 1 });
+    });
   });
 
   test('a paused sign-in still opens the register after a relaunch', async () => {
@@ -92,7 +108,6 @@ describe('a register that cannot be opened is left untouched', () => {
     ],
     'a lost PIN hash': ['pin-lost', () => device.keychain.clear()],
     'lost flags and PIN': ['cannot-open', () => [device.asyncStorage, device.keychain].map((store) => store.clear())],
-    'damaged flags': ['cannot-open', () => device.asyncStorage.set('appConfig', '{"mode":"other"}')],
   };
 
   test.each(Object.keys(CAUSES))('%s', async (cause) => {

@@ -4,6 +4,7 @@ import type { AppConfig, Mode } from '../platform/flags';
 import { messageOf } from './message-of';
 import type { Account, Blocker, ConfigPatch, ModePlatform, ModeState } from './mode.types';
 import { checkPin, nextTryAt, savePin } from './pin';
+import { recoverConfig } from './recover-config';
 import { beginStay, type Stay } from './stay';
 import { eraseSecrets, wipe } from './wipe';
 
@@ -133,28 +134,17 @@ export class ModeMachine {
   }
 
   private async resume(): Promise<void> {
-    const { databaseFile, flags, secrets } = this.platform;
+    const { flags, secrets } = this.platform;
     await this.claim();
-    const config = await flags.read();
+    const config = (await flags.read()) ?? (await recoverConfig(this.platform));
     if (config === 'wipe-pending') return this.finishWipe();
     if (!config) {
-      if (await databaseFile.exists()) return this.resumeWithoutFlags();
       await eraseSecrets(secrets);
       return this.enter({ phase: 'choosing' });
     }
     if (config.mode === 'sync' && !config.backendUrl) return this.enter({ phase: 'signed-out' });
     if (config.mode !== 'single') return this.open(config);
     return (await secrets.get('pin')) ? this.enter({ phase: 'locked', config }) : this.block('pin-lost');
-  }
-
-  /** Every set-up records itself first, so this is someone's register, and only they may order it erased. */
-  private async resumeWithoutFlags(): Promise<void> {
-    const { flags, secrets } = this.platform;
-    // A PIN marks Single Device mode, whose register may be the only copy.
-    if (!(await secrets.get('pin'))) throw new Error(t('modes.flagsLost'));
-    const config: AppConfig = { mode: 'single' };
-    await flags.write(config);
-    this.enter({ phase: 'locked', config });
   }
 
   private async connect(mode: Mode): Promise<Register> {

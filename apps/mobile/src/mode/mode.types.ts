@@ -45,6 +45,8 @@ export interface ModePlatform {
   slowHash: SlowHash;
   /** Everything else that the wipe clears, by the name shown if it will not go. */
   stores: Record<string, Erasable>;
+  /** The backend that this device has a sign-in for. */
+  signedInTo(): Promise<string | undefined>;
   /** Asks the backend to end this device's sign-in, if it has one. */
   revokeSignIn(): Promise<void>;
   loadSample(register: Register): Promise<unknown>;

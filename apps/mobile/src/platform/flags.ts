@@ -22,10 +22,19 @@ export type Mode = AppConfig['mode'];
 /** One value, so that a single write both enters a mode and withdraws the order to wipe. */
 type Flags = z.infer<typeof flagsSchema>;
 
+function parseFlags(json: string): Flags | undefined {
+  try {
+    return flagsSchema.parse(JSON.parse(json));
+  } catch {
+    return undefined;
+  }
+}
+
 export const flagStore = {
+  /** Damaged flags read as none, which never erases a register. */
   async read(): Promise<Flags | undefined> {
     const json = await AsyncStorage.getItem(CONFIG_KEY);
-    return json === null ? undefined : flagsSchema.parse(JSON.parse(json));
+    return json === null ? undefined : parseFlags(json);
   },
   write: (flags: Flags): Promise<void> => AsyncStorage.setItem(CONFIG_KEY, JSON.stringify(flags)),
   erase: (): Promise<void> => AsyncStorage.removeItem(CONFIG_KEY),

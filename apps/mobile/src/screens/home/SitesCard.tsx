@@ -34,6 +34,12 @@ export function SitesCard({ sites }: { sites: SiteSummary[] }): ReactElement {
             onPress={() => navigation.navigate('Import')}
           />
           <Button variant="outlined" {...addSite} />
+          <Button
+            variant="plain"
+            label={t('home.empty.restore')}
+            testID="home-restore"
+            onPress={() => navigation.navigate('Backup')}
+          />
         </EmptyState>
       </Card>
     );

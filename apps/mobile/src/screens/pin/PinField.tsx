@@ -1,6 +1,16 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { TextField } from '../../components';
 
-export function PinField(props: ComponentProps<typeof TextField>): ReactElement {
-  return <TextField secureTextEntry inputMode="numeric" autoComplete="off" submitBehavior="submit" {...props} />;
+/** The hint gives way to an error, which says the same. */
+export function PinField({ hint, ...props }: ComponentProps<typeof TextField>): ReactElement {
+  return (
+    <TextField
+      secureTextEntry
+      inputMode="numeric"
+      autoComplete="off"
+      submitBehavior="submit"
+      hint={props.error ? undefined : hint}
+      {...props}
+    />
+  );
 }

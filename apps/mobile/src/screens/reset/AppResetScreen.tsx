@@ -21,8 +21,8 @@ export function AppResetScreen(): ReactElement {
     <Screen title={t('reset.title')} subtitle={t('reset.subtitle', { mode: t(`modes.names.${mode}`) })}>
       <Warning>
         {mode !== 'evaluation' && (
-          <Card title={t('reset.backUp.title')}>
-            <Text>{t(`reset.backUp.${mode}`)}</Text>
+          <Card title={t(`reset.backUp.${mode}.title`)}>
+            <Text>{t(`reset.backUp.${mode}.body`)}</Text>
             <SaveBackupButton job={backup} variant={mode === 'sync' ? 'outlined' : 'filled'} />
           </Card>
         )}

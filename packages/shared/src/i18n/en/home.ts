@@ -20,5 +20,6 @@ export const home = {
     title: 'Start your register',
     message: 'Import the spreadsheet that you already keep, or add a site and build from there.',
     import: 'Import a register',
+    restore: 'Restore a backup',
   },
 } as const;

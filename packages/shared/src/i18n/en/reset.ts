@@ -2,7 +2,7 @@ export const reset = {
   title: 'App Reset',
   subtitle: 'Leave {{mode}}',
   sample: {
-    title: 'Only the sample plant goes',
+    title: 'The sample plant goes',
     body: 'Anything that you added or imported in Evaluation goes with it. Real modes start empty.',
   },
   onlyCopy: {
@@ -19,9 +19,14 @@ export const reset = {
     photos: 'Photos',
   },
   backUp: {
-    title: 'Save a backup first',
-    single: 'A backup restores into Single Device or Synchronised mode, on this device or another.',
-    sync: 'If syncing is not possible, a backup keeps this device’s unsent changes and photos, but not its drafts.',
+    single: {
+      title: 'Save a backup first',
+      body: 'A backup restores into Single Device or Synchronised mode, on this device or another.',
+    },
+    sync: {
+      title: 'If the backend is out of reach',
+      body: 'A backup keeps this device’s copy of the register, with its unsent changes and photos but not its drafts.',
+    },
     wait: 'The reset can go ahead once the backup has finished.',
   },
   allSent: 'No pending changes: everything has been synced',
