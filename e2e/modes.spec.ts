@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import {
+  auditScreen,
   confirmReset,
   expect,
   expectAccessible,
@@ -93,6 +94,7 @@ test('no address or Back gets round the PIN, wrong tries bring a wait, and a for
 
   await page.getByTestId('forgotten-pin').click();
   await expect(page.getByRole('button')).toHaveText([/Erase and reset/, 'Keep the register']);
+  await auditScreen(page, 'forgotten-pin');
   await confirmReset(page);
   await page.goForward();
   await expect(page.getByTestId('mode-select')).toBeVisible();
@@ -132,6 +134,7 @@ test('a second tab waits through a reset, and takes over the new mode when the f
   const second = await context.newPage();
   await second.goto('/');
   await expect(second.getByTestId('other-tab')).toBeVisible();
+  await auditScreen(second, 'other-tab');
 
   await page.getByTestId('nav-settings').click();
   await page.getByTestId('settings-reset').click();
@@ -180,6 +183,7 @@ test('a newer database is left untouched, and a wipe cut short finishes at the n
 
   await page.goto('/');
   await expect(page.getByTestId('blocked-newer-database')).toContainText('Do not clear this site’s data');
+  await auditScreen(page, 'blocked');
   await expect(page.getByRole('button')).toHaveText([/Try again/, 'Still cannot open it?']);
   await tap(page, 'open-reset');
   await expect(page.getByText('Nothing is wrong with this register')).toBeVisible();
