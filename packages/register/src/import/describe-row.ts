@@ -36,6 +36,8 @@ export function describeRow({ place, current, changes }: PlannedRow): string[] {
     const { description, protection, epl, likelihood, consequence, lastDetailedAt, lastInspectionAt } = next;
     const rating = sentence([
       protection,
+      next.group,
+      next.tempClass,
       epl && (changes.eplInferred ? t('importing.describe.inferred', { epl }) : epl),
       likelihood && consequence && t('importing.describe.risk', { likelihood, consequence }),
       lastDetailedAt && t('importing.describe.detailed', { day: lastDetailedAt }),
