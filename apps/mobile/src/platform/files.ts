@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { appendToFile } from './append-to-file';
 import { CHUNK_BYTES, type FileToSave, type PickedFile } from './files.types';
 
 const exportsFolder = (): Directory => new Directory(Paths.cache, 'exports');
@@ -41,7 +42,7 @@ export async function saveFile({ name, mimeType, chunks }: FileToSave): Promise<
   const file = new File(exportsFolder(), name);
   file.create({ intermediates: true, overwrite: true });
   try {
-    for await (const chunk of chunks) file.write(chunk, { append: true });
+    for await (const chunk of chunks) appendToFile(file, chunk);
   } catch (error) {
     file.delete();
     throw error;

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { appendToFile } from './append-to-file';
 import type { DevicePhotoStore } from './photos.types';
 
 // iOS moves the app's folder on an update, so a photo's path is worked out from its hash each time.
@@ -19,7 +20,7 @@ export const photoStore: DevicePhotoStore = {
     // Named only once it is whole, so a kill or a full disk never leaves half a photo under its hash.
     const partial = partialOf(hash);
     partial.create({ intermediates: true, overwrite: true });
-    partial.write(bytes);
+    appendToFile(partial, bytes);
     partial.moveSync(fileOf(hash));
   },
 

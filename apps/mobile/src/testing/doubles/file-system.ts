@@ -62,8 +62,9 @@ class FileSystemFile extends Entry {
     });
   }
 
-  write(content: string | Uint8Array, { append = false } = {}) {
-    write(`write ${basename(this.path)}`, () => fs.writeFileSync(this.path, content, { flag: append ? 'a' : 'w' }));
+  /** For a test's own files. Like Android's, it does not report a full disk. */
+  write(content: string) {
+    fs.writeFileSync(this.path, content);
   }
 
   async bytes() {
@@ -74,9 +75,10 @@ class FileSystemFile extends Entry {
     return fs.readFileSync(this.path, 'utf8');
   }
 
-  open() {
-    const descriptor = fs.openSync(this.path, 'r');
+  open(mode: string) {
+    const descriptor = fs.openSync(this.path, mode === 'r' ? 'r' : 'a');
     return {
+      writeBytes: (bytes: Uint8Array) => write(`write ${basename(this.path)}`, () => fs.writeSync(descriptor, bytes)),
       readBytes(length: number) {
         const bytes = new Uint8Array(length);
         return bytes.subarray(0, fs.readSync(descriptor, bytes));
