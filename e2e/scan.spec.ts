@@ -19,7 +19,7 @@ test.beforeEach(async ({ page }) => {
   await tap(page, 'scan-tag');
 });
 
-test('Acceptance checks 5 and 6: an assigned tag opens its item, and is refused for another', async ({ page }) => {
+test('Acceptance check 5: an assigned tag is stored, and opens its item', async ({ page }) => {
   await sendFromReader(page, '0451AAC3790000');
   await expect(page.getByText('not an ISO 15693 UID')).toBeVisible();
   await sendFromReader(page, 'ad3c117e000104e0');
@@ -35,11 +35,14 @@ test('Acceptance checks 5 and 6: an assigned tag opens its item, and is refused 
   await tap(page, 'back');
   await sendFromReader(page, 'E00401007E113CAD');
   await expect(shown(page, 'screen-title')).toHaveText(holder);
+});
 
-  await tap(page, 'back', 'scan-search', 'search');
+test('Acceptance check 6: a linked tag is refused for other equipment, and its holder is named', async ({ page }) => {
+  const holder = 'M-3101';
+  await tap(page, 'scan-search', 'search');
   await page.keyboard.type('M-1110');
   await tap(page, 'equipment-row-M-1110', 'link-rfid');
-  await sendFromReader(page, 'E00401007E113CAD');
+  await sendFromReader(page, 'E004015000003101');
   await expect(shown(page, 'problems')).toContainText(`already linked to ${holder}`);
   await expect(shown(page, 'tag-holder')).toContainText(holder);
   await auditScreen(page, 'link-tag');

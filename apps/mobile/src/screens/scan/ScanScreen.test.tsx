@@ -21,7 +21,7 @@ async function expectDetailOf(tagNo: string) {
   expect(screen.getByTestId('screen-title')).toHaveTextContent(tagNo);
 }
 
-test('Acceptance checks 5 and 6: an assigned tag opens its item, and is refused for another', async () => {
+test('Acceptance check 5: an assigned tag is stored, and opens its item', async () => {
   await launchAppIn('single', (register) => addPlant(register, 2));
   await press('scan-tag');
   await touch(UID);
@@ -36,9 +36,15 @@ test('Acceptance checks 5 and 6: an assigned tag opens its item, and is refused 
   await touch(UID);
   await expectDetailOf('E01');
   expect(jest.mocked(notificationAsync).mock.calls).toEqual([['success']]);
+  await released();
+});
 
-  await press('back');
-  await press('scan-search');
+test('Acceptance check 6: a linked tag is refused for other equipment, and its holder is named', async () => {
+  await launchAppIn('single', async (register) => {
+    const { items } = await addPlant(register, 2);
+    await updateEquipment(register, items[1]!, { rfidUid: UID });
+  });
+  await press('scan-tag', 'scan-search');
   await press('equipment-row-E00');
   await press('link-rfid');
   await screen.findByTestId('reader-listening');
