@@ -13,7 +13,13 @@ export * from './queries/choices';
 export * from './queries/edit-history';
 export { getEquipmentDetail, listRevisions, type EquipmentDetail, type SampleCover } from './queries/equipment-detail';
 export type { EquipmentFilter } from './queries/equipment-filter';
-export { countEquipment, listEquipment, listEquipmentIds, type EquipmentSummary } from './queries/equipment-list';
+export {
+  browseEquipment,
+  countEquipment,
+  listEquipment,
+  listEquipmentIds,
+  type EquipmentSummary,
+} from './queries/equipment-list';
 export { getFault, listFaults, type FaultSummary } from './queries/faults';
 export * from './queries/holdings';
 export * from './queries/inspections';

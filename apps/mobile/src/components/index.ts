@@ -3,6 +3,7 @@ export { Button, IconButton } from './Button';
 export { Callout, ProblemsCallout } from './Callout';
 export { Card, RowsCard } from './Card';
 export { CentredCard, CentredPage } from './CentredPage';
+export { Deferred } from './Deferred';
 export { Dialog } from './Dialog';
 export { EditHistory, EditList } from './EditHistory';
 export { EquipmentBrowser } from './equipment/EquipmentBrowser';

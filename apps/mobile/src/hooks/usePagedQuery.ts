@@ -7,6 +7,7 @@ import { useRegister } from './useRegister';
 export interface PagedQuery<Item> {
   /** Every item loaded so far. */
   data: Item[] | undefined;
+  total?: number;
   error: Error | null;
   refetch(): unknown;
   loadMore?(): void;
@@ -27,6 +28,7 @@ export function usePagedQuery<Filter, Item>(
   });
   return {
     data: useMemo(() => data?.pages.flatMap((page) => page.items), [data]),
+    total: data?.pages[0]?.total,
     error,
     refetch,
     loadMore: hasNextPage ? () => void fetchNextPage({ cancelRefetch: false }) : undefined,

@@ -61,3 +61,11 @@ export function filterCondition(filter: EquipmentFilter, today: Day): Condition 
   ].filter((condition) => typeof condition === 'object');
   return where(conditions.map(({ sql }) => sql).join(' AND ') || 'true', ...conditions.flatMap(({ params }) => params));
 }
+
+/** What follows FROM. Left to itself, SQLite would walk every item with a due status to find those of one area or lot. */
+export function filteredSchedule(filter: EquipmentFilter, today: Day): Condition {
+  const { sql, params } = filterCondition(filter, today);
+  const isInLot = filter.lotId && filter.lotId !== 'none';
+  const index = isInLot ? 'INDEXED BY schedule_by_lot' : filter.areaId ? 'INDEXED BY schedule_by_area' : '';
+  return where(`schedule ${index} WHERE ${sql}`, ...params);
+}

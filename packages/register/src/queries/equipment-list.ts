@@ -3,7 +3,7 @@ import { selectCount, selectIds } from '../database/sql';
 import type { Reader, Register } from '../register';
 import { dueOfRow, type ScheduleRow } from '../schedule/schedule-rows';
 import { findRecords } from '../store/read-records';
-import { filterCondition, type EquipmentFilter } from './equipment-filter';
+import { filteredSchedule, type EquipmentFilter } from './equipment-filter';
 import { PAGE_SIZE, pageOf, type Page } from './paging';
 
 export interface EquipmentSummary {
@@ -43,11 +43,11 @@ export function listEquipment(
   offset = 0,
 ): Promise<Page<EquipmentSummary>> {
   return register.read(async (reader) => {
-    const { sql, params } = filterCondition(filter, reader.today);
+    const { sql, params } = filteredSchedule(filter, reader.today);
     const order = filter.due ? 'hasHighFault DESC, dueOn, tagKey, rowid' : 'tagKey, rowid';
     const rows = await reader.db.query<ScheduleRow>(
       `SELECT * FROM schedule
-       WHERE rowid IN (SELECT rowid FROM schedule WHERE ${sql} ORDER BY ${order} LIMIT ? OFFSET ?) ORDER BY ${order}`,
+       WHERE rowid IN (SELECT rowid FROM ${sql} ORDER BY ${order} LIMIT ? OFFSET ?) ORDER BY ${order}`,
       [...params, PAGE_SIZE + 1, offset],
     );
     return pageOf(await summarise(reader, rows), offset);
@@ -56,15 +56,26 @@ export function listEquipment(
 
 export function countEquipment(register: Register, filter: EquipmentFilter): Promise<number> {
   return register.read(({ db, today }) => {
-    const { sql, params } = filterCondition(filter, today);
-    return selectCount(db, `schedule WHERE ${sql}`, params);
+    const { sql, params } = filteredSchedule(filter, today);
+    return selectCount(db, sql, params);
   });
+}
+
+/** The first page also has the total. Where that page is the only one, the register is not searched a second time. */
+export async function browseEquipment(
+  register: Register,
+  filter: EquipmentFilter,
+  offset: number,
+): Promise<Page<EquipmentSummary>> {
+  const page = await listEquipment(register, filter, offset);
+  if (offset > 0) return page;
+  return { ...page, total: page.nextOffset === null ? page.items.length : await countEquipment(register, filter) };
 }
 
 /** For choosing in bulk. */
 export function listEquipmentIds(register: Register, filter: EquipmentFilter): Promise<string[]> {
   return register.read(({ db, today }) => {
-    const { sql, params } = filterCondition(filter, today);
-    return selectIds(db, `SELECT id FROM schedule WHERE ${sql}`, params);
+    const { sql, params } = filteredSchedule(filter, today);
+    return selectIds(db, `SELECT id FROM ${sql}`, params);
   });
 }

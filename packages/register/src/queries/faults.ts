@@ -12,7 +12,7 @@ export interface FaultSummary {
   daysOpen: number;
 }
 
-export async function summariseFaults({ db, today }: Reader, faults: readonly Fault[]): Promise<FaultSummary[]> {
+async function summariseFaults({ db, today }: Reader, faults: readonly Fault[]): Promise<FaultSummary[]> {
   const equipmentIds = faults.map((fault) => fault.equipmentId);
   const items = byId(await findRecords(db, 'equipment', 'id', equipmentIds));
   const areaIds = [...items.values()].map((item) => item.areaId);

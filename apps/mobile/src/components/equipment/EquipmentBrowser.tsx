@@ -1,10 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
-import { countEquipment, listEquipment, type EquipmentFilter, type EquipmentSummary } from '@hei/register';
+import { browseEquipment, type EquipmentFilter, type EquipmentSummary } from '@hei/register';
 import { useIsWide } from '../../hooks/useIsWide';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { useSteadyQuery } from '../../hooks/useRegisterQuery';
 import { Button } from '../Button';
 import { PagedList } from '../PagedList';
 import { EmptyState } from '../States';
@@ -31,16 +30,6 @@ interface Props {
   badges?(summary: EquipmentSummary): ReactNode;
 }
 
-function Count({ filter }: { filter: EquipmentFilter }): ReactElement {
-  const { t } = useTranslation();
-  const count = useSteadyQuery(countEquipment, filter).data;
-  return (
-    <Text variant="label" tone="secondary" aria-live="polite" testID="equipment-count">
-      {count === undefined ? ' ' : t('equipment.count', { count })}
-    </Text>
-  );
-}
-
 /** A searchable, filterable list of equipment. It fills a `Screen` that has `scroll={false}`. */
 export function EquipmentBrowser({
   scope = {},
@@ -56,7 +45,7 @@ export function EquipmentBrowser({
   const isWide = useIsWide();
   const [chosen, setChosen] = useState(initialFilter);
   const filter = { ...scope, ...chosen };
-  const query = usePagedQuery(listEquipment, filter);
+  const query = usePagedQuery(browseEquipment, filter);
   const isNarrowed = Object.values(chosen).some((value) => value !== undefined && value !== '');
   const hasRows = !!query.data?.length;
 
@@ -90,7 +79,9 @@ export function EquipmentBrowser({
             <EquipmentFilters scope={scope} filter={chosen} onChange={choose} />
           </TutorialTarget>
           {selection && <SelectionBar selection={selection} filter={filter} />}
-          <Count filter={filter} />
+          <Text variant="label" tone="secondary" aria-live="polite" testID="equipment-count">
+            {query.total === undefined ? ' ' : t('equipment.count', { count: query.total })}
+          </Text>
           {hasRows && <EquipmentTableHead />}
         </>
       }

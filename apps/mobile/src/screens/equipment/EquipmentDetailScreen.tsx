@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteEquipment, getEquipmentDetail } from '@hei/register';
 import type { Equipment } from '@hei/shared';
-import { Button, Columns, EditHistory, QueryScreen, Screen, Stack, TutorialTarget } from '../../components';
+import { Button, Columns, Deferred, EditHistory, QueryScreen, Screen, Stack, TutorialTarget } from '../../components';
 import { useCommand } from '../../hooks/useCommand';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useIsWide } from '../../hooks/useIsWide';
@@ -81,21 +81,23 @@ export function EquipmentDetailScreen({ navigation, route }: RouteProps<'Equipme
                 {due && <SuitabilityCallout item={equipment} area={detail.area} testID="suitability" />}
                 <InspectionHistory detail={detail} />
               </Stack>
-              <Stack>
-                {!equipment.deleted && <RfidCard equipment={equipment} />}
-                <EquipmentFacts detail={detail} />
-                <EditHistory record={equipment} />
-                {!equipment.deleted && (
-                  <Button
-                    variant="outlined"
-                    tone="fail"
-                    icon="trash-outline"
-                    label={t('equipment.detail.delete')}
-                    testID="delete-equipment"
-                    onPress={() => void remove(equipment)}
-                  />
-                )}
-              </Stack>
+              <Deferred>
+                <Stack>
+                  {!equipment.deleted && <RfidCard equipment={equipment} />}
+                  <EquipmentFacts detail={detail} />
+                  <EditHistory record={equipment} />
+                  {!equipment.deleted && (
+                    <Button
+                      variant="outlined"
+                      tone="fail"
+                      icon="trash-outline"
+                      label={t('equipment.detail.delete')}
+                      testID="delete-equipment"
+                      onPress={() => void remove(equipment)}
+                    />
+                  )}
+                </Stack>
+              </Deferred>
             </Columns>
           </Screen>
         );

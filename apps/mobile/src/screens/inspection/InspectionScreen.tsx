@@ -2,7 +2,7 @@ import { getInspectionDetail } from '@hei/register';
 import { formatDay, formatInstant } from '@hei/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Callout, LinkRow, QueryScreen, RowsCard, Screen, SeverityBadge } from '../../components';
+import { Badge, Callout, Deferred, LinkRow, QueryScreen, RowsCard, Screen, SeverityBadge } from '../../components';
 import { dotted } from '../../components/equipment/wording';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import type { RouteProps } from '../../navigation/routes.types';
@@ -62,8 +62,10 @@ export function InspectionScreen({ route, navigation }: RouteProps<'Inspection'>
               </RowsCard>
             )}
             <FactsCard detail={detail} />
-            <AnswersCard answers={answers} />
-            {!voided && <VoidCard inspectionId={inspection.id} />}
+            <Deferred>
+              <AnswersCard answers={answers} />
+              {!voided && <VoidCard inspectionId={inspection.id} />}
+            </Deferred>
           </Screen>
         );
       }}

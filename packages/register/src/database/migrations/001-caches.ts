@@ -23,8 +23,8 @@ export const CACHE_TABLES = `
     coveredOn TEXT
   );
   -- The trailing columns let searches, filters and counts be answered without visiting the table.
-  CREATE INDEX schedule_by_tag ON schedule (tagKey, zone, protection, siteId, rfidUid);
-  CREATE INDEX schedule_by_due ON schedule (hasHighFault DESC, dueOn, tagKey, zone, protection, siteId);
+  CREATE INDEX schedule_by_tag ON schedule (tagKey, zone, protection, siteId, lotId, rfidUid);
+  CREATE INDEX schedule_by_due ON schedule (hasHighFault DESC, dueOn, tagKey, zone, protection, siteId, lotId);
   CREATE INDEX schedule_by_area ON schedule (areaId, tagKey, dueOn, rfidUid);
   CREATE INDEX schedule_by_lot ON schedule (lotId, tagKey) WHERE lotId IS NOT NULL;
   CREATE INDEX schedule_by_uid ON schedule (rfidUid) WHERE rfidUid IS NOT NULL;

@@ -1,5 +1,5 @@
 import type { AnsweredCheck } from '@hei/register';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge, ResultBadge, RowsCard, Stack, Text } from '../../../components';
@@ -8,11 +8,9 @@ import { Photo } from '../photos/Photo';
 
 export function AnswersCard({ answers }: { answers: AnsweredCheck[] }): ReactElement {
   const { t } = useTranslation();
-  // They start below the fold, so the result need not wait for them.
-  const drawn = useDeferredValue(answers, []);
   return (
     <RowsCard title={t('inspection.record.answers')}>
-      {drawn.map(({ checkId, text, answer, note, photo }, index) => (
+      {answers.map(({ checkId, text, answer, note, photo }, index) => (
         <Stack key={checkId} gap="sm" testID={`answer-${checkId}`} style={styles.answer}>
           <View style={styles.line}>
             <Text style={styles.text}>{`${index + 1}. ${text}`}</Text>

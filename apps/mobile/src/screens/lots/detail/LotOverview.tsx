@@ -1,7 +1,19 @@
 import type { LotDetail } from '@hei/register';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Callout, Card, Columns, IconButton, RowsCard, Screen, Stack, Text, Tiles } from '../../../components';
+import {
+  Button,
+  Callout,
+  Card,
+  Columns,
+  Deferred,
+  IconButton,
+  RowsCard,
+  Screen,
+  Stack,
+  Text,
+  Tiles,
+} from '../../../components';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { DeleteLotButton } from './DeleteLotButton';
@@ -72,15 +84,17 @@ export function LotOverview({ detail }: { detail: LotDetail }): ReactElement {
             )}
           </Card>
         </Stack>
-        <Stack>
-          {past.length > 0 && <PastCyclesCard cycles={past} />}
-          {detail.memberIds.length > 0 && (
-            <RowsCard title={t('lots.columns.members')}>
-              <ItemRows filter={{ lotId: lot.id }} testID="member" />
-            </RowsCard>
-          )}
-          <DeleteLotButton lot={lot} hasOpenCycle={open !== undefined} />
-        </Stack>
+        <Deferred>
+          <Stack>
+            {past.length > 0 && <PastCyclesCard cycles={past} />}
+            {detail.memberIds.length > 0 && (
+              <RowsCard title={t('lots.columns.members')}>
+                <ItemRows filter={{ lotId: lot.id }} testID="member" />
+              </RowsCard>
+            )}
+            <DeleteLotButton lot={lot} hasOpenCycle={open !== undefined} />
+          </Stack>
+        </Deferred>
       </Columns>
     </Screen>
   );
