@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listDrafts } from '@hei/register';
 import { formatDay } from '@hei/shared';
@@ -7,7 +7,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 
 /** An inspection that was never submitted counts for nothing, so it stays in view until it is finished or discarded. */
-export function DraftsCard(): ReactElement | null {
+export const DraftsCard = memo(function DraftsCard(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const drafts = useRegisterQuery(listDrafts).data;
@@ -29,4 +29,4 @@ export function DraftsCard(): ReactElement | null {
       </ShortList>
     </RowsCard>
   );
-}
+});

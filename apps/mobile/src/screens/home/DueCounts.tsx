@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { HomeCounts } from '@hei/register';
 import { Tiles } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { openTab } from '../../navigation/navigation-ref';
 
-export function DueCounts({ counts }: { counts: HomeCounts }): ReactElement {
+export const DueCounts = memo(function DueCounts({ counts }: { counts: HomeCounts }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { overdue, dueSoon, openFaults, highFaults } = counts;
@@ -38,4 +38,4 @@ export function DueCounts({ counts }: { counts: HomeCounts }): ReactElement {
       ]}
     />
   );
-}
+});

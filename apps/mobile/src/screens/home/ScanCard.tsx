@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Text } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { SPACE, useTheme } from '../../theme';
 
-export function ScanCard(): ReactElement {
+export const ScanCard = memo(function ScanCard(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useAppNavigation();
@@ -30,7 +30,7 @@ export function ScanCard(): ReactElement {
       <Icon name="chevron-forward" size={24} color={color} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.lg, paddingVertical: SPACE.xl },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SiteSummary } from '@hei/register';
 import { Badge, Button, Card, dotted, EmptyState, LinkRow, RowsCard, ShortList } from '../../components';
@@ -12,7 +12,7 @@ function UnlessCatchingUp({ children }: { children: ReactElement }): ReactElemen
   return useSync().status.catchingUp ? null : children;
 }
 
-export function SitesCard({ sites }: { sites: SiteSummary[] }): ReactElement {
+export const SitesCard = memo(function SitesCard({ sites }: { sites: SiteSummary[] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isSynchronised = useIsSynchronised();
@@ -63,4 +63,4 @@ export function SitesCard({ sites }: { sites: SiteSummary[] }): ReactElement {
       </ShortList>
     </RowsCard>
   );
-}
+});

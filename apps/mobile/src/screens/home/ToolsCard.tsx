@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkRow, RowsCard } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { openTab } from '../../navigation/navigation-ref';
 
 /** On a phone, the ways in that a wide window has in its side bar. */
-export function ToolsCard(): ReactElement {
+export const ToolsCard = memo(function ToolsCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
@@ -33,4 +33,4 @@ export function ToolsCard(): ReactElement {
       />
     </RowsCard>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listEquipment } from '@hei/register';
 import { Button, Divided, QueryView, RowsCard } from '../../components';
@@ -9,7 +9,7 @@ import { DueRow } from '../equipment/DueRow';
 const ROWS = 5;
 
 /** The head of the list that one of Home's counts opens. */
-export function UpNextCard({ due }: { due: 'overdue' | 'due-soon' }): ReactElement {
+export const UpNextCard = memo(function UpNextCard({ due }: { due: 'overdue' | 'due-soon' }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const query = useRegisterQuery(listEquipment, { due });
@@ -36,4 +36,4 @@ export function UpNextCard({ due }: { due: 'overdue' | 'due-soon' }): ReactEleme
       </QueryView>
     </RowsCard>
   );
-}
+});

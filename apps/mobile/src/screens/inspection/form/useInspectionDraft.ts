@@ -44,7 +44,7 @@ export function useInspectionDraft({ detail, dueGrade, scanned, onSubmit }: Opti
   const [isRestored, setIsRestored] = useState(draft !== undefined);
   const [isEdited, setIsEdited] = useState(false);
   const [isUnsaved, setIsUnsaved] = useState(false);
-  const { values, setFieldValue, setValues, submitForm } = useFormik({
+  const { values, setFieldValue, setValues } = useFormik({
     initialValues,
     validateOnChange: false,
     onSubmit,
@@ -79,6 +79,7 @@ export function useInspectionDraft({ detail, dueGrade, scanned, onSubmit }: Opti
       setIsRestored(false);
       await setValues(blank());
     },
-    submit: () => void submitForm(),
+    // Formik's own submit would draw the form twice more first, to run a validation that is not Formik's here.
+    submit: () => void onSubmit(values),
   };
 }
