@@ -1,9 +1,10 @@
 import { t, type ErrorBody } from '@hei/shared';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isDatabaseDown } from '../db/postgres-pool';
-import { ServiceError } from '../services/errors';
+import { readOnlyDatabase, ServiceError } from '../services/errors';
 
 const MAX_FIELD_ERRORS = 20;
+const READ_ONLY_SQLSTATE = '25006';
 
 function explain(error: FastifyError, request: FastifyRequest): ServiceError {
   if (error instanceof ServiceError) return error;
@@ -18,6 +19,7 @@ function explain(error: FastifyError, request: FastifyRequest): ServiceError {
     return new ServiceError(413, 'too-large', `The body is larger than ${request.routeOptions.bodyLimit} bytes.`);
   }
   if (error.statusCode && error.statusCode < 500) return new ServiceError(error.statusCode, 'malformed', error.message);
+  if (error.code === READ_ONLY_SQLSTATE) return readOnlyDatabase();
   if (isDatabaseDown(error)) return new ServiceError(503, 'database-down', t('access.databaseDown'));
   return new ServiceError(500, 'internal', 'The backend failed. Its log has the cause, under this request id.');
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { PRODUCT_VERSION } from '../about';
 import { inspectConnection } from '../db/database';
 import type { ServerContext } from '../services/context';
+import { readOnlyDatabase } from '../services/errors';
 import type { Api } from './api.types';
 
 const healthSchema = z.object({
@@ -13,9 +14,14 @@ const healthSchema = z.object({
 export async function healthRoutes(api: Api, { database }: ServerContext): Promise<void> {
   api.get(
     '/health',
-    { schema: { summary: '200 while the database answers, otherwise 503', response: { 200: healthSchema } } },
+    {
+      schema: {
+        summary: '200 while the database answers and takes writes, otherwise 503',
+        response: { 200: healthSchema },
+      },
+    },
     async () => {
-      if (database.exists()) await inspectConnection(await database.connect());
+      if (database.exists() && (await inspectConnection(await database.connect())).readOnly) throw readOnlyDatabase();
       return { status: 'ok', version: PRODUCT_VERSION, database: database.exists() ? 'ok' : 'unused' } as const;
     },
   );

@@ -1,4 +1,12 @@
-import { addingEntry, addLot, allRecords, equipmentInput, openTestDevice, syncInTurn } from '@hei/register/testing';
+import {
+  addingEntry,
+  addLot,
+  allRecords,
+  equipmentInput,
+  listedDue,
+  openTestDevice,
+  syncInTurn,
+} from '@hei/register/testing';
 import { createSyncApi, MAX_LOT_MEMBERS, MAX_PAGE_BYTES, MAX_PHOTO_BYTES, MAX_PUSH_BYTES } from '@hei/shared';
 import { MAX_PUSH_ENTRIES, provisionBackend, type SyncBackend } from '@hei/shared';
 import { sql } from 'kysely';
@@ -106,4 +114,66 @@ it('ends a page early when its records are large', async () => {
   const { cursorBefore } = await backend.push({}, JSON.stringify(large));
   const page = await backend.pull({ since: cursorBefore });
   expect([page.records.length, page.more]).toEqual([2, true]);
+});
+
+it('takes entries of only entity, entityId, op, payload and createdAt, and a device can use what they wrote', async () => {
+  const { cursorBefore: since } = await backend.push({}, '[]');
+  const short = (entity, entityId, payload, day = 2, op = 'upsert') => ({
+    entity,
+    entityId,
+    op,
+    payload,
+    createdAt: `2020-01-0${day}T10:00:00+01:00`,
+  });
+  const push = async (...entries) =>
+    (await send(PUSH, JSON.stringify({ entries }))).json().results.map(({ status, reason }) => reason ?? status);
+  const motor = {
+    areaId: 'bay',
+    tagNo: 'M-1',
+    protection: ['d'],
+    epl: 'Gb',
+    likelihood: 3,
+    consequence: 4,
+    rfidUid: null,
+    lastDetailedAt: '2019-05-01',
+  };
+  const entries = [
+    short('Site', 'quay', { name: 'Quay' }),
+    short('area', 'bay', { siteId: 'quay', name: 'Bay', zone: 1, environment: 'moderate' }),
+    short('equipment', 'motor', motor),
+    short('lot', 'lamps', { siteId: 'quay', name: 'Lamps', samplePercent: 20, intervalMonths: 12 }),
+  ];
+  expect(await push(...entries)).toEqual(Array(4).fill('applied'));
+  expect(await push(...entries)).toEqual(Array(4).fill('duplicate'));
+  expect(
+    await push(
+      short('site', 'quay', { name: 'Newer' }, 4),
+      short('site', 'quay', { name: 'Older', updatedAt: '2020-01-03T00:00:00Z' }, 5),
+      short('lot', 'lamps', undefined, 3, 'delete'),
+      short('equipment', 'bad', { ...motor, likelihood: 6 }),
+    ),
+  ).toEqual(['applied', 'superseded', 'applied', expect.stringContaining('likelihood')]);
+
+  const { records } = (await send(`GET /sync/pull?since=${since}`)).json();
+  const stored = Object.fromEntries(records.map(({ payload }) => [payload.id, payload]));
+  expect(stored.quay).toMatchObject({
+    name: 'Newer',
+    updatedAt: '2020-01-04T09:00:00.000Z',
+    updatedBy: ACCOUNTS.admin.name,
+  });
+  expect(stored.lamps).toMatchObject({ name: 'Lamps', deleted: true });
+  const device = await openTestDevice({ ...backend, pull: (query) => backend.pull({ ...query, since }) }, 'Day shift');
+  await syncInTurn(device);
+  expect(await listedDue(device, 'motor')).toMatchObject({ nextDueAt: '2021-05-01' });
+});
+
+it('says that a read-only database is the cause, and is not healthy meanwhile', async () => {
+  const db = await server.context.database.connect();
+  await sql`SET default_transaction_read_only = on`.execute(db);
+  const replies = [await send(PUSH, body()), await send('GET /health'), await send('POST /provision', '{}')];
+  await sql`RESET default_transaction_read_only`.execute(db);
+  expect(replies.map((reply) => [reply.statusCode, reply.json().message])).toEqual(
+    Array(3).fill([503, expect.stringContaining('read-only')]),
+  );
+  expect(replies[2].json().step).toBe('connection');
 });

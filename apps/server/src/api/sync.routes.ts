@@ -10,6 +10,7 @@ import {
 } from '@hei/shared';
 import type { FastifyReply } from 'fastify';
 import type { ServerContext } from '../services/context';
+import { completeShortEntries } from '../services/short-entries';
 import { pull, push } from '../services/sync';
 import type { Api } from './api.types';
 
@@ -25,6 +26,7 @@ export async function syncRoutes(api: Api, { database }: ServerContext): Promise
     '/sync/push',
     {
       bodyLimit: MAX_PUSH_BYTES,
+      preValidation: ({ person, body }) => completeShortEntries(database, person, body),
       compress,
       // The reply is the server's own, and checking it would copy every result.
       serializerCompiler: () => JSON.stringify,

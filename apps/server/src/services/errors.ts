@@ -1,4 +1,4 @@
-import type { ErrorBody } from '@hei/shared';
+import { t, type ErrorBody } from '@hei/shared';
 
 type Details = Pick<ErrorBody, 'errors' | 'step' | 'account'>;
 
@@ -13,3 +13,5 @@ export class ServiceError extends Error {
     super(message);
   }
 }
+
+export const readOnlyDatabase = (): ServiceError => new ServiceError(503, 'database-read-only', t('access.readOnly'));

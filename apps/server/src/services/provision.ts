@@ -1,5 +1,5 @@
 import { t, type Person, type ProvisionReply, type ProvisionStep } from '@hei/shared';
-import { inspectConnection, type Database } from '../db/database';
+import { inspectConnection, type Database, type Db } from '../db/database';
 import { isProvisioned, migrate } from '../db/migrate';
 import { isDatabaseDown } from '../db/postgres-pool';
 import { ServiceError } from './errors';
@@ -9,7 +9,9 @@ const failure = (step: ProvisionStep, message: string): ServiceError =>
 
 async function createSchema(database: Database): Promise<string> {
   try {
-    const changed = await migrate(await database.connect(), { provision: true });
+    const db = await database.connect();
+    // A database that is set up is only read here, so that the next step can report one that has become read-only.
+    const changed = !(await isProvisioned(db)) && (await migrate(db, { provision: true }));
     return t(changed ? 'access.provision.schemaCreated' : 'access.provision.schemaKept');
   } catch (caught) {
     const error = caught as Error;
@@ -24,7 +26,7 @@ async function reportConnection(database: Database): Promise<string> {
   const { version, readOnly } = await inspectConnection(await database.connect()).catch(() => {
     throw failure('connection', t('access.databaseDown'));
   });
-  if (readOnly) throw failure('connection', t('access.provision.readOnly'));
+  if (readOnly) throw failure('connection', t('access.readOnly'));
   return t(`access.provision.${database.engine}`, { version });
 }
 
@@ -40,8 +42,12 @@ export async function provision(database: Database, { name, role }: Person): Pro
   };
 }
 
+/** Provisioning is never undone, so it is looked up only until it has been seen. */
+const provisioned = new WeakSet<Db>();
+
 export async function requireProvisioned(database: Database): Promise<void> {
-  if (!(await isProvisioned(await database.connect()))) {
-    throw new ServiceError(409, 'not-provisioned', t('access.notProvisioned'));
-  }
+  const db = await database.connect();
+  if (provisioned.has(db)) return;
+  if (!(await isProvisioned(db))) throw new ServiceError(409, 'not-provisioned', t('access.notProvisioned'));
+  provisioned.add(db);
 }

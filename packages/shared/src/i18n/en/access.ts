@@ -17,6 +17,7 @@ export const access = {
   notProvisioned: 'This backend has not been set up yet. An Admin must run Set up backend first.',
   appTooOld: 'This app is too old for the backend. Update it to sync again.',
   databaseDown: 'The backend cannot reach its database.',
+  readOnly: 'The backend’s database is read-only, so it can store nothing.',
   provision: {
     signedIn: 'Signed in as {{name}}, an Admin.',
     schemaCreated: 'The tables were created.',
@@ -24,6 +25,5 @@ export const access = {
     schemaFailed: 'The database refused to create the tables: {{reason}}',
     embedded: 'No connection string is set. The embedded database is in use, and answers.',
     postgres: 'The connection string is set, and PostgreSQL {{version}} answers.',
-    readOnly: 'The connection string leads to a read-only database.',
   },
 } as const;
