@@ -32,6 +32,7 @@ export { identifyTag, listTagCandidates, type KnownTag } from './queries/tags';
 export * from './sample/sample-tags';
 export * from './register';
 export type { CommitOptions } from './store/commit';
+export { addLoosePhoto, removeAbandonedPhotos } from './photos/loose-photos';
 export type * from './photos/photo-store.types';
 export * from './sample/load-sample-plant';
 export * from './export/export-register';

@@ -38,5 +38,6 @@ export * from './utils/changed-fields';
 export * from './utils/collections';
 export * from './utils/days';
 export * from './utils/deadline';
+export * from './utils/message-of';
 export * from './utils/refusal';
 export * from './utils/hash';

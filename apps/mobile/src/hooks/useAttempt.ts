@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { messageOf } from '../mode/message-of';
+import { messageOf } from '@hei/shared';
 
 interface Attempt {
   /** Never rejects. Ignored while an earlier run is under way. */

@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
 import type { CommitOptions, Register } from '@hei/register';
-import { Refusal, t, type Problem } from '@hei/shared';
+import { messageOf, Refusal, t, type Problem } from '@hei/shared';
 import { useConfirm, type Confirm } from './useConfirm';
 import { useRegister } from './useRegister';
 
@@ -20,8 +20,7 @@ export interface Command {
 
 function problemsIn(error: unknown): Problem[] {
   if (error instanceof Refusal) return error.problems;
-  const cause = error instanceof Error ? error.message : String(error);
-  return [{ code: 'write-failed', message: t('common.writeFailed', { cause }) }];
+  return [{ code: 'write-failed', message: t('common.writeFailed', { cause: messageOf(error) }) }];
 }
 
 async function attempt<Result>(

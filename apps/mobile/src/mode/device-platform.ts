@@ -1,5 +1,5 @@
 import { getRandomValues, randomUUID } from 'expo-crypto';
-import { loadSamplePlant, undoUnfinishedRestore } from '@hei/register';
+import { loadSamplePlant, removeAbandonedPhotos, undoUnfinishedRestore } from '@hei/register';
 import { t } from '@hei/shared';
 import { caches } from '../platform/caches';
 import { databaseFile } from '../platform/database';
@@ -25,7 +25,10 @@ export const devicePlatform: ModePlatform = {
   signedInTo: async () => (await readSignIn(secretStore))?.backendUrl,
   revokeSignIn: () => readSignIn(secretStore).then(revokeSignIn),
   loadSample: loadSamplePlant,
-  recover: (register) => undoUnfinishedRestore(register, photoStore),
+  async recover(register) {
+    await undoUnfinishedRestore(register, photoStore);
+    await removeAbandonedPhotos(register, photoStore);
+  },
   clock: () => Date.now(),
   newId: randomUUID,
   randomBytes: (count) => getRandomValues(new Uint8Array(count)),

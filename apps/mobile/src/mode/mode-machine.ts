@@ -1,7 +1,6 @@
 import { openRegister, setAuthor, type Register } from '@hei/register';
-import { Refusal, t } from '@hei/shared';
+import { messageOf, Refusal, t } from '@hei/shared';
 import type { AppConfig, Mode } from '../platform/flags';
-import { messageOf } from './message-of';
 import type { Account, Blocker, ConfigPatch, ModePlatform, ModeState } from './mode.types';
 import { checkPin, nextTryAt, savePin } from './pin';
 import { recoverConfig } from './recover-config';

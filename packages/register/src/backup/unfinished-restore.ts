@@ -1,4 +1,5 @@
 import { readSetting, writeSetting } from '../database/settings';
+import { keepPhotos } from '../photos/loose-photos';
 import type { PhotoStore } from '../photos/photo-store.types';
 import type { Register, Transaction } from '../register';
 
@@ -31,6 +32,7 @@ export async function writeWithPhotos<Result>(
   try {
     return await register.write(async (tx) => {
       await writeSetting(tx.db, ADDING_SETTING, []);
+      await keepPhotos(tx.db, hashes);
       return work(tx);
     });
   } catch (error) {

@@ -1,4 +1,4 @@
-import { ApiError, t, type MarkRefusal } from '@hei/shared';
+import { ApiError, messageOf, t, type MarkRefusal } from '@hei/shared';
 import type { Link } from './link';
 import { uploadPhotos } from './photo-transfer';
 import { pullChanges } from './pull';
@@ -28,10 +28,7 @@ export async function syncOnce(link: Link, isWanted: () => boolean): Promise<voi
 
 export function problemOf(error: unknown): SyncProblem {
   if (!(error instanceof ApiError)) {
-    return {
-      kind: 'failed',
-      message: t('changes.failed', { reason: error instanceof Error ? error.message : String(error) }),
-    };
+    return { kind: 'failed', message: t('changes.failed', { reason: messageOf(error) }) };
   }
   const { kind, code, message, retryAfterMs } = error;
   if (code === 'app-too-old' || code === 'different-register') return { kind: code, message };

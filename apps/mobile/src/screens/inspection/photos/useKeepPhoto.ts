@@ -1,4 +1,4 @@
-import { sha256Hex } from '@hei/shared';
+import { addLoosePhoto } from '@hei/register';
 import { useCallback } from 'react';
 import { useCommand } from '../../../hooks/useCommand';
 import { photoStore } from '../../../platform/photos';
@@ -10,12 +10,9 @@ export function useKeepPhoto(): { keep: Keep; pending: boolean } {
   const { run, pending } = useCommand();
   const keep = useCallback<Keep>(
     async (getJpeg) => {
-      const outcome = await run(async () => {
+      const outcome = await run(async (register) => {
         const jpeg = await getJpeg();
-        if (!jpeg) return undefined;
-        const hash = sha256Hex(jpeg);
-        await photoStore.write(hash, jpeg);
-        return hash;
+        return jpeg && addLoosePhoto(register, photoStore, jpeg);
       });
       return outcome.ok ? outcome.value : undefined;
     },
