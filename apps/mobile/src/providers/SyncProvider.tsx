@@ -65,6 +65,11 @@ function Synchronised({ backendUrl, children }: { backendUrl: string; children: 
     showToast(t('sync.signedInAs', { name: person.name }));
   });
 
+  // Switch account is at the foot of the Sync screen, and the full reason at its head can be out of sight.
+  useEffect(() => {
+    if (signIn.error) showToast(signIn.error.message);
+  }, [signIn.error]);
+
   useEffect(() => {
     if (!loop || paused) return undefined;
     return loop.subscribe(() => {

@@ -38,6 +38,8 @@ export interface SignedIn extends SignInRequest {
 type Params = Partial<Record<string, string>>;
 
 const { redirectUri } = signInBrowser;
+// Without "profile", the ID token has no account id.
+const scopes = ['openid', 'profile'];
 
 const newClient = (baseUrl: string): ApiClient => createApiClient({ baseUrl, tokens: createMemoryTokenStore() });
 const paramsOf = (redirectUrl: string): Params => Object.fromEntries(new URL(redirectUrl).searchParams);
@@ -56,8 +58,7 @@ export async function beginAttempt(secrets: SecretStore, { backendUrl, setsUp }:
   const request = new AuthRequest({
     clientId,
     redirectUri,
-    // Without "profile", the ID token has no account id.
-    scopes: ['openid', 'profile'],
+    scopes,
     // Devices are shared between shifts, so the browser's last account is not assumed.
     prompt: Prompt.SelectAccount,
     extraParams: { nonce },
@@ -79,8 +80,8 @@ export async function takeAttempt(secrets: SecretStore, redirectUrl: string): Pr
 
 async function redeemCode({ clientId, tokenEndpoint, codeVerifier }: Attempt, code: string): Promise<string> {
   const unreachable = (): Error => new Error(t('login.microsoftUnreachable'));
-  const extraParams = { code_verifier: codeVerifier };
-  const exchange = exchangeCodeAsync({ clientId, code, redirectUri, extraParams }, { tokenEndpoint }).catch((error) => {
+  const request = { clientId, code, redirectUri, scopes, extraParams: { code_verifier: codeVerifier } };
+  const exchange = exchangeCodeAsync(request, { tokenEndpoint }).catch((error) => {
     throw error instanceof TokenError ? refusedBy(error.params) : unreachable();
   });
   return (await withDeadline(exchange, REQUEST_TIMEOUT_MS, unreachable)).idToken ?? '';

@@ -8,6 +8,7 @@ import { useModeMachine } from '../../hooks/useMode';
 import { signInBrowser } from '../../platform/sign-in';
 import { SPACE } from '../../theme';
 import { SetUpWizard } from './SetUpWizard';
+import { SignInButton } from './SignInButton';
 import { SignInError } from './SignInError';
 import { useLogin } from './useLogin';
 
@@ -48,13 +49,7 @@ export function LoginScreen(): ReactElement {
           onSubmitEditing={() => start(false)}
         />
         {signIn.error && <SignInError error={signIn.error} />}
-        <Button
-          icon="logo-microsoft"
-          label={t('login.signIn')}
-          busy={signIn.busy}
-          testID="sign-in"
-          onPress={() => start(false)}
-        />
+        <SignInButton busy={signIn.busy} onPress={() => start(false)} />
       </Card>
       <Card style={styles.card}>
         <Text tone="secondary">{t('login.setUp.hint')}</Text>

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SyncStatus } from '@hei/register';
-import { Button, Callout, Tiles } from '../../components';
+import { Callout, Tiles } from '../../components';
 import { useSync } from '../../hooks/useSync';
 import { useToday } from '../../hooks/useToday';
+import { SignInButton } from '../login/SignInButton';
 import { SignInError } from '../login/SignInError';
 import { lastSyncText } from './last-sync';
 import { syncNotice } from './sync-notice';
@@ -52,13 +53,7 @@ export function SyncSummary(): ReactElement {
       {notice && <Callout tone={notice.tone} message={notice.detail} testID="sync-problem" />}
       {signIn.error && <SignInError error={signIn.error} />}
       {problem?.kind === 'signed-out' && (
-        <Button
-          icon="logo-microsoft"
-          label={t('login.signIn')}
-          busy={signIn.busy}
-          testID="sign-in"
-          onPress={() => signIn.start({ backendUrl })}
-        />
+        <SignInButton busy={signIn.busy} onPress={() => signIn.start({ backendUrl })} />
       )}
     </>
   );
