@@ -42,6 +42,8 @@ if (wanted.some((name) => !names.includes(name))) {
   process.exit(2);
 }
 
+if (wanted.includes('unit')) wanted.push('postgresql');
+
 const results = SUITES.filter(({ name }) => wanted.length === 0 || wanted.includes(name)).map((suite) => {
   const startedAt = Date.now();
   return { suite: suite.name, outcome: run(suite), seconds: Math.round((Date.now() - startedAt) / 1000) };
