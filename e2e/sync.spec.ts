@@ -3,12 +3,12 @@ import { sql } from 'kysely';
 import { ACCOUNTS, signIn, type TestServer } from '../apps/server/src/testing';
 import { createSyncer, updateEquipment } from '../packages/register/src';
 import { addPlant, createMemoryPhotoStore, openTestRegister } from '../packages/register/src/testing';
-import { createSyncApi } from '../packages/shared/src';
+import { createSyncApi, PROTOCOL_HEADER, provisionBackend } from '../packages/shared/src';
 import {
   attachPhoto,
+  auditScreen,
   chooseAccount,
   expect,
-  expectAccessible,
   finishInspection,
   promptSync,
   setBackendReachable,
@@ -17,6 +17,7 @@ import {
 } from './support';
 
 const DESKTOP = { viewport: { width: 1280, height: 800 } };
+test.use({ viewport: { width: 360, height: 740 } });
 
 /** A device with no screen, which puts E00 and E01 on the backend. */
 async function fillBackend(backend: TestServer) {
@@ -86,10 +87,26 @@ test('Acceptance check 10: an offline edit reaches the other device, and a confl
   await b.getByTestId('needs-attention').click();
   await expect(b.getByTestId('conflict-current')).toContainText(['Inspection engineer', 'Later, on B', 'Keep']);
   await expect(b.getByTestId('conflict-other')).toContainText(['Day shift inspector', 'Earlier, on A', 'Restore']);
-  await expectAccessible(b);
+  await auditScreen(b, 'a conflict on a desktop');
   await b.getByTestId('restore').click();
   await expect(b.getByText('No conflicts')).toBeVisible();
   await expectOnDetail(a, 'Earlier, on A');
+
+  await setBackendReachable(a, false);
+  await edit(a, 'description', 'Lost, on A');
+  await openEquipment(b, 'E00');
+  await edit(b, 'description', 'Kept, on B');
+  await setBackendReachable(a, true);
+  await a.goto('/');
+  await a.getByTestId('sync-badge').click();
+  await a.getByTestId('sync-list-conflicts').click();
+  await expectAfterSync(a, () => expect(a.getByTestId('keep')).toBeVisible({ timeout: 2000 }));
+  await auditScreen(a, 'a conflict');
+  await a.getByTestId('keep').click();
+  await expect(a.getByText('No conflicts')).toBeVisible();
+  await a.goto('/');
+  await openEquipment(a, 'E00');
+  await expectOnDetail(a, 'Kept, on B');
 });
 
 test('Acceptance check 12: an inspection waits while the backend is away, outlasts an expired sign-in, and arrives with its photo', async ({
@@ -116,7 +133,7 @@ test('Acceptance check 12: an inspection waits while the backend is away, outlas
   await a.getByTestId('sync-now').click();
   await expect(a.getByTestId('sync-banner')).toContainText('Sign-in expired');
   await expect(a.getByTestId('pending-value')).toHaveText('1');
-  await expectAccessible(a);
+  await auditScreen(a, 'an expired sign-in');
 
   await a.getByTestId('sign-in').click();
   await chooseAccount(a, 'nightMember');
@@ -127,7 +144,12 @@ test('Acceptance check 12: an inspection waits while the backend is away, outlas
   const b = await newDevice(DESKTOP);
   await startSynchronised(b, backend, 'admin');
   await b.goto(`${backend.url}/equipment/${items[0]}`);
+  await setBackendReachable(b, false);
   await b.getByTestId('inspection-row').click();
+  await expect(b.getByTestId('photo-unavailable')).toContainText('could not be reached');
+  await auditScreen(b, 'a photo that cannot be fetched');
+  await setBackendReachable(b, true);
+  await b.getByTestId('photo-unavailable').getByRole('button').click();
   await expect(b.getByTestId('inspector')).toHaveText('Day shift inspector');
   await expect
     .poll(() =>
@@ -139,7 +161,7 @@ test('Acceptance check 12: an inspection waits while the backend is away, outlas
     .toBeGreaterThan(0);
 });
 
-test('a first sync shows its progress, and a person settles a duplicate and a rejected change', async ({
+test('a first sync shows its progress, a person settles a duplicate and a rejected change and switches account, and banners name an old app and a wrong clock', async ({
   page,
   backend,
 }) => {
@@ -179,11 +201,13 @@ test('a first sync shows its progress, and a person settles a duplicate and a re
   await page.goto(backend.url);
   await expect(page.getByTestId('needs-attention')).toContainText('1 duplicate, 1 rejected change');
   await page.getByTestId('needs-attention').click();
+  await auditScreen(page, 'a duplicate');
   await page.getByTestId('duplicate-item').filter({ hasNotText: 'refuses' }).getByTestId('settle-duplicate').click();
   await save(page, 'tag-no', 'Twin 2');
   await expect(page.getByText('No duplicates')).toBeVisible();
 
   await page.getByTestId('sync-list-rejected').click();
+  await auditScreen(page, 'a rejected change');
   const resent = page.waitForRequest(isRefused);
   await page.getByTestId('retry-change').click();
   await resent;
@@ -192,6 +216,25 @@ test('a first sync shows its progress, and a person settles a duplicate and a re
   await page.getByTestId('discard-change').click();
   await page.getByTestId('confirm-accept').click();
   await expect(page.getByText('Nothing was rejected')).toBeVisible();
+
+  await page.getByTestId('switch-account').click();
+  await chooseAccount(page, 'outsider');
+  await expect(page.getByTestId('sign-in-error')).toContainText(ACCOUNTS.outsider.oid);
+  await expect(page.getByTestId('account-name')).toHaveText('Day shift inspector');
+  await page.getByTestId('switch-account').click();
+  await chooseAccount(page, 'nightMember');
+  await expect(page.getByTestId('account-name')).toHaveText('Night shift inspector');
+  await expect(page.getByTestId('connection')).toContainText('Online');
+
+  const banner = page.getByTestId('sync-banner');
+  await page.route(/sync\/pull/, (route) =>
+    route.continue({ headers: { ...route.request().headers(), [PROTOCOL_HEADER]: '0' } }),
+  );
+  await expectAfterSync(page, () => expect(banner).toContainText('Update the app', { timeout: 2000 }));
+  await auditScreen(page, 'an app that is too old');
+  await page.unroute(/sync\/pull/);
+  await page.clock.setSystemTime(Date.now() + 3 * 86_400_000);
+  await expectAfterSync(page, () => expect(banner).toContainText('clock is 3 days ahead', { timeout: 2000 }));
 });
 
 test('Login explains each refusal, and the wizard names a failing step and goes on with Retry', async ({
@@ -210,7 +253,7 @@ test('Login explains each refusal, and the wizard names a failing step and goes 
   await page.getByTestId('sign-in').click();
   await chooseAccount(page, 'outsider');
   await expect(error).toContainText(ACCOUNTS.outsider.oid);
-  await expectAccessible(page);
+  await auditScreen(page, 'a refused sign-in');
   await page.getByTestId('sign-in').click();
   await chooseAccount(page, 'member');
   await expect(error).toContainText('has not been set up yet');
@@ -226,9 +269,16 @@ test('Login explains each refusal, and the wizard names a failing step and goes 
   await chooseAccount(page, 'admin');
   await expect(page.getByTestId('step-schema')).toContainText('Failed');
   await expect(page.getByTestId('step-sign-in')).toContainText('Done');
-  await expectAccessible(page);
+  await auditScreen(page, 'the wizard');
 
   await sql`DROP TABLE photos`.execute(db);
+  await provisionBackend(await signIn(newBackend.url));
+  await sql`SET default_transaction_read_only = on`.execute(db);
+  await page.getByTestId('set-up-retry').click();
+  await expect(page.getByTestId('step-connection')).toContainText('Failed');
+  await expect(error).toContainText('read-only');
+
+  await sql`RESET default_transaction_read_only`.execute(db);
   await page.getByTestId('set-up-retry').click();
   await expect(page.getByRole('dialog')).toContainText('The embedded database is in use');
   await page.getByRole('button', { name: 'OK' }).click();
