@@ -101,7 +101,7 @@ const date = code<string>((text, order) => {
 const zone = code<CellValues['zone']>((text) => {
   const lower = text.toLowerCase();
   if (NOT_HAZARDOUS.test(lower)) return { cause: t('importing.cause.notHazardous') };
-  const numbers = lower.replace(BESIDE_A_ZONE, ' ').match(/\d+[.,]0+(?:e\+\d+)?|\d\.\d+e\+\d+|[\p{L}\d?]+/gu) ?? [];
+  const numbers = lower.replace(BESIDE_A_ZONE, ' ').match(/\d+[.,]0+|[\p{L}\d?]+/gu) ?? [];
   const zones = numbers.map((number) => ZONES.find((known) => known === asNumber(number)));
   if (zones.length === 0 || zones.includes(undefined)) return { cause: t('importing.cause.zone') };
   return zones.length > 1 ? { cause: t('importing.cause.severalZones') } : { value: zones[0] };
