@@ -10,27 +10,26 @@ const COMPILED = [
   '@shopify',
   '@noble',
   '@exodus',
+  'hucre',
 ];
 
 function project(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const babel = [
+    'babel-jest',
+    {
+      // Named, because Babel would not find the app's configuration for the packages outside its folder.
+      configFile: `${__dirname}/babel.config.js`,
+      caller: { name: 'metro', bundler: 'jest', platform },
+      // Jest runs CommonJS, which has no import().
+      plugins: ['@babel/plugin-transform-dynamic-import'],
+    },
+  ];
   return {
     ...preset,
     rootDir: __dirname,
     roots: ['<rootDir>/src'],
-    transform: {
-      ...preset.transform,
-      // Named, because Babel would not find the app's configuration for the packages outside its folder.
-      '\\.[jt]sx?$': [
-        'babel-jest',
-        {
-          configFile: `${__dirname}/babel.config.js`,
-          caller: { name: 'metro', bundler: 'jest', platform },
-          // Jest runs CommonJS, which has no import().
-          plugins: ['@babel/plugin-transform-dynamic-import'],
-        },
-      ],
-    },
+    transform: { ...preset.transform, '\\.[jt]sx?$': babel, '\\.mjs$': babel },
     transformIgnorePatterns: [`/node_modules/(?!${COMPILED.join('|')})`],
     setupFilesAfterEnv: ['<rootDir>/src/testing/set-up.ts'],
   };
