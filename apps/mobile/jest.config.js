@@ -35,4 +35,5 @@ function project(platform) {
   };
 }
 
+// On a busy machine jest may say that a worker failed to exit: it allows half a second, and a 1 GB heap can take longer.
 module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };
