@@ -43,7 +43,6 @@ export * from './import/import-files';
 export * from './import/import-register';
 export type { ImportChoices, ImportField, Layout, OnProgress, Question, Sheet } from './import/import.types';
 export type { ImportPlan } from './import/plan-import';
-export * from './import/read-spreadsheet';
 export type { PlannedRow } from './import/row-planner';
 export * from './reports/inspection-report';
 export * from './reports/overdue-report';

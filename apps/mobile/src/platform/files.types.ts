@@ -2,6 +2,8 @@ export interface PickedFile {
   name: string;
   /** In bytes. */
   size: number;
+  /** In a browser: the file itself, which a worker can be handed. */
+  blob?: Blob;
   bytes(): Promise<Uint8Array>;
   /** Starts from the beginning on each call. */
   chunks(): AsyncIterable<Uint8Array>;

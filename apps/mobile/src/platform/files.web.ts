@@ -17,7 +17,7 @@ export async function pickFile(): Promise<PickedFile | undefined> {
   if (!asset?.file) return undefined;
   URL.revokeObjectURL(asset.uri);
   const { file } = asset;
-  return { name: file.name, size: file.size, bytes: () => bytesOf(file), chunks: () => readChunks(file) };
+  return { name: file.name, size: file.size, blob: file, bytes: () => bytesOf(file), chunks: () => readChunks(file) };
 }
 
 export async function saveFile({ name, mimeType, chunks }: FileToSave): Promise<void> {

@@ -1,6 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import { Refusal, type Problem } from '@hei/shared';
-import { openQuestions, previewImport, readSpreadsheet, type ImportPlan } from '..';
+import { openQuestions, previewImport, type ImportPlan } from '..';
+import { readSpreadsheet } from '../import/read-spreadsheet';
 import { openTestRegister } from '../testing';
 
 interface PreviewOutput {

@@ -1,6 +1,8 @@
 import { Refusal, t } from '@hei/shared';
 import type { Sheet } from './import.types';
 import { megabytes, refuseOver } from './limits';
+import { readDelimited } from './read-delimited';
+import { readWorkbook } from './read-workbook';
 
 interface SpreadsheetFile {
   size: number;
@@ -11,7 +13,7 @@ const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 /** The container of .xls files, and of any workbook with a password. */
 const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 
-/** The visible sheets of a CSV, TSV or XLSX file. The readers are large, so each loads on first use. */
+/** The visible sheets of a CSV, TSV or XLSX file. The readers are large, so this has an entry point of its own. */
 export async function readSpreadsheet(file: SpreadsheetFile): Promise<Sheet[]> {
   refuseOver('fileMegabytes', megabytes(file.size));
   const bytes = await file.bytes();
@@ -20,9 +22,7 @@ export async function readSpreadsheet(file: SpreadsheetFile): Promise<Sheet[]> {
     throw new Refusal([{ code: 'unreadable', message: t('importing.oldOrLocked') }]);
   }
 
-  const read = startsWith(ZIP_SIGNATURE)
-    ? (await import('./read-workbook')).readWorkbook
-    : (await import('./read-delimited')).readDelimited;
+  const read = startsWith(ZIP_SIGNATURE) ? readWorkbook : readDelimited;
   let sheets: Sheet[];
   try {
     sheets = await read(bytes);

@@ -1,16 +1,10 @@
 import { useRef, useState } from 'react';
-import {
-  previewImport,
-  readSpreadsheet,
-  runImport,
-  type ImportChoices,
-  type ImportPlan,
-  type Sheet,
-} from '@hei/register';
+import { previewImport, runImport, type ImportChoices, type ImportPlan, type Sheet } from '@hei/register';
 import { Refusal, t, type Problem } from '@hei/shared';
 import { useCommand } from '../../hooks/useCommand';
 import { useRegister } from '../../hooks/useRegister';
 import { pickFile } from '../../platform/files';
+import { readSheets } from '../../platform/spreadsheet';
 
 interface OpenFile {
   name: string;
@@ -59,7 +53,7 @@ export function useImport(): Importer {
     if (!picked) return;
     latest.current = undefined;
     setState({ work: { step: 'reading', done: 0 } });
-    await preview({ name: picked.name, sheets: await readSpreadsheet(picked), choices: { answers: {} } });
+    await preview({ name: picked.name, sheets: await readSheets(picked), choices: { answers: {} } });
   }
 
   async function load(): Promise<void> {

@@ -26,6 +26,7 @@ export const importScreen = {
   template: 'Save a blank template',
   step: { reading: 'Reading the file', checking: 'Checking the rows', loading: 'Importing' },
   failed: 'The file could not be opened. Choose it again. Cause: {{cause}}',
+  readerMissing: 'the part of the app that reads files did not load',
   notRead: 'This file cannot be imported',
   notLoaded: 'Nothing was imported',
   noRows:
