@@ -3,7 +3,7 @@ import type { Register, Transaction } from '../register';
 import { commit, type CommitOptions } from '../store/commit';
 import { created, edited, type Edit, type Fields } from '../store/edits';
 import type { ImportChoices, OnProgress, Sheet } from './import.types';
-import { planImport, type ImportPlan } from './plan-import';
+import { basisOf, planImport, type ImportPlan } from './plan-import';
 import { readRows } from './read-rows';
 import type { PlannedRow } from './row-planner';
 import { between, inSteps } from './steps';
@@ -41,7 +41,11 @@ export function runImport(
 ): Promise<void> {
   return register.write(async (tx) => {
     // A sync may have changed the register since the preview.
-    const plan = await planImport(tx, tx.newId, preview.reading, between(0, PLANNING_SHARE, options.onProgress));
+    const isCurrent = preview.basis === (await basisOf(tx));
+    const planningShare = isCurrent ? 0 : PLANNING_SHARE;
+    const plan = isCurrent
+      ? preview
+      : await planImport(tx, tx.newId, preview.reading, between(0, planningShare, options.onProgress));
     if (JSON.stringify(plan.counts) !== JSON.stringify(preview.counts)) {
       throw new Refusal([{ code: 'stale-preview', message: t('importing.stalePreview') }]);
     }
@@ -56,7 +60,7 @@ export function runImport(
       [...plan.places.edits.map((edit) => [edit]), ...members.map((row) => actionFor(tx, row))],
       options,
     );
-    for await (const step of inSteps(others, between(PLANNING_SHARE, 1, options.onProgress))) {
+    for await (const step of inSteps(others, between(planningShare, 1, options.onProgress))) {
       await commit(
         tx,
         step.map((row) => actionFor(tx, row)),

@@ -1,3 +1,4 @@
+import { selectValue } from '../database/sql';
 import type { Reader } from '../register';
 import { IMPORT_FIELDS } from './headings';
 import { findHolders } from './find-holders';
@@ -16,6 +17,13 @@ export interface ImportPlan {
   problems: RowProblem[];
   places: PlaceChanges;
   counts: Record<PlannedRow['action'] | 'refused', number>;
+  /** The `basisOf` the register when it was planned. */
+  basis: string;
+}
+
+/** Differs after any write, and on another day. */
+export async function basisOf({ db, today }: Reader): Promise<string> {
+  return `${today} ${await selectValue<number>(db, 'SELECT total_changes()')}`;
 }
 
 /** A question keeps its place in the list when it is answered. */
@@ -61,5 +69,6 @@ export async function planImport(
     problems: problems.sort((a, b) => a.row - b.row),
     places: places.changes(),
     counts,
+    basis: await basisOf({ db, today }),
   };
 }

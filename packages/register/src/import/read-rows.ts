@@ -7,6 +7,7 @@ import { surveyDates, type DateOrder } from './read-dates';
 import { inSteps } from './steps';
 
 const DATE_FIELDS: readonly unknown[] = ['lastDetailedAt', 'lastInspectionAt', 'installedAt'];
+const ROWS_SIFTED_AT_ONCE = 10_000;
 const QUOTED_LENGTH = 60;
 const TOTAL = /^\s*(sub.?|grand )?totals?( (items|equipment|tags|count|number|no)\b\D*)?[\s:=]*\d*\s*$/i;
 /** A cell such as "Zone 1 IIB T3" gives these too, where they have no column of their own. */
@@ -72,12 +73,19 @@ export async function readRows(
   const { sheet, headerRow } = layout;
   const columns = mappedColumns(layout);
   const headerCells = sheet.rows[headerRow - 1] ?? [];
-  const body = sheet.rows
-    .map((cells, index) => ({ cells, row: index + 1 }))
-    .filter(({ cells, row }) => row > headerRow && holdsItem(cells, headerCells, layout));
-
   const dateColumns = columns.filter(({ field }) => DATE_FIELDS.includes(field));
-  const dateCells = new Set(dateColumns.flatMap(({ indexes }) => body.map(({ cells }) => cellAt(indexes, cells))));
+  const body: { cells: string[]; row: number }[] = [];
+  const dateCells = new Set<string>();
+  let lastRow = headerRow;
+  for await (const step of inSteps(sheet.rows.slice(headerRow), undefined, ROWS_SIFTED_AT_ONCE)) {
+    for (const cells of step) {
+      lastRow += 1;
+      if (!holdsItem(cells, headerCells, layout)) continue;
+      body.push({ cells, row: lastRow });
+      for (const { indexes } of dateColumns) dateCells.add(cellAt(indexes, cells));
+    }
+  }
+
   const { order: shownOrder, ambiguous } = surveyDates([...dateCells].map(tidyCode));
   if (ambiguous && !shownOrder) questions.push(dateOrderQuestion(ambiguous, choices.answers));
   const order = shownOrder ?? (choices.answers.dateOrder as DateOrder | undefined);

@@ -3,11 +3,15 @@ import type { OnProgress } from './import.types';
 
 const ROWS_AT_ONCE = 1000;
 
-/** Hands out rows a chunk at a time, and lets the screen draw and answer between chunks. */
-export async function* inSteps<Row>(rows: readonly Row[], onProgress?: OnProgress): AsyncGenerator<Row[]> {
+/** Hands out rows a chunk at a time, and lets the screen draw and answer before each, if there are several. */
+export async function* inSteps<Row>(
+  rows: readonly Row[],
+  onProgress?: OnProgress,
+  size = ROWS_AT_ONCE,
+): AsyncGenerator<Row[]> {
   let done = 0;
-  for (const chunk of chunks(rows, ROWS_AT_ONCE)) {
-    if (done > 0) await new Promise((resume) => setTimeout(resume));
+  for (const chunk of chunks(rows, size)) {
+    if (rows.length > size) await new Promise((resume) => setTimeout(resume));
     yield chunk;
     done += chunk.length;
     onProgress?.(done / rows.length);
