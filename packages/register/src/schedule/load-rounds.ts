@@ -1,8 +1,11 @@
-import { groupBy, replayRounds, type Inspection, type Round } from '@hei/shared';
+import { chunks, groupBy, replayRounds, type Inspection, type Round } from '@hei/shared';
 import type { Database } from '../database/database.types';
 import { findRecords } from '../store/read-records';
 
 export type RoundsByLot = Map<string, Round[]>;
+
+/** Bounds the inspections held in memory, and the time that the screen waits for a replay. */
+export const LOTS_AT_ONCE = 100;
 
 interface Replay {
   /** Has an entry for each pick that has been read, inspected or not. */
@@ -37,7 +40,7 @@ async function replay(db: Database, lotIds: string[], last: Replay | undefined):
   return { inspections, rounds: new Map(lotIds.map((id) => [id, replayRounds(byLot.get(id) ?? [], inspections)])) };
 }
 
-/** Fills in those of the lots that `known` does not have yet. */
+/** Fills in those of the lots that `known` does not have yet. If it holds many, it first lets go of the others. */
 export async function loadRounds(
   db: Database,
   lotIds: Iterable<string>,
@@ -45,12 +48,16 @@ export async function loadRounds(
 ): Promise<RoundsByLot> {
   const last = lastReplays.get(db);
   for (const [id, rounds] of last?.rounds ?? []) known.set(id, rounds);
-  const missing = [...new Set(lotIds)].filter((id) => !known.has(id));
+  const wanted = new Set(lotIds);
+  const missing = [...wanted].filter((id) => !known.has(id));
   if (missing.length === 0) return known;
 
-  const replayed = await replay(db, missing, last);
-  if (missing.length === 1) lastReplays.set(db, replayed);
-  for (const [id, rounds] of replayed.rounds) known.set(id, rounds);
+  if (known.size >= LOTS_AT_ONCE) for (const id of known.keys()) if (!wanted.has(id)) known.delete(id);
+  for (const ids of chunks(missing, LOTS_AT_ONCE)) {
+    const replayed = await replay(db, ids, last);
+    if (missing.length === 1) lastReplays.set(db, replayed);
+    for (const [id, rounds] of replayed.rounds) known.set(id, rounds);
+  }
   return known;
 }
 

@@ -4,7 +4,7 @@ import { JSON_LIST, replaceRows, selectIds } from '../database/sql';
 import type { Reader } from '../register';
 import { findRecords } from '../store/read-records';
 import { loadFacts, openConflicts } from './load-facts';
-import { outdateRounds, type RoundsByLot } from './load-rounds';
+import { LOTS_AT_ONCE, outdateRounds, type RoundsByLot } from './load-rounds';
 import { refreshLots } from './refresh-lots';
 import { scheduleRowOf } from './schedule-rows';
 import { writeSchedules, type LostCover } from './write-schedules';
@@ -53,7 +53,9 @@ async function idsWhere(db: Database, select: string, values: Iterable<string>):
 
 async function affectedItems(db: Database, touched: Touched, rounds: RoundsByLot): Promise<Set<string>> {
   const sampling = await idsWhere(db, 'SELECT lotId AS id FROM cycle_member WHERE equipmentId', touched.inspected);
-  const lots = [...touched.lots, ...(await refreshLots(db, [...new Set([...touched.lots, ...sampling])], rounds))];
+  const lots = [...touched.lots];
+  for (const ids of chunks([...new Set([...lots, ...sampling])], LOTS_AT_ONCE))
+    lots.push(...(await refreshLots(db, ids, rounds)));
   // A losing version may place an item in an area other than the one that the cache has for it.
   const disputed = touched.areas.size > 0 ? (await openConflicts(db)).map((conflict) => conflict.entityId) : [];
   return new Set([

@@ -6,7 +6,6 @@ import { loadRounds, type RoundsByLot } from './load-rounds';
 
 /** Recomputes the lots' cached state. Gives those whose outcomes changed, since that reaches all of their members. */
 export async function refreshLots(db: Database, lotIds: readonly string[], rounds: RoundsByLot): Promise<string[]> {
-  if (lotIds.length === 0) return [];
   await loadRounds(db, lotIds, rounds);
   const lots = byId(await findRecords(db, 'lot', 'id', lotIds));
   const before = byId(

@@ -7,8 +7,8 @@ import { caughtUp, keepReceipt, markOf, readSyncState, type Answered } from './s
 
 /** A tap waits behind the page that is being stored. */
 const STORE_TARGET_MS = 150;
-/** Below this a page costs mostly its commit, so a smaller one would not be stored any sooner. */
-const SMALL_PAGE = 250;
+/** Even a small page touches most pages of a large register's indexes, so a smaller one is hardly stored sooner. */
+const SMALL_PAGE = 2000;
 
 function fetchPage(link: Link, mark: Mark, since: Instant, count: boolean): Promise<Timed<PullReply>> {
   const limit = link.paces.pull.size;
