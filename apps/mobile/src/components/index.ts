@@ -18,6 +18,7 @@ export { FormScreen } from './FormScreen';
 export { Icon, IconCircle, type IconName } from './Icon';
 export { Columns, Divided, Row, SectionTitle, Stack } from './Layout';
 export { LinkRow } from './LinkRow';
+export { NameDialog } from './NameDialog';
 export { PagedList } from './PagedList';
 export { ProgressBar } from './ProgressBar';
 export { SaveCsvButton } from './SaveCsvButton';

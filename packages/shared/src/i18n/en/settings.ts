@@ -7,7 +7,6 @@ export const settings = {
     sync: 'Shared through {{backendUrl}}',
   },
   name: 'Your name',
-  nameLabel: 'Name',
   nameHint: 'Recorded on the inspections and edits that you make from now on',
   noName: 'Not set, so edits are recorded with no name',
   signedInAs: 'Signed in as',

@@ -11,7 +11,7 @@ import {
 import { Fragment, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Callout, Card, Heading, Row, Screen, Text } from '../../../components';
+import { Button, Callout, Card, Heading, NameDialog, Row, Screen, Text } from '../../../components';
 import { useCommand } from '../../../hooks/useCommand';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
@@ -24,7 +24,6 @@ import { DraftNotice } from './DraftNotice';
 import { FormFooter } from './FormFooter';
 import { GradeCard } from './GradeCard';
 import { ItemCard } from './ItemCard';
-import { NameDialog } from './NameDialog';
 import { NoteField } from './NoteField';
 import { useInspectionDraft } from './useInspectionDraft';
 import { useJumpToCheck } from './useJumpToCheck';
@@ -164,6 +163,7 @@ export function InspectionForm({ detail, author, scanned, onSubmitted }: Props):
       {photos.overlay}
       {askingName && (
         <NameDialog
+          title={t('inspection.form.askName')}
           name={author}
           saveLabel={t(askingName === 'to-submit' ? 'inspection.form.submit' : 'common.save')}
           onDismiss={() => setAskingName(undefined)}

@@ -3,19 +3,24 @@ import { personNameSchema } from '@hei/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Button, Dialog, ProblemsCallout, TextField } from '../../../components';
-import { useForm } from '../../../hooks/useForm';
+import { useForm } from '../hooks/useForm';
+import { Button } from './Button';
+import { ProblemsCallout } from './Callout';
+import { Dialog } from './Dialog';
+import { TextField } from './fields/TextField';
 
 const schema = z.object({ inspector: personNameSchema });
 
 interface Props {
+  title: string;
   name: string;
   saveLabel: string;
   onSaved(): void;
   onDismiss(): void;
 }
 
-export function NameDialog({ name, saveLabel, onSaved, onDismiss }: Props): ReactElement {
+/** Sets the name that goes on this device's inspections and changes. */
+export function NameDialog({ title, name, saveLabel, onSaved, onDismiss }: Props): ReactElement {
   const { t } = useTranslation();
   const form = useForm({
     initialValues: { inspector: name },
@@ -25,7 +30,7 @@ export function NameDialog({ name, saveLabel, onSaved, onDismiss }: Props): Reac
   });
   return (
     <Dialog
-      title={t('inspection.form.askName')}
+      title={title}
       onDismiss={onDismiss}
       actions={
         <>
