@@ -1,10 +1,11 @@
 import { cpSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import {
   checkBackup,
   createSite,
+  generateSample,
   getRestoreObstacle,
   loadSamplePlant,
   restoreBackup,
@@ -12,7 +13,15 @@ import {
   updateEquipment,
 } from '..';
 import { writeSetting } from '../database/settings';
-import { addPlant, allRecords, createMemoryPhotoStore, openNodeDatabase, openTestRegister } from '../testing';
+import {
+  addLot,
+  addPlant,
+  allRecords,
+  createMemoryPhotoStore,
+  inspect,
+  openNodeDatabase,
+  openTestRegister,
+} from '../testing';
 import { backupOf, busyDevice, cachesOf, emptyDevice, fileOf, restoreInto } from '../testing/test-backup';
 
 describe('a backup', () => {
@@ -76,6 +85,23 @@ describe('a backup', () => {
     const target = await emptyDevice();
     expect(await restoreInto(target, bytes)).toMatchObject({ restored: 602 });
     expect(await cachesOf(target.register)).toEqual(await cachesOf(source.register));
+  });
+
+  it('restores many lots without reading all of their inspections at once', async () => {
+    const source = await emptyDevice();
+    const plant = await addPlant(source.register, 210);
+    for (const item of plant.items) {
+      await generateSample(source.register, await addLot(source.register, { ...plant, items: [item] }));
+      await inspect(source.register, item, 'close');
+    }
+    const database = openNodeDatabase();
+    const query = vi.spyOn(database, 'query');
+    const target = await emptyDevice({ database });
+    await restoreInto(target, (await backupOf(source)).bytes);
+
+    expect(await cachesOf(target.register)).toEqual(await cachesOf(source.register));
+    const replays = query.mock.calls.filter(([sql]) => sql.includes('FROM cycle WHERE lotId'));
+    expect(Math.max(...replays.map(([, [lotIds]]) => JSON.parse(lotIds).length))).toBe(100);
   });
 
   it('never takes sample data, and never restores into it', async () => {

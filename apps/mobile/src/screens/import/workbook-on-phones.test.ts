@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
-import { readSpreadsheet } from '@hei/register';
 import { expect, test } from '@jest/globals';
+import { readSheets } from '../../platform/spreadsheet';
 
 test('a workbook is unpacked without the compression streams that phones lack', async () => {
   const rows = Array.from({ length: 200 }, (_, index) => [`P-${index}`, 'Überdruck']);
@@ -10,6 +10,6 @@ test('a workbook is unpacked without the compression streams that phones lack', 
   const bytes = execFileSync(process.execPath, ['--input-type=module', '--eval', script], {
     cwd: join(__dirname, '../../../../../packages/register'),
   });
-  const sheets = await readSpreadsheet({ size: bytes.length, bytes: async () => new Uint8Array(bytes) });
+  const sheets = await readSheets({ size: bytes.length, bytes: async () => new Uint8Array(bytes) });
   expect(sheets).toMatchObject([{ name: 'Register', rows }]);
 });
