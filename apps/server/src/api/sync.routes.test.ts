@@ -170,7 +170,7 @@ it('takes entries of only entity, entityId, op, payload and createdAt, and a dev
 it('says that a read-only database is the cause, and is not healthy meanwhile', async () => {
   const db = await server.context.database.connect();
   await sql`SET default_transaction_read_only = on`.execute(db);
-  const replies = [await send(PUSH, body()), await send('GET /health'), await send('POST /provision', '{}')];
+  const replies = [await send(PUSH, body()), await send('GET /health'), await send('POST /provision', '')];
   await sql`RESET default_transaction_read_only`.execute(db);
   expect(replies.map((reply) => [reply.statusCode, reply.json().message])).toEqual(
     Array(3).fill([503, expect.stringContaining('read-only')]),

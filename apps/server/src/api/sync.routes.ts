@@ -32,6 +32,7 @@ export async function syncRoutes(api: Api, { database }: ServerContext): Promise
       serializerCompiler: () => JSON.stringify,
       schema: {
         summary: 'Apply ChangeLog entries, each one whole and once',
+        description: 'For a site, area, equipment or lot, entity, entityId, op, payload and createdAt are enough.',
         querystring: markSchema,
         body: pushBodySchema,
         response: { 200: pushReplySchema },

@@ -69,7 +69,8 @@ export async function completeShortEntries(database: Database, person: Person, b
   });
   if (short.length === 0) return;
 
-  const stored = await mergeSource(await database.connect()).records(short.map(({ key }) => key));
+  const keys = short.map(({ key }) => key);
+  const { records: stored } = await mergeSource(await database.connect())([], keys);
   const latest = new Map<string, Fields>(stored.map((record) => [keyOf(record), record.payload]));
   for (const { entry, index, key } of short) {
     entries[index] = complete(entry, latest.get(key), person);
