@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { requireRecord } from '../packages/register/src/store/read-records';
 import { storeRecords } from '../packages/register/src/store/store-records';
-import { backupOf, busyDevice } from '../packages/register/src/testing';
+import { backupOf, busyDevice } from '@hei/register/testing';
 import {
   attachPhoto,
   auditScreen,

@@ -15,7 +15,11 @@ export function Row({ gap = 'sm', style, ...props }: Props): ReactElement {
 }
 
 /** Equal columns, which stack once each would be narrower than `minWidth`. */
-export function Columns({ minWidth = 240, gap = 'md', children }: Pick<Props, 'gap' | 'children'> & { minWidth?: number }): ReactElement {
+export function Columns({
+  minWidth = 240,
+  gap = 'md',
+  children,
+}: Pick<Props, 'gap' | 'children'> & { minWidth?: number }): ReactElement {
   return (
     <View style={[styles.columns, { columnGap: SPACE[gap] }]}>
       {Children.toArray(children).map((child, index) => (

@@ -2,8 +2,7 @@ import type { EquipmentDetail } from '@hei/register';
 import { assessSuitability } from '@hei/shared';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Callout, Card, DueBadge, Row, Stack, Text } from '../../../components';
-import { conceptCodes, dotted, zoneName } from '../../../components/equipment/wording';
+import { Badge, Callout, Card, conceptCodes, dotted, DueBadge, Row, Stack, Text, zoneName } from '../../../components';
 import { SuitabilityCallout } from '../../equipment/SuitabilityCallout';
 import { faultHeadline } from '../../faults/fault-wording';
 
