@@ -18,7 +18,8 @@ export async function selectCount(db: Database, from: string, params?: SqlValue[
  * bridge to a worker or to native code far faster than many.
  */
 export async function selectDocs<Doc>(db: Database, sql: string, params?: SqlValue[]): Promise<Doc[]> {
-  const joined = await selectValue<string | null>(db, `SELECT group_concat(doc) FROM (${sql})`, params);
+  // Many lookups find nothing, and no row takes two trips fewer than an empty one.
+  const joined = await selectValue<string>(db, `SELECT group_concat(doc) FROM (${sql}) HAVING count(*) > 0`, params);
   return JSON.parse(`[${joined ?? ''}]`) as Doc[];
 }
 
