@@ -65,6 +65,8 @@ export function filterCondition(filter: EquipmentFilter, today: Day): Condition 
 /** What follows FROM. Left to itself, SQLite would walk every item with a due status to find those of one area or lot. */
 export function filteredSchedule(filter: EquipmentFilter, today: Day): Condition {
   const { sql, params } = filterCondition(filter, today);
+  // With no WHERE at all, SQLite counts pages and not rows.
+  if (sql === 'true') return where('schedule');
   const isInLot = filter.lotId && filter.lotId !== 'none';
   const index = isInLot ? 'INDEXED BY schedule_by_lot' : filter.areaId ? 'INDEXED BY schedule_by_area' : '';
   return where(`schedule ${index} WHERE ${sql}`, ...params);

@@ -36,40 +36,46 @@ export async function summarise({ db, today }: Reader, rows: readonly ScheduleRo
   }));
 }
 
+async function readPage(reader: Reader, filter: EquipmentFilter, offset: number): Promise<Page<EquipmentSummary>> {
+  const { sql, params } = filteredSchedule(filter, reader.today);
+  const order = filter.due ? 'hasHighFault DESC, dueOn, tagKey, rowid' : 'tagKey, rowid';
+  const rows = await reader.db.query<ScheduleRow>(
+    `SELECT * FROM schedule
+     WHERE rowid IN (SELECT rowid FROM ${sql} ORDER BY ${order} LIMIT ? OFFSET ?) ORDER BY ${order}`,
+    [...params, PAGE_SIZE + 1, offset],
+  );
+  return pageOf(await summarise(reader, rows), offset);
+}
+
+function readCount({ db, today }: Reader, filter: EquipmentFilter): Promise<number> {
+  const { sql, params } = filteredSchedule(filter, today);
+  return selectCount(db, sql, params);
+}
+
 /** By tag number. Filtered by due status, it lists open high faults first and then goes by due date. */
 export function listEquipment(
   register: Register,
   filter: EquipmentFilter,
   offset = 0,
 ): Promise<Page<EquipmentSummary>> {
-  return register.read(async (reader) => {
-    const { sql, params } = filteredSchedule(filter, reader.today);
-    const order = filter.due ? 'hasHighFault DESC, dueOn, tagKey, rowid' : 'tagKey, rowid';
-    const rows = await reader.db.query<ScheduleRow>(
-      `SELECT * FROM schedule
-       WHERE rowid IN (SELECT rowid FROM ${sql} ORDER BY ${order} LIMIT ? OFFSET ?) ORDER BY ${order}`,
-      [...params, PAGE_SIZE + 1, offset],
-    );
-    return pageOf(await summarise(reader, rows), offset);
-  });
+  return register.read((reader) => readPage(reader, filter, offset));
 }
 
 export function countEquipment(register: Register, filter: EquipmentFilter): Promise<number> {
-  return register.read(({ db, today }) => {
-    const { sql, params } = filteredSchedule(filter, today);
-    return selectCount(db, sql, params);
-  });
+  return register.read((reader) => readCount(reader, filter));
 }
 
 /** The first page also has the total. Where that page is the only one, the register is not searched a second time. */
-export async function browseEquipment(
+export function browseEquipment(
   register: Register,
   filter: EquipmentFilter,
   offset: number,
 ): Promise<Page<EquipmentSummary>> {
-  const page = await listEquipment(register, filter, offset);
-  if (offset > 0) return page;
-  return { ...page, total: page.nextOffset === null ? page.items.length : await countEquipment(register, filter) };
+  return register.read(async (reader) => {
+    const page = await readPage(reader, filter, offset);
+    if (offset > 0) return page;
+    return { ...page, total: page.nextOffset === null ? page.items.length : await readCount(reader, filter) };
+  });
 }
 
 /** For choosing in bulk. */
