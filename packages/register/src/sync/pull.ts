@@ -44,11 +44,13 @@ export async function pullChanges(link: Link): Promise<void> {
 
     const startedAt = register.clock();
     const keep = (tx: Transaction): Promise<boolean> => keepPage(tx, since, page);
-    const kept = await (page.more ? register.writePart(keep) : register.write(keep, length > 0 ? 'sync' : 'draft'));
+    const isOnlyPage = done === 0 && !page.more;
+    const kept = await (isOnlyPage ? register.write(keep, length > 0 ? 'sync' : 'draft') : register.writePart(keep));
     if (!kept) return pullChanges(link);
     const storeLoad = Math.min((register.clock() - startedAt) / STORE_TARGET_MS, length / SMALL_PAGE);
     if (page.more) paces.pull.learn(length, Math.max(page.elapsedMs / REQUEST_TARGET_MS, storeLoad));
     since = page.cursor;
     done += length;
   }
+  await register.commitParts();
 }

@@ -74,10 +74,10 @@ export async function pushChanges(link: Link): Promise<boolean> {
     mark = markOf(reply);
     batch = await nextBatch(link, lastSeq);
     sending = batch.seqs.length > 0 ? ahead(send(link, mark, batch)) : undefined;
-    const keep = (tx: Transaction): Promise<boolean> => keepReply(tx, sent, reply);
-    upToDate = await (sending ? register.writePart(keep) : register.write(keep, 'sync'));
+    upToDate = await register.writePart((tx) => keepReply(tx, sent, reply));
     done += sent.seqs.length;
     link.report({ progress: { done, total: Math.max(done, total) } });
   }
+  await register.commitParts();
   return upToDate;
 }
