@@ -5,8 +5,8 @@ import { AUTHOR_SETTING, CLOCK_OFFSET_SETTING, readSetting } from './database/se
 import { Transactions } from './database/transactions';
 import { forgetRounds } from './schedule/load-rounds';
 
-/** The most of a long sync that a kill can make the device repeat. */
-const PARTS_COMMIT_MS = 5000;
+/** How much of a long sync a kill can make the device repeat. Where commits are slow, they are further apart. */
+const PARTS_COMMIT_MS = { least: 5000, most: 30_000, forEachOfCommit: 25 };
 
 export interface RegisterOptions {
   database: Database;
@@ -39,7 +39,7 @@ export interface Register extends Pick<RegisterOptions, 'clock' | 'newId' | 'kee
   write<Result>(work: (tx: Transaction) => Promise<Result>, kind?: WriteKind): Promise<Result>;
   /**
    * For a page of a long sync, which can be had again if it is lost. Parts share a transaction, since on a large
-   * register each commit rewrites most pages of its indexes. It is committed every few seconds, and before any
+   * register each commit rewrites most pages of its indexes. It is committed every 5 to 30 seconds, and before any
    * `write`. If a part throws, those not yet committed are undone too.
    */
   writePart<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
@@ -56,6 +56,7 @@ export async function openRegister({ database: db, clock, newId, keepsChangeLog 
   const listeners = new Set<(kind: WriteKind) => void>();
   const transactions = new Transactions(db, () => forgetRounds(db));
   let firstPartAt = 0;
+  let partsCommitMs = PARTS_COMMIT_MS.least;
   let queue: Promise<unknown> = Promise.resolve();
   let closing: Promise<void> | undefined;
 
@@ -79,7 +80,10 @@ export async function openRegister({ database: db, clock, newId, keepsChangeLog 
 
   async function commitParts(): Promise<void> {
     if (!transactions.isOpen) return;
+    const startedAt = clock();
     await transactions.commit();
+    const { least, most, forEachOfCommit } = PARTS_COMMIT_MS;
+    partsCommitMs = Math.min(Math.max(least, (clock() - startedAt) * forEachOfCommit), most);
     announce('sync');
   }
 
@@ -93,7 +97,7 @@ export async function openRegister({ database: db, clock, newId, keepsChangeLog 
   async function addPart<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
     if (!transactions.isOpen) firstPartAt = clock();
     const result = await transactions.run(async () => work(await begin()));
-    if (Math.abs(clock() - firstPartAt) >= PARTS_COMMIT_MS) await commitParts();
+    if (Math.abs(clock() - firstPartAt) >= partsCommitMs) await commitParts();
     return result;
   }
 

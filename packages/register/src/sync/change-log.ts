@@ -11,12 +11,15 @@ export interface Batch {
 
 /** Takes a person's actions, or with `resent`, entries that each send one stored record again. */
 export async function appendToChangeLog(db: Database, entries: readonly ChangeEntry[], resent = false): Promise<void> {
-  const byVersion = entries.map((entry) => `${JSON.stringify(entry.payload.version)}:${JSON.stringify(entry)}`);
-  await db.query(
-    `INSERT INTO change_log (version, resentId, entry)
-     SELECT key, CASE WHEN ? THEN value->>'entityId' END, value FROM json_each(?)`,
-    [Number(resent), `{${byVersion.join(',')}}`],
+  const byVersion = entries.map(
+    (entry) =>
+      `${JSON.stringify(entry.payload.version)}:${JSON.stringify(resent ? { [entry.entityId]: entry } : entry)}`,
   );
+  const rows = resent
+    ? 'SELECT version.key, id.key, id.value FROM json_each(?) AS version, json_each(version.value) AS id'
+    : 'SELECT key, NULL, value FROM json_each(?)';
+  // With no function call and no ABORT, SQLite need not copy each page that it changes in case the statement fails.
+  await db.query(`INSERT OR FAIL INTO change_log (version, resentId, entry) ${rows}`, [`{${byVersion.join(',')}}`]);
   await queuePhotos(db, entries);
 }
 
