@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { t } from '../packages/shared/src';
+import { t } from '@hei/shared';
 import { auditScreen, expect, finishInspection, shown, startEvaluation, tap, test } from './support';
 
 /** A USB reader types into whatever has the focus. The clock stands still, so a slow machine is still a fast reader. */

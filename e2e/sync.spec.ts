@@ -1,9 +1,9 @@
 import type { Page, Request } from '@playwright/test';
 import { sql } from 'kysely';
 import { ACCOUNTS, signIn, type TestServer } from '../apps/server/src/testing';
-import { createSyncer, updateEquipment } from '../packages/register/src';
-import { addPlant, createMemoryPhotoStore, openTestRegister } from '../packages/register/src/testing';
-import { createSyncApi, PROTOCOL_HEADER, provisionBackend } from '../packages/shared/src';
+import { createSyncer, updateEquipment } from '@hei/register';
+import { addPlant, createMemoryPhotoStore, openTestRegister } from '@hei/register/testing';
+import { createSyncApi, PROTOCOL_HEADER, provisionBackend } from '@hei/shared';
 import {
   attachPhoto,
   auditScreen,

@@ -15,7 +15,8 @@ const output = (program: string, ...args: string[]): string =>
 
 /** Gives the path of the command. */
 function packAndInstall(folder: string): string {
-  const tarball = output('npm', 'pack', '--loglevel=warn', '--pack-destination', folder);
+  const tarball = `${manifest.name}-${manifest.version}.tgz`;
+  output('npm', 'pack', '--loglevel=warn', '--pack-destination', folder);
   output('npm', 'install', '--global', '--offline', '--loglevel=error', '--prefix', folder, join(folder, tarball));
   return join(folder, 'bin', manifest.name);
 }

@@ -16,6 +16,7 @@ const SUITES: Suite[] = [
   { name: 'format', command: 'prettier --check --log-level warn .' },
   { name: 'lint', command: 'eslint --max-warnings 0 .' },
   { name: 'types', command: 'tsc -p . && tsc -p apps/mobile' },
+  { name: 'unused', command: 'knip --no-progress' },
   { name: 'unit', command: 'vitest run' },
   // Its tests are among the unit tests, which skip them. This names them in the summary.
   ...(postgresMissing ? [{ name: 'postgresql', command: '', missing: postgresMissing }] : []),

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { provisionBackend } from '../../packages/shared/src';
+import { provisionBackend } from '@hei/shared';
 import {
   ACCOUNTS,
   signIn,
