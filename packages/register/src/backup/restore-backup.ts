@@ -1,8 +1,9 @@
 import { ENTITIES, sha256Hex, type TypedRecord } from '@hei/shared';
 import type { Database } from '../database/database.types';
+import { withLargeCache } from '../database/large-cache';
 import { selectValue } from '../database/sql';
 import type { PhotoStore } from '../photos/photo-store.types';
-import type { Register } from '../register';
+import type { Register, Transaction } from '../register';
 import { holdsSampleData } from '../sample/load-sample-plant';
 import type { BackupJob, CheckedBackup } from './backup.types';
 import { entityOf, jsonOf, photoHashOf } from './frame-contents';
@@ -32,6 +33,30 @@ export async function getRestoreObstacle(register: Register): Promise<string | n
   return (await register.read(({ db }) => isOccupied(db, register))) ? refusal('occupied').message : null;
 }
 
+async function restoreFrames(tx: Transaction, backup: CheckedBackup, options: RestoreOptions): Promise<RestoredBackup> {
+  const result = { restored: 0, known: 0, disputed: 0, missingPhotos: backup.summary.missingPhotos };
+  let index = 0;
+
+  for await (const frame of readFrames(backup.file)) {
+    // The same checksum means the same records, so they need not be validated again.
+    if (frame.checksum !== backup.checksums[index++]) throw refusal('changed');
+    const entity = entityOf(frame);
+    const hash = photoHashOf(frame);
+    if (entity) {
+      const records = (jsonOf(frame) as unknown[]).map((payload) => ({ entity, payload }) as TypedRecord);
+      const { restored, known, disputed } = await mergeRecords(tx, options.photos, entity, records);
+      result.restored += restored;
+      result.known += known;
+      result.disputed += disputed;
+    } else if (hash && !(await options.photos.has(hash))) {
+      if (sha256Hex(frame.body) === hash) await options.photos.write(hash, frame.body);
+      else result.missingPhotos += 1;
+    }
+    report(options, 'restoring', frame.fraction);
+  }
+  return result;
+}
+
 /** One transaction, which commits only once every photo is stored, so a kill leaves the register whole or as it was. */
 export async function restoreBackup(
   register: Register,
@@ -41,26 +66,6 @@ export async function restoreBackup(
   if (await holdsSampleData(register)) throw refusal('sample');
   return writeWithPhotos(register, options.photos, backup.photoHashes, async (tx) => {
     if (await isOccupied(tx.db, register)) throw refusal('occupied');
-    const result = { restored: 0, known: 0, disputed: 0, missingPhotos: backup.summary.missingPhotos };
-    let index = 0;
-
-    for await (const frame of readFrames(backup.file)) {
-      // The same checksum means the same records, so they need not be validated again.
-      if (frame.checksum !== backup.checksums[index++]) throw refusal('changed');
-      const entity = entityOf(frame);
-      const hash = photoHashOf(frame);
-      if (entity) {
-        const records = (jsonOf(frame) as unknown[]).map((payload) => ({ entity, payload }) as TypedRecord);
-        const { restored, known, disputed } = await mergeRecords(tx, options.photos, entity, records);
-        result.restored += restored;
-        result.known += known;
-        result.disputed += disputed;
-      } else if (hash && !(await options.photos.has(hash))) {
-        if (sha256Hex(frame.body) === hash) await options.photos.write(hash, frame.body);
-        else result.missingPhotos += 1;
-      }
-      report(options, 'restoring', frame.fraction);
-    }
-    return result;
+    return withLargeCache(tx.db, () => restoreFrames(tx, backup, options));
   });
 }
