@@ -17,6 +17,7 @@ import type { Api } from './api.types';
 // Records shrink nearly as much at the quickest setting, in a third of the time.
 const compress = {
   threshold: 16 * 1024,
+  syncThreshold: 256 * 1024,
   zlibOptions: { level: constants.Z_BEST_SPEED, chunkSize: 256 * 1024 },
   brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 }, chunkSize: 256 * 1024 },
 };
