@@ -24,10 +24,15 @@ export async function lockHead(tx: Db, deviceToken: string | undefined): Promise
   return rows[0] as Head;
 }
 
-/** Gives the head as it will be once the transaction commits. */
-export async function advanceHead(tx: Db, head: Head, changedAt: number): Promise<Head> {
+/** Gives the head as it will be once the transaction commits. The `writes` are WITH clauses, to share its round trip. */
+export async function advanceHead(
+  tx: Db,
+  head: Head,
+  changedAt: number,
+  writes: RawBuilder<unknown>[] = [],
+): Promise<Head> {
   const token = randomUUID();
-  await sql`WITH kept AS (INSERT INTO commits VALUES (${token}))
+  await sql`WITH ${sql.join([...writes, sql`kept AS (INSERT INTO commits VALUES (${token}))`])}
     UPDATE head SET token = ${token}, changed_at = ${changedAt}`.execute(tx);
   return { ...head, token, changedAt };
 }

@@ -1,7 +1,7 @@
 import { MAX_PAGE_BYTES, type Merge, type MergeSource, type TypedRecord } from '@hei/shared';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from './database';
-import { headColumns, type Head } from './head';
+import { advanceHead, headColumns, type Head } from './head';
 
 interface RecordPage extends Head {
   /** The records as JSON, joined by commas. */
@@ -28,22 +28,25 @@ export function mergeSource(tx: Db): MergeSource {
   };
 }
 
-/** The accepted entries take the change times from `firstTime` on, a millisecond each. */
-export async function storeMerge(tx: Db, merge: Merge, personId: string, firstTime: number): Promise<void> {
+/** The accepted entries take the next change times, a millisecond each. Gives the new head. */
+export function storeMerge(tx: Db, head: Head, merge: Merge, personId: string): Promise<Head> {
   const { accepted } = merge;
   const changed = [...merge.changed.values()];
-  await sql`
-    WITH logged AS (
+  const firstTime = Math.max(head.changedAt + 1, head.now);
+  const lastTime = firstTime + accepted.length - 1;
+  return advanceHead(tx, head, lastTime, [
+    sql`logged AS (
       INSERT INTO entries (id, person_id, received_at, changed_at, doc)
       SELECT unnest(${lines(accepted.map(({ id }) => id))}), ${personId}, now(),
-        generate_series(${firstTime}::bigint, ${firstTime + accepted.length - 1}::bigint),
-        unnest(${lines(accepted.map((entry) => JSON.stringify(entry)))})
-    )
-    INSERT INTO records (key, changed_at, doc)
-    SELECT unnest(${lines([...merge.changed.keys()])}),
-      unnest(${lines(changed.map(({ step }) => firstTime + step))})::bigint,
-      unnest(${lines(changed.map(({ record }) => JSON.stringify(record)))})
-    ON CONFLICT (key) DO UPDATE SET changed_at = excluded.changed_at, doc = excluded.doc`.execute(tx);
+        generate_series(${firstTime}::bigint, ${lastTime}::bigint),
+        unnest(${lines(accepted.map((entry) => JSON.stringify(entry)))}))`,
+    sql`stored AS (
+      INSERT INTO records (key, changed_at, doc)
+      SELECT unnest(${lines([...merge.changed.keys()])}),
+        unnest(${lines(changed.map(({ step }) => firstTime + step))})::bigint,
+        unnest(${lines(changed.map(({ record }) => JSON.stringify(record)))})
+      ON CONFLICT (key) DO UPDATE SET changed_at = excluded.changed_at, doc = excluded.doc)`,
+  ]);
 }
 
 /**

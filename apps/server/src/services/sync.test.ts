@@ -60,10 +60,13 @@ describe.skipIf(skipPostgres)('two server processes on one PostgreSQL', () => {
   it('lose nothing when one is killed in the middle of a push', async () => {
     const [a, b] = [await openTestDevice(through(0), 'Day shift'), await openTestDevice(through(1), 'Night shift')];
     await addPlant(a, 20);
-    // The push writes its records, and then waits here to note its commit.
+    // The push writes its records, and then waits in this trigger.
     const blocker = new pg.Client({ connectionString: DATABASE_URL });
     await blocker.connect();
-    await blocker.query('BEGIN; LOCK TABLE commits IN SHARE MODE');
+    await blocker.query(`
+      CREATE FUNCTION hold() RETURNS trigger LANGUAGE plpgsql AS 'BEGIN PERFORM pg_advisory_xact_lock(1); RETURN NULL; END';
+      CREATE TRIGGER hold AFTER INSERT ON commits EXECUTE FUNCTION hold();
+      SELECT pg_advisory_lock(1)`);
     const attempt = a.syncNow();
     const waiting = () => runSql(DATABASE_URL, `SELECT FROM pg_locks WHERE NOT granted`);
     await expect.poll(waiting, { timeout: 30_000 }).toHaveLength(1);

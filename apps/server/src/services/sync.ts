@@ -9,7 +9,7 @@ import {
   type PushReply,
 } from '@hei/shared';
 import type { Database } from '../db/database';
-import { advanceHead, lockHead } from '../db/head';
+import { lockHead } from '../db/head';
 import { mergeSource, readPage, storeMerge } from '../db/records';
 import { instantOf, receiptOf, requireFittingMark } from './receipts';
 
@@ -20,13 +20,7 @@ export async function push(database: Database, person: Person, mark: Mark, entri
     const before = await lockHead(tx, mark.token);
     requireFittingMark(mark, before);
     const merge = await mergePush(mergeSource(tx), checked, instantOf(before.now));
-
-    let after = before;
-    if (merge.accepted.length > 0) {
-      const firstTime = Math.max(before.changedAt + 1, before.now);
-      await storeMerge(tx, merge, person.id, firstTime);
-      after = await advanceHead(tx, before, firstTime + merge.accepted.length - 1);
-    }
+    const after = merge.accepted.length > 0 ? await storeMerge(tx, before, merge, person.id) : before;
     const cursors = { cursorBefore: instantOf(before.changedAt), cursor: instantOf(after.changedAt) };
     return { ...receiptOf(after), ...cursors, results: merge.results, records: merge.news };
   });
