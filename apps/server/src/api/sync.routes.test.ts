@@ -145,6 +145,14 @@ it('takes entries of only entity, entityId, op, payload and createdAt, and a dev
   ];
   expect(await push(...entries)).toEqual(Array(4).fill('applied'));
   expect(await push(...entries)).toEqual(Array(4).fill('duplicate'));
+  for (const [entry, cause] of [
+    [short('equipment', 'motor', { ...motor, lastDetailedAt: '2999-01-01' }, 3), /motor.*future/],
+    [short('lot', 'lamps', { samplePercent: 10 }, 3), /lamps.*lowered only in the app/],
+  ]) {
+    const refused = await send(PUSH, JSON.stringify({ entries: [entry] }));
+    expect([refused.statusCode, refused.json().message]).toEqual([400, expect.stringMatching(cause)]);
+  }
+  expect(await push(short('equipment', 'motor', { description: 'Pump motor' }, 3))).toEqual(['applied']);
   expect(
     await push(
       short('site', 'quay', { name: 'Newer' }, 4),

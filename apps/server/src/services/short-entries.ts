@@ -1,14 +1,27 @@
 import { createHash } from 'node:crypto';
-import { idSchema, keyOf, MAX_PUSH_ENTRIES, recordKey, ENTITIES, type Entity, type Person } from '@hei/shared';
+import {
+  addDays,
+  enteredDateProblems,
+  idSchema,
+  keyOf,
+  localDay,
+  MAX_PUSH_ENTRIES,
+  recordKey,
+  ENTITIES,
+  type Entity,
+  type Person,
+} from '@hei/shared';
 import { z } from 'zod';
 import type { Database } from '../db/database';
 import { mergeSource } from '../db/records';
+import { ServiceError } from './errors';
 
 type Fields = Record<string, unknown>;
 
 const instant = z.iso.datetime({ offset: true }).transform((text) => new Date(text).toISOString());
 
 const shortEntrySchema = z.looseObject({
+  id: idSchema.optional(),
   entity: z.string().toLowerCase().pipe(z.enum(ENTITIES)),
   entityId: idSchema,
   createdAt: instant,
@@ -17,31 +30,47 @@ const shortEntrySchema = z.looseObject({
 type ShortEntry = z.infer<typeof shortEntrySchema>;
 
 /** The fields that the app's forms fill in by themselves. */
-const DEFAULTS: Partial<Record<Entity, (given: Fields, createdAt: string) => Fields>> = {
-  equipment: ({ lastDetailedAt }, createdAt) => ({
-    description: '',
-    status: 'active',
-    createdOn: createdAt.slice(0, 'YYYY-MM-DD'.length),
-    enteredDetailedAt: lastDetailedAt,
-  }),
-  lot: ({ samplePercent }) => ({ chosenPercent: samplePercent, settledFailureIds: [], inheritedHold: false }),
+const DEFAULTS: Partial<Record<Entity, (createdAt: string) => Fields>> = {
+  equipment: (createdAt) => ({ description: '', status: 'active', createdOn: createdAt.slice(0, 'YYYY-MM-DD'.length) }),
+  lot: () => ({ settledFailureIds: [], inheritedHold: false }),
 };
+
+/** The app works these two out, from the entered values that it stores under other names. */
+const STORED_NAMES = new Map(Object.entries({ lastDetailedAt: 'enteredDetailedAt', samplePercent: 'chosenPercent' }));
+
+/** A null clears its field. */
+function givenFields({ payload }: ShortEntry): Fields {
+  const fields = Object.entries(payload ?? {});
+  return Object.fromEntries(fields.map(([name, value]) => [STORED_NAMES.get(name) ?? name, value ?? undefined]));
+}
+
+/** The app's own guards against a later due date. Only a device can tell whether a lot has earned a lower sample. */
+function problemOf(given: Fields, stored: Fields | undefined): string | undefined {
+  // The sender's today can be a day ahead of the server's.
+  const [future] = enteredDateProblems(given, addDays(localDay(Date.now()), 1), false);
+  const lowers = Number(given.chosenPercent) < Number(stored?.chosenPercent);
+  return future?.message ?? (lowers ? "A lot's percentage can be lowered only in the app." : undefined);
+}
 
 function isShort(entry: unknown): boolean {
   const { id, payload } = (entry ?? {}) as { id?: unknown; payload?: Fields };
   return id === undefined || payload?.version === undefined;
 }
 
+/** From its content, so that an entry which is sent again is still applied once. */
+function idOf(entry: ShortEntry): string {
+  return entry.id ?? createHash('sha256').update(JSON.stringify(entry)).digest('hex');
+}
+
 function complete(entry: ShortEntry, stored: Fields | undefined, { name }: Person): Fields {
-  // From its content, so that an entry which is sent again is still applied once.
-  const id = entry.id ?? createHash('sha256').update(JSON.stringify(entry)).digest('hex');
-  const given = Object.fromEntries(Object.entries(entry.payload ?? {}).filter(([, value]) => value !== null));
+  const id = idOf(entry);
+  const given = givenFields(entry);
   const stamp = (value: unknown = entry.createdAt): unknown => instant.safeParse(value).data ?? value;
   const createdAt = stamp(stored?.createdAt ?? given.createdAt);
   const isDelete = entry.op === 'delete';
   const payload = {
-    ...DEFAULTS[entry.entity]?.(given, String(createdAt)),
-    ...(isDelete && stored),
+    ...DEFAULTS[entry.entity]?.(String(createdAt)),
+    ...stored,
     id: entry.entityId,
     ...given,
     version: id,
@@ -70,10 +99,14 @@ export async function completeShortEntries(database: Database, person: Person, b
   if (short.length === 0) return;
 
   const keys = short.map(({ key }) => key);
-  const { records: stored } = await mergeSource(await database.connect())([], keys);
+  const ids = short.map(({ entry }) => idOf(entry));
+  const { knownEntryIds, records: stored } = await mergeSource(await database.connect())(ids, keys);
+  const known = new Set(knownEntryIds);
   const latest = new Map<string, Fields>(stored.map((record) => [keyOf(record), record.payload]));
   for (const { entry, index, key } of short) {
+    const problem = known.has(idOf(entry)) ? undefined : problemOf(givenFields(entry), latest.get(key));
+    if (problem) throw new ServiceError(400, 'invalid', `${key}: ${problem}`);
     entries[index] = complete(entry, latest.get(key), person);
-    latest.set(key, entries[index].payload);
+    if (!known.has(idOf(entry))) latest.set(key, entries[index].payload);
   }
 }
