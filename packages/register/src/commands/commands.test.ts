@@ -153,14 +153,17 @@ describe('inspections', () => {
 });
 
 describe('lots', () => {
-  it('say of a member that a sample may cover it, unless it is a pick or recalled', async () => {
+  it('say of a member that a sample may cover it, unless it is a pick, is recalled or has joined a failed lot', async () => {
     const mayBeCovered = async (id) => (await api.getEquipmentDetail(register, id)).mayBeCovered;
     const last = plant.items.at(-1);
     expect(await mayBeCovered(last)).toBe(false);
-    const [pick] = await api.generateSample(register, await addLot(register, plant));
+    const lotId = await addLot(register, plant);
+    const [pick] = await api.generateSample(register, lotId);
     expect([await mayBeCovered(pick), await mayBeCovered(last)]).toEqual([false, true]);
     await inspect(register, pick, 'close', 'low');
     expect(await mayBeCovered(last)).toBe(false);
+    const joiner = equipmentInput(plant.areaId, 'NEW', { enteredDetailedAt: '2025-01-06', lotId });
+    expect(await mayBeCovered(await api.createEquipment(register, joiner))).toBe(false);
   });
 
   it('say how many items become overdue before an edit ends cover', async () => {

@@ -25,6 +25,7 @@ import {
 import { findDraft, type Draft } from '../commands/drafts';
 import type { Register } from '../register';
 import { loadItemFacts } from '../schedule/load-facts';
+import { roundsOf } from '../schedule/load-rounds';
 import { findRecord, findRecords, requireRecord } from '../store/read-records';
 
 export interface SampleCover {
@@ -76,8 +77,7 @@ export function getEquipmentDetail(register: Register, id: string): Promise<Equi
       protection: equipment.protection,
     };
     const isPick = rounds.some((round) => isOpenPick(round, id, lot?.id));
-    const lotRounds = rounds.filter((round) => round.lotId === lot?.id);
-    const isSampled = lot !== undefined && currentPercent(lot, lotRounds) < FULL_PERCENT;
+    const isSampled = lot !== undefined && currentPercent(lot, await roundsOf(db, lot.id)) < FULL_PERCENT;
     return {
       equipment,
       area,
