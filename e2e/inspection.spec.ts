@@ -5,7 +5,9 @@ import {
   expect,
   expectAccessible,
   finishInspection,
+  shown,
   startEvaluation,
+  tap,
   test,
 } from './support';
 
@@ -100,4 +102,27 @@ test('a double tap makes one inspection, and voiding it brings the due date back
   await page.getByTestId('leave-inspection').click();
   await expect(page.getByTestId('inspection-row')).toHaveCount(2);
   await expect(item).not.toContainText('Overdue');
+});
+
+test('the form warns of an unsuitable item, starts again, and records a changed name', async ({ page }) => {
+  await startEvaluation(page);
+  await tap(page, 'nav-equipment');
+  await shown(page, 'search').fill('LF-3104');
+  await tap(page, 'equipment-row-LF-3104', 'inspect', 'check-suits-zone-answer-fail');
+  await expect(shown(page, 'unsuitable')).toContainText('Zone 1 needs at least EPL Gb');
+
+  await tap(page, 'back');
+  await page.getByRole('button', { name: 'Resume inspection' }).click();
+  await page.getByRole('button', { name: 'Start again' }).click();
+  await tap(page, 'confirm-accept');
+  await expect(shown(page, 'inspection-progress')).toContainText('0 of 13 answered');
+  await finishInspection(page, 'Day shift inspector');
+
+  await tap(page, 'leave-inspection', 'inspect');
+  await page.getByRole('button', { name: 'Change name' }).click();
+  await page.getByTestId('field-inspector').fill('Night shift inspector');
+  await tap(page, 'save-name');
+  await finishInspection(page);
+  await tap(page, 'leave-inspection');
+  await expect(shown(page, 'inspection-row')).toContainText(['Night shift inspector', 'Day shift inspector']);
 });

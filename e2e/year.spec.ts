@@ -139,6 +139,7 @@ test('a lot goes through a working year on two devices', async ({ page: phone, n
     await setDay('2027-08-21', desk);
     await tap(desk, 'delete-lot', 'confirm-accept');
     await expect(desk.getByTestId('confirm-dialog')).toContainText('ends the sample cover of 2 items');
+    await expect(shown(desk, 'confirm-accept')).toHaveText('End cover');
     await tap(desk, 'confirm-cancel');
   });
 

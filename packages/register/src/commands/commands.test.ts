@@ -172,7 +172,7 @@ describe('lots', () => {
     register.setToday('2027-06-01');
     const rezone = (options) => api.updateArea(register, plant.areaId, { zone: 2 }, options);
 
-    const message = 'This ends the sample cover of 4 items. 4 items become overdue.';
+    const message = 'This ends the sample cover of 4 items. Of those, 4 become overdue.';
     await expect(rezone()).rejects.toMatchObject(refusal({ code: 'ends-cover', message }));
     expect((await api.getHomeCounts(register)).overdue).toBe(0);
     await rezone({ endCover: true });

@@ -26,8 +26,8 @@ export const common = {
   fixFields_other: 'Not saved: {{count}} fields need correcting.',
   endCover: {
     title: 'End sample cover?',
-    confirm: 'End cover and save',
-    why: 'Their lot’s clean sample will no longer stand in for an inspection, so their due dates can come forward.',
+    confirm: 'End cover',
+    why: 'Without cover, a lot’s clean sample no longer stands in for an item’s inspection, so its due date can come forward.',
   },
   leave: {
     title: 'Discard your changes?',

@@ -60,7 +60,8 @@ export const lots = {
     outcome: { open: 'Open', clean: 'Clean', failed: 'Failed', cancelled: 'Cancelled' },
     delete: 'Delete lot',
     deleteTitle: 'Delete {{name}}?',
-    deleteMessage: 'Its members are kept and go back to their own schedules. A recall still stands.',
+    deleteMessage:
+      'Its members are kept and go back to their own schedules. Any that a failed sample made due stay due.',
     cannotDelete: 'A cycle is open',
     cannotDeleteWhy: 'Finish or cancel the cycle, and then the lot can be deleted.',
     deletedToast: 'Lot deleted',

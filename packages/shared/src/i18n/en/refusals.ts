@@ -16,8 +16,8 @@ export const refusals = {
   endsCover_one: 'This ends the sample cover of {{count}} item.',
   endsCover_other: 'This ends the sample cover of {{count}} items.',
   becomeOverdue_zero: 'None becomes overdue.',
-  becomeOverdue_one: '{{count}} item becomes overdue.',
-  becomeOverdue_other: '{{count}} items become overdue.',
+  becomeOverdue_one: 'One becomes overdue.',
+  becomeOverdue_other: 'Of those, {{count}} become overdue.',
   newerDatabase:
     'This register was saved by a newer version of the app. Update the app to open it. Nothing was changed.',
   closed: 'The register is closed.',
