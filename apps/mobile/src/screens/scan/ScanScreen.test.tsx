@@ -28,7 +28,7 @@ test('Acceptance check 5: an assigned tag is stored, and opens its item', async 
   await press('assign-tag');
   fireEvent.press(await screen.findByText('E01'));
   await expectDetailOf('E01');
-  expect(screen.getByTestId('rfid-uid')).toHaveTextContent('E0 04 03 50 1B 32 49 E0');
+  expect(await screen.findByTestId('rfid-uid')).toHaveTextContent('E0 04 03 50 1B 32 49 E0');
   await released();
 
   await press('back');
@@ -103,6 +103,6 @@ test('a tag on two items shows both, and one on removed equipment moves after a 
   await screen.findByText(/on E00, which was removed/);
   await press('confirm-accept');
   await expectDetailOf('E02');
-  expect(screen.getByTestId('rfid-uid')).toHaveTextContent('E0 04 03 50 1B 32 49 E0');
+  expect(await screen.findByTestId('rfid-uid')).toHaveTextContent('E0 04 03 50 1B 32 49 E0');
   await released();
 });
