@@ -23,6 +23,11 @@ export async function selectDocs<Doc>(db: Database, sql: string, params?: SqlVal
   return JSON.parse(`[${joined ?? ''}]`) as Doc[];
 }
 
+/** These columns as the `doc` that `selectDocs` reads. */
+export function docOfColumns(columns: readonly string[]): string {
+  return `json_object(${columns.map((name) => `'${name}', ${name}`).join(', ')}) AS doc`;
+}
+
 /** The distinct values of a query's `id` column. */
 export function selectIds(db: Database, sql: string, params?: SqlValue[]): Promise<string[]> {
   return selectDocs<string>(db, `SELECT DISTINCT json_quote(id) AS doc FROM (${sql})`, params);

@@ -1,14 +1,15 @@
-import type { Concept, LotMember, SampleCandidate, Schedule } from '@hei/shared';
-import { JSON_LIST } from '../database/sql';
+import { compareText, type Concept, type LotMember, type SampleCandidate, type Schedule } from '@hei/shared';
+import { docOfColumns, JSON_LIST, selectDocs } from '../database/sql';
 import type { Reader } from '../register';
-import { dueOfRow, type ScheduleRow } from './schedule-rows';
+import { dueOfRow, SCHEDULE_COLUMNS, type ScheduleRow } from './schedule-rows';
 
 export type ActiveMember = LotMember &
   SampleCandidate &
   Pick<Schedule, 'detailedBy' | 'intervalMonths' | 'lastSeenOn' | 'hasHighFault'>;
 
-export function memberRows({ db }: Reader, lotId: string): Promise<ScheduleRow[]> {
-  return db.query('SELECT * FROM schedule WHERE lotId = ? ORDER BY tagKey', [lotId]);
+export async function memberRows({ db }: Reader, lotId: string): Promise<ScheduleRow[]> {
+  const sql = `SELECT ${docOfColumns(SCHEDULE_COLUMNS)} FROM schedule WHERE lotId = ?`;
+  return (await selectDocs<ScheduleRow>(db, sql, [lotId])).sort((a, b) => compareText(a.tagKey, b.tagKey));
 }
 
 export function scheduleRows({ db }: Reader, ids: readonly string[]): Promise<ScheduleRow[]> {

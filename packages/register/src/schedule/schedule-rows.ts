@@ -34,6 +34,28 @@ export interface ScheduleRow {
   coveredOn: Day | null;
 }
 
+export const SCHEDULE_COLUMNS = Object.keys({
+  id: true,
+  siteId: true,
+  areaId: true,
+  lotId: true,
+  tagNo: true,
+  tagKey: true,
+  rfidUid: true,
+  zone: true,
+  environment: true,
+  protection: true,
+  band: true,
+  intervalMonths: true,
+  dueOn: true,
+  detailedBy: true,
+  routineGrade: true,
+  hasHighFault: true,
+  lastCountedOn: true,
+  lastSeenOn: true,
+  coveredOn: true,
+} satisfies Record<keyof ScheduleRow, true>) as (keyof ScheduleRow)[];
+
 /** Tags and names that differ only in letter case are the same. SQLite itself folds nothing but ASCII. */
 export function nameKey(name: string): string {
   return name.trim().toLowerCase();

@@ -1,7 +1,7 @@
 import { byId, type Day } from '@hei/shared';
-import { JSON_LIST, replaceRows, selectDocs, updateRows } from '../database/sql';
+import { docOfColumns, JSON_LIST, replaceRows, selectDocs, updateRows } from '../database/sql';
 import type { Reader } from '../register';
-import type { ScheduleRow } from './schedule-rows';
+import { SCHEDULE_COLUMNS, type ScheduleRow } from './schedule-rows';
 
 export interface LostCover {
   items: number;
@@ -18,13 +18,11 @@ function noteLostCover(before: ScheduleRow, after: ScheduleRow, today: Day, lost
 
 /** Writes only the rows and columns that differ, since each one written costs a page of every index that holds it. */
 export async function writeSchedules({ db, today }: Reader, rows: ScheduleRow[], lost: LostCover): Promise<void> {
-  if (!rows[0]) return;
-  const columns = Object.keys(rows[0]) as (keyof ScheduleRow)[];
+  if (rows.length === 0) return;
   const cached = byId(
     await selectDocs<ScheduleRow>(
       db,
-      `SELECT json_object(${columns.map((name) => `'${name}', ${name}`).join(', ')}) AS doc
-       FROM schedule WHERE id IN ${JSON_LIST}`,
+      `SELECT ${docOfColumns(SCHEDULE_COLUMNS)} FROM schedule WHERE id IN ${JSON_LIST}`,
       [JSON.stringify(rows.map(({ id }) => id))],
     ),
   );
@@ -35,14 +33,14 @@ export async function writeSchedules({ db, today }: Reader, rows: ScheduleRow[],
   for (const row of rows) {
     const before = cached.get(row.id);
     if (!before) {
-      added.push(Object.values(row));
+      added.push(SCHEDULE_COLUMNS.map((name) => row[name]));
       continue;
     }
-    const differing = columns.filter((name) => row[name] !== before[name]);
+    const differing = SCHEDULE_COLUMNS.filter((name) => row[name] !== before[name]);
     if (differing.length > 0) changed.push(row);
     for (const name of differing) changedColumns.add(name);
     noteLostCover(before, row, today, lost);
   }
-  await replaceRows(db, 'schedule', columns, added);
+  await replaceRows(db, 'schedule', SCHEDULE_COLUMNS, added);
   await updateRows(db, 'schedule', [...changedColumns], changed);
 }

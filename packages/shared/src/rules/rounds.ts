@@ -64,7 +64,8 @@ function replayRound(
   const picks = new Set(standing.flatMap((cycle) => cycle.pickIds));
   const candidates = [...new Set(cycles.flatMap((cycle) => cycle.pickIds))]
     .flatMap((id) => byItem.get(id) ?? [])
-    .filter((inspection) => !inspection.voided)
+    // Most of a pick's inspections belong to other rounds, and need not be sorted.
+    .filter((inspection) => !inspection.voided && cycleOf(inspection, cycles, undefined))
     .sort(byTimePerformed);
 
   const done = new Map<string, Inspection>();
