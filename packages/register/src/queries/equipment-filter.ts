@@ -49,7 +49,8 @@ export function filterCondition(filter: EquipmentFilter, today: Day): Condition 
   const { siteId, areaId, zone, concept, lotId, due, tagged, ids } = filter;
   const search = nameKey(filter.search ?? '');
   const conditions = [
-    siteId && where('siteId = ?', siteId),
+    // An area settles the site, which the area's index does not hold.
+    siteId && !areaId && where('siteId = ?', siteId),
     areaId && where('areaId = ?', areaId),
     zone !== undefined && where('zone = ?', zone),
     concept && where('instr(protection, ?)', concept),

@@ -6,7 +6,7 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { Button } from '../Button';
 import { PagedList } from '../PagedList';
-import { EmptyState } from '../States';
+import { EmptyState, QueryFallback } from '../States';
 import { Text } from '../Text';
 import { TutorialTarget } from '../TutorialTarget';
 import { EquipmentFilters } from './EquipmentFilters';
@@ -61,6 +61,8 @@ export function EquipmentBrowser({
     else onPress?.(summary);
   });
 
+  // Drawing an empty list first would hold up the first read, and the list would then be measured twice.
+  if (!query.data && !query.error) return <QueryFallback query={query} />;
   return (
     <PagedList
       query={query}

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { getSite, listAreas, type AreaSummary } from '@hei/register';
+import { getSite, listAreas, type AreaSummary, type Register } from '@hei/register';
+import type { Site } from '@hei/shared';
 import {
   Badge,
   Button,
@@ -18,6 +19,11 @@ import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import type { RouteProps } from '../../navigation/routes.types';
 import { AreaBadges } from './AreaBadges';
 import { PlaceCard } from './PlaceCard';
+
+/** One query, so that the screen is drawn once. */
+async function getSiteWithAreas(register: Register, siteId: string): Promise<{ site: Site; areas: AreaSummary[] }> {
+  return { site: await getSite(register, siteId), areas: await listAreas(register, siteId) };
+}
 
 function AreaCard({ area, onPress }: { area: AreaSummary; onPress(): void }): ReactElement {
   const { t } = useTranslation();
@@ -41,17 +47,15 @@ function AreaCard({ area, onPress }: { area: AreaSummary; onPress(): void }): Re
 export function SiteScreen({ navigation, route }: RouteProps<'Site'>): ReactElement {
   const { t } = useTranslation();
   const { siteId } = route.params;
-  const siteQuery = useRegisterQuery(getSite, siteId);
-  const areasQuery = useRegisterQuery(listAreas, siteId);
-  const areas = areasQuery.data ?? [];
-  const equipment = areas.reduce((sum, area) => sum + area.equipment, 0);
+  const query = useRegisterQuery(getSiteWithAreas, siteId);
+  const equipment = query.data?.areas.reduce((sum, area) => sum + area.equipment, 0) ?? 0;
 
   return (
-    <QueryScreen title={t('places.site')} query={siteQuery}>
-      {(site) => (
+    <QueryScreen title={t('places.site')} query={query}>
+      {({ site, areas }) => (
         <Screen title={site.name} scroll={false} width="reading" testID="site-screen">
           <PagedList
-            query={areasQuery}
+            query={{ data: areas, error: query.error, refetch: query.refetch }}
             keyOf={(area) => area.id}
             renderItem={(area) => (
               <AreaCard area={area} onPress={() => navigation.navigate('Area', { areaId: area.id })} />
