@@ -147,12 +147,20 @@ it('takes entries of only entity, entityId, op, payload and createdAt, and a dev
   expect(await push(...entries)).toEqual(Array(4).fill('duplicate'));
   for (const [entry, cause] of [
     [short('equipment', 'motor', { ...motor, lastDetailedAt: '2999-01-01' }, 3), /motor.*future/],
+    [short('equipment', 'motor', { lastDetailedAt: '2019-12-01' }, 3), /motor.*later only in the app/],
     [short('lot', 'lamps', { samplePercent: 10 }, 3), /lamps.*lowered only in the app/],
   ]) {
     const refused = await send(PUSH, JSON.stringify({ entries: [entry] }));
     expect([refused.statusCode, refused.json().message]).toEqual([400, expect.stringMatching(cause)]);
   }
-  expect(await push(short('equipment', 'motor', { description: 'Pump motor' }, 3))).toEqual(['applied']);
+  const misdated = {
+    ...short('equipment', 'fan', { ...motor, lastDetailedAt: null }),
+    createdAt: '2999-01-01T00:00:00Z',
+  };
+  expect(await push(short('equipment', 'motor', { description: 'Pump motor' }, 3), misdated)).toEqual([
+    'applied',
+    'applied',
+  ]);
   expect(
     await push(
       short('site', 'quay', { name: 'Newer' }, 4),
@@ -169,6 +177,7 @@ it('takes entries of only entity, entityId, op, payload and createdAt, and a dev
     updatedAt: '2020-01-04T09:00:00.000Z',
     updatedBy: ACCOUNTS.admin.name,
   });
+  expect(Date.parse(stored.fan.createdOn)).toBeLessThan(Date.parse('2999'));
   expect(stored.lamps).toMatchObject({ name: 'Lamps', deleted: true });
   const device = await openTestDevice({ ...backend, pull: (query) => backend.pull({ ...query, since }) }, 'Day shift');
   await syncInTurn(device);

@@ -31,7 +31,12 @@ type ShortEntry = z.infer<typeof shortEntrySchema>;
 
 /** The fields that the app's forms fill in by themselves. */
 const DEFAULTS: Partial<Record<Entity, (createdAt: string) => Fields>> = {
-  equipment: (createdAt) => ({ description: '', status: 'active', createdOn: createdAt.slice(0, 'YYYY-MM-DD'.length) }),
+  // Its first Detailed is due on that day, so a sender's wrong clock must not put it in the future.
+  equipment: (createdAt) => ({
+    description: '',
+    status: 'active',
+    createdOn: localDay(Math.min(Date.parse(createdAt), Date.now())),
+  }),
   lot: () => ({ settledFailureIds: [], inheritedHold: false }),
 };
 
@@ -44,12 +49,15 @@ function givenFields({ payload }: ShortEntry): Fields {
   return Object.fromEntries(fields.map(([name, value]) => [STORED_NAMES.get(name) ?? name, value ?? undefined]));
 }
 
-/** The app's own guards against a later due date. Only a device can tell whether a lot has earned a lower sample. */
+/** The app's own guards against a later due date. Only a device knows a stored record's inspections. */
 function problemOf(given: Fields, stored: Fields | undefined): string | undefined {
   // The sender's today can be a day ahead of the server's.
   const [future] = enteredDateProblems(given, addDays(localDay(Date.now()), 1), false);
-  const lowers = Number(given.chosenPercent) < Number(stored?.chosenPercent);
-  return future?.message ?? (lowers ? "A lot's percentage can be lowered only in the app." : undefined);
+  if (future || !stored) return future?.message;
+  if (Number(given.chosenPercent) < Number(stored.chosenPercent))
+    return 'Its percentage can be lowered only in the app.';
+  const isLater = String(given.enteredDetailedAt ?? '') > String(stored.enteredDetailedAt ?? '');
+  return isLater ? 'Its last Detailed can be made later only in the app.' : undefined;
 }
 
 function isShort(entry: unknown): boolean {
@@ -107,6 +115,8 @@ export async function completeShortEntries(database: Database, person: Person, b
     const problem = known.has(idOf(entry)) ? undefined : problemOf(givenFields(entry), latest.get(key));
     if (problem) throw new ServiceError(400, 'invalid', `${key}: ${problem}`);
     entries[index] = complete(entry, latest.get(key), person);
-    if (!known.has(idOf(entry))) latest.set(key, entries[index].payload);
+    const { payload } = entries[index];
+    if (!known.has(idOf(entry)) && payload.updatedAt >= String(latest.get(key)?.updatedAt ?? ''))
+      latest.set(key, payload);
   }
 }
