@@ -1,7 +1,8 @@
-import { chmodSync, copyFileSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { chmodSync, copyFileSync, rmSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { build } from 'esbuild';
 import { globSync } from 'tinyglobby';
+import { writeLicences } from './licences';
 import { ROOT } from './root';
 
 const OUTPUT = join(ROOT, 'dist/server');
@@ -12,17 +13,6 @@ const BIN = join(OUTPUT, 'bin');
 const PRELUDE = `#!/usr/bin/env node
 import { createRequire as createBundleRequire } from 'node:module';
 const require = createBundleRequire(import.meta.url);`;
-
-function licencesOf(bundledFiles: string[]): string {
-  const packages = new Set(bundledFiles.flatMap((file) => /^.*node_modules\/(@[^/]+\/)?[^/]+/.exec(file)?.[0] ?? []));
-  const notices = [...packages].sort().map((folder) => {
-    const cwd = join(ROOT, folder);
-    const { name, version, license } = JSON.parse(readFileSync(join(cwd, 'package.json'), 'utf8'));
-    const files = globSync('{licen[cs]e,notice}*', { cwd, absolute: true, caseSensitiveMatch: false });
-    return [`== ${name} ${version} (${license})`, ...files.map((file) => readFileSync(file, 'utf8'))].join('\n\n');
-  });
-  return notices.join('\n\n');
-}
 
 rmSync(OUTPUT, { recursive: true, force: true });
 const { metafile } = await build({
@@ -45,4 +35,4 @@ chmodSync(join(BIN, 'main.js'), 0o755);
 const engine = globSync('node_modules/@electric-sql/pglite/dist/*.{wasm,data}', { cwd: ROOT, absolute: true });
 for (const file of engine) copyFileSync(file, join(BIN, basename(file)));
 
-writeFileSync(join(OUTPUT, 'THIRD-PARTY-LICENCES.txt'), licencesOf(Object.keys(metafile.inputs)));
+writeLicences(OUTPUT, Object.keys(metafile.inputs));

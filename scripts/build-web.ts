@@ -1,8 +1,9 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { globSync } from 'tinyglobby';
 import { expoExport } from './expo-export';
+import { writeLicences } from './licences';
 import { ROOT } from './root';
 
 const OUTPUT = join(ROOT, 'dist/web');
@@ -22,10 +23,21 @@ function hashSources(): string {
   return hash.digest('hex');
 }
 
+/** They are made only to learn which files were bundled. */
+function takeSourceMaps(): string[] {
+  return globSync('**/*.map', { cwd: OUTPUT, absolute: true }).flatMap((file) => {
+    const { sources } = JSON.parse(readFileSync(file, 'utf8')) as { sources: string[] };
+    rmSync(file);
+    return sources;
+  });
+}
+
 const sources = hashSources();
 if (!existsSync(OUTPUT) || !existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
-  if (!expoExport('--platform', 'web', '--output-dir', OUTPUT)) process.exit(1);
+  if (!expoExport('--platform', 'web', '--source-maps', '--output-dir', OUTPUT)) process.exit(1);
+  const bundledFiles = takeSourceMaps();
   const { buildServiceWorker } = await import('./build-service-worker');
   await buildServiceWorker(OUTPUT);
+  writeLicences(OUTPUT, bundledFiles);
   writeFileSync(STAMP, sources);
 }
