@@ -3,6 +3,14 @@ import type { Database, SqlValue } from './database.types';
 /** Follows `IN`, and takes one JSON array, so that a list of any length is a single parameter. */
 export const JSON_LIST = '(SELECT value FROM json_each(?))';
 
+/**
+ * Follows `FROM`, and takes one JSON array of distinct values. Several times as fast as `IN` for a long list, which
+ * SQLite would first sort into an index of its own.
+ */
+export function listedIn(table: string, column: string): string {
+  return `(SELECT value AS listed FROM json_each(?)) CROSS JOIN ${table} ON ${column} = listed`;
+}
+
 /** The only column of the first row. */
 export async function selectValue<Value>(db: Database, sql: string, params?: SqlValue[]): Promise<Value | undefined> {
   const [row] = await db.query<Record<string, Value>>(sql, params);

@@ -14,7 +14,7 @@ import {
   type Surroundings,
 } from '@hei/shared';
 import type { Database } from '../database/database.types';
-import { JSON_LIST, selectDocs, selectIds } from '../database/sql';
+import { listedIn, selectDocs, selectIds } from '../database/sql';
 import { findRecords } from '../store/read-records';
 import { loadRounds, type RoundsByLot } from './load-rounds';
 
@@ -42,7 +42,7 @@ export async function loadFacts(
   knownRounds?: RoundsByLot,
 ): Promise<ItemFacts[]> {
   const ids = items.map((item) => item.id);
-  const idList = [JSON.stringify(ids)];
+  const idList = [JSON.stringify([...new Set(ids)])];
   const rivals = await loadRivals(db);
   const areaIds = [...items, ...[...rivals.items.values()].flat()].map((item) => item.areaId);
   const lotIds = items.flatMap((item) => item.lotId ?? []);
@@ -53,14 +53,14 @@ export async function loadFacts(
   const withHighFault = new Set(
     await selectIds(
       db,
-      `SELECT equipmentId AS id FROM fault INDEXED BY fault_by_equipment
-       WHERE equipmentId IN ${JSON_LIST} AND status = 'open' AND urgency = 0`,
+      `SELECT equipmentId AS id FROM ${listedIn('fault INDEXED BY fault_by_equipment', 'equipmentId')}
+       WHERE status = 'open' AND urgency = 0`,
       idList,
     ),
   );
   const memberships = await selectDocs<[equipmentId: string, lotId: string]>(
     db,
-    `SELECT json_array(equipmentId, lotId) AS doc FROM cycle_member WHERE equipmentId IN ${JSON_LIST}`,
+    `SELECT json_array(equipmentId, lotId) AS doc FROM ${listedIn('cycle_member', 'equipmentId')}`,
     idList,
   );
   const sampledIn = groupBy(memberships, ([equipmentId]) => equipmentId);

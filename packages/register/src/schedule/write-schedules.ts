@@ -1,5 +1,5 @@
 import { byId, type Day } from '@hei/shared';
-import { docOfColumns, JSON_LIST, replaceRows, selectDocs, updateRows } from '../database/sql';
+import { docOfColumns, listedIn, replaceRows, selectDocs, updateRows } from '../database/sql';
 import type { Reader } from '../register';
 import { SCHEDULE_COLUMNS, type ScheduleRow } from './schedule-rows';
 
@@ -20,11 +20,9 @@ function noteLostCover(before: ScheduleRow, after: ScheduleRow, today: Day, lost
 export async function writeSchedules({ db, today }: Reader, rows: ScheduleRow[], lost: LostCover): Promise<void> {
   if (rows.length === 0) return;
   const cached = byId(
-    await selectDocs<ScheduleRow>(
-      db,
-      `SELECT ${docOfColumns(SCHEDULE_COLUMNS)} FROM schedule WHERE id IN ${JSON_LIST}`,
-      [JSON.stringify(rows.map(({ id }) => id))],
-    ),
+    await selectDocs<ScheduleRow>(db, `SELECT ${docOfColumns(SCHEDULE_COLUMNS)} FROM ${listedIn('schedule', 'id')}`, [
+      JSON.stringify(rows.map(({ id }) => id)),
+    ]),
   );
 
   const added: unknown[][] = [];

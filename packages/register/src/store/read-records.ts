@@ -1,6 +1,6 @@
 import { Refusal, t, type Entity, type RecordOf } from '@hei/shared';
 import type { Database } from '../database/database.types';
-import { JSON_LIST, selectDocs } from '../database/sql';
+import { listedIn, selectDocs } from '../database/sql';
 
 /** Tombstones included, in no promised order. */
 export async function findRecords<E extends Entity>(
@@ -11,7 +11,7 @@ export async function findRecords<E extends Entity>(
 ): Promise<RecordOf<E>[]> {
   const wanted = [...new Set(values)];
   if (wanted.length === 0) return [];
-  return selectDocs(db, `SELECT doc FROM ${entity} WHERE ${column} IN ${JSON_LIST}`, [JSON.stringify(wanted)]);
+  return selectDocs(db, `SELECT doc FROM ${listedIn(entity, column)}`, [JSON.stringify(wanted)]);
 }
 
 export async function findRecord<E extends Entity>(
