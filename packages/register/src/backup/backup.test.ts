@@ -100,7 +100,7 @@ describe('a backup', () => {
     await restoreInto(target, (await backupOf(source)).bytes);
 
     expect(await cachesOf(target.register)).toEqual(await cachesOf(source.register));
-    const replays = query.mock.calls.filter(([sql]) => sql.includes('FROM cycle WHERE lotId'));
+    const replays = query.mock.calls.filter(([sql]) => sql.includes('JOIN cycle ON lotId'));
     expect(Math.max(...replays.map(([, [lotIds]]) => JSON.parse(lotIds).length))).toBe(100);
   });
 
