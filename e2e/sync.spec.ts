@@ -50,9 +50,12 @@ function expectAfterSync(page: Page, check: () => Promise<unknown>): Promise<voi
   return expect(() => promptSync(page).then(check)).toPass({ timeout: 60_000 });
 }
 
-const expectOnDetail = (page: Page, text: string) =>
+/** Looks at the heading, since the edit history below it also holds descriptions that no longer stand. */
+const expectDescription = (page: Page, text: string) =>
   expectAfterSync(page, () =>
-    expect(page.getByTestId('equipment-detail-screen')).toContainText(text, { timeout: 2000 }),
+    expect(page.getByTestId('equipment-detail-screen').getByTestId('screen-subtitle')).toHaveText(text, {
+      timeout: 2000,
+    }),
   );
 
 test('Acceptance check 10: an offline edit reaches the other device, and a conflict is settled for both', async ({
@@ -72,13 +75,13 @@ test('Acceptance check 10: an offline edit reaches the other device, and a confl
   await expect(a.getByTestId('sync-banner')).toContainText('Offline: 1 pending change');
   await a.context().setOffline(false);
   await expect(a.getByTestId('sync-banner')).toBeHidden();
-  await expectOnDetail(b, 'Edited offline');
+  await expectDescription(b, 'Edited offline');
 
   await setBackendReachable(a, false);
   await edit(a, 'description', 'Earlier, on A');
   await edit(b, 'description', 'Later, on B');
   await setBackendReachable(a, true);
-  await expectOnDetail(a, 'Later, on B');
+  await expectDescription(a, 'Later, on B');
 
   await b.getByTestId('nav-home').click();
   await expectAfterSync(b, () =>
@@ -90,7 +93,7 @@ test('Acceptance check 10: an offline edit reaches the other device, and a confl
   await auditScreen(b, 'a conflict on a desktop');
   await b.getByTestId('restore').click();
   await expect(b.getByText('No conflicts')).toBeVisible();
-  await expectOnDetail(a, 'Earlier, on A');
+  await expectDescription(a, 'Earlier, on A');
 
   await setBackendReachable(a, false);
   await edit(a, 'description', 'Lost, on A');
@@ -106,7 +109,7 @@ test('Acceptance check 10: an offline edit reaches the other device, and a confl
   await expect(a.getByText('No conflicts')).toBeVisible();
   await a.goto('/');
   await openEquipment(a, 'E00');
-  await expectOnDetail(a, 'Kept, on B');
+  await expectDescription(a, 'Kept, on B');
 });
 
 test('Acceptance check 12: an inspection waits while the backend is away, outlasts an expired sign-in, and arrives with its photo', async ({

@@ -68,7 +68,7 @@ export function Screen({
               {title}
             </Heading>
             {!!subtitle && (
-              <Text variant="caption" tone="secondary" numberOfLines={2}>
+              <Text variant="caption" tone="secondary" numberOfLines={2} testID="screen-subtitle">
                 {subtitle}
               </Text>
             )}
