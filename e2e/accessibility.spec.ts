@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { backupOf, busyDevice } from '@hei/register/testing';
 import {
   answerTheRest,
   attachPhoto,
@@ -10,6 +11,7 @@ import {
   startSingleDevice,
   tap,
   test,
+  unlock,
 } from './support';
 
 test.use({ viewport: { width: 360, height: 740 }, contextOptions: { reducedMotion: 'reduce' } });
@@ -40,6 +42,25 @@ test('Mode Select, the PIN screens and an empty register are accessible', async 
   await visit(page, ['back', 'settings-backup'], 'backup-screen');
   await page.goto('/');
   await visit(page, [], 'unlock');
+});
+
+test('the progress of a restore and of a reset is accessible', async ({ page }) => {
+  await startSingleDevice(page);
+  // A file that never ends, and then a database that never answers, keep each screen up.
+  await page.evaluate(() => void Object.defineProperty(File.prototype, 'size', { value: Infinity }));
+  const chooser = page.waitForEvent('filechooser');
+  await tap(page, 'home-restore', 'choose-backup');
+  const { bytes } = await backupOf(await busyDevice());
+  await (await chooser).setFiles({ name: 'plant.exbackup', mimeType: 'application/octet-stream', buffer: bytes });
+  await visit(page, [], 'backup-progress');
+
+  await page.goto('/');
+  await unlock(page);
+  await tap(page, 'nav-settings', 'settings-reset');
+  await expect(page.getByTestId('reset-sites-value')).toHaveText('0');
+  await page.getByTestId('reset-word').fill('RESET');
+  await page.evaluate(() => void (Worker.prototype.postMessage = () => undefined));
+  await visit(page, ['reset-confirm'], 'resetting');
 });
 
 test('the register and tag screens are accessible', async ({ page }) => {
