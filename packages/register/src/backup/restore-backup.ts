@@ -1,4 +1,4 @@
-import { ENTITIES, sha256Hex, type TypedRecord } from '@hei/shared';
+import { ENTITIES, sha256Hex } from '@hei/shared';
 import type { Database } from '../database/database.types';
 import { withLargeCache } from '../database/large-cache';
 import { selectValue } from '../database/sql';
@@ -6,10 +6,9 @@ import type { PhotoStore } from '../photos/photo-store.types';
 import type { Register, Transaction } from '../register';
 import { holdsSampleData } from '../sample/load-sample-plant';
 import type { BackupJob, CheckedBackup } from './backup.types';
-import { entityOf, jsonOf, photoHashOf } from './frame-contents';
-import { readFrames } from './frames';
 import { mergeRecords, type Merged } from './merge-records';
-import { refusal, report } from './refusals';
+import { readParts } from './read-parts';
+import { refusal } from './refusals';
 import { writeWithPhotos } from './unfinished-restore';
 
 export interface RestoreOptions extends BackupJob {
@@ -35,24 +34,16 @@ export async function getRestoreObstacle(register: Register): Promise<string | n
 
 async function restoreFrames(tx: Transaction, backup: CheckedBackup, options: RestoreOptions): Promise<RestoredBackup> {
   const result = { restored: 0, known: 0, disputed: 0, missingPhotos: backup.summary.missingPhotos };
-  let index = 0;
-
-  for await (const frame of readFrames(backup.file)) {
-    // The same checksum means the same records, so they need not be validated again.
-    if (frame.checksum !== backup.checksums[index++]) throw refusal('changed');
-    const entity = entityOf(frame);
-    const hash = photoHashOf(frame);
-    if (entity) {
-      const records = (jsonOf(frame) as unknown[]).map((payload) => ({ entity, payload }) as TypedRecord);
-      const { restored, known, disputed } = await mergeRecords(tx, options.photos, entity, records);
+  for await (const part of readParts(backup, options)) {
+    if ('records' in part) {
+      const { restored, known, disputed } = await mergeRecords(tx, options.photos, part.entity, part.records);
       result.restored += restored;
       result.known += known;
       result.disputed += disputed;
-    } else if (hash && !(await options.photos.has(hash))) {
-      if (sha256Hex(frame.body) === hash) await options.photos.write(hash, frame.body);
+    } else if (!(await options.photos.has(part.hash))) {
+      if (sha256Hex(part.bytes) === part.hash) await options.photos.write(part.hash, part.bytes);
       else result.missingPhotos += 1;
     }
-    report(options, 'restoring', frame.fraction);
   }
   return result;
 }
