@@ -1,4 +1,5 @@
-import { spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { postgresMissing } from '../apps/server/src/testing/postgres';
 import { chromiumPath } from '../e2e/support/chromium';
 import { ROOT } from './root';
@@ -8,6 +9,14 @@ interface Suite {
   command: string;
   /** Set when a program that the suite needs is missing: how to get it. */
   missing?: string;
+  /** It keeps two cores busy by itself. The others use about one each, so they run two at a time. */
+  alone?: true;
+}
+
+interface Result {
+  suite: string;
+  outcome: 'passed' | 'failed' | 'skipped';
+  seconds: number;
 }
 
 const needsChromium = chromiumPath ? undefined : 'apt-get install chromium, or set CHROMIUM_PATH';
@@ -20,20 +29,41 @@ const SUITES: Suite[] = [
   { name: 'unit', command: 'vitest run' },
   // Its tests are among the unit tests, which skip them. This names them in the summary.
   ...(postgresMissing ? [{ name: 'postgresql', command: '', missing: postgresMissing }] : []),
-  { name: 'simulation', command: 'tsx simulation/simulate.ts --seed 1 --runs 36' },
   { name: 'native', command: 'jest --config apps/mobile/jest.config.js' },
   { name: 'phone-bundles', command: 'tsx scripts/build-phones.ts' },
   { name: 'package', command: 'tsx scripts/check-package.ts' },
-  { name: 'browser', command: 'tsx scripts/build-web.ts && playwright test', missing: needsChromium },
+  { name: 'simulation', command: 'tsx simulation/simulate.ts --seed 1 --runs 36' },
+  { name: 'browser', command: 'tsx scripts/build-web.ts && playwright test', missing: needsChromium, alone: true },
 ];
 
-function run({ name, command, missing }: Suite): 'passed' | 'failed' | 'skipped' {
-  console.log(`\n== ${name}`);
+/** With `live` false, the output is held until the suite ends, so that it does not mix with another's. */
+async function outcomeOf({ name, command, missing }: Suite, live: boolean): Promise<Result['outcome']> {
   if (missing) {
-    console.log(`Not run. To run it: ${missing}`);
+    console.log(`\n== ${name}\nNot run. To run it: ${missing}`);
     return process.env.CI === 'true' ? 'failed' : 'skipped';
   }
-  return spawnSync(command, { cwd: ROOT, shell: true, stdio: 'inherit' }).status === 0 ? 'passed' : 'failed';
+  console.log(live ? `\n== ${name}` : `Started ${name}`);
+  const child = spawn(command, { cwd: ROOT, shell: true, stdio: live ? 'inherit' : ['ignore', 'pipe', 'pipe'] });
+  const output: Buffer[] = [];
+  for (const stream of [child.stdout, child.stderr]) stream?.on('data', (chunk: Buffer) => output.push(chunk));
+  const [status] = await once(child, 'close');
+  if (!live) console.log(`\n== ${name}\n${Buffer.concat(output).toString()}`);
+  return status === 0 ? 'passed' : 'failed';
+}
+
+async function runSuites(suites: Suite[], atOnce: number): Promise<Result[]> {
+  const live = Math.min(atOnce, suites.length) === 1;
+  const waiting = suites.entries();
+  const results: Result[] = [];
+  async function takeTurns(): Promise<void> {
+    for (const [index, suite] of waiting) {
+      const startedAt = Date.now();
+      const outcome = await outcomeOf(suite, live);
+      results[index] = { suite: suite.name, outcome, seconds: Math.round((Date.now() - startedAt) / 1000) };
+    }
+  }
+  await Promise.all(Array.from({ length: atOnce }, takeTurns));
+  return results;
 }
 
 const wanted = process.argv.slice(2);
@@ -45,10 +75,9 @@ if (wanted.some((name) => !names.includes(name))) {
 
 if (wanted.includes('unit')) wanted.push('postgresql');
 
-const results = SUITES.filter(({ name }) => wanted.length === 0 || wanted.includes(name)).map((suite) => {
-  const startedAt = Date.now();
-  return { suite: suite.name, outcome: run(suite), seconds: Math.round((Date.now() - startedAt) / 1000) };
-});
+const chosen = SUITES.filter(({ name }) => wanted.length === 0 || wanted.includes(name));
+const [paired, solitary] = [chosen.filter(({ alone }) => !alone), chosen.filter(({ alone }) => alone)];
+const results = [...(await runSuites(paired, 2)), ...(await runSuites(solitary, 1))];
 const count = (outcome: string): number => results.filter((result) => result.outcome === outcome).length;
 console.table(results);
 console.log(`Suites: ${count('passed')} passed, ${count('failed')} failed, ${count('skipped')} skipped`);
