@@ -21,18 +21,19 @@ interface Result {
 
 const needsChromium = chromiumPath ? undefined : 'apt-get install chromium, or set CHROMIUM_PATH';
 
+// Longest first, so that the last two to run side by side end close together.
 const SUITES: Suite[] = [
-  { name: 'format', command: 'prettier --check --log-level warn .' },
-  { name: 'lint', command: 'eslint --max-warnings 0 .' },
-  { name: 'types', command: 'tsc -p . && tsc -p apps/mobile' },
-  { name: 'unused', command: 'knip --no-progress' },
+  { name: 'native', command: 'jest --config apps/mobile/jest.config.js' },
   { name: 'unit', command: 'vitest run' },
   // Its tests are among the unit tests, which skip them. This names them in the summary.
   ...(postgresMissing ? [{ name: 'postgresql', command: '', missing: postgresMissing }] : []),
-  { name: 'native', command: 'jest --config apps/mobile/jest.config.js' },
   { name: 'phone-bundles', command: 'tsx scripts/build-phones.ts' },
   { name: 'package', command: 'tsx scripts/check-package.ts' },
+  { name: 'types', command: 'tsc -p . && tsc -p apps/mobile' },
+  { name: 'lint', command: 'eslint --max-warnings 0 .' },
   { name: 'simulation', command: 'tsx simulation/simulate.ts --seed 1 --runs 36' },
+  { name: 'format', command: 'prettier --check --log-level warn .' },
+  { name: 'unused', command: 'knip --no-progress' },
   { name: 'browser', command: 'tsx scripts/build-web.ts && playwright test', missing: needsChromium, alone: true },
 ];
 
