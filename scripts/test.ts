@@ -1,5 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { mkdirSync, openSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { postgresMissing } from '../apps/server/src/testing/postgres';
 import { chromiumPath } from '../e2e/support/chromium';
 import { ROOT } from './root';
@@ -19,6 +21,7 @@ interface Result {
   seconds: number;
 }
 
+const LOGS = join(ROOT, 'dist/test-logs');
 const needsChromium = chromiumPath ? undefined : 'apt-get install chromium, or set CHROMIUM_PATH';
 
 // Longest first, so that the last two to run side by side end close together.
@@ -44,11 +47,11 @@ async function outcomeOf({ name, command, missing }: Suite, live: boolean): Prom
     return process.env.CI === 'true' ? 'failed' : 'skipped';
   }
   console.log(live ? `\n== ${name}` : `Started ${name}`);
-  const child = spawn(command, { cwd: ROOT, shell: true, stdio: live ? 'inherit' : ['ignore', 'pipe', 'pipe'] });
-  const output: Buffer[] = [];
-  for (const stream of [child.stdout, child.stderr]) stream?.on('data', (chunk: Buffer) => output.push(chunk));
-  const [status] = await once(child, 'close');
-  if (!live) console.log(`\n== ${name}\n${Buffer.concat(output).toString()}`);
+  // A file and not a pipe, which a server left behind by a crashed suite would keep open.
+  const log = join(LOGS, `${name}.log`);
+  const output = live ? 'inherit' : openSync(log, 'w');
+  const [status] = await once(spawn(command, { cwd: ROOT, shell: true, stdio: ['ignore', output, output] }), 'exit');
+  if (!live) console.log(`\n== ${name}\n${readFileSync(log, 'utf8')}`);
   return status === 0 ? 'passed' : 'failed';
 }
 
@@ -76,6 +79,7 @@ if (wanted.some((name) => !names.includes(name))) {
 
 if (wanted.includes('unit')) wanted.push('postgresql');
 
+mkdirSync(LOGS, { recursive: true });
 const chosen = SUITES.filter(({ name }) => wanted.length === 0 || wanted.includes(name));
 const [paired, solitary] = [chosen.filter(({ alone }) => !alone), chosen.filter(({ alone }) => alone)];
 const results = [...(await runSuites(paired, 2)), ...(await runSuites(solitary, 1))];
