@@ -4,6 +4,7 @@ import {
   answerTheRest,
   attachPhoto,
   auditScreen,
+  chooseBackup,
   chooseRegister,
   expect,
   shown,
@@ -48,10 +49,8 @@ test('the progress of a restore and of a reset is accessible', async ({ page }) 
   await startSingleDevice(page);
   // A file that never ends, and then a database that never answers, keep each screen up.
   await page.evaluate(() => void Object.defineProperty(File.prototype, 'size', { value: Infinity }));
-  const chooser = page.waitForEvent('filechooser');
-  await tap(page, 'home-restore', 'choose-backup');
-  const { bytes } = await backupOf(await busyDevice());
-  await (await chooser).setFiles({ name: 'plant.exbackup', mimeType: 'application/octet-stream', buffer: bytes });
+  await tap(page, 'home-restore');
+  await chooseBackup(page, (await backupOf(await busyDevice())).bytes);
   await visit(page, [], 'backup-progress');
 
   await page.goto('/');

@@ -6,6 +6,7 @@ import { backupOf, busyDevice } from '@hei/register/testing';
 import {
   attachPhoto,
   auditScreen,
+  chooseBackup,
   confirmReset,
   expect,
   expectAccessible,
@@ -32,12 +33,6 @@ async function saveBackup(page: Page): Promise<Buffer> {
   const bytes = readFileSync(await (await download).path());
   await expect(page.getByTestId('backup-saved')).not.toContainText('missing');
   return bytes;
-}
-
-async function chooseBackup(page: Page, buffer: Buffer): Promise<void> {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByTestId('choose-backup').click();
-  await (await chooser).setFiles({ name: 'plant.exbackup', mimeType: 'application/octet-stream', buffer });
 }
 
 /** Each row has the item's tag, grade and due date. */

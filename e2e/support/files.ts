@@ -25,3 +25,9 @@ export async function downloadText(page: Page, testId: string): Promise<string> 
   await page.getByTestId(testId).click();
   return readFile(await (await download).path(), 'utf8');
 }
+
+export async function chooseBackup(page: Page, buffer: Buffer): Promise<void> {
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByTestId('choose-backup').click();
+  await (await chooser).setFiles({ name: 'plant.exbackup', mimeType: 'application/octet-stream', buffer });
+}

@@ -39,7 +39,7 @@ export async function chooseAccount(page: Page, account: AccountName): Promise<v
 }
 
 /** From Mode Select, or a page not yet opened, to Login with the backend's address filled in. */
-export async function openLogin(page: Page, backend: TestServer): Promise<void> {
+export async function openLogin(page: Page, backend: Pick<TestServer, 'url'>): Promise<void> {
   if (page.url() === 'about:blank') await page.goto(backend.url);
   await page.getByTestId('mode-sync').click();
   await page.getByTestId('backend-url').fill(backend.url);
