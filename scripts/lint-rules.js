@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
@@ -15,6 +16,7 @@ const BY_NAME = layer('Import a workspace package by its name.', '**/register/sr
 const NO_SERVER = layer('The app reaches the server over HTTP only.', '@hei/server', '**/server/**');
 const NO_MOBILE = layer('The server does not import the app.', '@hei/mobile', '**/mobile/**');
 const NO_SCREENS = layer('Only navigation imports screens.', '**/screens/**');
+const NO_FEATURES = layer('Features sit above the parts that any screen can use.', '**/features/**');
 const NO_UI = layer('Platform modules sit below the interface.', '**/components/**', '**/hooks/**', '**/providers/**');
 const NO_ROUTES = layer('Routes sit above services and the database.', '**/api/**');
 const NO_SERVICES = layer('Services sit above the database.', '**/services/**');
@@ -41,6 +43,20 @@ const forbid = (files, patterns) => ({
 const PACKAGE = [NO_APPS, NO_REACT, BY_NAME];
 const APP = [NO_SERVER, NO_NODE, BY_NAME];
 const SERVER = [NO_MOBILE, NO_REGISTER, BY_NAME];
+
+const SCREEN_FOLDERS = readdirSync(new URL('../apps/mobile/src/screens', import.meta.url)).join('|');
+
+/** For the files this many folders below `screens`, from where that many steps up lead to the other screen folders. */
+const forbidOtherScreens = (depth) =>
+  forbid(`apps/mobile/src/screens/${'*/'.repeat(depth)}*`, [
+    ...APP,
+    NO_NATIVE,
+    NO_SCREENS,
+    {
+      message: 'Screen folders do not import each other. Move the shared part to src/features.',
+      regex: `^(\\.\\./){${depth}}(${SCREEN_FOLDERS})/`,
+    },
+  ]);
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', 'test-results/']),
@@ -101,13 +117,15 @@ export default defineConfig(
   },
 
   forbid('packages/shared/**', [...PACKAGE, NO_NODE, NO_REGISTER]),
-  forbid('packages/shared/src/{rules,checklists,types,utils}/**', [...PACKAGE, NO_NODE, NO_REGISTER, NO_WIRE]),
+  forbid('packages/shared/src/{rules,records,checklists,types,utils}/**', [...PACKAGE, NO_NODE, NO_REGISTER, NO_WIRE]),
   forbid('packages/register/**', [...PACKAGE, NO_NODE]),
   forbid('packages/register/src/{store,schedule,database}/**', [...PACKAGE, NO_NODE, NO_CALLERS]),
   forbid('packages/register/src/cli/**', PACKAGE),
-  forbid('apps/mobile/src/*/**', [...APP, NO_NATIVE, NO_SCREENS]),
-  forbid('apps/mobile/src/{App.tsx,navigation/**,screens/**}', [...APP, NO_NATIVE]),
-  forbid('apps/mobile/src/platform/**', [...APP, NO_SCREENS, NO_UI]),
+  forbid('apps/mobile/src/*/**', [...APP, NO_NATIVE, NO_SCREENS, NO_FEATURES]),
+  forbid('apps/mobile/src/features/**', [...APP, NO_NATIVE, NO_SCREENS]),
+  ...[1, 2, 3].map(forbidOtherScreens),
+  forbid('apps/mobile/src/{App.tsx,navigation/**}', [...APP, NO_NATIVE]),
+  forbid('apps/mobile/src/platform/**', [...APP, NO_SCREENS, NO_FEATURES, NO_UI]),
   forbid('apps/server/src/**', [...SERVER, NO_SQL]),
   forbid('apps/server/src/services/**', [...SERVER, NO_SQL, NO_ROUTES]),
   forbid('apps/server/src/db/**', [...SERVER, NO_ROUTES, NO_SERVICES]),

@@ -37,6 +37,9 @@ const SERVER_SCHEMA = `
   FROM information_schema.columns WHERE table_schema = 'public'
   UNION SELECT indexdef FROM pg_indexes WHERE schemaname = 'public' ORDER BY 1`;
 
+/** How many record types each format has. New ones join the end of `ENTITIES`. */
+const RECORD_TYPE_COUNTS = { 1: 10 };
+
 function scratchFolder() {
   const folder = mkdtempSync(join(tmpdir(), 'hei-formats-'));
   onTestFinished(() => rmSync(folder, { recursive: true }));
@@ -96,7 +99,9 @@ describe.each(formats)('format %s', (format) => {
   test('the device database opens with its records, schedules and unsent work', async () => {
     const register = await openFrozenDevice();
     expect(await holdingOf(register)).toMatchObject(device);
-    expect(new Set(device.records.map(({ entity }) => entity))).toEqual(new Set(ENTITIES));
+    expect(new Set(device.records.map(({ entity }) => entity))).toEqual(
+      new Set(ENTITIES.slice(0, RECORD_TYPE_COUNTS[format])),
+    );
     expect(await countUnsent(register)).toEqual({ pending: 2, photos: 1, drafts: 1, rejected: 0 });
     expect((await listConflicts(register)).items).toMatchObject([{ fields: [{ field: 'description' }] }]);
   });

@@ -4,9 +4,10 @@ import { migrate } from './database/migrate';
 import { AUTHOR_SETTING, CLOCK_OFFSET_SETTING, readSetting } from './database/settings';
 import { Transactions } from './database/transactions';
 import { forgetRounds } from './schedule/load-rounds';
+import { areCachesCurrent, rebuildCaches } from './schedule/rebuild-caches';
 
 /** How much of a long sync a kill can make the device repeat. Where commits are slow, they are further apart. */
-const PARTS_COMMIT_MS = { least: 5000, most: 30_000, forEachOfCommit: 25 };
+const PAGES_COMMIT_MS = { least: 5000, most: 30_000, forEachOfCommit: 25 };
 
 export interface RegisterOptions {
   database: Database;
@@ -15,6 +16,8 @@ export interface RegisterOptions {
   newId: () => string;
   /** True in Synchronised mode, where each change waits in the ChangeLog until the backend has it. */
   keepsChangeLog: boolean;
+  /** Called while the first launch of a new release works out the due dates again, with the share done. */
+  onUpgrade?: (fraction: number) => void;
 }
 
 export interface Reader {
@@ -38,25 +41,31 @@ export interface Register extends Pick<RegisterOptions, 'clock' | 'newId' | 'kee
   /** One transaction: if the work throws, nothing is changed. */
   write<Result>(work: (tx: Transaction) => Promise<Result>, kind?: WriteKind): Promise<Result>;
   /**
-   * For a page of a long sync, which can be had again if it is lost. Parts share a transaction, since on a large
+   * For a page of a long sync, which can be had again if it is lost. Pages share a transaction, since on a large
    * register each commit rewrites most pages of its indexes. It is committed every 5 to 30 seconds, and before any
-   * `write`. If a part throws, those not yet committed are undone too.
+   * `write`. If a page throws, those not yet committed are undone too.
    */
-  writePart<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
-  commitParts(): Promise<void>;
+  writeSyncPage<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
+  commitSyncPages(): Promise<void>;
   /** Called after each commit. Returns the way to stop. */
   subscribe(listener: (kind: WriteKind) => void): () => void;
   /** Finishes the queued work, and refuses any that comes later. */
   close(): Promise<void>;
 }
 
-export async function openRegister({ database: db, clock, newId, keepsChangeLog }: RegisterOptions): Promise<Register> {
+export async function openRegister(options: RegisterOptions): Promise<Register> {
+  const { database: db, clock, newId, keepsChangeLog, onUpgrade } = options;
   await migrate(db);
 
   const listeners = new Set<(kind: WriteKind) => void>();
   const transactions = new Transactions(db, () => forgetRounds(db));
-  let firstPartAt = 0;
-  let partsCommitMs = PARTS_COMMIT_MS.least;
+  if (!(await areCachesCurrent(db))) {
+    await transactions.run(() => rebuildCaches({ db, today: localDay(clock()) }, onUpgrade));
+    await transactions.commit();
+  }
+
+  let firstPageAt = 0;
+  let pagesCommitMs = PAGES_COMMIT_MS.least;
   let queue: Promise<unknown> = Promise.resolve();
   let closing: Promise<void> | undefined;
 
@@ -78,26 +87,26 @@ export async function openRegister({ database: db, clock, newId, keepsChangeLog 
     for (const listener of listeners) listener(kind);
   }
 
-  async function commitParts(): Promise<void> {
+  async function commitSyncPages(): Promise<void> {
     if (!transactions.isOpen) return;
     const startedAt = clock();
     await transactions.commit();
-    const { least, most, forEachOfCommit } = PARTS_COMMIT_MS;
-    partsCommitMs = Math.min(Math.max(least, (clock() - startedAt) * forEachOfCommit), most);
+    const { least, most, forEachOfCommit } = PAGES_COMMIT_MS;
+    pagesCommitMs = Math.min(Math.max(least, (clock() - startedAt) * forEachOfCommit), most);
     announce('sync');
   }
 
   async function transact<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
-    await commitParts();
+    await commitSyncPages();
     const result = await transactions.run(async () => work(await begin()));
     await transactions.commit();
     return result;
   }
 
-  async function addPart<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
-    if (!transactions.isOpen) firstPartAt = clock();
+  async function addSyncPage<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
+    if (!transactions.isOpen) firstPageAt = clock();
     const result = await transactions.run(async () => work(await begin()));
-    if (Math.abs(clock() - firstPartAt) >= partsCommitMs) await commitParts();
+    if (Math.abs(clock() - firstPageAt) >= pagesCommitMs) await commitSyncPages();
     return result;
   }
 
@@ -111,12 +120,12 @@ export async function openRegister({ database: db, clock, newId, keepsChangeLog 
       announce(kind);
       return result;
     },
-    writePart: (work) => enqueue(() => addPart(work)),
-    commitParts: () => enqueue(commitParts),
+    writeSyncPage: (work) => enqueue(() => addSyncPage(work)),
+    commitSyncPages: () => enqueue(commitSyncPages),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    close: () => (closing ??= enqueue(() => commitParts().finally(() => db.close()))),
+    close: () => (closing ??= enqueue(() => commitSyncPages().finally(() => db.close()))),
   };
 }

@@ -23,20 +23,20 @@ interface OpenMode extends AppConfig {
 export function useMode(): OpenMode {
   const machine = useModeMachine();
   const state = useModeState();
-  const { stay } = machine;
-  const updateConfig = useCallback((patch: ConfigPatch) => machine.updateConfig(stay, patch), [machine, stay]);
+  const { session } = machine;
+  const updateConfig = useCallback((patch: ConfigPatch) => machine.updateConfig(session, patch), [machine, session]);
   if (state.phase !== 'open') throw new Error('useMode needs an open register');
   return { ...state.config, updateConfig };
 }
 
 /** Refuses every call after a reset, so that a late reply cannot leave a token in the next mode. */
 export function useSecrets(): SecretStore {
-  return useModeMachine().stay.secrets;
+  return useModeMachine().session.secrets;
 }
 
 /** While the caller is mounted, App Reset calls `stop` and awaits it before it erases anything. */
 export function useStopBeforeWipe(stop: () => unknown): void {
-  const { stay } = useModeMachine();
+  const { session } = useModeMachine();
   const stopLatest = useEffectEvent(stop);
-  useEffect(() => stay.beforeWipe(() => stopLatest()), [stay]);
+  useEffect(() => session.beforeWipe(() => stopLatest()), [session]);
 }

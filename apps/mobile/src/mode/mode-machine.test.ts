@@ -36,10 +36,10 @@ describe('moves', () => {
   test('an unfinished sign-in survives a relaunch, and going back drops its tokens', async () => {
     const machine = await launchMachine();
     await machine.choose('sync');
-    await machine.stay.secrets.set('signIn', 'token');
+    await machine.session.secrets.set('signIn', 'token');
     const relaunched = await launchMachine();
     expect(relaunched.state.phase).toBe('signed-out');
-    expect(await relaunched.stay.secrets.get('signIn')).toBe('token');
+    expect(await relaunched.session.secrets.get('signIn')).toBe('token');
     await relaunched.backToModeSelect();
     expect([relaunched.state.phase, storedData()]).toEqual(['choosing', {}]);
   });
@@ -60,7 +60,7 @@ describe('moves', () => {
     test('a Synchronised register opens, with its unsent changes', async () => {
       const { backendUrl } = ACCOUNT;
       const first = await launchIn('sync');
-      await first.stay.secrets.set('signIn', JSON.stringify({ backendUrl }));
+      await first.session.secrets.set('signIn', JSON.stringify({ backendUrl }));
       await createSite(registerOf(first), { name: 'Terminal' });
       spoil();
       const machine = await launchMachine();
@@ -71,7 +71,7 @@ describe('moves', () => {
 
   test('a paused sign-in still opens the register after a relaunch', async () => {
     const machine = await launchIn('sync');
-    await machine.updateConfig(machine.stay, { paused: true });
+    await machine.updateConfig(machine.session, { paused: true });
     expect((await launchMachine()).state).toMatchObject({ phase: 'open', config: { paused: true } });
   });
 });

@@ -4,7 +4,7 @@ import type { AppConfig, Mode } from '../platform/flags';
 import type { Account, Blocker, ConfigPatch, ModePlatform, ModeState } from './mode.types';
 import { checkPin, nextTryAt, savePin } from './pin';
 import { recoverConfig } from './recover-config';
-import { beginStay, type Stay } from './stay';
+import { beginModeSession, type ModeSession } from './mode-session';
 import { eraseSecrets, wipe } from './wipe';
 
 type Phase = ModeState['phase'];
@@ -16,7 +16,7 @@ type StateIn<Allowed extends Phase> = Extract<ModeState, { phase: Allowed }>;
  */
 export class ModeMachine {
   state: ModeState = { phase: 'starting' };
-  stay: Stay;
+  session: ModeSession;
   private readonly platform: ModePlatform;
   private readonly listeners = new Set<() => void>();
   private queue: Promise<unknown> = Promise.resolve();
@@ -25,7 +25,7 @@ export class ModeMachine {
 
   constructor(platform: ModePlatform) {
     this.platform = platform;
-    this.stay = beginStay(platform.secrets);
+    this.session = beginModeSession(platform.secrets);
   }
 
   subscribe = (listener: () => void): (() => void) => {
@@ -88,10 +88,10 @@ export class ModeMachine {
       await savePin(this.platform, next);
     });
 
-  /** `stay` is the caller's own, so that a late caller cannot change the next mode. */
-  updateConfig = (stay: Stay, patch: ConfigPatch): Promise<void> =>
+  /** `session` is the caller's own, so that a late caller cannot change the next mode. */
+  updateConfig = (session: ModeSession, patch: ConfigPatch): Promise<void> =>
     this.move(['open'], async (state) => {
-      if (stay !== this.stay) return;
+      if (session !== this.session) return;
       const config = { ...state.config, ...patch };
       await this.platform.flags.write(config);
       if (this.state.phase === 'open') this.enter({ ...this.state, config });
@@ -149,8 +149,15 @@ export class ModeMachine {
   private async connect(mode: Mode): Promise<Register> {
     const { databaseFile, clock, newId } = this.platform;
     const database = await databaseFile.open();
+    const onUpgrade = (fraction: number): void => this.enter({ phase: 'upgrading', fraction });
     try {
-      return (this.register = await openRegister({ database, clock, newId, keepsChangeLog: mode === 'sync' }));
+      return (this.register = await openRegister({
+        database,
+        clock,
+        newId,
+        keepsChangeLog: mode === 'sync',
+        onUpgrade,
+      }));
     } catch (error) {
       await database.close();
       throw error;
@@ -186,7 +193,7 @@ export class ModeMachine {
 
   private async finishWipe(setUpError?: string): Promise<void> {
     // Begun before the screens go, since they withdraw their work as they do.
-    const stopped = this.stay.end();
+    const stopped = this.session.end();
     this.enter({ phase: 'resetting', progress: { label: t('reset.steps.stopping'), done: 0, total: 1 } });
     try {
       await stopped;
@@ -194,7 +201,7 @@ export class ModeMachine {
       this.register = undefined;
       await register?.close();
       await wipe(this.platform, (progress) => this.enter({ phase: 'resetting', progress }));
-      this.stay = beginStay(this.platform.secrets);
+      this.session = beginModeSession(this.platform.secrets);
       this.enter({ phase: 'choosing', setUpError });
     } catch (error) {
       this.block('wipe-failed', error);

@@ -22,6 +22,7 @@ export type ModeState =
   | { phase: 'creating-pin' }
   | { phase: 'signed-out' }
   | { phase: 'setting-up'; mode: Mode }
+  | { phase: 'upgrading'; fraction: number }
   /** At launch. The register is not opened until the PIN is right. */
   | { phase: 'locked'; config: AppConfig }
   /** `covered` is the lock on an open register, which keeps the screens alive beneath it. */

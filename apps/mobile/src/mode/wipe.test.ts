@@ -40,7 +40,7 @@ async function launchMarked(mode) {
     new Directory(Paths.cache, folder).create();
     new File(Paths.cache, folder, 'left').write(MARKER);
   }
-  if (mode === 'sync') await machine.stay.secrets.set('signIn', MARKER);
+  if (mode === 'sync') await machine.session.secrets.set('signIn', MARKER);
   device.asyncStorage.set('another flag', MARKER);
   return machine;
 }
@@ -105,14 +105,14 @@ test('the wipe stops running work and waits for it, then revokes, then erases', 
     revokeSignIn: async () => void events.push(`revoke ${await devicePlatform.secrets.get('signIn')}`),
   });
   await setUpMode(machine, 'sync');
-  const { stay } = machine;
+  const { session } = machine;
   const register = registerOf(machine);
-  stay.beforeWipe(async () => {
+  session.beforeWipe(async () => {
     await createSite(register, { name: MARKER });
-    await stay.secrets.set('signIn', 'rotated');
+    await session.secrets.set('signIn', 'rotated');
     events.push('stopped');
   });
-  stay.beforeWipe(() => {
+  session.beforeWipe(() => {
     throw new Error('A reader that fails to stop does not hold up the reset');
   });
 
@@ -132,9 +132,9 @@ test('work that hangs is left behind, and cannot write into the next mode', asyn
   const never = () => new Promise<void>(() => undefined);
   const machine = await launchMachine({ revokeSignIn: never });
   await setUpMode(machine, 'sync');
-  const { stay } = machine;
+  const { session } = machine;
   const register = registerOf(machine);
-  stay.beforeWipe(never);
+  session.beforeWipe(never);
 
   jest.useFakeTimers();
   const resetting = machine.reset();
@@ -144,8 +144,8 @@ test('work that hangs is left behind, and cannot write into the next mode', asyn
   await setUpMode(machine, 'sync');
 
   await expect(createSite(register, { name: MARKER })).rejects.toThrow('closed');
-  await expect(stay.secrets.set('signIn', MARKER)).rejects.toThrow('closed');
-  await machine.updateConfig(stay, { userId: MARKER });
+  await expect(session.secrets.set('signIn', MARKER)).rejects.toThrow('closed');
+  await machine.updateConfig(session, { userId: MARKER });
   expect(JSON.stringify(storedData())).not.toContain(MARKER);
 });
 

@@ -6,6 +6,7 @@ import { BlockedScreen } from '../screens/mode/BlockedScreen';
 import { BusyScreen } from '../screens/mode/BusyScreen';
 import { ModeSelectScreen } from '../screens/mode/ModeSelectScreen';
 import { OtherTabScreen } from '../screens/mode/OtherTabScreen';
+import { UpgradingScreen } from '../screens/mode/UpgradingScreen';
 import { CreatePinScreen } from '../screens/pin/CreatePinScreen';
 import { LockCover } from '../screens/pin/LockCover';
 import { UnlockScreen } from '../screens/pin/UnlockScreen';
@@ -29,6 +30,8 @@ export function ModeGate(): ReactElement {
       return <LoginScreen />;
     case 'setting-up':
       return <BusyScreen message={t(`modes.settingUp.${state.mode}`)} />;
+    case 'upgrading':
+      return <UpgradingScreen fraction={state.fraction} />;
     case 'locked':
       return <UnlockScreen />;
     case 'open':

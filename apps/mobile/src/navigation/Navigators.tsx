@@ -3,15 +3,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { TAB_NAMES } from './destinations';
-import { STACK_PATHS } from './linking';
 import type { StackName, StackParams, TabParams } from './routes.types';
 import { Scene } from './Scene';
-import { SCREENS } from './screens';
+import { STACK_ROUTES, TAB_SCREENS } from './screens';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParams>();
 const Stack = createNativeStackNavigator<StackParams>();
-const STACK_NAMES = Object.keys(STACK_PATHS) as StackName[];
+const STACK_NAMES = Object.keys(STACK_ROUTES) as StackName[];
 
 const inScene = ({ children }: { children: ReactNode }): ReactElement => <Scene>{children}</Scene>;
 // In a browser this only stops the stack from hiding the screens beneath, which `Scene` does more cheaply.
@@ -26,7 +25,7 @@ function Tabs(): ReactElement {
       tabBar={(props) => <TabBar {...props} />}
     >
       {TAB_NAMES.map((name) => (
-        <Tab.Screen key={name} name={name} component={SCREENS[name]} />
+        <Tab.Screen key={name} name={name} component={TAB_SCREENS[name]} />
       ))}
     </Tab.Navigator>
   );
@@ -37,7 +36,7 @@ export function StackOverTabs(): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false, presentation }} screenLayout={inScene}>
       <Stack.Screen name="Tabs" component={Tabs} />
       {STACK_NAMES.map((name) => (
-        <Stack.Screen key={name} name={name} component={SCREENS[name] as ComponentType} />
+        <Stack.Screen key={name} name={name} component={STACK_ROUTES[name].screen as ComponentType} />
       ))}
     </Stack.Navigator>
   );

@@ -1,7 +1,7 @@
-import type { LinkingOptions, PathConfig } from '@react-navigation/native';
-import { DUE_STATUSES } from '@hei/shared';
+import type { LinkingOptions } from '@react-navigation/native';
 import { signInBrowser } from '../platform/sign-in';
-import type { StackName, StackParams, TabName } from './routes.types';
+import type { StackParams, TabName } from './routes.types';
+import { STACK_ROUTES } from './screens';
 
 const TAB_PATHS: Record<TabName, string> = {
   Home: '',
@@ -11,35 +11,7 @@ const TAB_PATHS: Record<TabName, string> = {
   Settings: 'settings',
 };
 
-// An inspection records whether the tag was read, and a link is no proof of that.
-const NEVER_SCANNED = { scanned: () => false };
-
-export const STACK_PATHS: Record<StackName, string | PathConfig<object>> = {
-  EquipmentList: { path: 'equipment/list', parse: { due: (due) => DUE_STATUSES.find((status) => status === due) } },
-  EquipmentEdit: { path: 'equipment/edit', parse: NEVER_SCANNED },
-  EquipmentDetail: { path: 'equipment/:equipmentId', parse: NEVER_SCANNED },
-  InspectionForm: { path: 'equipment/:equipmentId/inspect', parse: NEVER_SCANNED },
-  LinkTag: 'equipment/:equipmentId/link-tag',
-  SiteEdit: 'sites/edit',
-  Site: 'sites/:siteId',
-  AreaEdit: 'sites/:siteId/areas/edit',
-  Area: 'areas/:areaId',
-  LotEdit: 'lots/edit',
-  Lot: 'lots/:lotId',
-  Inspection: 'inspections/:inspectionId',
-  Fault: 'faults/:faultId',
-  Scan: 'scan',
-  AssignTag: { path: 'scan/assign/:uid', parse: NEVER_SCANNED },
-  TaggingRound: 'scan/round',
-  Reports: 'reports',
-  Import: 'import',
-  Sync: 'settings/sync',
-  Backup: 'settings/backup',
-  Review: 'settings/backup/:list(conflicts|duplicates)',
-  ChangePin: 'settings/pin',
-  AppReset: 'settings/reset',
-  NotFound: '*',
-};
+const STACK_PATHS = Object.fromEntries(Object.entries(STACK_ROUTES).map(([name, { url }]) => [name, url]));
 
 export const linking: LinkingOptions<StackParams> = {
   prefixes: ['hazardous-equipment-inspection://'],

@@ -1,38 +1,32 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { DueStatus } from '@hei/shared';
+import type { EquipmentParams } from './routes/equipment.routes';
+import type { EquipmentListParams } from './routes/equipment-list.routes';
+import type { FaultParams } from './routes/fault.routes';
+import type { ImportParams } from './routes/import.routes';
+import type { InspectionParams } from './routes/inspection.routes';
+import type { LotParams } from './routes/lot.routes';
+import type { ReportParams } from './routes/report.routes';
+import type { SettingsParams } from './routes/settings.routes';
+import type { SyncParams } from './routes/sync.routes';
+import type { TagParams } from './routes/tag.routes';
 
 export type TabName = 'Home' | 'Equipment' | 'Lots' | 'Faults' | 'Settings';
 export type TabParams = Record<TabName, undefined>;
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  EquipmentList: { due?: DueStatus; lotId?: string; siteId?: string; areaId?: string } | undefined;
-  Site: { siteId: string };
-  SiteEdit: { siteId?: string } | undefined;
-  Area: { areaId: string };
-  AreaEdit: { siteId: string; areaId?: string };
-  /** `scanned` says that the person got here by reading the item's RFID tag. */
-  EquipmentDetail: { equipmentId: string; scanned?: boolean };
-  EquipmentEdit: { equipmentId?: string; areaId?: string; rfidUid?: string; scanned?: boolean } | undefined;
-  Lot: { lotId: string };
-  LotEdit: { lotId?: string; siteId?: string } | undefined;
-  InspectionForm: { equipmentId: string; scanned?: boolean };
-  Inspection: { inspectionId: string; submitted?: boolean };
-  Fault: { faultId: string };
-  Scan: undefined;
-  AssignTag: { uid: string; scanned?: boolean };
-  LinkTag: { equipmentId: string };
-  TaggingRound: { areaId?: string } | undefined;
-  Reports: undefined;
-  Import: undefined;
-  Sync: undefined;
-  Backup: undefined;
-  Review: { list: 'conflicts' | 'duplicates' };
-  ChangePin: undefined;
-  AppReset: undefined;
   NotFound: undefined;
-};
+} & EquipmentParams &
+  EquipmentListParams &
+  FaultParams &
+  ImportParams &
+  InspectionParams &
+  LotParams &
+  ReportParams &
+  SettingsParams &
+  SyncParams &
+  TagParams;
 
 export type StackName = Exclude<keyof StackParams, 'Tabs'>;
 export type RouteProps<Name extends StackName> = NativeStackScreenProps<StackParams, Name>;

@@ -27,7 +27,7 @@ export async function launchAppIn(
   await cleanupAsync();
   const machine = await launchMachine();
   await setUpMode(machine, mode);
-  await machine.updateConfig(machine.stay, { tutorialDone: true });
+  await machine.updateConfig(machine.session, { tutorialDone: true });
   await prepare?.(registerOf(machine));
   await launchApp();
   await (mode === 'single' ? unlock() : screen.findByTestId('open-app'));

@@ -1,4 +1,4 @@
-import { markSchema, MAX_PHOTO_BYTES, PHOTO_TYPE, photoParamsSchema, receiptSchema } from '@hei/shared';
+import { checkpointSchema, MAX_PHOTO_BYTES, PHOTO_TYPE, photoParamsSchema, receiptSchema } from '@hei/shared';
 import type { FastifyReply } from 'fastify';
 import type { ServerContext } from '../services/context';
 import { readPhoto, storePhoto } from '../services/photos';
@@ -15,7 +15,7 @@ export async function photoRoutes(api: Api, { database }: ServerContext): Promis
       schema: {
         summary: `Store the ${PHOTO_TYPE} body under its SHA-256`,
         params: photoParamsSchema,
-        querystring: markSchema,
+        querystring: checkpointSchema,
         response: { 200: receiptSchema },
       },
     },

@@ -161,14 +161,20 @@ for (const engine of ['the stand-in', 'PGlite', 'PostgreSQL']) {
       expect(await pulled()).toEqual([added.payload]);
     });
 
-    it('refuses the mark of another register, and a token that it never gave, and stores nothing', async () => {
+    it('refuses the checkpoint of another register, and a token that it never gave, and stores nothing', async () => {
       const { registerId, token } = await push();
       const bytes = new Uint8Array([9]);
-      const marks = { 'different-register': { registerId: 'other', token }, restored: { registerId, token: 'lost' } };
-      for (const [code, mark] of Object.entries(marks)) {
-        await expect(backend.push(mark, JSON.stringify([site()]))).rejects.toMatchObject({ status: 409, code });
-        await expect(backend.pull(mark)).rejects.toMatchObject({ status: 409, code });
-        await expect(backend.putPhoto(mark, sha256Hex(bytes), bytes)).rejects.toMatchObject({ status: 409, code });
+      const checkpoints = {
+        'different-register': { registerId: 'other', token },
+        restored: { registerId, token: 'lost' },
+      };
+      for (const [code, checkpoint] of Object.entries(checkpoints)) {
+        await expect(backend.push(checkpoint, JSON.stringify([site()]))).rejects.toMatchObject({ status: 409, code });
+        await expect(backend.pull(checkpoint)).rejects.toMatchObject({ status: 409, code });
+        await expect(backend.putPhoto(checkpoint, sha256Hex(bytes), bytes)).rejects.toMatchObject({
+          status: 409,
+          code,
+        });
       }
       await expect(backend.getPhoto(sha256Hex(bytes))).rejects.toMatchObject({ status: 404, code: 'photo-not-sent' });
       expect(await backend.pull({ since, registerId, token })).toMatchObject({ records: [], token });

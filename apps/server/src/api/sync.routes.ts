@@ -1,6 +1,6 @@
 import { constants } from 'node:zlib';
 import {
-  markSchema,
+  checkpointSchema,
   MAX_PUSH_BYTES,
   pullQuerySchema,
   pullReplySchema,
@@ -34,7 +34,7 @@ export async function syncRoutes(api: Api, { database }: ServerContext): Promise
       schema: {
         summary: 'Apply ChangeLog entries, each one whole and once',
         description: 'For a site, area, equipment or lot, entity, entityId, op, payload and createdAt are enough.',
-        querystring: markSchema,
+        querystring: checkpointSchema,
         body: pushBodySchema,
         response: { 200: pushReplySchema },
       },

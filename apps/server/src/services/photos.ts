@@ -1,15 +1,15 @@
 import { createHash } from 'node:crypto';
-import { t, type Mark, type Person, type Receipt } from '@hei/shared';
+import { t, type Checkpoint, type Person, type Receipt } from '@hei/shared';
 import type { Database } from '../db/database';
 import { advanceHead, lockHead } from '../db/head';
 import { findPhoto, insertPhoto } from '../db/photos';
 import { ServiceError } from './errors';
-import { receiptOf, requireFittingMark } from './receipts';
+import { receiptOf, requireKnownCheckpoint } from './receipts';
 
 export async function storePhoto(
   database: Database,
   person: Person,
-  mark: Mark,
+  checkpoint: Checkpoint,
   { hash, bytes }: { hash: string; bytes: Uint8Array },
 ): Promise<Receipt> {
   if (createHash('sha256').update(bytes).digest('hex') !== hash) {
@@ -17,8 +17,8 @@ export async function storePhoto(
   }
   return (await database.connect()).transaction().execute(async (tx) => {
     const isNew = await insertPhoto(tx, { hash, person_id: person.id, bytes });
-    const head = await lockHead(tx, mark.token);
-    requireFittingMark(mark, head);
+    const head = await lockHead(tx, checkpoint.token);
+    requireKnownCheckpoint(checkpoint, head);
     // It gets a token like any commit, or a restore that lost only photos would go unnoticed.
     return receiptOf(isNew ? await advanceHead(tx, head, head.changedAt) : head);
   });

@@ -1,11 +1,11 @@
-import { markRefusal, type Instant, type Mark, type Receipt } from '@hei/shared';
+import { checkpointRefusal, type Instant, type Checkpoint, type Receipt } from '@hei/shared';
 import type { Head } from '../db/head';
 import { ServiceError } from './errors';
 
 export const instantOf = (time: number): Instant => new Date(time).toISOString();
 
-export function requireFittingMark(mark: Mark, head: Head): void {
-  const refusal = markRefusal(mark, head);
+export function requireKnownCheckpoint(checkpoint: Checkpoint, head: Head): void {
+  const refusal = checkpointRefusal(checkpoint, head);
   if (refusal) throw new ServiceError(409, refusal.code, refusal.message);
 }
 

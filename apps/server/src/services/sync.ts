@@ -2,7 +2,7 @@ import {
   checkEntries,
   mergePush,
   type ChangeEntry,
-  type Mark,
+  type Checkpoint,
   type Person,
   type PullQuery,
   type PullReply,
@@ -11,25 +11,30 @@ import {
 import type { Database } from '../db/database';
 import { lockHead } from '../db/head';
 import { mergeSource, readPage, storeMerge } from '../db/records';
-import { instantOf, receiptOf, requireFittingMark } from './receipts';
+import { instantOf, receiptOf, requireKnownCheckpoint } from './receipts';
 
 /** Resolves after the commit. */
-export async function push(database: Database, person: Person, mark: Mark, entries: ChangeEntry[]): Promise<PushReply> {
+export async function push(
+  database: Database,
+  person: Person,
+  checkpoint: Checkpoint,
+  entries: ChangeEntry[],
+): Promise<PushReply> {
   const checked = checkEntries(entries);
   return (await database.connect()).transaction().execute(async (tx) => {
-    const before = await lockHead(tx, mark.token);
-    requireFittingMark(mark, before);
+    const before = await lockHead(tx, checkpoint.token);
+    requireKnownCheckpoint(checkpoint, before);
     const merge = await mergePush(mergeSource(tx), checked, instantOf(before.now));
     const after = merge.accepted.length > 0 ? await storeMerge(tx, before, merge, person.id) : before;
     const cursors = { cursorBefore: instantOf(before.changedAt), cursor: instantOf(after.changedAt) };
-    return { ...receiptOf(after), ...cursors, results: merge.results, records: merge.news };
+    return { ...receiptOf(after), ...cursors, results: merge.results, records: merge.replyRecords };
   });
 }
 
 /** Gives a `PullReply` as JSON, so that the records go out as they are stored, unparsed. */
 export async function pull(database: Database, query: PullQuery): Promise<string> {
   const page = await readPage(await database.connect(), { ...query, since: Date.parse(query.since) });
-  requireFittingMark(query, page);
+  requireKnownCheckpoint(query, page);
   const rest: Omit<PullReply, 'records'> = {
     ...receiptOf(page),
     cursor: instantOf(page.more ? page.last : page.changedAt),

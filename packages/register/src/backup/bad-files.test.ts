@@ -65,7 +65,7 @@ describe('a bad backup file', () => {
   it('is called foreign or newer when it is', async () => {
     expect(await causeOf('Tag,Zone\nP-1,1\n')).toBe('foreign');
     expect(await causeOf(new Uint8Array(100_000))).toBe('foreign');
-    expect(await causeOf('EX-INSPECTION-BACKUP 2\nanything at all')).toBe('newer');
+    expect(await causeOf('EX-INSPECTION-BACKUP 3\nanything at all')).toBe('newer');
     expect(await causeOf(await rewritten((frames) => [jsonFrame('permit', '[]'), ...frames]))).toBe('newer');
   });
 

@@ -1,4 +1,4 @@
-import { ENTITIES, RECORD_SCHEMAS, Refusal, t, type Entity } from '@hei/shared';
+import { ENTITIES, recordType, Refusal, t, type Entity } from '@hei/shared';
 import { z } from 'zod';
 import type { BackupFile, BackupJob, BackupSummary, CheckedBackup } from './backup.types';
 import { aboutSchema, endSchema, entityOf, FIRST_LABEL, jsonOf, photoHashOf } from './frame-contents';
@@ -14,7 +14,7 @@ function parse<Output>(schema: z.ZodType<Output>, frame: Frame): Output {
 function countLiveRecords(entity: Entity, frame: Frame): number {
   let live = 0;
   for (const record of parse(z.array(z.unknown()), frame)) {
-    const { data, error } = RECORD_SCHEMAS[entity].safeParse(record);
+    const { data, error } = recordType(entity).schema.safeParse(record);
     if (error) {
       const field = error.issues[0]?.path.join('.') || 'id';
       throw new Refusal([{ code: 'invalid', message: t('backup.refusals.invalid', { entity, field }) }]);

@@ -6,7 +6,7 @@ import { refusal } from './refusals';
 // The file's outer layer, as docs/backup.md describes it: a signature line, then labelled, checksummed frames.
 
 const SIGNATURE = 'EX-INSPECTION-BACKUP ';
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 const MAX_LINE_BYTES = 128;
 /** Far above any photo or batch of records, so a damaged length cannot exhaust memory. */
 const MAX_FRAME_BYTES = 64 * 1024 * 1024;

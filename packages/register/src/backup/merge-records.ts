@@ -1,4 +1,4 @@
-import { byId, differences, groupBy, type Entity, type Envelope, type TypedRecord } from '@hei/shared';
+import { byId, differences, groupBy, photosOf, type Entity, type Envelope, type TypedRecord } from '@hei/shared';
 import type { PhotoStore } from '../photos/photo-store.types';
 import type { Transaction } from '../register';
 import { findRecords } from '../store/read-records';
@@ -21,12 +21,11 @@ function outcomeOf(saved: Envelope, held: Envelope | undefined): keyof Merged {
   return Object.keys(differences(held, saved)).length === 0 ? 'known' : 'disputed';
 }
 
-/** A lost device may have sent an inspection but not its photos, which only the backup then has. */
+/** A lost device may have sent a record but not its photos, which only the backup then has. */
 async function queuePhotosNewHere(tx: Transaction, photos: PhotoStore, known: TypedRecord[]): Promise<void> {
   const lacking = new Set<TypedRecord>();
   for (const record of known) {
-    if (record.entity !== 'inspection') continue;
-    for (const { photo } of record.payload.remarks) if (photo && !(await photos.has(photo))) lacking.add(record);
+    for (const hash of photosOf(record)) if (!(await photos.has(hash))) lacking.add(record);
   }
   await queuePhotos(tx.db, [...lacking]);
 }

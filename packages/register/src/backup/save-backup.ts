@@ -8,7 +8,7 @@ import type { BackupJob } from './backup.types';
 import { FIRST_LABEL, jsonFrame, photoFrame } from './frame-contents';
 import { LAST_LABEL, writeFrames, type Frame } from './frames';
 import { refusal, report } from './refusals';
-import { holdRegister, photoHashes, recordBatches } from './snapshot';
+import { holdRegister, photosInBatch, recordBatches } from './snapshot';
 
 export interface SaveBackupOptions extends BackupJob {
   photos: PhotoStore;
@@ -30,12 +30,14 @@ async function* recordFrames(register: Register, job: BackupJob): AsyncGenerator
     let total = 0;
     for (const entity of ENTITIES) total += await selectCount(db, entity);
     let done = 0;
-    for await (const { entity, json, count } of recordBatches(db)) {
-      done += count;
+    const hashes = new Set<string>();
+    for await (const batch of recordBatches(db)) {
+      done += batch.count;
       report(job, 'records', done / total);
-      yield jsonFrame(entity, json);
+      for (const hash of photosInBatch(batch)) hashes.add(hash);
+      yield jsonFrame(batch.entity, batch.json);
     }
-    return await photoHashes(db);
+    return [...hashes];
   } finally {
     release();
   }

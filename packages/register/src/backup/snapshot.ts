@@ -1,27 +1,19 @@
-import type { Entity } from '@hei/shared';
+import { ENTITIES, photosOf, type Entity, type TypedRecord } from '@hei/shared';
 import type { Database } from '../database/database.types';
-import { JSON_LIST, selectIds, selectValue } from '../database/sql';
+import { JSON_LIST, selectValue } from '../database/sql';
 import type { Register } from '../register';
 
 /** Small enough to parse between two paints. */
 const BATCH_BYTES = 1024 * 1024;
 
 /**
- * The order of the file. Equipment comes after all that its schedule depends on, and lot by lot, so a restore works
- * out each schedule and replays each lot once.
+ * These end the file, sorted by lot. Equipment then comes after all that its schedule depends on, so a restore works out
+ * each schedule and replays each lot once.
  */
-const ORDER_BY = {
-  site: 'rowid',
-  area: 'rowid',
-  checklist: 'rowid',
-  lot: 'rowid',
-  inspection: 'rowid',
-  fault: 'rowid',
-  revision: 'rowid',
-  conflict: 'rowid',
-  cycle: 'lotId',
-  equipment: `doc->>'lotId'`,
-} satisfies Record<Entity, string>;
+const LAST: Entity[] = ['cycle', 'equipment'];
+const FILE_ORDER = [...ENTITIES.filter((entity) => !LAST.includes(entity)), ...LAST];
+
+const QUOTED_HASH = /"[0-9a-f]{64}"/;
 
 export interface RecordBatch {
   entity: Entity;
@@ -38,9 +30,10 @@ export function holdRegister(register: Register): Promise<{ db: Database; releas
 }
 
 async function* rowidBatches(db: Database, entity: Entity): AsyncGenerator<number[]> {
+  const order = LAST.includes(entity) ? `doc->>'lotId'` : 'rowid';
   const list = await selectValue<string>(
     db,
-    `SELECT json_group_array(json_array(rowid, octet_length(doc)) ORDER BY ${ORDER_BY[entity]}) FROM ${entity}`,
+    `SELECT json_group_array(json_array(rowid, octet_length(doc)) ORDER BY ${order}) FROM ${entity}`,
   );
   let batch: number[] = [];
   let size = 0;
@@ -56,7 +49,7 @@ async function* rowidBatches(db: Database, entity: Entity): AsyncGenerator<numbe
 }
 
 export async function* recordBatches(db: Database): AsyncGenerator<RecordBatch> {
-  for (const entity of Object.keys(ORDER_BY) as Entity[]) {
+  for (const entity of FILE_ORDER) {
     for await (const rowids of rowidBatches(db, entity)) {
       const docs = await selectValue<string>(
         db,
@@ -68,13 +61,8 @@ export async function* recordBatches(db: Database): AsyncGenerator<RecordBatch> 
   }
 }
 
-export function photoHashes(db: Database): Promise<string[]> {
-  // `instr` spares SQLite from parsing the many records that have no photo.
-  return selectIds(
-    db,
-    `SELECT id FROM (
-       SELECT remark.value->>'photo' AS id FROM inspection, json_each(doc, '$.remarks') AS remark WHERE instr(doc, '"photo"')
-       UNION ALL SELECT doc->>'photo' FROM fault
-     ) WHERE id IS NOT NULL`,
-  );
+export function photosInBatch({ entity, json }: RecordBatch): string[] {
+  // Most batches name no photo, and need not be parsed.
+  if (!QUOTED_HASH.test(json)) return [];
+  return (JSON.parse(json) as unknown[]).flatMap((payload) => photosOf({ entity, payload } as TypedRecord));
 }

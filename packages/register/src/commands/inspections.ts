@@ -15,7 +15,6 @@ import {
   type Answer,
   type InspectionInput,
 } from '@hei/shared';
-import { keepPhotos } from '../photos/loose-photos';
 import type { Register, Transaction } from '../register';
 import { loadItemFacts } from '../schedule/load-facts';
 import { commit, type CommitOptions } from '../store/commit';
@@ -86,8 +85,6 @@ export function submitInspection(register: Register, form: InspectionInput): Pro
       throw new Refusal([{ code: 'no-inspector', field: 'inspector', message: t('refusals.inspectorName') }]);
     await commit(tx, [await planInspection(tx, input)], { endCover: true });
     await removeDraft(tx.db, input.equipmentId);
-    const photos = Object.values(input.answers).map(({ photo }) => photo);
-    await keepPhotos(tx.db, photos);
   });
 }
 

@@ -1,14 +1,15 @@
 import { Refusal, t } from '@hei/shared';
 import type { Database } from './database.types';
-import { CACHE_TABLES } from './migrations/001-caches';
 import { DEVICE_TABLES } from './migrations/001-device';
 import { RECORD_TABLES } from './migrations/001-records';
 import { SYNC_TABLES } from './migrations/001-sync';
+import { SYNC_NAMES } from './migrations/002-sync-names';
+import { missingRecordTables } from './record-tables';
 import { selectValue } from './sql';
 import { Transactions } from './transactions';
 
 /** A released migration never changes. The database's `user_version` counts those applied. */
-const MIGRATIONS: readonly string[] = [RECORD_TABLES + CACHE_TABLES + DEVICE_TABLES + SYNC_TABLES];
+const MIGRATIONS: readonly string[] = [RECORD_TABLES + DEVICE_TABLES + SYNC_TABLES, SYNC_NAMES];
 
 /** A browser pays for each page that it writes, and a phone for each byte. */
 export const BROWSER_PAGES = 'PRAGMA page_size = 32768';
@@ -31,4 +32,9 @@ export async function migrate(db: Database): Promise<void> {
     await transactions.run(() => db.exec(`${migration}; PRAGMA user_version = ${index + 1}`));
     await transactions.commit();
   }
+
+  const missing = await missingRecordTables(db);
+  if (missing.length === 0) return;
+  await transactions.run(() => db.exec(missing.join(';')));
+  await transactions.commit();
 }

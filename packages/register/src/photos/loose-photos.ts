@@ -5,7 +5,7 @@ import { selectValue } from '../database/sql';
 import type { Register } from '../register';
 import type { PhotoStore } from './photo-store.types';
 
-/** The photos that were taken for a form, and that no inspection names yet. */
+/** The photos that were taken for a form, and that no record names yet. */
 const LOOSE_SETTING = 'loosePhotos';
 
 const readLoose = async (db: Database): Promise<string[]> => (await readSetting<string[]>(db, LOOSE_SETTING)) ?? [];
@@ -13,7 +13,7 @@ const readLoose = async (db: Database): Promise<string[]> => (await readSetting<
 /** Stores a photo for a form, and gives its hash. */
 export async function addLoosePhoto(register: Register, photos: PhotoStore, jpeg: Uint8Array): Promise<string> {
   const hash = sha256Hex(jpeg);
-  // The same file can be attached twice, and an inspection may already depend on it.
+  // The same file can be attached twice, and a record may already depend on it.
   if (await photos.has(hash)) return hash;
   await register.write(async ({ db }) => writeSetting(db, LOOSE_SETTING, [...(await readLoose(db)), hash]), 'draft');
   await photos.write(hash, jpeg);
@@ -21,7 +21,8 @@ export async function addLoosePhoto(register: Register, photos: PhotoStore, jpeg
 }
 
 /** Belongs in the transaction that stores the records which name these photos. */
-export async function keepPhotos(db: Database, hashes: readonly (string | undefined)[]): Promise<void> {
+export async function keepPhotos(db: Database, hashes: readonly string[]): Promise<void> {
+  if (hashes.length === 0) return;
   const loose = await readLoose(db);
   const stillLoose = loose.filter((hash) => !hashes.includes(hash));
   if (stillLoose.length < loose.length) await writeSetting(db, LOOSE_SETTING, stillLoose);

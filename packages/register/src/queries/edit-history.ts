@@ -15,13 +15,13 @@ export async function listEdits(register: Register, recordId: string): Promise<E
   const revisions = await listRevisions(register, recordId);
   return register.read(async ({ db }) => {
     const edits: EditSummary[] = [];
-    for (const { id, createdAt, createdBy, changes } of revisions) {
+    for (const { id, entity, createdAt, createdBy, changes } of revisions) {
       const edit: EditSummary = { id, at: createdAt, by: createdBy, changes: [] };
       for (const { field, from, to } of changes) {
         edit.changes.push({
           label: fieldLabel(field),
-          from: await fieldText(db, field, from),
-          to: await fieldText(db, field, to),
+          from: await fieldText(db, entity, field, from),
+          to: await fieldText(db, entity, field, to),
         });
       }
       edits.push(edit);

@@ -1,4 +1,4 @@
-import { counts, RECORD_SCHEMAS, type Entity } from '@hei/shared';
+import { counts, recordType, ENTITIES } from '@hei/shared';
 import { describe, expect, it } from 'vitest';
 import {
   createSite,
@@ -54,8 +54,8 @@ describe('the sample plant', () => {
     await loadSamplePlant(register);
     const docsOf = (entity: string) => register.read(({ db }) => selectDocs<never>(db, `SELECT doc FROM ${entity}`));
 
-    for (const entity of Object.keys(RECORD_SCHEMAS) as Entity[]) {
-      for (const doc of await docsOf(entity)) expect(RECORD_SCHEMAS[entity].safeParse(doc).error).toBeUndefined();
+    for (const entity of ENTITIES) {
+      for (const doc of await docsOf(entity)) expect(recordType(entity).schema.safeParse(doc).error).toBeUndefined();
     }
     expect((await docsOf('inspection')).map(counts)).toEqual(Array(13).fill(true));
     expect(await getAuthor(register)).toBe('');

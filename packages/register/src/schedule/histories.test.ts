@@ -1,4 +1,4 @@
-import { addDays, addMonths, ENVIRONMENTS, GRADES, RECORD_SCHEMAS, Refusal, SEVERITIES, ZONES } from '@hei/shared';
+import { addDays, addMonths, ENVIRONMENTS, GRADES, recordType, Refusal, SEVERITIES, ZONES } from '@hei/shared';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import * as api from '..';
@@ -120,7 +120,7 @@ it('reaches the same schedules whatever order valid records arrive in', async ()
       const shuffled = (await allRecords(register)).map((record) => ({ record, rank: ranks.next().value }));
       const other = await openTestRegister();
       for (const { record } of shuffled.sort((a, b) => a.rank - b.rank)) {
-        expect(RECORD_SCHEMAS[record.entity].safeParse(record.payload).error).toBeUndefined();
+        expect(recordType(record.entity).schema.safeParse(record.payload).error).toBeUndefined();
         await other.write((tx) => storeRecords(tx, [record]));
       }
       expect(await caches(other)).toEqual(await caches(register));

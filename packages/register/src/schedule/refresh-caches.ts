@@ -1,4 +1,4 @@
-import { chunks, type Equipment, type TypedRecord } from '@hei/shared';
+import { affectedBy, chunks, type Affected, type Equipment, type TypedRecord } from '@hei/shared';
 import type { Database } from '../database/database.types';
 import { JSON_LIST, replaceRows, selectIds } from '../database/sql';
 import type { Reader } from '../register';
@@ -12,36 +12,26 @@ import { writeSchedules, type LostCover } from './write-schedules';
 /** Bounds the facts held in memory at once. */
 const ITEMS_AT_ONCE = 5000;
 
-interface Touched {
+interface Touched extends Record<Affected['scope'], Set<string>> {
+  /** The items among the records, which need not be read again. */
   written: Map<string, Equipment>;
-  items: Set<string>;
-  inspected: Set<string>;
-  areas: Set<string>;
-  lots: Set<string>;
   memberships: [equipmentId: string, lotId: string][];
 }
 
 function touchedBy(records: readonly TypedRecord[]): Touched {
   const touched: Touched = {
+    item: new Set(),
+    'sampled-item': new Set(),
+    area: new Set(),
+    lot: new Set(),
+    site: new Set(),
     written: new Map(),
-    items: new Set(),
-    inspected: new Set(),
-    areas: new Set(),
-    lots: new Set(),
     memberships: [],
   };
   for (const { entity, payload } of records) {
+    for (const { scope, id } of affectedBy(entity, payload)) touched[scope].add(id);
     if (entity === 'equipment') touched.written.set(payload.id, payload);
-    else if (entity === 'area') touched.areas.add(payload.id);
-    else if (entity === 'lot') touched.lots.add(payload.id);
-    else if (entity === 'inspection') touched.inspected.add(payload.equipmentId);
-    else if (entity === 'fault') touched.items.add(payload.equipmentId);
-    else if (entity === 'conflict' && payload.entity === 'equipment') touched.items.add(payload.entityId);
-    else if (entity === 'conflict' && payload.entity === 'area') touched.areas.add(payload.entityId);
-    else if (entity === 'cycle') {
-      touched.lots.add(payload.lotId);
-      for (const id of payload.memberIds) touched.memberships.push([id, payload.lotId]);
-    }
+    if (entity === 'cycle') for (const id of payload.memberIds) touched.memberships.push([id, payload.lotId]);
   }
   return touched;
 }
@@ -52,18 +42,27 @@ async function idsWhere(db: Database, select: string, values: Iterable<string>):
 }
 
 async function affectedItems(db: Database, touched: Touched, rounds: RoundsByLot): Promise<Set<string>> {
-  const sampling = await idsWhere(db, 'SELECT lotId AS id FROM cycle_member WHERE equipmentId', touched.inspected);
-  const lots = [...touched.lots];
+  const sampling = await idsWhere(
+    db,
+    'SELECT lotId AS id FROM cycle_member WHERE equipmentId',
+    touched['sampled-item'],
+  );
+  const lots = [...touched.lot];
   for (const ids of chunks([...new Set([...lots, ...sampling])], LOTS_AT_ONCE))
     lots.push(...(await refreshLots(db, ids, rounds)));
   // A losing version may place an item in an area other than the one that the cache has for it.
-  const disputed = touched.areas.size > 0 ? (await openConflicts(db)).map((conflict) => conflict.entityId) : [];
+  const disputed = touched.area.size > 0 ? (await openConflicts(db)).map((conflict) => conflict.entityId) : [];
   return new Set([
     ...touched.written.keys(),
-    ...touched.items,
-    ...touched.inspected,
+    ...touched.item,
+    ...touched['sampled-item'],
     ...disputed,
-    ...(await idsWhere(db, 'SELECT id FROM schedule WHERE areaId', touched.areas)),
+    ...(await idsWhere(db, 'SELECT id FROM schedule WHERE areaId', touched.area)),
+    ...(await idsWhere(
+      db,
+      'SELECT schedule.id FROM area CROSS JOIN schedule ON areaId = area.id WHERE area.siteId',
+      touched.site,
+    )),
     ...(await idsWhere(db, 'SELECT id FROM schedule WHERE lotId', lots)),
     ...(await idsWhere(db, 'SELECT equipmentId AS id FROM cycle_member WHERE lotId', lots)),
   ]);
@@ -73,7 +72,7 @@ async function affectedItems(db: Database, touched: Touched, rounds: RoundsByLot
 export async function refreshCaches(reader: Reader, records: readonly TypedRecord[]): Promise<LostCover> {
   const { db } = reader;
   const touched = touchedBy(records);
-  outdateRounds(db, touched.inspected, touched.lots);
+  outdateRounds(db, touched['sampled-item'], touched.lot);
   await replaceRows(db, 'cycle_member', ['equipmentId', 'lotId'], touched.memberships);
 
   const rounds: RoundsByLot = new Map();

@@ -2,6 +2,7 @@ import {
   changedFields,
   instantAfter,
   lineageAfter,
+  photosOf,
   recordsOf,
   Refusal,
   t,
@@ -11,6 +12,7 @@ import {
   type Revision,
   type WrittenRecord,
 } from '@hei/shared';
+import { keepPhotos } from '../photos/loose-photos';
 import type { Transaction } from '../register';
 import { appendToChangeLog } from '../sync/change-log';
 import type { Edit } from './edits';
@@ -72,7 +74,9 @@ export async function commit(tx: Transaction, actions: readonly Edit[][], option
     entries.push({ id, entityId: main.payload.id, op, createdAt: now, carried, ...main });
   }
 
-  const lost = await storeRecords(tx, entries.flatMap(recordsOf));
+  const written = entries.flatMap(recordsOf);
+  await keepPhotos(tx.db, written.flatMap(photosOf));
+  const lost = await storeRecords(tx, written);
   if (lost.items > 0 && !options.endCover) {
     const message = `${t('refusals.endsCover', { count: lost.items })} ${t('refusals.becomeOverdue', { count: lost.nowOverdue })}`;
     throw new Refusal([{ code: 'ends-cover', message }]);

@@ -2,11 +2,11 @@ import { Refusal, t, type Entity, type RecordOf } from '@hei/shared';
 import type { Database } from '../database/database.types';
 import { listedIn, selectDocs } from '../database/sql';
 
-/** Tombstones included, in no promised order. */
+/** By id, or by one of the type's `foundBy` fields. Tombstones included, in no promised order. */
 export async function findRecords<E extends Entity>(
   db: Database,
   entity: E,
-  column: 'id' | 'siteId' | 'lotId' | 'equipmentId' | 'entityId',
+  column: 'id' | (keyof RecordOf<E> & string),
   values: Iterable<string>,
 ): Promise<RecordOf<E>[]> {
   const wanted = [...new Set(values)];
@@ -22,7 +22,7 @@ export async function findRecord<E extends Entity>(
   return (await findRecords(db, entity, 'id', id ? [id] : []))[0];
 }
 
-export function liveRecords<E extends 'site' | 'area' | 'lot'>(db: Database, entity: E): Promise<RecordOf<E>[]> {
+export function liveRecords<E extends Entity>(db: Database, entity: E): Promise<RecordOf<E>[]> {
   return selectDocs(db, `SELECT doc FROM ${entity} WHERE NOT doc->>'deleted'`);
 }
 

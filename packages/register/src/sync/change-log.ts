@@ -1,4 +1,4 @@
-import type { ChangeEntry } from '@hei/shared';
+import { recordsOf, type ChangeEntry } from '@hei/shared';
 import type { Database } from '../database/database.types';
 import { JSON_LIST, selectCount, selectDocs, selectValue } from '../database/sql';
 import { queuePhotos } from './photo-queue';
@@ -20,7 +20,7 @@ export async function appendToChangeLog(db: Database, entries: readonly ChangeEn
     : 'SELECT key, NULL, value FROM json_each(?)';
   // With no function call and no ABORT, SQLite need not copy each page that it changes in case the statement fails.
   await db.query(`INSERT OR FAIL INTO change_log (version, resentId, entry) ${rows}`, [`{${byVersion.join(',')}}`]);
-  await queuePhotos(db, entries);
+  await queuePhotos(db, entries.flatMap(recordsOf));
 }
 
 export function countRejectedEntries(db: Database): Promise<number> {

@@ -39,8 +39,8 @@ async function summariseConflict(db: Database, { id, entity, entityId, loser }: 
     fields.push({
       field,
       label: fieldLabel(field),
-      current: await fieldText(db, field, current[field as keyof Envelope]),
-      other: await fieldText(db, field, value),
+      current: await fieldText(db, entity, field, current[field as keyof Envelope]),
+      other: await fieldText(db, entity, field, value),
     });
   }
   return {

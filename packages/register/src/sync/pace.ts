@@ -29,7 +29,7 @@ export class Pace {
   }
 
   /** The backend is there, so the unanswered request was too much for the link: ask for less, or wait longer. */
-  ease(): void {
+  slowDown(): void {
     if (this.unanswered?.divisible) this.resize(Math.min(this.size, this.unanswered.size) / SHRINKAGE);
     else this.timeout = Math.min(this.timeout * 2, LONGEST_REQUEST_MS);
     this.unanswered = undefined;

@@ -1,12 +1,10 @@
-import type { TypedRecord } from '@hei/shared';
+import { keyOf, photosOf, type TypedRecord } from '@hei/shared';
 import type { Database } from '../database/database.types';
 import { replaceRows, selectCount, selectValue } from '../database/sql';
 
-/** A fault's photo is that of its inspection's answer, so the inspections name them all. */
+/** A photo's `owner` is the key of a record that shows it. */
 export async function queuePhotos(db: Database, records: readonly TypedRecord[]): Promise<void> {
-  const rows = records.flatMap(({ entity, payload }) =>
-    entity === 'inspection' ? payload.remarks.flatMap(({ photo }) => (photo ? [[photo, payload.id]] : [])) : [],
-  );
+  const rows = records.flatMap((record) => photosOf(record).map((hash) => [hash, keyOf(record)]));
   await replaceRows(db, 'photo_queue', ['hash', 'owner'], rows);
 }
 

@@ -1,46 +1,46 @@
 import { ApiError, Refusal, sha256Hex, t } from '@hei/shared';
-import { call, easeIfUnanswered, faultOfContent, type Link } from './link';
+import { call, slowDownIfUnanswered, contentRefusalOf, type SyncContext } from './sync-context';
 import { countPhotos, nextWaitingPhoto, removeFromPhotoQueue, setPhotoRejection } from './photo-queue';
 import { keepReceipt, readSyncState } from './sync-state';
 
 /** A person is watching, and can leave; a photo cannot be fetched in parts. */
 const DOWNLOAD_TIMEOUT_MS = 120_000;
 
-async function uploadPhoto(link: Link, hash: string): Promise<void> {
-  const { register, backend, photos, paces } = link;
+async function uploadPhoto(context: SyncContext, hash: string): Promise<void> {
+  const { register, backend, photos, paces } = context;
   const bytes = await photos.read(hash);
   // A record that is sent again can name a photo that only other devices hold.
   if (!bytes) return register.write(({ db }) => removeFromPhotoQueue(db, hash), 'draft');
 
-  const { mark } = await register.read(({ db }) => readSyncState(db));
+  const { checkpoint } = await register.read(({ db }) => readSyncState(db));
   try {
-    const receipt = await call(link, paces.photo, { size: 1, divisible: false }, (options) =>
-      backend.putPhoto(mark, hash, bytes, options),
+    const receipt = await call(context, paces.photo, { size: 1, divisible: false }, (options) =>
+      backend.putPhoto(checkpoint, hash, bytes, options),
     );
     await register.write(async ({ db }) => {
       await removeFromPhotoQueue(db, hash);
       await keepReceipt(db, receipt);
     }, 'sync');
   } catch (error) {
-    const reason = faultOfContent(error);
+    const reason = contentRefusalOf(error);
     if (!reason) throw error;
     await register.write(({ db }) => setPhotoRejection(db, hash, reason), 'sync');
   }
 }
 
 /** Sends the waiting photos. After each, it gives way if `isWanted` says that records should go first. */
-export async function uploadPhotos(link: Link, isWanted: () => boolean): Promise<void> {
-  const total = await link.register.read(({ db }) => countPhotos(db, 'waiting'));
-  for (let done = 0; done < total && !link.signal.aborted && (done === 0 || !isWanted()); done++) {
-    const hash = await link.register.read(({ db }) => nextWaitingPhoto(db));
+export async function uploadPhotos(context: SyncContext, isWanted: () => boolean): Promise<void> {
+  const total = await context.register.read(({ db }) => countPhotos(db, 'waiting'));
+  for (let done = 0; done < total && !context.signal.aborted && (done === 0 || !isWanted()); done++) {
+    const hash = await context.register.read(({ db }) => nextWaitingPhoto(db));
     if (!hash) return;
-    link.report({ phase: 'photos', progress: { done, total } });
-    await easeIfUnanswered(link, link.paces.photo);
-    await uploadPhoto(link, hash);
+    context.report({ phase: 'photos', progress: { done, total } });
+    await slowDownIfUnanswered(context, context.paces.photo);
+    await uploadPhoto(context, hash);
   }
 }
 
-export async function downloadPhoto({ backend, photos, signal }: Link, hash: string): Promise<void> {
+export async function downloadPhoto({ backend, photos, signal }: SyncContext, hash: string): Promise<void> {
   if (await photos.has(hash)) return;
   const bytes = await backend.getPhoto(hash, { signal, timeout: DOWNLOAD_TIMEOUT_MS }).catch((error: unknown) => {
     throw error instanceof ApiError ? new Refusal([{ code: error.code, message: error.message }]) : error;

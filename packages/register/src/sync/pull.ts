@@ -1,19 +1,24 @@
-import type { Instant, Mark, PullReply } from '@hei/shared';
+import type { Instant, Checkpoint, PullReply } from '@hei/shared';
 import type { Transaction } from '../register';
 import { acceptRecords } from './held-back';
-import { ahead, call, easeIfUnanswered, type Link, type Timed } from './link';
+import { startedEarly, call, slowDownIfUnanswered, type SyncContext, type Timed } from './sync-context';
 import { REQUEST_TARGET_MS } from './pace';
-import { caughtUp, keepReceipt, markOf, readSyncState, type Answered } from './sync-state';
+import { caughtUp, keepReceipt, checkpointOf, readSyncState, type Answered } from './sync-state';
 
 /** A tap waits behind the page that is being stored. */
 const STORE_TARGET_MS = 150;
 /** Even a small page touches most pages of a large register's indexes, so a smaller one is hardly stored sooner. */
 const SMALL_PAGE = 2000;
 
-function fetchPage(link: Link, mark: Mark, since: Instant, count: boolean): Promise<Timed<PullReply>> {
-  const limit = link.paces.pull.size;
-  return call(link, link.paces.pull, { size: limit, divisible: limit > 1 }, (options) =>
-    link.backend.pull({ ...mark, since, limit, count }, options),
+function fetchPage(
+  context: SyncContext,
+  checkpoint: Checkpoint,
+  since: Instant,
+  count: boolean,
+): Promise<Timed<PullReply>> {
+  const limit = context.paces.pull.size;
+  return call(context, context.paces.pull, { size: limit, divisible: limit > 1 }, (options) =>
+    context.backend.pull({ ...checkpoint, since, limit, count }, options),
   );
 }
 
@@ -25,32 +30,34 @@ async function keepPage(tx: Transaction, since: Instant, page: Answered<PullRepl
   return true;
 }
 
-export async function pullChanges(link: Link): Promise<void> {
-  const { register, paces } = link;
-  link.report({ phase: 'pulling', progress: undefined });
-  await easeIfUnanswered(link, paces.pull);
+export async function pullChanges(context: SyncContext): Promise<void> {
+  const { register, paces } = context;
+  context.report({ phase: 'pulling', progress: undefined });
+  await slowDownIfUnanswered(context, paces.pull);
 
   const state = await register.read(({ db }) => readSyncState(db));
   let since = state.cursor;
-  let fetching: Promise<Timed<PullReply>> | undefined = fetchPage(link, state.mark, since, true);
+  let fetching: Promise<Timed<PullReply>> | undefined = fetchPage(context, state.checkpoint, since, true);
   let done = 0;
   let total = 0;
   while (fetching) {
     const page: Timed<PullReply> = await fetching;
     const { length } = page.records;
-    fetching = page.more ? ahead(fetchPage(link, markOf(page), page.cursor, false)) : undefined;
+    fetching = page.more ? startedEarly(fetchPage(context, checkpointOf(page), page.cursor, false)) : undefined;
     total = Math.max(total, done + length + (page.remaining ?? 0));
-    if (page.more) link.report({ catchingUp: true, progress: { done, total } });
+    if (page.more) context.report({ catchingUp: true, progress: { done, total } });
 
     const startedAt = register.clock();
     const keep = (tx: Transaction): Promise<boolean> => keepPage(tx, since, page);
     const isOnlyPage = done === 0 && !page.more;
-    const kept = await (isOnlyPage ? register.write(keep, length > 0 ? 'sync' : 'draft') : register.writePart(keep));
-    if (!kept) return pullChanges(link);
+    const kept = await (isOnlyPage
+      ? register.write(keep, length > 0 ? 'sync' : 'draft')
+      : register.writeSyncPage(keep));
+    if (!kept) return pullChanges(context);
     const storeLoad = Math.min((register.clock() - startedAt) / STORE_TARGET_MS, length / SMALL_PAGE);
     if (page.more) paces.pull.learn(length, Math.max(page.elapsedMs / REQUEST_TARGET_MS, storeLoad));
     since = page.cursor;
     done += length;
   }
-  await register.commitParts();
+  await register.commitSyncPages();
 }

@@ -1,25 +1,34 @@
-import { MAX_PUSH_ENTRIES, t, type Mark, type PushReply } from '@hei/shared';
+import { MAX_PUSH_ENTRIES, t, type Checkpoint, type PushReply } from '@hei/shared';
 import type { Transaction } from '../register';
 import { countWaitingEntries, readBatch, removeEntries, setRejection, type Batch } from './change-log';
 import { acceptRecords, releaseHeldBack } from './held-back';
-import { ahead, call, easeIfUnanswered, faultOfContent, type Link, type Timed } from './link';
+import {
+  startedEarly,
+  call,
+  slowDownIfUnanswered,
+  contentRefusalOf,
+  type SyncContext,
+  type Timed,
+} from './sync-context';
 import { REQUEST_TARGET_MS } from './pace';
-import { caughtUp, keepReceipt, markOf, readSyncState, type Answered } from './sync-state';
+import { caughtUp, keepReceipt, checkpointOf, readSyncState, type Answered } from './sync-state';
 
 /** No entry is smaller, so it bounds how many a batch has to consider. */
 const SMALLEST_ENTRY_BYTES = 300;
 
-function nextBatch({ register, paces }: Link, afterSeq: number): Promise<Batch> {
+function nextBatch({ register, paces }: SyncContext, afterSeq: number): Promise<Batch> {
   const { size } = paces.push;
   const maxEntries = Math.min(Math.ceil(size / SMALLEST_ENTRY_BYTES), MAX_PUSH_ENTRIES);
   return register.read(({ db }) => readBatch(db, afterSeq, size, maxEntries));
 }
 
-async function send(link: Link, mark: Mark, { seqs, json }: Batch): Promise<Timed<PushReply>> {
+async function send(context: SyncContext, checkpoint: Checkpoint, { seqs, json }: Batch): Promise<Timed<PushReply>> {
   const request = { size: json.length, divisible: seqs.length > 1 };
-  const reply = await call(link, link.paces.push, request, (options) => link.backend.push(mark, json, options));
+  const reply = await call(context, context.paces.push, request, (options) =>
+    context.backend.push(checkpoint, json, options),
+  );
   if (reply.results.length !== seqs.length) throw new Error(t('changes.badReply'));
-  link.paces.push.learn(json.length, reply.elapsedMs / REQUEST_TARGET_MS);
+  context.paces.push.learn(json.length, reply.elapsedMs / REQUEST_TARGET_MS);
   return reply;
 }
 
@@ -42,42 +51,42 @@ async function keepReply(tx: Transaction, { seqs }: Batch, reply: Answered<PushR
 }
 
 /** Sends what waits in the ChangeLog, oldest first. Says whether the replies showed that there is nothing to pull. */
-export async function pushChanges(link: Link): Promise<boolean> {
-  const { register, paces } = link;
+export async function pushChanges(context: SyncContext): Promise<boolean> {
+  const { register, paces } = context;
   const total = await register.read(({ db }) => countWaitingEntries(db));
   if (total === 0) return false;
-  link.report({ phase: 'pushing', progress: { done: 0, total } });
-  await easeIfUnanswered(link, paces.push);
+  context.report({ phase: 'pushing', progress: { done: 0, total } });
+  await slowDownIfUnanswered(context, paces.push);
 
-  let { mark } = await register.read(({ db }) => readSyncState(db));
+  let { checkpoint } = await register.read(({ db }) => readSyncState(db));
   let done = 0;
   let upToDate = false;
-  let batch = await nextBatch(link, 0);
+  let batch = await nextBatch(context, 0);
   let sending: Promise<Timed<PushReply>> | undefined;
   while (batch.seqs.length > 0) {
     const sent = batch;
     const lastSeq = sent.seqs.at(-1) as number;
     let reply: Timed<PushReply>;
     try {
-      reply = await (sending ?? send(link, mark, sent));
+      reply = await (sending ?? send(context, checkpoint, sent));
     } catch (error) {
-      const reason = faultOfContent(error);
+      const reason = contentRefusalOf(error);
       if (!reason) throw error;
       if (sent.seqs.length > 1) paces.push.halve(sent.json.length);
       else await register.write(({ db }) => setRejection(db, lastSeq, reason), 'sync');
-      batch = await nextBatch(link, 0);
+      batch = await nextBatch(context, 0);
       sending = undefined;
       continue;
     }
 
     // The backend works on the next batch while this one is struck off.
-    mark = markOf(reply);
-    batch = await nextBatch(link, lastSeq);
-    sending = batch.seqs.length > 0 ? ahead(send(link, mark, batch)) : undefined;
-    upToDate = await register.writePart((tx) => keepReply(tx, sent, reply));
+    checkpoint = checkpointOf(reply);
+    batch = await nextBatch(context, lastSeq);
+    sending = batch.seqs.length > 0 ? startedEarly(send(context, checkpoint, batch)) : undefined;
+    upToDate = await register.writeSyncPage((tx) => keepReply(tx, sent, reply));
     done += sent.seqs.length;
-    link.report({ progress: { done, total: Math.max(done, total) } });
+    context.report({ progress: { done, total: Math.max(done, total) } });
   }
-  await register.commitParts();
+  await register.commitSyncPages();
   return upToDate;
 }

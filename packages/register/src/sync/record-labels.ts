@@ -4,6 +4,7 @@ import {
   formatInstant,
   i18n,
   instantSchema,
+  recordType,
   t,
   type Entity,
   type TypedRecord,
@@ -11,7 +12,6 @@ import {
 import type { Database } from '../database/database.types';
 import { findRecord } from '../store/read-records';
 
-const REFERENCES: Record<string, Entity> = { siteId: 'site', areaId: 'area', lotId: 'lot' };
 const VOCABULARIES: Record<string, string> = { environment: 'terms.environment', status: 'changes.status' };
 
 async function nameById(db: Database, entity: Entity, id: string): Promise<string> {
@@ -19,17 +19,13 @@ async function nameById(db: Database, entity: Entity, id: string): Promise<strin
   return payload ? nameOf(db, { entity, payload } as TypedRecord) : t('changes.unnamed');
 }
 
-/** The name that a person knows the record by, or else that of the record which it is about. */
 async function nameOf(db: Database, { entity, payload }: TypedRecord): Promise<string> {
-  if (entity === 'equipment') return payload.tagNo;
-  if (entity === 'cycle') return nameById(db, 'lot', payload.lotId);
-  if (entity === 'inspection' || entity === 'fault') return nameById(db, 'equipment', payload.equipmentId);
-  if (entity === 'revision' || entity === 'conflict') return nameById(db, payload.entity, payload.entityId);
-  return entity === 'checklist' ? '' : payload.name;
+  const name = recordType(entity).name(payload);
+  return typeof name === 'string' ? name : nameById(db, name.entity, name.id);
 }
 
 export async function recordLabel(db: Database, record: TypedRecord): Promise<string> {
-  return t(`changes.record.${record.entity}`, { name: await nameOf(db, record) });
+  return recordType(record.entity).title(await nameOf(db, record));
 }
 
 /** What a newer release added has no wording here, and is shown as it is. */
@@ -50,9 +46,10 @@ function plainText(value: unknown): string {
   return instantSchema.safeParse(value).success ? formatInstant(String(value)) : String(value);
 }
 
-export async function fieldText(db: Database, field: string, value: unknown): Promise<string> {
+export async function fieldText(db: Database, entity: Entity, field: string, value: unknown): Promise<string> {
   if (field === 'settledFailureIds' && Array.isArray(value)) return String(value.length);
   if (typeof value !== 'string') return plainText(value);
-  if (REFERENCES[field]) return nameById(db, REFERENCES[field], value);
+  const referred = recordType(entity).refersTo[field];
+  if (referred) return nameById(db, referred, value);
   return VOCABULARIES[field] ? wording(VOCABULARIES[field], value) : plainText(value);
 }

@@ -48,8 +48,8 @@ export async function resendEverything(register: Register, signal: AbortSignal):
     }
   }
   await register.write(async ({ db }) => {
-    const { registerId } = (await readSyncState(db)).mark;
+    const { registerId } = (await readSyncState(db)).checkpoint;
     await db.query('DELETE FROM held_back');
-    await updateSyncState(db, { mark: { registerId }, ...PULL_FROM_THE_START });
+    await updateSyncState(db, { checkpoint: { registerId }, ...PULL_FROM_THE_START });
   }, 'sync');
 }

@@ -1,4 +1,12 @@
-import { keyOf, recordsOf, sha256Schema, type ChangeEntry, type TypedRecord, type WrittenRecord } from '@hei/shared';
+import {
+  keyOf,
+  recordKey,
+  recordsOf,
+  sha256Schema,
+  type ChangeEntry,
+  type TypedRecord,
+  type WrittenRecord,
+} from '@hei/shared';
 import type { Database } from '../database/database.types';
 import { JSON_LIST, selectValue } from '../database/sql';
 import type { Register, Transaction } from '../register';
@@ -32,7 +40,7 @@ async function earlierUnsent(db: Database, records: readonly WrittenRecord[]): P
 async function forget(tx: Transaction, records: readonly TypedRecord[]): Promise<void> {
   for (const { entity, payload } of records) {
     await tx.db.query(`DELETE FROM ${entity} WHERE id = ?`, [payload.id]);
-    await tx.db.query('DELETE FROM photo_queue WHERE owner = ?', [payload.id]);
+    await tx.db.query('DELETE FROM photo_queue WHERE owner = ?', [recordKey(entity, payload.id)]);
   }
   await refreshCaches(
     tx,
@@ -47,20 +55,20 @@ async function undoEntry(tx: Transaction, entry: ChangeEntry): Promise<void> {
   await holdAsAbsent(tx.db, records.filter(isNew));
 
   // Where a later change has written the record, that stands.
-  const standing: WrittenRecord[] = [];
+  const stillCurrent: WrittenRecord[] = [];
   for (const record of records) {
     const stored = await findRecord(tx.db, record.entity, record.payload.id);
-    if (stored?.version === record.payload.version) standing.push(record);
+    if (stored?.version === record.payload.version) stillCurrent.push(record);
   }
-  const earlier = await earlierUnsent(tx.db, standing);
-  const putBack = standing.flatMap((record) => earlier.get(keyOf(record)) ?? []);
+  const earlier = await earlierUnsent(tx.db, stillCurrent);
+  const putBack = stillCurrent.flatMap((record) => earlier.get(keyOf(record)) ?? []);
   await storeRecords(tx, putBack);
 
   const held = await releaseHeldBack(tx.db);
   const fromBackend = held.filter(({ absent }) => !absent);
   await storeRecords(tx, fromBackend);
   const settled = new Set([...putBack, ...held].map(keyOf));
-  const left = standing.filter((record) => !settled.has(keyOf(record)));
+  const left = stillCurrent.filter((record) => !settled.has(keyOf(record)));
   await forget(tx, [...held.filter(({ absent }) => absent), ...left.filter(isNew)]);
   // A request that was refused whole brought no versions back, so they have to be pulled.
   if (!left.every(isNew)) await updateSyncState(tx.db, PULL_FROM_THE_START);

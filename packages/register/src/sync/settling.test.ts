@@ -92,9 +92,9 @@ describe.each(['entry by entry', 'by refusing the request'])('a change rejected 
   async function rejecting() {
     const devices = await twoDevices();
     const { push } = devices.backend;
-    const spy = vi.spyOn(devices.backend, 'push').mockImplementation(async (mark, json) => {
+    const spy = vi.spyOn(devices.backend, 'push').mockImplementation(async (checkpoint, json) => {
       const spoilt = json.replaceAll('"updatedBy":"Day shift"', '"updatedBy":0');
-      if (how === 'entry by entry' || spoilt === json) return push(mark, spoilt);
+      if (how === 'entry by entry' || spoilt === json) return push(checkpoint, spoilt);
       throw new ApiError('refused', { status: 400, code: 'invalid', message: 'Bad updatedBy.' });
     });
     return { ...devices, relent: () => spy.mockRestore() };

@@ -1,5 +1,5 @@
-import { ApiError, messageOf, t, type MarkRefusal } from '@hei/shared';
-import type { Link } from './link';
+import { ApiError, messageOf, t, type CheckpointRefusal } from '@hei/shared';
+import type { SyncContext } from './sync-context';
 import { uploadPhotos } from './photo-transfer';
 import { pullChanges } from './pull';
 import { pushChanges } from './push';
@@ -7,22 +7,22 @@ import { resendEverything } from './resend';
 import { readSyncState } from './sync-state';
 import type { SyncProblem } from './sync.types';
 
-async function exchange(link: Link, isWanted: () => boolean): Promise<void> {
-  if (!(await pushChanges(link))) await pullChanges(link);
-  const { lastSyncAt } = await link.register.read(({ db }) => readSyncState(db));
-  link.report({ lastSyncAt, catchingUp: false });
-  await uploadPhotos(link, isWanted);
+async function exchange(context: SyncContext, isWanted: () => boolean): Promise<void> {
+  if (!(await pushChanges(context))) await pullChanges(context);
+  const { lastSyncAt } = await context.register.read(({ db }) => readSyncState(db));
+  context.report({ lastSyncAt, catchingUp: false });
+  await uploadPhotos(context, isWanted);
 }
 
 /** One attempt: push, pull, then photos. `isWanted` says whether another attempt has been asked for. */
-export async function syncOnce(link: Link, isWanted: () => boolean): Promise<void> {
+export async function syncOnce(context: SyncContext, isWanted: () => boolean): Promise<void> {
   try {
-    await exchange(link, isWanted);
+    await exchange(context, isWanted);
   } catch (error) {
-    if (!(error instanceof ApiError && error.code === ('restored' satisfies MarkRefusal))) throw error;
-    link.report({ phase: 'pushing', progress: undefined, catchingUp: true });
-    await resendEverything(link.register, link.signal);
-    await exchange(link, isWanted);
+    if (!(error instanceof ApiError && error.code === ('restored' satisfies CheckpointRefusal))) throw error;
+    context.report({ phase: 'pushing', progress: undefined, catchingUp: true });
+    await resendEverything(context.register, context.signal);
+    await exchange(context, isWanted);
   }
 }
 

@@ -1,11 +1,11 @@
-import { START_OF_TIME, type Instant, type Mark, type Receipt } from '@hei/shared';
+import { START_OF_TIME, type Instant, type Checkpoint, type Receipt } from '@hei/shared';
 import type { Database } from '../database/database.types';
 import { CLOCK_OFFSET_SETTING, readSetting, writeSetting } from '../database/settings';
 
 const SYNC_SETTING = 'sync';
 
 interface SyncState {
-  mark: Mark;
+  checkpoint: Checkpoint;
   /** Every change up to this one has been pulled. */
   cursor: Instant;
   catchingUp: boolean;
@@ -19,20 +19,20 @@ export type Answered<Reply> = Reply & { arrivedAt: number };
 export const PULL_FROM_THE_START = { cursor: START_OF_TIME, catchingUp: true };
 
 export async function readSyncState(db: Database): Promise<SyncState> {
-  return (await readSetting<SyncState>(db, SYNC_SETTING)) ?? { mark: {}, ...PULL_FROM_THE_START };
+  return (await readSetting<SyncState>(db, SYNC_SETTING)) ?? { checkpoint: {}, ...PULL_FROM_THE_START };
 }
 
 export async function updateSyncState(db: Database, change: Partial<SyncState>): Promise<void> {
   await writeSetting(db, SYNC_SETTING, { ...(await readSyncState(db)), ...change });
 }
 
-export function markOf({ registerId, token }: Receipt): Mark {
+export function checkpointOf({ registerId, token }: Receipt): Checkpoint {
   return { registerId, token };
 }
 
 /** Belongs in the transaction that stores what the reply brought, or a restored backend could go unnoticed. */
 export async function keepReceipt(db: Database, reply: Answered<Receipt>, change?: Partial<SyncState>): Promise<void> {
-  await updateSyncState(db, { mark: markOf(reply), ...change });
+  await updateSyncState(db, { checkpoint: checkpointOf(reply), ...change });
   // Measured on arrival, so that the corrected clock is never ahead of the backend's.
   await writeSetting(db, CLOCK_OFFSET_SETTING, Date.parse(reply.serverTime) - reply.arrivedAt);
 }

@@ -187,7 +187,7 @@ describe('on a slow link', () => {
     };
     const backend: SyncBackend = {
       ...fast,
-      push: async (mark, json, options) => (travel(json, options?.timeout), fast.push(mark, json)),
+      push: async (checkpoint, json, options) => (travel(json, options?.timeout), fast.push(checkpoint, json)),
       async pull(query, options) {
         const page = await fast.pull(query);
         travel(JSON.stringify(page), options?.timeout);

@@ -1,7 +1,7 @@
 import { CLOCK_TOLERANCE_MS } from '@hei/shared';
 import { CLOCK_OFFSET_SETTING, readSetting } from '../database/settings';
 import type { Reader } from '../register';
-import { createPaces, type Link } from './link';
+import { createPaces, type SyncContext } from './sync-context';
 import { downloadPhoto } from './photo-transfer';
 import { problemOf, syncOnce } from './sync-pass';
 import { readSyncState } from './sync-state';
@@ -29,17 +29,17 @@ export function createSyncer(options: SyncOptions): SyncLoop {
     for (const listener of listeners) listener();
   }
 
-  const link: Link = { ...options, signal: stopper.signal, paces: createPaces(), report };
+  const context: SyncContext = { ...options, signal: stopper.signal, paces: createPaces(), report };
 
   async function attempt(): Promise<SyncStatus> {
     waiting = undefined;
-    if (link.signal.aborted) return status;
+    if (context.signal.aborted) return status;
     let problem: SyncProblem | undefined;
     try {
       report(await register.read(storedStatus));
-      await syncOnce(link, () => waiting !== undefined).finally(register.commitParts);
+      await syncOnce(context, () => waiting !== undefined).finally(register.commitSyncPages);
     } catch (error) {
-      problem = link.signal.aborted ? status.problem : problemOf(error);
+      problem = context.signal.aborted ? status.problem : problemOf(error);
     }
     const stored = await register.read(storedStatus).catch(() => undefined);
     report({ ...stored, phase: 'idle', progress: undefined, problem });
@@ -47,7 +47,7 @@ export function createSyncer(options: SyncOptions): SyncLoop {
   }
 
   function fetchPhoto(hash: string): Promise<void> {
-    const download = downloads.get(hash) ?? downloadPhoto(link, hash).finally(() => downloads.delete(hash));
+    const download = downloads.get(hash) ?? downloadPhoto(context, hash).finally(() => downloads.delete(hash));
     downloads.set(hash, download);
     return download;
   }

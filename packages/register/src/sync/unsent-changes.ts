@@ -1,7 +1,8 @@
-import { t, type ChangeEntry, type Inspection, type Instant } from '@hei/shared';
+import { refOfKey, t, type ChangeEntry, type Instant, type TypedRecord } from '@hei/shared';
 import type { Database } from '../database/database.types';
 import { PAGE_SIZE, pageOf, type Page } from '../queries/paging';
 import type { Register } from '../register';
+import { requireRecord } from '../store/read-records';
 import { recordLabel } from './record-labels';
 
 export interface ChangeSummary {
@@ -19,7 +20,7 @@ interface Row {
   id: string;
   kind: 'own' | 'resent' | 'photo';
   reason: string | null;
-  /** An entry without the records that it carries, or a photo's inspection. */
+  /** An entry without the records that it carries, or the key of a photo's record. */
   doc: string;
 }
 
@@ -27,14 +28,17 @@ const EDITS = { inspection: 'voided', fault: 'closed', cycle: 'cancelled', confl
 
 const ENTRIES = `SELECT CAST(seq AS TEXT) AS id, iif(resentId IS NULL, 'own', 'resent') AS kind, reason,
   json_remove(entry, '$.carried') AS doc FROM change_log`;
-const PHOTOS = `SELECT hash, 'photo', reason, doc FROM photo_queue JOIN inspection ON inspection.id = owner`;
+const PHOTOS = `SELECT hash, 'photo', reason, max(owner) FROM photo_queue`;
 
 async function summariseRow(db: Database, { id, kind, reason, doc }: Row): Promise<ChangeSummary> {
   const shared = { id, reason: reason ?? undefined };
   if (kind === 'photo') {
-    const payload = JSON.parse(doc) as Inspection;
-    const label = t('changes.photo', { record: await recordLabel(db, { entity: 'inspection', payload }) });
-    return { ...shared, label, author: payload.inspector, createdAt: payload.createdAt };
+    const owner = refOfKey(doc);
+    const payload = await requireRecord(db, owner.entity, owner.id);
+    const label = t('changes.photo', {
+      record: await recordLabel(db, { entity: owner.entity, payload } as TypedRecord),
+    });
+    return { ...shared, label, author: payload.updatedBy, createdAt: payload.updatedAt };
   }
   const entry = JSON.parse(doc) as ChangeEntry;
   const edit = entry.op === 'delete' ? 'deleted' : (EDITS[entry.entity as keyof typeof EDITS] ?? 'changed');

@@ -2,14 +2,14 @@ import { randomUUID } from 'node:crypto';
 import {
   ApiError,
   checkEntries,
-  markRefusal,
+  checkpointRefusal,
   mergePush,
   pushBodySchema,
   sha256Hex,
   START_OF_TIME,
   t,
   type ChangeEntry,
-  type Mark,
+  type Checkpoint,
   type MergeSource,
   type ProvisionReply,
   type Receipt,
@@ -42,20 +42,23 @@ export function createMemoryBackend(clock: () => number = Date.now): MemoryBacke
   let queue: Promise<unknown> = Promise.resolve();
 
   const parse = ({ doc }: { doc: string }): TypedRecord => JSON.parse(doc);
-  const receipt = (): Receipt => ({ registerId, token: held.tokens.at(-1)!, serverTime: instantOf(clock()) });
+  const receipt = (now = clock()): Receipt => ({ registerId, token: held.tokens.at(-1)!, serverTime: instantOf(now) });
   const source: MergeSource = async (ids, keys) => ({
     knownEntryIds: ids.filter((id) => held.entryIds.has(id)),
     records: keys.flatMap((key) => held.records.get(key) ?? []).map(parse),
   });
 
   /** One call at a time, as under the server's lock. */
-  function serve<Reply>(mark: Mark, work: () => Reply | Promise<Reply>): Promise<Reply> {
+  function serve<Reply>(checkpoint: Checkpoint, work: () => Reply | Promise<Reply>): Promise<Reply> {
     const reply = queue.then(() => {
       const { failure } = backend;
       if (failure === 'time-out') throw new ApiError('unreachable', { code: 'timeout', message: t('access.timeout') });
       if (failure)
         throw new ApiError('signed-out', { status: 401, code: 'signed-out', message: t('access.signedOut') });
-      const refusal = markRefusal(mark, { registerId, knowsToken: held.tokens.includes(mark.token ?? '') });
+      const refusal = checkpointRefusal(checkpoint, {
+        registerId,
+        knowsToken: held.tokens.includes(checkpoint.token ?? ''),
+      });
       if (refusal) throw refused(409, refusal.code, refusal.message);
       return work();
     });
@@ -71,13 +74,13 @@ export function createMemoryBackend(clock: () => number = Date.now): MemoryBacke
         steps: (['sign-in', 'schema', 'connection'] as const).map((step) => ({ step, message: 'Held in memory.' })),
       })),
 
-    push: (mark, entriesJson) =>
-      serve(mark, async () => {
+    push: (checkpoint, entriesJson) =>
+      serve(checkpoint, async () => {
         const body = pushBodySchema.safeParse({ entries: JSON.parse(entriesJson) });
         if (!body.success) throw refused(400, 'invalid', body.error.message);
         const now = clock();
         const entries = checkEntries(body.data.entries as unknown as ChangeEntry[]);
-        const { results, accepted, changed, news } = await mergePush(source, entries, instantOf(now));
+        const { results, accepted, changed, replyRecords } = await mergePush(source, entries, instantOf(now));
 
         const cursorBefore = instantOf(held.changedAt);
         const firstTime = Math.max(held.changedAt + 1, now);
@@ -89,11 +92,11 @@ export function createMemoryBackend(clock: () => number = Date.now): MemoryBacke
           held.changedAt = firstTime + accepted.length - 1;
           held.tokens.push(randomUUID());
         }
-        return { ...receipt(), results, records: news, cursorBefore, cursor: instantOf(held.changedAt) };
+        return { ...receipt(now), results, records: replyRecords, cursorBefore, cursor: instantOf(held.changedAt) };
       }),
 
-    pull: ({ since = START_OF_TIME, limit = 1000, count, ...mark }) =>
-      serve(mark, () => {
+    pull: ({ since = START_OF_TIME, limit = 1000, count, ...checkpoint }) =>
+      serve(checkpoint, () => {
         const later = [...held.records.values()]
           .filter(({ changedAt }) => changedAt > Date.parse(since))
           .sort((a, b) => a.changedAt - b.changedAt);
@@ -104,8 +107,8 @@ export function createMemoryBackend(clock: () => number = Date.now): MemoryBacke
         return { ...receipt(), records, cursor, more: remaining > 0, remaining: count ? remaining : undefined };
       }),
 
-    putPhoto: (mark, hash, bytes) =>
-      serve(mark, () => {
+    putPhoto: (checkpoint, hash, bytes) =>
+      serve(checkpoint, () => {
         if (sha256Hex(bytes) !== hash) throw refused(400, 'photo-damaged', t('changes.photoDamaged'));
         if (!held.photos.has(hash)) held.tokens.push(randomUUID());
         held.photos.set(hash, new Uint8Array(bytes));

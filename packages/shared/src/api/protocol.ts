@@ -1,5 +1,5 @@
 /** Raised when an older app could no longer sync safely. */
-export const PROTOCOL_VERSION = 1;
+export const PROTOCOL_VERSION = 2;
 export const PROTOCOL_HEADER = 'x-protocol-version';
 
 export const REQUEST_TIMEOUT_MS = 10_000;

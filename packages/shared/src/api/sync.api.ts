@@ -3,12 +3,12 @@ import { PHOTO_TYPE, pullReplySchema, pushReplySchema, receiptSchema, type SyncB
 
 export function createSyncApi({ request }: Pick<ApiClient, 'request'>): SyncBackend {
   return {
-    push: (mark, entriesJson, options) =>
+    push: (checkpoint, entriesJson, options) =>
       request({
         ...options,
         method: 'POST',
         url: '/sync/push',
-        params: mark,
+        params: checkpoint,
         headers: { 'content-type': 'application/json' },
         data: `{"entries":${entriesJson}}`,
         // axios would parse the text again, only to see that it is JSON.
@@ -18,12 +18,12 @@ export function createSyncApi({ request }: Pick<ApiClient, 'request'>): SyncBack
 
     pull: (query, options) => request({ ...options, url: '/sync/pull', params: query, reply: pullReplySchema }),
 
-    putPhoto: (mark, hash, bytes, options) =>
+    putPhoto: (checkpoint, hash, bytes, options) =>
       request({
         ...options,
         method: 'PUT',
         url: `/photos/${hash}`,
-        params: mark,
+        params: checkpoint,
         headers: { 'content-type': PHOTO_TYPE },
         // A copy, because axios sends the whole buffer behind a view.
         data: new Uint8Array(bytes).buffer,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ID_PATTERN, idSchema, instantSchema, sha256Schema } from '../types/fields';
-import { ENTITIES, type TypedRecord } from '../types/records.types';
+import { ENTITIES, type TypedRecord } from '../records';
 import type { Instant } from '../types/vocabulary.types';
 
 export const MAX_PUSH_ENTRIES = 10_000;
@@ -57,12 +57,12 @@ const entrySchema = z.looseObject({
 export const pushBodySchema = z.object({ entries: listOf(entrySchema, MAX_PUSH_ENTRIES) });
 
 /** What a device remembers of its backend. It sends this with everything that it stores or takes. */
-export const markSchema = z.object({
+export const checkpointSchema = z.object({
   registerId: idSchema.optional().describe('The register that the device belongs to'),
   token: idSchema.optional().describe('The newest commit that the device has seen'),
 });
 
-export const pullQuerySchema = markSchema.extend({
+export const pullQuerySchema = checkpointSchema.extend({
   since: z.iso.datetime({ offset: true }).default(START_OF_TIME).describe('The cursor of the last page'),
   limit: z.coerce.number().int().min(0).max(MAX_PULL_RECORDS).default(1000),
   count: z.stringbool().default(false).describe('Also count the records that remain'),
@@ -92,15 +92,15 @@ export const pullReplySchema = receiptSchema.extend({
   remaining: z.int().optional(),
 });
 
-export type Mark = z.infer<typeof markSchema>;
+export type Checkpoint = z.infer<typeof checkpointSchema>;
 export type PullQuery = z.infer<typeof pullQuerySchema>;
 export type Receipt = z.infer<typeof receiptSchema>;
 export type EntryResult = z.infer<typeof resultSchema>;
 export type PushReply = z.infer<typeof pushReplySchema>;
 export type PullReply = z.infer<typeof pullReplySchema>;
 
-/** Codes of the 409 that answers a mark which does not fit. */
-export type MarkRefusal = 'different-register' | 'restored';
+/** Codes of the 409 that answers a checkpoint which does not fit. */
+export type CheckpointRefusal = 'different-register' | 'restored';
 
 export interface CallOptions {
   timeout?: number;
@@ -110,8 +110,8 @@ export interface CallOptions {
 /** Every call throws `ApiError`. */
 export interface SyncBackend {
   /** Takes the entries as the JSON array that the ChangeLog holds, which need not be parsed to be sent. */
-  push(mark: Mark, entriesJson: string, options?: CallOptions): Promise<PushReply>;
+  push(checkpoint: Checkpoint, entriesJson: string, options?: CallOptions): Promise<PushReply>;
   pull(query: Partial<PullQuery>, options?: CallOptions): Promise<PullReply>;
-  putPhoto(mark: Mark, hash: string, bytes: Uint8Array, options?: CallOptions): Promise<Receipt>;
+  putPhoto(checkpoint: Checkpoint, hash: string, bytes: Uint8Array, options?: CallOptions): Promise<Receipt>;
   getPhoto(hash: string, options?: CallOptions): Promise<Uint8Array>;
 }

@@ -1,6 +1,6 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { isAtLeast } from '../rules/grades';
-import type { Checklist, Equipment } from '../types/records.types';
+import type { Checklist, Equipment } from '../records';
 import { CONCEPTS, GRADES, type Grade } from '../types/vocabulary.types';
 import { sha256Hex } from '../utils/hash';
 import type { Check } from './check.types';

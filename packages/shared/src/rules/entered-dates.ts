@@ -1,6 +1,6 @@
 import { t } from '../i18n';
 import type { EquipmentInput } from '../types/inputs.types';
-import type { Inspection } from '../types/records.types';
+import type { Inspection } from '../records';
 import type { Day } from '../types/vocabulary.types';
 import type { Problem } from '../utils/refusal';
 

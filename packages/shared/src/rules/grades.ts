@@ -1,4 +1,4 @@
-import type { Inspection } from '../types/records.types';
+import type { Inspection } from '../records';
 import { GRADES, type Grade } from '../types/vocabulary.types';
 
 export function isAtLeast(grade: Grade, required: Grade): boolean {

@@ -1,4 +1,4 @@
-import type { Inspection } from '../types/records.types';
+import type { Inspection } from '../records';
 import type { Instant } from '../types/vocabulary.types';
 
 export const CLOCK_TOLERANCE_MS = 5 * 60_000;

@@ -1,4 +1,4 @@
-import type { Inspection } from '../types/records.types';
+import type { Inspection } from '../records';
 import { CONCEPTS, type Band, type Concept } from '../types/vocabulary.types';
 import { counts, isAtLeast } from './grades';
 import { hasBelievableTime } from './inspection-order';

@@ -1,5 +1,5 @@
 import { t } from '../i18n';
-import type { Lot } from '../types/records.types';
+import type { Lot } from '../records';
 import type { Problem } from '../utils/refusal';
 import { FULL_PERCENT, type Round } from './rounds';
 

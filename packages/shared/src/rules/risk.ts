@@ -1,4 +1,4 @@
-import type { Area, Equipment } from '../types/records.types';
+import type { Area, Equipment } from '../records';
 import { ENVIRONMENTS, type Band, type Zone } from '../types/vocabulary.types';
 
 export type RiskFactors = Pick<Equipment, 'likelihood' | 'consequence'>;

@@ -1,4 +1,4 @@
-import type { Cycle, Inspection } from '../types/records.types';
+import type { Cycle, Inspection } from '../records';
 import type { Day, Instant } from '../types/vocabulary.types';
 import { groupBy } from '../utils/collections';
 import { counts } from './grades';

@@ -1,4 +1,4 @@
-import type { Equipment, Inspection, Lot } from '../types/records.types';
+import type { Equipment, Inspection, Lot } from '../records';
 import type { Day, Grade } from '../types/vocabulary.types';
 import { addDays, addMonths } from '../utils/days';
 import { counts, deeperGrade } from './grades';

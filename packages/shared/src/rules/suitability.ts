@@ -1,5 +1,5 @@
 import { t } from '../i18n';
-import type { Area, Equipment } from '../types/records.types';
+import type { Area, Equipment } from '../records';
 import { DUST_GROUPS, GAS_GROUPS, TEMP_CLASSES, type Zone } from '../types/vocabulary.types';
 import { zoneLevel } from './risk';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { t } from '../i18n';
 import type { ChangeEntry } from '../types/change.types';
-import { RECORD_SCHEMAS, type Entity } from '../types/records.types';
+import { recordType, type Entity } from '../records';
 import { keyOf, recordsOf } from './versions';
 
 /** Far above any real list. A longer one is refused unread, since checking it could cost an error for each item. */
@@ -17,7 +17,7 @@ function schemaProblem(entity: Entity, record: Record<string, unknown>): string 
       return t('changes.invalid', { entity, field, problem: t('changes.listTooLong', { max: MAX_LIST_LENGTH }) });
     }
   }
-  const schema = (compiledSchemas[entity] ??= z.compile(RECORD_SCHEMAS[entity]));
+  const schema = (compiledSchemas[entity] ??= z.compile(recordType(entity).schema));
   const [issue] = schema.safeParse(record).error?.issues ?? [];
   return issue && t('changes.invalid', { entity, field: issue.path.join('.'), problem: issue.message });
 }

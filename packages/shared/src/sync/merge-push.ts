@@ -1,11 +1,11 @@
 import type { EntryResult } from '../api/sync.types';
 import { t } from '../i18n';
 import type { ChangeEntry, WrittenRecord } from '../types/change.types';
-import type { Conflict, TypedRecord } from '../types/records.types';
+import type { Conflict, TypedRecord } from '../records';
 import type { Instant } from '../types/vocabulary.types';
 import { entryProblem } from './check-entry';
-import { altersInspection, clamped, conflictId, conflictOver, standingOf, withdrawn } from './merge-record';
-import type { Standing } from './merge-record';
+import { clamped, conflictId, conflictOver, fixedFieldProblem, versionOrderOf, withdrawn } from './merge-record';
+import type { VersionOrder } from './merge-record';
 import { keyOf, recordKey, recordsOf } from './versions';
 
 export interface CheckedEntry {
@@ -26,14 +26,14 @@ export interface Merge {
   /** By key. `step` is the place in `accepted` of the entry that last changed the record. */
   changed: Map<string, { record: TypedRecord; step: number }>;
   /** What the sender cannot know from what it sent. */
-  news: TypedRecord[];
+  replyRecords: TypedRecord[];
 }
 
 interface Working extends Pick<Merge, 'accepted' | 'changed'> {
   now: Instant;
   known: Set<string>;
   stored: Map<string, TypedRecord>;
-  newsKeys: Set<string>;
+  replyKeys: Set<string>;
 }
 
 /** Needs nothing from the backend, so it is done before taking the lock. */
@@ -59,7 +59,7 @@ async function load(source: MergeSource, entries: readonly ChangeEntry[], now: I
   });
   const conflicts = conflictKeys.length > 0 ? (await source([], conflictKeys)).records : [];
   for (const conflict of conflicts) stored.set(keyOf(conflict), conflict);
-  return { now, known, stored, accepted: [], changed: new Map(), newsKeys: new Set(conflicts.map(keyOf)) };
+  return { now, known, stored, accepted: [], changed: new Map(), replyKeys: new Set(conflicts.map(keyOf)) };
 }
 
 function store({ stored, changed, accepted }: Working, key: string, record: TypedRecord): void {
@@ -70,12 +70,12 @@ function store({ stored, changed, accepted }: Working, key: string, record: Type
 function storeConflict(working: Working, payload: Conflict): void {
   const key = recordKey('conflict', payload.id);
   store(working, key, { entity: 'conflict', payload });
-  working.newsKeys.add(key);
+  working.replyKeys.add(key);
 }
 
-function keepLoser(working: Working, incoming: WrittenRecord, current: TypedRecord, standing: Standing): void {
+function keepLoser(working: Working, incoming: WrittenRecord, current: TypedRecord, order: VersionOrder): void {
   const { stored, now } = working;
-  const conflict = standing === 'wins' ? conflictOver(current, incoming, now) : conflictOver(incoming, current, now);
+  const conflict = order === 'wins' ? conflictOver(current, incoming, now) : conflictOver(incoming, current, now);
   if (conflict && !stored.has(recordKey('conflict', conflict.id))) storeConflict(working, conflict);
 
   const overBase = incoming.baseVersion ? stored.get(conflictKey(incoming, incoming.baseVersion)) : undefined;
@@ -84,25 +84,25 @@ function keepLoser(working: Working, incoming: WrittenRecord, current: TypedReco
   }
 }
 
-function noteUnlessAsSent({ stored, newsKeys }: Working, key: string, sent: TypedRecord): void {
+function noteUnlessAsSent({ stored, replyKeys }: Working, key: string, sent: TypedRecord): void {
   const { version, updatedAt } = stored.get(key)?.payload ?? {};
-  if (version !== sent.payload.version || updatedAt !== sent.payload.updatedAt) newsKeys.add(key);
+  if (version !== sent.payload.version || updatedAt !== sent.payload.updatedAt) replyKeys.add(key);
 }
 
-function mergeRecord(working: Working, sent: WrittenRecord): Standing {
+function mergeRecord(working: Working, sent: WrittenRecord): VersionOrder {
   const key = keyOf(sent);
   const incoming = clamped(sent, working.now);
   const current = working.stored.get(key);
-  const standing = standingOf(incoming, current);
-  if (standing === 'follows' || standing === 'wins') {
+  const order = versionOrderOf(incoming, current);
+  if (order === 'follows' || order === 'wins') {
     store(working, key, { entity: incoming.entity, payload: incoming.payload } as TypedRecord);
   }
-  if (current && (standing === 'wins' || standing === 'loses')) {
-    keepLoser(working, incoming, current, standing);
-    working.newsKeys.add(key);
+  if (current && (order === 'wins' || order === 'loses')) {
+    keepLoser(working, incoming, current, order);
+    working.replyKeys.add(key);
   }
   noteUnlessAsSent(working, key, sent);
-  return standing;
+  return order;
 }
 
 function mergeEntry(working: Working, { entry, problem }: CheckedEntry): EntryResult {
@@ -113,18 +113,18 @@ function mergeEntry(working: Working, { entry, problem }: CheckedEntry): EntryRe
     return { id, status: 'duplicate' };
   }
 
-  const alters = (record: TypedRecord): boolean => altersInspection(record, working.stored.get(keyOf(record)));
-  const reason = problem ?? (records.some(alters) ? t('changes.inspectionChanged') : undefined);
+  const reason =
+    problem ?? records.map((record) => fixedFieldProblem(record, working.stored.get(keyOf(record)))).find(Boolean);
   if (reason) {
-    for (const record of records) working.newsKeys.add(keyOf(record));
+    for (const record of records) working.replyKeys.add(keyOf(record));
     return { id, status: 'rejected', reason };
   }
 
-  const standings = new Set(records.map((record) => mergeRecord(working, record)));
-  if (standings.size === 1 && standings.has('same')) return { id, status: 'duplicate' };
+  const orders = new Set(records.map((record) => mergeRecord(working, record)));
+  if (orders.size === 1 && orders.has('same')) return { id, status: 'duplicate' };
   working.known.add(id);
   working.accepted.push(entry);
-  return { id, status: standings.has('loses') || standings.has('precedes') ? 'superseded' : 'applied' };
+  return { id, status: orders.has('loses') || orders.has('precedes') ? 'superseded' : 'applied' };
 }
 
 /** Works out what a push changes, entry by entry and each one whole. The backend then stores that in one commit. */
@@ -132,6 +132,6 @@ export async function mergePush(source: MergeSource, checked: readonly CheckedEn
   const entries = checked.map(({ entry }) => entry);
   const working = await load(source, entries, now);
   const results = checked.map((one) => mergeEntry(working, one));
-  const { accepted, changed, stored, newsKeys } = working;
-  return { results, accepted, changed, news: [...newsKeys].flatMap((key) => stored.get(key) ?? []) };
+  const { accepted, changed, stored, replyKeys } = working;
+  return { results, accepted, changed, replyRecords: [...replyKeys].flatMap((key) => stored.get(key) ?? []) };
 }

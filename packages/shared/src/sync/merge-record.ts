@@ -1,6 +1,6 @@
 import { compareText } from '../rules/inspection-order';
 import type { WrittenRecord } from '../types/change.types';
-import type { Conflict, Envelope, TypedRecord } from '../types/records.types';
+import { recordType, type Conflict, type Envelope, type TypedRecord } from '../records';
 import type { Instant } from '../types/vocabulary.types';
 import { sha256Hex } from '../utils/hash';
 import { differences, keyOf, lineageAfter } from './versions';
@@ -12,21 +12,19 @@ import { differences, keyOf, lineageAfter } from './versions';
  * - `precedes`: the stored one was edited from it.
  * - `wins`, `loses`: the two were written unaware of each other, and the later stamp decides.
  */
-export type Standing = 'same' | 'follows' | 'precedes' | 'wins' | 'loses';
+export type VersionOrder = 'same' | 'follows' | 'precedes' | 'wins' | 'loses';
 
-/** Voiding, closing, cancelling and settling are never undone. */
 function isFinal({ entity, payload }: TypedRecord): boolean {
-  if (entity === 'inspection') return payload.voided !== undefined;
-  if (entity === 'cycle') return payload.cancelledAt !== undefined;
-  return (entity === 'fault' || entity === 'conflict') && payload.status !== 'open';
+  const { merge } = recordType(entity);
+  return merge.kind === 'editable' && merge.isFinal?.(payload) === true;
 }
 
 const areAlike = (a: Envelope, b: Envelope): boolean => Object.keys(differences(a, b)).length === 0;
 
-export function standingOf(incoming: WrittenRecord, stored: TypedRecord | undefined): Standing {
+export function versionOrderOf(incoming: WrittenRecord, stored: TypedRecord | undefined): VersionOrder {
   if (!stored) return 'follows';
   const [ours, theirs] = [incoming.payload, stored.payload];
-  if (incoming.entity === 'revision' || incoming.entity === 'checklist') return 'same';
+  if (recordType(incoming.entity).merge.kind === 'written-once') return 'same';
   if (ours.version === theirs.version && areAlike(ours, theirs)) return 'same';
   if (isFinal(incoming) !== isFinal(stored)) return isFinal(incoming) ? 'follows' : 'precedes';
   if (incoming.baseVersion === theirs.version || ours.lineage?.includes(theirs.version)) return 'follows';
@@ -35,9 +33,13 @@ export function standingOf(incoming: WrittenRecord, stored: TypedRecord | undefi
   return order > 0 ? 'wins' : 'loses';
 }
 
-export function altersInspection(incoming: TypedRecord, stored: TypedRecord | undefined): boolean {
-  if (!stored || incoming.entity !== 'inspection') return false;
-  return Object.keys(differences(stored.payload, incoming.payload)).some((field) => field !== 'voided');
+/** The refusal, if the version changes a field that its type keeps fixed. */
+export function fixedFieldProblem(incoming: TypedRecord, stored: TypedRecord | undefined): string | undefined {
+  const { merge } = recordType(incoming.entity);
+  if (!stored || merge.kind !== 'editable' || !merge.only) return undefined;
+  const { fields, refusal } = merge.only;
+  const changed = Object.keys(differences(stored.payload, incoming.payload));
+  return changed.every((field) => fields.includes(field)) ? undefined : refusal;
 }
 
 export function clamped<Written extends TypedRecord>(record: Written, now: Instant): Written {

@@ -1,12 +1,17 @@
 import type { ChangeEntry, WrittenRecord } from '../types/change.types';
 import { MAX_LINEAGE } from '../types/fields';
 import { ENVELOPE_FIELDS } from '../types/inputs.types';
-import type { Entity, Envelope, TypedRecord } from '../types/records.types';
+import type { Entity, Envelope, RecordRef, TypedRecord } from '../records';
 import { changedFields } from '../utils/changed-fields';
 
 /** Names a record among those of every entity. */
 export function recordKey(entity: Entity, id: string): string {
   return `${entity}/${id}`;
+}
+
+export function refOfKey(key: string): RecordRef {
+  const [entity, id] = key.split('/') as [Entity, string];
+  return { entity, id };
 }
 
 export function keyOf({ entity, payload }: TypedRecord): string {

@@ -1,4 +1,4 @@
-import type { TypedRecord } from './records.types';
+import type { TypedRecord } from '../records';
 import type { Instant } from './vocabulary.types';
 
 /** A record as a change wrote it. `baseVersion` is the version that the edit began from, or null for a new record. */

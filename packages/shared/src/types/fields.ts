@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { t } from '../i18n';
+import { CONCEPTS } from './vocabulary.types';
 
 export const MAX_TAG_LENGTH = 40;
 export const MAX_NAME_LENGTH = 200;
@@ -34,3 +35,7 @@ export function wholeNumber(min: number, max: number): z.ZodNumber {
 export function oneOf<const Values extends readonly (string | number)[]>(values: Values): z.ZodLiteral<Values[number]> {
   return z.literal(values, t('validation.choose'));
 }
+
+export const personText = text(MAX_NAME_LENGTH);
+export const noteText = text(MAX_NOTE_LENGTH);
+export const conceptList = z.array(oneOf(CONCEPTS)).min(1, t('validation.chooseConcept')).max(CONCEPTS.length);

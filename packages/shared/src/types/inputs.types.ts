@@ -11,7 +11,7 @@ import {
   text,
   wholeNumber,
 } from './fields';
-import { areaSchema, equipmentSchema, lotSchema, siteSchema } from './records.types';
+import { areaSchema, equipmentSchema, lotSchema, siteSchema } from '../records';
 import { ANSWERS, GRADES, SEVERITIES } from './vocabulary.types';
 
 // What a person enters. Forms, the importer and the commands all check it with these.

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { BackupSummary } from '@hei/register';
 import { formatInstant } from '@hei/shared';
 import { Callout, Divided, FactRow, Stack, Text } from '../../components';
-
-const COUNTED = ['site', 'equipment', 'lot', 'inspection', 'fault'] as const;
+import { shownCounts } from '../../features/backup/record-counts';
 
 export function BackupPreview({ name, summary }: { name: string; summary: BackupSummary }): ReactElement {
   const { t } = useTranslation();
@@ -14,13 +13,8 @@ export function BackupPreview({ name, summary }: { name: string; summary: Backup
       <Divided>
         <FactRow label={t('backup.restore.savedAt')} value={formatInstant(summary.savedAt)} />
         <FactRow label={t('backup.restore.savedBy')} value={summary.savedBy} />
-        {COUNTED.map((entity) => (
-          <FactRow
-            key={entity}
-            label={t(`backup.restore.counts.${entity}`)}
-            value={summary.counts[entity]}
-            testID={`backup-${entity}`}
-          />
+        {shownCounts(summary.counts).map(({ entity, label, count }) => (
+          <FactRow key={entity} label={label} value={count} testID={`backup-${entity}`} />
         ))}
         <FactRow label={t('backup.restore.photos')} value={summary.photos} testID="backup-photos" />
       </Divided>

@@ -4,9 +4,9 @@ import { countToSettle } from '@hei/register';
 import { Card, EmptyState, Screen, Text } from '../../components';
 import { useMode } from '../../hooks/useMode';
 import { RestoreCard } from './RestoreCard';
-import { ReviewLinks } from './ReviewLinks';
-import { SaveBackupButton } from './SaveBackupButton';
-import { useBackupJob } from './useBackupJob';
+import { ReviewLinks } from '../../features/sync/ReviewLinks';
+import { SaveBackupButton } from '../../features/backup/SaveBackupButton';
+import { useBackupJob } from '../../features/backup/useBackupJob';
 
 export function BackupScreen(): ReactElement {
   const { t } = useTranslation();

@@ -7,9 +7,9 @@ import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import { pickFile } from '../../platform/files';
 import { photoStore } from '../../platform/photos';
 import { BackupPreview } from './BackupPreview';
-import { JobStatus } from './JobStatus';
+import { JobStatus } from '../../features/backup/JobStatus';
 import { RestoreResult } from './RestoreResult';
-import { useBackupJob } from './useBackupJob';
+import { useBackupJob } from '../../features/backup/useBackupJob';
 
 export function RestoreCard(): ReactElement {
   const { t } = useTranslation();

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, PagedList, Screen, Text } from '../../components';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import type { RouteProps } from '../../navigation/routes.types';
-import { listSyncItems } from '../sync/sync-lists';
-import { SyncItemCard } from '../sync/SyncItemCard';
+import { listSyncItems } from '../../features/sync/sync-lists';
+import { SyncItemCard } from '../../features/sync/SyncItemCard';
 
 /** Single Device mode has no Sync screen, yet a backup from Synchronised mode can bring it things to settle. */
 export function ReviewScreen({ route }: RouteProps<'Review'>): ReactElement {

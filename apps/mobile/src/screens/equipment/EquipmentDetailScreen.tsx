@@ -9,12 +9,12 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import type { RouteProps } from '../../navigation/routes.types';
 import { showToast } from '../../platform/toast';
-import { RfidCard } from '../scan/RfidCard';
+import { RfidCard } from '../../features/tags/RfidCard';
 import { EquipmentFacts } from './EquipmentFacts';
 import { InspectionHistory } from './InspectionHistory';
 import { NextInspectionCard } from './NextInspectionCard';
 import { OpenFaultsCard } from './OpenFaultsCard';
-import { SuitabilityCallout } from './SuitabilityCallout';
+import { SuitabilityCallout } from '../../features/equipment/SuitabilityCallout';
 
 export function EquipmentDetailScreen({ navigation, route }: RouteProps<'EquipmentDetail'>): ReactElement {
   const { t } = useTranslation();

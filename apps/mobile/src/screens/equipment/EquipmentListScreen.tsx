@@ -4,7 +4,7 @@ import { getArea, getSite } from '@hei/register';
 import { dotted } from '../../components';
 import { SKIP, useRegisterQuery } from '../../hooks/useRegisterQuery';
 import type { RouteProps } from '../../navigation/routes.types';
-import { EquipmentListView } from './EquipmentListView';
+import { EquipmentListView } from '../../features/equipment/EquipmentListView';
 
 export function EquipmentListScreen({ navigation, route }: RouteProps<'EquipmentList'>): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EquipmentListView } from './EquipmentListView';
+import { EquipmentListView } from '../../features/equipment/EquipmentListView';
 
 export function EquipmentScreen(): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatDay, SEVERITIES, type Fault } from '@hei/shared';
 import { LinkRow, RowsCard, SeverityBadge, ShortList } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { faultHeadline } from '../faults/fault-wording';
+import { faultHeadline } from '../../features/faults/fault-wording';
 
 const worstFirst = (a: Fault, b: Fault): number => SEVERITIES.indexOf(b.severity) - SEVERITIES.indexOf(a.severity);
 

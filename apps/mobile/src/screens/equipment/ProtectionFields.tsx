@@ -22,7 +22,7 @@ import {
 } from '../../components';
 import type { Form } from '../../hooks/useForm';
 import type { EquipmentValues } from './equipment-form';
-import { SuitabilityCallout } from './SuitabilityCallout';
+import { SuitabilityCallout } from '../../features/equipment/SuitabilityCallout';
 
 export function ProtectionFields({
   form,

@@ -16,9 +16,9 @@ import {
 } from '../../components';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import type { RouteProps } from '../../navigation/routes.types';
-import { EquipmentLink, equipmentName } from '../inspection/EquipmentLink';
-import { Photo } from '../inspection/photos/Photo';
-import { SignedNoteForm } from '../inspection/SignedNoteForm';
+import { EquipmentLink, equipmentName } from '../../features/equipment/EquipmentLink';
+import { Photo } from '../../features/photos/Photo';
+import { SignedNoteForm } from '../../features/people/SignedNoteForm';
 import { FaultAge } from './FaultAge';
 
 function Passage({ label, text }: { label: string; text: string }): ReactElement {

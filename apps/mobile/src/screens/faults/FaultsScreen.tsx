@@ -18,8 +18,8 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsWide } from '../../hooks/useIsWide';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { MAX_WIDTH, SPACE } from '../../theme';
-import { equipmentName } from '../inspection/EquipmentLink';
-import { faultHeadline } from './fault-wording';
+import { equipmentName } from '../../features/equipment/EquipmentLink';
+import { faultHeadline } from '../../features/faults/fault-wording';
 import { FaultAge } from './FaultAge';
 
 const COLUMNS = { equipment: 4, fault: 9, severity: 3, age: 4 };

@@ -5,7 +5,7 @@ import { formatDay } from '@hei/shared';
 import { dotted, Heading, Row, Text } from '../../components';
 import { useToday } from '../../hooks/useToday';
 import { MAX_WIDTH, RADIUS, SPACE, useTheme } from '../../theme';
-import { SyncBadge } from '../sync/SyncBadge';
+import { SyncBadge } from '../../features/sync/SyncBadge';
 
 export function HomeHeader({ equipmentCount }: { equipmentCount: number | undefined }): ReactElement {
   const { t } = useTranslation();

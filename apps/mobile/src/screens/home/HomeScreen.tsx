@@ -5,7 +5,7 @@ import { Columns, QueryView, Stack, TutorialTarget } from '../../components';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import { MAX_WIDTH, SPACE } from '../../theme';
-import { HomeSyncNotices } from '../sync/HomeSyncNotices';
+import { HomeSyncNotices } from '../../features/sync/HomeSyncNotices';
 import { DraftsCard } from './DraftsCard';
 import { DueCounts } from './DueCounts';
 import { HomeHeader } from './HomeHeader';

@@ -4,7 +4,7 @@ import { listEquipment } from '@hei/register';
 import { Button, Divided, QueryView, RowsCard } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
-import { DueRow } from '../equipment/DueRow';
+import { DueRow } from '../../features/equipment/DueRow';
 
 const ROWS = 5;
 

@@ -6,7 +6,7 @@ import { Badge, Callout, Deferred, LinkRow, QueryScreen, RowsCard, Screen, Sever
 import { dotted } from '../../components/equipment/wording';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import type { RouteProps } from '../../navigation/routes.types';
-import { equipmentName } from './EquipmentLink';
+import { equipmentName } from '../../features/equipment/EquipmentLink';
 import { AnswersCard } from './record/AnswersCard';
 import { FactsCard } from './record/FactsCard';
 import { OutcomeCard } from './record/OutcomeCard';

@@ -8,8 +8,8 @@ import { useModeMachine } from '../../hooks/useMode';
 import { signInBrowser } from '../../platform/sign-in';
 import { SPACE } from '../../theme';
 import { SetUpWizard } from './SetUpWizard';
-import { SignInButton } from './SignInButton';
-import { SignInError } from './SignInError';
+import { SignInButton } from '../../features/people/SignInButton';
+import { SignInError } from '../../features/people/SignInError';
 import { useLogin } from './useLogin';
 
 export function LoginScreen(): ReactElement {

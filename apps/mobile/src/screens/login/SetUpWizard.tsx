@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { PROVISION_STEPS, type ProvisionStep } from '@hei/shared';
 import { Button, CentredCard, IconCircle, Text } from '../../components';
 import { SPACE, useTheme } from '../../theme';
-import { SignInError } from './SignInError';
+import { SignInError } from '../../features/people/SignInError';
 import type { SetUpProgress } from './useLogin';
 
 const LOOKS = {

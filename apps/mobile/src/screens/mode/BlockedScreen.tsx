@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { Button, Callout, CentredCard, Text } from '../../components';
 import { useModeMachine } from '../../hooks/useMode';
 import type { Blocker } from '../../mode/mode.types';
-import { ClosedResetScreen } from '../reset/ClosedResetScreen';
+import { ClosedResetScreen } from '../../features/reset/ClosedResetScreen';
 
 export function BlockedScreen({ blocker, detail }: { blocker: Blocker; detail: string }): ReactElement {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from '../../components';
 import { useMode } from '../../hooks/useMode';
 import { SPACE, useTheme } from '../../theme';
-import { MODE_ICONS } from './mode-icons';
+import { MODE_ICONS } from '../../features/modes/mode-icons';
 
 export function EvaluationMarker(): ReactElement | null {
   const { t } = useTranslation();

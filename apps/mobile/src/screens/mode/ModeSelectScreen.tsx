@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Callout, Card, CentredPage, Icon, Text } from '../../components';
 import { useModeMachine } from '../../hooks/useMode';
 import { MODES } from '../../platform/flags';
-import { ModeSummary } from './ModeSummary';
+import { ModeSummary } from '../../features/modes/ModeSummary';
 
 export function ModeSelectScreen({ setUpError }: { setUpError?: string }): ReactElement {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { Button, CentredCard } from '../../components';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useModeMachine } from '../../hooks/useMode';
-import { ClosedResetScreen } from '../reset/ClosedResetScreen';
+import { ClosedResetScreen } from '../../features/reset/ClosedResetScreen';
 import { PinField } from './PinField';
 import { PinWait } from './PinWait';
 import { usePinWait } from './usePinWait';

@@ -5,8 +5,8 @@ import type { Area, Site } from '@hei/shared';
 import { QueryScreen } from '../../components';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import type { RouteProps } from '../../navigation/routes.types';
-import { EquipmentListView } from '../equipment/EquipmentListView';
-import { TaggingRoundLink } from '../scan/TaggingRoundLink';
+import { EquipmentListView } from '../../features/equipment/EquipmentListView';
+import { TaggingRoundLink } from '../../features/tags/TaggingRoundLink';
 import { AreaBadges } from './AreaBadges';
 import { PlaceCard } from './PlaceCard';
 

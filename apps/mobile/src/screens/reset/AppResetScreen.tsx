@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout, Card, Screen, Text } from '../../components';
 import { useMode } from '../../hooks/useMode';
-import { SaveBackupButton } from '../backup/SaveBackupButton';
-import { useBackupJob } from '../backup/useBackupJob';
+import { SaveBackupButton } from '../../features/backup/SaveBackupButton';
+import { useBackupJob } from '../../features/backup/useBackupJob';
 import { OnlyCopyWarning } from './OnlyCopyWarning';
-import { ResetConfirmation } from './ResetConfirmation';
+import { ResetConfirmation } from '../../features/reset/ResetConfirmation';
 import { SampleWarning } from './SampleWarning';
 import { UnsentWarning } from './UnsentWarning';
 

@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countHoldings, type Holdings, type Register } from '@hei/register';
+import { recordType } from '@hei/shared';
 import { Callout, QueryView, Tiles } from '../../components';
+import { shownCounts } from '../../features/backup/record-counts';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import { photoStore } from '../../platform/photos';
-
-const KINDS = ['sites', 'equipment', 'lots', 'inspections', 'faults', 'photos'] as const;
 
 async function countWithPhotos(register: Register): Promise<Holdings & { photos: number }> {
   return { ...(await countHoldings(register)), photos: await photoStore.count() };
@@ -26,11 +26,14 @@ export function OnlyCopyWarning({ children }: PropsWithChildren): ReactElement {
         {(counts) => (
           <>
             <Tiles
-              tiles={KINDS.map((kind) => ({
-                label: t(`reset.counts.${kind}`),
-                value: counts[kind],
-                testID: `reset-${kind}`,
-              }))}
+              tiles={[
+                ...shownCounts(counts.records).map(({ entity, label, count }) => ({
+                  label,
+                  value: count,
+                  testID: `reset-${recordType(entity).plural}`,
+                })),
+                { label: t('reset.photos', { count: counts.photos }), value: counts.photos, testID: 'reset-photos' },
+              ]}
             />
             {counts.drafts > 0 && (
               <Callout

@@ -4,7 +4,7 @@ import { countUnsent, type UnsentCounts } from '@hei/register';
 import { Button, Callout, Card, QueryView, Text } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
-import { SyncNowButton } from '../sync/SyncNowButton';
+import { SyncNowButton } from '../../features/sync/SyncNowButton';
 
 const KINDS = ['pending', 'rejected', 'photos', 'drafts'] as const;
 

@@ -7,7 +7,7 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import type { RouteProps } from '../../navigation/routes.types';
 import { showToast } from '../../platform/toast';
-import { describeItem } from './HolderRows';
+import { describeItem } from '../../features/tags/HolderRows';
 import { LinkRefusal } from './LinkRefusal';
 import { useLinkTag } from './useLinkTag';
 

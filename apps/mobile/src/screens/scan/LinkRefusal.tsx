@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProblemsCallout } from '../../components';
 import { SKIP, useRegisterQuery } from '../../hooks/useRegisterQuery';
-import { HolderRows } from './HolderRows';
+import { HolderRows } from '../../features/tags/HolderRows';
 
 /** Why a tag was not linked, with a way to the equipment that holds it. */
 export function LinkRefusal({ problems }: { problems: Problem[] }): ReactElement {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Callout, Columns, Text } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { HolderRows } from './HolderRows';
+import { HolderRows } from '../../features/tags/HolderRows';
 import type { FoundTag } from './useTagReader';
 
 /** For a tag that does not simply open one item. */

@@ -6,7 +6,7 @@ import type { RouteProps } from '../../navigation/routes.types';
 import { haptic } from '../../platform/haptics';
 import { ReaderPanel } from './ReaderPanel';
 import { ScanResult } from './ScanResult';
-import { TaggingRoundLink } from './TaggingRoundLink';
+import { TaggingRoundLink } from '../../features/tags/TaggingRoundLink';
 import { useTagReader, type FoundTag } from './useTagReader';
 
 export function ScanScreen({ navigation }: RouteProps<'Scan'>): ReactElement {

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Text } from '../../components';
 import { useMode, useModeMachine } from '../../hooks/useMode';
-import { ModeSummary } from '../mode/ModeSummary';
-import { SyncNowButton } from '../sync/SyncNowButton';
+import { ModeSummary } from '../../features/modes/ModeSummary';
+import { SyncNowButton } from '../../features/sync/SyncNowButton';
 
 export function ModeCard(): ReactElement {
   const { t } = useTranslation();

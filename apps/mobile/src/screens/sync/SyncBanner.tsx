@@ -4,7 +4,7 @@ import { Icon, Tappable, Text } from '../../components';
 import { useIsSynchronised, useSync } from '../../hooks/useSync';
 import { navigationRef } from '../../navigation/navigation-ref';
 import { SPACE, useTheme } from '../../theme';
-import { syncNotice } from './sync-notice';
+import { syncNotice } from '../../features/sync/sync-notice';
 
 const SLOW_MS = 2000;
 

@@ -6,9 +6,9 @@ import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import { useIsSynchronised, useSync } from '../../hooks/useSync';
 import { AccountCard } from './AccountCard';
-import { listSyncItems, SYNC_LISTS, TO_SETTLE, type SyncList } from './sync-lists';
-import { SyncItemCard } from './SyncItemCard';
-import { SyncNowButton } from './SyncNowButton';
+import { listSyncItems, SYNC_LISTS, TO_SETTLE, type SyncList } from '../../features/sync/sync-lists';
+import { SyncItemCard } from '../../features/sync/SyncItemCard';
+import { SyncNowButton } from '../../features/sync/SyncNowButton';
 import { SyncSummary } from './SyncSummary';
 
 function Lists({ toSettle }: { toSettle: CountsToSettle }): ReactElement {

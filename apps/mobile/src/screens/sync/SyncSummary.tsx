@@ -4,11 +4,11 @@ import type { SyncStatus } from '@hei/register';
 import { Callout, Tiles } from '../../components';
 import { useSync } from '../../hooks/useSync';
 import { useToday } from '../../hooks/useToday';
-import { SignInButton } from '../login/SignInButton';
-import { SignInError } from '../login/SignInError';
-import { lastSyncText } from './last-sync';
-import { syncNotice } from './sync-notice';
-import { SyncProgress } from './SyncProgress';
+import { SignInButton } from '../../features/people/SignInButton';
+import { SignInError } from '../../features/people/SignInError';
+import { lastSyncText } from '../../features/sync/last-sync';
+import { syncNotice } from '../../features/sync/sync-notice';
+import { SyncProgress } from '../../features/sync/SyncProgress';
 
 const CONNECTION_TONES = { connected: 'pass', connecting: 'neutral', offline: 'warning', paused: 'fail' } as const;
 

@@ -38,7 +38,6 @@ export const backup = {
     failed: 'Nothing was restored',
     savedAt: 'Saved',
     savedBy: 'Saved by',
-    counts: { site: 'Sites', equipment: 'Equipment', lot: 'Lots', inspection: 'Inspections', fault: 'Faults' },
     photos: 'Photos',
     missingPhotos_one: '{{count}} photo is missing from this backup. Its inspection is complete otherwise.',
     missingPhotos_other: '{{count}} photos are missing from this backup. Their inspections are complete otherwise.',

@@ -27,18 +27,6 @@ export const changes = {
     cancelled: '{{record}} cancelled',
     settled: '{{record}} settled',
   },
-  record: {
-    site: 'Site {{name}}',
-    area: 'Area {{name}}',
-    equipment: 'Equipment {{name}}',
-    lot: 'Lot {{name}}',
-    cycle: 'Sample of {{name}}',
-    checklist: 'Checklist wording',
-    inspection: 'Inspection of {{name}}',
-    fault: 'Fault on {{name}}',
-    revision: 'Edit history of {{name}}',
-    conflict: 'Conflict over {{name}}',
-  },
   status: { active: 'Active', removed: 'Removed', open: 'Open', closed: 'Closed' },
   field: {
     deleted: 'Deleted',

@@ -17,6 +17,7 @@ export { navigation } from './navigation';
 export { photos } from './photos';
 export { pin } from './pin';
 export { places } from './places';
+export { records } from './records';
 export { refusals } from './refusals';
 export { reports } from './reports';
 export { reset } from './reset';

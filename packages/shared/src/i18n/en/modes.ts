@@ -9,6 +9,11 @@ export const modes = {
   changeLater: 'Every mode works offline. To change mode later, use App Reset in Settings.',
   backToSelect: 'Back to Mode Select',
   setUpFailed: 'Set-up did not finish, and nothing was kept',
+  upgrading: {
+    title: 'Updating the register',
+    why: 'This version works out due dates by newer rules. No record changes. If the app is closed now, this starts again at the next launch.',
+    progress: 'Working out due dates',
+  },
   settingUp: {
     evaluation: 'Loading the sample plant…',
     single: 'Creating your register…',

@@ -10,14 +10,8 @@ export const reset = {
     body: 'Nothing below is kept anywhere else. Without a backup it cannot be brought back.',
     drafts: 'A backup leaves out drafts, so submit those inspections first.',
   },
-  counts: {
-    sites: 'Sites',
-    equipment: 'Equipment',
-    lots: 'Lots',
-    inspections: 'Inspections',
-    faults: 'Faults',
-    photos: 'Photos',
-  },
+  photos_one: 'Photo',
+  photos_other: 'Photos',
   backUp: {
     single: {
       title: 'Save a backup first',

@@ -3,7 +3,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, ChoiceField, Choices, Columns, Row, Text, type Option } from '../../../components';
 import { RADIUS, SPACE, useTheme } from '../../../theme';
-import { Photo } from '../photos/Photo';
+import { Photo } from '../../../features/photos/Photo';
 import { NoteField } from './NoteField';
 import type { SetAnswer } from './useInspectionDraft';
 

@@ -18,7 +18,7 @@ import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useMode } from '../../../hooks/useMode';
 import { useToday } from '../../../hooks/useToday';
 import { SPACE } from '../../../theme';
-import { usePhotoSource } from '../photos/usePhotoSource';
+import { usePhotoSource } from '../../../features/photos/usePhotoSource';
 import { CheckCard } from './CheckCard';
 import { DraftNotice } from './DraftNotice';
 import { FormFooter } from './FormFooter';

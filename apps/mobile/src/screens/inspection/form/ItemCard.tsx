@@ -3,8 +3,8 @@ import { assessSuitability } from '@hei/shared';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Callout, Card, conceptCodes, dotted, DueBadge, Row, Stack, Text, zoneName } from '../../../components';
-import { SuitabilityCallout } from '../../equipment/SuitabilityCallout';
-import { faultHeadline } from '../../faults/fault-wording';
+import { SuitabilityCallout } from '../../../features/equipment/SuitabilityCallout';
+import { faultHeadline } from '../../../features/faults/fault-wording';
 
 const listed = (parts: (string | undefined)[], separator: string): string => parts.filter(Boolean).join(separator);
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge, ResultBadge, RowsCard, Stack, Text } from '../../../components';
 import { SPACE } from '../../../theme';
-import { Photo } from '../photos/Photo';
+import { Photo } from '../../../features/photos/Photo';
 
 export function AnswersCard({ answers }: { answers: AnsweredCheck[] }): ReactElement {
   const { t } = useTranslation();

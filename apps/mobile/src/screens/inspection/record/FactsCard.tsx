@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FactRow, LinkRow, ResultBadge, Row, RowsCard } from '../../../components';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { EquipmentLink } from '../EquipmentLink';
+import { EquipmentLink } from '../../../features/equipment/EquipmentLink';
 
 export function FactsCard({ detail: { inspection, equipment, sample } }: { detail: InspectionDetail }): ReactElement {
   const { t } = useTranslation();

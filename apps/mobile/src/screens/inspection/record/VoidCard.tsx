@@ -2,7 +2,7 @@ import { voidInspection } from '@hei/register';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card } from '../../../components';
-import { SignedNoteForm } from '../SignedNoteForm';
+import { SignedNoteForm } from '../../../features/people/SignedNoteForm';
 
 export function VoidCard({ inspectionId }: { inspectionId: string }): ReactElement {
   const { t } = useTranslation();

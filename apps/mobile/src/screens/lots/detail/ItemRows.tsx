@@ -3,7 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Divided, QueryView } from '../../../components';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
-import { DueRow, type DueRowProps } from '../../equipment/DueRow';
+import { DueRow, type DueRowProps } from '../../../features/equipment/DueRow';
 
 const ROWS_AT_A_TIME = 10;
 

@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { pickPicture, shrinkPicture } from '../../../platform/picture-file';
+import { pickPicture, shrinkPicture } from '../../platform/picture-file';
 import type { PhotoSource } from './photo-source.types';
 import { useKeepPhoto } from './useKeepPhoto';
 

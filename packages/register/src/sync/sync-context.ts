@@ -6,7 +6,7 @@ import type { SyncOptions, SyncStatus } from './sync.types';
 const KIB = 1024;
 
 /** What the steps of a sync share. */
-export interface Link extends SyncOptions {
+export interface SyncContext extends SyncOptions {
   signal: AbortSignal;
   /** Pushes are measured in characters, and pulls in records. A photo cannot be divided. */
   paces: Record<'push' | 'pull' | 'photo', Pace>;
@@ -15,20 +15,20 @@ export interface Link extends SyncOptions {
 
 export type Timed<Reply> = Answered<Reply> & { elapsedMs: number };
 
-export function createPaces(): Link['paces'] {
+export function createPaces(): SyncContext['paces'] {
   return { push: new Pace(256 * KIB, 4096 * KIB), pull: new Pace(500, MAX_PULL_RECORDS), photo: new Pace(1, 1) };
 }
 
-/** An empty page tells a slow link from a dead one, for which sizes and the ordinary time-out stay as they are. */
-export async function easeIfUnanswered({ backend, signal }: Link, pace: Pace): Promise<void> {
+/** After a request got no answer, asks for an empty page. If that arrives, the connection is slow and not dead. */
+export async function slowDownIfUnanswered({ backend, signal }: SyncContext, pace: Pace): Promise<void> {
   if (!pace.unanswered) return;
   await backend.pull({ limit: 0 }, { signal });
-  pace.ease();
+  pace.slowDown();
 }
 
-/** Sends a request, and notes its fate for the next. */
+/** Sends a request, and tells the pace how it went, so that the next one can be sized to fit. */
 export async function call<Reply extends Receipt>(
-  { register, signal, report }: Link,
+  { register, signal, report }: SyncContext,
   pace: Pace,
   request: { size: number; divisible: boolean },
   send: (options: CallOptions) => Promise<Reply>,
@@ -42,21 +42,22 @@ export async function call<Reply extends Receipt>(
     report({ problem: undefined });
     return { ...reply, elapsedMs, arrivedAt };
   } catch (error) {
-    if (error instanceof ApiError && error.kind === 'unreachable' && !faultOfContent(error)) pace.unanswered = request;
+    if (error instanceof ApiError && error.kind === 'unreachable' && !contentRefusalOf(error))
+      pace.unanswered = request;
     throw error;
   }
 }
 
 /** The reason, when a request was refused for what it carried, so that sending it again cannot help. */
-export function faultOfContent(error: unknown): string | undefined {
+export function contentRefusalOf(error: unknown): string | undefined {
   if (!(error instanceof ApiError)) return undefined;
   if (error.status === 413) return t('changes.tooLarge');
   if (error.kind !== 'refused' || error.status !== 400) return undefined;
   return [error.message, ...(error.details.errors ?? []).map(({ field, message }) => `${field}: ${message}`)].join(' ');
 }
 
-/** For a request made ahead of need, whose failure is met later or not at all. */
-export function ahead<Reply>(request: Promise<Reply>): Promise<Reply> {
+/** Marks a request that is started before its reply is needed. If the sync ends first, its failure is ignored. */
+export function startedEarly<Reply>(request: Promise<Reply>): Promise<Reply> {
   request.catch(() => undefined);
   return request;
 }

@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { useCameraAccess } from '../../../platform/camera';
+import { useCameraAccess } from '../../platform/camera';
 import { CameraSheet } from './CameraSheet';
 import type { PhotoSource } from './photo-source.types';
 import { useKeepPhoto } from './useKeepPhoto';

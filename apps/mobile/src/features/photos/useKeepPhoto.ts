@@ -1,7 +1,7 @@
 import { addLoosePhoto } from '@hei/register';
 import { useCallback } from 'react';
-import { useCommand } from '../../../hooks/useCommand';
-import { photoStore } from '../../../platform/photos';
+import { useCommand } from '../../hooks/useCommand';
+import { photoStore } from '../../platform/photos';
 
 type Keep = (getJpeg: () => Promise<Uint8Array | undefined>) => Promise<string | undefined>;
 

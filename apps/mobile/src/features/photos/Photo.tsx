@@ -2,10 +2,10 @@ import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
-import { Button, Callout, Tappable } from '../../../components';
-import { usePhotoDownload } from '../../../hooks/usePhotoDownload';
-import { photoStore } from '../../../platform/photos';
-import { RADIUS, useTheme } from '../../../theme';
+import { Button, Callout, Tappable } from '../../components';
+import { usePhotoDownload } from '../../hooks/usePhotoDownload';
+import { photoStore } from '../../platform/photos';
+import { RADIUS, useTheme } from '../../theme';
 import { FullScreen } from './FullScreen';
 
 /** A thumbnail that opens large. One taken on another device is downloaded when it is first shown. */

@@ -1,5 +1,37 @@
-/** Worked out from the facts. Never edited, synchronised or backed up. */
-export const CACHE_TABLES = `
+import type { Entity } from '@hei/shared';
+
+interface CacheTable {
+  /** Passing all records of this type to `refreshCaches` fills the table. */
+  builtFrom: Entity;
+  sql: string;
+}
+
+/**
+ * Worked out from the facts, and never edited, synchronised or backed up. They need no migration: when this text or
+ * `RULES_VERSION` changes, the next launch drops them and builds them again, in this order.
+ */
+export const CACHE_TABLES: Record<string, CacheTable> = {
+  cycle_member: {
+    builtFrom: 'cycle',
+    sql: `
+  -- A lot's cycles go on affecting an item after it has left the lot.
+  CREATE TABLE cycle_member (equipmentId TEXT, lotId TEXT, PRIMARY KEY (equipmentId, lotId)) WITHOUT ROWID;
+  CREATE INDEX cycle_member_by_lot ON cycle_member (lotId);`,
+  },
+  lot_state: {
+    builtFrom: 'lot',
+    sql: `
+  CREATE TABLE lot_state (
+    id TEXT PRIMARY KEY,
+    samplePercent INTEGER,
+    openPicks INTEGER,
+    openPicksDone INTEGER,
+    outcomes TEXT NOT NULL
+  );`,
+  },
+  schedule: {
+    builtFrom: 'equipment',
+    sql: `
   -- One row for each item that is not deleted. Nothing is UNIQUE but the id: duplicates made offline are both kept.
   CREATE TABLE schedule (
     id TEXT PRIMARY KEY,
@@ -27,17 +59,6 @@ export const CACHE_TABLES = `
   CREATE INDEX schedule_by_due ON schedule (hasHighFault DESC, dueOn, tagKey, zone, protection, siteId, lotId);
   CREATE INDEX schedule_by_area ON schedule (areaId, tagKey, dueOn, rfidUid);
   CREATE INDEX schedule_by_lot ON schedule (lotId, tagKey) WHERE lotId IS NOT NULL;
-  CREATE INDEX schedule_by_uid ON schedule (rfidUid) WHERE rfidUid IS NOT NULL;
-
-  -- A lot's cycles go on affecting an item after it has left the lot.
-  CREATE TABLE cycle_member (equipmentId TEXT, lotId TEXT, PRIMARY KEY (equipmentId, lotId)) WITHOUT ROWID;
-  CREATE INDEX cycle_member_by_lot ON cycle_member (lotId);
-
-  CREATE TABLE lot_state (
-    id TEXT PRIMARY KEY,
-    samplePercent INTEGER,
-    openPicks INTEGER,
-    openPicksDone INTEGER,
-    outcomes TEXT NOT NULL
-  );
-`;
+  CREATE INDEX schedule_by_uid ON schedule (rfidUid) WHERE rfidUid IS NOT NULL;`,
+  },
+};

@@ -6,14 +6,14 @@ import { settleWithin } from './settle-within';
 const STOP_LIMIT_MS = 15_000;
 
 /** The time from one wipe to the next. What it hands out stops working when it ends. */
-export interface Stay {
+export interface ModeSession {
   secrets: SecretStore;
   /** Adds work for the wipe to stop and await before it erases anything. Returns the way to withdraw it. */
   beforeWipe(stop: () => unknown): () => void;
   end(): Promise<void>;
 }
 
-export function beginStay(store: SecretStore): Stay {
+export function beginModeSession(store: SecretStore): ModeSession {
   const stops = new Set<() => unknown>();
   let writes: Promise<unknown> = Promise.resolve();
   let ended = false;

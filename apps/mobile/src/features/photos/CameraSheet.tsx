@@ -1,9 +1,9 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Callout, IconButton, ProblemsCallout, Row } from '../../../components';
-import { useCommand } from '../../../hooks/useCommand';
-import { CameraView, takePhoto } from '../../../platform/camera';
+import { Button, Callout, IconButton, ProblemsCallout, Row } from '../../components';
+import { useCommand } from '../../hooks/useCommand';
+import { CameraView, takePhoto } from '../../platform/camera';
 import { FullScreen } from './FullScreen';
 
 export function CameraSheet({ onFinish }: { onFinish(jpeg: Uint8Array | undefined): void }): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useCovered } from '../../../hooks/useCovered';
-import { SPACE, useTheme } from '../../../theme';
+import { useCovered } from '../../hooks/useCovered';
+import { SPACE, useTheme } from '../../theme';
 
 interface Props {
   label: string;

@@ -5,7 +5,7 @@ import { Callout, LinkRow, RowsCard } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import { useIsSynchronised, useSync } from '../../hooks/useSync';
-import { ReviewLinks } from '../backup/ReviewLinks';
+import { ReviewLinks } from './ReviewLinks';
 import { TO_SETTLE } from './sync-lists';
 import { SyncProgress } from './SyncProgress';
 

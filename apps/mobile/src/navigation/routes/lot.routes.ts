@@ -1,0 +1,13 @@
+import { LotEditScreen } from '../../screens/lots/LotEditScreen';
+import { LotScreen } from '../../screens/lots/LotScreen';
+import type { Routes } from './route';
+
+export type LotParams = {
+  LotEdit: { lotId?: string; siteId?: string } | undefined;
+  Lot: { lotId: string };
+};
+
+export const LOT_ROUTES: Routes<LotParams> = {
+  LotEdit: { screen: LotEditScreen, url: 'lots/edit' },
+  Lot: { screen: LotScreen, url: 'lots/:lotId' },
+};

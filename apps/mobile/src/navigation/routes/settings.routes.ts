@@ -1,0 +1,16 @@
+import { BackupScreen } from '../../screens/backup/BackupScreen';
+import { ChangePinScreen } from '../../screens/pin/ChangePinScreen';
+import { AppResetScreen } from '../../screens/reset/AppResetScreen';
+import type { Routes } from './route';
+
+export type SettingsParams = {
+  Backup: undefined;
+  ChangePin: undefined;
+  AppReset: undefined;
+};
+
+export const SETTINGS_ROUTES: Routes<SettingsParams> = {
+  Backup: { screen: BackupScreen, url: 'settings/backup' },
+  ChangePin: { screen: ChangePinScreen, url: 'settings/pin' },
+  AppReset: { screen: AppResetScreen, url: 'settings/reset' },
+};

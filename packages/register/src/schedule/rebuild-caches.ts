@@ -1,0 +1,43 @@
+import { chunks, RULES_VERSION, sha256Hex, type Entity, type TypedRecord } from '@hei/shared';
+import type { Database } from '../database/database.types';
+import { readSetting, writeSetting } from '../database/settings';
+import { selectValue } from '../database/sql';
+import type { Reader } from '../register';
+import { findRecords } from '../store/read-records';
+import { CACHE_TABLES } from './cache-tables';
+import { refreshCaches } from './refresh-caches';
+
+const VERSION_SETTING = 'cacheVersion';
+const RECORDS_AT_ONCE = 2000;
+
+const cacheVersion = (): string => sha256Hex(new TextEncoder().encode(JSON.stringify([RULES_VERSION, CACHE_TABLES])));
+
+export async function areCachesCurrent(db: Database): Promise<boolean> {
+  return (await readSetting(db, VERSION_SETTING)) === cacheVersion();
+}
+
+/** Sorted by lot, so that each lot is replayed in few batches. */
+async function allIds(db: Database, entity: Entity): Promise<string[]> {
+  const list = await selectValue<string>(db, `SELECT json_group_array(id ORDER BY doc->>'lotId') FROM ${entity}`);
+  return JSON.parse(list ?? '[]') as string[];
+}
+
+/** Works out every cache from the records alone. Run it in a transaction, so that a kill leaves the old caches whole. */
+export async function rebuildCaches(reader: Reader, onProgress?: (fraction: number) => void): Promise<void> {
+  const { db } = reader;
+  const batches: { entity: Entity; ids: string[] }[] = [];
+  for (const [table, { sql }] of Object.entries(CACHE_TABLES)) await db.exec(`DROP TABLE IF EXISTS ${table}; ${sql}`);
+  for (const entity of new Set(Object.values(CACHE_TABLES).map(({ builtFrom }) => builtFrom))) {
+    for (const ids of chunks(await allIds(db, entity), RECORDS_AT_ONCE)) batches.push({ entity, ids });
+  }
+
+  for (const [index, { entity, ids }] of batches.entries()) {
+    onProgress?.(index / batches.length);
+    const payloads = await findRecords(db, entity, 'id', ids);
+    await refreshCaches(
+      reader,
+      payloads.map((payload) => ({ entity, payload }) as TypedRecord),
+    );
+  }
+  await writeSetting(db, VERSION_SETTING, cacheVersion());
+}

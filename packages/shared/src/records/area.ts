@@ -1,0 +1,30 @@
+import type { z } from 'zod';
+import { t } from '../i18n';
+import { idSchema, MAX_NAME_LENGTH, oneOf, requiredText } from '../types/fields';
+import { DUST_GROUPS, ENVIRONMENTS, GAS_GROUPS, TEMP_CLASSES, ZONES } from '../types/vocabulary.types';
+import { envelopeSchema } from './envelope';
+import type { RecordType } from './record-type';
+
+export const areaSchema = envelopeSchema.extend({
+  siteId: idSchema,
+  name: requiredText(MAX_NAME_LENGTH),
+  zone: oneOf(ZONES),
+  environment: oneOf(ENVIRONMENTS),
+  gasGroup: oneOf(GAS_GROUPS).optional(),
+  dustGroup: oneOf(DUST_GROUPS).optional(),
+  tempClass: oneOf(TEMP_CLASSES).optional(),
+});
+export type Area = z.infer<typeof areaSchema>;
+
+export const areaType: RecordType<Area> = {
+  schema: areaSchema,
+  merge: { kind: 'editable' },
+  plural: 'areas',
+  kindName: (count) => t('records.area.kind', { count }),
+  name: ({ name }) => name,
+  title: (name) => t('records.area.title', { name }),
+  refersTo: { siteId: 'site' },
+  foundBy: ['siteId'],
+  affects: ({ id }) => [{ scope: 'area', id }],
+  photos: () => [],
+};

@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { t } from '../i18n';
+import { idSchema, oneOf } from '../types/fields';
+import { ENTITIES } from './entities';
+import { envelopeSchema } from './envelope';
+import type { RecordType } from './record-type';
+
+/** Two versions of a record that were edited unaware of each other. */
+export const conflictSchema = envelopeSchema.extend({
+  entity: oneOf(ENTITIES),
+  entityId: idSchema,
+  loser: z.record(z.string(), z.unknown()),
+  status: oneOf(['open', 'kept', 'restored']),
+});
+export type Conflict = z.infer<typeof conflictSchema>;
+
+export const conflictType: RecordType<Conflict> = {
+  schema: conflictSchema,
+  merge: { kind: 'editable', isFinal: ({ status }) => status !== 'open' },
+  plural: 'conflicts',
+  kindName: (count) => t('records.conflict.kind', { count }),
+  name: ({ entity, entityId }) => ({ entity, id: entityId }),
+  title: (name) => t('records.conflict.title', { name }),
+  refersTo: {},
+  foundBy: ['status', 'entityId'],
+  affects: ({ entity, entityId, loser }, affectedBy) => affectedBy(entity, { ...loser, id: entityId }),
+  photos: () => [],
+};

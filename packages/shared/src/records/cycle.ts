@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { t } from '../i18n';
+import { daySchema, idSchema, instantSchema, MAX_LOT_MEMBERS, conceptList, oneOf, wholeNumber } from '../types/fields';
+import { ENVIRONMENTS, ZONES } from '../types/vocabulary.types';
+import { envelopeSchema } from './envelope';
+import type { RecordType } from './record-type';
+
+const memberIds = z.array(idSchema).max(MAX_LOT_MEMBERS);
+
+export const cycleSchema = envelopeSchema.extend({
+  lotId: idSchema,
+  /** Cycles that devices opened unaware of each other share a round, and count as one. */
+  round: z.int().positive(),
+  openedAt: instantSchema,
+  openedOn: daySchema,
+  percent: wholeNumber(20, 100),
+  memberIds,
+  pickIds: memberIds,
+  zone: oneOf(ZONES),
+  environment: oneOf(ENVIRONMENTS),
+  protection: conceptList,
+  cancelledAt: instantSchema.optional(),
+});
+export type Cycle = z.infer<typeof cycleSchema>;
+
+export const cycleType: RecordType<Cycle> = {
+  schema: cycleSchema,
+  merge: { kind: 'editable', isFinal: ({ cancelledAt }) => cancelledAt !== undefined },
+  plural: 'cycles',
+  kindName: (count) => t('records.cycle.kind', { count }),
+  name: ({ lotId }) => ({ entity: 'lot', id: lotId }),
+  title: (name) => t('records.cycle.title', { name }),
+  refersTo: { lotId: 'lot' },
+  foundBy: ['lotId'],
+  affects: ({ lotId }) => [{ scope: 'lot', id: lotId }],
+  photos: () => [],
+};

@@ -1,0 +1,17 @@
+import { z } from 'zod';
+import { idSchema, instantSchema, MAX_LINEAGE, personText } from '../types/fields';
+
+/** The fields that every record has. The write path fills them in. */
+export const envelopeSchema = z.object({
+  id: idSchema,
+  /** The id of the change that wrote this version. */
+  version: idSchema,
+  /** The versions that this one was edited from, oldest first. It tells an older copy from a concurrent edit. */
+  lineage: z.array(idSchema).max(MAX_LINEAGE).optional(),
+  createdAt: instantSchema,
+  createdBy: personText,
+  updatedAt: instantSchema,
+  updatedBy: personText,
+  deleted: z.boolean(),
+});
+export type Envelope = z.infer<typeof envelopeSchema>;

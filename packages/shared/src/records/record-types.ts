@@ -1,0 +1,47 @@
+import type { z } from 'zod';
+import { areaType } from './area';
+import { checklistType } from './checklist';
+import { conflictType } from './conflict';
+import { cycleType } from './cycle';
+import { equipmentType } from './equipment';
+import { faultType } from './fault';
+import { inspectionType } from './inspection';
+import { lotType } from './lot';
+import { revisionType } from './revision';
+import { siteType } from './site';
+import type { Entity } from './entities';
+import type { Envelope } from './envelope';
+import type { Affected, RecordType } from './record-type';
+
+const RECORD_TYPES = {
+  site: siteType,
+  area: areaType,
+  equipment: equipmentType,
+  lot: lotType,
+  cycle: cycleType,
+  checklist: checklistType,
+  inspection: inspectionType,
+  fault: faultType,
+  revision: revisionType,
+  conflict: conflictType,
+};
+
+// An entity with no description above fails to compile here.
+export type RecordOf<E extends Entity> = z.infer<(typeof RECORD_TYPES)[E]['schema']>;
+export type TypedRecord = { [E in Entity]: { entity: E; payload: RecordOf<E> } }[Entity];
+
+type Descriptions = { [E in Entity]: RecordType<RecordOf<E>> };
+type AnyRecord = Envelope & Record<string, unknown>;
+
+/** The description, for code that treats every type alike. */
+export function recordType(entity: Entity): RecordType<AnyRecord> {
+  return (RECORD_TYPES satisfies Descriptions)[entity] as unknown as RecordType<AnyRecord>;
+}
+
+export function affectedBy(entity: Entity, record: object): Affected[] {
+  return recordType(entity).affects(record as AnyRecord, affectedBy);
+}
+
+export function photosOf({ entity, payload }: TypedRecord): string[] {
+  return recordType(entity).photos(payload);
+}
