@@ -42,3 +42,4 @@ export * from './utils/deadline';
 export * from './utils/message-of';
 export * from './utils/refusal';
 export * from './utils/hash';
+export * from './utils/text-keys';

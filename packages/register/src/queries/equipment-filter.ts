@@ -1,7 +1,6 @@
 import { dueSoonHorizon, type Concept, type Day, type DueStatus, type Zone } from '@hei/shared';
 import type { SqlValue } from '../database/database.types';
 import { JSON_LIST } from '../database/sql';
-import { nameKey } from '../schedule/schedule-rows';
 
 export interface EquipmentFilter {
   siteId?: string;
@@ -47,7 +46,7 @@ export function dueCondition(due: DueStatus | 'removed', today: Day): Condition 
 
 export function filterCondition(filter: EquipmentFilter, today: Day): Condition {
   const { siteId, areaId, zone, concept, lotId, due, tagged, ids } = filter;
-  const search = nameKey(filter.search ?? '');
+  const search = filter.search?.trim().toLowerCase();
   const conditions = [
     // An area settles the site, which the area's index does not hold.
     siteId && !areaId && where('siteId = ?', siteId),
@@ -56,7 +55,7 @@ export function filterCondition(filter: EquipmentFilter, today: Day): Condition 
     concept && where('instr(protection, ?)', concept),
     lotId && (lotId === 'none' ? where('lotId IS NULL') : where('lotId = ?', lotId)),
     due && dueCondition(due, today),
-    search && where('instr(tagKey, ?)', search),
+    search && where('instr(lower(tagNo), ?)', search),
     tagged !== undefined && where(tagged ? 'rfidUid IS NOT NULL' : 'rfidUid IS NULL'),
     ids && where(`id IN ${JSON_LIST}`, JSON.stringify(ids)),
   ].filter((condition) => typeof condition === 'object');

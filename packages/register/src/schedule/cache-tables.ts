@@ -52,7 +52,8 @@ export const CACHE_TABLES: Record<string, CacheTable> = {
     hasHighFault INTEGER NOT NULL,
     lastCountedOn TEXT,
     lastSeenOn TEXT NOT NULL,
-    coveredOn TEXT
+    coveredOn TEXT,
+    suitability TEXT NOT NULL
   );
   -- The trailing columns let searches, filters and counts be answered without visiting the table.
   CREATE INDEX schedule_by_tag ON schedule (tagKey, zone, protection, siteId, lotId, rfidUid);

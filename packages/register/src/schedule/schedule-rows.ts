@@ -1,12 +1,15 @@
 import {
+  assessSuitability,
   computeSchedule,
   conceptKey,
   dueAsOf,
+  nameKey,
   type Band,
   type Day,
   type Due,
   type Environment,
   type Grade,
+  type Suitability,
   type Zone,
 } from '@hei/shared';
 import type { ItemFacts } from './load-facts';
@@ -32,6 +35,7 @@ export interface ScheduleRow {
   lastCountedOn: Day | null;
   lastSeenOn: Day;
   coveredOn: Day | null;
+  suitability: Suitability['status'];
 }
 
 export const SCHEDULE_COLUMNS = Object.keys({
@@ -54,12 +58,10 @@ export const SCHEDULE_COLUMNS = Object.keys({
   lastCountedOn: true,
   lastSeenOn: true,
   coveredOn: true,
+  suitability: true,
 } satisfies Record<keyof ScheduleRow, true>) as (keyof ScheduleRow)[];
 
-/** Tags and names that differ only in letter case are the same. SQLite itself folds nothing but ASCII. */
-export function nameKey(name: string): string {
-  return name.trim().toLowerCase();
-}
+export { nameKey };
 
 export function scheduleRowOf(facts: ItemFacts): ScheduleRow {
   const { equipment, surroundings } = facts;
@@ -84,6 +86,7 @@ export function scheduleRowOf(facts: ItemFacts): ScheduleRow {
     lastCountedOn: schedule.lastCountedOn ?? null,
     lastSeenOn: schedule.lastSeenOn,
     coveredOn: schedule.coveredOn ?? null,
+    suitability: assessSuitability(equipment, facts.area).status,
   };
 }
 
