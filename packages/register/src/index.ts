@@ -36,6 +36,7 @@ export { addLoosePhoto, removeAbandonedPhotos } from './photos/loose-photos';
 export type * from './photos/photo-store.types';
 export * from './sample/load-sample-plant';
 export * from './export/export-register';
+export * from './export/table-file';
 export { IMPORT_FIELDS } from './import/headings';
 export * from './import/describe-row';
 export { HEADER_SEARCH_ROWS } from './import/find-layout';

@@ -21,7 +21,7 @@ export { LinkRow } from './LinkRow';
 export { NameDialog } from './NameDialog';
 export { PagedList } from './PagedList';
 export { ProgressBar } from './ProgressBar';
-export { SaveCsvButton } from './SaveCsvButton';
+export * from './SaveButtons';
 export { QueryScreen, Screen } from './Screen';
 export { ShortList } from './ShortList';
 export { EmptyState, LoadingState, QueryView } from './States';
