@@ -3,8 +3,9 @@ import { isDeepStrictEqual } from 'node:util';
 import { countUnsent } from '@hei/register';
 import { allRecords } from '@hei/register/testing';
 import { keyOf, type Conflict, type Envelope, type TypedRecord, type WrittenRecord } from '@hei/shared';
-import { checkSafety } from './check-safety';
 import type { Device } from './device';
+import type { Ending } from './topic.types';
+import { TOPICS } from './topics';
 import type { World } from './world.types';
 
 async function stateOf({ register, disk }: Device): Promise<object> {
@@ -95,5 +96,7 @@ export async function checkOutcome(world: World): Promise<void> {
     await assert.doesNotReject(newcomer.syncer.fetchPhoto(hash), `Photo ${hash} was lost.`);
     assert.deepEqual(await newcomer.photos.read(hash), bytes);
   }
-  await checkSafety(world, newcomer, records);
+  const all = ((entity) =>
+    records.flatMap((record) => (record.entity === entity ? [record.payload] : []))) as Ending['all'];
+  for (const topic of TOPICS) await topic.check?.({ world, device: newcomer, all });
 }

@@ -1,0 +1,9 @@
+import type { Topic } from '../topic.types';
+import { conflicts } from './conflicts';
+import { equipment } from './equipment';
+import { faults } from './faults';
+import { inspections } from './inspections';
+import { lots } from './lots';
+import { places } from './places';
+
+export const TOPICS: Topic[] = [equipment, places, lots, inspections, faults, conflicts];
