@@ -1,4 +1,5 @@
 export * from './commands/author';
+export * from './commands/column-choice';
 export * from './commands/cycles';
 export { discardDraft, saveDraft } from './commands/drafts';
 export { listDrafts } from './queries/drafts';

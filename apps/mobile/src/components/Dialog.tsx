@@ -17,6 +17,8 @@ interface Props {
   actions?: ReactNode;
   /** It may open over another dialog, or just as one opens or closes. On iOS it would cover a share sheet too. */
   isTopmost?: boolean;
+  /** For a form or a list: it is wider, and its buttons stay in view while the rest scrolls. */
+  large?: boolean;
   children?: ReactNode;
   testID?: string;
 }
@@ -41,14 +43,18 @@ function Layer({ title, onDismiss, isTopmost, children }: Props): ReactElement |
 }
 
 /** Open for as long as it is rendered. */
-export function Dialog({ title, onDismiss, actions, isTopmost, children, testID }: Props): ReactElement {
+export function Dialog({ title, onDismiss, actions, isTopmost, large, children, testID }: Props): ReactElement {
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Layer title={title} onDismiss={onDismiss} isTopmost={isTopmost}>
       <KeyboardSafe style={{ backgroundColor: colors.backdrop }}>
         <View style={[styles.centre, { marginTop: top, marginBottom: bottom }]}>
-          <Surface elevation={3} testID={testID} style={[styles.dialog, { backgroundColor: colors.card }]}>
+          <Surface
+            elevation={3}
+            testID={testID}
+            style={[styles.dialog, large && styles.large, { backgroundColor: colors.card }]}
+          >
             <ScrollView
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
@@ -57,8 +63,9 @@ export function Dialog({ title, onDismiss, actions, isTopmost, children, testID 
             >
               <Heading>{title}</Heading>
               {children}
-              {actions && <Row style={styles.actions}>{actions}</Row>}
+              {actions && !large && <Row style={styles.actions}>{actions}</Row>}
             </ScrollView>
+            {actions && large && <Row style={[styles.footer, { borderColor: colors.border }]}>{actions}</Row>}
           </Surface>
         </View>
       </KeyboardSafe>
@@ -69,6 +76,8 @@ export function Dialog({ title, onDismiss, actions, isTopmost, children, testID 
 const styles = StyleSheet.create({
   centre: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.lg },
   dialog: { width: '100%', maxWidth: 440, maxHeight: '100%', borderRadius: RADIUS.card },
+  large: { maxWidth: 720 },
+  footer: { justifyContent: 'flex-end', padding: SPACE.md, borderTopWidth: StyleSheet.hairlineWidth },
   scroll: { outlineWidth: 0, outlineStyle: 'solid' },
   content: { padding: SPACE.xl, gap: SPACE.md },
   actions: { justifyContent: 'flex-end', marginTop: SPACE.sm },

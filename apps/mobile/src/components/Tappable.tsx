@@ -8,6 +8,7 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
+import { acceptTap } from '../platform/double-tap';
 import { TARGET } from '../theme';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -36,7 +37,7 @@ export function Tappable(props: TappableProps): ReactElement {
       role="button"
       {...rest}
       {...spaceBarProps(props)}
-      onPress={() => onPress()}
+      onPress={(event) => acceptTap(event) && onPress()}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, props.disabled && styles.disabled]}
     />
   );

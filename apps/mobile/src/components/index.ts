@@ -11,7 +11,7 @@ export { CONCEPT_OPTIONS, conceptCodes, dotted, plainOptions, zoneName } from '.
 export { FactRow } from './FactRow';
 export { ChoiceField, Choices, MultiChoiceField, type Option } from './fields/Choices';
 export { DateField } from './fields/DateField';
-export { DropdownField } from './fields/Dropdowns';
+export { DropdownField, FilterChip } from './fields/Dropdowns';
 export { SearchField } from './fields/SearchField';
 export { TextField } from './fields/TextField';
 export { FormScreen } from './FormScreen';
@@ -27,6 +27,9 @@ export { ShortList } from './ShortList';
 export { EmptyState, LoadingState, QueryView } from './States';
 export { DueBadge, ResultBadge, SeverityBadge } from './StatusBadges';
 export { ListItem, TableHead } from './Table';
+export { useColumnChoice, type TableColumn } from './table/columns';
+export { ColumnsButton } from './table/ColumnsButton';
+export { DataTable } from './table/DataTable';
 export { Tappable } from './Tappable';
 export { Heading, Text } from './Text';
 export { Tiles } from './Tiles';

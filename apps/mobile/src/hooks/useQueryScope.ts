@@ -1,5 +1,12 @@
-import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { useContext } from 'react';
+import { NavigationRouteContext } from '@react-navigation/native';
+import { createContext, useContext } from 'react';
+
+/**
+ * Whether the screen is in view, as `Scene` last drew it. The navigator's own `isFocused()` lags behind that when a tab
+ * is opened from outside. It is a ref, since state would draw each screen again as it is covered. Whatever is above
+ * the navigator is always in view.
+ */
+export const InViewContext = createContext({ current: true });
 
 // The build minifies function names, so a query is known by its identity.
 const queryIds = new WeakMap<object, number>();
@@ -17,8 +24,6 @@ function idOf(query: object): number {
  */
 export function useQueryScope(query: object, args: unknown[]): { queryKey: unknown[]; enabled(): boolean } {
   const route = useContext(NavigationRouteContext);
-  // Missing above the navigator, where everything is in view.
-  const navigation = useContext(NavigationContext);
-  // Focus is asked for and not kept as state, which would draw each screen again as it is covered. `Scene` catches up.
-  return { queryKey: [idOf(query), route?.key, ...args], enabled: () => navigation?.isFocused() ?? true };
+  const inView = useContext(InViewContext);
+  return { queryKey: [idOf(query), route?.key, ...args], enabled: () => inView.current };
 }

@@ -41,7 +41,7 @@ const Tab = memo(function Tab({ name, isCurrent, onPress }: TabProps): ReactElem
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const open = useLatestCallback((name: TabName) => navigation.navigate(name));
+  const open = useLatestCallback((name: TabName) => navigation.navigate(name, undefined, { merge: true }));
   if (useIsWide()) return null;
   return (
     <View

@@ -12,7 +12,8 @@ import type { SyncParams } from './routes/sync.routes';
 import type { TagParams } from './routes/tag.routes';
 
 export type TabName = 'Home' | 'Equipment' | 'Lots' | 'Faults' | 'Settings';
-export type TabParams = Record<TabName, undefined>;
+/** A tab's parameters are the filters of its list. */
+export type TabParams = Record<TabName, Record<string, string | undefined> | undefined>;
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;

@@ -33,7 +33,7 @@ export const DueCounts = memo(function DueCounts({ counts }: { counts: HomeCount
           note: openFaults > 0 ? t('home.highFaults', { count: highFaults }) : undefined,
           tone: highFaults > 0 ? 'fail' : openFaults > 0 ? 'primary' : 'pass',
           testID: 'count-faults',
-          onPress: () => openTab('Faults'),
+          onPress: () => openTab('Faults', {}),
         },
       ]}
     />

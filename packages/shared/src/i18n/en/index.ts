@@ -26,6 +26,7 @@ export { schedule } from './schedule';
 export { settings } from './settings';
 export { suitability } from './suitability';
 export { sync } from './sync';
+export { table } from './table';
 export { terms } from './terms';
 export { tutorial } from './tutorial';
 export { validation } from './validation';
