@@ -37,8 +37,11 @@ const configSchema = z.object({
   MICROSOFT_AUTHORITY: secureUrlSchema
     .default('https://login.microsoftonline.com')
     .describe('Sign-in service (https://login.microsoftonline.com)'),
-  ADMIN_ACCOUNT_IDS: list(id).describe('Account ids that may set up the backend and sync, besides the Admin app role'),
-  MEMBER_ACCOUNT_IDS: list(id).describe('Account ids that may sync, besides the Member app role'),
+  ADMIN_ACCOUNT_IDS: list(id).describe('Account ids of Admins, besides those with the app role'),
+  ENGINEER_ACCOUNT_IDS: list(id).describe('The same for Engineers'),
+  INSPECTOR_ACCOUNT_IDS: list(id).describe('The same for Inspectors'),
+  VIEWER_ACCOUNT_IDS: list(id).describe('The same for Viewers'),
+  MEMBER_ACCOUNT_IDS: list(id).describe('More Engineers, under the older name of that role'),
   TRUSTED_PROXIES: list(
     z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be IP addresses or ranges'),
   ).describe('Addresses or ranges of the proxies whose X-Forwarded-For is believed (none)'),
@@ -59,5 +62,5 @@ export function readConfig(env: Record<string, string | undefined>): Config {
 
 export function describeSettings(): string {
   const settings = Object.entries(configSchema.shape);
-  return settings.map(([name, { description }]) => `  ${name.padEnd(21)}${description}`).join('\n');
+  return settings.map(([name, { description }]) => `  ${name.padEnd(23)}${description}`).join('\n');
 }

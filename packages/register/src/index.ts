@@ -7,6 +7,7 @@ export { createEquipment, deleteEquipment, updateEquipment } from './commands/eq
 export * from './commands/faults';
 export * from './commands/inspections';
 export * from './commands/lots';
+export { setPerson } from './commands/person';
 export * from './commands/places';
 export * from './commands/tags';
 export type * from './database/database.types';

@@ -10,6 +10,7 @@ export * from './api/sync.types';
 export type { Check } from './checklists/check.types';
 export * from './checklists/checklist';
 export * from './i18n';
+export * from './permissions';
 export * from './rules/answers';
 export * from './rules/due';
 export * from './rules/eligibility';

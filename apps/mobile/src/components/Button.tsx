@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import type { Action } from '@hei/shared';
+import { useRefusedPress } from '../hooks/useCan';
 import { RADIUS, SPACE, TARGET, useTheme, type Tone } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
@@ -13,27 +15,32 @@ interface Props extends Omit<TappableProps, 'children'> {
   icon?: IconName;
   /** Shows a spinner and ignores taps, but keeps the keyboard's focus. */
   busy?: boolean;
+  /** For a person who may not take this action, the button shows a lock, and a tap says who can. */
+  needs?: Action;
 }
 
 export function Button({
   label,
   variant = 'filled',
   tone = 'primary',
-  icon,
+  icon: givenIcon,
   busy,
+  needs,
   style,
   onPress,
   ...props
 }: Props): ReactElement {
   const { colors } = useTheme();
-  const { fill, onFill, text } = colors[tone];
+  const refuse = useRefusedPress(needs);
+  const icon = refuse ? 'lock-closed-outline' : givenIcon;
+  const { fill, onFill, text } = colors[refuse ? 'neutral' : tone];
   const isFilled = variant === 'filled' || variant === 'pill';
   const color = isFilled ? onFill : text;
   return (
     <Tappable
       {...props}
       aria-busy={busy}
-      onPress={() => !busy && onPress()}
+      onPress={() => !busy && (refuse ?? onPress)()}
       style={[
         styles.button,
         isFilled && { backgroundColor: fill },
@@ -55,12 +62,15 @@ export function IconButton({
   icon,
   label,
   tone = 'primary',
+  needs,
   style,
+  onPress,
   ...props
 }: Omit<Props, 'variant' | 'busy'> & { icon: IconName }): ReactElement {
+  const refuse = useRefusedPress(needs);
   return (
-    <Tappable {...props} aria-label={label} style={[styles.iconButton, style]}>
-      <Icon name={icon} size={24} tone={tone} />
+    <Tappable {...props} onPress={refuse ?? onPress} aria-label={label} style={[styles.iconButton, style]}>
+      <Icon name={icon} size={24} tone={refuse ? 'neutral' : tone} />
     </Tappable>
   );
 }

@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Action } from '@hei/shared';
+import { useRefusedPress } from '../hooks/useCan';
 import { SPACE, type Tone } from '../theme';
 import { Icon, IconCircle, type IconName } from './Icon';
 import { Row } from './Layout';
@@ -15,10 +17,13 @@ interface Props {
   children?: ReactNode;
   /** Without it the row only informs. */
   onPress?(): void;
+  /** As on `Button`. */
+  needs?: Action;
   testID?: string;
 }
 
-export function LinkRow({ title, subtitle, icon, tone, children, onPress, testID }: Props): ReactElement {
+export function LinkRow({ title, subtitle, icon, tone, children, onPress, needs, testID }: Props): ReactElement {
+  const refuse = useRefusedPress(needs);
   const content = (
     <>
       {icon && <IconCircle name={icon} tone={tone} />}
@@ -36,9 +41,9 @@ export function LinkRow({ title, subtitle, icon, tone, children, onPress, testID
     </>
   );
   return onPress ? (
-    <Tappable onPress={onPress} testID={testID} style={styles.row}>
+    <Tappable onPress={refuse ?? onPress} testID={testID} style={styles.row}>
       {content}
-      <Icon name="chevron-forward" />
+      <Icon name={refuse ? 'lock-closed-outline' : 'chevron-forward'} />
     </Tappable>
   ) : (
     <View testID={testID} style={styles.row}>

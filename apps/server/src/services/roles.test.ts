@@ -10,7 +10,7 @@ const UNLISTED = '00000000-0000-0000-aaaa-000000000002';
 test('a personal account gets in by its account id only, and only where that tenant is the configured one', () => {
   const personal = readConfig({ MICROSOFT_TENANT_ID: PERSONAL, MEMBER_ACCOUNT_IDS: LISTED });
   expect(roleOf(personal, personIdOf(PERSONAL, UNLISTED), 'Admin')).toBeUndefined();
-  expect(roleOf(personal, personIdOf(PERSONAL, LISTED), 'Admin')).toBe('Member');
+  expect(roleOf(personal, personIdOf(PERSONAL, LISTED), 'Admin')).toBe('Engineer');
 
   const work = readConfig({ MICROSOFT_TENANT_ID: WORK, MEMBER_ACCOUNT_IDS: LISTED });
   expect(roleOf(work, personIdOf(PERSONAL, LISTED), null)).toBeUndefined();

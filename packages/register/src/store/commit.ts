@@ -12,6 +12,7 @@ import {
   type Revision,
   type WrittenRecord,
 } from '@hei/shared';
+import { requireRoleFor } from '../commands/person';
 import { keepPhotos } from '../photos/loose-photos';
 import type { Transaction } from '../register';
 import { appendToChangeLog } from '../sync/change-log';
@@ -64,6 +65,7 @@ function stamp(
  * An edit that changes nothing is dropped. No two edits in one call may be of the same record.
  */
 export async function commit(tx: Transaction, actions: readonly Edit[][], options: CommitOptions = {}): Promise<void> {
+  await requireRoleFor(tx.db, actions);
   const now = new Date(tx.now).toISOString();
   const entries: ChangeEntry[] = [];
   for (const edits of actions) {

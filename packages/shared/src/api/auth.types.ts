@@ -1,10 +1,11 @@
 import { z } from 'zod';
+import { ROLES } from '../permissions/actions';
 import { secureUrlSchema } from './secure-url';
 
 export const personSchema = z.object({
   id: z.string().describe('The tenant id and the account id, joined by a colon'),
   name: z.string(),
-  role: z.enum(['Admin', 'Member']),
+  role: z.enum(ROLES),
 });
 export type Person = z.infer<typeof personSchema>;
 

@@ -21,6 +21,7 @@ export { records } from './records';
 export { refusals } from './refusals';
 export { reports } from './reports';
 export { reset } from './reset';
+export { roles } from './roles';
 export { scan } from './scan';
 export { schedule } from './schedule';
 export { settings } from './settings';

@@ -1,0 +1,45 @@
+import type { Entity, Envelope, RecordOf, TypedRecord } from '../records';
+import { differences } from '../sync/versions';
+import { can, isAtLeast, type RecordAction, type Role } from './actions';
+import { equipmentActions } from './equipment-actions';
+import { faultActions, inspectionActions } from './field-work-actions';
+import type { ActionsOf, RecordChange } from './record-change.types';
+
+/** For a type that one action covers. */
+const always = (action: RecordAction) => (): RecordAction[] => [action];
+
+/** What a change to each type of record needs, besides `delete`. A type that is left out fails to compile. */
+const RECORD_ACTIONS: { [E in Entity]: ActionsOf<RecordOf<E>> } = {
+  site: always('edit-places'),
+  area: always('edit-places'),
+  equipment: equipmentActions,
+  lot: always('manage-lots'),
+  cycle: always('manage-lots'),
+  checklist: always('inspect'),
+  inspection: inspectionActions,
+  fault: faultActions,
+  // The edit that a revision describes is judged in its place.
+  revision: () => [],
+  conflict: always('settle-conflict'),
+};
+
+function actionsOfChange({ entity, before, after }: RecordChange, added: TypedRecord[]): RecordAction[] {
+  const fields = Object.keys(differences(before ?? {}, after)).filter((field) => field !== 'deleted');
+  const actionsOf = RECORD_ACTIONS[entity] as unknown as ActionsOf<Envelope>;
+  const own = before && fields.length === 0 ? [] : actionsOf({ before, after, fields, added });
+  return after.deleted === (before?.deleted ?? false) ? own : ['delete', ...own];
+}
+
+/** The actions that one entry amounts to, given each of its records before and after. */
+export function actionsOf(changes: readonly RecordChange[]): RecordAction[] {
+  const added = changes.flatMap(({ entity, before, after }) =>
+    before ? [] : ({ entity, payload: after } as TypedRecord),
+  );
+  return [...new Set(changes.flatMap((change) => actionsOfChange(change, added)))];
+}
+
+/** The first of an entry's actions that the role may not take. */
+export function refusedAction(role: Role, changes: readonly RecordChange[]): RecordAction | undefined {
+  if (isAtLeast(role, 'Engineer')) return undefined;
+  return actionsOf(changes).find((action) => !can(role, action));
+}

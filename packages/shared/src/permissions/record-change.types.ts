@@ -1,0 +1,20 @@
+import type { Entity, Envelope, TypedRecord } from '../records';
+import type { RecordAction } from './actions';
+
+export interface RecordChange {
+  entity: Entity;
+  /** As it is stored. Missing for a new record. */
+  before: Envelope | undefined;
+  after: Envelope;
+}
+
+export interface ChangeOf<Stored> {
+  before: Stored | undefined;
+  after: Stored;
+  /** The record's own fields that differ. For a new record, all that it has. */
+  fields: string[];
+  /** Every record that the same entry adds. */
+  added: TypedRecord[];
+}
+
+export type ActionsOf<Stored> = (change: ChangeOf<Stored>) => RecordAction[];
