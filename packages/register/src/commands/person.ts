@@ -3,7 +3,7 @@ import {
   Refusal,
   refusedAction,
   whyNot,
-  isAtLeast,
+  hasRole,
   type Action,
   type Envelope,
   type Person,
@@ -41,7 +41,7 @@ export async function requireAction(db: Database, action: Action): Promise<void>
 /** Refuses what the backend would reject. Each list of edits is one entry. */
 export async function requireRoleFor(db: Database, entries: readonly (readonly Edit[])[]): Promise<void> {
   const person = await readPerson(db);
-  if (!person || isAtLeast(person.role, 'Engineer')) return;
+  if (!person || hasRole(person.role, 'Engineer')) return;
   const { name, role } = person;
   for (const edits of entries) {
     const changes = edits.map(({ entity, id, previous, fields }) => ({

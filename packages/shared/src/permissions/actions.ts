@@ -44,12 +44,12 @@ export type Action = keyof typeof LEAST_ROLE;
 /** What a change to a record can need. An Engineer may take all of these. */
 export type RecordAction = { [A in Action]: (typeof LEAST_ROLE)[A] extends 'Admin' ? never : A }[Action];
 
-export function isAtLeast(role: Role, least: Role): boolean {
+export function hasRole(role: Role, least: Role): boolean {
   return ROLES.indexOf(role) >= ROLES.indexOf(least);
 }
 
 export function can(role: Role, action: Action): boolean {
-  return isAtLeast(role, LEAST_ROLE[action]);
+  return hasRole(role, LEAST_ROLE[action]);
 }
 
 /** Such as "Only an Engineer or an Admin can void an inspection." */

@@ -1,6 +1,6 @@
 import type { Entity, Envelope, RecordOf, TypedRecord } from '../records';
 import { differences } from '../sync/versions';
-import { can, isAtLeast, type RecordAction, type Role } from './actions';
+import { can, hasRole, type RecordAction, type Role } from './actions';
 import { equipmentActions } from './equipment-actions';
 import { faultActions, inspectionActions } from './field-work-actions';
 import type { ActionsOf, RecordChange } from './record-change.types';
@@ -40,6 +40,6 @@ export function actionsOf(changes: readonly RecordChange[]): RecordAction[] {
 
 /** The first of an entry's actions that the role may not take. */
 export function refusedAction(role: Role, changes: readonly RecordChange[]): RecordAction | undefined {
-  if (isAtLeast(role, 'Engineer')) return undefined;
+  if (hasRole(role, 'Engineer')) return undefined;
   return actionsOf(changes).find((action) => !can(role, action));
 }

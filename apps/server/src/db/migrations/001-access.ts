@@ -1,3 +1,4 @@
+import type { Role } from '@hei/shared';
 import type { Generated } from 'kysely';
 
 export interface AccessTables {
@@ -7,7 +8,7 @@ export interface AccessTables {
   sessions: {
     id: string;
     person_id: string;
-    app_role: 'Admin' | 'Member' | null;
+    app_role: Role | null;
     refresh_hash: string;
     previous_hash: string | null;
     expires_at: Date;
