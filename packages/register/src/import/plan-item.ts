@@ -110,5 +110,5 @@ export function itemChanges(
     ...withoutBlanks(pastInspections(values, facts)),
   };
   for (const field of COPIED) if (values[field] !== undefined) given[field] = values[field];
-  return facts ? changedFields(current, { ...current, ...given }) : given;
+  return facts ? changedFields(current, { ...current, ...given }) : (given as ItemFields);
 }

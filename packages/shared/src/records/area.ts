@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { t } from '../i18n';
-import { idSchema, MAX_NAME_LENGTH, oneOf, requiredText } from '../types/fields';
+import { ambientSchema, idSchema, MAX_NAME_LENGTH, oneOf, requiredText, surfaceTempSchema } from '../types/fields';
 import { DUST_GROUPS, ENVIRONMENTS, GAS_GROUPS, TEMP_CLASSES, ZONES } from '../types/vocabulary.types';
 import { envelopeSchema } from './envelope';
 import type { RecordType } from './record-type';
@@ -13,6 +13,10 @@ export const areaSchema = envelopeSchema.extend({
   gasGroup: oneOf(GAS_GROUPS).optional(),
   dustGroup: oneOf(DUST_GROUPS).optional(),
   tempClass: oneOf(TEMP_CLASSES).optional(),
+  /** For dust: the hottest surface allowed, in °C, with the safety margins already taken off. */
+  maxSurfaceTemp: surfaceTempSchema.optional(),
+  ambientMin: ambientSchema.optional(),
+  ambientMax: ambientSchema.optional(),
 });
 export type Area = z.infer<typeof areaSchema>;
 

@@ -10,5 +10,6 @@ export const ENTITIES = [
   'fault',
   'revision',
   'conflict',
+  'customField',
 ] as const;
 export type Entity = (typeof ENTITIES)[number];

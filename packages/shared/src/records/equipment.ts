@@ -1,52 +1,47 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 import { t } from '../i18n';
-import {
-  daySchema,
-  idSchema,
-  MAX_NAME_LENGTH,
-  MAX_TAG_LENGTH,
-  conceptList,
-  noteText,
-  oneOf,
-  requiredText,
-  text,
-  uidSchema,
-  wholeNumber,
-} from '../types/fields';
-import { DUST_GROUPS, EPLS, GAS_GROUPS, GRADES, TEMP_CLASSES } from '../types/vocabulary.types';
+import { daySchema } from '../types/fields';
+import { groupBy } from '../utils/collections';
+import { withCustomValues, type CustomValues } from './custom-field';
 import { envelopeSchema } from './envelope';
+import { FIELD_DESCRIPTIONS } from './equipment-fields';
+import type { Field } from './field';
 import type { RecordType } from './record-type';
 
+type Descriptions = typeof FIELD_DESCRIPTIONS;
+export type EquipmentFieldName = keyof Descriptions;
+
+/** The built-in fields, in the order of the form. One with no label fails to compile here. */
+export const EQUIPMENT_FIELDS: readonly Field<EquipmentFieldName>[] = (
+  Object.keys(FIELD_DESCRIPTIONS) as EquipmentFieldName[]
+).map((name) => ({ ...FIELD_DESCRIPTIONS[name], name, label: t(`fields.label.${name}`) }));
+
+export const EQUIPMENT_FIELD = Object.fromEntries(EQUIPMENT_FIELDS.map((field) => [field.name, field])) as {
+  [Name in EquipmentFieldName]: Field<Name>;
+};
+
+const namesOf = (fields: Field<EquipmentFieldName>[]): EquipmentFieldName[] => fields.map(({ name }) => name);
+
+/** What describes the physical unit, and changes when it is replaced. */
+export const NAMEPLATE_FIELDS = namesOf(
+  EQUIPMENT_FIELDS.filter(({ section }) => section === 'protection' || section === 'maker'),
+);
+
+export const EQUIPMENT_MERGE_GROUPS = [...groupBy(EQUIPMENT_FIELDS, ({ mergeGroup }) => mergeGroup)].flatMap(
+  ([group, fields]) => (group ? [namesOf(fields)] : []),
+);
+
+/** The built-in fields only: parsing with it drops custom values. */
 export const equipmentSchema = envelopeSchema.extend({
-  areaId: z.string(t('validation.choose')).min(1, t('validation.choose')).max(120),
-  tagNo: requiredText(MAX_TAG_LENGTH),
-  description: noteText,
-  manufacturer: text(MAX_NAME_LENGTH).optional(),
-  model: text(MAX_NAME_LENGTH).optional(),
-  serial: text(MAX_NAME_LENGTH).optional(),
-  protection: conceptList,
-  epl: oneOf(EPLS),
-  /** The EPL was worked out from a marking that prints none. */
-  eplInferred: z.boolean().optional(),
-  group: oneOf([...GAS_GROUPS, ...DUST_GROUPS]).optional(),
-  tempClass: oneOf(TEMP_CLASSES).optional(),
-  marking: noteText.optional(),
-  certNo: text(MAX_NAME_LENGTH).optional(),
-  rfidUid: uidSchema.optional(),
-  likelihood: wholeNumber(1, 5),
-  consequence: wholeNumber(1, 5),
-  lotId: idSchema.optional(),
-  status: oneOf(['active', 'removed']),
+  ...(Object.fromEntries(EQUIPMENT_FIELDS.map(({ name, schema }) => [name, schema])) as {
+    [Name in EquipmentFieldName]: Descriptions[Name]['schema'];
+  }),
   createdOn: daySchema,
-  installedAt: daySchema.optional(),
-  /** A typed or imported last Detailed. The schedule's `lastDetailedAt` also takes in those recorded here. */
-  enteredDetailedAt: daySchema.optional(),
-  importedInspection: z.object({ day: daySchema, grade: oneOf(GRADES) }).optional(),
 });
-export type Equipment = z.infer<typeof equipmentSchema>;
+export type Equipment = z.infer<typeof equipmentSchema> & CustomValues;
 
 export const equipmentType: RecordType<Equipment> = {
-  schema: equipmentSchema,
+  schema: withCustomValues(equipmentSchema),
   merge: { kind: 'editable' },
   plural: 'equipment',
   kindName: (count) => t('records.equipment.kind', { count }),
@@ -55,5 +50,5 @@ export const equipmentType: RecordType<Equipment> = {
   refersTo: { areaId: 'area', lotId: 'lot' },
   foundBy: [],
   affects: ({ id }) => [{ scope: 'item', id }],
-  photos: () => [],
+  photos: ({ photo }) => (photo ? [photo] : []),
 };

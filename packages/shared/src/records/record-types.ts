@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { areaType } from './area';
 import { checklistType } from './checklist';
 import { conflictType } from './conflict';
+import { customFieldType } from './custom-field';
 import { cycleType } from './cycle';
 import { equipmentType } from './equipment';
 import { faultType } from './fault';
@@ -24,6 +25,7 @@ const RECORD_TYPES = {
   fault: faultType,
   revision: revisionType,
   conflict: conflictType,
+  customField: customFieldType,
 };
 
 // An entity with no description above fails to compile here.

@@ -1,8 +1,25 @@
 import { dequal } from 'dequal';
 import type { Zone } from '../types/vocabulary.types';
-import { readMarking, type MarkingReading } from './marking';
+import { atmosphereOf, readMarking, type MarkingReading } from './marking';
 
-type Rated = Partial<MarkingReading> & { marking?: string };
+type Rated = Partial<Omit<MarkingReading, 'otherPlate'>> & { marking?: string };
+
+const READ_FIELDS = ['protection', 'group', 'tempClass', 'surfaceTemp', 'ambientMin', 'ambientMax'] as const;
+const MAX_REMEMBERED_READINGS = 20_000;
+
+// A register holds few distinct markings, and reading one costs more than the rest of its suitability.
+const readings = new Map<string, Readonly<MarkingReading>>();
+
+export function rememberedReading(marking: string, zone: Zone): Readonly<MarkingReading> {
+  const key = atmosphereOf(zone) + marking;
+  let reading = readings.get(key);
+  if (!reading) {
+    if (readings.size >= MAX_REMEMBERED_READINGS) readings.clear();
+    reading = readMarking(marking, zone);
+    readings.set(key, reading);
+  }
+  return reading;
+}
 
 /**
  * The fields to set as a marking is typed. Each follows only the part of the marking that changed, so that a value
@@ -11,18 +28,25 @@ type Rated = Partial<MarkingReading> & { marking?: string };
 export function followMarking(item: Rated, marking: string, zone: Zone | undefined): Rated {
   const before = readMarking(item.marking ?? '', zone);
   const after = readMarking(marking, zone);
-  const follows = (field: keyof MarkingReading): boolean => {
+  const follows = (field: keyof Rated & keyof MarkingReading): boolean => {
     const isStated = (after[field]?.toString() ?? '') !== '';
     return !dequal(before[field], after[field]) && (isStated || dequal(item[field], before[field]));
   };
 
   const changes: Rated = { marking };
-  if (follows('protection')) changes.protection = after.protection;
-  if (follows('group')) changes.group = after.group;
-  if (follows('tempClass')) changes.tempClass = after.tempClass;
+  for (const field of READ_FIELDS) if (follows(field)) Object.assign(changes, { [field]: after[field] });
   if (follows('epl') || (after.epl && follows('eplInferred'))) {
     changes.epl = after.epl;
     changes.eplInferred = after.eplInferred || undefined;
   }
   return changes;
+}
+
+/** The fields to set for an item that was rated for gas and is now in dust, or the reverse, if its plate has both. */
+export function followZone({ marking, epl }: Rated, zone: Zone): Rated {
+  const atmosphere = atmosphereOf(zone);
+  if (!marking || !epl || epl.startsWith(atmosphere)) return {};
+  const reading = rememberedReading(marking, zone);
+  if (!reading.epl?.startsWith(atmosphere)) return {};
+  return { epl: reading.epl, eplInferred: reading.eplInferred || undefined, group: reading.group };
 }

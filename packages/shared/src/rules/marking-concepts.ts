@@ -16,8 +16,8 @@ const OLD_DUST_SYMBOL =
 const SYMBOL = /p[xy]b?|pzc?|n[aclprz]+|[dimt][abc]|[eoq][bc]|[deimnopqt]/g;
 /** These stand alone, or words such as "exit" and "in" would read as concepts. */
 const LONE_SYMBOLS = ['i', 'n', 't'];
-/** Optical, special, trace-heating and non-electrical protection have no checklist here, and do not end the list. */
-const PASSED_OVER = /^(?:[\s,/+&.:–-]+|(?:op ?(?:is|pr|sh)|s[abc]?|[hck]|60079-30(?:-1)?|and|or)(?![a-z\d]))/i;
+/** Optical, special, ventilated, trace-heating and non-electrical protection have no checklist here, and do not end the list. */
+const PASSED_OVER = /^(?:[\s,/+&.:–-]+|(?:op ?(?:is|pr|sh)|s[abc]?|v[abc]?|[hck]|60079-30(?:-1)?|and|or)(?![a-z\d]))/i;
 /** Special protection run together with another concept, as in "EEx ds". */
 const SPECIAL = /^s(?=[de]$)|(?<=^[de]|i[ab])s$/;
 

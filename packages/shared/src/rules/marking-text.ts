@@ -30,12 +30,17 @@ const BARE_GROUP = /II(?= ?T\d)/g;
 /** Lists of concepts with no "Ex" of their own, as in "II 2G d IIB T4" and "Ex db IIC T6 Gb, tb IIIC". */
 const BARE_LIST = /(?<=\d ?(?:GD?|D)) (?=[a-z][a-z ]* II)|(?<=(?:T\d|G[abc])[ ,;/]*) (?=t[abc] III)/g;
 
-/** Leaves only what describes the item, with its parts set apart. */
-export function tidyMarking(marking: string): string {
+/** Replaces letters of other alphabets that look like Latin ones, and odd spaces. */
+export function plainLetters(marking: string): string {
   return marking
     .normalize('NFKC')
     .replace(TWIN, (letter) => LETTER_TWINS[letter] ?? letter)
-    .replace(/\s+/g, ' ')
+    .replace(/\s+/g, ' ');
+}
+
+/** Leaves only what describes the item, with its parts set apart. */
+export function tidyMarking(marking: string): string {
+  return plainLetters(marking)
     .replace(OWN_BRACKETS, ' $1$2$3 ')
     .replace(BRACKETS, ' ')
     .replace(/["'‘’“”_]/g, ' ')

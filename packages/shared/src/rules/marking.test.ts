@@ -21,7 +21,7 @@ test.each([
   ['II2GExdIIBT4', 'd Gb? IIB T4'],
   ['EExdIIBT4', 'd Gb? IIB T4'],
   ['EXDBIAIICT6GB', 'di Gb IIC T6'],
-  ['ExeIIT3', 'e Gb? - T3'],
+  ['ExeIIT3', 'e Gb? II T3'],
   ['ExnAIICT3', 'n Gc? IIC T3'],
   ['ex ia iic t4 ga', 'i Ga IIC T4'],
   ['Ex d II C T 6', 'd Gb? IIC T6'],
@@ -35,8 +35,8 @@ test.each([
   ['Ex ib op is IIB T4', 'i Gb? IIB T4'],
   ['Ex op is ic IIB T4', 'i Gc? IIB T4'],
   ['Ex pxb IIC T4', 'p Gb? IIC T4'],
-  ['Ex pz II T3', 'p Gc? - T3'],
-  ['Ex N II T3', 'n Gc? - T3'],
+  ['Ex pz II T3', 'p Gc? II T3'],
+  ['Ex N II T3', 'n Gc? II T3'],
   ['Ex ma IIC T5', 'm Ga? IIC T5'],
   ['Ex q ob IIC T5', 'oq Gb? IIC T5'],
   ['Ex i IIC T4', 'i - IIC T4'],
@@ -65,19 +65,19 @@ test.each([
   ['II 2 GD Ex tb IIIC T80°C Db', 't Db IIIC -'],
   ['IECEx ABC 12.0001X (Ex ec IIB T3 Gc)', 'e Gc IIB T3'],
   ['Ex eb IIB 180 °C (T3) Gb', 'e Gb IIB T3'],
-  ['Ex (e) II T4', 'e Gb? - T4'],
+  ['Ex (e) II T4', 'e Gb? II T4'],
   ['EEx (ib) IIB', '- - IIB -'],
   ['Ex db (cable (blue) Ga) IIA T4', 'd Gb? IIA T4'],
   ['Ex II 2G de IIA T3', 'de Gb? IIA T3'],
   ['Ex db IIB T5 Gb, tb IIIB T95°C Db', 'dt Gb IIB T5'],
   ['Class I, Zone 2, AEx ia IIB T4', 'i Gc? IIB T4'],
   ['Class I, Zone 0, AEx ib IIB T4', 'i Gb? IIB T4'],
-  ['Ex e II T5, 48 DC', 'e Gb? - T5'],
+  ['Ex e II T5, 48 DC', 'e Gb? II T5'],
   ['EX TC IIIB T90C DC', 't Dc IIIB -'],
   ['ExtbIIIBT90°CDb', 't Db IIIB -'],
   ['Ex d 11B T5,4,3', 'd Gb? IIB T3'],
   ['Ex: d II-A T-3', 'd Gb? IIA T3'],
-  ['Ex nP II T4', 'n Gc? - T4'],
+  ['Ex nP II T4', 'n Gc? II T4'],
   ['EEx ds IIB T5', 'd Gb? IIB T5'],
   ['Ex eb 60079-30-1 mb IIB T3', 'em Gb? IIB T3'],
   ['Ex tD A21/A22 T95°C', 't Dc? - -'],
@@ -118,4 +118,57 @@ test('nothing in brackets changes the reading', () => {
     fc.property(inside, (parts) => summary(`Ex db [${parts.join(' ')}] IIB T4`) === 'd Gb? IIB T4'),
     { seed: 1 },
   );
+});
+
+test.each([
+  ['Ex tb IIIC T100°C Db', 100],
+  ['ExtbIIIBT90°CDb', 90],
+  ['Ex tc IIIB T120C Dc', 120],
+  ['II 2 DT90°C IP64', 90],
+  ['Ex tD A21 IP65 T 135 ºC', 135],
+  ['Ex tb IIIC T85°C...T135°C Db', 135],
+  ['Ex tb IIIC T85/100/135°C Db', 135],
+  ['Ex ia IIIC T200 85°C Da', 85],
+  ['Ex ia IIIC T₂₀₀ 135°C Da', 135],
+  ['Ex tb IIIC 95°C Db', 95],
+  ['Ex tb IIIC T80°C Db Ta -20°C to +90°C', 80],
+  ['Ex tb [ia Da T300°C] IIIC T80°C Db', 80],
+  ['Ex tb IIIC T6 Db', undefined],
+  ['Ex eb IIB T180°C Gb', undefined],
+])('the dust temperature of %s is %s', (plate, expected) => {
+  expect(readMarking(plate, 21).surfaceTemp).toBe(expected);
+});
+
+test.each([
+  ['Ex ia IIC T4 Gb (-40°C<Ta<+85°C)', -40, 85],
+  ['Ex db IIC T6 −20 °C ≤ Tamb ≤ +55 °C', -20, 55],
+  ['Ex db IIC T6 Ta = -40°C to +60°C', -40, 60],
+  ['Ex db IIC T6 Ta: -25…+70 °C', -25, 70],
+  ['Ex db IIC T6 Tamb 0-50°C', 0, 50],
+  ['Ex db IIC T6 Gb (-50°C to +55°C)', -50, 55],
+  ['EEx de IIB T3 (Tamb = 50°C)', undefined, 50],
+  ['Ex db IIC T6 Ta ≥ -55°C', -55, undefined],
+  ['Ex db IIC T6 (Ta ≤ 40 °C) T5 (Ta ≤ 55 °C) Gb', undefined, 40],
+  ['Ex db IIC T6 Ta 140°F', undefined, undefined],
+  ['Ex ta IIIC T100°C Da', undefined, undefined],
+  ['Ex tb IIIC T85°C - 135°C Db', undefined, undefined],
+])('the ambient range of %s is %s to %s', (plate, ambientMin, ambientMax) => {
+  expect(readMarking(plate)).toMatchObject({ ambientMin, ambientMax });
+});
+
+test.each([
+  ['Ex s IIC T6', 'other-concept'],
+  ['II 2G Ex h IIB T4 Gb', 'other-concept'],
+  ['Ex op is IIC T4 Ga', 'other-concept'],
+  ['Ex v IIB T3 Gc', 'other-concept'],
+  ['Simple apparatus', 'simple-apparatus'],
+  ['Class I Div 1 Groups C D', 'north-american'],
+  ['Plate painted over', 'illegible'],
+  ['NIL', 'not-ex'],
+  ['Non-Ex', 'not-ex'],
+  ['Not Ex rated', 'not-ex'],
+  ['Class I, Zone 1, AEx d IIC T4', undefined],
+  ['N/K', undefined],
+])('%s is a plate of the kind %s', (plate, kind) => {
+  expect(readMarking(plate).otherPlate).toBe(kind);
 });

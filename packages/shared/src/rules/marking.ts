@@ -1,15 +1,22 @@
 import {
   CONCEPTS,
   type Concept,
-  type DustGroup,
   type Epl,
-  type GasGroup,
+  type PlateGroup,
   type TempClass,
   type Zone,
 } from '../types/vocabulary.types';
 import { levelOfZone, readConcepts, type Level } from './marking-concepts';
+import { readOtherPlate, type OtherPlate } from './marking-others';
 import { GROUP, tidyMarking } from './marking-text';
-import { atmosphereOf, type Atmosphere } from './suitability';
+import { readAmbient, readSurfaceTemp } from './marking-temperatures';
+
+/** Gas or dust, as the first letter of an EPL. */
+export type Atmosphere = 'G' | 'D';
+
+export function atmosphereOf(zone: Zone): Atmosphere {
+  return zone >= 20 ? 'D' : 'G';
+}
 
 /** What a nameplate says of the item itself. Whatever it does not say is left out. */
 export interface MarkingReading {
@@ -17,8 +24,16 @@ export interface MarkingReading {
   epl?: Epl;
   /** No EPL is printed: it comes from the ATEX category, or else the weakest concept. */
   eplInferred: boolean;
-  group?: GasGroup | DustGroup;
+  /** The best EPL that the printed symbols allow, such as Gc for "Ex ec". */
+  bestEpl?: Epl;
+  group?: PlateGroup;
   tempClass?: TempClass;
+  /** For dust, in °C. */
+  surfaceTemp?: number;
+  ambientMin?: number;
+  ambientMax?: number;
+  /** What kind of plate it is, where it names none of the concepts that have checks here. */
+  otherPlate?: OtherPlate;
 }
 
 /** What a marking claims for one atmosphere. */
@@ -37,6 +52,8 @@ const ZONE_PREFIX = /(?<![\da-z])([012])Ex/gi;
 /** North American ones name it, as in "Class I, Zone 2, AEx ia". */
 const NAMED_ZONE = /Zone ?(2?)([012]),? ?A?Ex/gi;
 const TEMP_CLASS = /(?<![a-hj-z])T[ -]?([1-6](?:(?:,| ?(?:[/~–-]|\.{2,}|to|or) ?)[1-6](?!\d))*)(?!\d| ?[°º])/gi;
+/** The II of "Ex e II T3", but not that of "II 2 G", which only says that the item is not for mines. */
+const PLAIN_GROUP = /(?<![a-z])II(?= ?(?:T[ -]?\d|G[abc]|\d+ ?°|$))/i;
 const MINING = /(?<![a-zA-Z])(M[ab12]|I)(?![a-zA-Z\d])/;
 /** The only concepts besides t that protect against dust. */
 const ALSO_FOR_DUST: Concept[] = ['i', 'm', 'p'];
@@ -100,9 +117,12 @@ function gatherClaims(text: string): { protection: Set<Concept>; claims: Record<
   return { protection, claims };
 }
 
-function levelOf({ printed, categories, concepts }: Claims): string | undefined {
-  const weakestConcept = concepts.includes(undefined) ? undefined : last(concepts as Level[]);
-  return last(printed) ?? last(categories) ?? weakestConcept;
+function weakestConcept({ concepts }: Claims): string | undefined {
+  return concepts.includes(undefined) ? undefined : last(concepts as Level[]);
+}
+
+function levelOf(claims: Claims): string | undefined {
+  return last(claims.printed) ?? last(claims.categories) ?? weakestConcept(claims);
 }
 
 /** Every group and class that a text names, the least demanding first, as an area's classification does. */
@@ -130,12 +150,18 @@ export function readMarking(marking: string, zone?: Zone): MarkingReading {
     order.find((candidate) => claims[candidate].groups.length > 0) ??
     'G';
   const level = levelOf(claims[atmosphere]);
+  const bestLevel = weakestConcept(claims[atmosphere]);
+  const plainGroup = atmosphere === 'G' && PLAIN_GROUP.test(text) ? 'II' : undefined;
   const hottest = first(tempClassesIn(text));
   return {
     protection: CONCEPTS.filter((concept) => protection.has(concept)),
     epl: level ? (`${atmosphere}${level}` as Epl) : undefined,
     eplInferred: level !== undefined && claims[atmosphere].printed.length === 0,
-    group: first(claims[atmosphere].groups) as MarkingReading['group'],
+    bestEpl: bestLevel ? (`${atmosphere}${bestLevel}` as Epl) : undefined,
+    group: (first(claims[atmosphere].groups) as PlateGroup | undefined) ?? plainGroup,
     tempClass: hottest ? (`T${hottest}` as TempClass) : undefined,
+    surfaceTemp: levelOf(claims.D) || claims.D.groups.length > 0 ? readSurfaceTemp(marking) : undefined,
+    ...readAmbient(marking),
+    otherPlate: readOtherPlate(marking, protection.size > 0),
   };
 }

@@ -32,6 +32,15 @@ export function wholeNumber(min: number, max: number): z.ZodNumber {
   return z.number(message).int(message).min(min, message).max(max, message);
 }
 
+function numberBetween(min: number, max: number): z.ZodNumber {
+  const message = t('validation.numberBetween', { min, max });
+  return z.number(message).min(min, message).max(max, message);
+}
+
+// Both are in °C.
+export const surfaceTempSchema = numberBetween(20, 999);
+export const ambientSchema = numberBetween(-100, 300);
+
 export function oneOf<const Values extends readonly (string | number)[]>(values: Values): z.ZodLiteral<Values[number]> {
   return z.literal(values, t('validation.choose'));
 }

@@ -11,7 +11,7 @@ import {
   text,
   wholeNumber,
 } from './fields';
-import { areaSchema, equipmentSchema, lotSchema, siteSchema } from '../records';
+import { areaSchema, equipmentSchema, lotSchema, siteSchema, type CustomValues } from '../records';
 import { ANSWERS, GRADES, SEVERITIES } from './vocabulary.types';
 
 // What a person enters. Forms, the importer and the commands all check it with these.
@@ -64,7 +64,7 @@ export const inspectionInputSchema = z.object({
 
 export type SiteInput = z.infer<typeof siteInputSchema>;
 export type AreaInput = z.infer<typeof areaInputSchema>;
-export type EquipmentInput = z.infer<typeof equipmentInputSchema>;
+export type EquipmentInput = z.infer<typeof equipmentInputSchema> & CustomValues;
 export type LotInput = z.infer<typeof lotInputSchema>;
 export type AnswerInput = z.infer<typeof answerInputSchema>;
 export type InspectionInput = z.infer<typeof inspectionInputSchema>;

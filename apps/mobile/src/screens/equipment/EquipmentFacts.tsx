@@ -54,7 +54,7 @@ export function EquipmentFacts({ detail }: { detail: EquipmentDetail }): ReactEl
         <FactRow label={t('changes.field.protection')} value={concepts.map(({ label }) => label).join('\n')} />
         <FactRow
           label={t('changes.field.epl')}
-          value={equipment.eplInferred ? t('equipment.detail.inferred', { epl }) : epl}
+          value={epl && equipment.eplInferred ? t('equipment.detail.inferred', { epl }) : epl}
         />
         {PLAIN_FIELDS.map((field) => (
           <FactRow key={field} label={t(`changes.field.${field}`)} value={equipment[field]} />

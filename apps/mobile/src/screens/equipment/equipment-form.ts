@@ -1,7 +1,15 @@
 import { z } from 'zod';
-import { equipmentInputSchema, readUid, t, type Concept, type EquipmentInput, type UidReadings } from '@hei/shared';
+import {
+  EQUIPMENT_FIELDS,
+  equipmentInputSchema,
+  readUid,
+  t,
+  type Concept,
+  type EquipmentInput,
+  type UidReadings,
+} from '@hei/shared';
 
-type Fields = Omit<EquipmentInput, 'importedInspection'>;
+type Fields = EquipmentInput;
 
 export type EquipmentValues = { [Name in keyof Required<Fields>]: Fields[Name] | undefined } & {
   protection: Concept[];
@@ -12,15 +20,12 @@ export type EquipmentValues = { [Name in keyof Required<Fields>]: Fields[Name] |
 export const equipmentFormSchema = equipmentInputSchema.extend({ uidOrder: z.string(t('validation.choose')) });
 
 export function valuesOf(item: Partial<Fields>): EquipmentValues {
-  const { areaId, tagNo, description, manufacturer, model, serial, epl, eplInferred, group, tempClass, marking } = item;
-  const { certNo, rfidUid, likelihood, consequence, lotId, installedAt, enteredDetailedAt } = item;
   return {
-    ...{ areaId, tagNo, description, manufacturer, model, serial, epl, eplInferred, group, tempClass, marking },
-    ...{ certNo, rfidUid, likelihood, consequence, lotId, installedAt, enteredDetailedAt },
+    ...(Object.fromEntries(EQUIPMENT_FIELDS.map(({ name }) => [name, item[name]])) as EquipmentValues),
     protection: item.protection ?? [],
     status: item.status ?? 'active',
     // A UID that was stored or scanned has a known order.
-    uidOrder: rfidUid,
+    uidOrder: item.rfidUid,
   };
 }
 

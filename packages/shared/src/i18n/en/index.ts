@@ -5,6 +5,7 @@ export { common } from './common';
 export { equipment } from './equipment';
 export { faults } from './faults';
 export { crash } from './crash';
+export { fields } from './fields';
 export { home } from './home';
 export { importScreen } from './import-screen';
 export { importing } from './importing';

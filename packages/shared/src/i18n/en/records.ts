@@ -2,6 +2,7 @@ export const records = {
   site: { kind_one: 'Site', kind_other: 'Sites', title: 'Site {{name}}' },
   area: { kind_one: 'Area', kind_other: 'Areas', title: 'Area {{name}}' },
   equipment: { kind_one: 'Equipment', kind_other: 'Equipment', title: 'Equipment {{name}}' },
+  customField: { kind_one: 'Custom field', kind_other: 'Custom fields', title: 'Custom field {{name}}' },
   lot: { kind_one: 'Lot', kind_other: 'Lots', title: 'Lot {{name}}' },
   cycle: { kind_one: 'Sample', kind_other: 'Samples', title: 'Sample of {{name}}' },
   checklist: { kind_one: 'Checklist', kind_other: 'Checklists', title: 'Checklist wording' },
