@@ -13,6 +13,7 @@ const RECORD_ACTIONS: { [E in Entity]: ActionsOf<RecordOf<E>> } = {
   site: always('edit-places'),
   area: always('edit-places'),
   equipment: equipmentActions,
+  customField: always('customise-register'),
   lot: always('manage-lots'),
   cycle: always('manage-lots'),
   checklist: always('inspect'),

@@ -204,6 +204,8 @@ export const FIELD_DESCRIPTIONS = {
     isNotCopied: true,
     headings: '',
   },
+  /** The next-due date of the file that it came from. It is due no later, until its next counting inspection. */
+  importedDueOn: { kind: 'special', schema: daySchema.optional(), section: 'service', isNotCopied: true, headings: '' },
   lotId: { kind: 'special', schema: idSchema.optional(), section: 'service', isNotCopied: true, headings: '' },
   rfidUid: {
     kind: 'special',

@@ -28,6 +28,7 @@ export const fields = {
     installedAt: 'Installed',
     enteredDetailedAt: 'Last Detailed',
     importedInspection: 'Imported inspection',
+    importedDueOn: 'Due date in the imported file',
     lotId: 'Lot',
     rfidUid: 'RFID tag',
     status: 'Status',
