@@ -4,7 +4,7 @@ import type { PickedFile } from './files.types';
 import type { SheetsReply } from './spreadsheet.types';
 
 /** In a worker, since the readers cannot pause, and a large workbook would freeze the page for seconds. */
-export function readSheets({ blob }: PickedFile): Promise<Sheet[]> {
+export function readSheets({ blob }: PickedFile, encoding?: string): Promise<Sheet[]> {
   const worker = new Worker(new URL('./spreadsheet-worker', window.location.href));
   return new Promise<Sheet[]>((resolve, reject) => {
     worker.onmessage = ({ data }: MessageEvent<SheetsReply>) => {
@@ -16,6 +16,6 @@ export function readSheets({ blob }: PickedFile): Promise<Sheet[]> {
       event.preventDefault();
       reject(new Error(event.message || t('importScreen.readerMissing')));
     };
-    worker.postMessage(blob);
+    worker.postMessage({ blob, encoding });
   }).finally(() => worker.terminate());
 }

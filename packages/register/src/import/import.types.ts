@@ -14,6 +14,8 @@ export interface Sheet {
   name: string;
   /** Every cell as text. Empty rows are kept, so that an index gives the spreadsheet's own row number. */
   rows: string[][];
+  /** How a text file was decoded, unless it is all ASCII. */
+  encoding?: string;
 }
 
 /** What each column that the importer knows holds, once it is read. */

@@ -22,6 +22,8 @@ export interface CellReading<Value = unknown> {
 
 type CellReader<Value> = (text: string, dateOrder?: DateOrder) => CellReading<Value>;
 
+/** Stands in a workbook's cell whose formula was saved without its result. */
+export const UNSAVED_FORMULA = '#FORMULA!';
 const LONGEST_CODE = 400;
 const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!)$/;
 const PLACEHOLDER = /^([-–—?]+|n\/?a|n\.a\.?|none|null|nil|never|unknown|tb[acd])$/;
@@ -196,6 +198,7 @@ const READERS: { [Field in ImportField]: CellReader<CellValues[Field]> } = {
 export function readCell(field: ImportField, cell: string, dateOrder?: DateOrder): CellReading {
   const text = cell.trim();
   if (text === '') return {};
+  if (text === UNSAVED_FORMULA) return { cause: t('importing.cause.unsavedFormula') };
   if (SPREADSHEET_ERROR.test(text)) return { cause: t('importing.cause.spreadsheetError') };
   return READERS[field](text, dateOrder);
 }

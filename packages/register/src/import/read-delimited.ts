@@ -22,16 +22,27 @@ function findSeparator(head: string): string {
     : Papa.parse(head, { preview: 1, skipEmptyLines: 'greedy' }).meta.delimiter;
 }
 
-export function readDelimited(bytes: Uint8Array): Sheet[] {
+/** A cell that only starts with a quoted word, such as `"A" side pump`, is quoted whole, so that it reads as it was typed. */
+function quoteWhole(text: string, separator: string): string {
+  const end = `\\u${separator.charCodeAt(0).toString(16).padStart(4, '0')}\\n`;
+  const quotedCell = new RegExp(`(^|[${end}])("[^"]*(?:""[^"]*)*")([^${end}]*)`, 'g');
+  return text.replace(quotedCell, (whole, start: string, quoted: string, rest: string) =>
+    rest.trim() && !quoted.includes('\n') ? `${start}"${(quoted + rest).replaceAll('"', '""')}"` : whole,
+  );
+}
+
+export function readDelimited(bytes: Uint8Array, chosenEncoding?: string): Sheet[] {
   const middle = bytes.findIndex((byte) => byte > 0x7f);
-  const encoding = chardet.detect(bytes.subarray(Math.max(0, middle - SAMPLE_BYTES), middle + SAMPLE_BYTES));
+  const encoding =
+    chosenEncoding ?? chardet.detect(bytes.subarray(Math.max(0, middle - SAMPLE_BYTES), middle + SAMPLE_BYTES));
   const text = legacyHookDecode(bytes, encoding ?? undefined).replace(/\r\n?/g, '\n');
   if (text.includes('\0')) throw new Refusal([{ code: 'unreadable', message: t('importing.notSpreadsheet') }]);
 
   const rows: string[][] = [];
   let cells = 0;
-  Papa.parse<string[]>(text, {
-    delimiter: findSeparator(text.slice(0, HEAD_LENGTH)),
+  const delimiter = findSeparator(text.slice(0, HEAD_LENGTH));
+  Papa.parse<string[]>(quoteWhole(text, delimiter), {
+    delimiter,
     newline: '\n',
     step({ data, errors }) {
       refuseOver('rows', rows.push(data));
@@ -42,5 +53,5 @@ export function readDelimited(bytes: Uint8Array): Sheet[] {
       }
     },
   });
-  return [{ name: '', rows }];
+  return [{ name: '', rows, encoding: middle < 0 ? undefined : (encoding ?? undefined) }];
 }

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { unzipSync, zipSync } from 'fflate';
+import { strToU8, unzipSync, zipSync } from 'fflate';
 import { writeXlsx } from 'hucre/xlsx';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
@@ -50,6 +50,7 @@ test('the template’s columns are read', async () => {
 
 test.each([
   ['as a spreadsheet saved it', () => fixture('as-saved.csv')],
+  ['as an Excel 97 workbook', () => fixture('clean.xls')],
   ['as UTF-16 with tabs', () => Buffer.from(`\uFEFF${Papa.unparse(table, { delimiter: '\t' })}`, 'utf16le')],
   ['under a title and a sep line', () => `sep=;\nRegister, north\n\n${Papa.unparse(table, { delimiter: ';' })}`],
   ['with month-first dates', () => clean.replace(/(\d{4})-(\d\d)-(\d\d)/g, '$2/$3/$1')],
@@ -75,6 +76,62 @@ test.each([
   ],
 ])('it reads the same %s', async (_, save) => {
   expect(await read(await save())).toEqual(await read(clean));
+});
+
+const cellsOf = async (bytes, encoding?) =>
+  (await readSpreadsheet({ size: bytes.length, bytes: async () => bytes }, encoding))[0].rows;
+
+test('a cell may start with a quoted word', async () => {
+  const file = 'Tag,Description,Notes\nP1,"A" side pump,"x, ""B"" y"\n"P2" old,"two\nlines","6"" pipe"';
+  expect((await cellsOf(strToU8(file))).slice(1)).toEqual([
+    ['P1', '"A" side pump', 'x, "B" y'],
+    ['"P2" old', 'two\nlines', '6" pipe'],
+  ]);
+});
+
+test('a chosen encoding is used', async () => {
+  const bytes = Buffer.from('Site;Tag\nP\xB3ock;A', 'latin1');
+  expect((await cellsOf(bytes, 'windows-1250'))[1]).toEqual(['Płock', 'A']);
+});
+
+test('a workbook’s numbers are read as they are shown, unless that loses something', async () => {
+  const shown = [
+    [101, '"PT-"0', 'PT-101'],
+    [7, '"TE-"000', 'TE-007'],
+    ['101', '"PT-"@', 'PT-101'],
+    [1.1, '0.00', '1.10'],
+    [2.6, '0', '2.6'],
+    [1, '0E+00', '1'],
+    [12345, '#,##0', '12345'],
+    [0, '0;-0;"-"', '0'],
+  ];
+  const cells = new Map(shown.map(([value, numFmt], column) => [`0,${column}`, { value, style: { numFmt } }]));
+  const file = await writeXlsx({ sheets: [{ name: 'A', rows: [shown.map(([value]) => value)], cells }] });
+  expect(await cellsOf(file)).toEqual([shown.map(([, , text]) => text)]);
+});
+
+test('a formula with no saved value is not taken for a blank', async () => {
+  const cells = new Map([['1,10', { value: null, formula: 'TODAY()' }]]);
+  const rows = [table[0], table[1].with(10, null)];
+  const { problems } = await read(await writeXlsx({ sheets: [{ name: 'A', rows, cells }] }));
+  expect(problems).toMatchObject([{ row: 2, message: expect.stringContaining('saved without its result') }]);
+});
+
+test('an OpenDocument sheet gives its print headings, grouped rows, shown numbers and dates', async () => {
+  const cell = (text, type = 'office:value-type="string"') =>
+    `<table:table-cell ${type}><text:p>${text}</text:p></table:table-cell>`;
+  const padding = '<table:table-cell table:style-name="ce1" table:number-columns-repeated="1020"/>';
+  const content = `<office:document-content><office:body><office:spreadsheet><table:table table:name="A">
+    <table:table-header-rows><table:table-row>${cell('Tag')}${cell('Installed')}</table:table-row></table:table-header-rows>
+    <table:table-row-group><table:table-row>${cell('PT-007', 'office:value-type="float" office:value="7"')}
+    ${cell('02/03/24', 'office:value-type="date" office:date-value="2024-03-02"')}${padding}</table:table-row></table:table-row-group>
+    <table:table-row table:number-rows-repeated="1048000">${padding}</table:table-row>
+    </table:table></office:spreadsheet></office:body></office:document-content>`;
+  const mimetype = strToU8('application/vnd.oasis.opendocument.spreadsheet');
+  expect(await cellsOf(zipSync({ mimetype, 'content.xml': strToU8(content) }))).toEqual([
+    ['Tag', 'Installed'],
+    ['PT-007', '2024-03-02'],
+  ]);
 });
 
 test('it asks which sheet when several hold a register', async () => {
@@ -130,7 +187,7 @@ test('files that cannot be trusted are refused with the cause', async () => {
 
   await expect(read(bomb)).rejects.toThrow('unpacks to over 200 MB');
   await expect(read(workbook.subarray(0, 900))).rejects.toThrow('could not be read');
-  await expect(read(Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0))).rejects.toThrow('old .xls');
+  await expect(read(Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0))).rejects.toThrow('has a password, is damaged');
   await expect(read(Uint8Array.of(1, 0, 2, 3, 0, 0, 9))).rejects.toThrow(/not a CSV|could not be read/);
   await expect(read(' \n')).rejects.toThrow('empty');
   await expect(read(clean.replace('east"', 'east'))).rejects.toThrow('Row 3 has a quotation mark');

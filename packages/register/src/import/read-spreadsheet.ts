@@ -2,7 +2,7 @@ import { Refusal, t } from '@hei/shared';
 import type { Sheet } from './import.types';
 import { megabytes, refuseOver } from './limits';
 import { readDelimited } from './read-delimited';
-import { readWorkbook } from './read-workbook';
+import { readOldWorkbook, readZippedWorkbook } from './read-workbook';
 
 interface SpreadsheetFile {
   size: number;
@@ -13,23 +13,29 @@ const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 /** The container of .xls files, and of any workbook with a password. */
 const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 
-/** The visible sheets of a CSV, TSV or XLSX file. The readers are large, so this has an entry point of its own. */
-export async function readSpreadsheet(file: SpreadsheetFile): Promise<Sheet[]> {
+/**
+ * The sheets of a CSV, TSV, XLSX, XLS or ODS file. `encoding` is that of a text file, where the person has chosen one.
+ * The readers are large, so this has an entry point of its own.
+ */
+export async function readSpreadsheet(file: SpreadsheetFile, encoding?: string): Promise<Sheet[]> {
   refuseOver('fileMegabytes', megabytes(file.size));
   const bytes = await file.bytes();
   const startsWith = (signature: number[]): boolean => signature.every((byte, index) => bytes[index] === byte);
-  if (startsWith(COMPOUND_FILE_SIGNATURE)) {
-    throw new Refusal([{ code: 'unreadable', message: t('importing.oldOrLocked') }]);
-  }
+  const isOldOrLocked = startsWith(COMPOUND_FILE_SIGNATURE);
 
-  const read = startsWith(ZIP_SIGNATURE) ? readWorkbook : readDelimited;
+  const read = isOldOrLocked ? readOldWorkbook : startsWith(ZIP_SIGNATURE) ? readZippedWorkbook : readDelimited;
   let sheets: Sheet[];
   try {
-    sheets = await read(bytes);
+    sheets = await read(bytes, encoding);
   } catch (error) {
     if (error instanceof Refusal) throw error;
     throw new Refusal([
-      { code: 'unreadable', message: t('importing.unreadable', { cause: (error as Error).message }) },
+      {
+        code: 'unreadable',
+        message: t(isOldOrLocked ? 'importing.oldOrLocked' : 'importing.unreadable', {
+          cause: (error as Error).message,
+        }),
+      },
     ]);
   }
 

@@ -1,37 +1,63 @@
-import { unzipSync } from 'fflate';
-import { rangeRef, readXlsx, type Cell, type CellValue, type Sheet as Worksheet } from 'hucre/xlsx';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { readOds } from 'hucre/ods';
+import { rangeRef, readXls, readXlsx, type Cell, type CellValue, type Sheet as Worksheet } from 'hucre/xlsx';
+import { format } from 'numfmt';
 import type { Sheet } from './import.types';
 import { LIMITS, MAX_COLUMNS, megabytes, refuseOver } from './limits';
+import { UNSAVED_FORMULA } from './read-cells';
 
 /** Deflate cannot expand data more than this many times. */
 const GREATEST_EXPANSION = 1032;
+/** Formats that add nothing to what a number says: General, scientific, and thousands separators. */
+const PLAIN_FORMAT = /^general$|^@$|[0#]e[+-]0|#,#/i;
+const ODS_CONTENT = 'content.xml';
+/**
+ * What hucre's ODS reader is better without. It skips rows inside a group or a print heading, it fills styled empty
+ * cells out to the sheet's edge, and it gives a number as it is shown only when the cell has no type.
+ */
+const ODS_CLUTTER =
+  /<\/?table:table-(?:header-rows|row-group|rows)\b[^<>]*>| table:style-name="[^"]*"| (?:office|calcext):value-type="float"/g;
 
-/** The reader unpacks no more than each part declares. A part that declares nothing is counted at its worst. */
-function refuseZipBomb(bytes: Uint8Array): void {
+/** The names of the parts. The reader unpacks no more than each declares; one that declares nothing counts at its worst. */
+function checkedParts(bytes: Uint8Array): string[] {
+  const names: string[] = [];
   let unpacked = 0;
   unzipSync(bytes, {
-    filter({ size, originalSize }) {
+    filter({ name, size, originalSize }) {
+      names.push(name);
       unpacked += originalSize || size * GREATEST_EXPANSION;
       return false;
     },
   });
   refuseOver('unpackedMegabytes', megabytes(unpacked));
+  return names;
 }
 
 function cellText(value: CellValue): string {
+  if (typeof value === 'string') return value.includes('\r') ? value.replace(/\r\n?/g, '\n') : value;
   // A workbook's dates have no time zone, and the reader gives them as UTC.
   if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? String(value);
-  return String(value ?? '').replace(/\r\n?/g, '\n');
+  return String(value ?? '');
+}
+
+/** What a person sees, where that says more than the value: 7 in the format `"PT-"000` is the tag PT-007. */
+function shownText({ value, formula, style }: Cell): string | undefined {
+  if (value === null) return formula === undefined ? undefined : UNSAVED_FORMULA;
+  if (!style?.numFmt || value instanceof Date || PLAIN_FORMAT.test(style.numFmt)) return undefined;
+  const shown = format(style.numFmt, value, { throws: false, invalid: '' }).trim();
+  if (typeof value !== 'number') return shown.includes(String(value)) && value !== '' ? shown : undefined;
+  const isRounded = !Number.isNaN(Number(shown)) && Number(shown) !== value;
+  return isRounded || !/\d/.test(shown) ? undefined : shown;
 }
 
 function toSheet({ name, rows: values, cells = new Map<string, Cell>(), merges = [] }: Worksheet): Sheet {
-  const rows = values.map((row) => row.map(cellText));
-  // The number 7 in the format "000" is what a person knows as tag 007.
-  for (const [position, { value, style }] of cells) {
-    const format = style?.numFmt ?? '';
-    if (!Number.isInteger(value) || !/^0{2,40}$/.test(format)) continue;
+  // The reader of .xls files leaves holes for empty rows.
+  const rows = Array.from(values, (row = []) => row.map(cellText));
+  for (const [position, cell] of cells) {
+    const shown = shownText(cell);
+    if (shown === undefined) continue;
     const [row = 0, column = 0] = position.split(',').map(Number);
-    rows[row]?.splice(column, 1, String(value).padStart(format.length, '0'));
+    rows[row]?.splice(column, 1, shown);
   }
   // A cell merged down a column, such as an area's name, holds for each of its rows.
   let filled = 0;
@@ -39,31 +65,54 @@ function toSheet({ name, rows: values, cells = new Map<string, Cell>(), merges =
     const text = rows[startRow]?.[startCol];
     const below = rows.slice(startRow + 1, endRow + 1);
     refuseOver('cells', (filled += below.length));
-    if (text) for (const row of below) row[startCol] = text;
+    for (const row of text ? below : []) {
+      while (row.length < startCol) row.push('');
+      row[startCol] = text as string;
+    }
   }
   return { name, rows };
 }
 
-export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
-  refuseZipBomb(bytes);
+async function collectSheets(worksheets: AsyncIterable<Worksheet> | Worksheet[]): Promise<Sheet[]> {
   const sheets: Sheet[] = [];
   let cells = 0;
-  // One sheet at a time: a tiny sheet can span millions of empty cells, so each is counted before the next is read.
-  for (let visibleCount = 1; sheets.length < visibleCount;) {
+  for await (const sheet of worksheets) {
+    const { rows } = sheet;
+    rows.length = rows.findLastIndex((row = []) => row.some((value) => value !== null)) + 1;
+    refuseOver('rows', rows.length);
+    refuseOver('cells', (cells += rows.reduce((sum, row) => sum + row.length, 0)));
+    refuseOver('sheets', sheets.push(toSheet(sheet)));
+  }
+  return sheets;
+}
+
+/** One sheet at a time: a tiny sheet can span millions of empty cells, so each is counted before the next is read. */
+async function* visibleXlsxSheets(bytes: Uint8Array): AsyncGenerator<Worksheet> {
+  for (let wanted = 0, visibleCount = 1; wanted < visibleCount; wanted++) {
     visibleCount = 0;
-    const workbook = await readXlsx(bytes, {
+    const { sheets } = await readXlsx(bytes, {
       readStyles: true,
       // Borders are often drawn to the sheet's last row. One row past the limit shows whether data goes on.
       range: rangeRef(0, 0, LIMITS.rows, MAX_COLUMNS - 1),
-      sheets: ({ hidden, veryHidden }) => !hidden && !veryHidden && visibleCount++ === sheets.length,
+      sheets: ({ hidden, veryHidden }) => !hidden && !veryHidden && visibleCount++ === wanted,
     });
-    const [sheet] = workbook.sheets;
-    if (!sheet) break;
     refuseOver('sheets', visibleCount);
-    sheet.rows.length = sheet.rows.findLastIndex((row) => row.some((value) => value !== null)) + 1;
-    refuseOver('rows', sheet.rows.length);
-    refuseOver('cells', (cells += sheet.rows.length * (sheet.rows[0]?.length ?? 0)));
-    sheets.push(toSheet(sheet));
+    yield* sheets;
   }
-  return sheets;
+}
+
+async function odsSheets(bytes: Uint8Array): Promise<Worksheet[]> {
+  const parts = unzipSync(bytes, { filter: ({ name }) => name === ODS_CONTENT || name === 'mimetype' });
+  const content = strFromU8(parts[ODS_CONTENT] as Uint8Array).replace(ODS_CLUTTER, '');
+  return (await readOds(zipSync({ ...parts, [ODS_CONTENT]: strToU8(content) }, { level: 0 }))).sheets;
+}
+
+/** An .xlsx or .ods file. */
+export async function readZippedWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
+  return collectSheets(checkedParts(bytes).includes(ODS_CONTENT) ? await odsSheets(bytes) : visibleXlsxSheets(bytes));
+}
+
+/** An .xls file of Excel 97 to 2003. */
+export async function readOldWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
+  return collectSheets((await readXls(bytes)).sheets);
 }

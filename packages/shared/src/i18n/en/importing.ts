@@ -34,9 +34,11 @@ export const importing = {
     rows: 'The file has over {{max}} rows. Split it, and import each part.',
     cells: 'The file has over {{max}} cells. Delete the columns and sheets that are not needed, or split it.',
   },
-  oldOrLocked: 'This is an old .xls workbook, or it has a password. Save it as .xlsx or CSV with no password.',
-  unreadable: 'The file could not be read as CSV, TSV or XLSX ({{cause}}). Save it again in one of those forms.',
-  notSpreadsheet: 'This is not a CSV, TSV or XLSX file. Save the register in one of those forms.',
+  oldOrLocked:
+    'The workbook has a password, is damaged, or is older than Excel 97 ({{cause}}). Save it as .xlsx or CSV with no password.',
+  unreadable:
+    'The file could not be read as CSV, TSV, XLSX, XLS or ODS ({{cause}}). Save it again in one of those forms.',
+  notSpreadsheet: 'This is not a CSV, TSV, XLSX, XLS or ODS file. Save the register in one of those forms.',
   emptyFile: 'The file is empty.',
   strayQuote: 'Row {{row}} has a quotation mark that is not closed properly. Correct it, and choose the file again.',
   extraCells: 'The row has more cells than there are headings. A separator inside a cell needs quotation marks.',
@@ -51,6 +53,8 @@ export const importing = {
   stalePreview: 'The register changed after the preview was made. Nothing was loaded: check the new preview.',
   cause: {
     spreadsheetError: 'The cell holds a spreadsheet error in place of a value.',
+    unsavedFormula:
+      'The cell’s formula was saved without its result. Open the workbook in a spreadsheet, and save it again.',
     ditto: 'Write the name out on each row.',
     shortened: 'The spreadsheet has shortened this long number. Format the column as text, and enter it again.',
     zone: 'Use zone 0, 1, 2, 20, 21 or 22.',
