@@ -15,7 +15,7 @@ import {
   type Day,
   type Due,
   type Equipment,
-  type Fault,
+  type TrackedFault,
   type Inspection,
   type Lot,
   type Revision,
@@ -23,6 +23,7 @@ import {
   type Site,
 } from '@hei/shared';
 import { findDraft, type Draft } from '../commands/drafts';
+import { loadOpenFaults } from '../faults/load-faults';
 import type { Register } from '../register';
 import { loadItemFacts } from '../schedule/load-facts';
 import { roundsOf } from '../schedule/load-rounds';
@@ -54,7 +55,8 @@ export interface EquipmentDetail {
   inspections: Inspection[];
   /** The clean samples that stood in for an inspection, newest first. */
   covers: SampleCover[];
-  openFaults: Fault[];
+  /** The worst first. */
+  openFaults: TrackedFault[];
   draft: Draft | undefined;
 }
 
@@ -93,7 +95,7 @@ export function getEquipmentDetail(register: Register, id: string): Promise<Equi
         .filter((round) => round.status === 'clean' && wasUnsampledMember(round, id))
         .map((round) => ({ lotId: round.lotId, openedOn: round.openedOn, holds: covers(round, candidate) }))
         .sort((a, b) => compareText(b.openedOn, a.openedOn)),
-      openFaults: (await findRecords(db, 'fault', 'equipmentId', [id])).filter((fault) => fault.status === 'open'),
+      openFaults: await loadOpenFaults(db, [id]),
       draft: await findDraft(db, id),
     };
   });

@@ -1,17 +1,16 @@
 import { byId, compareText, groupBy, type Area, type Site } from '@hei/shared';
 import { JSON_LIST, selectCount, selectDocs } from '../database/sql';
+import { countFaults, type FaultCounts } from '../faults/fault-cache';
 import type { Register } from '../register';
 import { nameKey } from '../schedule/schedule-rows';
 import { findRecords, requireRecord } from '../store/read-records';
 import { dueCondition } from './equipment-filter';
 
-export interface HomeCounts {
+export interface HomeCounts extends FaultCounts {
   /** Removed equipment is in no count. */
   equipment: number;
   overdue: number;
   dueSoon: number;
-  openFaults: number;
-  highFaults: number;
 }
 
 export interface PlaceCounts {
@@ -42,8 +41,7 @@ export function getHomeCounts(register: Register): Promise<HomeCounts> {
       equipment: (await selectCount(db, 'schedule')) - (await countDue('removed')),
       overdue: await countDue('overdue'),
       dueSoon: await countDue('due-soon'),
-      openFaults: await selectCount(db, `fault WHERE status = 'open'`),
-      highFaults: await selectCount(db, `fault WHERE status = 'open' AND urgency = 0`),
+      ...(await countFaults({ db, today })),
     };
   });
 }

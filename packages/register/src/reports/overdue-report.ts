@@ -1,13 +1,13 @@
-import { compareText, daysBetween, groupBy, t, type Day } from '@hei/shared';
+import { daysBetween, groupBy, t, type Day } from '@hei/shared';
 import { JSON_LIST, selectCount } from '../database/sql';
 import { inOrderOf, readInBatches, readPage, type Selection } from '../export/read-in-batches';
+import { loadOpenFaults } from '../faults/load-faults';
 import type { OnProgress } from '../import/import.types';
 import { dueCondition } from '../queries/equipment-filter';
 import { summarise, type EquipmentSummary } from '../queries/equipment-list';
 import type { Page } from '../queries/paging';
 import type { Reader, Register } from '../register';
 import type { ScheduleRow } from '../schedule/schedule-rows';
-import { findRecords } from '../store/read-records';
 import { reportCsv, type ReportColumn } from './report-csv';
 
 export interface OverdueItem extends EquipmentSummary {
@@ -32,15 +32,13 @@ async function loadOverdue(reader: Reader, ids: string[]): Promise<OverdueItem[]
   const found = await db.query<ScheduleRow>(`SELECT * FROM schedule WHERE id IN ${JSON_LIST}`, [JSON.stringify(ids)]);
   const rows = inOrderOf(ids, found, ({ id }) => id);
   const faulty = rows.filter((row) => row.hasHighFault).map(({ id }) => id);
-  const faults = (await findRecords(db, 'fault', 'equipmentId', faulty))
-    .filter(({ status, severity }) => status === 'open' && severity === 'high')
-    .sort((a, b) => compareText(a.raisedAt, b.raisedAt));
+  const faults = (await loadOpenFaults(db, faulty)).filter(({ severity }) => severity === 'high');
   const faultsByItem = groupBy(faults, ({ equipmentId }) => equipmentId);
   return (await summarise(reader, rows)).map((summary) => ({
     ...summary,
     daysOverdue: daysSince(summary.due?.nextDueAt ?? today, today),
-    highFaults: (faultsByItem.get(summary.equipment.id) ?? []).map(({ description, raisedOn }) => ({
-      description,
+    highFaults: (faultsByItem.get(summary.equipment.id) ?? []).map(({ title, raisedOn }) => ({
+      description: title,
       daysOpen: daysSince(raisedOn, today),
     })),
   }));

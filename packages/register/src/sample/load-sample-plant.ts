@@ -94,7 +94,7 @@ async function replay(register: Register, tx: Transaction, event: SampleEvent, i
       break;
     case 'close-faults':
       for (const fault of await findRecords(tx.db, 'fault', 'equipmentId', [idOf(event.tag)])) {
-        await closeFault(past, fault.id, event.note);
+        await closeFault(past, fault.id, event.note, 'pass');
       }
   }
 }

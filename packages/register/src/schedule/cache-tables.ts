@@ -1,4 +1,5 @@
 import type { Entity } from '@hei/shared';
+import { FAULT_STATE_SQL } from '../faults/fault-cache';
 
 interface CacheTable {
   /** Passing all records of this type to `refreshCaches` fills the table. */
@@ -11,6 +12,7 @@ interface CacheTable {
  * `RULES_VERSION` changes, the next launch drops them and builds them again, in this order.
  */
 export const CACHE_TABLES: Record<string, CacheTable> = {
+  fault_state: { builtFrom: 'fault', sql: FAULT_STATE_SQL },
   cycle_member: {
     builtFrom: 'cycle',
     sql: `
@@ -50,6 +52,7 @@ export const CACHE_TABLES: Record<string, CacheTable> = {
     detailedBy TEXT NOT NULL,
     routineGrade TEXT NOT NULL,
     hasHighFault INTEGER NOT NULL,
+    worstFault TEXT,
     lastCountedOn TEXT,
     lastSeenOn TEXT NOT NULL,
     coveredOn TEXT,

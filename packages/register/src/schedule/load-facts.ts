@@ -11,16 +11,19 @@ import {
   type Equipment,
   type RiskFactors,
   type ScheduleFacts,
+  type Severity,
   type Surroundings,
 } from '@hei/shared';
 import type { Database } from '../database/database.types';
-import { listedIn, selectDocs, selectIds } from '../database/sql';
+import { listedIn, selectDocs } from '../database/sql';
+import { worstOpenFaults } from '../faults/fault-cache';
 import { findRecords } from '../store/read-records';
 import { loadRounds, type RoundsByLot } from './load-rounds';
 
 export interface ItemFacts extends ScheduleFacts {
   /** Missing while the item has arrived ahead of its area. */
   area: Area | undefined;
+  worstFault: Severity | undefined;
 }
 
 export function openConflicts(db: Database): Promise<Conflict[]> {
@@ -50,14 +53,7 @@ export async function loadFacts(
   const areas = byId(await findRecords(db, 'area', 'id', areaIds));
   const lots = byId((await findRecords(db, 'lot', 'id', lotIds)).filter((lot) => !lot.deleted));
   const inspections = groupBy(await findRecords(db, 'inspection', 'equipmentId', ids), (made) => made.equipmentId);
-  const withHighFault = new Set(
-    await selectIds(
-      db,
-      `SELECT equipmentId AS id FROM ${listedIn('fault INDEXED BY fault_by_equipment', 'equipmentId')}
-       WHERE status = 'open' AND urgency = 0`,
-      idList,
-    ),
-  );
+  const worstFaults = await worstOpenFaults(db, ids);
   const memberships = await selectDocs<[equipmentId: string, lotId: string]>(
     db,
     `SELECT json_array(equipmentId, lotId) AS doc FROM ${listedIn('cycle_member', 'equipmentId')}`,
@@ -85,7 +81,8 @@ export async function loadFacts(
       surroundings: otherVersions.map(surroundingsOf).reduce(stricterSurroundings, surroundingsOf(equipment)),
       lot: equipment.lotId ? lots.get(equipment.lotId) : undefined,
       inspections: inspections.get(equipment.id) ?? [],
-      hasHighFault: withHighFault.has(equipment.id),
+      hasHighFault: worstFaults.get(equipment.id) === 'high',
+      worstFault: worstFaults.get(equipment.id),
       rounds: (sampledIn.get(equipment.id) ?? []).flatMap(([, lotId]) => rounds.get(lotId) ?? []),
     };
   });

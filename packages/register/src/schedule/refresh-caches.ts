@@ -1,6 +1,7 @@
 import { affectedBy, chunks, type Affected, type Equipment, type TypedRecord } from '@hei/shared';
 import type { Database } from '../database/database.types';
 import { JSON_LIST, replaceRows, selectIds } from '../database/sql';
+import { refreshFaults } from '../faults/fault-cache';
 import type { Reader } from '../register';
 import { findRecords } from '../store/read-records';
 import { loadFacts, openConflicts } from './load-facts';
@@ -72,6 +73,7 @@ async function affectedItems(db: Database, touched: Touched, rounds: RoundsByLot
 export async function refreshCaches(reader: Reader, records: readonly TypedRecord[]): Promise<LostCover> {
   const { db } = reader;
   const touched = touchedBy(records);
+  await refreshFaults(db, records);
   outdateRounds(db, touched['sampled-item'], touched.lot);
   await replaceRows(db, 'cycle_member', ['equipmentId', 'lotId'], touched.memberships);
 

@@ -9,6 +9,7 @@ import {
   type Due,
   type Environment,
   type Grade,
+  type Severity,
   type Suitability,
   type Zone,
 } from '@hei/shared';
@@ -32,6 +33,8 @@ export interface ScheduleRow {
   detailedBy: Day;
   routineGrade: Grade;
   hasHighFault: 0 | 1;
+  /** Of those that are open. */
+  worstFault: Severity | null;
   lastCountedOn: Day | null;
   lastSeenOn: Day;
   coveredOn: Day | null;
@@ -55,6 +58,7 @@ export const SCHEDULE_COLUMNS = Object.keys({
   detailedBy: true,
   routineGrade: true,
   hasHighFault: true,
+  worstFault: true,
   lastCountedOn: true,
   lastSeenOn: true,
   coveredOn: true,
@@ -83,6 +87,7 @@ export function scheduleRowOf(facts: ItemFacts): ScheduleRow {
     detailedBy: schedule.detailedBy,
     routineGrade: schedule.routineGrade,
     hasHighFault: schedule.hasHighFault ? 1 : 0,
+    worstFault: facts.worstFault ?? null,
     lastCountedOn: schedule.lastCountedOn ?? null,
     lastSeenOn: schedule.lastSeenOn,
     coveredOn: schedule.coveredOn ?? null,

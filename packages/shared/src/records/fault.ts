@@ -1,21 +1,32 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { t } from '../i18n';
 import { daySchema, idSchema, instantSchema, noteText, oneOf, personText, sha256Schema } from '../types/fields';
 import { SEVERITIES } from '../types/vocabulary.types';
 import { envelopeSchema } from './envelope';
 import type { RecordType } from './record-type';
 
+export const faultPhotosSchema = z.array(sha256Schema).max(50);
+
+/** What was found. All that happens to it afterwards is a `FaultEvent`, so read its state with `trackFault`. */
 export const faultSchema = envelopeSchema.extend({
   equipmentId: idSchema,
-  inspectionId: idSchema,
-  /** The wording of the check that failed. */
+  inspectionId: idSchema.optional(),
+  checkId: idSchema.optional(),
+  /** The wording of the check that failed, or else the defect. */
   description: noteText,
+  /** What is wrong. Only a fault of format 1 lacks it. */
+  defect: noteText.optional(),
   note: noteText.optional(),
-  photo: sha256Schema.optional(),
+  photos: faultPhotosSchema.optional(),
+  /** As it was raised. */
   severity: oneOf(SEVERITIES),
-  status: oneOf(['open', 'closed']),
   raisedAt: instantSchema,
+  /** The day on which it was found. */
   raisedOn: daySchema,
+
+  // Format 1 kept one photo, and closed a fault by editing it. The status of a newer fault always reads `open`.
+  photo: sha256Schema.optional(),
+  status: oneOf(['open', 'closed']),
   closedAt: instantSchema.optional(),
   closedOn: daySchema.optional(),
   closedBy: personText.optional(),
@@ -25,13 +36,17 @@ export type Fault = z.infer<typeof faultSchema>;
 
 export const faultType: RecordType<Fault> = {
   schema: faultSchema,
-  merge: { kind: 'editable', isFinal: ({ status }) => status !== 'open' },
+  merge: {
+    kind: 'editable',
+    isFinal: ({ status }) => status !== 'open',
+    only: { fields: ['status', 'closedAt', 'closedOn', 'closedBy', 'rectification'], refusal: t('faults.refusals.edited') },
+  },
   plural: 'faults',
   kindName: (count) => t('records.fault.kind', { count }),
   name: ({ equipmentId }) => ({ entity: 'equipment', id: equipmentId }),
   title: (name) => t('records.fault.title', { name }),
   refersTo: { equipmentId: 'equipment', inspectionId: 'inspection' },
   foundBy: ['equipmentId'],
-  affects: ({ equipmentId }) => [{ scope: 'item', id: equipmentId }],
-  photos: ({ photo }) => (photo ? [photo] : []),
+  affects: ({ equipmentId }) => [{ scope: 'sampled-item', id: equipmentId }],
+  photos: ({ photo, photos = [] }) => (photo ? [photo, ...photos] : photos),
 };

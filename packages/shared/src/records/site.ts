@@ -1,10 +1,18 @@
 import type { z } from 'zod';
 import { t } from '../i18n';
-import { MAX_NAME_LENGTH, requiredText } from '../types/fields';
+import { MAX_NAME_LENGTH, requiredText, wholeNumber } from '../types/fields';
 import { envelopeSchema } from './envelope';
 import type { RecordType } from './record-type';
 
-export const siteSchema = envelopeSchema.extend({ name: requiredText(MAX_NAME_LENGTH) });
+/** The days allowed to fix a fault of one severity. Left out, `DEFAULT_FIX_DAYS` applies. */
+const fixDays = wholeNumber(0, 1825).optional();
+
+export const siteSchema = envelopeSchema.extend({
+  name: requiredText(MAX_NAME_LENGTH),
+  highFixDays: fixDays,
+  mediumFixDays: fixDays,
+  lowFixDays: fixDays,
+});
 export type Site = z.infer<typeof siteSchema>;
 
 export const siteType: RecordType<Site> = {

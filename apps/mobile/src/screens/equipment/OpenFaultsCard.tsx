@@ -1,20 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDay, SEVERITIES, type Fault } from '@hei/shared';
+import { formatDay, type TrackedFault } from '@hei/shared';
 import { LinkRow, RowsCard, SeverityBadge, ShortList } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { faultHeadline } from '../../features/faults/fault-wording';
 
-const worstFirst = (a: Fault, b: Fault): number => SEVERITIES.indexOf(b.severity) - SEVERITIES.indexOf(a.severity);
-
-export function OpenFaultsCard({ faults }: { faults: Fault[] }): ReactElement | null {
+export function OpenFaultsCard({ faults }: { faults: TrackedFault[] }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   if (faults.length === 0) return null;
   return (
     <RowsCard title={t('equipment.section.faults')} testID="open-faults">
       <ShortList>
-        {[...faults].sort(worstFirst).map((fault) => (
+        {faults.map((fault) => (
           <LinkRow
             key={fault.id}
             title={faultHeadline(fault)}

@@ -5,7 +5,7 @@ import { Badge } from '../../components';
 
 export function FaultAge({ summary: { fault, daysOpen: count } }: { summary: FaultSummary }): ReactElement {
   const { t } = useTranslation();
-  return fault.status === 'open' ? (
+  return fault.isOpen ? (
     <Badge icon="time-outline" label={t('faults.openFor', { count })} />
   ) : (
     <Badge tone="pass" icon="checkmark" label={t('faults.closedAfter', { count })} />

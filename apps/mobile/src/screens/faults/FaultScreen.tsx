@@ -40,7 +40,7 @@ export function FaultScreen({ route, navigation }: RouteProps<'Fault'>): ReactEl
     <QueryScreen title={t('faults.detail.title')} query={useRegisterQuery(getFault, route.params.faultId)}>
       {(summary) => {
         const { fault, equipment, area } = summary;
-        const isOpen = fault.status === 'open';
+        const isOpen = fault.isOpen;
         return (
           <Screen
             title={t('faults.detail.titleOf', { tagNo: equipmentName(equipment) })}
@@ -54,7 +54,7 @@ export function FaultScreen({ route, navigation }: RouteProps<'Fault'>): ReactEl
               </Row>
               <Passage label={t('faults.detail.check')} text={fault.description} />
               {fault.note !== undefined && <Passage label={t('faults.detail.found')} text={fault.note} />}
-              {fault.photo && <Photo hash={fault.photo} />}
+              {fault.photos.map((hash) => <Photo key={hash} hash={hash} />)}
               {isOpen && fault.severity === 'high' && <Callout tone="fail" message={t('faults.detail.holdsDue')} />}
             </Card>
             <Card>
@@ -68,8 +68,8 @@ export function FaultScreen({ route, navigation }: RouteProps<'Fault'>): ReactEl
                 />
               ) : (
                 <Stack testID="rectification">
-                  <Passage label={t('faults.detail.rectification')} text={fault.rectification ?? ''} />
-                  <Passage label={t('faults.detail.closedBy')} text={signed(fault.closedBy, fault.closedAt)} />
+                  <Passage label={t('faults.detail.rectification')} text={fault.ending?.note ?? ''} />
+                  <Passage label={t('faults.detail.closedBy')} text={signed(fault.ending?.createdBy, fault.ending?.createdAt)} />
                 </Stack>
               )}
             </Card>
@@ -78,9 +78,9 @@ export function FaultScreen({ route, navigation }: RouteProps<'Fault'>): ReactEl
               <LinkRow
                 icon="clipboard-outline"
                 title={t('faults.detail.inspection')}
-                subtitle={signed(fault.createdBy, fault.raisedAt)}
+                subtitle={signed(fault.raisedBy, fault.raisedAt)}
                 testID="open-inspection"
-                onPress={() => navigation.push('Inspection', { inspectionId: fault.inspectionId })}
+                onPress={() => navigation.push('Inspection', { inspectionId: fault.inspectionId ?? '' })}
               />
             </RowsCard>
           </Screen>

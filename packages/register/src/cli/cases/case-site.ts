@@ -103,7 +103,7 @@ export class CaseSite {
 
   private async closeFaults({ tag }: StepOf<'closeFaults'>): Promise<void> {
     const { openFaults } = await getEquipmentDetail(this.register, idOf(this.items, tag));
-    for (const fault of openFaults) await closeFault(this.register, fault.id, 'Repaired');
+    for (const fault of openFaults) await closeFault(this.register, fault.id, 'Repaired', 'pass');
   }
 
   private async expect({ equipment = {}, samplePercent = {}, home = {} }: StepOf<'expect'>): Promise<void> {

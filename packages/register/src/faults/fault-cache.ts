@@ -1,0 +1,113 @@
+import {
+  chunks,
+  fixDaysOf,
+  SEVERITIES,
+  severityRank,
+  type Severity,
+  type Site,
+  type TypedRecord,
+} from '@hei/shared';
+import type { Database, SqlValue } from '../database/database.types';
+import { listedIn, replaceRows, selectCount, selectDocs, selectIds } from '../database/sql';
+import type { Reader } from '../register';
+import { loadPlacedFaults, type PlacedFault } from './load-faults';
+
+const FAULTS_AT_ONCE = 5000;
+
+export const FAULT_STATE_SQL = `
+  -- One row for each fault, as its events leave it. Severity runs from 0 (low) to 2 (high).
+  CREATE TABLE fault_state (
+    id TEXT PRIMARY KEY,
+    equipmentId TEXT NOT NULL,
+    areaId TEXT,
+    siteId TEXT,
+    checkId TEXT,
+    isOpen INTEGER NOT NULL,
+    state TEXT NOT NULL,
+    severity INTEGER NOT NULL,
+    raisedOn TEXT NOT NULL,
+    fixBy TEXT NOT NULL,
+    endedAt TEXT,
+    fixDays TEXT NOT NULL
+  );
+  CREATE INDEX fault_state_by_item ON fault_state (equipmentId, isOpen, severity);
+  CREATE INDEX fault_state_by_area ON fault_state (areaId, siteId);
+  CREATE INDEX fault_state_by_site ON fault_state (siteId, fixDays);
+  CREATE INDEX fault_state_by_urgency ON fault_state (isOpen, severity DESC, fixBy);`;
+
+const fixDaysKey = (site: Site | undefined): string => Object.values(fixDaysOf(site)).join();
+
+const COLUMNS: Record<string, (placed: PlacedFault) => SqlValue | undefined> = {
+  id: ({ fault }) => fault.id,
+  equipmentId: ({ fault }) => fault.equipmentId,
+  areaId: ({ equipment }) => equipment?.areaId,
+  siteId: ({ area }) => area?.siteId,
+  checkId: ({ fault }) => fault.checkId,
+  isOpen: ({ fault }) => Number(fault.isOpen),
+  state: ({ fault }) => fault.state,
+  severity: ({ fault }) => severityRank(fault.severity),
+  raisedOn: ({ fault }) => fault.raisedOn,
+  fixBy: ({ fault }) => fault.fixBy,
+  endedAt: ({ fault }) => fault.ending?.createdAt,
+  fixDays: ({ site }) => fixDaysKey(site),
+};
+
+/** Renaming a place touches no fault: only rows that hold another site, or other periods, are out of date. */
+async function outdatedFaultIds(db: Database, records: readonly TypedRecord[]): Promise<Set<string>> {
+  const ids = new Set<string>();
+  const itemIds = new Set<string>();
+  const siteOfArea: Record<string, string> = {};
+  const periodsOfSite: Record<string, string> = {};
+  for (const { entity, payload } of records) {
+    if (entity === 'fault') ids.add(payload.id);
+    else if (entity === 'faultEvent') ids.add(payload.faultId);
+    else if (entity === 'equipment') itemIds.add(payload.id);
+    else if (entity === 'area') siteOfArea[payload.id] = payload.siteId;
+    else if (entity === 'site') periodsOfSite[payload.id] = fixDaysKey(payload);
+  }
+  const lookups: [from: string, wanted: object][] = [
+    [listedIn('fault_state', 'equipmentId'), [...itemIds]],
+    ['json_each(?) CROSS JOIN fault_state ON areaId = key AND siteId IS NOT value', siteOfArea],
+    ['json_each(?) CROSS JOIN fault_state ON siteId = key AND fixDays != value', periodsOfSite],
+  ];
+  for (const [from, wanted] of lookups) {
+    if (Object.keys(wanted).length === 0) continue;
+    for (const id of await selectIds(db, `SELECT fault_state.id FROM ${from}`, [JSON.stringify(wanted)])) ids.add(id);
+  }
+  return ids;
+}
+
+/** Brings `fault_state` up to date with these records. Schedules read it, so it goes first. */
+export async function refreshFaults(db: Database, records: readonly TypedRecord[]): Promise<void> {
+  const cells = Object.values(COLUMNS);
+  for (const ids of chunks([...(await outdatedFaultIds(db, records))], FAULTS_AT_ONCE)) {
+    const rows = (await loadPlacedFaults(db, 'id', ids)).map((placed) => cells.map((cell) => cell(placed)));
+    await replaceRows(db, 'fault_state', Object.keys(COLUMNS), rows);
+  }
+}
+
+/** The severity of each item's worst open fault, from the index alone. An item with none is left out. */
+export async function worstOpenFaults(db: Database, equipmentIds: Iterable<string>): Promise<Map<string, Severity>> {
+  const found = await selectDocs<[equipmentId: string, rank: 0 | 1 | 2]>(
+    db,
+    `SELECT json_array(equipmentId, max(severity)) AS doc
+     FROM ${listedIn('fault_state INDEXED BY fault_state_by_item', 'equipmentId')} WHERE isOpen = 1 GROUP BY equipmentId`,
+    [JSON.stringify([...new Set(equipmentIds)])],
+  );
+  return new Map(found.map(([id, rank]) => [id, SEVERITIES[rank]]));
+}
+
+export interface FaultCounts {
+  openFaults: number;
+  highFaults: number;
+  lateFaults: number;
+}
+
+export async function countFaults({ db, today }: Reader): Promise<FaultCounts> {
+  const open = 'fault_state WHERE isOpen = 1';
+  return {
+    openFaults: await selectCount(db, open),
+    highFaults: await selectCount(db, `${open} AND severity = ?`, [severityRank('high')]),
+    lateFaults: await selectCount(db, `${open} AND fixBy < ?`, [today]),
+  };
+}

@@ -1,0 +1,79 @@
+import {
+  byId,
+  compareText,
+  fixDaysOf,
+  groupBy,
+  severityRank,
+  trackFault,
+  type Area,
+  type Equipment,
+  type Fault,
+  type Site,
+  type TrackedFault,
+} from '@hei/shared';
+import type { Database } from '../database/database.types';
+import { listedIn, selectIds } from '../database/sql';
+import { findRecords } from '../store/read-records';
+
+/** Each record around the fault can be a tombstone, or not have reached this device yet. */
+export interface PlacedFault {
+  fault: TrackedFault;
+  equipment: Equipment | undefined;
+  area: Area | undefined;
+  site: Site | undefined;
+}
+
+/** Format 1 kept the wording of the failed check, and not its id. The inspection's checklist has both. */
+async function checkIdsByWording(db: Database, faults: readonly Fault[]): Promise<Map<string, string>> {
+  const inspectionIds = faults.flatMap(({ defect, inspectionId }) => (defect === undefined && inspectionId) || []);
+  const inspections = await findRecords(db, 'inspection', 'id', inspectionIds);
+  const checklists = await findRecords(db, 'checklist', 'id', inspections.flatMap(({ checklistId }) => checklistId ?? []));
+  return new Map(checklists.flatMap(({ checks }) => checks.map(({ id, text }) => [text, id] as const)));
+}
+
+/** Works out the state of these faults from their records, in a fixed number of queries and in no promised order. */
+export async function loadPlacedFaults(
+  db: Database,
+  by: 'id' | 'equipmentId',
+  ids: Iterable<string>,
+): Promise<PlacedFault[]> {
+  const faults = await findRecords(db, 'fault', by, ids);
+  const events = groupBy(await findRecords(db, 'faultEvent', 'faultId', faults.map(({ id }) => id)), ({ faultId }) => faultId);
+  const items = byId(await findRecords(db, 'equipment', 'id', faults.map(({ equipmentId }) => equipmentId)));
+  const areas = byId(await findRecords(db, 'area', 'id', [...items.values()].map(({ areaId }) => areaId)));
+  const sites = byId(await findRecords(db, 'site', 'id', [...areas.values()].map(({ siteId }) => siteId)));
+  const checkIds = await checkIdsByWording(db, faults);
+
+  return faults.map((found) => {
+    const equipment = items.get(found.equipmentId);
+    const area = equipment && areas.get(equipment.areaId);
+    const site = area && sites.get(area.siteId);
+    const fault = trackFault(found, events.get(found.id) ?? [], {
+      fixDays: fixDaysOf(site),
+      isOutOfService: equipment && (equipment.deleted || equipment.status !== 'active'),
+      checkId: found.defect === undefined ? checkIds.get(found.description) : undefined,
+    });
+    return { fault, equipment, area, site };
+  });
+}
+
+const worstFirst = (a: TrackedFault, b: TrackedFault): number =>
+  severityRank(b.severity) - severityRank(a.severity) ||
+  compareText(a.raisedOn, b.raisedOn) ||
+  compareText(a.title, b.title) ||
+  compareText(a.id, b.id);
+
+/** Faults in any state: the worst first, and then the oldest. */
+export async function loadFaults(db: Database, by: 'id' | 'equipmentId', ids: Iterable<string>): Promise<TrackedFault[]> {
+  return (await loadPlacedFaults(db, by, ids)).map(({ fault }) => fault).sort(worstFirst);
+}
+
+/** The open faults of these items, in the same order. It does not read those that have ended. */
+export async function loadOpenFaults(db: Database, equipmentIds: Iterable<string>): Promise<TrackedFault[]> {
+  const ids = await selectIds(
+    db,
+    `SELECT id FROM ${listedIn('fault_state INDEXED BY fault_state_by_item', 'equipmentId')} WHERE isOpen = 1`,
+    [JSON.stringify([...new Set(equipmentIds)])],
+  );
+  return loadFaults(db, 'id', ids);
+}

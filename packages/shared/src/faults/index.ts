@@ -1,0 +1,5 @@
+export * from './actions';
+export * from './deadlines';
+export * from './defects';
+export { latestEventIds } from './event-order';
+export * from './track-fault';
