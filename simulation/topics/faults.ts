@@ -9,7 +9,10 @@ export const faults: Topic = {
   },
   async check(ending) {
     for (const fault of ending.all('fault')) {
-      const { isOpen, severity, equipmentId } = trackFault(fault, ending.all('faultEvent').filter(({ faultId }) => faultId === fault.id));
+      const { isOpen, severity, equipmentId } = trackFault(
+        fault,
+        ending.all('faultEvent').filter(({ faultId }) => faultId === fault.id),
+      );
       if (!isOpen || severity !== 'high') continue;
       ending.world.note('open high fault checked');
       await checkDueBy(ending, localDay(ending.device.register.clock()), equipmentId, 'an open high fault');

@@ -9,6 +9,7 @@ export * from './api/sync.api';
 export * from './api/sync.types';
 export type { Check } from './checklists/check.types';
 export * from './checklists/checklist';
+export * from './faults';
 export * from './i18n';
 export * from './permissions';
 export * from './rules/answers';

@@ -1,12 +1,4 @@
-import {
-  chunks,
-  fixDaysOf,
-  SEVERITIES,
-  severityRank,
-  type Severity,
-  type Site,
-  type TypedRecord,
-} from '@hei/shared';
+import { chunks, fixDaysOf, SEVERITIES, severityRank, type Severity, type Site, type TypedRecord } from '@hei/shared';
 import type { Database, SqlValue } from '../database/database.types';
 import { listedIn, replaceRows, selectCount, selectDocs, selectIds } from '../database/sql';
 import type { Reader } from '../register';

@@ -18,8 +18,10 @@ import { loadFaults } from './load-faults';
 
 type Writer = Pick<Transaction, 'newId' | 'today'>;
 
-export interface Finding
-  extends Pick<Fault, 'equipmentId' | 'inspectionId' | 'note' | 'photos' | 'severity' | 'raisedAt' | 'raisedOn'> {
+export interface Finding extends Pick<
+  Fault,
+  'equipmentId' | 'inspectionId' | 'note' | 'photos' | 'severity' | 'raisedAt' | 'raisedOn'
+> {
   /** The check that failed, or else a few words on what is wrong. */
   defect: Pick<Check, 'id' | 'text'> | string;
 }
@@ -31,7 +33,13 @@ export function raisedFault(id: string, { defect, note, photos, ...finding }: Fi
     typeof defect === 'string'
       ? { defect, description: defect }
       : { defect: defectOf(defect), description: defect.text, checkId: defect.id };
-  return created('fault', id, { ...finding, ...wording, note: note || undefined, photos: unlessEmpty(photos), status: 'open' });
+  return created('fault', id, {
+    ...finding,
+    ...wording,
+    note: note || undefined,
+    photos: unlessEmpty(photos),
+    status: 'open',
+  });
 }
 
 /** One event for each step, in order, after all that this device knows of the fault. */
@@ -59,14 +67,22 @@ export function faultEvents(
 type Evidence = Pick<FaultStep, 'inspectionId' | 'note' | 'photos' | 'on'>;
 
 /** Its check failed again. That can raise the severity, and undoes a repair that was awaiting its re-check. */
-export function confirmedFault(writer: Writer, fault: TrackedFault, found: Evidence & Pick<FaultStep, 'severity'>): Edit[] {
+export function confirmedFault(
+  writer: Writer,
+  fault: TrackedFault,
+  found: Evidence & Pick<FaultStep, 'severity'>,
+): Edit[] {
   return faultEvents(writer, fault, [{ kind: 'confirmed', ...found }]);
 }
 
 /** Its check passed, which is the re-check, so it closes. `note` says what was done, unless a repair is recorded. */
 export function recheckedFault(writer: Writer, fault: TrackedFault, { note, photos, ...when }: Evidence): Edit[] {
   const steps = recheckSteps(fault, 'pass', { note, photos });
-  return faultEvents(writer, fault, steps.map((step) => ({ ...step, ...when })));
+  return faultEvents(
+    writer,
+    fault,
+    steps.map((step) => ({ ...step, ...when })),
+  );
 }
 
 /** Closes each of an item's faults that has not ended, because its unit was replaced. */
@@ -89,9 +105,10 @@ export async function planFaultsOfVoid(
 
   return (await loadFaults(tx.db, 'equipmentId', [equipmentId])).flatMap((fault) => {
     if (fault.ending?.inspectionId === id) return faultEvents(tx, fault, [{ kind: 'reopened', note }]);
-    const foundBy = [fault, ...fault.events.filter(({ kind }) => kind === 'confirmed' || kind === 'recheck-failed')].map(
-      ({ inspectionId }) => inspectionId,
-    );
+    const foundBy = [
+      fault,
+      ...fault.events.filter(({ kind }) => kind === 'confirmed' || kind === 'recheck-failed'),
+    ].map(({ inspectionId }) => inspectionId);
     const goes = withdraw && fault.state !== 'withdrawn' && foundBy.includes(id) && foundBy.every(isVoid);
     return goes ? faultEvents(tx, fault, [{ kind: 'withdrawn', note }]) : [];
   });

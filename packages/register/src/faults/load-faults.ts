@@ -27,7 +27,12 @@ export interface PlacedFault {
 async function checkIdsByWording(db: Database, faults: readonly Fault[]): Promise<Map<string, string>> {
   const inspectionIds = faults.flatMap(({ defect, inspectionId }) => (defect === undefined && inspectionId) || []);
   const inspections = await findRecords(db, 'inspection', 'id', inspectionIds);
-  const checklists = await findRecords(db, 'checklist', 'id', inspections.flatMap(({ checklistId }) => checklistId ?? []));
+  const checklists = await findRecords(
+    db,
+    'checklist',
+    'id',
+    inspections.flatMap(({ checklistId }) => checklistId ?? []),
+  );
   return new Map(checklists.flatMap(({ checks }) => checks.map(({ id, text }) => [text, id] as const)));
 }
 
@@ -38,10 +43,39 @@ export async function loadPlacedFaults(
   ids: Iterable<string>,
 ): Promise<PlacedFault[]> {
   const faults = await findRecords(db, 'fault', by, ids);
-  const events = groupBy(await findRecords(db, 'faultEvent', 'faultId', faults.map(({ id }) => id)), ({ faultId }) => faultId);
-  const items = byId(await findRecords(db, 'equipment', 'id', faults.map(({ equipmentId }) => equipmentId)));
-  const areas = byId(await findRecords(db, 'area', 'id', [...items.values()].map(({ areaId }) => areaId)));
-  const sites = byId(await findRecords(db, 'site', 'id', [...areas.values()].map(({ siteId }) => siteId)));
+  const events = groupBy(
+    await findRecords(
+      db,
+      'faultEvent',
+      'faultId',
+      faults.map(({ id }) => id),
+    ),
+    ({ faultId }) => faultId,
+  );
+  const items = byId(
+    await findRecords(
+      db,
+      'equipment',
+      'id',
+      faults.map(({ equipmentId }) => equipmentId),
+    ),
+  );
+  const areas = byId(
+    await findRecords(
+      db,
+      'area',
+      'id',
+      [...items.values()].map(({ areaId }) => areaId),
+    ),
+  );
+  const sites = byId(
+    await findRecords(
+      db,
+      'site',
+      'id',
+      [...areas.values()].map(({ siteId }) => siteId),
+    ),
+  );
   const checkIds = await checkIdsByWording(db, faults);
 
   return faults.map((found) => {
@@ -64,7 +98,11 @@ const worstFirst = (a: TrackedFault, b: TrackedFault): number =>
   compareText(a.id, b.id);
 
 /** Faults in any state: the worst first, and then the oldest. */
-export async function loadFaults(db: Database, by: 'id' | 'equipmentId', ids: Iterable<string>): Promise<TrackedFault[]> {
+export async function loadFaults(
+  db: Database,
+  by: 'id' | 'equipmentId',
+  ids: Iterable<string>,
+): Promise<TrackedFault[]> {
   return (await loadPlacedFaults(db, by, ids)).map(({ fault }) => fault).sort(worstFirst);
 }
 

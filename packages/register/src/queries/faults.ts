@@ -24,7 +24,13 @@ export function listFaults(register: Register, status: 'open' | 'closed', offset
       `SELECT id FROM fault_state WHERE isOpen = ? ORDER BY ${order} LIMIT ? OFFSET ?`,
       [Number(status === 'open'), PAGE_SIZE + 1, offset],
     );
-    return pageOf(await summariseFaults(reader, rows.map(({ id }) => id)), offset);
+    return pageOf(
+      await summariseFaults(
+        reader,
+        rows.map(({ id }) => id),
+      ),
+      offset,
+    );
   });
 }
 

@@ -2,7 +2,17 @@
 import { z } from 'zod';
 import { t } from '../i18n';
 import { faultPhotosSchema, SAFEGUARDS, type FaultStep } from '../records';
-import { daySchema, idSchema, MAX_NAME_LENGTH, MAX_NOTE_LENGTH, noteText, oneOf, personText, requiredText, text } from '../types/fields';
+import {
+  daySchema,
+  idSchema,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  noteText,
+  oneOf,
+  personText,
+  requiredText,
+  text,
+} from '../types/fields';
 import { SEVERITIES, type Day } from '../types/vocabulary.types';
 import { addMonths, formatDay } from '../utils/days';
 import { parseOrRefuse, Refusal } from '../utils/refusal';
@@ -69,7 +79,8 @@ function closingSteps(fault: TrackedFault, action: ActionOf<'close'>): FaultStep
 }
 
 function checkExtension(fault: TrackedFault, fixBy: Day, today: Day): void {
-  if (fixBy <= fault.fixBy) refuse('not-later', t('faults.refusals.notLater', { day: formatDay(fault.fixBy) }), 'fixBy');
+  if (fixBy <= fault.fixBy)
+    refuse('not-later', t('faults.refusals.notLater', { day: formatDay(fault.fixBy) }), 'fixBy');
   if (fixBy < today) refuse('past-date', t('faults.refusals.pastDeadline'), 'fixBy');
   if (fixBy > addMonths(today, 12 * MAX_EXTENSION_YEARS)) {
     refuse('implausible-date', t('faults.refusals.tooFar', { years: MAX_EXTENSION_YEARS }), 'fixBy');
@@ -93,7 +104,9 @@ export function stepsFor(fault: TrackedFault, input: FaultAction, today: Day): F
       if (!action.note && !action.photos?.length) refuse('invalid', t('validation.required'), 'note');
       return [{ kind: 'commented', ...details }];
     case 'assign':
-      return action.owner === (fault.owner ?? '') ? [] : [{ kind: 'assigned', ...details, owner: action.owner || undefined }];
+      return action.owner === (fault.owner ?? '')
+        ? []
+        : [{ kind: 'assigned', ...details, owner: action.owner || undefined }];
     case 'work-order':
       if (action.workOrder === (fault.workOrder ?? '')) return [];
       return [{ kind: 'work-order', ...details, workOrder: action.workOrder || undefined }];

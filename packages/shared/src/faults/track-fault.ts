@@ -141,7 +141,8 @@ function extendedTo(order: EventOrder, severity: Severity): Day | undefined {
 }
 
 function isDisputed(order: EventOrder): boolean {
-  return notOverridden(order, ofKind(order, ...ENDINGS), ...OBJECTIONS).length > 0;
+  const unopposed = madeAfterAll(order, ENDINGS, OBJECTIONS);
+  return notOverridden(order, ofKind(order, ...ENDINGS), ...OBJECTIONS).some((ending) => !unopposed.includes(ending));
 }
 
 export function trackFault(fault: Fault, events: readonly FaultEvent[], context: FaultContext = {}): TrackedFault {
@@ -150,7 +151,8 @@ export function trackFault(fault: Fault, events: readonly FaultEvent[], context:
   const severity = severityOf(fault, order);
   const ending = endingOf(fault, order);
   // A closure that lacks its re-check still tells of a repair.
-  const repair = madeAfterAll(order, ['repaired'], SIGHTINGS).at(-1) ?? madeAfterAll(order, ['closed'], SIGHTINGS).at(-1);
+  const repair =
+    madeAfterAll(order, ['repaired'], SIGHTINGS).at(-1) ?? madeAfterAll(order, ['closed'], SIGHTINGS).at(-1);
   const madeSafe = madeAfterAll(order, ['made-safe'], ['safeguard-lifted', 'reopened', ...ENDINGS]).at(-1);
   const isSetAside = isOutOfService && madeAfterAll(order, ['set-aside'], ['kept', ...OBJECTIONS]).length > 0;
 

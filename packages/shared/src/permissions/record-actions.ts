@@ -2,6 +2,7 @@ import type { Entity, Envelope, RecordOf, TypedRecord } from '../records';
 import { differences } from '../sync/versions';
 import { can, hasRole, type RecordAction, type Role } from './actions';
 import { equipmentActions } from './equipment-actions';
+import { faultEventActions } from './fault-event-actions';
 import { faultActions, inspectionActions } from './field-work-actions';
 import type { ActionsOf, RecordChange } from './record-change.types';
 
@@ -19,6 +20,7 @@ const RECORD_ACTIONS: { [E in Entity]: ActionsOf<RecordOf<E>> } = {
   checklist: always('inspect'),
   inspection: inspectionActions,
   fault: faultActions,
+  faultEvent: faultEventActions,
   // The edit that a revision describes is judged in its place.
   revision: () => [],
   conflict: always('settle-conflict'),

@@ -11,5 +11,6 @@ export const ENTITIES = [
   'revision',
   'conflict',
   'customField',
+  'faultEvent',
 ] as const;
 export type Entity = (typeof ENTITIES)[number];

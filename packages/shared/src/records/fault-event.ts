@@ -6,7 +6,7 @@ import { envelopeSchema } from './envelope';
 import { faultPhotosSchema } from './fault';
 import type { RecordType } from './record-type';
 
-const FIELD_EVENT_KINDS = [
+const KINDS = [
   'commented',
   'assigned',
   'work-order',
@@ -20,17 +20,20 @@ const FIELD_EVENT_KINDS = [
   'closed',
   'replaced',
   'reopened',
+  'downgraded',
+  'extended',
+  'withdrawn',
+  // What became of the fault when its item was removed or deleted: left open, parked until it returns, or closed.
   'kept',
+  'set-aside',
+  'retired',
 ] as const;
-
-/** These relax a fault with no work done on it, so they are an engineer's. The kind alone tells the backend so. */
-export const ENGINEER_EVENT_KINDS = ['downgraded', 'extended', 'withdrawn', 'set-aside', 'retired'] as const;
 
 export const SAFEGUARDS = ['isolated', 'permit'] as const;
 
 /** What a person or a command says happened. */
-export const faultStepSchema = z.object({
-  kind: oneOf([...FIELD_EVENT_KINDS, ...ENGINEER_EVENT_KINDS]),
+const faultStepSchema = z.object({
+  kind: oneOf(KINDS),
   /** Why, or what was done. */
   note: noteText.optional(),
   photos: faultPhotosSchema.optional(),

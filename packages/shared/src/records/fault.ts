@@ -39,7 +39,10 @@ export const faultType: RecordType<Fault> = {
   merge: {
     kind: 'editable',
     isFinal: ({ status }) => status !== 'open',
-    only: { fields: ['status', 'closedAt', 'closedOn', 'closedBy', 'rectification'], refusal: t('faults.refusals.edited') },
+    only: {
+      fields: ['status', 'closedAt', 'closedOn', 'closedBy', 'rectification'],
+      refusal: t('faults.refusals.edited'),
+    },
   },
   plural: 'faults',
   kindName: (count) => t('records.fault.kind', { count }),

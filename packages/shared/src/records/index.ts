@@ -7,6 +7,7 @@ export * from './entities';
 export * from './envelope';
 export * from './equipment';
 export * from './fault';
+export * from './fault-event';
 export * from './field';
 export * from './inspection';
 export * from './lot';

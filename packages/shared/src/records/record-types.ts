@@ -6,6 +6,7 @@ import { customFieldType } from './custom-field';
 import { cycleType } from './cycle';
 import { equipmentType } from './equipment';
 import { faultType } from './fault';
+import { faultEventType } from './fault-event';
 import { inspectionType } from './inspection';
 import { lotType } from './lot';
 import { revisionType } from './revision';
@@ -23,6 +24,7 @@ const RECORD_TYPES = {
   checklist: checklistType,
   inspection: inspectionType,
   fault: faultType,
+  faultEvent: faultEventType,
   revision: revisionType,
   conflict: conflictType,
   customField: customFieldType,

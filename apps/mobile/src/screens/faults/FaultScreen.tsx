@@ -54,7 +54,9 @@ export function FaultScreen({ route, navigation }: RouteProps<'Fault'>): ReactEl
               </Row>
               <Passage label={t('faults.detail.check')} text={fault.description} />
               {fault.note !== undefined && <Passage label={t('faults.detail.found')} text={fault.note} />}
-              {fault.photos.map((hash) => <Photo key={hash} hash={hash} />)}
+              {fault.photos.map((hash) => (
+                <Photo key={hash} hash={hash} />
+              ))}
               {isOpen && fault.severity === 'high' && <Callout tone="fail" message={t('faults.detail.holdsDue')} />}
             </Card>
             <Card>
@@ -69,7 +71,10 @@ export function FaultScreen({ route, navigation }: RouteProps<'Fault'>): ReactEl
               ) : (
                 <Stack testID="rectification">
                   <Passage label={t('faults.detail.rectification')} text={fault.ending?.note ?? ''} />
-                  <Passage label={t('faults.detail.closedBy')} text={signed(fault.ending?.createdBy, fault.ending?.createdAt)} />
+                  <Passage
+                    label={t('faults.detail.closedBy')}
+                    text={signed(fault.ending?.createdBy, fault.ending?.createdAt)}
+                  />
                 </Stack>
               )}
             </Card>
