@@ -30,6 +30,8 @@ export * from './rules/schedule';
 export * from './rules/suitability';
 export * from './rules/tag-uid';
 export * from './sync/checkpoint';
+export * from './sync/conflict-records';
+export * from './sync/field-groups';
 export * from './sync/merge-push';
 export * from './sync/versions';
 export * from './types/change.types';

@@ -5,6 +5,7 @@ import {
   photosOf,
   recordsOf,
   Refusal,
+  revisionId,
   t,
   type ChangeEntry,
   type Envelope,
@@ -49,7 +50,7 @@ function stamp(
   const updatedAt = instantAfter(tx.now, [previous.updatedAt]);
   const payload = { ...previous, ...fields, version, lineage: lineageAfter(previous), updatedAt, updatedBy: tx.author };
   const revision: Revision = {
-    ...newEnvelope(tx.newId(), version, updatedAt, tx.author),
+    ...newEnvelope(revisionId(version, entity, id), version, updatedAt, tx.author),
     entity,
     entityId: id,
     changes,

@@ -1,5 +1,6 @@
 import {
-  differences,
+  disputedFields,
+  valuesIn,
   Refusal,
   t,
   type Conflict,
@@ -30,12 +31,13 @@ export interface ConflictSummary {
   fields: { field: string; label: string; current: string; other: string }[];
 }
 
-async function summariseConflict(db: Database, { id, entity, entityId, loser }: Conflict): Promise<ConflictSummary> {
+async function summariseConflict(db: Database, conflict: Conflict): Promise<ConflictSummary> {
+  const { id, entity, entityId, loser } = conflict;
   const other = loser as Envelope;
   // While a device catches up, a conflict can be ahead of its record.
   const current = (await findRecord(db, entity, entityId)) ?? other;
   const fields: ConflictSummary['fields'] = [];
-  for (const [field, value] of Object.entries(differences(current, other))) {
+  for (const [field, value] of Object.entries(valuesIn(other, disputedFields(conflict, current)))) {
     fields.push({
       field,
       label: fieldLabel(field),
@@ -67,9 +69,10 @@ export function listConflicts(register: Register, offset = 0): Promise<Page<Conf
   });
 }
 
-async function restoring({ db }: Transaction, { entity, entityId, loser }: Conflict): Promise<Edit> {
+async function restoring({ db }: Transaction, conflict: Conflict): Promise<Edit> {
+  const { entity, entityId, loser } = conflict;
   const current = await requireRecord(db, entity, entityId);
-  return edited(entity, current, differences(current, loser));
+  return edited(entity, current, valuesIn(loser, disputedFields(conflict, current)));
 }
 
 function settle(register: Register, id: string, status: 'kept' | 'restored', options?: CommitOptions): Promise<void> {

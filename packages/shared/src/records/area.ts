@@ -22,7 +22,7 @@ export type Area = z.infer<typeof areaSchema>;
 
 export const areaType: RecordType<Area> = {
   schema: areaSchema,
-  merge: { kind: 'editable' },
+  merge: { kind: 'editable', groups: [['ambientMin', 'ambientMax']] },
   plural: 'areas',
   kindName: (count) => t('records.area.kind', { count }),
   name: ({ name }) => name,

@@ -5,11 +5,13 @@ import { ENTITIES } from './entities';
 import { envelopeSchema } from './envelope';
 import type { RecordType } from './record-type';
 
-/** Two versions of a record that were edited unaware of each other. */
+/** An edit that lost to another, made unaware of it. */
 export const conflictSchema = envelopeSchema.extend({
   entity: oneOf(ENTITIES),
   entityId: idSchema,
   loser: z.record(z.string(), z.unknown()),
+  /** The paths in dispute. Only these are read from `loser`. */
+  fields: z.array(z.string()).optional(),
   status: oneOf(['open', 'kept', 'restored']),
 });
 export type Conflict = z.infer<typeof conflictSchema>;

@@ -42,7 +42,7 @@ export type Equipment = z.infer<typeof equipmentSchema> & CustomValues;
 
 export const equipmentType: RecordType<Equipment> = {
   schema: withCustomValues(equipmentSchema),
-  merge: { kind: 'editable' },
+  merge: { kind: 'editable', groups: EQUIPMENT_MERGE_GROUPS },
   plural: 'equipment',
   kindName: (count) => t('records.equipment.kind', { count }),
   name: ({ tagNo }) => tagNo,

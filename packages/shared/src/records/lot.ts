@@ -19,7 +19,7 @@ export type Lot = z.infer<typeof lotSchema>;
 
 export const lotType: RecordType<Lot> = {
   schema: lotSchema,
-  merge: { kind: 'editable' },
+  merge: { kind: 'editable', groups: [['chosenPercent', 'settledFailureIds', 'inheritedHold']] },
   plural: 'lots',
   kindName: (count) => t('records.lot.kind', { count }),
   name: ({ name }) => name,

@@ -26,8 +26,6 @@ type MergeRule<Stored> =
       kind: 'editable';
       /** Fields that only make sense together. Two edits collide if both change any field of one group. */
       groups?: readonly (readonly FieldOf<Stored>[])[];
-      /** Fields that hold an object, each of whose values merges by itself. */
-      byKey?: readonly FieldOf<Stored>[];
       /** A step that is never undone, such as voiding. A version that has taken it beats one that has not. */
       isFinal?(record: Stored): boolean;
       /** An edit of any other field is rejected, with this message. */

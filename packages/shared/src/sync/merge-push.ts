@@ -1,12 +1,11 @@
 import type { EntryResult } from '../api/sync.types';
 import { t } from '../i18n';
 import type { ChangeEntry, WrittenRecord } from '../types/change.types';
-import type { Conflict, TypedRecord } from '../records';
+import type { Entity, RecordOf, Revision, TypedRecord } from '../records';
 import type { Instant } from '../types/vocabulary.types';
 import { entryProblem } from './check-entry';
-import { clamped, conflictId, conflictOver, fixedFieldProblem, versionOrderOf, withdrawn } from './merge-record';
-import type { VersionOrder } from './merge-record';
-import { keyOf, recordKey, recordsOf } from './versions';
+import { clamped, fixedFieldProblem, mergeRecord, type MergeContext, type RecordMerge } from './merge-record';
+import { keyOf, recordKey, recordsOf, revisionId } from './versions';
 
 export interface CheckedEntry {
   entry: ChangeEntry;
@@ -34,6 +33,16 @@ interface Working extends Pick<Merge, 'accepted' | 'changed'> {
   known: Set<string>;
   stored: Map<string, TypedRecord>;
   replyKeys: Set<string>;
+  /** The keys of the revisions and conflicts that the merge asked for and did not find. */
+  missed: Set<string>;
+}
+
+/** What one record of an entry would do. Nothing is stored until the whole entry is accepted. */
+interface RecordPlan {
+  key: string;
+  sent: WrittenRecord;
+  stored: TypedRecord | undefined;
+  merge: RecordMerge;
 }
 
 /** Needs nothing from the backend, so it is done before taking the lock. */
@@ -41,25 +50,31 @@ export function checkEntries(entries: readonly ChangeEntry[]): CheckedEntry[] {
   return entries.map((entry) => ({ entry, problem: entryProblem(entry) }));
 }
 
-const conflictKey = (record: TypedRecord, version: string): string =>
-  recordKey('conflict', conflictId(record, version));
+function find<E extends Entity>({ stored, missed }: Working, entity: E, id: string): RecordOf<E> | undefined {
+  const key = recordKey(entity, id);
+  if (!stored.has(key)) missed.add(key);
+  return stored.get(key)?.payload as RecordOf<E> | undefined;
+}
 
-async function load(source: MergeSource, entries: readonly ChangeEntry[], now: Instant): Promise<Working> {
-  const written = entries.flatMap(recordsOf);
-  const entryIds = entries.map(({ id }) => id);
-  const { knownEntryIds, records } = await source(entryIds, written.map(keyOf));
-  const known = new Set(knownEntryIds);
-  const stored = new Map(records.map((record) => [keyOf(record), record]));
+/** By `revisionId`, which is not the id that the first release gave them. */
+function revisionsIn(records: readonly WrittenRecord[], now: Instant): Map<string, Revision> {
+  const revisions = records.flatMap((record) => (record.entity === 'revision' ? clamped(record, now).payload : []));
+  return new Map(revisions.map((one) => [revisionId(one.version, one.entity, one.entityId), one]));
+}
 
-  const conflictKeys = written.flatMap((record) => {
-    const current = stored.size > 0 ? stored.get(keyOf(record))?.payload.version : undefined;
-    if (!current || current === record.baseVersion || current === record.payload.version) return [];
-    const versions = [current, record.payload.version, record.baseVersion];
-    return versions.flatMap((version) => (version ? conflictKey(record, version) : []));
+function planEntry(working: Working, records: readonly WrittenRecord[]): RecordPlan[] {
+  const { now } = working;
+  let carried: Map<string, Revision> | undefined;
+  const context: MergeContext = {
+    now,
+    findRevision: (id) => (carried ??= revisionsIn(records, now)).get(id) ?? find(working, 'revision', id),
+    findConflict: (id) => find(working, 'conflict', id),
+  };
+  return records.map((sent) => {
+    const key = keyOf(sent);
+    const stored = working.stored.get(key);
+    return { key, sent, stored, merge: mergeRecord(clamped(sent, now), stored?.payload, context) };
   });
-  const conflicts = conflictKeys.length > 0 ? (await source([], conflictKeys)).records : [];
-  for (const conflict of conflicts) stored.set(keyOf(conflict), conflict);
-  return { now, known, stored, accepted: [], changed: new Map(), replyKeys: new Set(conflicts.map(keyOf)) };
 }
 
 function store({ stored, changed, accepted }: Working, key: string, record: TypedRecord): void {
@@ -67,42 +82,24 @@ function store({ stored, changed, accepted }: Working, key: string, record: Type
   changed.set(key, { record, step: accepted.length });
 }
 
-function storeConflict(working: Working, payload: Conflict): void {
-  const key = recordKey('conflict', payload.id);
-  store(working, key, { entity: 'conflict', payload });
-  working.replyKeys.add(key);
-}
-
-function keepLoser(working: Working, incoming: WrittenRecord, current: TypedRecord, order: VersionOrder): void {
-  const { stored, now } = working;
-  const conflict = order === 'wins' ? conflictOver(current, incoming, now) : conflictOver(incoming, current, now);
-  if (conflict && !stored.has(recordKey('conflict', conflict.id))) storeConflict(working, conflict);
-
-  const overBase = incoming.baseVersion ? stored.get(conflictKey(incoming, incoming.baseVersion)) : undefined;
-  if (overBase?.entity === 'conflict' && overBase.payload.status === 'open') {
-    storeConflict(working, withdrawn(overBase.payload, now));
-  }
-}
-
 function noteUnlessAsSent({ stored, replyKeys }: Working, key: string, sent: TypedRecord): void {
   const { version, updatedAt } = stored.get(key)?.payload ?? {};
   if (version !== sent.payload.version || updatedAt !== sent.payload.updatedAt) replyKeys.add(key);
 }
 
-function mergeRecord(working: Working, sent: WrittenRecord): VersionOrder {
-  const key = keyOf(sent);
-  const incoming = clamped(sent, working.now);
-  const current = working.stored.get(key);
-  const order = versionOrderOf(incoming, current);
-  if (order === 'follows' || order === 'wins') {
-    store(working, key, { entity: incoming.entity, payload: incoming.payload } as TypedRecord);
-  }
-  if (current && (order === 'wins' || order === 'loses')) {
-    keepLoser(working, incoming, current, order);
-    working.replyKeys.add(key);
+function storePlan(working: Working, { key, sent, merge: { next, conflicts = [] } }: RecordPlan): void {
+  if (next) store(working, key, { entity: sent.entity, payload: next } as TypedRecord);
+  for (const payload of conflicts) {
+    const conflictKey = recordKey('conflict', payload.id);
+    store(working, conflictKey, { entity: 'conflict', payload });
+    working.replyKeys.add(conflictKey).add(key);
   }
   noteUnlessAsSent(working, key, sent);
-  return order;
+}
+
+function reject(working: Working, entry: ChangeEntry, reason: string): EntryResult {
+  for (const record of recordsOf(entry)) working.replyKeys.add(keyOf(record));
+  return { id: entry.id, status: 'rejected', reason };
 }
 
 function mergeEntry(working: Working, { entry, problem }: CheckedEntry): EntryResult {
@@ -112,26 +109,53 @@ function mergeEntry(working: Working, { entry, problem }: CheckedEntry): EntryRe
     for (const record of records) noteUnlessAsSent(working, keyOf(record), record);
     return { id, status: 'duplicate' };
   }
+  if (problem) return reject(working, entry, problem);
 
-  const reason =
-    problem ?? records.map((record) => fixedFieldProblem(record, working.stored.get(keyOf(record)))).find(Boolean);
-  if (reason) {
-    for (const record of records) working.replyKeys.add(keyOf(record));
-    return { id, status: 'rejected', reason };
-  }
+  const plans = planEntry(working, records);
+  const reason = plans.map(({ sent, stored }) => fixedFieldProblem(sent, stored)).find(Boolean);
+  if (reason) return reject(working, entry, reason);
 
-  const orders = new Set(records.map((record) => mergeRecord(working, record)));
-  if (orders.size === 1 && orders.has('same')) return { id, status: 'duplicate' };
+  for (const plan of plans) storePlan(working, plan);
+  if (plans.every(({ merge }) => merge.outcome === 'same')) return { id, status: 'duplicate' };
   working.known.add(id);
   working.accepted.push(entry);
-  return { id, status: orders.has('loses') || orders.has('precedes') ? 'superseded' : 'applied' };
+  return { id, status: plans.some(({ merge }) => merge.outcome === 'superseded') ? 'superseded' : 'applied' };
 }
 
-/** Works out what a push changes, entry by entry and each one whole. The backend then stores that in one commit. */
+/**
+ * Works out what a push changes, entry by entry and each one whole. The backend then stores that in one commit.
+ *
+ * Only edits that crossed need more than their own records. The revisions and conflicts that they ask for are fetched
+ * together, and if there are any, the push is worked out again with them.
+ */
 export async function mergePush(source: MergeSource, checked: readonly CheckedEntry[], now: Instant): Promise<Merge> {
   const entries = checked.map(({ entry }) => entry);
-  const working = await load(source, entries, now);
-  const results = checked.map((one) => mergeEntry(working, one));
-  const { accepted, changed, stored, replyKeys } = working;
-  return { results, accepted, changed, replyRecords: [...replyKeys].flatMap((key) => stored.get(key) ?? []) };
+  const first = await source(
+    entries.map(({ id }) => id),
+    entries.flatMap(recordsOf).map(keyOf),
+  );
+  const asked = new Set<string>();
+  for (let held = first.records; ;) {
+    const stored = new Map(held.map((record) => [keyOf(record), record]));
+    const known = new Set(first.knownEntryIds);
+    const working: Working = {
+      now,
+      known,
+      stored,
+      accepted: [],
+      changed: new Map(),
+      replyKeys: new Set(),
+      missed: new Set(),
+    };
+    const results = checked.map((one) => mergeEntry(working, one));
+
+    const { accepted, changed, replyKeys, missed } = working;
+    const wanted = [...missed].filter((key) => !asked.has(key));
+    for (const key of wanted) asked.add(key);
+    const found = wanted.length > 0 ? (await source([], wanted)).records : [];
+    if (found.length === 0) {
+      return { results, accepted, changed, replyRecords: [...replyKeys].flatMap((key) => stored.get(key) ?? []) };
+    }
+    held = [...held, ...found];
+  }
 }

@@ -1,37 +1,35 @@
-import { compareText } from '../rules/inspection-order';
 import type { WrittenRecord } from '../types/change.types';
-import { recordType, type Conflict, type Envelope, type TypedRecord } from '../records';
+import { recordType, type Conflict, type Envelope, type Revision, type TypedRecord } from '../records';
 import type { Instant } from '../types/vocabulary.types';
-import { sha256Hex } from '../utils/hash';
-import { differences, keyOf, lineageAfter } from './versions';
+import { conflictId, openConflict, withdrawn } from './conflict-records';
+import { agreeOn, groupsOf, valuesIn } from './field-groups';
+import { isLater, mergeFields, type Side } from './merge-fields';
+import { differences, isMergedVersion, revisionId, unseenVersions } from './versions';
 
-/**
- * How a version that arrives stands to the stored one.
- * - `same`: the backend has it already.
- * - `follows`: it is new, or was edited from the stored one, so it wins whatever its stamp.
- * - `precedes`: the stored one was edited from it.
- * - `wins`, `loses`: the two were written unaware of each other, and the later stamp decides.
- */
-export type VersionOrder = 'same' | 'follows' | 'precedes' | 'wins' | 'loses';
+/** What the backend holds. It is asked only when two versions were written unaware of each other. */
+export interface MergeContext {
+  now: Instant;
+  /** By `revisionId`. */
+  findRevision(id: string): Revision | undefined;
+  findConflict(id: string): Conflict | undefined;
+}
 
-function isFinal({ entity, payload }: TypedRecord): boolean {
+/** What one arriving version does to the backend. */
+export interface RecordMerge {
+  /** `same`: the backend has it already. `superseded`: all or part of it lost to a later version. */
+  outcome: 'same' | 'applied' | 'superseded';
+  /** The record to store, if it changes. */
+  next?: Envelope;
+  /** Those that it opens or withdraws. */
+  conflicts?: Conflict[];
+}
+
+function isFinal({ entity }: TypedRecord, payload: Envelope): boolean {
   const { merge } = recordType(entity);
   return merge.kind === 'editable' && merge.isFinal?.(payload) === true;
 }
 
 const areAlike = (a: Envelope, b: Envelope): boolean => Object.keys(differences(a, b)).length === 0;
-
-export function versionOrderOf(incoming: WrittenRecord, stored: TypedRecord | undefined): VersionOrder {
-  if (!stored) return 'follows';
-  const [ours, theirs] = [incoming.payload, stored.payload];
-  if (recordType(incoming.entity).merge.kind === 'written-once') return 'same';
-  if (ours.version === theirs.version && areAlike(ours, theirs)) return 'same';
-  if (isFinal(incoming) !== isFinal(stored)) return isFinal(incoming) ? 'follows' : 'precedes';
-  if (incoming.baseVersion === theirs.version || ours.lineage?.includes(theirs.version)) return 'follows';
-  if (theirs.lineage?.includes(ours.version)) return 'precedes';
-  const order = compareText(ours.updatedAt, theirs.updatedAt) || compareText(ours.version, theirs.version);
-  return order > 0 ? 'wins' : 'loses';
-}
 
 /** The refusal, if the version changes a field that its type keeps fixed. */
 export function fixedFieldProblem(incoming: TypedRecord, stored: TypedRecord | undefined): string | undefined {
@@ -46,22 +44,75 @@ export function clamped<Written extends TypedRecord>(record: Written, now: Insta
   return record.payload.updatedAt > now ? { ...record, payload: { ...record.payload, updatedAt: now } } : record;
 }
 
-/** One id for each version that can lose, so a restored backend makes the same conflict again and not a second. */
-export function conflictId(record: TypedRecord, version: string): string {
-  return `conflict-${sha256Hex(new TextEncoder().encode(`${keyOf(record)}/${version}`)).slice(0, 32)}`;
+function sideOf({ entity }: TypedRecord, record: Envelope, unseen: string[], context: MergeContext): Side {
+  const edits = unseen.flatMap((version) =>
+    isMergedVersion(version) ? [] : (context.findRevision(revisionId(version, entity, record.id)) ?? []),
+  );
+  return { record, unseen, edits };
 }
 
-/** None is needed between versions that are alike, or over how a conflict was settled. */
-export function conflictOver(loser: TypedRecord, winner: TypedRecord, now: Instant): Conflict | undefined {
-  const { entity, payload } = loser;
-  if (entity === 'conflict' || areAlike(payload, winner.payload)) return undefined;
-  const id = conflictId(loser, payload.version);
-  const stamps = { createdAt: now, createdBy: payload.updatedBy, updatedAt: now, updatedBy: payload.updatedBy };
-  return { id, version: id, ...stamps, deleted: false, entity, entityId: payload.id, loser: payload, status: 'open' };
+/** Gives nothing unless revisions tell of every change that the incoming version has made since the two parted. */
+function mergeByField(incoming: WrittenRecord, stored: Envelope, context: MergeContext): RecordMerge | undefined {
+  const { entity, payload } = incoming;
+  const { now, findConflict } = context;
+  const unseen = unseenVersions(payload, stored);
+  if (entity === 'conflict' || unseen.length === 0) return undefined;
+  if (unseen.every(isMergedVersion)) return { outcome: 'superseded' };
+  const ours = sideOf(incoming, payload, unseen, context);
+  const theirs = sideOf(incoming, stored, unseenVersions(stored, payload), context);
+  if (ours.edits.length < unseen.filter((version) => !isMergedVersion(version)).length) return undefined;
+
+  const { merged, base, crossed, losses } = mergeFields(entity, ours, theirs);
+  if (isFinal(incoming, stored) && !isFinal(incoming, merged)) return undefined;
+  const opened = losses.map(({ group, side: { record }, edit }) => {
+    const { version, lineage } = record;
+    const stamps = { version, lineage, updatedAt: edit.updatedAt, updatedBy: edit.updatedBy };
+    const loser = { ...merged, ...valuesIn(record, group), ...stamps };
+    return openConflict(conflictId(incoming, edit.version, group), entity, loser, group, now);
+  });
+  const editedFurther = crossed.flatMap((group) =>
+    (payload.lineage ?? [])
+      .flatMap((version) => findConflict(conflictId(incoming, version, group)) ?? [])
+      .filter(({ status, loser }) => status === 'open' && agreeOn(group, loser, base)),
+  );
+  return {
+    outcome: losses.some(({ side }) => side === ours) ? 'superseded' : 'applied',
+    next: merged,
+    conflicts: [...opened.filter(({ id }) => !findConflict(id)), ...editedFurther.map((one) => withdrawn(one, now))],
+  };
 }
 
-/** The version that lost has been edited further, and it is the later edit that now wins or loses. */
-export function withdrawn(conflict: Conflict, now: Instant): Conflict {
-  const next = { version: `${conflict.id}-withdrawn`, lineage: lineageAfter(conflict), updatedAt: now };
-  return { ...conflict, ...next, status: 'kept', deleted: true };
+function mergeWhole(incoming: WrittenRecord, stored: Envelope, { now, findConflict }: MergeContext): RecordMerge {
+  const { entity, payload, baseVersion } = incoming;
+  const wins = isLater(payload, stored);
+  const loser = wins ? stored : payload;
+  const id = conflictId(incoming, loser.version);
+  const fields = groupsOf(entity, Object.keys(differences(stored, payload))).flat();
+
+  const conflicts: Conflict[] = [];
+  // None is needed over how a conflict was settled.
+  if (entity !== 'conflict' && fields.length > 0 && !findConflict(id)) {
+    conflicts.push(openConflict(id, entity, loser, fields, now));
+  }
+  const overBase = baseVersion ? findConflict(conflictId(incoming, baseVersion)) : undefined;
+  if (overBase?.status === 'open') conflicts.push(withdrawn(overBase, now));
+  return wins ? { outcome: 'applied', next: payload, conflicts } : { outcome: 'superseded', conflicts };
+}
+
+export function mergeRecord(incoming: WrittenRecord, stored: Envelope | undefined, context: MergeContext): RecordMerge {
+  const { entity, payload, baseVersion } = incoming;
+  const asSent: RecordMerge = { outcome: 'applied', next: payload };
+  if (!stored) return asSent;
+  if (recordType(entity).merge.kind === 'written-once') return { outcome: 'same' };
+  if (payload.version === stored.version && areAlike(payload, stored)) return { outcome: 'same' };
+
+  const follows = baseVersion === stored.version || payload.lineage?.includes(stored.version);
+  const precedes = !follows && stored.lineage?.includes(payload.version);
+  const byField = follows || precedes ? undefined : mergeByField(incoming, stored, context);
+  if (byField) return byField;
+
+  const final = isFinal(incoming, payload);
+  if (final !== isFinal(incoming, stored)) return final ? asSent : { outcome: 'superseded' };
+  if (follows) return asSent;
+  return precedes ? { outcome: 'superseded' } : mergeWhole(incoming, stored, context);
 }

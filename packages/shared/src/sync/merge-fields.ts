@@ -1,0 +1,70 @@
+// Merges two versions of a record that were edited unaware of each other. Their revisions say who changed which field
+// and when. A change that only one side made stands. Where both changed a group, the later stamp wins it.
+
+import { compareText } from '../rules/inspection-order';
+import type { Entity, Envelope, Revision } from '../records';
+import { ENVELOPE_FIELDS } from '../types/inputs.types';
+import { agreeOn, editBehind, groupsOf, valuesIn, valuesOfEdit, type FieldGroup } from './field-groups';
+import { isMergedVersion, lineageAfter, mergedVersion } from './versions';
+
+export type Stamp = Pick<Envelope, 'version' | 'updatedAt' | 'updatedBy'>;
+
+export interface Side {
+  record: Envelope;
+  /** The versions that the other side has not seen, oldest first. */
+  unseen: string[];
+  /** The revisions of those versions, as far as they are known. */
+  edits: Revision[];
+}
+
+export interface FieldMerge {
+  merged: Envelope;
+  /** The incoming record as it was before its edits. */
+  base: Envelope;
+  /** The groups that the incoming edits changed, and that the stored record no longer has as in `base`. */
+  crossed: FieldGroup[];
+  losses: { group: FieldGroup; side: Side; edit: Stamp }[];
+}
+
+export function isLater(a: Stamp, b: Stamp): boolean {
+  return (compareText(a.updatedAt, b.updatedAt) || compareText(a.version, b.version)) > 0;
+}
+
+/** Who changed the group in the stored record, if anyone. Where a revision is missing, the values tell. */
+function rivalEdit(group: FieldGroup, { record, unseen, edits }: Side, base: Envelope): Stamp | undefined {
+  const wasKeptInUse = group.includes('deleted') && !record.deleted && !unseen.every(isMergedVersion);
+  return editBehind(group, record, edits) ?? (wasKeptInUse || !agreeOn(group, record, base) ? record : undefined);
+}
+
+/** All of the incoming side's revisions must be known. */
+export function mergeFields(entity: Entity, incoming: Side, stored: Side): FieldMerge {
+  const base = incoming.edits.reduceRight(
+    (later, edit) => ({ ...later, ...valuesOfEdit(edit, 'from') }),
+    incoming.record,
+  );
+  const changedFields = incoming.edits.flatMap(({ changes }) => changes.map(({ field }) => field));
+  const changed = groupsOf(entity, [...changedFields.filter((field) => !ENVELOPE_FIELDS.includes(field)), 'deleted']);
+  const won: string[] = [];
+  const losses: FieldMerge['losses'] = [];
+  for (const group of changed) {
+    const ours = editBehind(group, incoming.record, incoming.edits);
+    if (!ours || agreeOn(group, incoming.record, stored.record)) continue;
+    const theirs = rivalEdit(group, stored, base);
+    if (theirs && isLater(theirs, ours)) {
+      losses.push({ group, side: incoming, edit: ours });
+    } else {
+      won.push(...group);
+      if (theirs) losses.push({ group, side: stored, edit: theirs });
+    }
+  }
+
+  const { updatedAt, updatedBy } = (isLater(incoming.record, stored.record) ? incoming : stored).record;
+  const version = mergedVersion(stored.record, incoming.record);
+  const stamps = { version, lineage: lineageAfter(stored.record, incoming.unseen), updatedAt, updatedBy };
+  return {
+    merged: { ...stored.record, ...valuesIn(incoming.record, won), ...stamps },
+    base,
+    crossed: changed.filter((group) => !agreeOn(group, stored.record, base)),
+    losses,
+  };
+}
