@@ -144,7 +144,11 @@ describe.each(formats)('format %s', (format) => {
     expect(await holdingOf(newcomer)).toMatchObject(server);
 
     const register = await openFrozenDevice();
-    await submitInspection(register, (await getEquipmentDetail(register, idOf('E03'))).draft);
+    // The draft has N/A for a check that has since become a core one.
+    const { draft } = await getEquipmentDetail(register, idOf('E03'));
+    await expect(submitInspection(register, draft)).rejects.toThrow('core check');
+    draft.answers['suits-zone'].answer = 'pass';
+    await submitInspection(register, draft);
     await keepCurrent(register, (await listConflicts(register)).items[0].id);
     const pull = vi.fn(api.pull);
     await syncInTurn(createSyncer({ register, backend: { ...api, pull }, photos: devicePhotos() }), newcomer);

@@ -138,7 +138,7 @@ describe('inspections', () => {
 
   it.each([
     ['unanswered', () => form('pass', { dirt: {} })],
-    ['all-na', () => form('na')],
+    ['core-check', () => form('pass', { 'case-sound': { answer: 'na' } })],
     ['hidden-fail', () => form('pass', { 'd-flamepaths': { answer: 'fail' } })],
   ])('are refused when %s', async (code, filled) => {
     await expect(api.submitInspection(register, filled())).rejects.toMatchObject(refusal({ code }));

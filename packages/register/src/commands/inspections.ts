@@ -1,6 +1,12 @@
 import {
   answerProblems,
-  checklistFor,
+  answerTo,
+  assessSuitability,
+  failSeverity,
+  formChecks,
+  leftoverChecks,
+  photosIn,
+  remarkOn,
   computeSchedule,
   dueAsOf,
   explanationSchema,
@@ -22,23 +28,36 @@ import { created, edited, type Edit } from '../store/edits';
 import { findRecord, requireRecord } from '../store/read-records';
 import { removeDraft } from './drafts';
 
-async function planInspection(tx: Transaction, input: InspectionInput): Promise<Edit[]> {
-  const { id, equipmentId, grade } = input;
+async function planInspection(tx: Transaction, form: InspectionInput): Promise<Edit[]> {
+  const { id, equipmentId, grade } = form;
   // Even if the item was deleted while the form was open, the inspection took place.
   const equipment = await requireRecord(tx.db, 'equipment', equipmentId);
-  const checks = checklistFor(equipment, grade);
-  refuseIfAny(answerProblems(checks, input.answers));
-  const answered = checks.map((check) => ({ check, ...input.answers[check.id] }));
-  const failed = answered.filter(({ answer }) => answer === 'fail');
-
   const facts = await loadItemFacts(tx.db, equipment);
+  const isUnsuitable = assessSuitability(equipment, facts.area).status === 'unsuitable';
+  const checks = formChecks({ equipment, isUnsuitable }, grade);
+  refuseIfAny(answerProblems(checks, form));
+  const input = parseOrRefuse(inspectionInputSchema, form);
+  const leftovers = leftoverChecks(checks, input.answers);
+  const answered = [...checks.asked, ...leftovers].map((check) => ({ check, given: input.answers[check.id] ?? {} }));
+  const failed = [
+    ...answered
+      .filter(({ given }) => given.answer === 'fail')
+      .map(({ check, given }) => ({
+        description: check.text,
+        note: given.note || undefined,
+        photos: photosIn(given),
+        severity: failSeverity(check, given, isUnsuitable),
+      })),
+    ...(input.otherDefects ?? []),
+  ];
+
   const schedule = computeSchedule(facts);
   const openRound = facts.rounds.find((round) => isOpenPick(round, equipmentId, facts.lot?.id));
   const performedAt = instantAfter(tx.now, [
     ...facts.inspections.map((earlier) => earlier.performedAt),
     ...facts.rounds.map((round) => round.lastEventAt),
   ]);
-  const { id: checklistId, ...wording } = wordingOf(checks);
+  const { id: checklistId, ...wording } = wordingOf(checks.asked);
 
   const inspection = created('inspection', id, {
     equipmentId,
@@ -53,19 +72,21 @@ async function planInspection(tx: Transaction, input: InspectionInput): Promise<
     fromScan: input.fromScan,
     notes: input.notes || undefined,
     checklistId,
-    answers: answered.map(({ answer }) => answer as Answer),
-    remarks: answered
-      .filter(({ note, photo }) => note || photo)
-      .map(({ check, note, photo }) => ({ checkId: check.id, note: note || undefined, photo })),
+    answers: checks.asked.map((check) => answerTo(check, input.answers[check.id]) as Answer),
+    passedWithTheRest: checks.asked.flatMap(({ id }, index) => (input.answers[id]?.withTheRest ? index : [])),
+    remarks: answered.flatMap(({ check, given }) => {
+      const remark = remarkOn(check, given, isUnsuitable);
+      return remark ? { ...remark, text: leftovers.includes(check) ? check.text : undefined } : [];
+    }),
+    otherDefects: input.otherDefects,
+    photos: input.photos,
   });
-  const faults = failed.map(({ check, note, photo, severity }) =>
+  const faults = failed.map(({ photos, ...found }) =>
     created('fault', tx.newId(), {
+      ...found,
       equipmentId,
       inspectionId: id,
-      description: check.text,
-      note: note || undefined,
-      photo,
-      severity: severity ?? check.severity,
+      photo: photos?.[0],
       status: 'open',
       raisedAt: performedAt,
       raisedOn: tx.today,
@@ -79,12 +100,11 @@ async function planInspection(tx: Transaction, input: InspectionInput): Promise<
 /** Saves the inspection and a fault for each Fail, and drops the draft. Submitting the same id again does nothing. */
 export function submitInspection(register: Register, form: InspectionInput): Promise<void> {
   return register.write(async (tx) => {
-    const input = parseOrRefuse(inspectionInputSchema, form);
-    if (await findRecord(tx.db, 'inspection', input.id)) return;
+    if (await findRecord(tx.db, 'inspection', form.id)) return;
     if (!tx.author)
       throw new Refusal([{ code: 'no-inspector', field: 'inspector', message: t('refusals.inspectorName') }]);
-    await commit(tx, [await planInspection(tx, input)], { endCover: true });
-    await removeDraft(tx.db, input.equipmentId);
+    await commit(tx, [await planInspection(tx, form)], { endCover: true });
+    await removeDraft(tx.db, form.equipmentId);
   });
 }
 

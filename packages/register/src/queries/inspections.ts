@@ -3,6 +3,7 @@ import {
   counts,
   FULL_PERCENT,
   openRound,
+  photosIn,
   t,
   type Answer,
   type Equipment,
@@ -22,7 +23,7 @@ export interface AnsweredCheck {
   text: string;
   answer: Answer;
   note?: string;
-  photo?: string;
+  photos: string[];
 }
 
 /** The lot whose sample an inspection was part of, as it stands now. */
@@ -77,7 +78,7 @@ export function getInspectionDetail(register: Register, id: string): Promise<Ins
       answers: inspection.answers.map((answer, index) => {
         const check = checklist?.checks[index] ?? { id: String(index), text: t('terms.wordingPending') };
         const remark = inspection.remarks.find(({ checkId }) => checkId === check.id);
-        return { ...remark, checkId: check.id, text: check.text, answer };
+        return { ...remark, photos: photosIn(remark ?? {}), checkId: check.id, text: check.text, answer };
       }),
       faults: faults.filter((fault) => fault.inspectionId === id),
       due: equipment && explainedDue(equipment, computeSchedule(await loadItemFacts(db, equipment)), today),

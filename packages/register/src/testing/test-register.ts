@@ -1,5 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { checklistFor, type Day, type EquipmentInput, type Grade, type Severity } from '@hei/shared';
+import {
+  assessSuitability,
+  checklistFor,
+  mustFail,
+  type Day,
+  type EquipmentInput,
+  type Grade,
+  type InspectionInput,
+  type Severity,
+} from '@hei/shared';
 import { setAuthor } from '../commands/author';
 import { submitInspection } from '../commands/inspections';
 import { getEquipmentDetail } from '../queries/equipment-detail';
@@ -42,14 +51,25 @@ export function equipmentInput(areaId: string, tagNo: string, fields: Partial<Eq
   };
 }
 
-/** Passes every check, or fails the first with the given severity. Gives the inspection's id. */
+/**
+ * Passes every check that can be passed: an unsuitable item fails `suits-zone`. `fail` adds an Other defect of that
+ * severity. Gives the inspection's id.
+ */
 export async function inspect(register: Register, equipmentId: string, grade: Grade, fail?: Severity): Promise<string> {
-  const { equipment } = await getEquipmentDetail(register, equipmentId);
-  const answers = checklistFor(equipment, grade).map((check, index) => [
+  const form = await passingForm(register, equipmentId, grade);
+  await submitInspection(register, {
+    ...form,
+    otherDefects: fail && [{ description: 'Bracket cracked', severity: fail }],
+  });
+  return form.id;
+}
+
+export async function passingForm(register: Register, equipmentId: string, grade: Grade): Promise<InspectionInput> {
+  const { equipment, area } = await getEquipmentDetail(register, equipmentId);
+  const isUnsuitable = assessSuitability(equipment, area).status === 'unsuitable';
+  const answers = checklistFor(equipment, grade).map((check) => [
     check.id,
-    fail && index === 0 ? { answer: 'fail', severity: fail } : { answer: 'pass' },
+    { answer: mustFail(check, isUnsuitable) ? 'fail' : 'pass' },
   ]);
-  const id = register.newId();
-  await submitInspection(register, { id, equipmentId, grade, answers: Object.fromEntries(answers), fromScan: false });
-  return id;
+  return { id: register.newId(), equipmentId, grade, answers: Object.fromEntries(answers), fromScan: false };
 }

@@ -4,12 +4,22 @@ export interface Check {
   id: string;
   /** The lowest grade that asks it. */
   grade: Grade;
-  /** What a Fail starts as. The inspector can change it. */
+  /** What a Fail starts as. A lower one needs a reason. */
   severity: Severity;
   /** Worded so that Pass means the statement is true. */
   text: string;
+  /** It is answered by itself, and takes no N/A. */
+  isCore?: boolean;
+  /** Set where the check takes a measured value. */
+  unit?: string;
+  /** Why it starts as N/A on this equipment. */
+  notApplicable?: string;
 }
 
-export function check(id: string, grade: Grade, severity: Severity, text: string): Check {
-  return { id, grade, severity, text };
+export function check(id: string, grade: Grade, severity: Severity, text: string, unit?: string): Check {
+  return { id, grade, severity, text, unit };
+}
+
+export function coreCheck(id: string, grade: Grade, severity: Severity, text: string): Check {
+  return { id, grade, severity, text, isCore: true };
 }

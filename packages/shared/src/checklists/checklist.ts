@@ -24,8 +24,41 @@ export function checklistFor(equipment: Pick<Equipment, 'protection' | 'certNo'>
     .sort((a, b) => GRADES.indexOf(a.grade) - GRADES.indexOf(b.grade));
 }
 
+const BUILT_IN_CHECKS = [
+  ...new Set([...COMMON_CHECKS, SPECIAL_CONDITIONS_CHECK, ...Object.values(CONCEPT_CHECKS).flat()]),
+];
+
+/** Every check that a form for one item can hold an answer to. */
+export interface FormChecks {
+  asked: Check[];
+  /** Those of a higher grade than the one chosen. */
+  deeper: Check[];
+  /** Those that the item does not have. A draft may have answered them before the item was edited. */
+  foreign: Check[];
+  /** The register knows that the item does not suit its area. */
+  isUnsuitable: boolean;
+}
+
+export interface Inspected {
+  equipment: Equipment;
+  isUnsuitable: boolean;
+}
+
+export function formChecks({ equipment, isUnsuitable }: Inspected, grade: Grade): FormChecks {
+  const all = checklistFor(equipment, 'detailed');
+  const ids = new Set(all.map(({ id }) => id));
+  return {
+    asked: all.filter((check) => isAtLeast(grade, check.grade)),
+    deeper: all.filter((check) => !isAtLeast(grade, check.grade)),
+    foreign: BUILT_IN_CHECKS.filter(({ id }) => !ids.has(id)),
+    isUnsuitable,
+  };
+}
+
 /** The wording to keep with an inspection, under an id that every device works out alike. */
 export function wordingOf(checks: readonly Check[]): Pick<Checklist, 'id' | 'checks'> {
   const wording = checks.map(({ id, text }) => ({ id, text }));
   return { id: sha256Hex(utf8ToBytes(JSON.stringify(wording))).slice(0, 32), checks: wording };
 }
+
+export * from './findings';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { otherDefectSchema, photoList, photosIn, remarkSchema } from '../checklists/findings';
 import { t } from '../i18n';
-import { daySchema, idSchema, instantSchema, noteText, oneOf, personText, sha256Schema } from '../types/fields';
+import { daySchema, idSchema, instantSchema, noteText, oneOf, personText } from '../types/fields';
 import { ANSWERS, GRADES } from '../types/vocabulary.types';
 import { envelopeSchema } from './envelope';
 import type { RecordType } from './record-type';
@@ -22,7 +23,12 @@ export const inspectionSchema = envelopeSchema.extend({
   checklistId: idSchema,
   /** One for each check of the checklist, in its order. */
   answers: z.array(oneOf(ANSWERS)).max(500),
-  remarks: z.array(z.object({ checkId: idSchema, note: noteText.optional(), photo: sha256Schema.optional() })).max(500),
+  remarks: z.array(remarkSchema).max(500),
+  /** The places in `answers` that Pass the rest filled. */
+  passedWithTheRest: z.array(z.int().nonnegative()).max(500).optional(),
+  /** What no check names. Each fails the inspection and has a fault. */
+  otherDefects: z.array(otherDefectSchema).max(500).optional(),
+  photos: photoList.optional(),
   voided: z.object({ at: instantSchema, by: personText, reason: noteText }).optional(),
 });
 export type Inspection = z.infer<typeof inspectionSchema>;
@@ -41,5 +47,5 @@ export const inspectionType: RecordType<Inspection> = {
   refersTo: { equipmentId: 'equipment', cycleId: 'cycle', checklistId: 'checklist' },
   foundBy: ['equipmentId', 'performedOn'],
   affects: ({ equipmentId }) => [{ scope: 'sampled-item', id: equipmentId }],
-  photos: ({ remarks }) => remarks.flatMap(({ photo }) => photo ?? []),
+  photos: ({ remarks, otherDefects = [], photos }) => [...remarks, ...otherDefects, { photos }].flatMap(photosIn),
 };

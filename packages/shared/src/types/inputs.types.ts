@@ -1,18 +1,7 @@
 import { z } from 'zod';
 import { t } from '../i18n';
-import {
-  idSchema,
-  MAX_LOT_MEMBERS,
-  MAX_NAME_LENGTH,
-  MAX_NOTE_LENGTH,
-  oneOf,
-  requiredText,
-  sha256Schema,
-  text,
-  wholeNumber,
-} from './fields';
+import { idSchema, MAX_LOT_MEMBERS, MAX_NAME_LENGTH, MAX_NOTE_LENGTH, requiredText, wholeNumber } from './fields';
 import { areaSchema, equipmentSchema, lotSchema, siteSchema, type CustomValues } from '../records';
-import { ANSWERS, GRADES, SEVERITIES } from './vocabulary.types';
 
 // What a person enters. Forms, the importer and the commands all check it with these.
 
@@ -42,29 +31,7 @@ export const lotInputSchema = lotSchema.pick({ siteId: true, name: true, interva
 export const personNameSchema = requiredText(MAX_NAME_LENGTH);
 export const explanationSchema = requiredText(MAX_NOTE_LENGTH);
 
-const answerInputSchema = z.object({
-  answer: oneOf(ANSWERS).optional(),
-  note: text(MAX_NOTE_LENGTH).optional(),
-  photo: sha256Schema.optional(),
-  /** For a Fail. Left out, it is the check's default. */
-  severity: oneOf(SEVERITIES).optional(),
-});
-
-/** A form in progress is the same shape: unanswered checks are only refused on submission. */
-export const inspectionInputSchema = z.object({
-  /** Chosen when the form opens, so that submitting twice makes one inspection. */
-  id: idSchema,
-  equipmentId: idSchema,
-  grade: oneOf(GRADES),
-  /** By check id. */
-  answers: z.record(z.string(), answerInputSchema),
-  notes: text(MAX_NOTE_LENGTH).optional(),
-  fromScan: z.boolean(),
-});
-
 export type SiteInput = z.infer<typeof siteInputSchema>;
 export type AreaInput = z.infer<typeof areaInputSchema>;
 export type EquipmentInput = z.infer<typeof equipmentInputSchema> & CustomValues;
 export type LotInput = z.infer<typeof lotInputSchema>;
-export type AnswerInput = z.infer<typeof answerInputSchema>;
-export type InspectionInput = z.infer<typeof inspectionInputSchema>;

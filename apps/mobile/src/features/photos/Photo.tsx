@@ -63,7 +63,7 @@ export function Photo({ hash }: { hash: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { width: 160, height: 120, justifyContent: 'center', borderRadius: RADIUS.control, overflow: 'hidden' },
+  frame: { width: 128, height: 96, justifyContent: 'center', borderRadius: RADIUS.control, overflow: 'hidden' },
   image: { width: '100%', height: '100%' },
   close: { alignSelf: 'center', minWidth: 200 },
 });

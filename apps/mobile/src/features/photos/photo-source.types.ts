@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
 
 export interface PhotoSource {
-  /** Gives the stored photo's hash, or `undefined` if none was taken. It stays the same function between renders. */
-  capture(): Promise<string | undefined>;
+  /**
+   * Takes and stores a photo, and hands its hash to `attach`. It stays the same function between renders, and is missing
+   * while the camera is not allowed.
+   */
+  capture?(attach: (hash: string) => unknown): Promise<void>;
+  /** A photo is on its way, so the form must not be saved yet. */
   pending: boolean;
   /** Set while the camera is not allowed. */
   reconsider?(): unknown;

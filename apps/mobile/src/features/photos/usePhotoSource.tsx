@@ -10,7 +10,8 @@ export function usePhotoSource(): PhotoSource {
   const [shoot, setShoot] = useState<{ resolve(jpeg: Uint8Array | undefined): void }>();
 
   const capture = useCallback(
-    () => keep(async () => ((await request()) ? new Promise((resolve) => setShoot({ resolve })) : undefined)),
+    (attach: (hash: string) => unknown) =>
+      keep(async () => ((await request()) ? new Promise((resolve) => setShoot({ resolve })) : undefined), attach),
     [keep, request],
   );
 
@@ -20,7 +21,7 @@ export function usePhotoSource(): PhotoSource {
   }
 
   return {
-    capture,
+    capture: isDenied ? undefined : capture,
     pending,
     reconsider: isDenied ? reconsider : undefined,
     overlay: shoot && <CameraSheet onFinish={finish} />,

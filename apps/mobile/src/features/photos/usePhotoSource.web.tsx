@@ -5,9 +5,12 @@ import { useKeepPhoto } from './useKeepPhoto';
 
 export function usePhotoSource(): PhotoSource {
   const { keep, pending } = useKeepPhoto();
-  const capture = useCallback(async () => {
-    const file = await pickPicture();
-    return file && keep(() => shrinkPicture(file));
-  }, [keep]);
+  const capture = useCallback(
+    async (attach: (hash: string) => unknown) => {
+      const file = await pickPicture();
+      if (file) await keep(() => shrinkPicture(file), attach);
+    },
+    [keep],
+  );
   return { capture, pending };
 }

@@ -44,6 +44,19 @@ export const inspection = {
     next: 'Go to check {{number}}',
     submit: 'Submit',
   },
+  defect: {
+    title: 'Other defect {{number}}',
+  },
+  problems: {
+    at: '{{name}}: {{problem}}',
+    check: '“{{text}}”',
+    reading: 'Enter a number, such as 0.15 or >200.',
+    chooseSeverity: 'Choose a severity.',
+    'hidden-fail': 'This failed, but is not part of this grade. Go back to the deeper grade, or change the answer.',
+    'severity-reason': 'Say why the severity is lower than the suggested one.',
+    unsuitable: 'The register shows that this item is unsuitable. Fail the check, or correct the nameplate.',
+    'core-check': 'A core check needs its own Pass or Fail.',
+  },
   outcome: {
     pass: 'Saved: passed',
     fail_one: 'Saved: failed, with {{count}} fault raised',

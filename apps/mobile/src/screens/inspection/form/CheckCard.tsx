@@ -22,7 +22,7 @@ interface Props {
   isSought: boolean;
   setAnswer: SetAnswer;
   /** Missing while photos are off. */
-  capture: (() => Promise<string | undefined>) | undefined;
+  capture: ((attach: (hash: string) => unknown) => Promise<void>) | undefined;
   onMount(checkId: string, card: View | null): void;
 }
 
@@ -37,8 +37,7 @@ export const CheckCard = memo(function CheckCard(props: Props): ReactElement {
   const testID = `check-${check.id}`;
 
   async function addPhoto(): Promise<void> {
-    const hash = await capture?.();
-    if (hash) setAnswer(check.id, 'photo', hash);
+    await capture?.((hash) => setAnswer(check.id, 'photo', hash));
   }
 
   return (

@@ -4,6 +4,7 @@ import {
   checklistFor,
   dueAsOf,
   formatDay,
+  formChecks,
   type Day,
   type InspectionInput,
   type Problem,
@@ -70,7 +71,7 @@ export function InspectionForm({ detail, author, scanned, onSubmitted }: Props):
   }
 
   async function submit(): Promise<void> {
-    const problems = answerProblems(checks, values.answers);
+    const problems = answerProblems(formChecks({ equipment, isUnsuitable: false }, values.grade), values);
     if (problems.length > 0) return setStopped({ values, problems });
     if (oldSince && !(await confirmOldAnswers(oldSince))) return;
     if (author) draft.submit();

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge, ResultBadge, RowsCard, Stack, Text } from '../../../components';
 import { SPACE } from '../../../theme';
-import { Photo } from '../../../features/photos/Photo';
+import { Photos } from '../../../features/photos/Photos';
 
 export function AnswersCard({ answers }: { answers: AnsweredCheck[] }): ReactElement {
   const { t } = useTranslation();
   return (
     <RowsCard title={t('inspection.record.answers')}>
-      {answers.map(({ checkId, text, answer, note, photo }, index) => (
+      {answers.map(({ checkId, text, answer, note, photos }, index) => (
         <Stack key={checkId} gap="sm" testID={`answer-${checkId}`} style={styles.answer}>
           <View style={styles.line}>
             <Text style={styles.text}>{`${index + 1}. ${text}`}</Text>
@@ -21,7 +21,7 @@ export function AnswersCard({ answers }: { answers: AnsweredCheck[] }): ReactEle
               {note}
             </Text>
           )}
-          {photo && <Photo hash={photo} />}
+          <Photos hashes={photos} />
         </Stack>
       ))}
     </RowsCard>

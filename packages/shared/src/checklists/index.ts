@@ -1,0 +1,3 @@
+export type { Check } from './check.types';
+export * from './checklist';
+export * from './findings';
