@@ -38,7 +38,10 @@ const program = new Command(PRODUCT_NAME)
   .description(PRODUCT_DESCRIPTION)
   .version(PRODUCT_VERSION)
   .showHelpAfterError()
-  .addHelpText('after', `\nSettings, as environment variables (defaults in brackets):\n${describeSettings()}`);
+  .addHelpText(
+    'after',
+    `\nSettings, as environment variables (defaults in brackets):\n${describeSettings()}\n\nHTTPS_PROXY and NO_PROXY apply when fetching Microsoft's signing keys.`,
+  );
 program.command('serve', { isDefault: true }).description('serve the app and its backend (the default)').action(serve);
 program
   .command('people')

@@ -2,6 +2,7 @@ export * from './api/api-error';
 export * from './api/auth.api';
 export * from './api/auth.types';
 export * from './api/client';
+export * from './api/people.api';
 export * from './api/protocol';
 export * from './api/provision.types';
 export * from './api/secure-url';

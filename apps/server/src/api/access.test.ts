@@ -147,9 +147,9 @@ describe('a session', () => {
     expect((await provisionWith(accessToken)).statusCode).toBe(200);
   });
 
-  test('ends 30 days after the Microsoft sign-in, however often it is refreshed', async () => {
+  test('ends 7 days after the Microsoft sign-in, however often it is refreshed', async () => {
     const { refreshToken } = await newSession();
-    vi.setSystemTime(Date.now() + 30 * DAY - MINUTE);
+    vi.setSystemTime(Date.now() + 7 * DAY - MINUTE);
     const late = await refresh(refreshToken);
     expect(late.statusCode).toBe(200);
     vi.setSystemTime(Date.now() + 2 * MINUTE);
@@ -192,7 +192,7 @@ test('every route but sign-in and health refuses a missing, expired or altered t
   const routes = Object.entries(paths)
     .filter(([path]) => !/^\/(auth\/|health$)/.test(path))
     .flatMap(([path, methods]) =>
-      Object.keys(methods).map((method) => ({ method, url: path.replace(/{.*}/, 'a'.repeat(64)) })),
+      Object.keys(methods).map((method) => ({ method, url: path.replace(/{.*?}/g, 'a'.repeat(64)) })),
     );
   expect(routes).toEqual(
     expect.arrayContaining([

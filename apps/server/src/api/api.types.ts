@@ -1,4 +1,3 @@
-import type { Person } from '@hei/shared';
 import type {
   FastifyBaseLogger,
   FastifyInstance,
@@ -7,6 +6,7 @@ import type {
   RawServerDefault,
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { SignedIn } from '../services/sessions';
 
 /** Routes take their validation, their types and their OpenAPI description from zod schemas. */
 export type Api = FastifyInstance<
@@ -18,10 +18,9 @@ export type Api = FastifyInstance<
 >;
 
 declare module 'fastify' {
-  interface FastifyRequest {
+  /** What it takes from `SignedIn` is set only on the routes that need a sign-in. */
+  interface FastifyRequest extends SignedIn {
     /** Set when the request carries a genuine access token. */
     sessionId?: string;
-    /** Set on the routes that need a sign-in. */
-    person: Person;
   }
 }

@@ -15,6 +15,7 @@ import { healthRoutes } from './health.routes';
 import { limitNesting, limitRate, refuseOldApps } from './limits';
 import { loggerOptions, logRequest, type LogStream } from './logging';
 import { describeApi } from './openapi';
+import { peopleRoutes } from './people.routes';
 import { photoRoutes } from './photo.routes';
 import { provisionRoutes } from './provision.routes';
 import { syncRoutes } from './sync.routes';
@@ -35,6 +36,7 @@ async function dataRoutes(api: Api, context: ServerContext): Promise<void> {
 async function signedInRoutes(api: Api, context: ServerContext): Promise<void> {
   requireSignIn(api, context);
   await api.register(provisionRoutes, context);
+  await api.register(peopleRoutes, context);
   await api.register(dataRoutes, context);
 }
 

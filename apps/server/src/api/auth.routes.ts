@@ -28,7 +28,7 @@ export async function authRoutes(api: Api, context: ServerContext): Promise<void
         response: { 200: signInReplySchema },
       },
     },
-    ({ body }) => signIn.complete(body.idToken),
+    ({ body }) => signIn.complete(body.idToken, body.device),
   );
 
   api.post(

@@ -1,5 +1,5 @@
 import type { ServerContext } from '../services/context';
-import { personOf, sessionIdOf } from '../services/sessions';
+import { requireSession, sessionIdOf } from '../services/sessions';
 import type { Api } from './api.types';
 
 /** Closes every route of this scope to anyone who is not signed in, before a body is read. */
@@ -10,7 +10,7 @@ export function requireSignIn(api: Api, context: ServerContext): void {
     if (accessToken && context.database.exists()) request.sessionId = await sessionIdOf(context, accessToken);
   });
   api.addHook('preParsing', async (request) => {
-    request.person = await personOf(context, request.sessionId);
+    Object.assign(request, await requireSession(context, request.sessionId));
   });
   api.addHook('onRoute', (route) => {
     route.schema = { ...route.schema, security: [{ accessToken: [] }] };

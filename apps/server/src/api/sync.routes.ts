@@ -10,6 +10,7 @@ import {
 } from '@hei/shared';
 import type { FastifyReply } from 'fastify';
 import type { ServerContext } from '../services/context';
+import { noteSync } from '../services/sessions';
 import { completeShortEntries } from '../services/short-entries';
 import { pull, push } from '../services/sync';
 import type { Api } from './api.types';
@@ -22,7 +23,12 @@ const compress = {
   brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 }, chunkSize: 256 * 1024 },
 };
 
-export async function syncRoutes(api: Api, { database }: ServerContext): Promise<void> {
+export async function syncRoutes(api: Api, context: ServerContext): Promise<void> {
+  const { database } = context;
+  api.addHook('onSend', async ({ sessionId, syncedAt }, { statusCode }) => {
+    if (sessionId && statusCode === 200) await noteSync(context, sessionId, syncedAt);
+  });
+
   api.post(
     '/sync/push',
     {
@@ -52,6 +58,7 @@ export async function syncRoutes(api: Api, { database }: ServerContext): Promise
         response: { 200: pullReplySchema },
       },
     },
-    async ({ query }, reply) => (reply as FastifyReply).type('application/json').send(await pull(database, query)),
+    async ({ person, query }, reply) =>
+      (reply as FastifyReply).type('application/json').send(await pull(database, person, query)),
   );
 }

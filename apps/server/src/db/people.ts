@@ -1,17 +1,23 @@
+import type { Role } from '@hei/shared';
 import type { Selectable } from 'kysely';
 import type { Db } from './database';
+import { ENDED } from './sessions';
 import type { Tables } from './tables';
 
 export type PersonRow = Selectable<Tables['people']>;
 
-export function recordSignIn(db: Db, id: string, name: string): Promise<PersonRow> {
-  const latest = { name, signed_in_at: new Date() };
+export function recordSignIn(db: Db, id: string, name: string, appRole: Role | null): Promise<PersonRow> {
+  const latest = { name, app_role: appRole, signed_in_at: new Date() };
   return db
     .insertInto('people')
     .values({ id, ...latest })
     .onConflict((conflict) => conflict.column('id').doUpdateSet(latest))
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+export async function clearAppRole(db: Db, id: string): Promise<void> {
+  await db.updateTable('people').set({ app_role: null }).where('id', '=', id).execute();
 }
 
 export function listPeople(db: Db): Promise<PersonRow[]> {
@@ -22,6 +28,6 @@ export function listPeople(db: Db): Promise<PersonRow[]> {
 export function setRevoked(db: Db, id: string, revoked: boolean): Promise<void> {
   return db.transaction().execute(async (tx) => {
     await tx.updateTable('people').set({ revoked }).where('id', '=', id).execute();
-    if (revoked) await tx.deleteFrom('sessions').where('person_id', '=', id).execute();
+    if (revoked) await tx.updateTable('sessions').set(ENDED).where('person_id', '=', id).execute();
   });
 }

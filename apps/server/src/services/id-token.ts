@@ -1,5 +1,13 @@
 import { MAX_NAME_LENGTH, microsoftEndpoints, t, type Account, type SignInSettings } from '@hei/shared';
-import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey } from 'jose';
+import {
+  createRemoteJWKSet,
+  customFetch,
+  errors,
+  jwtVerify,
+  type FetchImplementation,
+  type JWTVerifyGetKey,
+} from 'jose';
+import { EnvHttpProxyAgent, fetch } from 'undici';
 import { z } from 'zod';
 import { ServiceError } from './errors';
 
@@ -24,10 +32,18 @@ const claimsSchema = z.object({
 export const badIdToken = (reason: string): ServiceError =>
   new ServiceError(401, 'invalid-id-token', t('access.badIdToken', { reason }));
 
+/** Node's own fetch ignores HTTPS_PROXY and NO_PROXY. A plain-http authority is on loopback, so it takes no proxy. */
+function fetchThroughProxy(): FetchImplementation {
+  const dispatcher = new EnvHttpProxyAgent({ httpProxy: '' });
+  return async (url, { headers, ...options }) =>
+    (await fetch(url, { ...options, headers: Object.fromEntries(headers), dispatcher })) as unknown as Response;
+}
+
 function signingKeys({ authority, tenantId }: Registration): JWTVerifyGetKey {
   // Microsoft rolls its keys without notice, so an unknown key id always refetches. One fetch runs at a time.
   const keys = createRemoteJWKSet(new URL(microsoftEndpoints(authority, tenantId).keysEndpoint), {
     cooldownDuration: 0,
+    [customFetch]: fetchThroughProxy(),
   });
   return (header, token) =>
     keys(header, token).catch((error: unknown) => {

@@ -1,4 +1,4 @@
-import { t, type Person, type ProvisionReply, type ProvisionStep } from '@hei/shared';
+import { can, t, whyNot, type Person, type ProvisionReply, type ProvisionStep } from '@hei/shared';
 import { inspectConnection, type Database, type Db } from '../db/database';
 import { isProvisioned, migrate } from '../db/migrate';
 import { isDatabaseDown } from '../db/postgres-pool';
@@ -32,7 +32,8 @@ async function reportConnection(database: Database): Promise<string> {
 
 /** Safe to repeat, and to run from several devices at once. */
 export async function provision(database: Database, { name, role }: Person): Promise<ProvisionReply> {
-  if (role !== 'Admin') throw new ServiceError(403, 'admin-only', t('access.adminOnly', { name }), { step: 'sign-in' });
+  if (!can(role, 'set-up-backend'))
+    throw new ServiceError(403, 'admin-only', whyNot(role, 'set-up-backend'), { step: 'sign-in' });
   return {
     steps: [
       { step: 'sign-in', message: t('access.provision.signedIn', { name }) },

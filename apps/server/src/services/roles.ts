@@ -1,5 +1,6 @@
-import { ROLES, type Role } from '@hei/shared';
+import { can, ROLES, whyNot, type Action, type Person, type Role } from '@hei/shared';
 import type { Config } from '../config';
+import { ServiceError } from './errors';
 
 /** Every personal Microsoft account is in this tenant, so only a listed account id lets one in. */
 const PERSONAL_ACCOUNTS_TENANT = '9188040d-6c67-4c5b-b112-36a304b66dad';
@@ -24,4 +25,8 @@ export function roleOf(config: Config, personId: string, appRole: Role | null): 
     Admin: config.ADMIN_ACCOUNT_IDS,
   };
   return ROLES.findLast((role) => role === granted || listed[role].includes(accountId));
+}
+
+export function requireAction({ role }: Person, action: Action): void {
+  if (!can(role, action)) throw new ServiceError(403, 'not-allowed', whyNot(role, action));
 }

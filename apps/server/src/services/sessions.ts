@@ -1,13 +1,15 @@
 import { createHash, createHmac, randomBytes, randomUUID } from 'node:crypto';
-import { t, type Person, type Tokens } from '@hei/shared';
+import { t, type Device, type Person, type Tokens } from '@hei/shared';
 import { jwtVerify, SignJWT } from 'jose';
-import { deleteSession, findLiveSession, insertSession, rotateRefreshHash, type LiveSession } from '../db/sessions';
+import { expireSession, findSession, insertSession, recordSync, rotateRefreshHash } from '../db/sessions';
 import type { ServerContext } from './context';
 import { ServiceError } from './errors';
 import { roleOf } from './roles';
 
 const ACCESS_TOKEN_LIFE = '10 minutes';
-const SESSION_LIFE_MS = 30 * 24 * 60 * 60 * 1000;
+/** How long Microsoft's word on a person and their role is trusted. */
+const SESSION_LIFE_MS = 7 * 24 * 60 * 60 * 1000;
+const SYNC_NOTED_EVERY_MS = 60_000;
 
 const hashOf = (token: string): string => createHash('sha256').update(token).digest('hex');
 
@@ -21,17 +23,15 @@ async function issueTokens(context: ServerContext, sessionId: string, refreshTok
   return { accessToken, refreshToken };
 }
 
-export async function startSession(
-  context: ServerContext,
-  personId: string,
-  appRole: LiveSession['appRole'],
-): Promise<Tokens> {
+export async function startSession(context: ServerContext, personId: string, device?: Device): Promise<Tokens> {
   const id = randomUUID();
   const refreshToken = randomBytes(32).toString('base64url');
   await insertSession(await context.database.connect(), {
     id,
     person_id: personId,
-    app_role: appRole,
+    device_id: device?.id,
+    device_name: device?.name,
+    signed_in_at: new Date(),
     refresh_hash: hashOf(refreshToken),
     expires_at: new Date(Date.now() + SESSION_LIFE_MS),
   });
@@ -45,12 +45,25 @@ export async function sessionIdOf(context: ServerContext, accessToken: string): 
   return verified?.payload.sub;
 }
 
+export interface SignedIn {
+  person: Person;
+  syncedAt: Date | null;
+}
+
 /** Asks the database each time, so that a sign-out or a revocation holds at once, on every instance. */
-export async function personOf({ config, database }: ServerContext, sessionId: string | undefined): Promise<Person> {
-  const session = sessionId ? await findLiveSession(await database.connect(), sessionId) : undefined;
-  const role = session && roleOf(config, session.personId, session.appRole);
-  if (!session || !role) throw new ServiceError(401, 'signed-out', t('access.signedOut'));
-  return { id: session.personId, name: session.name, role };
+export async function requireSession({ config, database }: ServerContext, id: string | undefined): Promise<SignedIn> {
+  const session = id ? await findSession(await database.connect(), id) : undefined;
+  if (session?.revoked) throw new ServiceError(401, 'revoked', t('access.revoked'));
+  if (!session || session.expiresAt <= new Date()) throw new ServiceError(401, 'signed-out', t('access.signedOut'));
+  const role = roleOf(config, session.personId, session.appRole);
+  if (!role) throw new ServiceError(401, 'revoked', t('access.roleRemoved'));
+  return { person: { id: session.personId, name: session.name, role }, syncedAt: session.syncedAt };
+}
+
+/** For the People screen. Failing to note it, as on a read-only database, must not fail the sync. */
+export async function noteSync({ database }: ServerContext, sessionId: string, syncedAt: Date | null): Promise<void> {
+  if (syncedAt && Date.now() - syncedAt.getTime() < SYNC_NOTED_EVERY_MS) return;
+  await recordSync(await database.connect(), sessionId).catch(() => undefined);
 }
 
 export async function refreshSession(context: ServerContext, refreshToken: string): Promise<Tokens> {
@@ -59,10 +72,10 @@ export async function refreshSession(context: ServerContext, refreshToken: strin
     .update(`refresh:${refreshToken}`)
     .digest('base64url');
   const sessionId = await rotateRefreshHash(await context.database.connect(), hashOf(refreshToken), hashOf(successor));
-  await personOf(context, sessionId);
+  await requireSession(context, sessionId);
   return issueTokens(context, sessionId as string, successor);
 }
 
 export async function endSession({ database }: ServerContext, refreshToken: string): Promise<void> {
-  await deleteSession(await database.connect(), hashOf(refreshToken));
+  await expireSession(await database.connect(), hashOf(refreshToken));
 }

@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
-import { t, type SignInReply, type SignInSettings } from '@hei/shared';
+import { t, type Device, type SignInReply, type SignInSettings } from '@hei/shared';
 import type { Config } from '../config';
 import { isProvisioned } from '../db/migrate';
-import { recordSignIn } from '../db/people';
+import { clearAppRole, recordSignIn } from '../db/people';
 import { spendNonce, storeNonce } from '../db/sign-in';
 import type { ServerContext } from './context';
 import { ServiceError } from './errors';
@@ -15,7 +15,7 @@ const NONCE_LIFE_MS = 30 * 60 * 1000;
 
 interface SignInService {
   begin(): Promise<SignInSettings>;
-  complete(idToken: string): Promise<SignInReply>;
+  complete(idToken: string, device?: Device): Promise<SignInReply>;
 }
 
 export function missingSignInSettings(config: Config): string[] {
@@ -41,7 +41,7 @@ export function createSignInService(context: ServerContext): SignInService {
       return { ...registration, nonce };
     },
 
-    async complete(idToken) {
+    async complete(idToken, device) {
       verify ??= createIdTokenVerifier(registrationOf(config));
       const { account, roles, nonce } = await verify(idToken);
       const db = await database.connect();
@@ -52,10 +52,14 @@ export function createSignInService(context: ServerContext): SignInService {
       const id = personIdOf(account.tenantId, account.accountId);
       const appRole = strongestAppRole(roles);
       const role = roleOf(config, id, appRole);
-      if (!role) throw refuse('no-role', t('access.noRole'));
-      if ((await recordSignIn(db, id, account.name)).revoked) throw refuse('revoked', t('access.revoked'));
+      if (!role) {
+        // Microsoft has just said that the role is gone, so it goes on the person's other devices too.
+        await clearAppRole(db, id);
+        throw refuse('no-role', t('access.noRole'));
+      }
+      if ((await recordSignIn(db, id, account.name, appRole)).revoked) throw refuse('revoked', t('access.revoked'));
 
-      const tokens = await startSession(context, id, appRole);
+      const tokens = await startSession(context, id, device);
       return { ...tokens, person: { id, name: account.name, role }, provisioned: await isProvisioned(db) };
     },
   };

@@ -27,16 +27,17 @@ export async function push(
     const merge = await mergePush(mergeSource(tx), checked, instantOf(before.now));
     const after = merge.accepted.length > 0 ? await storeMerge(tx, before, merge, person.id) : before;
     const cursors = { cursorBefore: instantOf(before.changedAt), cursor: instantOf(after.changedAt) };
-    return { ...receiptOf(after), ...cursors, results: merge.results, records: merge.replyRecords };
+    return { ...receiptOf(after), person, ...cursors, results: merge.results, records: merge.replyRecords };
   });
 }
 
 /** Gives a `PullReply` as JSON, so that the records go out as they are stored, unparsed. */
-export async function pull(database: Database, query: PullQuery): Promise<string> {
+export async function pull(database: Database, person: Person, query: PullQuery): Promise<string> {
   const page = await readPage(await database.connect(), { ...query, since: Date.parse(query.since) });
   requireKnownCheckpoint(query, page);
   const rest: Omit<PullReply, 'records'> = {
     ...receiptOf(page),
+    person,
     cursor: instantOf(page.more ? page.last : page.changedAt),
     more: page.more,
     remaining: page.remaining ?? undefined,

@@ -12,6 +12,9 @@ export const ACCOUNTS = {
   member: { name: 'Day shift inspector', oid: 'aaaaaaaa-0000-4000-8000-000000000002', roles: ['Member'] },
   nightMember: { name: 'Night shift inspector', oid: 'aaaaaaaa-0000-4000-8000-000000000003', roles: ['Member'] },
   outsider: { name: 'Visitor', oid: 'aaaaaaaa-0000-4000-8000-000000000004', roles: [] },
+  engineer: { name: 'Plant engineer', oid: 'aaaaaaaa-0000-4000-8000-000000000005', roles: ['Engineer'] },
+  inspector: { name: 'Field inspector', oid: 'aaaaaaaa-0000-4000-8000-000000000006', roles: ['Inspector'] },
+  viewer: { name: 'Auditor', oid: 'aaaaaaaa-0000-4000-8000-000000000007', roles: ['Viewer'] },
 };
 export type AccountName = keyof typeof ACCOUNTS;
 
@@ -19,6 +22,8 @@ export interface IdentityProvider {
   /** The settings that point a server at this provider. */
   env: Record<'MICROSOFT_AUTHORITY' | 'MICROSOFT_TENANT_ID' | 'MICROSOFT_CLIENT_ID', string>;
   issuer: OAuth2Issuer;
+  /** Gives an account other app roles, from its next sign-in. */
+  setRoles(account: AccountName, roles: string[]): void;
   close(): Promise<void>;
 }
 
@@ -48,6 +53,7 @@ export async function startIdentityProvider(): Promise<IdentityProvider> {
     jwks: paths.keysEndpoint,
   });
 
+  const accounts = structuredClone<Record<AccountName, { roles: string[] }>>(ACCOUNTS);
   const grants = new Map<string, URLSearchParams>();
   service.on(Events.BeforeAuthorizeRedirect, ({ url }, request) => {
     grants.set(url.searchParams.get('code'), new URL(request.url, issuer.url).searchParams);
@@ -56,7 +62,7 @@ export async function startIdentityProvider(): Promise<IdentityProvider> {
     const grant = grants.get(body.code);
     // As at Microsoft, the profile scope is what brings the account id.
     if (!grant?.get('scope')?.split(' ').includes('profile')) return;
-    Object.assign(payload, { tid: TENANT_ID, ...ACCOUNTS[grant.get('login_hint') as AccountName] });
+    Object.assign(payload, { tid: TENANT_ID, ...accounts[grant.get('login_hint') as AccountName] });
   });
   service.on(Events.BeforeResponse, (response, { body }) => {
     // The library checks a verifier only when one is sent.
@@ -79,6 +85,7 @@ export async function startIdentityProvider(): Promise<IdentityProvider> {
   return {
     env: { MICROSOFT_AUTHORITY: authority, MICROSOFT_TENANT_ID: TENANT_ID, MICROSOFT_CLIENT_ID: CLIENT_ID },
     issuer,
+    setRoles: (account, roles) => void (accounts[account].roles = roles),
     async close() {
       server.close().closeAllConnections();
     },

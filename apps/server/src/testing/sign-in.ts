@@ -6,11 +6,12 @@ import {
   microsoftEndpoints,
   signInWithIdToken,
   type ApiClient,
+  type Device,
 } from '@hei/shared';
 import type { AccountName } from './identity-provider';
 
 /** Goes through the code flow with PKCE, as the app does, and leaves the backend's tokens in the client. */
-export async function signInClient(client: ApiClient, account: AccountName): Promise<void> {
+export async function signInClient(client: ApiClient, account: AccountName, device?: Device): Promise<void> {
   const { authority, tenantId, clientId, nonce } = await fetchSignInSettings(client);
   const { authorizationEndpoint, tokenEndpoint } = microsoftEndpoints(authority, tenantId);
   const verifier = randomBytes(32).toString('base64url');
@@ -30,11 +31,11 @@ export async function signInClient(client: ApiClient, account: AccountName): Pro
 
   const body = new URLSearchParams({ ...app, grant_type: 'authorization_code', code, code_verifier: verifier });
   const { id_token } = (await (await fetch(tokenEndpoint, { method: 'POST', body })).json()) as { id_token: string };
-  await signInWithIdToken(client, id_token);
+  await signInWithIdToken(client, id_token, device);
 }
 
-export async function signIn(baseUrl: string, account: AccountName = 'admin'): Promise<ApiClient> {
+export async function signIn(baseUrl: string, account: AccountName = 'admin', device?: Device): Promise<ApiClient> {
   const client = createApiClient({ baseUrl, tokens: createMemoryTokenStore() });
-  await signInClient(client, account);
+  await signInClient(client, account, device);
   return client;
 }

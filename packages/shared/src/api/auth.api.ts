@@ -1,4 +1,10 @@
-import { signInReplySchema, signInSettingsSchema, type SignInReply, type SignInSettings } from './auth.types';
+import {
+  signInReplySchema,
+  signInSettingsSchema,
+  type Device,
+  type SignInReply,
+  type SignInSettings,
+} from './auth.types';
 import type { ApiClient } from './client';
 import { provisionReplySchema, type ProvisionReply } from './provision.types';
 
@@ -24,11 +30,12 @@ export function fetchSignInSettings(client: ApiClient): Promise<SignInSettings> 
 export async function signInWithIdToken(
   client: ApiClient,
   idToken: string,
+  device?: Device,
 ): Promise<Pick<SignInReply, 'person' | 'provisioned'>> {
   const { person, provisioned, ...tokens } = await client.requestPublic({
     method: 'POST',
     url: '/auth/microsoft',
-    data: { idToken },
+    data: { idToken, device },
     reply: signInReplySchema,
   });
   await client.tokens.write(tokens);

@@ -18,7 +18,11 @@ export const signInSettingsSchema = z.object({
 });
 export type SignInSettings = z.infer<typeof signInSettingsSchema>;
 
-export const signInRequestSchema = z.object({ idToken: z.string().min(1) });
+/** How the People screen lists a sign-in. It is the device's own word. */
+const deviceSchema = z.object({ id: z.guid(), name: z.string().regex(/^\P{Cc}{1,200}$/u) });
+export type Device = z.infer<typeof deviceSchema>;
+
+export const signInRequestSchema = z.object({ idToken: z.string().min(1), device: deviceSchema.optional() });
 export const refreshRequestSchema = z.object({ refreshToken: z.string().min(1) });
 
 export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });

@@ -28,11 +28,11 @@ export interface ApiClient {
   requestPublic: Send;
 }
 
-const isUnauthorised = (error: unknown): boolean =>
+const isUnauthorised = (error: unknown): error is ApiError =>
   error instanceof ApiError && error.kind === 'refused' && error.status === 401;
 
-const signedOut = (): ApiError =>
-  new ApiError('signed-out', { code: 'signed-out', message: t('access.signedOut'), status: 401 });
+const signedOut = (code = 'signed-out', message: string = t('access.signedOut')): ApiError =>
+  new ApiError('signed-out', { code, message, status: 401 });
 
 function timeOf(accessToken: string, claim: 'iat' | 'exp'): number {
   try {
@@ -61,14 +61,19 @@ export function createApiClient({ baseUrl, tokens, clock = Date.now, adapter }: 
 
     const { refreshToken } = current;
     let next: Tokens | undefined;
+    let refusal: ApiError | undefined;
     try {
       next = await send({ method: 'POST', url: '/auth/refresh', data: { refreshToken }, reply: tokensSchema });
       clockOffset = timeOf(next.accessToken, 'iat') - clock();
     } catch (error) {
       if (!isUnauthorised(error)) throw error;
+      refusal = error;
     }
     // A sign-in or a sign-out made in the meantime stands.
-    if ((await tokens.read())?.refreshToken === refreshToken) await tokens.write(next);
+    if ((await tokens.read())?.refreshToken !== refreshToken) return held();
+    // A revoked person's tokens open nothing. They are kept so that the backend can give the reason at the next launch.
+    if (refusal?.code === 'revoked') throw signedOut(refusal.code, refusal.message);
+    await tokens.write(next);
     return held();
   }
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { ID_PATTERN, idSchema, instantSchema, sha256Schema } from '../types/fields';
 import { ENTITIES, type TypedRecord } from '../records';
 import type { Instant } from '../types/vocabulary.types';
+import { personSchema } from './auth.types';
 
 export const MAX_PUSH_ENTRIES = 10_000;
 const MAX_CARRIED_RECORDS = 50_000;
@@ -70,7 +71,12 @@ export const pullQuerySchema = checkpointSchema.extend({
 
 export const photoParamsSchema = z.object({ hash: sha256Schema });
 
-export const receiptSchema = z.object({ registerId: idSchema, token: idSchema, serverTime: instantSchema });
+export const receiptSchema = z.object({
+  registerId: idSchema,
+  token: idSchema,
+  serverTime: instantSchema,
+  person: personSchema.optional().describe('The caller, with the role that they have now'),
+});
 
 const resultSchema = z.object({
   id: idSchema,

@@ -1,4 +1,3 @@
-import type { Role } from '@hei/shared';
 import type { Generated } from 'kysely';
 
 export interface AccessTables {
@@ -8,7 +7,7 @@ export interface AccessTables {
   sessions: {
     id: string;
     person_id: string;
-    app_role: Role | null;
+    app_role: 'Admin' | 'Member' | null;
     refresh_hash: string;
     previous_hash: string | null;
     expires_at: Date;

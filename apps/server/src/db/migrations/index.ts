@@ -1,5 +1,6 @@
 import { access } from './001-access';
 import { sync } from './001-sync';
+import { roles } from './002-roles';
 
 export interface Migration {
   name: string;
@@ -7,7 +8,7 @@ export interface Migration {
 }
 
 /** What signing in needs. Applied when the database is opened, since provisioning takes a sign-in. */
-export const ACCESS_MIGRATIONS: Migration[] = [access];
+export const ACCESS_MIGRATIONS: Migration[] = [access, roles];
 
 /** The register's tables. `POST /provision` first applies them; from then on, opening the database does. */
 export const REGISTER_MIGRATIONS: Migration[] = [sync];
