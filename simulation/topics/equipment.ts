@@ -9,7 +9,10 @@ const rfidUid = ({ dice }: Person): string => `E00400000000000${dice.between(1, 
 
 export const equipment: Topic = {
   actions: {
-    'add equipment': [3, (p) => commands.createEquipment(p.register, equipmentInput(p.any('area').id, tagNo(p)))],
+    'add equipment': [
+      3,
+      (p) => commands.createEquipment(p.register, equipmentInput(p.any('area').id, tagNo(p)), AGREED),
+    ],
     'edit equipment': [
       12,
       (p) => {
@@ -24,6 +27,6 @@ export const equipment: Topic = {
         return commands.updateEquipment(p.register, p.any('equipment').id, patch, AGREED);
       },
     ],
-    'delete equipment': [1, (p) => commands.deleteEquipment(p.register, p.any('equipment').id)],
+    'delete equipment': [1, (p) => commands.deleteEquipment(p.register, p.any('equipment').id, AGREED)],
   },
 };

@@ -39,7 +39,10 @@ export const lots: Topic = {
       },
     ],
     'generate sample': [4, (p) => commands.generateSample(p.register, p.any('lot').id)],
-    'cancel cycle': [1, (p) => commands.cancelCycle(p.register, p.any('cycle', (cycle) => !cycle.cancelledAt).lotId)],
+    'cancel cycle': [
+      1,
+      (p) => commands.cancelCycle(p.register, p.any('cycle', (cycle) => !cycle.cancelledAt).lotId, AGREED),
+    ],
   },
   async check(ending) {
     const inspections = ending.all('inspection').filter(({ voided }) => !voided);

@@ -1,5 +1,6 @@
 export * from './commands/author';
 export * from './commands/column-choice';
+export { createCustomField, deleteCustomField, listCustomFields, updateCustomField } from './commands/custom-fields';
 export * from './commands/cycles';
 export { discardDraft, saveDraft } from './commands/drafts';
 export { listDrafts } from './queries/drafts';
@@ -10,6 +11,7 @@ export * from './commands/lots';
 export { setPerson } from './commands/person';
 export * from './commands/places';
 export * from './commands/tags';
+export * from './commands/verdicts';
 export type * from './database/database.types';
 export * from './queries/choices';
 export * from './queries/edit-history';

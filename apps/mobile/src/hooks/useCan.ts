@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 import { can, t, whyNot, type Action, type Role } from '@hei/shared';
-import { ConfirmContext } from './useConfirm';
+import { AskContext } from './useConfirm';
 
 /** The signed-in person's role. The other two modes have none, and allow everything. */
 export const RoleContext = createContext<Role | undefined>(undefined);
@@ -19,6 +19,6 @@ export function useCan(action: Action): boolean {
 export function useRefusedPress(action: Action | undefined): (() => void) | undefined {
   const message = useWhyNot(action);
   // The dialog's own buttons are outside its provider.
-  const confirm = useContext(ConfirmContext);
+  const confirm = useContext(AskContext);
   return message === undefined ? undefined : () => void confirm?.({ title: t('roles.notAllowed'), message });
 }

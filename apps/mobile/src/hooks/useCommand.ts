@@ -1,10 +1,10 @@
 import { useCallback, useRef, useState } from 'react';
 import type { CommitOptions, Register } from '@hei/register';
 import { messageOf, Refusal, t, type Problem } from '@hei/shared';
-import { useConfirm, type Confirm } from './useConfirm';
+import { useAsk, type Ask } from './useConfirm';
 import { useRegister } from './useRegister';
 
-/** Pass `options` on to a command that can end sample cover. */
+/** Pass `options` on to the command: they hold the person's answers to what it asked. */
 export type Work<Result> = (register: Register, options: CommitOptions) => Promise<Result>;
 
 /** With no problems, the person declined or the tap was a repeat. */
@@ -23,31 +23,64 @@ function problemsIn(error: unknown): Problem[] {
   return [{ code: 'write-failed', message: t('common.writeFailed', { cause: messageOf(error) }) }];
 }
 
-async function attempt<Result>(
-  work: Work<Result>,
-  register: Register,
-  confirm: Confirm,
-  options: CommitOptions = {},
-): Promise<Outcome<Result>> {
-  try {
-    return { ok: true, value: await work(register, options) };
-  } catch (error) {
-    const problems = problemsIn(error);
-    const endsCover = problems.find(({ code }) => code === 'ends-cover');
-    if (!endsCover || options.endCover) return { ok: false, problems };
-    const agreed = await confirm({
+/** Refusals that are questions, by code. Each gives the options to try again with, unless the person declines. */
+const QUESTIONS: Record<string, (ask: Ask, message: string) => Promise<CommitOptions | undefined>> = {
+  async 'is-correction'(ask, message) {
+    const options = (['correction', 'real'] as const).map((value) => ({
+      value,
+      label: t(`reasons.unitChange.${value}`),
+    }));
+    const answer = await ask({
+      title: t('reasons.unitChange.title'),
+      message,
+      field: { label: t('reasons.unitChange.label'), options },
+      confirmLabel: t('reasons.confirm'),
+    });
+    return answer ? { unitChange: answer as CommitOptions['unitChange'] } : undefined;
+  },
+  async 'ends-cover'(ask, message) {
+    const answer = await ask({
       title: t('common.endCover.title'),
-      message: `${endsCover.message}\n\n${t('common.endCover.why')}`,
+      message: `${message}\n\n${t('common.endCover.why')}`,
       confirmLabel: t('common.endCover.confirm'),
     });
-    return agreed ? attempt(work, register, confirm, { endCover: true }) : { ok: false, problems: [] };
+    return answer === undefined ? undefined : { endCover: true };
+  },
+  async 'needs-reason'(ask, message) {
+    const reason = await ask({
+      title: t('reasons.title'),
+      message,
+      field: { label: t('reasons.label'), hint: t('reasons.hint') },
+      confirmLabel: t('reasons.confirm'),
+    });
+    return reason ? { reason } : undefined;
+  },
+};
+
+async function attempt<Result>(work: Work<Result>, register: Register, ask: Ask): Promise<Outcome<Result>> {
+  const asked = new Set<string>();
+  let options: CommitOptions = {};
+  for (;;) {
+    try {
+      return { ok: true, value: await work(register, options) };
+    } catch (error) {
+      const problems = problemsIn(error);
+      for (const { code, message } of problems) {
+        const question = QUESTIONS[code];
+        if (!question || asked.has(code)) return { ok: false, problems };
+        asked.add(code);
+        const answer = await question(ask, message);
+        if (!answer) return { ok: false, problems: [] };
+        options = { ...options, ...answer };
+      }
+    }
   }
 }
 
 /** Runs one write at a time. A failure opens a dialog, unless the screen shows `problems` itself and says `inline`. */
 export function useCommand({ inline = false } = {}): Command {
   const register = useRegister();
-  const confirm = useConfirm();
+  const ask = useAsk();
   const [state, setState] = useState<Omit<Command, 'run'>>({ pending: false, problems: [] });
   // A second tap can arrive before the first has been rendered.
   const isRunning = useRef(false);
@@ -57,16 +90,16 @@ export function useCommand({ inline = false } = {}): Command {
       if (isRunning.current) return { ok: false, problems: [] };
       isRunning.current = true;
       setState({ pending: true, problems: [] });
-      const outcome = await attempt(work, register, confirm);
+      const outcome = await attempt(work, register, ask);
       const problems = outcome.ok ? [] : outcome.problems;
       isRunning.current = false;
       setState({ pending: false, problems });
       if (problems.length > 0 && !inline) {
-        void confirm({ title: t('common.notChanged'), message: problems.map(({ message }) => message).join('\n\n') });
+        void ask({ title: t('common.notChanged'), message: problems.map(({ message }) => message).join('\n\n') });
       }
       return outcome;
     },
-    [register, confirm, inline],
+    [register, ask, inline],
   );
 
   return { ...state, run };

@@ -1,4 +1,4 @@
-import { createContext } from 'react';
+import { createContext, useCallback } from 'react';
 import { useProvided } from './useProvided';
 
 export interface Question {
@@ -8,12 +8,20 @@ export interface Question {
   confirmLabel?: string;
   cancelLabel?: string;
   destructive?: boolean;
+  /** An answer that has to be typed, or chosen from `options`. */
+  field?: { label: string; hint?: string; options?: { value: string; label: string }[] };
 }
 
-export type Confirm = (question: Question) => Promise<boolean>;
+/** Gives what was typed or chosen, or `undefined` if the person declined. */
+export type Ask = (question: Question) => Promise<string | undefined>;
 
-export const ConfirmContext = createContext<Confirm | undefined>(undefined);
+export const AskContext = createContext<Ask | undefined>(undefined);
 
-export function useConfirm(): Confirm {
-  return useProvided(ConfirmContext, 'UiProvider');
+export function useAsk(): Ask {
+  return useProvided(AskContext, 'UiProvider');
+}
+
+export function useConfirm(): (question: Question) => Promise<boolean> {
+  const ask = useAsk();
+  return useCallback(async (question) => (await ask(question)) !== undefined, [ask]);
 }

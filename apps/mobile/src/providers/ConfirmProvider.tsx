@@ -1,57 +1,77 @@
 import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MAX_NOTE_LENGTH } from '@hei/shared';
 import { Button } from '../components/Button';
 import { Dialog } from '../components/Dialog';
+import { ChoiceField } from '../components/fields/Choices';
+import { TextField } from '../components/fields/TextField';
 import { Text } from '../components/Text';
-import { ConfirmContext, type Confirm, type Question } from '../hooks/useConfirm';
+import { AskContext, type Ask, type Question } from '../hooks/useConfirm';
 
-export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
+function QuestionDialog({ question, onAnswer }: { question: Question; onAnswer(answer?: string): void }): ReactElement {
   const { t } = useTranslation();
-  const [question, setQuestion] = useState<Question>();
-  const resolvePending = useRef<(agreed: boolean) => void>(undefined);
+  const [{ value, error }, setAnswer] = useState<{ value: string; error?: string }>({ value: '' });
+  const { field } = question;
+  const binding = { value, error, testID: 'confirm-answer', onChange: (next: string) => setAnswer({ value: next }) };
 
-  const confirm = useCallback<Confirm>((next) => {
-    resolvePending.current?.(false);
-    setQuestion(next);
-    return new Promise((resolve) => (resolvePending.current = resolve));
-  }, []);
-
-  function answer(agreed: boolean): void {
-    setQuestion(undefined);
-    resolvePending.current?.(agreed);
+  function accept(): void {
+    if (!field || value.trim()) onAnswer(value.trim());
+    else setAnswer({ value, error: t(field.options ? 'validation.choose' : 'validation.required') });
   }
 
   return (
-    <ConfirmContext value={confirm}>
-      {children}
-      {question && (
-        <Dialog
-          isTopmost
-          title={question.title}
-          testID="confirm-dialog"
-          onDismiss={() => answer(false)}
-          actions={
-            <>
-              <Button
-                variant="outlined"
-                label={question.cancelLabel ?? t(question.confirmLabel ? 'common.cancel' : 'common.ok')}
-                testID="confirm-cancel"
-                onPress={() => answer(false)}
-              />
-              {question.confirmLabel && (
-                <Button
-                  tone={question.destructive ? 'fail' : 'primary'}
-                  label={question.confirmLabel}
-                  testID="confirm-accept"
-                  onPress={() => answer(true)}
-                />
-              )}
-            </>
-          }
-        >
-          <Text>{question.message}</Text>
-        </Dialog>
+    <Dialog
+      isTopmost
+      title={question.title}
+      testID="confirm-dialog"
+      onDismiss={() => onAnswer()}
+      actions={
+        <>
+          <Button
+            variant="outlined"
+            label={question.cancelLabel ?? t(question.confirmLabel ? 'common.cancel' : 'common.ok')}
+            testID="confirm-cancel"
+            onPress={() => onAnswer()}
+          />
+          {question.confirmLabel && (
+            <Button
+              tone={question.destructive ? 'fail' : 'primary'}
+              label={question.confirmLabel}
+              testID="confirm-accept"
+              onPress={accept}
+            />
+          )}
+        </>
+      }
+    >
+      <Text>{question.message}</Text>
+      {field?.options && <ChoiceField {...field} {...binding} options={field.options} minWidth={240} />}
+      {field && !field.options && (
+        <TextField autoFocus maxLength={MAX_NOTE_LENGTH} onSubmitEditing={accept} {...field} {...binding} />
       )}
-    </ConfirmContext>
+    </Dialog>
+  );
+}
+
+export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
+  const [{ question, asked }, setOpen] = useState<{ question?: Question; asked: number }>({ asked: 0 });
+  const resolvePending = useRef<(answer?: string) => void>(undefined);
+
+  const ask = useCallback<Ask>((next) => {
+    resolvePending.current?.();
+    setOpen((last) => ({ question: next, asked: last.asked + 1 }));
+    return new Promise((resolve) => (resolvePending.current = resolve));
+  }, []);
+
+  function close(answer?: string): void {
+    setOpen({ asked });
+    resolvePending.current?.(answer);
+  }
+
+  return (
+    <AskContext value={ask}>
+      {children}
+      {question && <QuestionDialog key={asked} question={question} onAnswer={close} />}
+    </AskContext>
   );
 }

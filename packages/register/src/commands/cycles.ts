@@ -12,7 +12,7 @@ import { JSON_LIST, selectValue } from '../database/sql';
 import type { Register } from '../register';
 import { roundsOf } from '../schedule/load-rounds';
 import { activeMembers, memberRows } from '../schedule/lot-members';
-import { commit } from '../store/commit';
+import { commit, type CommitOptions } from '../store/commit';
 import { created, edited } from '../store/edits';
 import { findRecords, requireLive } from '../store/read-records';
 
@@ -55,13 +55,13 @@ export function generateSample(register: Register, lotId: string): Promise<strin
 }
 
 /** A cancelled cycle covers nobody. A failure in it still stands. */
-export function cancelCycle(register: Register, lotId: string): Promise<void> {
+export function cancelCycle(register: Register, lotId: string, options?: CommitOptions): Promise<void> {
   return register.write(async (tx) => {
     const open = openRound(await roundsOf(tx.db, lotId));
     if (!open) return;
     const cancelledAt = instantAfter(tx.now, [open.lastEventAt]);
     const cycleIds = open.cycles.map((cycle) => cycle.id);
     const cycles = await findRecords(tx.db, 'cycle', 'id', cycleIds);
-    await commit(tx, [cycles.map((cycle) => edited('cycle', cycle, { cancelledAt }))]);
+    await commit(tx, [cycles.map((cycle) => edited('cycle', cycle, { cancelledAt }))], options);
   });
 }

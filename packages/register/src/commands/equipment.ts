@@ -1,10 +1,16 @@
 import {
+  ambientProblems,
   enteredDateProblems,
+  EQUIPMENT_FIELD,
+  EQUIPMENT_MERGE_GROUPS,
   equipmentInputSchema,
+  followZone,
+  isCustomFieldId,
   isDetailedLocked,
   parseOrRefuse,
   refuseIfAny,
   t,
+  withCustomValues,
   type EquipmentInput,
   type Problem,
 } from '@hei/shared';
@@ -13,8 +19,17 @@ import { nameKey, type ScheduleRow } from '../schedule/schedule-rows';
 import { commit, type CommitOptions } from '../store/commit';
 import { created, deleted, edited, type Edit } from '../store/edits';
 import { findRecord, findRecords, requireLive, requireRecord } from '../store/read-records';
+import { broughtBack, findDeletedEquipment } from './deleted-equipment';
 import { planLotMove } from './lot-membership';
 import { patched } from './patch';
+
+/** Built-in fields and custom values, and nothing else that the caller's object may hold. */
+const equipmentValuesSchema = withCustomValues(equipmentInputSchema).transform(
+  (input) =>
+    Object.fromEntries(
+      Object.entries(input).filter(([name]) => name in EQUIPMENT_FIELD || isCustomFieldId(name)),
+    ) as EquipmentInput,
+);
 
 async function takenProblems(
   tx: Transaction,
@@ -58,18 +73,36 @@ async function checkChange(
   const inspections = await findRecords(tx.db, 'inspection', 'equipmentId', [id]);
   refuseIfAny([
     ...(await takenProblems(tx, id, next, changed)),
+    ...ambientProblems(next),
     ...enteredDateProblems(changed, tx.today, isDetailedLocked(inspections)),
   ]);
 }
 
-export function createEquipment(register: Register, input: EquipmentInput): Promise<string> {
+/** The edits that add an item, the item's own first. With the tag of a deleted one on its site, they bring that back. */
+export async function planNewEquipment(tx: Transaction, input: EquipmentInput): Promise<[Edit, ...Edit[]]> {
+  const fields = parseOrRefuse(equipmentValuesSchema, input);
+  const area = await requireLive(tx.db, 'area', fields.areaId, 'areaId');
+  const site = await findRecord(tx.db, 'site', area.siteId);
+  const former = site && (await findDeletedEquipment(tx.db, [fields.tagNo]))(site.name, fields.tagNo);
+  const id = former?.id ?? tx.newId();
+  const given = Object.fromEntries(
+    Object.entries(fields).filter(([, value]) => String(value ?? '') !== ''),
+  ) as Partial<EquipmentInput>;
+  await checkChange(tx, id, fields, given);
+  const lotEdits = await planLotMove(tx, fields, undefined);
+  if (!former) return [created('equipment', id, { ...fields, createdOn: tx.today }), ...lotEdits];
+
+  // A blank keeps what the item had, but a new rating must not be mixed with the old one.
+  for (const group of EQUIPMENT_MERGE_GROUPS.filter((names) => names.some((name) => name in given)))
+    for (const name of group) Object.assign(given, { [name]: fields[name] });
+  return [broughtBack(former, given), ...lotEdits];
+}
+
+export function createEquipment(register: Register, input: EquipmentInput, options?: CommitOptions): Promise<string> {
   return register.write(async (tx) => {
-    const id = tx.newId();
-    const fields = parseOrRefuse(equipmentInputSchema, input);
-    await checkChange(tx, id, fields, fields);
-    const lotEdits = await planLotMove(tx, fields, undefined);
-    await commit(tx, [[created('equipment', id, { ...fields, createdOn: tx.today }), ...lotEdits]]);
-    return id;
+    const edits = await planNewEquipment(tx, input);
+    await commit(tx, [edits], options);
+    return edits[0].id;
   });
 }
 
@@ -80,7 +113,9 @@ export async function planEquipmentUpdate(
   patch: Partial<EquipmentInput>,
 ): Promise<Edit[]> {
   const equipment = await requireLive(tx.db, 'equipment', id);
-  const { next, changed } = patched(equipmentInputSchema, equipment, patch);
+  const area = patch.areaId === equipment.areaId ? undefined : await findRecord(tx.db, 'area', patch.areaId);
+  const reread = area && followZone({ ...equipment, ...patch }, area.zone);
+  const { next, changed } = patched(equipmentValuesSchema, equipment, { ...patch, ...reread });
   await checkChange(tx, id, next, changed);
   return [edited('equipment', equipment, changed), ...(await planLotMove(tx, next, equipment.lotId))];
 }
@@ -95,8 +130,8 @@ export function updateEquipment(
 }
 
 /** Its inspections are kept, and its open faults stay listed. */
-export function deleteEquipment(register: Register, id: string): Promise<void> {
+export function deleteEquipment(register: Register, id: string, options?: CommitOptions): Promise<void> {
   return register.write(async (tx) =>
-    commit(tx, [[deleted('equipment', await requireRecord(tx.db, 'equipment', id))]]),
+    commit(tx, [[deleted('equipment', await requireRecord(tx.db, 'equipment', id))]], options),
   );
 }

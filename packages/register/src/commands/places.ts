@@ -1,7 +1,9 @@
 import {
+  ambientProblems,
   areaInputSchema,
   parseOrRefuse,
   Refusal,
+  refuseIfAny,
   siteInputSchema,
   t,
   type Area,
@@ -17,7 +19,7 @@ import { created, deleted, edited } from '../store/edits';
 import { findRecords, liveRecords, requireLive, requireRecord } from '../store/read-records';
 import { patched } from './patch';
 
-function refuseTakenName(name: string, id: string, siblings: { id: string; name: string }[]): void {
+export function refuseTakenName(name: string, id: string, siblings: { id: string; name: string }[]): void {
   const holder = siblings.find((other) => other.id !== id && nameKey(other.name) === nameKey(name));
   if (!holder) return;
   throw new Refusal([
@@ -44,12 +46,12 @@ export function createSite(register: Register, input: SiteInput): Promise<string
 }
 
 /** Saving a site that another device deleted brings it back. */
-export function updateSite(register: Register, id: string, input: SiteInput): Promise<void> {
+export function updateSite(register: Register, id: string, patch: Partial<SiteInput>): Promise<void> {
   return register.write(async (tx) => {
     const site = await requireRecord(tx.db, 'site', id);
-    const fields = parseOrRefuse(siteInputSchema, input);
-    if (fields.name !== site.name) refuseTakenName(fields.name, id, await liveRecords(tx.db, 'site'));
-    await commit(tx, [[edited('site', site, { ...fields, deleted: false })]]);
+    const { changed } = patched(siteInputSchema, site, patch);
+    if (changed.name) refuseTakenName(changed.name, id, await liveRecords(tx.db, 'site'));
+    await commit(tx, [[edited('site', site, { ...changed, deleted: false })]]);
   });
 }
 
@@ -82,6 +84,7 @@ export function createArea(register: Register, input: AreaInput): Promise<string
     const id = tx.newId();
     const fields = parseOrRefuse(areaInputSchema, input);
     await requireLive(tx.db, 'site', fields.siteId, 'siteId');
+    refuseIfAny(ambientProblems(fields));
     await refuseTakenAreaName(tx.db, id, fields);
     await commit(tx, [[created('area', id, fields)]]);
     return id;
@@ -98,6 +101,7 @@ export function updateArea(
   return register.write(async (tx) => {
     const area = await requireRecord(tx.db, 'area', id);
     const { next, changed } = patched(areaInputSchema, area, { ...patch, siteId: area.siteId });
+    refuseIfAny(ambientProblems(next));
     // Correcting a zone is never blocked, so only a new name is checked.
     if ('name' in changed) await refuseTakenAreaName(tx.db, id, next);
     await commit(tx, [[edited('area', area, { ...changed, deleted: false })]], options);

@@ -31,6 +31,12 @@ export const CACHE_TABLES: Record<string, CacheTable> = {
     outcomes TEXT NOT NULL
   );`,
   },
+  deleted_tag: {
+    builtFrom: 'equipment',
+    sql: `
+  -- Items that have been deleted, by tag. A row stays when its item is brought back.
+  CREATE TABLE deleted_tag (tagKey TEXT, equipmentId TEXT, PRIMARY KEY (tagKey, equipmentId)) WITHOUT ROWID;`,
+  },
   schedule: {
     builtFrom: 'equipment',
     sql: `

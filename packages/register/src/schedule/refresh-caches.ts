@@ -8,7 +8,8 @@ import { loadFacts, openConflicts } from './load-facts';
 import { LOTS_AT_ONCE, outdateRounds, type RoundsByLot } from './load-rounds';
 import { refreshLots } from './refresh-lots';
 import { scheduleRowOf } from './schedule-rows';
-import { writeSchedules, type LostCover } from './write-schedules';
+import { noEffects, type ScheduleEffects } from './schedule-effects';
+import { dropSchedules, writeSchedules } from './write-schedules';
 
 /** Bounds the facts held in memory at once. */
 const ITEMS_AT_ONCE = 5000;
@@ -70,7 +71,7 @@ async function affectedItems(db: Database, touched: Touched, rounds: RoundsByLot
 }
 
 /** Brings every cached row that depends on these records up to date. */
-export async function refreshCaches(reader: Reader, records: readonly TypedRecord[]): Promise<LostCover> {
+export async function refreshCaches(reader: Reader, records: readonly TypedRecord[]): Promise<ScheduleEffects> {
   const { db } = reader;
   const touched = touchedBy(records);
   await refreshFaults(db, records);
@@ -78,7 +79,7 @@ export async function refreshCaches(reader: Reader, records: readonly TypedRecor
   await replaceRows(db, 'cycle_member', ['equipmentId', 'lotId'], touched.memberships);
 
   const rounds: RoundsByLot = new Map();
-  const lost: LostCover = { items: 0, nowOverdue: 0 };
+  const effects = noEffects();
   for (const ids of chunks([...(await affectedItems(db, touched, rounds))], ITEMS_AT_ONCE)) {
     const unread = ids.filter((id) => !touched.written.has(id));
     const items = [
@@ -86,12 +87,11 @@ export async function refreshCaches(reader: Reader, records: readonly TypedRecor
       ...(await findRecords(db, 'equipment', 'id', unread)),
     ];
 
-    const deletedIds = items.filter((item) => item.deleted).map((item) => item.id);
-    if (deletedIds.length > 0)
-      await db.query(`DELETE FROM schedule WHERE id IN ${JSON_LIST}`, [JSON.stringify(deletedIds)]);
+    const deleted = items.filter((item) => item.deleted);
+    await dropSchedules(reader, deleted, effects);
 
     const live = items.filter((item) => !item.deleted);
-    await writeSchedules(reader, (await loadFacts(db, live, rounds)).map(scheduleRowOf), lost);
+    await writeSchedules(reader, (await loadFacts(db, live, rounds)).map(scheduleRowOf), effects);
   }
-  return lost;
+  return effects;
 }

@@ -1,29 +1,37 @@
-import { byId, type Day } from '@hei/shared';
-import { docOfColumns, listedIn, replaceRows, selectDocs, updateRows } from '../database/sql';
+import { byId, nameKey, type Equipment } from '@hei/shared';
+import type { Database } from '../database/database.types';
+import { docOfColumns, JSON_LIST, listedIn, replaceRows, selectDocs, updateRows } from '../database/sql';
 import type { Reader } from '../register';
+import { noteEffects, type ScheduleEffects } from './schedule-effects';
 import { SCHEDULE_COLUMNS, type ScheduleRow } from './schedule-rows';
 
-export interface LostCover {
-  items: number;
-  nowOverdue: number;
+async function cachedRows(db: Database, items: readonly { id: string }[]): Promise<ScheduleRow[]> {
+  return selectDocs(db, `SELECT ${docOfColumns(SCHEDULE_COLUMNS)} FROM ${listedIn('schedule', 'id')}`, [
+    JSON.stringify(items.map(({ id }) => id)),
+  ]);
 }
 
-/** Cover that a newer inspection or sample replaces is not lost. */
-function noteLostCover(before: ScheduleRow, after: ScheduleRow, today: Day, lost: LostCover): void {
-  if (!before.coveredOn || !before.dueOn || !after.dueOn || !after.lastCountedOn) return;
-  if ((after.coveredOn ?? after.lastCountedOn) >= before.coveredOn) return;
-  lost.items += 1;
-  if (before.dueOn >= today && after.dueOn < today) lost.nowOverdue += 1;
+/** Takes deleted items off the schedule, and notes their tags so that they can be brought back. */
+export async function dropSchedules(
+  { db, today }: Reader,
+  items: Equipment[],
+  effects: ScheduleEffects,
+): Promise<void> {
+  if (items.length === 0) return;
+  for (const before of await cachedRows(db, items)) noteEffects(before, undefined, today, effects);
+  await db.query(`DELETE FROM schedule WHERE id IN ${JSON_LIST}`, [JSON.stringify(items.map(({ id }) => id))]);
+  const tags = items.map(({ id, tagNo }) => [nameKey(tagNo), id]);
+  await replaceRows(db, 'deleted_tag', ['tagKey', 'equipmentId'], tags);
 }
 
 /** Writes only the rows and columns that differ, since each one written costs a page of every index that holds it. */
-export async function writeSchedules({ db, today }: Reader, rows: ScheduleRow[], lost: LostCover): Promise<void> {
+export async function writeSchedules(
+  { db, today }: Reader,
+  rows: ScheduleRow[],
+  effects: ScheduleEffects,
+): Promise<void> {
   if (rows.length === 0) return;
-  const cached = byId(
-    await selectDocs<ScheduleRow>(db, `SELECT ${docOfColumns(SCHEDULE_COLUMNS)} FROM ${listedIn('schedule', 'id')}`, [
-      JSON.stringify(rows.map(({ id }) => id)),
-    ]),
-  );
+  const cached = byId(await cachedRows(db, rows));
 
   const added: unknown[][] = [];
   const changed: ScheduleRow[] = [];
@@ -37,7 +45,7 @@ export async function writeSchedules({ db, today }: Reader, rows: ScheduleRow[],
     const differing = SCHEDULE_COLUMNS.filter((name) => row[name] !== before[name]);
     if (differing.length > 0) changed.push(row);
     for (const name of differing) changedColumns.add(name);
-    noteLostCover(before, row, today, lost);
+    noteEffects(before, row, today, effects);
   }
   await replaceRows(db, 'schedule', SCHEDULE_COLUMNS, added);
   await updateRows(db, 'schedule', [...changedColumns], changed);

@@ -1,28 +1,40 @@
 import {
   changedFields,
+  explanationSchema,
   instantAfter,
   lineageAfter,
+  parseOrRefuse,
   photosOf,
   recordsOf,
-  Refusal,
+  refuseIfAny,
   revisionId,
   t,
   type ChangeEntry,
   type Envelope,
   type Instant,
+  type Problem,
   type Revision,
   type WrittenRecord,
 } from '@hei/shared';
 import { requireRoleFor } from '../commands/person';
 import { keepPhotos } from '../photos/loose-photos';
 import type { Transaction } from '../register';
+import { noEffects, type ScheduleEffects } from '../schedule/schedule-effects';
 import { appendToChangeLog } from '../sync/change-log';
 import type { Edit } from './edits';
+import { reasonNeeded, unexplained } from './relaxations';
 import { storeRecords } from './store-records';
+
+type Actions = readonly Edit[][];
 
 export interface CommitOptions {
   /** The person has been told how many items lose their sample cover, and agreed. */
   endCover?: boolean;
+  /** Why a due date or a suitability is relaxed. The history of each edited record keeps it. */
+  reason?: string;
+  /** Whether a new serial, maker, concept or area corrects the record, or the unit was really replaced or moved. */
+  unitChange?: 'correction' | 'real';
+  source?: Revision['source'];
 }
 
 function newEnvelope(id: string, version: string, at: Instant, by: string): Envelope {
@@ -35,6 +47,7 @@ function stamp(
   { entity, id, previous, fields }: Edit,
   version: string,
   now: Instant,
+  note: Pick<Revision, 'reason' | 'source'>,
 ): WrittenRecord[] {
   if (!previous) {
     const payload = Object.assign(newEnvelope(id, version, now, tx.author), fields);
@@ -54,6 +67,7 @@ function stamp(
     entity,
     entityId: id,
     changes,
+    ...note,
   };
   return [
     { entity, payload, baseVersion: previous.version } as WrittenRecord,
@@ -61,17 +75,14 @@ function stamp(
   ];
 }
 
-/**
- * Saves what a person did. Each action is a list of edits, its main record first, and becomes one ChangeLog entry.
- * An edit that changes nothing is dropped. No two edits in one call may be of the same record.
- */
-export async function commit(tx: Transaction, actions: readonly Edit[][], options: CommitOptions = {}): Promise<void> {
+async function save(tx: Transaction, actions: Actions, { reason, source }: CommitOptions): Promise<ScheduleEffects> {
   await requireRoleFor(tx.db, actions);
   const now = new Date(tx.now).toISOString();
+  const note = { ...(reason && { reason: parseOrRefuse(explanationSchema, reason) }), ...(source && { source }) };
   const entries: ChangeEntry[] = [];
   for (const edits of actions) {
     const id = tx.newId();
-    const [main, ...carried] = edits.flatMap((edit) => stamp(tx, edit, id, now));
+    const [main, ...carried] = edits.flatMap((edit) => stamp(tx, edit, id, now, note));
     if (!main) continue;
     const op = main.payload.deleted ? 'delete' : 'upsert';
     entries.push({ id, entityId: main.payload.id, op, createdAt: now, carried, ...main });
@@ -79,10 +90,38 @@ export async function commit(tx: Transaction, actions: readonly Edit[][], option
 
   const written = entries.flatMap(recordsOf);
   await keepPhotos(tx.db, written.flatMap(photosOf));
-  const lost = await storeRecords(tx, written);
-  if (lost.items > 0 && !options.endCover) {
-    const message = `${t('refusals.endsCover', { count: lost.items })} ${t('refusals.becomeOverdue', { count: lost.nowOverdue })}`;
-    throw new Refusal([{ code: 'ends-cover', message }]);
-  }
+  const effects = await storeRecords(tx, written);
   if (tx.keepsChangeLog) await appendToChangeLog(tx.db, entries);
+  return { ...effects, relaxations: unexplained(effects.relaxations, actions.flat()) };
+}
+
+/** A `commit` of a long job, step by step. What it has to ask, it asks once, about the whole. */
+export async function commitInSteps(
+  tx: Transaction,
+  steps: Iterable<Actions> | AsyncIterable<Actions>,
+  options: CommitOptions = {},
+): Promise<void> {
+  const total = noEffects();
+  for await (const actions of steps) {
+    const { lostCover, nowOverdue, relaxations } = await save(tx, actions, options);
+    total.lostCover += lostCover;
+    total.nowOverdue += nowOverdue;
+    for (const relaxation of relaxations) total.relaxations.push(relaxation);
+  }
+  const questions: Problem[] = [];
+  if (total.lostCover > 0 && !options.endCover) {
+    const message = `${t('refusals.endsCover', { count: total.lostCover })} ${t('refusals.becomeOverdue', { count: total.nowOverdue })}`;
+    questions.push({ code: 'ends-cover', message });
+  }
+  if (total.relaxations.length > 0 && !options.reason) questions.push(reasonNeeded(total.relaxations, tx.today));
+  refuseIfAny(questions);
+}
+
+/**
+ * Saves what a person did. Each action is a list of edits, its main record first, and becomes one ChangeLog entry.
+ * An edit that changes nothing is dropped. No two edits in one call may be of the same record. Where the actions end
+ * sample cover or relax something, it refuses with their effect, until `options` holds the person's answer.
+ */
+export function commit(tx: Transaction, actions: Actions, options?: CommitOptions): Promise<void> {
+  return commitInSteps(tx, [actions], options);
 }

@@ -1,13 +1,13 @@
 import { groupBy, type TypedRecord } from '@hei/shared';
 import type { Reader } from '../register';
 import { refreshCaches } from '../schedule/refresh-caches';
-import type { LostCover } from '../schedule/write-schedules';
+import type { ScheduleEffects } from '../schedule/schedule-effects';
 
 /**
  * The one way in for facts, whether typed here, pulled or restored: stores them as they are, and recomputes the
  * schedules that they touch. It stamps nothing and logs nothing. Of two versions of a record, the later in the list stays.
  */
-export async function storeRecords(tx: Reader, records: readonly TypedRecord[]): Promise<LostCover> {
+export async function storeRecords(tx: Reader, records: readonly TypedRecord[]): Promise<ScheduleEffects> {
   for (const [entity, group] of groupBy(records, (record) => record.entity)) {
     const docs = Object.fromEntries(group.map(({ payload }) => [payload.id, payload]));
     await tx.db.query(

@@ -6,3 +6,4 @@ export * from './test-device';
 export * from './test-entries';
 export * from './test-plant';
 export { backupOf, busyDevice, restoreInto } from './test-backup';
+export * from './agreed';

@@ -9,6 +9,7 @@ import { submitInspection } from '../commands/inspections';
 import type { Register, RegisterOptions } from '../register';
 import { requireRecord } from '../store/read-records';
 import { storeRecords } from '../store/store-records';
+import { AGREED } from './agreed';
 import { createMemoryPhotoStore } from './memory-photos';
 import { addLot, addPlant } from './test-plant';
 import { inspect, openTestRegister } from './test-register';
@@ -29,7 +30,7 @@ export async function busyDevice(options?: Partial<RegisterOptions>) {
   const lotId = await addLot(register, { ...plant, items: members });
   for (const pick of await generateSample(register, lotId)) await inspect(register, pick, 'close');
   await updateEquipment(register, first, { likelihood: 5 });
-  await deleteEquipment(register, second);
+  await deleteEquipment(register, second, AGREED);
 
   const [gland, label] = ['gland', 'label'].map((subject) => {
     const bytes = new TextEncoder().encode(`\u00ff\nJPEG of the ${subject}`);

@@ -37,7 +37,7 @@ function optionalChoice<const Value extends string>(
 
 const status = optionalChoice(['active', 'removed'], (value) => t(`changes.status.${value}`));
 
-export const verdictSchema = z.object({
+const verdictSchema = z.object({
   status: oneOf(['suitable', 'unsuitable']),
   /** The document that the verdict rests on. */
   reference: requiredText(MAX_NOTE_LENGTH),
@@ -46,6 +46,12 @@ export const verdictSchema = z.object({
   /** A hash of the nameplate and area classification that were judged. The verdict lapses when they differ. */
   basis: idSchema,
 });
+
+/** The scores come with it for an item that was added in the field, and has had the highest until now. */
+export const verdictInputSchema = verdictSchema
+  .omit({ by: true, at: true })
+  .extend({ likelihood: score.schema.optional(), consequence: score.schema.optional() });
+export type VerdictInput = z.infer<typeof verdictInputSchema>;
 
 /**
  * Every field of an item, in the order of the form. A new text, number, date or choice field needs an entry here and a

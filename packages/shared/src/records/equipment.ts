@@ -8,6 +8,8 @@ import { FIELD_DESCRIPTIONS } from './equipment-fields';
 import type { Field } from './field';
 import type { RecordType } from './record-type';
 
+export { verdictInputSchema, type VerdictInput } from './equipment-fields';
+
 type Descriptions = typeof FIELD_DESCRIPTIONS;
 export type EquipmentFieldName = keyof Descriptions;
 

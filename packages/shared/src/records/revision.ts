@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { t } from '../i18n';
-import { idSchema, oneOf } from '../types/fields';
+import { idSchema, noteText, oneOf } from '../types/fields';
 import { ENTITIES } from './entities';
 import { envelopeSchema } from './envelope';
 import type { RecordType } from './record-type';
@@ -10,6 +10,9 @@ export const revisionSchema = envelopeSchema.extend({
   entity: oneOf(ENTITIES),
   entityId: idSchema,
   changes: z.array(z.object({ field: z.string(), from: z.unknown().optional(), to: z.unknown().optional() })),
+  /** Asked for when the edit relaxed a due date or a suitability. */
+  reason: noteText.optional(),
+  source: oneOf(['import']).optional(),
 });
 export type Revision = z.infer<typeof revisionSchema>;
 

@@ -3,6 +3,7 @@ import { t } from '../i18n';
 import type { Area, Equipment } from '../records';
 import { DUST_GROUPS, GAS_GROUPS, TEMP_CLASSES, type Concept, type Zone } from '../types/vocabulary.types';
 import { sha256Hex } from '../utils/hash';
+import type { Problem } from '../utils/refusal';
 import { followZone, rememberedReading } from './follow-marking';
 import { atmosphereOf } from './marking';
 import type { OtherPlate } from './marking-others';
@@ -67,6 +68,16 @@ const COMPONENT_SUFFIX = /(\d[\s./-]*|\s)U(?![a-z\d])/i;
 /** Both its concept and its EPL are known. Any other item is kept out of lots. */
 export function isRated({ protection, epl }: Pick<Rating, 'protection' | 'epl'>): boolean {
   return epl !== undefined && protection !== undefined && protection.length > 0;
+}
+
+/** Checks the ambient range of a plate or of an area. */
+export function ambientProblems({
+  ambientMin = -Infinity,
+  ambientMax = Infinity,
+}: Pick<Rating, 'ambientMin' | 'ambientMax'>): Problem[] {
+  return ambientMin > ambientMax
+    ? [{ code: 'invalid', field: 'ambientMax', message: t('validation.ambientOrder') }]
+    : [];
 }
 
 /** The recorded fields, with the marking read for this zone to fill in what format 1 had no field for. */

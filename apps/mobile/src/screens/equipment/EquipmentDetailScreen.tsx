@@ -31,7 +31,8 @@ export function EquipmentDetailScreen({ navigation, route }: RouteProps<'Equipme
       confirmLabel: t('common.delete'),
       destructive: true,
     });
-    if (!agreed || !(await command.run((register) => deleteEquipment(register, equipmentId))).ok) return;
+    if (!agreed || !(await command.run((register, options) => deleteEquipment(register, equipmentId, options))).ok)
+      return;
     showToast(t('equipment.detail.deletedToast', { tagNo }));
     navigation.goBack();
   }

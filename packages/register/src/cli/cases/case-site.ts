@@ -1,4 +1,5 @@
 import { deepStrictEqual } from 'node:assert';
+import { AGREED } from '../../testing/agreed';
 import type { AreaInput, EquipmentInput } from '@hei/shared';
 import {
   cancelCycle,
@@ -22,8 +23,6 @@ import { checkMarking } from './check-marking';
 import { checkUid } from './check-uid';
 
 type StepOf<Kind> = Extract<Step, { do: Kind }>;
-
-const AGREED = { endCover: true };
 
 function idOf(ids: Map<string, string>, name: string): string {
   const id = ids.get(name);
@@ -53,7 +52,7 @@ export class CaseSite {
       case 'sample':
         return this.sample(step);
       case 'cancelCycle':
-        return cancelCycle(this.register, idOf(this.lots, step.lot));
+        return cancelCycle(this.register, idOf(this.lots, step.lot), AGREED);
       case 'inspect':
         return inspect(this.register, idOf(this.items, step.tag), step.grade, step.fail);
       case 'readMarking':

@@ -30,7 +30,7 @@ export function OpenCycleCard({ lotId, cycle, strandedPicks }: Props): ReactElem
       cancelLabel: t('lots.detail.keep'),
       destructive: true,
     });
-    if (agreed) await command.run((register) => cancelCycle(register, lotId));
+    if (agreed) await command.run((register, options) => cancelCycle(register, lotId, options));
   }
 
   const cancelButton = (

@@ -1,0 +1,32 @@
+export const reasons = {
+  title: 'Give a reason',
+  label: 'Reason',
+  hint: 'It is kept in the history, with your name.',
+  confirm: 'Confirm',
+  kept: 'Reason: {{reason}}',
+  item: {
+    unscheduled: '{{tagNo}} is due on {{from}}, and will have no due date.',
+    later: '{{tagNo}} will be due on {{to}} instead of {{from}}.',
+    detailedLater: 'The next Detailed of {{tagNo}} will be due by {{to}} instead of {{from}}.',
+    moreSuitable: '{{tagNo}} will go from “{{from}}” to “{{to}}”.',
+  },
+  items: {
+    unscheduled: '{{count}} items will have no due date.',
+    later: '{{count}} items will be due later.',
+    detailedLater: '{{count}} items will have their next Detailed later.',
+    moreSuitable: 'The suitability of {{count}} items will improve.',
+  },
+  noLongerOverdue_one: '{{count}} item will no longer be overdue.',
+  noLongerOverdue_other: '{{count}} items will no longer be overdue.',
+  unitChange: {
+    title: 'Is this a correction?',
+    label: 'What happened',
+    asked_one: '{{tagNo}} has been inspected, and this changes: {{fields}}.',
+    asked_other: '{{count}} items, such as {{tagNo}}, have been inspected, and this changes: {{fields}}.',
+    correctionKeeps: 'After a correction, earlier inspections still count.',
+    replacement: 'A replaced unit is due a Detailed today. Earlier inspections stop counting, and open faults close.',
+    reinstallation: 'A moved unit is due a Detailed today, and keeps its faults and any recall.',
+    correction: 'The record was wrong',
+    real: 'The unit was replaced or moved',
+  },
+} as const;
