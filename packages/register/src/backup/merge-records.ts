@@ -1,4 +1,14 @@
-import { byId, differences, groupBy, photosOf, type Entity, type Envelope, type TypedRecord } from '@hei/shared';
+import {
+  byId,
+  chunks,
+  differences,
+  groupBy,
+  photosOf,
+  unseenVersions,
+  type Entity,
+  type Envelope,
+  type TypedRecord,
+} from '@hei/shared';
 import type { PhotoStore } from '../photos/photo-store.types';
 import type { Transaction } from '../register';
 import { findRecords } from '../store/read-records';
@@ -6,12 +16,14 @@ import { storeRecords } from '../store/store-records';
 import { queuePhotos } from '../sync/photo-queue';
 import { queueStoredRecords } from '../sync/resend';
 
+const RECORDS_AT_ONCE = 2000;
+
 export interface Merged {
   /** New to the register, or a later version of its own. */
   restored: number;
   /** The register has the same, or a later version of it. */
   known: number;
-  /** Edited in both since they parted. The backend picks the later, and keeps the other as a conflict. */
+  /** Edited in both since they parted. The backend merges the two, as it does for a sync. */
   disputed: number;
 }
 
@@ -30,11 +42,27 @@ async function queuePhotosNewHere(tx: Transaction, photos: PhotoStore, known: Ty
   await queuePhotos(tx.db, [...lacking]);
 }
 
+/** Records that the backup has edited further than the register, each with the versions that the register lacks. */
+export type EditedRecords = Map<TypedRecord, string[]>;
+
+/** Call once the whole file is stored, since a record's revisions can come after it. */
+export async function queueEditedRecords(tx: Transaction, edited: EditedRecords): Promise<void> {
+  for (const records of chunks([...edited.keys()], RECORDS_AT_ONCE)) {
+    const ids = records.map(({ payload }) => payload.id);
+    const revisions = groupBy(await findRecords(tx.db, 'revision', 'entityId', ids), ({ entityId }) => entityId);
+    await queueStoredRecords(tx, records, (record) =>
+      (revisions.get(record.payload.id) ?? []).filter(({ version }) => edited.get(record)?.includes(version)),
+    );
+  }
+}
+
+/** Adds to `edited` the records that are left for `queueEditedRecords`. */
 export async function mergeRecords(
   tx: Transaction,
   photos: PhotoStore,
   entity: Entity,
   records: TypedRecord[],
+  edited: EditedRecords,
 ): Promise<Merged> {
   const ids = records.map(({ payload }) => payload.id);
   const held = byId(await findRecords(tx.db, entity, 'id', ids));
@@ -42,7 +70,14 @@ export async function mergeRecords(
   const { restored = [], known = [], disputed = [] }: Record<string, TypedRecord[]> = Object.fromEntries(groups);
 
   await storeRecords(tx, restored);
-  await queueStoredRecords(tx, [...restored, ...disputed]);
+  await queueStoredRecords(
+    tx,
+    restored.filter(({ payload }) => !held.has(payload.id)),
+  );
+  for (const record of [...restored, ...disputed]) {
+    const before = held.get(record.payload.id);
+    if (before) edited.set(record, unseenVersions(record.payload, before));
+  }
   if (tx.keepsChangeLog) await queuePhotosNewHere(tx, photos, known);
   return { restored: restored.length, known: known.length, disputed: disputed.length };
 }

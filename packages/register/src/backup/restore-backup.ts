@@ -6,7 +6,7 @@ import type { PhotoStore } from '../photos/photo-store.types';
 import type { Register, Transaction } from '../register';
 import { holdsSampleData } from '../sample/load-sample-plant';
 import type { BackupJob, CheckedBackup } from './backup.types';
-import { mergeRecords, type Merged } from './merge-records';
+import { mergeRecords, queueEditedRecords, type EditedRecords, type Merged } from './merge-records';
 import { readParts } from './read-parts';
 import { refusal } from './refusals';
 import { writeWithPhotos } from './unfinished-restore';
@@ -34,9 +34,10 @@ export async function getRestoreObstacle(register: Register): Promise<string | n
 
 async function restoreFrames(tx: Transaction, backup: CheckedBackup, options: RestoreOptions): Promise<RestoredBackup> {
   const result = { restored: 0, known: 0, disputed: 0, missingPhotos: backup.summary.missingPhotos };
+  const edited: EditedRecords = new Map();
   for await (const part of readParts(backup, options)) {
     if ('records' in part) {
-      const { restored, known, disputed } = await mergeRecords(tx, options.photos, part.entity, part.records);
+      const { restored, known, disputed } = await mergeRecords(tx, options.photos, part.entity, part.records, edited);
       result.restored += restored;
       result.known += known;
       result.disputed += disputed;
@@ -45,6 +46,7 @@ async function restoreFrames(tx: Transaction, backup: CheckedBackup, options: Re
       else result.missingPhotos += 1;
     }
   }
+  await queueEditedRecords(tx, edited);
   return result;
 }
 

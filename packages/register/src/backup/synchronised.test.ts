@@ -1,7 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
-import { countToSettle, countUnsent, getEquipmentDetail, updateEquipment } from '..';
+import { countToSettle, countUnsent, getEquipmentDetail, updateArea, updateEquipment } from '..';
 import { createSyncer } from '../sync/syncer';
-import { allRecords, createMemoryBackend, type MemoryBackend } from '../testing';
+import { AGREED, allRecords, createMemoryBackend, type MemoryBackend } from '../testing';
 import { backupOf, busyDevice, cachesOf, emptyDevice, restoreInto } from '../testing/test-backup';
 
 let time = new Date('2027-01-06T13:00:00').getTime();
@@ -95,6 +95,24 @@ describe('restoring in Synchronised mode', () => {
     await first.sync();
     expect(await first.equipment(item)).toMatchObject({ description: last });
     expect(await countToSettle(first.register)).toMatchObject({ conflicts: 1, rejected: 0 });
+  });
+
+  it('merges edits of different fields, as a sync does', async () => {
+    const { source, first, item } = await moved();
+    const { areaId } = await first.equipment(item);
+    await updateEquipment(source.register, item, { description: 'From the backup' });
+    await updateEquipment(source.register, item, { model: 'M2' });
+    await updateArea(source.register, areaId, { name: 'Renamed' });
+    await updateEquipment(first.register, item, { circuit: 'DB-4' });
+    await updateArea(first.register, areaId, { environment: 'harsh' }, AGREED);
+    await first.sync();
+    await restoreInto(first, (await backupOf(source)).bytes);
+    await first.sync();
+    expect(await getEquipmentDetail(first.register, item)).toMatchObject({
+      equipment: { description: 'From the backup', model: 'M2', circuit: 'DB-4' },
+      area: { name: 'Renamed', environment: 'harsh' },
+    });
+    expect(await countToSettle(first.register)).toMatchObject({ conflicts: 0, rejected: 0 });
   });
 
   it('uploads photos that a lost device had not sent with its inspections, also at the second try', async () => {

@@ -1,21 +1,34 @@
-import { ENTITIES, type ChangeEntry, type Entity, type TypedRecord } from '@hei/shared';
+import { ENTITIES, type ChangeEntry, type Entity, type Revision, type TypedRecord } from '@hei/shared';
 import type { Register, Transaction } from '../register';
 import { appendToChangeLog } from './change-log';
 import { queuePhotos } from './photo-queue';
 import { PULL_FROM_THE_START, readSyncState, updateSyncState } from './sync-state';
 
 const RECORDS_AT_ONCE = 2000;
+/** Revisions go first, so that the backend can merge the records by field. */
+const SENDING_ORDER = new Set<Entity>(['revision', ...ENTITIES]);
 
 /**
  * Queues stored records, and the photos that they name, to be sent with their own stamps and versions. The backend
- * takes what it lacks, so sending a record twice, or an older copy of it, changes nothing.
+ * takes what it lacks, so sending a record twice, or an older copy of it, changes nothing. `revisionsOf` gives
+ * the revisions to send with a record, which let the backend merge it by field.
  */
-export async function queueStoredRecords(tx: Transaction, records: readonly TypedRecord[]): Promise<void> {
+export async function queueStoredRecords(
+  tx: Transaction,
+  records: readonly TypedRecord[],
+  revisionsOf: (record: TypedRecord) => Revision[] = () => [],
+): Promise<void> {
   if (!tx.keepsChangeLog) return;
   const createdAt = new Date(tx.now).toISOString();
-  const entries = records.map(({ entity, payload }) => {
+  const entries = records.map((record) => {
+    const { entity, payload } = record;
+    const carried = revisionsOf(record).map((revision) => ({
+      entity: 'revision',
+      payload: revision,
+      baseVersion: null,
+    }));
     const op = payload.deleted ? 'delete' : 'upsert';
-    return { id: tx.newId(), entityId: payload.id, op, createdAt, carried: [], entity, payload, baseVersion: null };
+    return { id: tx.newId(), entityId: payload.id, op, createdAt, carried, entity, payload, baseVersion: null };
   });
   await appendToChangeLog(tx.db, entries as ChangeEntry[], true);
 }
@@ -40,7 +53,7 @@ async function queueRowsAfter(tx: Transaction, entity: Entity, afterRow: number)
 
 /** Heals a backend that was restored from a backup. The token goes last, so a run that is cut short is repeated. */
 export async function resendEverything(register: Register, signal: AbortSignal): Promise<void> {
-  for (const entity of ENTITIES) {
+  for (const entity of SENDING_ORDER) {
     for (let row: number | undefined = 0; row !== undefined;) {
       if (signal.aborted) return;
       const afterRow: number = row;

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Tappable, Text } from '../../components';
+import type { SyncStatus, UnsentCounts } from '@hei/register';
+import { Icon, Tappable, Text, type IconName } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsSynchronised, useSync } from '../../hooks/useSync';
 import { useToday } from '../../hooks/useToday';
@@ -9,15 +10,19 @@ import { SPACE, TARGET, useTheme } from '../../theme';
 import { lastSyncText } from './last-sync';
 import { pendingText } from './sync-notice';
 
+function iconOf({ problem }: SyncStatus, unsent: UnsentCounts | undefined): IconName {
+  if (unsent?.rejected) return 'alert-circle-outline';
+  if (problem) return 'cloud-offline-outline';
+  return unsent?.pending || unsent?.photos ? 'cloud-upload-outline' : 'cloud-done-outline';
+}
+
 function Badge(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useAppNavigation();
   const today = useToday();
   const { status, unsent } = useSync();
-  const { lastSyncAt, problem } = status;
-  const isWaiting = unsent !== undefined && unsent.pending + unsent.photos + unsent.rejected > 0;
-  const icon = problem ? 'cloud-offline-outline' : isWaiting ? 'cloud-upload-outline' : 'cloud-done-outline';
+  const { lastSyncAt } = status;
   const color = colors.primary.onFill;
 
   return (
@@ -26,7 +31,7 @@ function Badge(): ReactElement {
       style={[styles.badge, { backgroundColor: colors.hero }]}
       onPress={() => navigation.navigate('Sync')}
     >
-      <Icon name={icon} size={22} color={color} />
+      <Icon name={iconOf(status, unsent)} size={22} color={color} />
       <View style={styles.words}>
         <Text variant="label" style={{ color }} testID="sync-badge-pending">
           {unsent ? pendingText(unsent) : t('common.loading')}

@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals';
-import { syncNotice } from './sync-notice';
+import { outcomeText, pendingText, syncNotice } from './sync-notice';
 
 const HOUR = 3_600_000;
 const offline = { kind: 'unreachable', message: 'No answer.' };
@@ -34,4 +34,12 @@ test.each([
     isSlow,
   );
   expect(notice && `${notice.tone} ${notice.headline}`).toBe(expected);
+});
+
+test('a rejected change is neither called synced nor left out of the badge', () => {
+  const unsent = { pending: 0, photos: 0, rejected: 1 };
+  expect(pendingText(unsent)).toBe('1 rejected change');
+  expect(pendingText({ ...unsent, pending: 2 })).toBe('2 pending changes, 1 rejected change');
+  expect(outcomeText({}, unsent)).toBe('The backend rejected 1 change, so only this device has it.');
+  expect(outcomeText({}, { rejected: 0 })).toBe('Synced');
 });

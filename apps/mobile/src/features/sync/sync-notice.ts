@@ -35,10 +35,18 @@ export function progressText({ phase, progress }: SyncStatus): string | undefine
   });
 }
 
-export function pendingText({ pending, photos }: UnsentCounts): string {
-  return pending === 0 && photos > 0
-    ? t('sync.photosPending', { count: photos })
-    : t('sync.pending', { count: pending });
+/** All that only this device has, in a few words. */
+export function pendingText({ pending, photos, rejected }: UnsentCounts): string {
+  const waiting =
+    pending === 0 && photos > 0 ? t('sync.photosPending', { count: photos }) : t('sync.pending', { count: pending });
+  if (!rejected) return waiting;
+  const refused = t('sync.count.rejected', { count: rejected });
+  return pending + photos > 0 ? `${waiting}, ${refused}` : refused;
+}
+
+/** How an attempt that a person asked for has ended. */
+export function outcomeText({ problem }: SyncStatus, { rejected }: UnsentCounts): string {
+  return problem?.message ?? (rejected > 0 ? t('sync.notAllSynced', { count: rejected }) : t('sync.synced'));
 }
 
 /**

@@ -52,9 +52,9 @@ export const backup = {
     restored_other: '{{count}} records were restored.',
     known_one: '{{count}} record was already here, the same or newer.',
     known_other: '{{count}} records were already here, the same or newer.',
-    disputed_one: '{{count}} record was edited in both. The later edit stays, and Sync will list the other for review.',
+    disputed_one: '{{count}} record was edited in both. The next sync merges the edits, and lists any that collide.',
     disputed_other:
-      '{{count}} records were edited in both. The later edits stay, and Sync will list the others for review.',
+      '{{count}} records were edited in both. The next sync merges the edits, and lists any that collide.',
     uploading: 'The upload carries on while the app is open and the backend can be reached.',
     seeSync: 'Follow the upload',
     seeHome: 'Open the register',

@@ -2,6 +2,8 @@ export const sync = {
   title: 'Sync',
   now: 'Sync now',
   synced: 'Synced',
+  notAllSynced_one: 'The backend rejected {{count}} change, so only this device has it.',
+  notAllSynced_other: 'The backend rejected {{count}} changes, so only this device has them.',
   retry: 'Retry',
   show: 'Show',
   byAt: '{{by}}, {{at}}',
