@@ -1,20 +1,50 @@
-import { dueSoonHorizon, type Concept, type Day, type DueStatus, type Zone } from '@hei/shared';
+import {
+  dueSoonHorizon,
+  detailedHorizon,
+  isCustomFieldId,
+  readCustomFilter,
+  type Band,
+  type Concept,
+  type CustomFilter,
+  type CustomValues,
+  type Day,
+  type DueStatus,
+  type Equipment,
+  type Grade,
+  type Severity,
+  type Suitability,
+  type Zone,
+} from '@hei/shared';
 import type { SqlValue } from '../database/database.types';
 import { JSON_LIST } from '../database/sql';
+import type { Reader } from '../register';
+import { holdsAll } from '../schedule/search-index';
+import { findMatches, type Search } from './equipment-search';
 
-export interface EquipmentFilter {
+/** A custom field is filtered under its id, by what `writeCustomFilter` gives. */
+export interface EquipmentFilter extends CustomValues {
   siteId?: string;
   areaId?: string;
   zone?: Zone;
   concept?: Concept;
   /** A lot's id, or `none` for equipment in no lot. */
   lotId?: string;
-  due?: DueStatus | 'removed';
-  /** Any part of the tag number, in either case. */
-  search?: string;
+  due?: DueStatus | 'not-installed' | 'removed';
+  band?: Band;
+  /** Of the next inspection. */
+  grade?: Grade;
+  type?: Equipment['type'];
+  /** Leaves out removed equipment. */
+  suitability?: Suitability['status'] | 'needs-assessment';
+  /** A severity is that of the worst open fault. */
+  faults?: 'open' | Severity | 'none';
   /** Whether an RFID tag is linked. */
   tagged?: boolean;
+  /** Any part of any field, whatever its case and separators. */
+  search?: string;
   ids?: readonly string[];
+  /** A column's name, after a minus sign if descending. */
+  sort?: string;
 }
 
 export interface Condition {
@@ -22,10 +52,10 @@ export interface Condition {
   params: SqlValue[];
 }
 
-const where = (sql: string, ...params: SqlValue[]): Condition => ({ sql, params });
+export const where = (sql: string, ...params: SqlValue[]): Condition => ({ sql, params });
 
 /** `dueAsOf` as ranges of the due index: an open high fault makes any later date today. */
-export function dueCondition(due: DueStatus | 'removed', today: Day): Condition {
+export function dueCondition(due: NonNullable<EquipmentFilter['due']>, today: Day): Condition {
   const horizon = dueSoonHorizon(today);
   switch (due) {
     case 'overdue':
@@ -39,35 +69,120 @@ export function dueCondition(due: DueStatus | 'removed', today: Day): Condition 
       );
     case 'later':
       return where('hasHighFault = 0 AND dueOn > ?', horizon);
+    case 'not-installed':
+      return where('installsOn > ?', today);
     case 'removed':
       return where('hasHighFault IN (1, 0) AND dueOn IS NULL');
   }
 }
 
-export function filterCondition(filter: EquipmentFilter, today: Day): Condition {
-  const { siteId, areaId, zone, concept, lotId, due, tagged, ids } = filter;
-  const search = filter.search?.trim().toLowerCase();
-  const conditions = [
+/** The grade that `dueAsOf` gives, as an expression. It is null for removed equipment. */
+export function nextGrade(today: Day): Condition {
+  return where(
+    `CASE WHEN dueOn IS NULL THEN NULL WHEN detailedBy <= ? THEN 'detailed' WHEN hasHighFault THEN routineGrade ELSE gradeOnTime END`,
+    detailedHorizon(today),
+  );
+}
+
+/** An expression of `value`, which is this field of the row's item. It reads the record, so it is slower than a column. */
+export function fieldValue(name: string, expression: string, ...params: SqlValue[]): Condition {
+  const field = `SELECT doc->>? AS value FROM equipment WHERE equipment.id = schedule.id LIMIT 1`;
+  return where(`(SELECT ${expression} FROM (${field}))`, ...params, `$.${JSON.stringify(name)}`);
+}
+
+/** A GLOB pattern that ignores case in any alphabet, which SQLite's LIKE does only for ASCII. */
+function anyCase(text: string): string {
+  return text.replace(/[\p{L}*?[]/gu, (character) => `[${character.toLowerCase()}${character.toUpperCase()}]`);
+}
+
+function customCondition([id, filter]: [string, CustomFilter]): Condition {
+  if (filter.test !== 'in') {
+    return filter.test === 'is'
+      ? fieldValue(id, `ifnull(value, '') = ?`, filter.text)
+      : fieldValue(id, 'value GLOB ?', `*${anyCase(filter.text.trim())}*`);
+  }
+  const { from, to } = filter;
+  if (/\d-/.test(`${from} ${to}`)) return fieldValue(id, `value GLOB '????-??-??' AND value BETWEEN ? AND ?`, from, to || '9');
+  const bound = (text: string, open: number): number => {
+    const number = parseFloat(text.replace(',', '.'));
+    return Number.isFinite(number) ? number : open;
+  };
+  const range = [bound(from, Number.MIN_SAFE_INTEGER), bound(to, Number.MAX_SAFE_INTEGER)];
+  return fieldValue(id, 'CAST(value AS REAL) = value AND CAST(value AS REAL) BETWEEN ? AND ?', ...range.map(String));
+}
+
+function customFilters(filter: EquipmentFilter): [string, CustomFilter][] {
+  return Object.keys(filter).flatMap((id) => {
+    const asked = isCustomFieldId(id) && readCustomFilter(filter[id]);
+    return asked ? [[id, asked]] : [];
+  });
+}
+
+function searchCondition({ keys, rowids }: Search): Condition | undefined {
+  if (rowids) return where(`schedule.rowid IN ${JSON_LIST}`, JSON.stringify(rowids));
+  if (keys.length === 0) return undefined;
+  const { sql, params } = holdsAll(keys);
+  return where(`EXISTS (SELECT 1 FROM search_index WHERE item = schedule.rowid AND ${sql})`, ...params);
+}
+
+function faultCondition(faults: NonNullable<EquipmentFilter['faults']>): Condition {
+  return faults === 'open' ? where('worstFault IS NOT NULL') : where('worstFault IS ?', faults === 'none' ? null : faults);
+}
+
+function suitabilityCondition(suitability: NonNullable<EquipmentFilter['suitability']>): Condition {
+  return suitability === 'needs-assessment'
+    ? where('needsAssessment AND dueOn IS NOT NULL')
+    : where('suitability = ? AND dueOn IS NOT NULL', suitability);
+}
+
+const present = (conditions: (Condition | false | '' | undefined)[]): Condition[] =>
+  conditions.filter((condition) => typeof condition === 'object');
+
+/** The rows of `schedule` that a filter matches. */
+export interface Matching extends Condition {
+  search: Search;
+  isSearchOnly: boolean;
+  /** The index to name, where SQLite would choose a worse one. */
+  index: string | undefined;
+  /** The tag and due indexes hold every column that is tested. */
+  isCovered: boolean;
+}
+
+export async function matching({ db, today }: Reader, filter: EquipmentFilter): Promise<Matching> {
+  const { siteId, areaId, zone, concept, lotId, due, band, grade, type, suitability, faults, tagged, ids } = filter;
+  const custom = customFilters(filter);
+  // The search index rules out most items before their custom values need reading.
+  const wanted = custom.flatMap(([, asked]) => (asked.test === 'in' ? [] : asked.text));
+  const search = await findMatches(db, filter.search ?? '', wanted);
+  const gradeDue = nextGrade(today);
+
+  const covered = present([
     // An area settles the site, which the area's index does not hold.
     siteId && !areaId && where('siteId = ?', siteId),
     areaId && where('areaId = ?', areaId),
     zone !== undefined && where('zone = ?', zone),
     concept && where('instr(protection, ?)', concept),
     lotId && (lotId === 'none' ? where('lotId IS NULL') : where('lotId = ?', lotId)),
-    due && dueCondition(due, today),
-    search && where('instr(lower(tagNo), ?)', search),
-    tagged !== undefined && where(tagged ? 'rfidUid IS NOT NULL' : 'rfidUid IS NULL'),
+    due && due !== 'not-installed' && dueCondition(due, today),
+    tagged !== undefined && where(tagged ? '+rfidUid IS NOT NULL' : 'rfidUid IS NULL'),
     ids && where(`id IN ${JSON_LIST}`, JSON.stringify(ids)),
-  ].filter((condition) => typeof condition === 'object');
-  return where(conditions.map(({ sql }) => sql).join(' AND ') || 'true', ...conditions.flatMap(({ params }) => params));
-}
-
-/** What follows FROM. Left to itself, SQLite would walk every item with a due status to find those of one area or lot. */
-export function filteredSchedule(filter: EquipmentFilter, today: Day): Condition {
-  const { sql, params } = filterCondition(filter, today);
-  // With no WHERE at all, SQLite counts pages and not rows.
-  if (sql === 'true') return where('schedule');
-  const isInLot = filter.lotId && filter.lotId !== 'none';
-  const index = isInLot ? 'INDEXED BY schedule_by_lot' : filter.areaId ? 'INDEXED BY schedule_by_area' : '';
-  return where(`schedule ${index} WHERE ${sql}`, ...params);
+  ]);
+  const uncovered = present([
+    due === 'not-installed' && dueCondition(due, today),
+    band && where('band = ?', band),
+    type && where('type = ?', type),
+    suitability && suitabilityCondition(suitability),
+    faults && faultCondition(faults),
+    grade && where(`${gradeDue.sql} = ?`, ...gradeDue.params, grade),
+  ]);
+  const all = present([...covered, ...uncovered, searchCondition(search), ...custom.map(customCondition)]);
+  const narrowest = ids ? 'id' : lotId && lotId !== 'none' ? 'lot' : areaId && 'area';
+  return {
+    sql: all.map(({ sql }) => sql).join(' AND ') || 'true',
+    params: all.flatMap(({ params }) => params),
+    search,
+    isSearchOnly: covered.length + uncovered.length + custom.length === 0,
+    index: narrowest ? `INDEXED BY schedule_by_${narrowest}` : search.rowids && 'NOT INDEXED',
+    isCovered: uncovered.length === 0,
+  };
 }

@@ -1,9 +1,12 @@
-import { byId, type Area, type Band, type Due, type Equipment } from '@hei/shared';
-import { selectCount, selectIds } from '../database/sql';
+import { byId, searchKey, type Area, type Band, type Day, type Due, type Equipment, type Severity } from '@hei/shared';
+import type { SqlValue } from '../database/database.types';
+import { selectCount, selectDocs, selectValue } from '../database/sql';
 import type { Reader, Register } from '../register';
 import { dueOfRow, type ScheduleRow } from '../schedule/schedule-rows';
+import { holdsAll } from '../schedule/search-index';
 import { findRecords } from '../store/read-records';
-import { filteredSchedule, type EquipmentFilter } from './equipment-filter';
+import { matching, where, type Condition, type EquipmentFilter, type Matching } from './equipment-filter';
+import { sortOrder } from './equipment-sort';
 import { PAGE_SIZE, pageOf, type Page } from './paging';
 
 export interface EquipmentSummary {
@@ -14,6 +17,11 @@ export interface EquipmentSummary {
   band: Band;
   intervalMonths: number;
   hasHighFault: boolean;
+  /** Of those that are open. */
+  worstFault: Severity | undefined;
+  suitability: NonNullable<EquipmentFilter['suitability']>;
+  lastCountedOn: Day | undefined;
+  isNotYetInstalled: boolean;
   /** Removed equipment has none. */
   due: Due | undefined;
 }
@@ -32,56 +40,102 @@ export async function summarise({ db, today }: Reader, rows: readonly ScheduleRo
     band: row.band,
     intervalMonths: row.intervalMonths,
     hasHighFault: row.hasHighFault === 1,
+    worstFault: row.worstFault ?? undefined,
+    suitability: row.needsAssessment && row.suitability !== 'unsuitable' ? 'needs-assessment' : row.suitability,
+    lastCountedOn: row.lastCountedOn ?? undefined,
+    isNotYetInstalled: row.installsOn !== null && row.installsOn > today,
     due: dueOfRow(row, today),
   }));
 }
 
+/** Reading the table from end to end is quicker than visiting each of its rows from an index. */
+const WHOLE_TABLE = 'NOT INDEXED';
+
+function orderOf({ sort, due }: EquipmentFilter, today: Day): Condition {
+  return due && !sort ? where('hasHighFault DESC, dueOn, tagKey, schedule.rowid') : sortOrder(sort ?? 'tagNo', today);
+}
+
 async function readPage(reader: Reader, filter: EquipmentFilter, offset: number): Promise<Page<EquipmentSummary>> {
-  const { sql, params } = filteredSchedule(filter, reader.today);
-  const order = filter.due ? 'hasHighFault DESC, dueOn, tagKey, rowid' : 'tagKey, rowid';
+  const { sort } = filter;
+  const { sql, params, index, isCovered } = await matching(reader, filter);
+  const select = async (from: string, values: SqlValue[]): Promise<number[]> =>
+    (await reader.db.query<{ rowid: number }>(`SELECT rowid FROM schedule ${from}`, values)).map(({ rowid }) => rowid);
+
+  const tag = sort ? '' : searchKey(filter.search ?? '');
+  const isTag = 'schedule.rowid IN (SELECT item FROM search_index WHERE tag = ?)';
+  const exact = tag ? await select(`NOT INDEXED WHERE ${isTag} AND ${sql}`, [tag, ...params]) : [];
+
+  const order = orderOf(filter, reader.today);
+  const isIndexOrder = isCovered && (!sort || sort.endsWith('tagNo'));
+  const end = offset + PAGE_SIZE + 1;
+  const sorted = await select(
+    `${index ?? (isIndexOrder ? '' : WHOLE_TABLE)} WHERE ${sql} ORDER BY ${order.sql} LIMIT ?`,
+    [...params, ...order.params, end],
+  );
+  const rowids = [...new Set([...exact, ...sorted])].slice(offset, end);
   const rows = await reader.db.query<ScheduleRow>(
-    `SELECT * FROM schedule
-     WHERE rowid IN (SELECT rowid FROM ${sql} ORDER BY ${order} LIMIT ? OFFSET ?) ORDER BY ${order}`,
-    [...params, PAGE_SIZE + 1, offset],
+    'SELECT schedule.* FROM json_each(?) CROSS JOIN schedule ON schedule.rowid = value ORDER BY key',
+    [JSON.stringify(rowids)],
   );
   return pageOf(await summarise(reader, rows), offset);
 }
 
-function readCount({ db, today }: Reader, filter: EquipmentFilter): Promise<number> {
-  const { sql, params } = filteredSchedule(filter, today);
-  return selectCount(db, sql, params);
+function readCount({ db }: Reader, { sql, params, search, isSearchOnly, index, isCovered }: Matching): Promise<number> {
+  const isSearching = search.keys.length > 0;
+  // With no WHERE at all, SQLite counts pages and not rows.
+  if (isSearchOnly && !isSearching) return selectCount(db, 'schedule');
+  if (isSearchOnly && !search.rowids) {
+    const holds = holdsAll(search.keys);
+    return selectCount(db, `search_index WHERE ${holds.sql}`, holds.params);
+  }
+  return selectCount(db, `schedule ${index ?? (isCovered && !isSearching ? '' : WHOLE_TABLE)} WHERE ${sql}`, params);
 }
 
-/** By tag number. Filtered by due status, it lists open high faults first and then goes by due date. */
-export function listEquipment(
-  register: Register,
-  filter: EquipmentFilter,
-  offset = 0,
-): Promise<Page<EquipmentSummary>> {
+/**
+ * With no `sort`, it goes by tag number, after any tag that is exactly the search. Filtered by due status, it lists open
+ * high faults first and then goes by due date.
+ */
+export function listEquipment(register: Register, filter: EquipmentFilter, offset = 0): Promise<Page<EquipmentSummary>> {
   return register.read((reader) => readPage(reader, filter, offset));
 }
 
+/** Every row of the list, removed equipment included. */
 export function countEquipment(register: Register, filter: EquipmentFilter): Promise<number> {
-  return register.read((reader) => readCount(reader, filter));
+  return register.read(async (reader) => readCount(reader, await matching(reader, filter)));
 }
 
-/** The first page also has the total. Where that page is the only one, the register is not searched a second time. */
-export function browseEquipment(
-  register: Register,
-  filter: EquipmentFilter,
-  offset: number,
-): Promise<Page<EquipmentSummary>> {
+/** Removed equipment is listed, but counted apart, so that the first figure agrees with every other screen's. */
+export interface ListCounts {
+  equipment: number;
+  removed: number;
+}
+
+export function countListed(register: Register, filter: EquipmentFilter): Promise<ListCounts> {
   return register.read(async (reader) => {
-    const page = await readPage(reader, filter, offset);
-    if (offset > 0) return page;
-    return { ...page, total: page.nextOffset === null ? page.items.length : await readCount(reader, filter) };
+    const matches = await matching(reader, filter);
+    const removed = await selectCount(
+      reader.db,
+      `schedule INDEXED BY schedule_removed WHERE dueOn IS NULL AND ${matches.sql}`,
+      matches.params,
+    );
+    return { equipment: (await readCount(reader, matches)) - removed, removed };
   });
 }
 
-/** For choosing in bulk. */
+/** For choosing or exporting every match, in the list's order. */
 export function listEquipmentIds(register: Register, filter: EquipmentFilter): Promise<string[]> {
-  return register.read(({ db, today }) => {
-    const { sql, params } = filteredSchedule(filter, today);
-    return selectIds(db, `SELECT id FROM ${sql}`, params);
+  return register.read(async (reader) => {
+    const { sql, params, index = WHOLE_TABLE } = await matching(reader, filter);
+    const order = orderOf(filter, reader.today);
+    const ids = await selectValue<string>(
+      reader.db,
+      `SELECT json_group_array(id ORDER BY ${order.sql}) FROM schedule ${index} WHERE ${sql}`,
+      [...order.params, ...params],
+    );
+    return JSON.parse(ids ?? '[]') as string[];
   });
+}
+
+export async function browseEquipment(register: Register, filter: EquipmentFilter, offset: number): Promise<Page<EquipmentSummary>> {
+  return { ...(await listEquipment(register, filter, offset)), total: await countEquipment(register, filter) };
 }

@@ -1,8 +1,7 @@
-import { byId, compareText, groupBy, type Area, type Site } from '@hei/shared';
+import { byId, compareNames, groupBy, type Area, type Site } from '@hei/shared';
 import { JSON_LIST, selectCount, selectDocs } from '../database/sql';
 import { countFaults, type FaultCounts } from '../faults/fault-cache';
 import type { Register } from '../register';
-import { nameKey } from '../schedule/schedule-rows';
 import { findRecords, requireRecord } from '../store/read-records';
 import { dueCondition } from './equipment-filter';
 
@@ -11,11 +10,15 @@ export interface HomeCounts extends FaultCounts {
   equipment: number;
   overdue: number;
   dueSoon: number;
+  unsuitable: number;
+  needsAssessment: number;
+  notYetInstalled: number;
 }
 
 export interface PlaceCounts {
-  /** Removed equipment included, since it is still listed there. */
+  /** In service. */
   equipment: number;
+  removed: number;
   overdue: number;
 }
 
@@ -23,17 +26,17 @@ export type SiteSummary = Site & PlaceCounts & { areas: number };
 export type AreaSummary = Area & PlaceCounts;
 
 export function byName(a: { name: string }, b: { name: string }): number {
-  return compareText(nameKey(a.name), nameKey(b.name));
+  return compareNames(a.name, b.name);
 }
 
 /** A place that another device deleted stays listed while equipment is still in it. */
-function isListed(place: { deleted: boolean; equipment: number }): boolean {
-  return !place.deleted || place.equipment > 0;
+function isListed(place: { deleted: boolean; equipment: number; removed: number }): boolean {
+  return !place.deleted || place.equipment + place.removed > 0;
 }
 
 export function getHomeCounts(register: Register): Promise<HomeCounts> {
   return register.read(async ({ db, today }) => {
-    const countDue = (due: 'overdue' | 'due-soon' | 'removed'): Promise<number> => {
+    const countDue = (due: 'overdue' | 'due-soon' | 'not-installed' | 'removed'): Promise<number> => {
       const { sql, params } = dueCondition(due, today);
       return selectCount(db, `schedule WHERE ${sql}`, params);
     };
@@ -41,6 +44,9 @@ export function getHomeCounts(register: Register): Promise<HomeCounts> {
       equipment: (await selectCount(db, 'schedule')) - (await countDue('removed')),
       overdue: await countDue('overdue'),
       dueSoon: await countDue('due-soon'),
+      unsuitable: await selectCount(db, `schedule INDEXED BY schedule_unsuitable WHERE suitability = 'unsuitable' AND dueOn IS NOT NULL`),
+      needsAssessment: await selectCount(db, 'schedule INDEXED BY schedule_to_assess WHERE needsAssessment AND dueOn IS NOT NULL'),
+      notYetInstalled: await countDue('not-installed'),
       ...(await countFaults({ db, today })),
     };
   });
@@ -49,8 +55,11 @@ export function getHomeCounts(register: Register): Promise<HomeCounts> {
 export function listSites(register: Register): Promise<SiteSummary[]> {
   return register.read(async ({ db, today }) => {
     const sites = await selectDocs<Site>(db, 'SELECT doc FROM site');
-    const areas = await db.query<{ siteId: string; deleted: number; equipment: number }>(
-      `SELECT siteId, doc->>'deleted' AS deleted, (SELECT count(*) FROM schedule WHERE areaId = area.id) AS equipment FROM area`,
+    const areas = await db.query<{ siteId: string; deleted: number; equipment: number; removed: number }>(
+      `SELECT siteId, deleted, (SELECT count(*) FROM schedule WHERE areaId = area.id) - removed AS equipment, removed
+       FROM (SELECT id, siteId, doc->>'deleted' AS deleted,
+         (SELECT count(*) FROM schedule INDEXED BY schedule_removed WHERE areaId = area.id AND dueOn IS NULL) AS removed
+         FROM area) AS area`,
     );
     const { sql, params } = dueCondition('overdue', today);
     const overdue = byId(
@@ -60,14 +69,14 @@ export function listSites(register: Register): Promise<SiteSummary[]> {
       ),
     );
     const areasBySite = groupBy(
-      areas.filter(({ deleted, equipment }) => isListed({ deleted: deleted === 1, equipment })),
+      areas.filter((area) => isListed({ ...area, deleted: area.deleted === 1 })),
       (area) => area.siteId,
     );
     return sites
       .map((site) => {
         const own = areasBySite.get(site.id) ?? [];
-        const equipment = own.reduce((sum, area) => sum + area.equipment, 0);
-        return { ...site, areas: own.length, equipment, overdue: overdue.get(site.id)?.count ?? 0 };
+        const total = (count: 'equipment' | 'removed'): number => own.reduce((sum, area) => sum + area[count], 0);
+        return { ...site, areas: own.length, equipment: total('equipment'), removed: total('removed'), overdue: overdue.get(site.id)?.count ?? 0 };
       })
       .filter(isListed)
       .sort(byName);
@@ -79,13 +88,14 @@ export function listAreas(register: Register, siteId: string): Promise<AreaSumma
     const areas = await findRecords(db, 'area', 'siteId', [siteId]);
     const counts = byId(
       await db.query<PlaceCounts & { id: string }>(
-        `SELECT areaId AS id, count(*) AS equipment, count(*) FILTER (WHERE dueOn < ?) AS overdue
+        `SELECT areaId AS id, count(dueOn) AS equipment, count(*) - count(dueOn) AS removed,
+           count(*) FILTER (WHERE dueOn < ?) AS overdue
          FROM schedule WHERE areaId IN ${JSON_LIST} GROUP BY areaId`,
         [today, JSON.stringify(areas.map((area) => area.id))],
       ),
     );
     return areas
-      .map((area) => ({ ...area, equipment: 0, overdue: 0, ...counts.get(area.id) }))
+      .map((area) => ({ ...area, equipment: 0, removed: 0, overdue: 0, ...counts.get(area.id) }))
       .filter(isListed)
       .sort(byName);
   });

@@ -2,7 +2,7 @@ import type { Database } from '../database/database.types';
 import type { Register } from '../register';
 import type { ScheduleRow } from '../schedule/schedule-rows';
 import { summarise, type EquipmentSummary } from './equipment-list';
-import { filterCondition } from './equipment-filter';
+import { matching } from './equipment-filter';
 import { PAGE_SIZE, pageOf, type Page } from './paging';
 
 export interface KnownTag {
@@ -29,7 +29,7 @@ export function identifyTag(register: Register, readings: readonly string[]): Pr
 /** Equipment in service that a tag could go on: untagged items first, then by tag number. */
 export function listTagCandidates(register: Register, search: string, offset = 0): Promise<Page<EquipmentSummary>> {
   return register.read(async (reader) => {
-    const { sql, params } = filterCondition({ search }, reader.today);
+    const { sql, params } = await matching(reader, { search });
     const firstWhereUid = (state: string): string =>
       `SELECT * FROM (SELECT * FROM schedule INDEXED BY schedule_by_tag
        WHERE rfidUid IS ${state} AND ${sql} AND dueOn IS NOT NULL ORDER BY tagKey LIMIT ?)`;

@@ -1,5 +1,6 @@
 import type { Entity } from '@hei/shared';
 import { FAULT_STATE_SQL } from '../faults/fault-cache';
+import { SEARCH_INDEX_SQL } from './search-index';
 
 interface CacheTable {
   /** Passing all records of this type to `refreshCaches` fills the table. */
@@ -42,12 +43,18 @@ export const CACHE_TABLES: Record<string, CacheTable> = {
     sql: `
   -- One row for each item that is not deleted. Nothing is UNIQUE but the id: duplicates made offline are both kept.
   CREATE TABLE schedule (
-    id TEXT PRIMARY KEY,
+    id TEXT NOT NULL,
     siteId TEXT,
     areaId TEXT NOT NULL,
     lotId TEXT,
     tagNo TEXT NOT NULL,
     tagKey TEXT NOT NULL,
+    areaKey TEXT,
+    lotKey TEXT,
+    type TEXT,
+    needsAssessment INTEGER NOT NULL,
+    installsOn TEXT,
+    gradeOnTime TEXT NOT NULL,
     rfidUid TEXT,
     zone INTEGER NOT NULL,
     environment TEXT NOT NULL,
@@ -64,11 +71,18 @@ export const CACHE_TABLES: Record<string, CacheTable> = {
     coveredOn TEXT,
     suitability TEXT NOT NULL
   );
-  -- The trailing columns let searches, filters and counts be answered without visiting the table.
+  CREATE UNIQUE INDEX schedule_by_id ON schedule (id);
+  -- The trailing columns let the commonest filters and counts be answered without visiting the table.
   CREATE INDEX schedule_by_tag ON schedule (tagKey, zone, protection, siteId, lotId, rfidUid);
   CREATE INDEX schedule_by_due ON schedule (hasHighFault DESC, dueOn, tagKey, zone, protection, siteId, lotId);
   CREATE INDEX schedule_by_area ON schedule (areaId, tagKey, dueOn, rfidUid);
   CREATE INDEX schedule_by_lot ON schedule (lotId, tagKey) WHERE lotId IS NOT NULL;
-  CREATE INDEX schedule_by_uid ON schedule (rfidUid) WHERE rfidUid IS NOT NULL;`,
+  CREATE INDEX schedule_by_uid ON schedule (rfidUid) WHERE rfidUid IS NOT NULL;
+  -- For the counts on Home.
+  CREATE INDEX schedule_removed ON schedule (areaId) WHERE dueOn IS NULL;
+  CREATE INDEX schedule_unsuitable ON schedule (suitability) WHERE suitability = 'unsuitable' AND dueOn IS NOT NULL;
+  CREATE INDEX schedule_to_assess ON schedule (needsAssessment) WHERE needsAssessment AND dueOn IS NOT NULL;
+  CREATE INDEX schedule_to_install ON schedule (installsOn) WHERE installsOn IS NOT NULL;`,
   },
+  search_index: { builtFrom: 'equipment', sql: SEARCH_INDEX_SQL },
 };

@@ -10,13 +10,17 @@ async function plantCachedByOtherRules() {
   const [pick] = await generateSample(register, await addLot(register, plant));
   await inspect(register, pick, 'close', 'high');
   const caches = () =>
-    Promise.all(Object.keys(CACHE_TABLES).map((table) => database.query(`SELECT * FROM ${table} ORDER BY 1, 2`)));
+    Promise.all(Object.keys(CACHE_TABLES).map((table) => database.query(`${contentsOf(table)} ORDER BY 1, 2`)));
   const right = await caches();
   await database.exec(
     `UPDATE schedule SET dueOn = '2099-01-01'; UPDATE setting SET value = '"older"' WHERE name = 'cacheVersion'`,
   );
   return { database, caches, right };
 }
+
+/** Rowids depend on the order of writing, so the search index is compared by item. */
+const contentsOf = (table) =>
+  table === 'search_index' ? 'SELECT id, text FROM search_index LEFT JOIN schedule ON schedule.rowid = item' : `SELECT * FROM ${table}`;
 
 test('a change of rules rebuilds the caches at the next launch, with progress, and only once', async () => {
   const { database, caches, right } = await plantCachedByOtherRules();

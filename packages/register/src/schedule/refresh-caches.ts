@@ -9,6 +9,7 @@ import { LOTS_AT_ONCE, outdateRounds, type RoundsByLot } from './load-rounds';
 import { refreshLots } from './refresh-lots';
 import { scheduleRowOf } from './schedule-rows';
 import { noEffects, type ScheduleEffects } from './schedule-effects';
+import { indexForSearch } from './search-index';
 import { dropSchedules, writeSchedules } from './write-schedules';
 
 /** Bounds the facts held in memory at once. */
@@ -91,7 +92,9 @@ export async function refreshCaches(reader: Reader, records: readonly TypedRecor
     await dropSchedules(reader, deleted, effects);
 
     const live = items.filter((item) => !item.deleted);
-    await writeSchedules(reader, (await loadFacts(db, live, rounds)).map(scheduleRowOf), effects);
+    const facts = await loadFacts(db, live, rounds);
+    await writeSchedules(reader, facts.map(scheduleRowOf), effects);
+    await indexForSearch(db, facts, records);
   }
   return effects;
 }

@@ -23,6 +23,15 @@ export interface ScheduleRow {
   lotId: string | null;
   tagNo: string;
   tagKey: string;
+  /** The name keys of its area and lot, for sorting. */
+  areaKey: string | null;
+  lotKey: string | null;
+  type: string | null;
+  needsAssessment: 0 | 1;
+  /** Set where an item in service was entered ahead of its installation. */
+  installsOn: Day | null;
+  /** The grade of a visit made on `dueOn`. */
+  gradeOnTime: Grade;
   rfidUid: string | null;
   zone: Zone;
   environment: Environment;
@@ -48,6 +57,12 @@ export const SCHEDULE_COLUMNS = Object.keys({
   lotId: true,
   tagNo: true,
   tagKey: true,
+  areaKey: true,
+  lotKey: true,
+  type: true,
+  needsAssessment: true,
+  installsOn: true,
+  gradeOnTime: true,
   rfidUid: true,
   zone: true,
   environment: true,
@@ -70,6 +85,8 @@ export { nameKey };
 export function scheduleRowOf(facts: ItemFacts): ScheduleRow {
   const { equipment, surroundings } = facts;
   const schedule = computeSchedule(facts);
+  const suitability = assessSuitability(equipment, facts.area);
+  const installedOn = equipment.installedAt ?? equipment.createdOn;
   return {
     id: equipment.id,
     siteId: facts.area?.siteId ?? null,
@@ -77,6 +94,12 @@ export function scheduleRowOf(facts: ItemFacts): ScheduleRow {
     lotId: equipment.lotId ?? null,
     tagNo: equipment.tagNo,
     tagKey: nameKey(equipment.tagNo),
+    areaKey: facts.area ? nameKey(facts.area.name) : null,
+    lotKey: facts.lot ? nameKey(facts.lot.name) : null,
+    type: equipment.type ?? null,
+    needsAssessment: suitability.needsAssessment ? 1 : 0,
+    installsOn: equipment.status === 'active' && installedOn > equipment.createdOn ? installedOn : null,
+    gradeOnTime: dueAsOf(schedule, schedule.dueOn).nextGrade,
     rfidUid: equipment.rfidUid ?? null,
     zone: surroundings.zone,
     environment: surroundings.environment,
@@ -91,7 +114,7 @@ export function scheduleRowOf(facts: ItemFacts): ScheduleRow {
     lastCountedOn: schedule.lastCountedOn ?? null,
     lastSeenOn: schedule.lastSeenOn,
     coveredOn: schedule.coveredOn ?? null,
-    suitability: assessSuitability(equipment, facts.area).status,
+    suitability: suitability.status,
   };
 }
 

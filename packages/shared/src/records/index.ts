@@ -2,6 +2,7 @@ export * from './area';
 export * from './checklist';
 export * from './conflict';
 export * from './custom-field';
+export * from './custom-filter';
 export * from './cycle';
 export * from './entities';
 export * from './envelope';

@@ -21,6 +21,11 @@ export function dueSoonHorizon(today: Day): Day {
   return addDays(today, DUE_SOON_DAYS);
 }
 
+/** A visit is Detailed if the Detailed deadline is on or before this day. */
+export function detailedHorizon(visitDay: Day): Day {
+  return addDays(visitDay, DETAILED_MERGE_DAYS);
+}
+
 export function dueStatusOf(nextDueAt: Day, today: Day): DueStatus {
   return nextDueAt < today ? 'overdue' : nextDueAt <= dueSoonHorizon(today) ? 'due-soon' : 'later';
 }
@@ -33,7 +38,7 @@ export function dueAsOf(
   const visitDay = nextDueAt > today ? nextDueAt : today;
   return {
     nextDueAt,
-    nextGrade: schedule.detailedBy <= addDays(visitDay, DETAILED_MERGE_DAYS) ? 'detailed' : schedule.routineGrade,
+    nextGrade: schedule.detailedBy <= detailedHorizon(visitDay) ? 'detailed' : schedule.routineGrade,
     status: dueStatusOf(nextDueAt, today),
   };
 }

@@ -33,7 +33,7 @@ const Chip = memo(function Chip({ name, options, value, onChange }: ChipProps): 
       label={t(`equipment.filter.${WORDS[name]}`)}
       options={options}
       value={value}
-      onChange={(chosen) => onChange({ [name]: chosen })}
+      onChange={(chosen) => onChange({ [name]: chosen } as EquipmentFilter)}
       testID={`filter-${WORDS[name]}`}
     />
   );
