@@ -102,7 +102,8 @@ function customCondition([id, filter]: [string, CustomFilter]): Condition {
       : fieldValue(id, 'value GLOB ?', `*${anyCase(filter.text.trim())}*`);
   }
   const { from, to } = filter;
-  if (/\d-/.test(`${from} ${to}`)) return fieldValue(id, `value GLOB '????-??-??' AND value BETWEEN ? AND ?`, from, to || '9');
+  if (/\d-/.test(`${from} ${to}`))
+    return fieldValue(id, `value GLOB '????-??-??' AND value BETWEEN ? AND ?`, from, to || '9');
   const bound = (text: string, open: number): number => {
     const number = parseFloat(text.replace(',', '.'));
     return Number.isFinite(number) ? number : open;
@@ -126,7 +127,9 @@ function searchCondition({ keys, rowids }: Search): Condition | undefined {
 }
 
 function faultCondition(faults: NonNullable<EquipmentFilter['faults']>): Condition {
-  return faults === 'open' ? where('worstFault IS NOT NULL') : where('worstFault IS ?', faults === 'none' ? null : faults);
+  return faults === 'open'
+    ? where('worstFault IS NOT NULL')
+    : where('worstFault IS ?', faults === 'none' ? null : faults);
 }
 
 function suitabilityCondition(suitability: NonNullable<EquipmentFilter['suitability']>): Condition {

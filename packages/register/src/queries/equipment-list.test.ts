@@ -58,7 +58,9 @@ test('a search with thousands of matches pages through each once', async () => {
 
 test('custom fields filter and sort by their kind', async () => {
   const values = ['10', '9.5', '-3', 'Été [a]', '2026-05-01', undefined];
-  const { register, tags } = await plantOf(Object.fromEntries(values.map((value, index) => [`T${index}`, { [LOOP]: value }])));
+  const { register, tags } = await plantOf(
+    Object.fromEntries(values.map((value, index) => [`T${index}`, { [LOOP]: value }])),
+  );
   expect(await tags({ [LOOP]: 'is:10' })).toEqual(['T0']);
   expect(await tags({ [LOOP]: 'is:' })).toEqual(['T5']);
   expect(await tags({ [LOOP]: 'has:éTÉ [' })).toEqual(['T3']);

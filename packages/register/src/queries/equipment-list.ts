@@ -95,7 +95,11 @@ function readCount({ db }: Reader, { sql, params, search, isSearchOnly, index, i
  * With no `sort`, it goes by tag number, after any tag that is exactly the search. Filtered by due status, it lists open
  * high faults first and then goes by due date.
  */
-export function listEquipment(register: Register, filter: EquipmentFilter, offset = 0): Promise<Page<EquipmentSummary>> {
+export function listEquipment(
+  register: Register,
+  filter: EquipmentFilter,
+  offset = 0,
+): Promise<Page<EquipmentSummary>> {
   return register.read((reader) => readPage(reader, filter, offset));
 }
 
@@ -136,6 +140,10 @@ export function listEquipmentIds(register: Register, filter: EquipmentFilter): P
   });
 }
 
-export async function browseEquipment(register: Register, filter: EquipmentFilter, offset: number): Promise<Page<EquipmentSummary>> {
+export async function browseEquipment(
+  register: Register,
+  filter: EquipmentFilter,
+  offset: number,
+): Promise<Page<EquipmentSummary>> {
   return { ...(await listEquipment(register, filter, offset)), total: await countEquipment(register, filter) };
 }

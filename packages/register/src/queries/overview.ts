@@ -44,8 +44,14 @@ export function getHomeCounts(register: Register): Promise<HomeCounts> {
       equipment: (await selectCount(db, 'schedule')) - (await countDue('removed')),
       overdue: await countDue('overdue'),
       dueSoon: await countDue('due-soon'),
-      unsuitable: await selectCount(db, `schedule INDEXED BY schedule_unsuitable WHERE suitability = 'unsuitable' AND dueOn IS NOT NULL`),
-      needsAssessment: await selectCount(db, 'schedule INDEXED BY schedule_to_assess WHERE needsAssessment AND dueOn IS NOT NULL'),
+      unsuitable: await selectCount(
+        db,
+        `schedule INDEXED BY schedule_unsuitable WHERE suitability = 'unsuitable' AND dueOn IS NOT NULL`,
+      ),
+      needsAssessment: await selectCount(
+        db,
+        'schedule INDEXED BY schedule_to_assess WHERE needsAssessment AND dueOn IS NOT NULL',
+      ),
       notYetInstalled: await countDue('not-installed'),
       ...(await countFaults({ db, today })),
     };
@@ -76,7 +82,13 @@ export function listSites(register: Register): Promise<SiteSummary[]> {
       .map((site) => {
         const own = areasBySite.get(site.id) ?? [];
         const total = (count: 'equipment' | 'removed'): number => own.reduce((sum, area) => sum + area[count], 0);
-        return { ...site, areas: own.length, equipment: total('equipment'), removed: total('removed'), overdue: overdue.get(site.id)?.count ?? 0 };
+        return {
+          ...site,
+          areas: own.length,
+          equipment: total('equipment'),
+          removed: total('removed'),
+          overdue: overdue.get(site.id)?.count ?? 0,
+        };
       })
       .filter(isListed)
       .sort(byName);

@@ -20,7 +20,9 @@ async function plantCachedByOtherRules() {
 
 /** Rowids depend on the order of writing, so the search index is compared by item. */
 const contentsOf = (table) =>
-  table === 'search_index' ? 'SELECT id, text FROM search_index LEFT JOIN schedule ON schedule.rowid = item' : `SELECT * FROM ${table}`;
+  table === 'search_index'
+    ? 'SELECT id, text FROM search_index LEFT JOIN schedule ON schedule.rowid = item'
+    : `SELECT * FROM ${table}`;
 
 test('a change of rules rebuilds the caches at the next launch, with progress, and only once', async () => {
   const { database, caches, right } = await plantCachedByOtherRules();

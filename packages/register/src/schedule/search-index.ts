@@ -62,14 +62,22 @@ function searchedValues({ equipment, area, lot }: ItemFacts): string[] {
 }
 
 /** Indexes those items whose own record, area or lot was written. They must have their rows in `schedule`. */
-export async function indexForSearch(db: Database, facts: readonly ItemFacts[], written: readonly TypedRecord[]): Promise<void> {
+export async function indexForSearch(
+  db: Database,
+  facts: readonly ItemFacts[],
+  written: readonly TypedRecord[],
+): Promise<void> {
   const ids = new Set(written.flatMap(({ entity, payload }) => (SEARCHED_RECORDS.has(entity) ? payload.id : [])));
-  const items = facts.filter(({ equipment: { id, areaId, lotId = '' } }) => ids.has(id) || ids.has(areaId) || ids.has(lotId));
+  const items = facts.filter(
+    ({ equipment: { id, areaId, lotId = '' } }) => ids.has(id) || ids.has(areaId) || ids.has(lotId),
+  );
   if (items.length === 0) return;
   const rowids = new Map(
-    await selectDocs<[string, number]>(db, `SELECT json_array(id, schedule.rowid) AS doc FROM ${listedIn('schedule', 'id')}`, [
-      JSON.stringify(items.map(({ equipment }) => equipment.id)),
-    ]),
+    await selectDocs<[string, number]>(
+      db,
+      `SELECT json_array(id, schedule.rowid) AS doc FROM ${listedIn('schedule', 'id')}`,
+      [JSON.stringify(items.map(({ equipment }) => equipment.id))],
+    ),
   );
   // Most values, such as makers and markings, recur from item to item.
   const keys = new Map<string, string>();

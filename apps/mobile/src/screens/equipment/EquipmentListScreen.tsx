@@ -20,7 +20,10 @@ export function EquipmentListScreen({ navigation, route }: RouteProps<'Equipment
       initialFilter={{ due, lotId }}
       // The title and the address follow the filters that they name.
       onFilterChange={(filter) => {
-        const next = { due: filter.due === 'removed' || filter.due === 'not-installed' ? undefined : filter.due, lotId: filter.lotId };
+        const next = {
+          due: filter.due === 'removed' || filter.due === 'not-installed' ? undefined : filter.due,
+          lotId: filter.lotId,
+        };
         if (next.due !== due || next.lotId !== lotId) navigation.setParams(next);
       }}
     />
