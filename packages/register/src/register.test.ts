@@ -36,7 +36,7 @@ it('commits the parts of a sync every few seconds and before any write, whose re
   const register = await openTestRegister({ database, clock: () => time });
   const commits = [];
   register.subscribe((kind) => commits.push(kind));
-  const part = (name) => register.writeSyncPage(({ db }) => db.query(`INSERT INTO draft VALUES (?, '')`, [name]));
+  const part = (name) => register.writeSyncPage(({ db }) => db.query(`INSERT INTO draft VALUES (?, '', '')`, [name]));
   const held = () => register.read(({ db }) => selectValue(db, 'SELECT group_concat(equipmentId) FROM draft'));
 
   await part('a');

@@ -4,6 +4,7 @@ import { Surface } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useCovered } from '../hooks/useCovered';
+import { useModalCount } from '../hooks/useModalCount';
 import { RADIUS, SPACE, useTheme } from '../theme';
 import { KeyboardSafe } from './KeyboardSafe';
 import { Row } from './Layout';
@@ -25,6 +26,7 @@ interface Props {
 
 /** Paper's own dialog would not hold the keyboard's focus, so a Modal does. */
 function Layer({ title, onDismiss, isTopmost, children }: Props): ReactElement | null {
+  useModalCount();
   const isCovered = useCovered();
   // iOS drops a Modal, for good, if the screen that it belongs to is already presenting one.
   if (isTopmost && Platform.OS === 'ios') return isCovered ? null : <FullWindowOverlay>{children}</FullWindowOverlay>;

@@ -4,6 +4,7 @@ import { ConfirmProvider } from '../providers/ConfirmProvider';
 import { RegisterProvider } from '../providers/RegisterProvider';
 import { SyncProvider } from '../providers/SyncProvider';
 import { EvaluationMarker } from '../screens/mode/EvaluationMarker';
+import { TagsAnywhere } from '../screens/scan/TagsAnywhere';
 import { SyncBanner } from '../screens/sync/SyncBanner';
 import { TutorialProvider } from '../screens/tutorial/TutorialProvider';
 import { RootNavigator } from './RootNavigator';
@@ -24,6 +25,7 @@ export function OpenApp({ register }: { register: Register }): ReactElement {
               }
             />
           </TutorialProvider>
+          <TagsAnywhere />
         </SyncProvider>
       </ConfirmProvider>
     </RegisterProvider>

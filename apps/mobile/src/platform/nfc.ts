@@ -1,6 +1,6 @@
 import { readUid } from '@hei/shared';
 import { Platform } from 'react-native';
-import NfcManager, { NfcAdapter, NfcError, NfcEvents, NfcTech } from 'react-native-nfc-manager';
+import NfcManager, { NfcAdapter, NfcError, NfcEvents, NfcTech, type TagEvent } from 'react-native-nfc-manager';
 import type { Nfc, NfcOutcome, NfcProblem, NfcRequest } from './nfc.types';
 
 const isIos = Platform.OS === 'ios';
@@ -36,10 +36,46 @@ const MAX_CANCELS = 10;
 const radioListeners = new Set<() => void>();
 const unfinishedReads = new Set<AbortController>();
 let readerIsFree: Promise<void> = Promise.resolve();
+let isRequesting = false;
+let onUnaskedTag: ((outcome: NfcOutcome) => void) | undefined;
 
 NfcManager.setEventListener(NfcEvents.StateChanged, ({ state }) => {
+  // Polling does not come back with the radio.
+  if (state === 'on' && onUnaskedTag) applyHold();
   if (state === 'on' || state === 'off') for (const listener of radioListeners) listener();
 });
+
+// Android sends this for every tag, also one that a request goes on to take.
+NfcManager.setEventListener(NfcEvents.DiscoverTag, (tag: TagEvent) => {
+  if (!isRequesting) onUnaskedTag?.(isNfcV(tag) ? outcomeOfTag(tag) : { problem: 'wrong-tag' });
+});
+
+/** A request leaves alone a reader mode that it did not turn on itself. */
+function applyHold(): void {
+  readerIsFree = readerIsFree
+    .then(async () => {
+      if (!onUnaskedTag) await NfcManager.unregisterTagEvent();
+      else if (!(await findObstacle())) await NfcManager.registerTagEvent(READER_MODE);
+    })
+    // The Scan screen meets the same failure, and explains it.
+    .catch(() => undefined);
+}
+
+function setHold(listener: typeof onUnaskedTag): void {
+  if (listener === onUnaskedTag) return;
+  onUnaskedTag = listener;
+  applyHold();
+}
+
+function isNfcV(tag: TagEvent | null): boolean {
+  return tag?.techTypes?.includes('android.nfc.tech.NfcV') ?? false;
+}
+
+function outcomeOfTag(tag: TagEvent | null): NfcOutcome {
+  if (tag?.id === undefined) return { problem: 'tag-lost' };
+  const [uid] = readUid(isIos ? 'ios' : 'android', tag.id);
+  return uid ? { uid } : { problem: 'unreadable' };
+}
 
 function outcomeOfError(error: unknown): NfcOutcome {
   return { problem: PROBLEMS.find(([type]) => error instanceof type)?.[1] ?? 'failed' };
@@ -58,13 +94,10 @@ async function waitForTag(alertMessage: string): Promise<NfcOutcome> {
   const connected = await NfcManager.requestTechnology(TECHS, { ...READER_MODE, alertMessage });
   if (connected === NfcTech.MifareIOS) return { problem: 'wrong-tag' };
   const tag = await NfcManager.getTag({ readNdef: false });
-  if (!connected) return { problem: tag?.techTypes?.includes('android.nfc.tech.NfcV') ? 'tag-lost' : 'wrong-tag' };
-  if (tag?.id === undefined) return { problem: 'tag-lost' };
-  const [uid] = readUid(isIos ? 'ios' : 'android', tag.id);
-  return uid ? { uid } : { problem: 'unreadable' };
+  return connected ? outcomeOfTag(tag) : { problem: isNfcV(tag) ? 'tag-lost' : 'wrong-tag' };
 }
 
-/** Reports as soon as the outcome is known, and resolves once the reader is released: a second later on Android. */
+/** Reports as soon as the outcome is known, and resolves once the request has ended. */
 async function runSession(
   { prompt, signal, onListening }: NfcRequest,
   report: (outcome: NfcOutcome) => void,
@@ -79,7 +112,9 @@ async function runSession(
     .finally(() => (isWaiting = false));
   const aborted = new Promise<NfcOutcome>((resolve) => signal.addEventListener('abort', () => resolve(CANCELLED)));
   onListening();
+  isRequesting = true;
   report(await Promise.race([outcome, aborted]));
+  isRequesting = false;
 
   // A cancel misses a request that has not yet reached the native side, which takes three calls on Android.
   for (let tries = 0; isWaiting && tries < MAX_CANCELS; tries++) await NfcManager.cancelTechnologyRequest();
@@ -97,7 +132,14 @@ export const nfc: Nfc | undefined = {
         .then(() => runSession({ ...request, signal: read.signal }, resolve))
         .finally(() => unfinishedReads.delete(read));
     }),
+  hold: isIos
+    ? undefined
+    : (onTag) => {
+        setHold(onTag);
+        return () => setHold(undefined);
+      },
   release() {
+    setHold(undefined);
     for (const read of unfinishedReads) read.abort();
     return readerIsFree;
   },

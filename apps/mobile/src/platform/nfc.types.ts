@@ -23,7 +23,12 @@ export interface Nfc {
   hasSheet: boolean;
   /** Waits for one tag, after any earlier read has let go of the reader. Never rejects. */
   read(request: NfcRequest): Promise<NfcOutcome>;
-  /** Ends every read, and resolves once the reader is free. */
+  /**
+   * Android only. Keeps the reader on, so that no tag goes to the system's own handler, and reports the tags that no
+   * `read` is waiting for. Returns the way to stop.
+   */
+  hold?(onTag: (outcome: NfcOutcome) => void): () => void;
+  /** Ends every read and the hold, and resolves once the reader is free. */
   release(): Promise<void>;
   /** Called when NFC is switched on or off. Returns the way to stop. */
   onRadioChange(listener: () => void): () => void;

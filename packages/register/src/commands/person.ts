@@ -21,11 +21,18 @@ export function readPerson(db: Database): Promise<Person | undefined> {
   return readSetting<Person>(db, PERSON_SETTING);
 }
 
+/** Whose drafts and walk-round are shown. */
+export async function currentOwner(db: Database): Promise<string> {
+  return (await readPerson(db))?.id ?? '';
+}
+
 /** Every later change on this device bears this person's name, and is held to their role. */
 export function setPerson(register: Register, person: Person): Promise<void> {
   return register.write(async ({ db }) => {
     await writeSetting(db, AUTHOR_SETTING, person.name);
     await writeSetting(db, PERSON_SETTING, person);
+    // Format 1 named no owner. Its drafts go to the account that the device was upgraded with.
+    await db.query("UPDATE draft SET owner = ? WHERE owner = ''", [person.id]);
   });
 }
 

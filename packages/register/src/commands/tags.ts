@@ -4,7 +4,7 @@ import type { Register } from '../register';
 import type { ScheduleRow } from '../schedule/schedule-rows';
 import { commit } from '../store/commit';
 import { edited } from '../store/edits';
-import { requireLive, requireRecord } from '../store/read-records';
+import { findRecord, requireLive, requireRecord } from '../store/read-records';
 import { planEquipmentUpdate } from './equipment';
 
 /** A refusal that is a question: ask, then link again with these as `agreed`. */
@@ -26,6 +26,16 @@ function linkQuestions({ tagNo, rfidUid }: Equipment, removedHolders: readonly S
   return [...questions, { code: 'replaces-tag', message }];
 }
 
+/** What a link changed, so that it can be undone. */
+export interface TagLink {
+  equipmentId: string;
+  uid: string;
+  /** The tag that the item had before. */
+  formerUid: string | undefined;
+  /** The removed equipment that the tag was moved from. */
+  formerHolderId?: string;
+}
+
 /**
  * Refused while equipment in service holds the tag. Replacing the item's own tag, or taking this one from removed
  * equipment, must be agreed first; an agreement lapses if a sync changes what was asked.
@@ -35,11 +45,12 @@ export function linkTag(
   equipmentId: string,
   uid: string,
   agreed: readonly Problem[] = [],
-): Promise<void> {
+): Promise<TagLink> {
   return register.write(async (tx) => {
     const rfidUid = parseOrRefuse(uidSchema, uid);
     const equipment = await requireLive(tx.db, 'equipment', equipmentId);
-    if (equipment.rfidUid === rfidUid) return;
+    const link = { equipmentId, uid: rfidUid, formerUid: equipment.rfidUid };
+    if (equipment.rfidUid === rfidUid) return link;
 
     const holders = await holderRows(tx.db, rfidUid);
     refuseIfAny(
@@ -52,6 +63,20 @@ export function linkTag(
 
     const edits = [edited('equipment', equipment, { rfidUid })];
     for (const { id } of holders) edits.push(...(await planEquipmentUpdate(tx, id, { rfidUid: undefined })));
+    await commit(tx, [edits]);
+    return { ...link, formerHolderId: holders[0]?.id };
+  });
+}
+
+/** Puts both tags back where they were, except where a sync has since given one of them another place. */
+export function undoLink(register: Register, { equipmentId, uid, formerUid, formerHolderId }: TagLink): Promise<void> {
+  return register.write(async (tx) => {
+    const equipment = await requireRecord(tx.db, 'equipment', equipmentId);
+    if (equipment.deleted || equipment.rfidUid !== uid || uid === formerUid) return;
+    const isFormerFree = formerUid && (await holderRows(tx.db, formerUid)).length === 0;
+    const edits = [edited('equipment', equipment, { rfidUid: isFormerFree ? formerUid : undefined })];
+    const holder = await findRecord(tx.db, 'equipment', formerHolderId);
+    if (holder && !holder.deleted && !holder.rfidUid) edits.push(edited('equipment', holder, { rfidUid: uid }));
     await commit(tx, [edits]);
   });
 }

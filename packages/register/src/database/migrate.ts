@@ -3,13 +3,14 @@ import type { Database } from './database.types';
 import { DEVICE_TABLES } from './migrations/001-device';
 import { RECORD_TABLES } from './migrations/001-records';
 import { SYNC_TABLES } from './migrations/001-sync';
+import { PERSONAL_WORK } from './migrations/002-personal-work';
 import { SYNC_NAMES } from './migrations/002-sync-names';
 import { missingRecordTables } from './record-tables';
 import { selectValue } from './sql';
 import { Transactions } from './transactions';
 
 /** A released migration never changes. The database's `user_version` counts those applied. */
-const MIGRATIONS: readonly string[] = [RECORD_TABLES + DEVICE_TABLES + SYNC_TABLES, SYNC_NAMES];
+const MIGRATIONS: readonly string[] = [RECORD_TABLES + DEVICE_TABLES + SYNC_TABLES, `${SYNC_NAMES}; ${PERSONAL_WORK}`];
 
 /** A browser pays for each page that it writes, and a phone for each byte. */
 export const BROWSER_PAGES = 'PRAGMA page_size = 32768';

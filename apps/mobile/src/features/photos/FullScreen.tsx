@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCovered } from '../../hooks/useCovered';
+import { useModalCount } from '../../hooks/useModalCount';
 import { SPACE, useTheme } from '../../theme';
 
 interface Props {
@@ -13,6 +14,7 @@ interface Props {
 }
 
 export function FullScreen({ label, onDismiss, controls, children }: Props): ReactElement {
+  useModalCount();
   const { colors } = useTheme();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const insets = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };

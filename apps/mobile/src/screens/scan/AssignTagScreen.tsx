@@ -6,7 +6,6 @@ import { Badge, Button, EmptyState, LinkRow, PagedList, RowsCard, Screen, Search
 import { useIsWide } from '../../hooks/useIsWide';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import type { RouteProps } from '../../navigation/routes.types';
-import { showToast } from '../../platform/toast';
 import { describeItem } from '../../features/tags/HolderRows';
 import { LinkRefusal } from './LinkRefusal';
 import { useLinkTag } from './useLinkTag';
@@ -17,11 +16,12 @@ export function AssignTagScreen({ navigation, route }: RouteProps<'AssignTag'>):
   const isWide = useIsWide();
   const [search, setSearch] = useState('');
   const query = usePagedQuery(listTagCandidates, search);
-  const { link, problems } = useLinkTag();
+  const { link, announce, problems } = useLinkTag();
 
   async function assign({ id, tagNo }: Equipment): Promise<void> {
-    if ((await link(id, uid)) !== 'linked') return;
-    showToast(t('scan.link.done', { tagNo }));
+    const made = await link(id, uid);
+    if (typeof made === 'string') return;
+    announce(made, tagNo);
     navigation.replace('EquipmentDetail', { equipmentId: id, scanned });
   }
 

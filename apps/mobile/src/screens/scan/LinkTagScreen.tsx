@@ -6,7 +6,6 @@ import { dotted, QueryScreen, Screen } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import type { RouteProps } from '../../navigation/routes.types';
-import { showToast } from '../../platform/toast';
 import { LinkRefusal } from './LinkRefusal';
 import { ReaderPanel } from './ReaderPanel';
 import { useLinkTag } from './useLinkTag';
@@ -15,12 +14,13 @@ import { useTagReader } from './useTagReader';
 function LinkTag({ equipment: { id, tagNo, description, rfidUid } }: { equipment: Equipment }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { link, problems } = useLinkTag();
+  const { link, announce, problems } = useLinkTag();
   const reader = useTagReader({
     prompt: t('scan.promptFor', { tagNo }),
     async onTag({ uid, isScan }) {
-      if ((await link(id, uid)) !== 'linked') return;
-      showToast(t('scan.link.done', { tagNo }));
+      const made = await link(id, uid);
+      if (typeof made === 'string') return;
+      announce(made, tagNo);
       navigation.popTo('EquipmentDetail', { equipmentId: id, scanned: isScan });
     },
   });

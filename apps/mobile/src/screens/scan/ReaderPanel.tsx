@@ -29,7 +29,7 @@ function OrderQuestion({ reader: { candidates, machine } }: { reader: TagReader 
 interface Props {
   reader: TagReader;
   submitLabel: string;
-  /** What came of the last tag. A question about a newer one hides it. */
+  /** What came of the last tag. A bad read, or a question about a newer tag, hides it. */
   children: ReactNode;
 }
 
@@ -38,7 +38,7 @@ export function ReaderPanel({ reader, submitLabel, children }: Props): ReactElem
   const { mode } = useMode();
   return (
     <>
-      {reader.candidates.length > 0 ? <OrderQuestion reader={reader} /> : children}
+      {!reader.isMisread && (reader.candidates.length > 0 ? <OrderQuestion reader={reader} /> : children)}
       <ReaderStatus reader={reader} />
       <UidField reader={reader} submitLabel={submitLabel} />
       {mode === 'evaluation' && <SampleTags machine={reader.machine} />}

@@ -1,9 +1,10 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Screen } from '../../components';
 import type { RouteProps } from '../../navigation/routes.types';
-import { haptic } from '../../platform/haptics';
+import { useRegister } from '../../hooks/useRegister';
+import { openHolder, takeHandedOverRead } from './open-holder';
 import { ReaderPanel } from './ReaderPanel';
 import { ScanResult } from './ScanResult';
 import { TaggingRoundLink } from '../../features/tags/TaggingRoundLink';
@@ -11,18 +12,20 @@ import { useTagReader, type FoundTag } from './useTagReader';
 
 export function ScanScreen({ navigation }: RouteProps<'Scan'>): ReactElement {
   const { t } = useTranslation();
+  const register = useRegister();
   const [unopened, setUnopened] = useState<FoundTag>();
   const reader = useTagReader({
     prompt: t('scan.prompt'),
-    onTag(tag) {
-      const [holder, otherHolder] = tag.holders;
-      const opens = holder?.due && !otherHolder;
-      haptic(opens ? 'success' : 'warning');
-      if (opens) navigation.navigate('EquipmentDetail', { equipmentId: holder.equipment.id, scanned: tag.isScan });
-      else setUnopened(tag);
+    async onTag(tag) {
+      setUnopened((await openHolder(register, tag)) ? undefined : tag);
     },
   });
   useFocusEffect(useCallback(() => () => setUnopened(undefined), []));
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    const read = isFocused && takeHandedOverRead();
+    if (read) reader.machine.accept(read);
+  }, [isFocused, reader.machine]);
 
   return (
     <Screen

@@ -44,8 +44,8 @@ function Progress({
       {last && (
         <Callout
           alert
-          tone={last.uid ? 'pass' : 'neutral'}
-          title={t(last.uid ? 'scan.link.done' : 'scan.round.skipped', { tagNo: last.equipment.tagNo })}
+          tone={last.link ? 'pass' : 'neutral'}
+          title={t(last.link ? 'scan.link.done' : 'scan.round.skipped', { tagNo: last.equipment.tagNo })}
         />
       )}
     </>
@@ -74,7 +74,7 @@ function NextItem({ round, steps, equipment }: Props & { equipment: Equipment })
     isContinuous: true,
     async onTag({ uid }) {
       const outcome = await link(equipment.id, uid);
-      if (outcome === 'linked') steps.add({ equipment, uid });
+      if (typeof outcome === 'object') steps.add({ equipment, link: outcome });
       if (outcome === 'declined') reader.nextTurn();
     },
   });

@@ -42,9 +42,10 @@ export function UidField({ reader, submitLabel }: { reader: TagReader; submitLab
     const isScan = cameFromReader(entered, editTimes.current);
     // A typing slip stays to be corrected. A bad read goes, or the next read would be added to it.
     if (readings.length > 0 || isScan) edit('');
-    if (readings.length === 0)
+    if (readings.length === 0) {
+      reader.onMisread();
       setError(isScan ? t('scan.entry.invalidRead', { text: entered }) : t('scan.entry.invalid'));
-    else if (!reader.machine.accept({ readings, isScan })) setError(t('scan.entry.tooSoon', { text: entered }));
+    } else if (!reader.machine.accept({ readings, isScan })) setError(t('scan.entry.tooSoon', { text: entered }));
   }
 
   return (

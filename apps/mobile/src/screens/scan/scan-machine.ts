@@ -21,6 +21,10 @@ interface ScanHost {
 const ARMED: readonly ReaderPhase[] = ['paused', 'starting', 'listening'];
 const UNAVAILABLE: readonly ReaderPhase[] = ['no-reader', 'no-hardware', 'switched-off'];
 
+export function isBadRead(phase: ReaderPhase): phase is 'tag-lost' | 'wrong-tag' | 'unreadable' | 'failed' {
+  return ['tag-lost', 'wrong-tag', 'unreadable', 'failed'].includes(phase);
+}
+
 /** Decides when the reader listens, and hands each tag to its host once. */
 export class ScanMachine {
   private phase: ReaderPhase;
@@ -109,7 +113,8 @@ export class ScanMachine {
       .then((outcome) => (session.signal.aborted ? undefined : this.finish(outcome)));
   }
 
-  private finish(outcome: NfcOutcome): void {
+  /** Also takes what Android finds between requests, since its reader never stops. */
+  finish(outcome: NfcOutcome): void {
     if ('problem' in outcome) return this.stop(outcome.problem);
     // A phone that is still resting on the last tag finds it again as soon as it listens.
     if (outcome.uid === this.lastUid) return this.arm();

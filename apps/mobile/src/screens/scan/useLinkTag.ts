@@ -1,14 +1,17 @@
-import { isLinkQuestion, linkTag } from '@hei/register';
+import { isLinkQuestion, linkTag, undoLink, type TagLink } from '@hei/register';
 import type { Problem } from '@hei/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../hooks/useCommand';
 import { useConfirm } from '../../hooks/useConfirm';
 import { haptic } from '../../platform/haptics';
+import { showToast } from '../../platform/toast';
 
 interface TagLinker {
   /** Asks first where the link would replace or move a tag. */
-  link(equipmentId: string, uid: string): Promise<'linked' | 'refused' | 'declined'>;
+  link(equipmentId: string, uid: string): Promise<TagLink | 'refused' | 'declined'>;
+  /** Says that the tag was linked, with an Undo button. */
+  announce(link: TagLink, tagNo: string): void;
   /** Why the last link was refused. */
   problems: Problem[];
   clearProblems(): void;
@@ -18,6 +21,7 @@ export function useLinkTag(): TagLinker {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { run } = useCommand({ inline: true });
+  const undoing = useCommand();
   const [problems, setProblems] = useState<Problem[]>([]);
 
   async function link(equipmentId: string, uid: string, agreed: Problem[] = []): ReturnType<TagLinker['link']> {
@@ -25,7 +29,7 @@ export function useLinkTag(): TagLinker {
     const outcome = await run((register) => linkTag(register, equipmentId, uid, agreed));
     if (outcome.ok) {
       haptic('success');
-      return 'linked';
+      return outcome.value;
     }
     const question = outcome.problems.find(isLinkQuestion);
     haptic(question ? 'warning' : 'error');
@@ -41,5 +45,12 @@ export function useLinkTag(): TagLinker {
     return isAgreed ? link(equipmentId, uid, outcome.problems) : 'declined';
   }
 
-  return { link, problems, clearProblems: () => setProblems([]) };
+  function announce(made: TagLink, tagNo: string): void {
+    async function undo(): Promise<void> {
+      if ((await undoing.run((register) => undoLink(register, made))).ok) showToast(t('scan.link.undone'));
+    }
+    showToast(t('scan.link.done', { tagNo }), { label: t('scan.round.undo'), onPress: undo });
+  }
+
+  return { link, announce, problems, clearProblems: () => setProblems([]) };
 }

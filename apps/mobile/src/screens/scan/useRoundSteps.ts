@@ -1,4 +1,4 @@
-import { unlinkTag } from '@hei/register';
+import { undoLink, type TagLink } from '@hei/register';
 import type { Equipment } from '@hei/shared';
 import { useState } from 'react';
 import { useCommand } from '../../hooks/useCommand';
@@ -6,7 +6,7 @@ import { useCommand } from '../../hooks/useCommand';
 export interface RoundStep {
   equipment: Equipment;
   /** Absent if the item was skipped. */
-  uid?: string;
+  link?: TagLink;
 }
 
 export interface RoundSteps {
@@ -25,16 +25,16 @@ export function useRoundSteps(): RoundSteps {
   const last = steps.at(-1);
   return {
     last,
-    skippedIds: steps.filter(({ uid }) => !uid).map(({ equipment }) => equipment.id),
+    skippedIds: steps.filter(({ link }) => !link).map(({ equipment }) => equipment.id),
     // An item stays on the screen until the next has loaded, which is time enough for a second tap or read.
     add: (step) =>
       setSteps((earlier) => [...earlier.filter(({ equipment }) => equipment.id !== step.equipment.id), step]),
     async undo() {
       if (!last) return;
-      const { equipment, uid } = last;
-      if (uid && !(await run((register) => unlinkTag(register, equipment.id, uid))).ok) return;
+      const { link } = last;
+      if (link && !(await run((register) => undoLink(register, link))).ok) return;
       setSteps((all) => all.filter((step) => step !== last));
     },
-    revisitSkipped: () => setSteps((all) => all.filter(({ uid }) => uid)),
+    revisitSkipped: () => setSteps((all) => all.filter(({ link }) => link)),
   };
 }

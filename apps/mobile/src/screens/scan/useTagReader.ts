@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { AppState, type ScrollView } from 'react-native';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useCovered } from '../../hooks/useCovered';
-import { useStopBeforeWipe } from '../../hooks/useMode';
 import { useRegister } from '../../hooks/useRegister';
 import { nfc } from '../../platform/nfc';
-import { ScanMachine, type ReaderPhase, type TagRead } from './scan-machine';
+import { isBadRead, ScanMachine, type ReaderPhase, type TagRead } from './scan-machine';
 
 export interface FoundTag extends KnownTag {
   isScan: boolean;
@@ -26,6 +25,9 @@ export interface TagReader {
   phase: ReaderPhase;
   /** The two tags that the last input could be, until the person says which. Otherwise empty. */
   candidates: FoundTag[];
+  /** The latest read was no good, so what came of the one before must not show. */
+  isMisread: boolean;
+  onMisread(): void;
   /** Changes each time the screen is ready for the next tag. */
   turn: number;
   /** Drops what is left of the last read. */
@@ -34,7 +36,7 @@ export interface TagReader {
   scrollRef: Ref<ScrollView>;
 }
 
-function useIsInBackground(): boolean {
+export function useIsInBackground(): boolean {
   const [isInBackground, setIsInBackground] = useState(AppState.currentState === 'background');
   useEffect(() => {
     // Not `inactive`: the iOS scan sheet itself makes the app that.
@@ -44,7 +46,14 @@ function useIsInBackground(): boolean {
   return isInBackground;
 }
 
-/** Holds the reader only while the screen is in front of the person. */
+const focusedReaders = new Set<ScanMachine>();
+
+/** Set while the screen in front takes tags itself, to link or look up. */
+export function focusedScanMachine(): ScanMachine | undefined {
+  return [...focusedReaders][0];
+}
+
+/** Listens only while the screen is in front of the person. */
 function useReaderLifetime(machine: ScanMachine): void {
   const isFocused = useIsFocused();
   const isInBackground = useIsInBackground();
@@ -52,10 +61,13 @@ function useReaderLifetime(machine: ScanMachine): void {
   useEffect(() => machine.setForeground(!isInBackground && !covered), [machine, isInBackground, covered]);
   useEffect(() => {
     machine.setFocused(isFocused);
-    return () => machine.setFocused(false);
+    if (isFocused) focusedReaders.add(machine);
+    return () => {
+      focusedReaders.delete(machine);
+      machine.setFocused(false);
+    };
   }, [machine, isFocused]);
   useEffect(() => nfc?.onRadioChange(() => machine.reconsider()), [machine]);
-  useStopBeforeWipe(() => nfc?.release());
 }
 
 /** Runs the scan machine for a screen, and looks up each tag in the register. */
@@ -64,6 +76,7 @@ export function useTagReader({ prompt, onTag, isContinuous = false }: Options): 
   const register = useRegister();
   const confirm = useConfirm();
   const [candidates, setCandidates] = useState<FoundTag[]>([]);
+  const [isMisread, setIsMisread] = useState(false);
   const [turn, setTurn] = useState(0);
 
   async function onRead({ readings, isScan }: TagRead): Promise<void> {
@@ -72,7 +85,9 @@ export function useTagReader({ prompt, onTag, isContinuous = false }: Options): 
       const [tag, otherOrder] = tags;
       setCandidates(otherOrder ? tags : []);
       if (tag && !otherOrder) await onTag(tag);
+      setIsMisread(false);
     } catch (error) {
+      setIsMisread(true);
       await confirm({ title: t('common.loadFailed'), message: (error as Error).message });
     }
     setTurn((count) => count + 1);
@@ -89,6 +104,7 @@ export function useTagReader({ prompt, onTag, isContinuous = false }: Options): 
       }),
   );
   useReaderLifetime(machine);
+  useEffect(() => machine.subscribe(() => isBadRead(machine.getPhase()) && setIsMisread(true)), [machine]);
   const scrollRef = useRef<ScrollView>(null);
   useEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [turn]);
 
@@ -96,6 +112,8 @@ export function useTagReader({ prompt, onTag, isContinuous = false }: Options): 
     machine,
     phase: useSyncExternalStore(machine.subscribe, machine.getPhase),
     candidates,
+    isMisread,
+    onMisread: () => setIsMisread(true),
     turn,
     scrollRef,
     nextTurn() {

@@ -34,3 +34,4 @@ export { table } from './table';
 export { terms } from './terms';
 export { tutorial } from './tutorial';
 export { validation } from './validation';
+export { walkRound } from './walk-round';

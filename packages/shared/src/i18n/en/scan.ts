@@ -44,6 +44,11 @@ export const scan = {
     invalidRead:
       'The reader sent “{{text}}”, which is not an ISO 15693 UID. Set it to send hexadecimal, or try another tag.',
   },
+  anywhere: {
+    notOpened: 'The tag was not opened',
+    dialogOpen: 'A dialog is open. Finish or close it, then read the tag again.',
+    locked: 'Unlock the app, then read the tag again.',
+  },
   order: {
     title: 'Which UID is printed on the tag?',
     message:
@@ -80,6 +85,7 @@ export const scan = {
   },
   link: {
     done: 'Tag linked to {{tagNo}}',
+    undone: 'The link was undone',
     refused: 'Tag not linked',
     'moves-tag': {
       title: 'Move this tag?',

@@ -8,6 +8,11 @@ interface ReaderOptions {
 const FLAGS = { nfcA: 0x1, nfcV: 0x8, skipNdefCheck: 0x80, noSounds: 0x100 };
 const DISCOVERY_MS = 50;
 
+function asReported(tag: Tag) {
+  const id = tag.isNfcA ? tag.uid : Buffer.from(tag.uid, 'hex').reverse().toString('hex').toUpperCase();
+  return { id, techTypes: [`android.nfc.tech.${tag.isNfcA ? 'NfcA' : 'NfcV'}`] };
+}
+
 /** Follows NfcManager.java and TagTechnologyRequest.java. */
 export class AndroidRadio extends Radio {
   settingsOpened = 0;
@@ -22,6 +27,14 @@ export class AndroidRadio extends Radio {
 
   get isOpen() {
     return this.isRegistered || this.request !== undefined;
+  }
+
+  get isPolling() {
+    return this.polledFlags !== 0;
+  }
+
+  get hasRequest() {
+    return this.request !== undefined;
   }
 
   get isListening() {
@@ -63,14 +76,15 @@ export class AndroidRadio extends Radio {
     getTag: (_readNdef: boolean, reply: Reply) => {
       const tag = this.request?.tag;
       if (!tag) return reply(this.request ? 'no reference available' : 'no tech request available');
-      const id = tag.isNfcA ? tag.uid : Buffer.from(tag.uid, 'hex').reverse().toString('hex').toUpperCase();
-      reply(null, { id, techTypes: [`android.nfc.tech.${tag.isNfcA ? 'NfcA' : 'NfcV'}`] });
+      reply(null, asReported(tag));
     },
   };
 
   touch(tag: Tag) {
     const { request } = this;
-    if (!request?.reply || !(this.polledFlags & (tag.isNfcA ? FLAGS.nfcA : FLAGS.nfcV))) return;
+    if (!(this.polledFlags & (tag.isNfcA ? FLAGS.nfcA : FLAGS.nfcV))) return;
+    require('react-native').DeviceEventEmitter.emit('NfcManagerDiscoverTag', asReported(tag));
+    if (!request?.reply) return;
     const tech = tag.isNfcA ? 'NfcA' : 'NfcV';
     this.request = { techs: request.techs, tag };
     this.reads++;
