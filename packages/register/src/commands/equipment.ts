@@ -2,7 +2,6 @@ import {
   ambientProblems,
   enteredDateProblems,
   EQUIPMENT_FIELD,
-  EQUIPMENT_MERGE_GROUPS,
   equipmentInputSchema,
   followZone,
   isCustomFieldId,
@@ -11,6 +10,7 @@ import {
   refuseIfAny,
   t,
   withCustomValues,
+  withMergeGroups,
   type EquipmentInput,
   type Problem,
 } from '@hei/shared';
@@ -93,9 +93,7 @@ export async function planNewEquipment(tx: Transaction, input: EquipmentInput): 
   if (!former) return [created('equipment', id, { ...fields, createdOn: tx.today }), ...lotEdits];
 
   // A blank keeps what the item had, but a new rating must not be mixed with the old one.
-  for (const group of EQUIPMENT_MERGE_GROUPS.filter((names) => names.some((name) => name in given)))
-    for (const name of group) Object.assign(given, { [name]: fields[name] });
-  return [broughtBack(former, given), ...lotEdits];
+  return [broughtBack(former, withMergeGroups(given, fields)), ...lotEdits];
 }
 
 export function createEquipment(register: Register, input: EquipmentInput, options?: CommitOptions): Promise<string> {

@@ -1,12 +1,18 @@
-import { byId, type Area, type Lot } from '@hei/shared';
+import { areaLabel, byId, compareText, type Area, type CustomField, type Lot } from '@hei/shared';
 import { selectDocs } from '../database/sql';
 import type { Register } from '../register';
-import { findRecords, liveRecords } from '../store/read-records';
+import { findRecords, liveRecords, requireRecord } from '../store/read-records';
 import { byName } from './overview';
+
+export * from './next-equipment';
 
 // What dropdowns offer. These count nothing, so they cost the same however much equipment there is.
 
-export type AreaChoice = Area & { siteName: string };
+export type AreaChoice = Area & {
+  siteName: string;
+  /** No two areas have the same one. */
+  label: string;
+};
 
 /** By site and then name. `currentId` is listed even if another device deleted it. */
 export function listAreaChoices(register: Register, currentId?: string): Promise<AreaChoice[]> {
@@ -22,9 +28,23 @@ export function listAreaChoices(register: Register, currentId?: string): Promise
         areas.map((area) => area.siteId),
       ),
     );
-    return areas
+    const sorted = areas
       .map((area) => ({ ...area, siteName: sites.get(area.siteId)?.name ?? '' }))
-      .sort((a, b) => byName({ name: a.siteName }, { name: b.siteName }) || byName(a, b) || a.zone - b.zone);
+      .sort(
+        (a, b) =>
+          byName({ name: a.siteName }, { name: b.siteName }) ||
+          byName(a, b) ||
+          a.zone - b.zone ||
+          compareText(a.id, b.id),
+      );
+    const seen = new Map<string, number>();
+    return sorted.map((area) => {
+      const label = areaLabel(area, area.siteName);
+      // A corrected zone, or two devices offline, can leave areas that are alike in every way.
+      const count = (seen.get(label) ?? 0) + 1;
+      seen.set(label, count);
+      return { ...area, label: count > 1 ? `${label} (${count})` : label };
+    });
   });
 }
 
@@ -33,4 +53,8 @@ export function listLotChoices(register: Register, siteId?: string): Promise<Lot
     const lots = siteId ? await findRecords(db, 'lot', 'siteId', [siteId]) : await liveRecords(db, 'lot');
     return lots.filter((lot) => !lot.deleted).sort(byName);
   });
+}
+
+export function getCustomField(register: Register, id: string): Promise<CustomField> {
+  return register.read(({ db }) => requireRecord(db, 'customField', id));
 }

@@ -12,6 +12,7 @@ import {
   isOpenPick,
   wasUnsampledMember,
   type Area,
+  type CustomField,
   type Day,
   type Due,
   type Equipment,
@@ -22,6 +23,7 @@ import {
   type Schedule,
   type Site,
 } from '@hei/shared';
+import { liveCustomFields } from '../commands/custom-fields';
 import { findDraft, type Draft } from '../commands/drafts';
 import { loadOpenFaults } from '../faults/load-faults';
 import type { Register } from '../register';
@@ -58,6 +60,7 @@ export interface EquipmentDetail {
   /** The worst first. */
   openFaults: TrackedFault[];
   draft: Draft | undefined;
+  customFields: CustomField[];
 }
 
 export function explainedDue({ status, deleted }: Equipment, schedule: Schedule, today: Day): EquipmentDetail['due'] {
@@ -96,6 +99,7 @@ export function getEquipmentDetail(register: Register, id: string): Promise<Equi
         .map((round) => ({ lotId: round.lotId, openedOn: round.openedOn, holds: covers(round, candidate) }))
         .sort((a, b) => compareText(b.openedOn, a.openedOn)),
       openFaults: await loadOpenFaults(db, [id]),
+      customFields: await liveCustomFields(db),
       draft: await findDraft(db, id),
     };
   });

@@ -20,6 +20,16 @@ export const areaSchema = envelopeSchema.extend({
 });
 export type Area = z.infer<typeof areaSchema>;
 
+/** One name can stand for several areas, so this says which: "North Works › Tank Farm (Zone 1, harsh)". */
+export function areaLabel({ name, zone, environment }: Area, siteName: string): string {
+  return t('places.areaLabel', {
+    site: siteName,
+    area: name,
+    zone,
+    environment: t(`terms.environment.${environment}`).toLowerCase(),
+  });
+}
+
 export const areaType: RecordType<Area> = {
   schema: areaSchema,
   merge: { kind: 'editable', groups: [['ambientMin', 'ambientMax']] },

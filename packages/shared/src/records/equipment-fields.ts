@@ -87,6 +87,7 @@ export const FIELD_DESCRIPTIONS = {
   location: {
     ...shortText,
     section: 'identity',
+    isNotCopied: true,
     hint: t('fields.hint.location'),
     headings: 'location detail, location details, exact location, sub location, position, grid ref, elevation',
   },

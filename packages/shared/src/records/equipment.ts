@@ -33,6 +33,12 @@ export const EQUIPMENT_MERGE_GROUPS = [...groupBy(EQUIPMENT_FIELDS, ({ mergeGrou
   ([group, fields]) => (group ? [namesOf(fields)] : []),
 );
 
+/** Adds to a change the rest of each merge group that it touches, as `item` has them. */
+export function withMergeGroups<Item extends Partial<Equipment>>(changed: Item, item: Item): Item {
+  const names = EQUIPMENT_MERGE_GROUPS.filter((group) => group.some((name) => name in changed)).flat();
+  return { ...changed, ...Object.fromEntries(names.map((name) => [name, item[name]])) };
+}
+
 /** The built-in fields only: parsing with it drops custom values. */
 export const equipmentSchema = envelopeSchema.extend({
   ...(Object.fromEntries(EQUIPMENT_FIELDS.map(({ name, schema }) => [name, schema])) as {

@@ -1,20 +1,52 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { assessSuitability, type Area, type Equipment, type Rating } from '@hei/shared';
-import { Callout } from '../../components';
+import { assessSuitability, formatDay, localDay, type Area, type Equipment, type Rating } from '@hei/shared';
+import { Button, Callout, Row } from '../../components';
 
-const TONES = { suitable: 'pass', unsuitable: 'fail', unknown: 'warning' } as const;
+// Green is kept for "in date, with nothing open", which a suitable item need not be.
+const TONES = { suitable: 'primary', unsuitable: 'fail', unknown: 'warning' } as const;
 
 interface Props {
   item: Rating & Pick<Equipment, 'eplInferred'>;
   area: Area | undefined;
+  /** Offers a verdict, where one could change the result. */
+  onAssess?(): void;
   testID: string;
 }
 
-export function SuitabilityCallout({ item, area, testID }: Props): ReactElement {
+export function SuitabilityCallout({ item, area, onAssess, testID }: Props): ReactElement {
   const { t } = useTranslation();
-  const { status, reasons } = assessSuitability(item, area);
-  const findings = area && status === 'suitable' ? [t('suitability.meets', { zone: area.zone })] : reasons;
-  const message = [...findings, ...(item.eplInferred ? [t('suitability.inferred')] : [])].join(' ');
-  return <Callout tone={TONES[status]} title={t(`suitability.title.${status}`)} message={message} testID={testID} />;
+  const { status, needsAssessment, verdict, reasons } = assessSuitability(item, area);
+  const sentences = [
+    ...reasons,
+    area && status === 'suitable' && !verdict && t('suitability.meets', { zone: area.zone }),
+    item.eplInferred && t('suitability.inferred'),
+    verdict &&
+      t('suitability.verdict.given', {
+        day: formatDay(localDay(verdict.at)),
+        by: verdict.by || t('equipment.edits.unnamed'),
+        reference: verdict.reference,
+      }),
+  ];
+  const isOpenToVerdict = status === 'unknown' || (verdict ?? item.toAssess) !== undefined;
+  return (
+    <Callout
+      tone={TONES[status]}
+      title={t(needsAssessment ? 'suitability.needsAssessment' : `suitability.title.${status}`)}
+      message={sentences.filter(Boolean).join(' ')}
+      testID={testID}
+    >
+      {onAssess && area && isOpenToVerdict && (
+        <Row>
+          <Button
+            variant="outlined"
+            label={t(verdict ? 'suitability.verdict.change' : 'suitability.verdict.record')}
+            needs="give-verdict"
+            testID="record-verdict"
+            onPress={onAssess}
+          />
+        </Row>
+      )}
+    </Callout>
+  );
 }

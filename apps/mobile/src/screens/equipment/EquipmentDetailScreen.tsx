@@ -1,41 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { deleteEquipment, getEquipmentDetail } from '@hei/register';
-import type { Equipment } from '@hei/shared';
+import { getEquipmentDetail } from '@hei/register';
 import { Button, Columns, Deferred, EditHistory, QueryScreen, Screen, Stack, TutorialTarget } from '../../components';
-import { useCommand } from '../../hooks/useCommand';
-import { useConfirm } from '../../hooks/useConfirm';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import type { RouteProps } from '../../navigation/routes.types';
-import { showToast } from '../../platform/toast';
 import { RfidCard } from '../../features/tags/RfidCard';
 import { EquipmentFacts } from './EquipmentFacts';
 import { InspectionHistory } from './InspectionHistory';
+import { ItemActions } from './ItemActions';
 import { NextInspectionCard } from './NextInspectionCard';
 import { OpenFaultsCard } from './OpenFaultsCard';
 import { SuitabilityCallout } from '../../features/equipment/SuitabilityCallout';
 
 export function EquipmentDetailScreen({ navigation, route }: RouteProps<'EquipmentDetail'>): ReactElement {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const isWide = useIsWide();
-  const command = useCommand();
   const { equipmentId } = route.params;
   const query = useRegisterQuery(getEquipmentDetail, equipmentId);
-
-  async function remove({ tagNo }: Equipment): Promise<void> {
-    const agreed = await confirm({
-      title: t('equipment.detail.deleteTitle', { tagNo }),
-      message: t('equipment.detail.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      destructive: true,
-    });
-    if (!agreed || !(await command.run((register, options) => deleteEquipment(register, equipmentId, options))).ok)
-      return;
-    showToast(t('equipment.detail.deletedToast', { tagNo }));
-    navigation.goBack();
-  }
 
   return (
     <QueryScreen title={t('equipment.title')} query={query}>
@@ -64,6 +46,7 @@ export function EquipmentDetailScreen({ navigation, route }: RouteProps<'Equipme
                     variant="outlined"
                     icon="create-outline"
                     label={t('common.edit')}
+                    needs="edit-equipment"
                     testID="edit-equipment"
                     onPress={() => navigation.navigate('EquipmentEdit', { equipmentId })}
                   />
@@ -79,7 +62,14 @@ export function EquipmentDetailScreen({ navigation, route }: RouteProps<'Equipme
                   <NextInspectionCard detail={detail} />
                 </TutorialTarget>
                 <OpenFaultsCard faults={detail.openFaults} />
-                {due && <SuitabilityCallout item={equipment} area={detail.area} testID="suitability" />}
+                {due && (
+                  <SuitabilityCallout
+                    item={equipment}
+                    area={detail.area}
+                    onAssess={() => navigation.navigate('Verdict', { equipmentId })}
+                    testID="suitability"
+                  />
+                )}
                 <InspectionHistory detail={detail} />
               </Stack>
               <Deferred>
@@ -87,16 +77,7 @@ export function EquipmentDetailScreen({ navigation, route }: RouteProps<'Equipme
                   {!equipment.deleted && <RfidCard equipment={equipment} />}
                   <EquipmentFacts detail={detail} />
                   <EditHistory record={equipment} />
-                  {!equipment.deleted && (
-                    <Button
-                      variant="outlined"
-                      tone="fail"
-                      icon="trash-outline"
-                      label={t('equipment.detail.delete')}
-                      testID="delete-equipment"
-                      onPress={() => void remove(equipment)}
-                    />
-                  )}
+                  {!equipment.deleted && <ItemActions equipment={equipment} />}
                 </Stack>
               </Deferred>
             </Columns>

@@ -1,35 +1,35 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  getEquipmentDetail,
-  listAreaChoices,
-  type AreaChoice,
-  type EquipmentDetail,
-  type Register,
-} from '@hei/register';
+import { getEquipmentCopy, getEquipmentDetail, listAreaChoices, listCustomFields, type Register } from '@hei/register';
 import { Button, EmptyState, QueryScreen, Screen } from '../../components';
+import type { FieldValues } from '../../features/equipment/field-values';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import { openTab } from '../../navigation/navigation-ref';
 import type { RouteProps } from '../../navigation/routes.types';
-import { EquipmentForm } from './EquipmentForm';
+import { EquipmentForm, type EquipmentFormData } from './EquipmentForm';
 
 async function loadForm(
   register: Register,
-  equipmentId: string | undefined,
-): Promise<{ detail: EquipmentDetail | undefined; areas: AreaChoice[] }> {
+  { equipmentId, copyOf }: { equipmentId?: string; copyOf?: string },
+): Promise<EquipmentFormData & { copy?: FieldValues }> {
   const detail = equipmentId ? await getEquipmentDetail(register, equipmentId) : undefined;
-  return { detail, areas: await listAreaChoices(register, detail?.equipment.areaId) };
+  return {
+    detail,
+    copy: copyOf ? await getEquipmentCopy(register, copyOf) : undefined,
+    areas: await listAreaChoices(register, detail?.equipment.areaId),
+    customFields: await listCustomFields(register),
+  };
 }
 
 export function EquipmentEditScreen({ route }: RouteProps<'EquipmentEdit'>): ReactElement {
   const { t } = useTranslation();
-  const { equipmentId, areaId, rfidUid, scanned } = route.params ?? {};
-  const query = useRegisterQuery(loadForm, equipmentId);
+  const { equipmentId, copyOf, areaId, rfidUid, scanned } = route.params ?? {};
+  const query = useRegisterQuery(loadForm, { equipmentId, copyOf });
   return (
     <QueryScreen title={t('equipment.title')} query={query}>
-      {({ detail, areas }) =>
-        detail || areas.length > 0 ? (
-          <EquipmentForm areas={areas} detail={detail} preset={{ areaId, rfidUid }} scanned={scanned} />
+      {({ copy, ...data }) =>
+        data.detail || data.areas.length > 0 ? (
+          <EquipmentForm {...data} preset={copy ?? { areaId, rfidUid }} scanned={scanned} />
         ) : (
           <Screen title={t('equipment.form.new')}>
             <EmptyState

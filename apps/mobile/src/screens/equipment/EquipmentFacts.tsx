@@ -1,30 +1,58 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { EquipmentDetail } from '@hei/register';
-import { formatDay } from '@hei/shared';
-import { CONCEPT_OPTIONS, dotted, FactRow, LinkRow, RowsCard, zoneName } from '../../components';
+import {
+  describeCustomField,
+  EQUIPMENT_FIELDS,
+  formatDay,
+  formatFieldValue,
+  t,
+  type Equipment,
+  type Field,
+  type FieldSection,
+} from '@hei/shared';
+import { CONCEPT_OPTIONS, dotted, FactRow, LinkRow, RowsCard, ShortList, Text, zoneName } from '../../components';
+import { Photo } from '../../features/photos/Photo';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 
-const PLAIN_FIELDS = [
-  'group',
-  'tempClass',
-  'marking',
-  'certNo',
-  'manufacturer',
-  'model',
-  'serial',
-  'description',
-] as const;
+const SHOWN_ELSEWHERE = ['tagNo', 'description', 'likelihood', 'consequence'];
+const CUSTOM_SHOWN_AT_FIRST = 8;
 
+interface Fact {
+  name: string;
+  label: string;
+  text: string | undefined;
+}
+
+function factText(field: Field, { equipment, schedule }: EquipmentDetail): string | undefined {
+  const { protection, epl, eplInferred } = equipment;
+  if (field.name === 'enteredDetailedAt') return schedule.lastDetailedAt ? formatDay(schedule.lastDetailedAt) : '';
+  if (field.name === 'epl' && epl && eplInferred) return t('equipment.detail.inferred', { epl });
+  if (field.name === 'protection')
+    return CONCEPT_OPTIONS.flatMap(({ value, label }) => (protection.includes(value) ? label : [])).join('\n');
+  if (field.kind === 'special' || SHOWN_ELSEWHERE.includes(field.name)) return undefined;
+  const value = equipment[field.name as keyof Equipment] as string | number | undefined;
+  return value === undefined ? (field.blankLabel ?? '') : formatFieldValue(field, value);
+}
+
+function recordedRows(facts: Fact[]): ReactElement[] {
+  return facts.flatMap(({ name, label, text }) => (text ? <FactRow key={name} label={label} value={text} /> : []));
+}
+
+/** Each recorded field has a row. The nameplate's blank ones share the last, so that the gaps show without filling the screen. */
 export function EquipmentFacts({ detail }: { detail: EquipmentDetail }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { equipment, area, site, lot, schedule } = detail;
-  const { epl, installedAt } = equipment;
-  const concepts = CONCEPT_OPTIONS.filter(({ value }) => equipment.protection.includes(value));
+  const { equipment, area, site, lot } = detail;
+  const fields: Field[] = [...EQUIPMENT_FIELDS, ...detail.customFields.map(describeCustomField)];
+  const factsOf = (...sections: FieldSection[]): Fact[] =>
+    fields
+      .filter(({ section }) => sections.includes(section))
+      .map((field) => ({ name: field.name, label: field.label, text: factText(field, detail) }));
+  const nameplate = factsOf('protection', 'maker');
+  const gaps = nameplate.flatMap(({ label, text }) => (text === '' ? label : []));
+  const custom = recordedRows(factsOf('custom'));
   return (
     <>
-      <RowsCard title={t('equipment.section.service')}>
+      <RowsCard title={t('equipment.section.service')} testID="service-facts">
         {area && (
           <LinkRow
             icon="location-outline"
@@ -38,28 +66,33 @@ export function EquipmentFacts({ detail }: { detail: EquipmentDetail }): ReactEl
           <LinkRow
             icon="layers-outline"
             title={lot.name}
-            subtitle={t('changes.field.lotId')}
+            subtitle={t('fields.label.lotId')}
             testID="equipment-lot"
             onPress={() => navigation.navigate('Lot', { lotId: lot.id })}
           />
         )}
-        <FactRow label={t('changes.field.status')} value={t(`changes.status.${equipment.status}`)} />
-        <FactRow label={t('changes.field.installedAt')} value={installedAt && formatDay(installedAt)} />
-        <FactRow
-          label={t('changes.field.enteredDetailedAt')}
-          value={schedule.lastDetailedAt && formatDay(schedule.lastDetailedAt)}
-        />
+        {equipment.photo && (
+          <FactRow label={t('fields.label.photo')}>
+            <Photo hash={equipment.photo} />
+          </FactRow>
+        )}
+        {recordedRows(factsOf('identity', 'risk', 'service'))}
       </RowsCard>
       <RowsCard title={t('equipment.section.nameplate')} testID="nameplate">
-        <FactRow label={t('changes.field.protection')} value={concepts.map(({ label }) => label).join('\n')} />
-        <FactRow
-          label={t('changes.field.epl')}
-          value={epl && equipment.eplInferred ? t('equipment.detail.inferred', { epl }) : epl}
-        />
-        {PLAIN_FIELDS.map((field) => (
-          <FactRow key={field} label={t(`changes.field.${field}`)} value={equipment[field]} />
-        ))}
+        {recordedRows(nameplate)}
+        {gaps.length > 0 && (
+          <FactRow label={t('common.notRecorded')}>
+            <Text variant="caption" tone="secondary">
+              {gaps.join(', ')}
+            </Text>
+          </FactRow>
+        )}
       </RowsCard>
+      {custom.length > 0 && (
+        <RowsCard title={t('equipment.section.custom')} testID="custom-facts">
+          <ShortList limit={CUSTOM_SHOWN_AT_FIRST}>{custom}</ShortList>
+        </RowsCard>
+      )}
     </>
   );
 }

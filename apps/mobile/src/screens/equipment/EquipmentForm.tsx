@@ -1,39 +1,49 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createEquipment, listLotChoices, updateEquipment, type AreaChoice, type EquipmentDetail } from '@hei/register';
-import { changedFields, type EquipmentInput } from '@hei/shared';
-import { Card, Columns, DropdownField, FormScreen, TextField } from '../../components';
+import { describeCustomField, type CustomField } from '@hei/shared';
+import { FormScreen } from '../../components';
+import { changedValues, type FieldValues } from '../../features/equipment/field-values';
+import { FieldsCard } from '../../features/equipment/FieldInputs';
+import { NameplateFields } from '../../features/equipment/NameplateFields';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useForm } from '../../hooks/useForm';
 import { SKIP, useRegisterQuery } from '../../hooks/useRegisterQuery';
 import { showToast } from '../../platform/toast';
 import { equipmentFormSchema, toInput, valuesOf } from './equipment-form';
-import { ProtectionFields } from './ProtectionFields';
+import { IdentityFields } from './IdentityFields';
 import { RiskFields } from './RiskFields';
 import { ServiceFields } from './ServiceFields';
 
-interface Props {
+export interface EquipmentFormData {
   areas: AreaChoice[];
-  /** Absent for new equipment, which starts from `preset`. */
+  customFields: CustomField[];
+  /** Absent for new equipment. */
   detail: EquipmentDetail | undefined;
-  preset: Partial<EquipmentInput>;
+}
+
+interface Props extends EquipmentFormData {
+  /** What new equipment starts from. */
+  preset: FieldValues;
   /** The preset's UID was read from a tag. */
   scanned?: boolean;
 }
 
-export function EquipmentForm({ areas, detail, preset, scanned }: Props): ReactElement {
+export function EquipmentForm({ areas, customFields, detail, preset, scanned }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const stored = detail?.equipment;
-  const [initialValues] = useState(() => valuesOf(stored ?? preset));
+  const [custom] = useState(() => customFields.map(describeCustomField));
+  const [initialValues] = useState(() => valuesOf(stored ?? preset, custom));
+  const [schema] = useState(() => equipmentFormSchema(custom, initialValues));
   const form = useForm({
     initialValues,
-    schema: equipmentFormSchema,
+    schema,
     toInput,
     async save(register, { uidOrder, ...input }, options) {
-      if (!stored) return createEquipment(register, input);
+      if (!stored) return createEquipment(register, input, options);
       const { uidOrder: storedOrder, ...before } = toInput(initialValues);
-      await updateEquipment(register, stored.id, changedFields<Partial<EquipmentInput>>(before, input), options);
+      await updateEquipment(register, stored.id, changedValues(before, input), options);
       return stored.id;
     },
     onSaved(equipmentId) {
@@ -47,10 +57,6 @@ export function EquipmentForm({ areas, detail, preset, scanned }: Props): ReactE
   const siteLots = useRegisterQuery(listLotChoices, area?.siteId ?? SKIP).data ?? [];
   // An item moved to another site still shows the lot that it is in, so that it can be taken out.
   const lots = detail?.lot && detail.lot.siteId !== area?.siteId ? [detail.lot, ...siteLots] : siteLots;
-  const areaOptions = areas.map(({ id, siteName, name, zone }) => ({
-    value: id,
-    label: t('equipment.form.area', { site: siteName, area: name, zone }),
-  }));
 
   return (
     <FormScreen
@@ -58,32 +64,11 @@ export function EquipmentForm({ areas, detail, preset, scanned }: Props): ReactE
       title={stored ? t('equipment.form.edit', { tagNo: stored.tagNo }) : t('equipment.form.new')}
       testID="equipment-edit-screen"
     >
-      <Card title={t('equipment.section.identity')}>
-        <TextField
-          label={t('changes.field.tagNo')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          {...form.field('tagNo')}
-        />
-        <TextField optional label={t('changes.field.description')} {...form.field('description')} />
-        <DropdownField label={t('changes.field.areaId')} options={areaOptions} {...form.field('areaId')} />
-      </Card>
-      <ProtectionFields form={form} area={area} />
+      <IdentityFields form={form} areas={areas} isNew={!stored} />
+      <NameplateFields form={form} area={area} />
       <RiskFields form={form} area={area} lot={lots.find(({ id }) => id === form.values.lotId)} />
       <ServiceFields form={form} lots={lots} isDetailedLocked={detail?.isDetailedLocked ?? false} />
-      <Card title={t('equipment.section.maker')}>
-        <Columns minWidth={200}>
-          {(['manufacturer', 'model', 'serial'] as const).map((name) => (
-            <TextField
-              key={name}
-              optional
-              label={t(`changes.field.${name}`)}
-              autoCorrect={false}
-              {...form.field(name)}
-            />
-          ))}
-        </Columns>
-      </Card>
+      {custom.length > 0 && <FieldsCard section="custom" form={form} fields={custom} />}
     </FormScreen>
   );
 }

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { assessRisk, type Area, type Lot } from '@hei/shared';
-import { Callout, Card, ChoiceField, Columns, plainOptions } from '../../components';
+import { assessRisk, EQUIPMENT_FIELD, type Area, type Lot, type RiskFactors } from '@hei/shared';
+import { Callout, ChoiceField, plainOptions } from '../../components';
+import { FieldsCard } from '../../features/equipment/FieldInputs';
 import type { Form } from '../../hooks/useForm';
-import type { EquipmentValues } from './equipment-form';
 import { RiskSummary } from './RiskSummary';
 
 const SCALE = plainOptions<number>([1, 2, 3, 4, 5]);
 
 interface Props {
-  form: Form<EquipmentValues>;
+  form: Pick<Form<Partial<RiskFactors>>, 'values' | 'field'>;
   area: Area | undefined;
   lot: Lot | undefined;
 }
@@ -18,20 +18,16 @@ export function RiskFields({ form, area, lot }: Props): ReactElement {
   const { t } = useTranslation();
   const { likelihood, consequence } = form.values;
   const factors = likelihood && consequence ? { likelihood, consequence } : undefined;
+  const scale = (name: 'likelihood' | 'consequence'): ReactElement => {
+    const { label, hint } = EQUIPMENT_FIELD[name];
+    return <ChoiceField label={label} hint={hint} options={SCALE} minWidth={32} {...form.field(name)} />;
+  };
   return (
-    <Card title={t('equipment.section.risk')}>
-      <Columns minWidth={300} gap="xl">
-        {(['likelihood', 'consequence'] as const).map((name) => (
-          <ChoiceField
-            key={name}
-            label={t(`changes.field.${name}`)}
-            hint={t(`equipment.form.${name}Hint`)}
-            options={SCALE}
-            minWidth={32}
-            {...form.field(name)}
-          />
-        ))}
-      </Columns>
+    <FieldsCard
+      section="risk"
+      form={form}
+      controls={{ likelihood: scale('likelihood'), consequence: scale('consequence') }}
+    >
       {factors && area ? (
         <RiskSummary
           risk={assessRisk(factors, area, lot?.intervalMonths)}
@@ -42,6 +38,6 @@ export function RiskFields({ form, area, lot }: Props): ReactElement {
       ) : (
         <Callout tone="neutral" message={t('equipment.risk.pending')} />
       )}
-    </Card>
+    </FieldsCard>
   );
 }

@@ -1,16 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Area } from '@hei/shared';
+import { atmosphereOf, type Area } from '@hei/shared';
 import { Badge } from '../../components';
 
 export function AreaBadges({ area }: { area: Area }): ReactElement {
   const { t } = useTranslation();
-  const atmosphere = [area.gasGroup, area.dustGroup, area.tempClass].filter(Boolean).join(' ');
+  const { maxSurfaceTemp: limit, ambientMin, ambientMax } = area;
+  const ratings =
+    atmosphereOf(area.zone) === 'G'
+      ? [area.gasGroup, area.tempClass]
+      : [area.dustGroup, limit && t('places.surfaceLimit', { limit })];
+  const atmosphere = ratings.filter(Boolean).join(' ');
   return (
     <>
       <Badge tone="primary" label={t('terms.zone', { zone: area.zone })} />
       <Badge label={t(`terms.environment.${area.environment}`)} />
       {atmosphere !== '' && <Badge label={atmosphere} />}
+      {(ambientMin ?? ambientMax) !== undefined && (
+        <Badge label={t('places.ambientRange', { min: ambientMin ?? '?', max: ambientMax ?? '?' })} />
+      )}
     </>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { createArea, getArea, getSite, updateArea } from '@hei/register';
 import {
   areaInputSchema,
+  atmosphereOf,
   changedFields,
   DUST_GROUPS,
   ENVIRONMENTS,
@@ -10,6 +11,8 @@ import {
   TEMP_CLASSES,
   ZONES,
   type Area,
+  type AreaInput,
+  type Atmosphere,
 } from '@hei/shared';
 import {
   Card,
@@ -22,6 +25,7 @@ import {
   Text,
   TextField,
 } from '../../components';
+import { NumberField } from '../../features/equipment/NumberField';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useForm } from '../../hooks/useForm';
 import { SKIP, useRegisterQuery } from '../../hooks/useRegisterQuery';
@@ -29,26 +33,26 @@ import type { RouteProps } from '../../navigation/routes.types';
 import { showToast } from '../../platform/toast';
 
 const fieldsSchema = areaInputSchema.omit({ siteId: true });
-const ATMOSPHERE = [
-  ['gasGroup', GAS_GROUPS],
-  ['dustGroup', DUST_GROUPS],
-  ['tempClass', TEMP_CLASSES],
+const FIELD_NAMES = fieldsSchema.keyof().options;
+const RATINGS = [
+  ['gasGroup', GAS_GROUPS, 'G'],
+  ['tempClass', TEMP_CLASSES, 'G'],
+  ['dustGroup', DUST_GROUPS, 'D'],
 ] as const;
+
+type Values = Partial<Omit<AreaInput, 'siteId'>>;
 
 function AreaForm({ siteId, area }: { siteId: string; area?: Area }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const site = useRegisterQuery(getSite, siteId).data;
-  const [initialValues] = useState(() => {
-    const { name = '', zone, environment, gasGroup, dustGroup, tempClass }: Partial<Area> = area ?? {};
-    return { name, zone, environment, gasGroup, dustGroup, tempClass };
-  });
+  const [initialValues] = useState(() => Object.fromEntries(FIELD_NAMES.map((name) => [name, area?.[name]])) as Values);
   const form = useForm({
     initialValues,
     schema: fieldsSchema,
     async save(register, input, options) {
       if (!area) return createArea(register, { ...input, siteId });
-      await updateArea(register, area.id, changedFields<Partial<typeof input>>(initialValues, input), options);
+      await updateArea(register, area.id, changedFields(initialValues, input), options);
       return area.id;
     },
     onSaved(areaId) {
@@ -59,6 +63,16 @@ function AreaForm({ siteId, area }: { siteId: string; area?: Area }): ReactEleme
   });
   const zones = ZONES.map((zone) => ({ value: zone, label: t('terms.zone', { zone }) }));
   const environments = ENVIRONMENTS.map((value) => ({ value, label: t(`terms.environment.${value}`) }));
+  const isFor = (atmosphere: Atmosphere): boolean =>
+    form.values.zone === undefined || atmosphereOf(form.values.zone) === atmosphere;
+  const temperature = (name: 'maxSurfaceTemp' | 'ambientMin' | 'ambientMax', hint?: string): ReactElement => (
+    <NumberField
+      optional
+      label={t('fields.labelWithUnit', { label: t(`changes.field.${name}`), unit: t('fields.celsius') })}
+      hint={hint}
+      {...form.field(name)}
+    />
+  );
 
   return (
     <FormScreen
@@ -88,7 +102,7 @@ function AreaForm({ siteId, area }: { siteId: string; area?: Area }): ReactEleme
           {t('places.atmosphereHint')}
         </Text>
         <Columns minWidth={200}>
-          {ATMOSPHERE.map(([name, values]) => (
+          {RATINGS.filter(([, , atmosphere]) => isFor(atmosphere)).map(([name, values]) => (
             <DropdownField
               key={name}
               optional
@@ -97,6 +111,11 @@ function AreaForm({ siteId, area }: { siteId: string; area?: Area }): ReactEleme
               {...form.field(name)}
             />
           ))}
+          {isFor('D') && temperature('maxSurfaceTemp', t('places.maxSurfaceTempHint'))}
+        </Columns>
+        <Columns minWidth={200}>
+          {temperature('ambientMin')}
+          {temperature('ambientMax')}
         </Columns>
       </Card>
     </FormScreen>

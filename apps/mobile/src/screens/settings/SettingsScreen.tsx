@@ -13,6 +13,7 @@ const LINKS = {
   ChangePin: { icon: 'keypad-outline', testID: 'settings-pin' },
   Reports: { icon: 'document-text-outline', testID: 'settings-reports' },
   Import: { icon: 'enter-outline', testID: 'settings-import' },
+  CustomFields: { icon: 'options-outline', testID: 'settings-custom-fields' },
   Backup: { icon: 'archive-outline', testID: 'settings-backup' },
   AppReset: { icon: 'trash-outline', testID: 'settings-reset', tone: 'fail' },
 } as const satisfies Record<string, { icon: IconName; testID: string; tone?: 'fail' }>;
@@ -52,6 +53,7 @@ export function SettingsScreen(): ReactElement {
       <RowsCard>
         <Link to="Reports" />
         <Link to="Import" />
+        <Link to="CustomFields" />
         {mode !== 'evaluation' && <Link to="Backup" />}
       </RowsCard>
       <RowsCard>

@@ -1,6 +1,7 @@
 export const customFields = {
   title: 'Custom fields',
-  subtitle: 'Your own columns, on every item',
+  options_one: '{{count}} option',
+  options_other: '{{count}} options',
   add: 'Add field',
   new: 'New custom field',
   edit: 'Edit custom field',

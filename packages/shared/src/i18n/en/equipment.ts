@@ -20,6 +20,7 @@ export const equipment = {
     service: 'In service',
     nameplate: 'Nameplate',
     maker: 'Make and model',
+    custom: 'Custom fields',
     faults: 'Open faults',
   },
   risk: {
@@ -43,10 +44,12 @@ export const equipment = {
     deleted: 'This item was deleted. Its inspections and faults are kept.',
     inferred: '{{epl}} (inferred from the marking)',
     raised: 'Raised {{day}}',
+    copy: 'Copy to a new item',
+    copyHint: 'The same nameplate, area and risk, under the next tag number',
     delete: 'Delete equipment',
     deleteTitle: 'Delete {{tagNo}}?',
     deleteMessage:
-      'It leaves every list and count, and this cannot be undone. Its inspections and open faults are kept. For equipment taken out of service, set its status to Removed instead.',
+      'It leaves every list and count. Its inspections and open faults are kept, and adding its tag again brings it back. For equipment taken out of service, set its status to Removed instead.',
     deletedToast: '{{tagNo}} deleted',
   },
   history: {
@@ -74,7 +77,8 @@ export const equipment = {
     new: 'New equipment',
     edit: 'Edit {{tagNo}}',
     saved: 'Equipment saved',
-    area: '{{site}} › {{area}} (Zone {{zone}})',
+    comesBack:
+      'A deleted item on this site had this tag. Saving brings it back, with its inspections, faults and any recall.',
     concepts: 'Protection concepts',
     epl: 'Equipment protection level (EPL)',
     group: 'Gas or dust group',

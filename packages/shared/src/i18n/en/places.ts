@@ -29,5 +29,11 @@ export const places = {
   zoneHint: 'Gas: 0 continuous, 1 occasional, 2 rare. Dust: 20, 21 and 22 likewise.',
   environmentHint: 'A harsh environment shortens inspection intervals by a quarter.',
   atmosphere: 'Atmosphere',
-  atmosphereHint: 'Equipment that is not rated for these is shown as unsuitable.',
+  atmosphereHint:
+    'Equipment that is not rated for these is unsuitable. With no group or class here, only IIC or IIIC, and T6, count as suitable.',
+  maxSurfaceTempHint:
+    'The hottest surface allowed, after the margins for cloud and layer. Without it, suitability is unknown.',
+  ambientRange: 'Ambient {{min}} to {{max}} °C',
+  surfaceLimit: 'max {{limit}} °C',
+  areaLabel: '{{site}} › {{area}} (Zone {{zone}}, {{environment}})',
 } as const;

@@ -2,6 +2,7 @@ export const suitability = {
   badge: { unsuitable: 'Unsuitable', unknown: 'Suitability unknown' },
   markingHint: 'As on the nameplate, such as II 2 G Ex db IIC T4 Gb. It fills in the fields below.',
   markingUnread: 'No protection concept could be read from this. Choose the fields below yourself.',
+  conceptHint: 'Choose none for Ex s, simple apparatus or a plate that cannot be read. An engineer then assesses it.',
   title: { suitable: 'Suitable for its area', unsuitable: 'Unsuitable for its area', unknown: 'Suitability unknown' },
   meets: 'Its EPL serves Zone {{zone}}, and its group and temperature meet the area’s.',
   inferred: 'The EPL is inferred: the marking prints none.',
