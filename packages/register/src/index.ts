@@ -24,8 +24,8 @@ export * from './queries/edit-history';
 export { getEquipmentDetail, listRevisions, type EquipmentDetail, type SampleCover } from './queries/equipment-detail';
 export type { EquipmentFilter } from './queries/equipment-filter';
 export {
-  browseEquipment,
   countEquipment,
+  countListed,
   listEquipment,
   listEquipmentIds,
   type EquipmentSummary,

@@ -8,15 +8,18 @@ interface Props {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  /** Filled with its tone, for what must stand out from the other badges. */
+  solid?: boolean;
   testID?: string;
 }
 
-export function Badge({ label, tone = 'neutral', icon, testID }: Props): ReactElement {
-  const { colors } = useTheme();
+export function Badge({ label, tone = 'neutral', icon, solid, testID }: Props): ReactElement {
+  const { fill, onFill, tint, text } = useTheme().colors[tone];
+  const color = solid ? onFill : text;
   return (
-    <View style={[styles.badge, { backgroundColor: colors[tone].tint }]}>
-      {icon && <Icon name={icon} size={13} tone={tone} />}
-      <Text variant="badge" tone={tone} testID={testID} style={styles.label}>
+    <View style={[styles.badge, { backgroundColor: solid ? fill : tint }]}>
+      {icon && <Icon name={icon} size={13} color={color} />}
+      <Text variant="badge" testID={testID} style={[styles.label, { color }]}>
         {label}
       </Text>
     </View>

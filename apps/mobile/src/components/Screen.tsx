@@ -22,8 +22,8 @@ export interface ScreenProps {
   /** False when the content is a `PagedList`, which scrolls itself. */
   scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
-  /** `table` is wider, and is the default for a screen that does not scroll. */
-  width?: 'reading' | 'table';
+  /** `table` is wider, and is the default for a screen that does not scroll. `sheet` leaves room to add columns. */
+  width?: 'reading' | 'table' | 'sheet';
   children?: ReactNode;
   testID?: string;
 }

@@ -6,18 +6,25 @@ import { Badge } from './Badge';
 
 const LEVEL_TONES: Record<Band, Tone> = { low: 'neutral', medium: 'warning', high: 'fail' };
 
-/** Without a due date, the equipment is removed. */
-export function DueBadge({ due }: { due: Pick<Due, 'nextDueAt' | 'status'> | undefined }): ReactElement {
+interface DueProps {
+  /** Without one, the equipment is removed. */
+  due: Pick<Due, 'nextDueAt' | 'status'> | undefined;
+  /** Nothing is open on the equipment. Only then is a later date green. */
+  isClear?: boolean;
+}
+
+/** Overdue is solid and due soon is pale, since their two reds are hard to tell apart. */
+export function DueBadge({ due, isClear }: DueProps): ReactElement {
   const today = useToday();
   if (!due) return <Badge icon="remove-circle-outline" label={t('common.due.removed')} />;
   const days = daysBetween(today, due.nextDueAt);
   if (due.status === 'overdue') {
-    return <Badge tone="fail" icon="alert-circle" label={t('common.due.overdue', { count: -days })} />;
+    return <Badge solid tone="fail" icon="alert-circle" label={t('common.due.overdue', { count: -days })} />;
   }
   if (due.status === 'due-soon') {
     return <Badge tone="warning" icon="time" label={t('common.due.soon', { count: days })} />;
   }
-  return <Badge tone="pass" label={t('common.due.later', { day: formatDay(due.nextDueAt) })} />;
+  return <Badge tone={isClear ? 'pass' : 'neutral'} label={t('common.due.later', { day: formatDay(due.nextDueAt) })} />;
 }
 
 export function BandBadge({ band }: { band: Band }): ReactElement {

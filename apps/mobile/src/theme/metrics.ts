@@ -6,4 +6,4 @@ export const TARGET = 48;
 
 /** From this window width there is a side bar, and lists are tables. */
 export const WIDE = 900;
-export const MAX_WIDTH = { card: 400, reading: 760, table: 1160 } as const;
+export const MAX_WIDTH = { card: 400, reading: 760, table: 1160, sheet: 1680 } as const;

@@ -139,11 +139,3 @@ export function listEquipmentIds(register: Register, filter: EquipmentFilter): P
     return JSON.parse(ids ?? '[]') as string[];
   });
 }
-
-export async function browseEquipment(
-  register: Register,
-  filter: EquipmentFilter,
-  offset: number,
-): Promise<Page<EquipmentSummary>> {
-  return { ...(await listEquipment(register, filter, offset)), total: await countEquipment(register, filter) };
-}

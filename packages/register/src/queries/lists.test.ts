@@ -1,12 +1,12 @@
 import { expect, it } from 'vitest';
-import { browseEquipment, createLot, generateSample, getInspectionDetail, listLots } from '..';
+import { countEquipment, createLot, generateSample, getInspectionDetail, listLots } from '..';
 import { addLot, addPlant, inspect, openTestRegister } from '../testing';
 
-it('gives the total with the first page, under any mix of filters', async () => {
+it('counts the matches of any mix of filters', async () => {
   const register = await openTestRegister();
   const plant = await addPlant(register, 60);
   const lotId = await addLot(register, { ...plant, items: plant.items.slice(0, 5) });
-  const total = async (filter) => (await browseEquipment(register, filter, 0)).total;
+  const total = (filter) => countEquipment(register, filter);
 
   expect(await total({})).toBe(60);
   expect(await total({ search: 'e1' })).toBe(10);

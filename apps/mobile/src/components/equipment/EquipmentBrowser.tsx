@@ -1,103 +1,172 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import useLatestCallback from 'use-latest-callback';
-import { browseEquipment, type EquipmentFilter, type EquipmentSummary } from '@hei/register';
+import { useMemo, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  countListed,
+  listCustomFields,
+  listEquipment,
+  type EquipmentFilter,
+  type EquipmentSummary,
+} from '@hei/register';
+import { t, type CustomField } from '@hei/shared';
 import { useIsWide } from '../../hooks/useIsWide';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useRegisterQuery, useSteadyQuery } from '../../hooks/useRegisterQuery';
+import { SPACE, TARGET } from '../../theme';
 import { Button } from '../Button';
-import { PagedList } from '../PagedList';
+import { Row } from '../Layout';
 import { EmptyState, QueryFallback } from '../States';
+import { useColumnChoice } from '../table/columns';
+import { ColumnsButton } from '../table/ColumnsButton';
+import { DataTable } from '../table/DataTable';
 import { Text } from '../Text';
 import { TutorialTarget } from '../TutorialTarget';
+import { EquipmentCard, equipmentColumns } from './EquipmentColumns';
 import { EquipmentFilters } from './EquipmentFilters';
-import { EquipmentRow, EquipmentTableHead } from './EquipmentRow';
-import { SelectionBar, withSelected, type Selection } from './SelectionBar';
+import { PickerBar, SelectionBar } from './SelectionBar';
+import { useMatchingSelection, type Selection } from './useMatchingSelection';
+import { itemCount } from './wording';
+
+/** What a list's actions work on: all that match its filter, or else the selected items, which `filter.ids` holds. */
+export interface ListActionsProps {
+  filter: EquipmentFilter;
+  /** Given for a selection, to end it. */
+  onDone?(): void;
+}
 
 interface Props {
   /** Always applies. */
   scope?: EquipmentFilter;
-  /** What the search and the chips start from. */
-  initialFilter?: EquipmentFilter;
-  onFilterChange?(filter: EquipmentFilter): void;
+  /** The search, filters and sort, where the screen keeps them. */
+  filterState?: [EquipmentFilter, (next: EquipmentFilter) => void];
   /** Goes above the search, and scrolls with the list. */
   header?: ReactNode;
   /** Buttons for when the scope holds nothing. */
   emptyActions?: ReactNode;
   onPress?(summary: EquipmentSummary): void;
-  /** In place of `onPress`: the rows become checkboxes. */
+  /** Buttons for the list, and for a selection from it. */
+  Actions?: ComponentType<ListActionsProps>;
+  /** In place of `onPress` and `Actions`: the rows become checkboxes. */
   selection?: Selection;
-  /** More badges for a row. */
-  badges?(summary: EquipmentSummary): ReactNode;
 }
 
-/** A searchable, filterable list of equipment. It fills a `Screen` that has `scroll={false}`. */
+const NO_IDS: ReadonlySet<string> = new Set();
+const NO_FIELDS: CustomField[] = [];
+
+/** A list of equipment to search, filter, sort and select from. It fills a `Screen` that has `scroll={false}`. */
 export function EquipmentBrowser({
   scope = {},
-  initialFilter = {},
-  onFilterChange,
+  filterState,
   header,
   emptyActions,
   onPress,
-  selection,
-  badges,
+  Actions,
+  selection: picked,
 }: Props): ReactElement {
-  const { t } = useTranslation();
   const isWide = useIsWide();
-  const [chosen, setChosen] = useState(initialFilter);
-  const filter = { ...scope, ...chosen };
-  const query = usePagedQuery(browseEquipment, filter);
-  const isNarrowed = Object.values(chosen).some((value) => value !== undefined && value !== '');
-  const hasRows = !!query.data?.length;
+  const ownState = useState<EquipmentFilter>({});
+  const [chosen, choose] = filterState ?? ownState;
+  const filter = { ...chosen, ...scope };
+  const customFields = useRegisterQuery(listCustomFields).data ?? NO_FIELDS;
+  const columns = useColumnChoice(
+    'equipment',
+    useMemo(() => equipmentColumns(customFields), [customFields]),
+  );
+  const query = usePagedQuery(listEquipment, filter);
+  // A query of its own, so that the rows never wait for it.
+  const counts = useSteadyQuery(countListed, { ...filter, sort: undefined }).data;
 
-  function choose(next: EquipmentFilter): void {
-    setChosen(next);
-    onFilterChange?.(next);
-  }
-
-  // The same function each time, so that a keystroke does not draw the old rows again before the new ones.
-  const press = useLatestCallback((summary: EquipmentSummary): void => {
-    const { id } = summary.equipment;
-    if (selection) selection.onChange(withSelected(selection.ids, [id], !selection.ids.has(id)));
-    else onPress?.(summary);
-  });
+  const [selected, setSelected] = useState<ReadonlySet<string>>();
+  const total = counts ? counts.equipment + counts.removed : Infinity;
+  const selection = useMatchingSelection(
+    picked ?? { ids: selected ?? NO_IDS, onChange: setSelected },
+    filter,
+    query.data ?? [],
+    total,
+  );
+  const endSelecting = (): void => setSelected(undefined);
+  const isSelecting = selected !== undefined && (selected.size > 0 || !isWide);
+  const isNarrowed = Object.entries(chosen).some(
+    ([name, value]) => name !== 'sort' && !(name in scope) && (value ?? '') !== '',
+  );
 
   // Drawing an empty list first would hold up the first read, and the list would then be measured twice.
   if (!query.data && !query.error) return <QueryFallback query={query} />;
-  return (
-    <PagedList
-      query={query}
-      joined={isWide}
-      testID="equipment-list"
-      keyOf={(summary) => summary.equipment.id}
-      renderItem={(summary) => (
-        <EquipmentRow summary={summary} selected={selection?.ids.has(summary.equipment.id)} onPress={press}>
-          {badges?.(summary)}
-        </EquipmentRow>
+  const tools = !!query.data?.length && (
+    <Row style={styles.tools}>
+      {Actions && !isSelecting && <Actions filter={filter} />}
+      {Actions && !isSelecting && !isWide && (
+        <Button
+          variant="plain"
+          label={t('equipmentList.selection.start')}
+          testID="start-selecting"
+          onPress={() => setSelected(NO_IDS)}
+        />
       )}
-      header={
-        <>
-          {header}
-          <TutorialTarget name="search">
-            <EquipmentFilters scope={scope} filter={chosen} onChange={choose} />
-          </TutorialTarget>
-          {selection && <SelectionBar selection={selection} filter={filter} />}
-          <Text variant="label" tone="secondary" aria-live="polite" testID="equipment-count">
-            {query.total === undefined ? ' ' : t('equipment.count', { count: query.total })}
-          </Text>
-          {hasRows && <EquipmentTableHead />}
-        </>
-      }
-      empty={
-        isNarrowed ? (
-          <EmptyState icon="search" title={t('equipment.noMatch.title')} message={t('equipment.noMatch.message')}>
-            <Button variant="outlined" label={t('equipment.filter.clear')} onPress={() => choose({})} />
-          </EmptyState>
-        ) : (
-          <EmptyState icon="cube-outline" title={t('equipment.empty.title')} message={t('equipment.empty.message')}>
-            {emptyActions}
-          </EmptyState>
-        )
-      }
-    />
+      <ColumnsButton choice={columns} />
+    </Row>
+  );
+  return (
+    <>
+      <DataTable
+        query={query}
+        testID="equipment-list"
+        columns={columns.shown}
+        Card={EquipmentCard}
+        keyOf={({ equipment }) => equipment.id}
+        nameOf={({ equipment }) => equipment.tagNo}
+        testIdOf={({ equipment }) => `equipment-row-${equipment.tagNo}`}
+        onOpen={onPress}
+        sort={filter.sort ?? (filter.due ? undefined : 'tagNo')}
+        onSort={(sort) => choose({ ...chosen, sort })}
+        selection={picked || isSelecting || (Actions && isWide) ? selection : undefined}
+        header={
+          <>
+            {header}
+            <TutorialTarget name="search">
+              <EquipmentFilters
+                scope={scope}
+                filter={chosen}
+                customFields={customFields}
+                columns={columns.all}
+                onChange={choose}
+              />
+            </TutorialTarget>
+            {picked && <PickerBar selection={selection} />}
+            <Row style={styles.summary}>
+              <Text variant="label" tone="secondary" aria-live="polite" testID="equipment-count" style={styles.count}>
+                {counts ? itemCount(counts) : ' '}
+              </Text>
+              {tools}
+            </Row>
+          </>
+        }
+        empty={
+          isNarrowed ? (
+            <EmptyState
+              icon="search"
+              title={t('equipmentList.noMatch.title')}
+              message={t('equipmentList.noMatch.message')}
+            >
+              <Button variant="outlined" label={t('equipmentList.filters.clear')} onPress={() => choose({})} />
+            </EmptyState>
+          ) : (
+            <EmptyState icon="cube-outline" title={t('equipment.empty.title')} message={t('equipment.empty.message')}>
+              {emptyActions}
+            </EmptyState>
+          )
+        }
+      />
+      {Actions && isSelecting && (
+        <SelectionBar selection={selection} onEnd={endSelecting}>
+          <Actions filter={{ ids: [...selected], sort: filter.sort }} onDone={endSelecting} />
+        </SelectionBar>
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { gap: 0, minHeight: TARGET, marginVertical: -SPACE.sm },
+  count: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
+  tools: { gap: 0, justifyContent: 'flex-end' },
+});

@@ -15,7 +15,17 @@ export function zoneName(area: Pick<Area, 'zone'> | undefined): string | undefin
 
 /** Such as "Ex d e". */
 export function conceptCodes({ protection }: Pick<Equipment, 'protection'>): string {
+  if (protection.length === 0) return t('equipmentList.noConcept');
   return unbroken(t('equipment.concepts', { codes: protection.join(' ') }));
+}
+
+/** Such as "43 items, and 1 removed". */
+export function itemCount({ equipment, removed }: { equipment: number; removed: number }): string {
+  const items = t('equipment.count', { count: equipment });
+  if (removed === 0) return items;
+  return equipment > 0
+    ? t('equipmentList.andRemoved', { items, removed })
+    : t('equipmentList.onlyRemoved', { count: removed });
 }
 
 export const CONCEPT_OPTIONS = CONCEPTS.map((code) => ({

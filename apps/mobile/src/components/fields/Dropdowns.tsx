@@ -115,6 +115,24 @@ export function FilterChip<Value>(props: Choosing<Value>): ReactElement {
   );
 }
 
+/** A filter that is set elsewhere. A tap takes it off. */
+export function RemovableChip({ label, onRemove }: { label: string; onRemove(): void }): ReactElement {
+  const { t } = useTranslation();
+  const { tint, text } = useTheme().colors.primary;
+  return (
+    <Tappable
+      aria-label={t('equipmentList.filters.remove', { filter: label })}
+      onPress={onRemove}
+      style={[styles.anchor, styles.control, styles.chip, { backgroundColor: tint, borderColor: text }]}
+    >
+      <Text variant="label" tone="primary" style={styles.chipLabel}>
+        {label}
+      </Text>
+      <Icon name="close" size={16} />
+    </Tappable>
+  );
+}
+
 const styles = StyleSheet.create({
   anchor: { maxWidth: '100%' },
   control: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingVertical: SPACE.sm },

@@ -44,7 +44,10 @@ export function ColumnsButton<Item>({ choice }: { choice: ColumnChoice<Item> }):
         >
           <MultiChoiceField
             label={t('table.columnsShown')}
-            options={choice.all.slice(1).map(({ id, label }) => ({ value: id, label }))}
+            options={choice.all
+              .slice(1)
+              .filter(({ always }) => !always)
+              .map(({ id, label }) => ({ value: id, label }))}
             minWidth={200}
             value={ticked}
             onChange={setTicked}

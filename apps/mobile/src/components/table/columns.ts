@@ -15,6 +15,8 @@ export interface TableColumn<Item> {
   sortable?: boolean;
   /** Shown only once someone chooses it. */
   optional?: boolean;
+  /** It cannot be hidden. Nor can the first column. */
+  always?: boolean;
 }
 
 export interface ColumnChoice<Item> {
@@ -24,7 +26,7 @@ export interface ColumnChoice<Item> {
   choose(ids: string[] | null): void;
 }
 
-/** The columns chosen for this table, which the device remembers. The first is always shown. */
+/** The columns chosen for this table, which the device remembers. */
 export function useColumnChoice<Item>(table: string, all: readonly TableColumn<Item>[]): ColumnChoice<Item> {
   const command = useCommand();
   const stored = useRegisterQuery(getColumnChoice, useIsWide() ? table : SKIP);
@@ -32,7 +34,8 @@ export function useColumnChoice<Item>(table: string, all: readonly TableColumn<I
   return {
     all,
     shown: useMemo(
-      () => all.filter(({ id, optional }, index) => index === 0 || (ids ? ids.includes(id) : !optional)),
+      () =>
+        all.filter(({ id, optional, always }, index) => index === 0 || always || (ids ? ids.includes(id) : !optional)),
       [all, ids],
     ),
     choose: (next) =>

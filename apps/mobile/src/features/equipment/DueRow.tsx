@@ -1,7 +1,6 @@
 import type { EquipmentSummary } from '@hei/register';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Badge, dotted, DueBadge, LinkRow, Row } from '../../components';
+import { dotted, ItemBadges, LinkRow, OpenIssueBadges, Row } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 
 export interface DueRowProps {
@@ -14,9 +13,8 @@ export interface DueRowProps {
 
 /** An item in a card of rows. */
 export function DueRow({ summary, opens = 'EquipmentDetail', children, testID }: DueRowProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { equipment, area, due, hasHighFault } = summary;
+  const { equipment, area, due } = summary;
   return (
     <LinkRow
       title={equipment.tagNo}
@@ -24,13 +22,10 @@ export function DueRow({ summary, opens = 'EquipmentDetail', children, testID }:
       testID={testID}
       onPress={() => navigation.push(due ? opens : 'EquipmentDetail', { equipmentId: equipment.id })}
     >
-      {children ?? (
-        <Row gap="xs">
-          <DueBadge due={due} />
-          {due && <Badge tone="primary" label={t(`terms.grade.${due.nextGrade}`)} />}
-          {hasHighFault && <Badge tone="fail" icon="warning" label={t('equipment.highFault')} />}
-        </Row>
-      )}
+      <Row gap="xs">
+        {children}
+        {children ? <OpenIssueBadges summary={summary} /> : <ItemBadges summary={summary} />}
+      </Row>
     </LinkRow>
   );
 }

@@ -1,7 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EquipmentBrowser, Screen } from '../../components';
+import { Button, EquipmentBrowser, parseEquipmentFilter, Screen } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useUrlFilter } from '../../hooks/useUrlFilter';
 
 interface Props extends ComponentProps<typeof EquipmentBrowser> {
   title: string;
@@ -9,21 +10,23 @@ interface Props extends ComponentProps<typeof EquipmentBrowser> {
   testID: string;
 }
 
-/** A whole screen of equipment, whose rows open their detail. */
+/** A whole screen of equipment, whose rows open their detail. Its filters are in its address. */
 export function EquipmentListView({ title, subtitle, testID, ...browser }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const add = (): void =>
-    navigation.navigate('EquipmentEdit', browser.scope?.areaId ? { areaId: browser.scope.areaId } : undefined);
+  const [filter, setFilter] = useUrlFilter(parseEquipmentFilter);
+  const add = (): void => navigation.navigate('EquipmentEdit', filter.areaId ? { areaId: filter.areaId } : undefined);
   return (
     <Screen
       title={title}
       subtitle={subtitle}
       scroll={false}
+      width="sheet"
       testID={testID}
       actions={
         <Button
           variant="pill"
+          needs="edit-equipment"
           icon="add"
           label={t('common.add')}
           aria-label={t('equipment.add')}
@@ -34,10 +37,13 @@ export function EquipmentListView({ title, subtitle, testID, ...browser }: Props
     >
       <EquipmentBrowser
         {...browser}
+        // An area's own screen has the area in its address, where clearing the filters must leave it.
+        filterState={[filter, (next) => setFilter({ ...next, areaId: browser.scope?.areaId ?? next.areaId })]}
         onPress={({ equipment }) => navigation.navigate('EquipmentDetail', { equipmentId: equipment.id })}
         emptyActions={
           <Button
             variant="outlined"
+            needs="import"
             icon="cloud-upload-outline"
             label={t('home.empty.import')}
             onPress={() => navigation.navigate('Import')}

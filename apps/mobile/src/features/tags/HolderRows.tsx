@@ -1,6 +1,6 @@
 import type { EquipmentSummary } from '@hei/register';
 import type { ReactElement } from 'react';
-import { dotted, DueBadge, LinkRow, RowsCard } from '../../components';
+import { dotted, ItemBadges, LinkRow, Row, RowsCard } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 
 /** Tag numbers repeat between sites, so an item is always shown with its place. */
@@ -21,7 +21,9 @@ export function HolderRows({ holders, scanned }: { holders: EquipmentSummary[]; 
           testID="tag-holder"
           onPress={() => navigation.push('EquipmentDetail', { equipmentId: holder.equipment.id, scanned })}
         >
-          <DueBadge due={holder.due} />
+          <Row gap="xs">
+            <ItemBadges summary={holder} />
+          </Row>
         </LinkRow>
       ))}
     </RowsCard>

@@ -1,14 +1,11 @@
-import { DUE_STATUSES, type DueStatus } from '@hei/shared';
+import type { EquipmentFilter } from '@hei/register';
 import { EquipmentListScreen } from '../../screens/equipment/EquipmentListScreen';
 import type { Routes } from './route';
 
 export type EquipmentListParams = {
-  EquipmentList: { due?: DueStatus; lotId?: string; siteId?: string; areaId?: string } | undefined;
+  EquipmentList: Omit<EquipmentFilter, 'ids'> | undefined;
 };
 
 export const EQUIPMENT_LIST_ROUTES: Routes<EquipmentListParams> = {
-  EquipmentList: {
-    screen: EquipmentListScreen,
-    url: { path: 'equipment/list', parse: { due: (due) => DUE_STATUSES.find((status) => status === due) } },
-  },
+  EquipmentList: { screen: EquipmentListScreen, url: 'equipment/list' },
 };

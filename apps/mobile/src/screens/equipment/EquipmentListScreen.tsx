@@ -1,31 +1,26 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { getArea, getSite } from '@hei/register';
-import { dotted } from '../../components';
-import { SKIP, useRegisterQuery } from '../../hooks/useRegisterQuery';
-import type { RouteProps } from '../../navigation/routes.types';
+import { getArea, getSite, type EquipmentFilter } from '@hei/register';
+import { t } from '@hei/shared';
+import { dotted, parseEquipmentFilter } from '../../components';
 import { EquipmentListView } from '../../features/equipment/EquipmentListView';
+import { SKIP, useRegisterQuery } from '../../hooks/useRegisterQuery';
+import { useUrlFilter } from '../../hooks/useUrlFilter';
 
-export function EquipmentListScreen({ navigation, route }: RouteProps<'EquipmentList'>): ReactElement {
-  const { t } = useTranslation();
-  const { due, lotId, siteId, areaId } = route.params ?? {};
-  const site = useRegisterQuery(getSite, siteId ?? SKIP).data;
-  const area = useRegisterQuery(getArea, areaId ?? SKIP).data;
+function titleOf({ due, suitability }: EquipmentFilter): string {
+  if (due) return t(`equipmentList.due.${due}`);
+  return suitability ? t(`equipmentList.suitability.${suitability}`) : t('equipment.title');
+}
+
+/** The list behind a count or a link. Its title follows the filters. */
+export function EquipmentListScreen(): ReactElement {
+  const [filter] = useUrlFilter(parseEquipmentFilter);
+  const site = useRegisterQuery(getSite, filter.siteId ?? SKIP).data;
+  const area = useRegisterQuery(getArea, filter.areaId ?? SKIP).data;
   return (
     <EquipmentListView
-      title={due ? t(`equipment.dueStatus.${due}`) : t('equipment.title')}
+      title={titleOf(filter)}
       subtitle={dotted(site?.name, area?.name)}
       testID="equipment-list-screen"
-      scope={{ siteId, areaId }}
-      initialFilter={{ due, lotId }}
-      // The title and the address follow the filters that they name.
-      onFilterChange={(filter) => {
-        const next = {
-          due: filter.due === 'removed' || filter.due === 'not-installed' ? undefined : filter.due,
-          lotId: filter.lotId,
-        };
-        if (next.due !== due || next.lotId !== lotId) navigation.setParams(next);
-      }}
     />
   );
 }

@@ -1,14 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { HomeCounts } from '@hei/register';
-import { Tiles } from '../../components';
+import { dotted, Tiles } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { openTab } from '../../navigation/navigation-ref';
 
 export const DueCounts = memo(function DueCounts({ counts }: { counts: HomeCounts }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { overdue, dueSoon, openFaults, highFaults } = counts;
+  const { overdue, dueSoon, openFaults, highFaults, lateFaults } = counts;
   return (
     <Tiles
       testID="home-counts"
@@ -30,8 +30,11 @@ export const DueCounts = memo(function DueCounts({ counts }: { counts: HomeCount
         {
           label: t('home.openFaults'),
           value: openFaults,
-          note: openFaults > 0 ? t('home.highFaults', { count: highFaults }) : undefined,
-          tone: highFaults > 0 ? 'fail' : openFaults > 0 ? 'primary' : 'pass',
+          note:
+            openFaults > 0
+              ? dotted(t('home.highFaults', { count: highFaults }), t('home.lateFaults', { count: lateFaults }))
+              : undefined,
+          tone: highFaults + lateFaults > 0 ? 'fail' : openFaults > 0 ? 'primary' : 'pass',
           testID: 'count-faults',
           onPress: () => openTab('Faults', {}),
         },

@@ -6,6 +6,7 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import { MAX_WIDTH, SPACE } from '../../theme';
 import { HomeSyncNotices } from '../../features/sync/HomeSyncNotices';
+import { AttentionCard } from './AttentionCard';
 import { DraftsCard } from './DraftsCard';
 import { DueCounts } from './DueCounts';
 import { HomeHeader } from './HomeHeader';
@@ -37,7 +38,10 @@ export function HomeScreen(): ReactElement {
           </Columns>
           <DraftsCard />
           <Columns minWidth={COLUMN_WIDTH}>
-            <QueryView query={sites}>{(data) => <SitesCard sites={data} />}</QueryView>
+            <Stack>
+              <QueryView query={sites}>{(data) => <SitesCard sites={data} />}</QueryView>
+              {counts.data && <AttentionCard counts={counts.data} />}
+            </Stack>
             {urgent && <UpNextCard due={urgent} />}
           </Columns>
           {!isWide && <ToolsCard />}

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SiteSummary } from '@hei/register';
-import { Badge, Button, Card, dotted, EmptyState, LinkRow, RowsCard, ShortList } from '../../components';
+import { Badge, Button, Card, dotted, EmptyState, itemCount, LinkRow, RowsCard, ShortList } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsSynchronised, useSync } from '../../hooks/useSync';
 
@@ -18,6 +18,7 @@ export const SitesCard = memo(function SitesCard({ sites }: { sites: SiteSummary
   const isSynchronised = useIsSynchronised();
   const addSite = {
     icon: 'add',
+    needs: 'edit-places',
     label: t('places.addSite'),
     testID: 'add-site',
     onPress: () => navigation.navigate('SiteEdit'),
@@ -30,6 +31,7 @@ export const SitesCard = memo(function SitesCard({ sites }: { sites: SiteSummary
           <Button
             icon="cloud-upload-outline"
             label={t('home.empty.import')}
+            needs="import"
             testID="import-register"
             onPress={() => navigation.navigate('Import')}
           />
@@ -48,16 +50,16 @@ export const SitesCard = memo(function SitesCard({ sites }: { sites: SiteSummary
   return (
     <RowsCard testID="home-sites" title={t('home.sites')} action={<Button variant="plain" {...addSite} />}>
       <ShortList limit={SITES_SHOWN_AT_FIRST}>
-        {sites.map(({ id, name, areas, equipment, overdue }) => (
+        {sites.map(({ id, name, areas, overdue, ...counts }) => (
           <LinkRow
             key={id}
             icon="business-outline"
             title={name}
-            subtitle={dotted(t('places.areas', { count: areas }), t('equipment.count', { count: equipment }))}
+            subtitle={dotted(t('places.areas', { count: areas }), itemCount(counts))}
             testID="site-row"
             onPress={() => navigation.navigate('Site', { siteId: id })}
           >
-            {overdue > 0 && <Badge tone="fail" label={t('places.overdue', { count: overdue })} />}
+            {overdue > 0 && <Badge solid tone="fail" label={t('places.overdue', { count: overdue })} />}
           </LinkRow>
         ))}
       </ShortList>

@@ -8,7 +8,7 @@ import {
   type Page,
   type Register,
 } from '@hei/register';
-import { Badge, DueBadge, EmptyState, PagedList, Row, SaveCsvButton, Text, Tiles } from '../../components';
+import { EmptyState, ItemBadges, PagedList, Row, SaveCsvButton, Text, Tiles } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsWide } from '../../hooks/useIsWide';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
@@ -25,8 +25,7 @@ function OverdueRow({ item }: { item: OverdueItem }): ReactElement {
   return (
     <ReportRow {...item} onPress={() => navigation.navigate('EquipmentDetail', { equipmentId: item.equipment.id })}>
       <Row>
-        <DueBadge due={item.due} />
-        {item.due && <Badge label={t(`terms.grade.${item.due.nextGrade}`)} />}
+        <ItemBadges summary={item} />
       </Row>
       {item.highFaults.map(({ description, daysOpen }, index) => (
         <Text key={index} variant="caption" tone="fail">

@@ -6,6 +6,12 @@ export const home = {
   dueSoon: 'Due in 30 days',
   openFaults: 'Open faults',
   highFaults: '{{count}} high',
+  lateFaults: '{{count}} late',
+  attention: {
+    unsuitable: 'Unsuitable for the area',
+    needsAssessment: 'Needs assessment',
+    notYetInstalled: 'Not yet installed',
+  },
   drafts: 'Unfinished inspections',
   draft: '{{grade}}, started on {{day}}',
   upNext: { overdue: 'Most overdue', 'due-soon': 'Due next' },

@@ -4,6 +4,7 @@ export { changes } from './changes';
 export { common } from './common';
 export { customFields } from './custom-fields';
 export { equipment } from './equipment';
+export { bulkChange, equipmentList } from './equipment-list';
 export { faults } from './faults';
 export { crash } from './crash';
 export { fields } from './fields';

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import type { EquipmentSummary } from '@hei/register';
+import { t } from '@hei/shared';
+import { Badge } from '../Badge';
+import { DueBadge } from '../StatusBadges';
+
+interface Props {
+  summary: EquipmentSummary;
+}
+
+/** Green only if the item is in date, has no open fault, and is known to be suitable. */
+export function ItemDueBadge({ summary: { due, worstFault, suitability, isNotYetInstalled } }: Props): ReactElement {
+  if (isNotYetInstalled) return <Badge icon="construct-outline" label={t('equipmentList.due.not-installed')} />;
+  return <DueBadge due={due} isClear={!worstFault && suitability === 'suitable'} />;
+}
+
+/** What is open on an item: its worst fault, and any doubt that it suits its area. Every list of equipment shows it. */
+export function OpenIssueBadges({ summary: { due, worstFault, suitability } }: Props): ReactElement {
+  const isUnsuitable = suitability === 'unsuitable';
+  return (
+    <>
+      {worstFault && (
+        <Badge
+          tone={worstFault === 'high' ? 'fail' : 'warning'}
+          icon="warning"
+          label={t(`equipmentList.fault.${worstFault}`)}
+        />
+      )}
+      {due && suitability !== 'suitable' && (
+        <Badge
+          tone={isUnsuitable ? 'fail' : 'neutral'}
+          icon={isUnsuitable ? 'close-circle' : 'help-circle'}
+          label={t(`equipmentList.suitability.${suitability}`)}
+          testID="suitability-badge"
+        />
+      )}
+    </>
+  );
+}
+
+/** When it is due, for which grade, and what is open on it. */
+export function ItemBadges({ summary }: Props): ReactElement {
+  return (
+    <>
+      <ItemDueBadge summary={summary} />
+      {summary.due && <Badge tone="primary" label={t(`terms.grade.${summary.due.nextGrade}`)} />}
+      <OpenIssueBadges summary={summary} />
+    </>
+  );
+}
