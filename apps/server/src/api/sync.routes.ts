@@ -11,8 +11,7 @@ import {
 import type { FastifyReply } from 'fastify';
 import type { ServerContext } from '../services/context';
 import { noteSync } from '../services/sessions';
-import { completeShortEntries } from '../services/short-entries';
-import { pull, push } from '../services/sync';
+import { acceptShortForm, pull, push } from '../services/sync';
 import type { Api } from './api.types';
 
 // Records shrink nearly as much at the quickest setting, in a third of the time.
@@ -33,7 +32,7 @@ export async function syncRoutes(api: Api, context: ServerContext): Promise<void
     '/sync/push',
     {
       bodyLimit: MAX_PUSH_BYTES,
-      preValidation: ({ person, body }) => completeShortEntries(database, person, body),
+      preValidation: ({ person, body }) => acceptShortForm(database, person, body),
       compress,
       // The reply is the server's own, and checking it would copy every result.
       serializerCompiler: () => JSON.stringify,
@@ -45,7 +44,7 @@ export async function syncRoutes(api: Api, context: ServerContext): Promise<void
         response: { 200: pushReplySchema },
       },
     },
-    ({ person, query, body }) => push(database, person, query, body.entries as unknown as ChangeEntry[]),
+    ({ person, query, body }) => push(context, person, query, body.entries as unknown as ChangeEntry[]),
   );
 
   api.get(

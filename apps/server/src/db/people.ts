@@ -1,5 +1,5 @@
 import type { Role } from '@hei/shared';
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { Db } from './database';
 import { ENDED } from './sessions';
 import type { Tables } from './tables';
@@ -18,6 +18,14 @@ export function recordSignIn(db: Db, id: string, name: string, appRole: Role | n
 
 export async function clearAppRole(db: Db, id: string): Promise<void> {
   await db.updateTable('people').set({ app_role: null }).where('id', '=', id).execute();
+}
+
+export function findPeople(db: Db, ids: string[]): Promise<PersonRow[]> {
+  return db
+    .selectFrom('people')
+    .selectAll()
+    .where('id', '=', sql<string>`ANY(${ids})`)
+    .execute();
 }
 
 export function listPeople(db: Db): Promise<PersonRow[]> {

@@ -1,12 +1,12 @@
 import type { Role } from '@hei/shared';
-import type { Insertable, Selectable } from 'kysely';
+import { sql, type Insertable, type Selectable } from 'kysely';
 import type { Db } from './database';
 import type { Tables } from './tables';
 
 /** An ended sign-in is kept this long, so that People still lists its device, and the device can be told why. */
 const KEPT_FOR_MS = 180 * 24 * 60 * 60 * 1000;
 /** In the past by any instance's clock. */
-export const ENDED = { expires_at: new Date(0) };
+export const ENDED = { expires_at: sql<Date>`to_timestamp(0)` };
 
 export type SessionRow = Selectable<Tables['sessions']>;
 

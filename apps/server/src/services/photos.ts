@@ -5,6 +5,7 @@ import { advanceHead, lockHead } from '../db/head';
 import { findPhoto, insertPhoto } from '../db/photos';
 import { ServiceError } from './errors';
 import { receiptOf, requireKnownCheckpoint } from './receipts';
+import { requireAction } from './roles';
 
 export async function storePhoto(
   database: Database,
@@ -17,6 +18,8 @@ export async function storePhoto(
   }
   return (await database.connect()).transaction().execute(async (tx) => {
     const isNew = await insertPhoto(tx, { hash, person_id: person.id, bytes });
+    // Sending one that the backend has changes nothing, so any role may.
+    if (isNew) requireAction(person, 'attach-file');
     const head = await lockHead(tx, checkpoint.token);
     requireKnownCheckpoint(checkpoint, head);
     // It gets a token like any commit, or a restore that lost only photos would go unnoticed.

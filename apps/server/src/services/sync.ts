@@ -1,5 +1,7 @@
 import {
   checkEntries,
+  completeShortEntries,
+  makersOf,
   mergePush,
   type ChangeEntry,
   type Checkpoint,
@@ -7,24 +9,46 @@ import {
   type PullQuery,
   type PullReply,
   type PushReply,
+  type Sender,
 } from '@hei/shared';
 import type { Database } from '../db/database';
 import { lockHead } from '../db/head';
+import { findPeople } from '../db/people';
 import { mergeSource, readPage, storeMerge } from '../db/records';
+import type { ServerContext } from './context';
+import { ServiceError } from './errors';
 import { instantOf, receiptOf, requireKnownCheckpoint } from './receipts';
+import { roleOf } from './roles';
+
+export async function acceptShortForm(database: Database, person: Person, body: unknown): Promise<void> {
+  const problem = await completeShortEntries(mergeSource(await database.connect()), body, person.name, Date.now());
+  if (problem) throw new ServiceError(400, 'invalid', problem);
+}
+
+async function senderOf({ config, database }: ServerContext, person: Person, entries: ChangeEntry[]): Promise<Sender> {
+  const ids = new Set(entries.flatMap(makersOf));
+  ids.delete(person.id);
+  const others = ids.size > 0 ? await findPeople(await database.connect(), [...ids]) : [];
+  const described = others.map(
+    ({ id, name, app_role, revoked }) =>
+      [id, { name, role: revoked ? undefined : roleOf(config, id, app_role) }] as const,
+  );
+  return { ...person, others: new Map(described) };
+}
 
 /** Resolves after the commit. */
 export async function push(
-  database: Database,
+  context: ServerContext,
   person: Person,
   checkpoint: Checkpoint,
   entries: ChangeEntry[],
 ): Promise<PushReply> {
   const checked = checkEntries(entries);
-  return (await database.connect()).transaction().execute(async (tx) => {
+  const sender = await senderOf(context, person, entries);
+  return (await context.database.connect()).transaction().execute(async (tx) => {
     const before = await lockHead(tx, checkpoint.token);
     requireKnownCheckpoint(checkpoint, before);
-    const merge = await mergePush(mergeSource(tx), checked, instantOf(before.now));
+    const merge = await mergePush(mergeSource(tx), checked, instantOf(before.now), sender);
     const after = merge.accepted.length > 0 ? await storeMerge(tx, before, merge, person.id) : before;
     const cursors = { cursorBefore: instantOf(before.changedAt), cursor: instantOf(after.changedAt) };
     return { ...receiptOf(after), person, ...cursors, results: merge.results, records: merge.replyRecords };

@@ -7,11 +7,12 @@ import {
   signInWithIdToken,
   type ApiClient,
   type Device,
+  type Person,
 } from '@hei/shared';
 import type { AccountName } from './identity-provider';
 
 /** Goes through the code flow with PKCE, as the app does, and leaves the backend's tokens in the client. */
-export async function signInClient(client: ApiClient, account: AccountName, device?: Device): Promise<void> {
+export async function signInClient(client: ApiClient, account: AccountName, device?: Device): Promise<Person> {
   const { authority, tenantId, clientId, nonce } = await fetchSignInSettings(client);
   const { authorizationEndpoint, tokenEndpoint } = microsoftEndpoints(authority, tenantId);
   const verifier = randomBytes(32).toString('base64url');
@@ -31,7 +32,7 @@ export async function signInClient(client: ApiClient, account: AccountName, devi
 
   const body = new URLSearchParams({ ...app, grant_type: 'authorization_code', code, code_verifier: verifier });
   const { id_token } = (await (await fetch(tokenEndpoint, { method: 'POST', body })).json()) as { id_token: string };
-  await signInWithIdToken(client, id_token, device);
+  return (await signInWithIdToken(client, id_token, device)).person;
 }
 
 export async function signIn(baseUrl: string, account: AccountName = 'admin', device?: Device): Promise<ApiClient> {

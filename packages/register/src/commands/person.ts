@@ -13,6 +13,7 @@ import type { Database } from '../database/database.types';
 import { AUTHOR_SETTING, readSetting, writeSetting } from '../database/settings';
 import type { Register } from '../register';
 import type { Edit } from '../store/edits';
+import { retryRejected } from '../sync/retry-rejected';
 
 const PERSON_SETTING = 'person';
 
@@ -33,7 +34,20 @@ export function setPerson(register: Register, person: Person): Promise<void> {
     await writeSetting(db, PERSON_SETTING, person);
     // Format 1 named no owner. Its drafts go to the account that the device was upgraded with.
     await db.query("UPDATE draft SET owner = ? WHERE owner = ''", [person.id]);
+    await retryRejected(db);
   });
+}
+
+export function getPerson(register: Register): Promise<Person | undefined> {
+  return register.read(({ db }) => readPerson(db));
+}
+
+/** Takes the role from a backend's reply, unless that was meant for whoever was signed in before. */
+export async function followRole(db: Database, { id, role }: Person): Promise<void> {
+  const person = await readPerson(db);
+  if (person?.id !== id || person.role === role) return;
+  await writeSetting(db, PERSON_SETTING, { ...person, role });
+  await retryRejected(db);
 }
 
 const notAllowed = (role: Role, action: Action): Refusal =>

@@ -1,6 +1,7 @@
 import { recordsOf, type ChangeEntry } from '@hei/shared';
 import type { Database } from '../database/database.types';
 import { JSON_LIST, selectCount, selectDocs, selectValue } from '../database/sql';
+import { withMakers } from './others-work';
 import { queuePhotos } from './photo-queue';
 
 export interface Batch {
@@ -11,7 +12,7 @@ export interface Batch {
 
 /** Takes a person's actions, or with `resent`, entries that each send one stored record again. */
 export async function appendToChangeLog(db: Database, entries: readonly ChangeEntry[], resent = false): Promise<void> {
-  const byVersion = entries.map(
+  const byVersion = (await withMakers(db, entries)).map(
     (entry) =>
       `${JSON.stringify(entry.payload.version)}:${JSON.stringify(resent ? { [entry.entityId]: entry } : entry)}`,
   );

@@ -3,6 +3,7 @@ import type { Transaction } from '../register';
 import { acceptRecords } from './held-back';
 import { startedEarly, call, slowDownIfUnanswered, type SyncContext, type Timed } from './sync-context';
 import { REQUEST_TARGET_MS } from './pace';
+import { retryRejectedOver } from './retry-rejected';
 import { caughtUp, keepReceipt, checkpointOf, readSyncState, type Answered } from './sync-state';
 
 /** A tap waits behind the page that is being stored. */
@@ -26,6 +27,7 @@ function fetchPage(
 async function keepPage(tx: Transaction, since: Instant, page: Answered<PullReply>): Promise<boolean> {
   if ((await readSyncState(tx.db)).cursor !== since) return false;
   await acceptRecords(tx, page.records);
+  await retryRejectedOver(tx.db, page.records);
   await keepReceipt(tx.db, page, page.more ? { cursor: page.cursor, catchingUp: true } : caughtUp(page));
   return true;
 }

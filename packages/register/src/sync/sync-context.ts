@@ -52,6 +52,7 @@ export async function call<Reply extends Receipt>(
 export function contentRefusalOf(error: unknown): string | undefined {
   if (!(error instanceof ApiError)) return undefined;
   if (error.status === 413) return t('changes.tooLarge');
+  if (error.code === 'not-allowed') return error.message;
   if (error.kind !== 'refused' || error.status !== 400) return undefined;
   return [error.message, ...(error.details.errors ?? []).map(({ field, message }) => `${field}: ${message}`)].join(' ');
 }

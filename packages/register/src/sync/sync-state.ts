@@ -1,4 +1,5 @@
 import { START_OF_TIME, type Instant, type Checkpoint, type Receipt } from '@hei/shared';
+import { followRole } from '../commands/person';
 import type { Database } from '../database/database.types';
 import { CLOCK_OFFSET_SETTING, readSetting, writeSetting } from '../database/settings';
 
@@ -33,6 +34,7 @@ export function checkpointOf({ registerId, token }: Receipt): Checkpoint {
 /** Belongs in the transaction that stores what the reply brought, or a restored backend could go unnoticed. */
 export async function keepReceipt(db: Database, reply: Answered<Receipt>, change?: Partial<SyncState>): Promise<void> {
   await updateSyncState(db, { checkpoint: checkpointOf(reply), ...change });
+  if (reply.person) await followRole(db, reply.person);
   // Measured on arrival, so that the corrected clock is never ahead of the backend's.
   await writeSetting(db, CLOCK_OFFSET_SETTING, Date.parse(reply.serverTime) - reply.arrivedAt);
 }

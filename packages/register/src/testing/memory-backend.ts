@@ -1,16 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import {
   ApiError,
+  can,
   checkEntries,
   checkpointRefusal,
+  completeShortEntries,
   mergePush,
   pushBodySchema,
   sha256Hex,
   START_OF_TIME,
   t,
+  whyNot,
   type ChangeEntry,
   type Checkpoint,
   type MergeSource,
+  type Person,
   type ProvisionReply,
   type Receipt,
   type SyncBackend,
@@ -21,9 +25,14 @@ export interface MemoryBackend extends SyncBackend {
   /** While it is set, every call fails in that way. */
   failure: 'time-out' | '401' | undefined;
   provision(): Promise<ProvisionReply>;
+  /** The backend as this person sees it. Calling it again with their id changes their role. */
+  as(person: Person): SyncBackend;
   /** Takes a backup, and gives the way to restore it. */
   backUp(): () => void;
 }
+
+/** The caller, for tests that are not about roles. */
+const NAMELESS_ADMIN: Person = { id: 'nameless', name: '', role: 'Admin' };
 
 const instantOf = (time: number): string => new Date(time).toISOString();
 const refused = (status: number, code: string, message: string): ApiError =>
@@ -39,6 +48,7 @@ export function createMemoryBackend(clock: () => number = Date.now): MemoryBacke
     records: new Map<string, { changedAt: number; doc: string }>(),
     photos: new Map<string, Uint8Array>(),
   };
+  const people = new Map<string, Person>();
   let queue: Promise<unknown> = Promise.resolve();
 
   const parse = ({ doc }: { doc: string }): TypedRecord => JSON.parse(doc);
@@ -66,21 +76,17 @@ export function createMemoryBackend(clock: () => number = Date.now): MemoryBacke
     return reply;
   }
 
-  const backend: MemoryBackend = {
-    failure: undefined,
-
-    provision: () =>
-      serve({}, () => ({
-        steps: (['sign-in', 'schema', 'connection'] as const).map((step) => ({ step, message: 'Held in memory.' })),
-      })),
-
+  const routesFor = (caller: () => Person): SyncBackend => ({
     push: (checkpoint, entriesJson) =>
       serve(checkpoint, async () => {
-        const body = pushBodySchema.safeParse({ entries: JSON.parse(entriesJson) });
+        const [now, person, sent] = [clock(), caller(), { entries: JSON.parse(entriesJson) }];
+        const problem = await completeShortEntries(source, sent, person.name, now);
+        if (problem) throw refused(400, 'invalid', problem);
+        const body = pushBodySchema.safeParse(sent);
         if (!body.success) throw refused(400, 'invalid', body.error.message);
-        const now = clock();
+        const sender = { ...person, others: people };
         const entries = checkEntries(body.data.entries as unknown as ChangeEntry[]);
-        const { results, accepted, changed, replyRecords } = await mergePush(source, entries, instantOf(now));
+        const { results, accepted, changed, replyRecords } = await mergePush(source, entries, instantOf(now), sender);
 
         const cursorBefore = instantOf(held.changedAt);
         const firstTime = Math.max(held.changedAt + 1, now);
@@ -92,7 +98,14 @@ export function createMemoryBackend(clock: () => number = Date.now): MemoryBacke
           held.changedAt = firstTime + accepted.length - 1;
           held.tokens.push(randomUUID());
         }
-        return { ...receipt(now), results, records: replyRecords, cursorBefore, cursor: instantOf(held.changedAt) };
+        return {
+          ...receipt(now),
+          person,
+          results,
+          records: replyRecords,
+          cursorBefore,
+          cursor: instantOf(held.changedAt),
+        };
       }),
 
     pull: ({ since = START_OF_TIME, limit = 1000, count, ...checkpoint }) =>
@@ -104,13 +117,23 @@ export function createMemoryBackend(clock: () => number = Date.now): MemoryBacke
         const records = later.filter(({ changedAt }) => changedAt <= last).map(parse);
         const remaining = later.length - records.length;
         const cursor = instantOf(remaining > 0 ? last : held.changedAt);
-        return { ...receipt(), records, cursor, more: remaining > 0, remaining: count ? remaining : undefined };
+        return {
+          ...receipt(),
+          person: caller(),
+          records,
+          cursor,
+          more: remaining > 0,
+          remaining: count ? remaining : undefined,
+        };
       }),
 
     putPhoto: (checkpoint, hash, bytes) =>
       serve(checkpoint, () => {
         if (sha256Hex(bytes) !== hash) throw refused(400, 'photo-damaged', t('changes.photoDamaged'));
-        if (!held.photos.has(hash)) held.tokens.push(randomUUID());
+        if (held.photos.has(hash)) return receipt();
+        const { role } = caller();
+        if (!can(role, 'attach-file')) throw refused(403, 'not-allowed', whyNot(role, 'attach-file'));
+        held.tokens.push(randomUUID());
         held.photos.set(hash, new Uint8Array(bytes));
         return receipt();
       }),
@@ -121,6 +144,21 @@ export function createMemoryBackend(clock: () => number = Date.now): MemoryBacke
         if (!bytes) throw refused(404, 'photo-not-sent', t('changes.photoNotSent'));
         return bytes;
       }),
+  });
+
+  const backend: MemoryBackend = {
+    ...routesFor(() => NAMELESS_ADMIN),
+    failure: undefined,
+
+    as(person) {
+      people.set(person.id, person);
+      return routesFor(() => people.get(person.id)!);
+    },
+
+    provision: () =>
+      serve({}, () => ({
+        steps: (['sign-in', 'schema', 'connection'] as const).map((step) => ({ step, message: 'Held in memory.' })),
+      })),
 
     backUp() {
       const copy = structuredClone(held);

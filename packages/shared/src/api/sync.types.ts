@@ -51,6 +51,8 @@ const entrySchema = z.looseObject({
   entityId: idSchema,
   op: z.enum(['upsert', 'delete']),
   createdAt: instantSchema,
+  madeBy: idSchema.optional().describe('The person who was signed in when it was made. Their role must allow it too'),
+  includes: z.record(idSchema, idSchema).optional().describe('The same for each unsent entry that it was made on'),
   ...writtenSchema.shape,
   carried: z.preprocess(untilFirstMalformed, listOf(writtenSchema, MAX_CARRIED_RECORDS)).default([]),
 });

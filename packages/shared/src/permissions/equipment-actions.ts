@@ -1,4 +1,4 @@
-import type { Equipment } from '../records';
+import { EQUIPMENT_FIELDS, isCustomFieldId, NAMEPLATE_FIELDS, type Equipment } from '../records';
 import type { RecordAction } from './actions';
 import type { ChangeOf } from './record-change.types';
 
@@ -8,23 +8,14 @@ export const UNASSESSED_RISK = { likelihood: 5, consequence: 5 } as const;
 /** A field that is not listed is an engineer's, so a new one is never open to inspectors by oversight. */
 const FIELDS_BY_ACTION: Partial<Record<RecordAction, (keyof Equipment)[]>> = {
   'link-tag': ['rfidUid'],
-  'correct-nameplate': [
-    'description',
-    'manufacturer',
-    'model',
-    'serial',
-    'protection',
-    'epl',
-    'eplInferred',
-    'group',
-    'tempClass',
-    'marking',
-    'certNo',
-  ],
+  'attach-file': ['photo'],
+  'correct-nameplate': [...NAMEPLATE_FIELDS, 'description', 'location', 'circuit', 'toAssess'],
+  'give-verdict': ['verdict'],
   'set-risk': ['likelihood', 'consequence'],
   'manage-lots': ['lotId'],
   'remove-equipment': ['status'],
   'enter-past-inspection': ['enteredDetailedAt', 'importedInspection'],
+  import: ['importedDueOn'],
 };
 
 const ACTION_BY_FIELD = new Map<string, RecordAction>(
@@ -33,15 +24,34 @@ const ACTION_BY_FIELD = new Map<string, RecordAction>(
   ),
 );
 
-const actionOfField = (field: string): RecordAction => ACTION_BY_FIELD.get(field) ?? 'edit-equipment';
+/** Those that suitability is judged on. */
+const RATING_FIELDS: string[] = EQUIPMENT_FIELDS.flatMap(({ name, mergeGroup }) =>
+  mergeGroup === 'rating' ? name : [],
+);
+/** Whoever finds an item gives these. Afterwards they are an engineer's. */
+const GIVEN_WHEN_FOUND: string[] = ['areaId', 'tagNo', 'createdOn', 'type', 'movable'] satisfies (keyof Equipment)[];
+
+export function actionOfEquipmentField(field: string): RecordAction {
+  return ACTION_BY_FIELD.get(field) ?? 'edit-equipment';
+}
 
 function addingActions({ after, fields }: ChangeOf<Equipment>): RecordAction[] {
-  const { areaId, tagNo, createdOn } = after;
-  const asFound: Partial<Equipment> = { ...UNASSESSED_RISK, status: 'active', areaId, tagNo, createdOn };
-  const others = (fields as (keyof Equipment)[]).filter((field) => after[field] !== asFound[field]);
-  return ['add-found-equipment', ...others.map(actionOfField)];
+  const asFound: Partial<Equipment> = { ...UNASSESSED_RISK, status: 'active', lotId: undefined };
+  const isAsFound = (field: keyof Equipment): boolean =>
+    field in asFound ? after[field] === asFound[field] : GIVEN_WHEN_FOUND.includes(field) || isCustomFieldId(field);
+  const others = (fields as (keyof Equipment)[]).filter((field) => !isAsFound(field));
+  return [...others.map(actionOfEquipmentField), after.toAssess ? 'add-found-equipment' : 'edit-equipment'];
+}
+
+function editingActions({ after, fields }: ChangeOf<Equipment>): RecordAction[] {
+  const actions = fields.map(actionOfEquipmentField);
+  // To change a rating without leaving the item for assessment is to vouch for it.
+  const vouches = !after.toAssess && fields.some((field) => field === 'toAssess' || RATING_FIELDS.includes(field));
+  return vouches ? [...actions, 'give-verdict'] : actions;
 }
 
 export function equipmentActions(change: ChangeOf<Equipment>): RecordAction[] {
-  return change.before ? change.fields.map(actionOfField) : addingActions(change);
+  const { before, after } = change;
+  // Adding an item with the tag of a deleted one brings that one back.
+  return !before || (before.deleted && !after.deleted) ? addingActions(change) : editingActions(change);
 }

@@ -1,3 +1,4 @@
 export * from './actions';
-export { UNASSESSED_RISK } from './equipment-actions';
+export { actionOfEquipmentField, UNASSESSED_RISK } from './equipment-actions';
+export { makersOf, type Sender } from './judge-entry';
 export * from './record-actions';

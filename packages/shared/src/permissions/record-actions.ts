@@ -26,11 +26,16 @@ const RECORD_ACTIONS: { [E in Entity]: ActionsOf<RecordOf<E>> } = {
   conflict: always('settle-conflict'),
 };
 
+/** No edit in the app changes who made a record, or when. No type opens them to inspectors. */
+const ORIGIN_FIELDS = ['createdAt', 'createdBy'] as const;
+
 function actionsOfChange({ entity, before, after }: RecordChange, added: TypedRecord[]): RecordAction[] {
   const fields = Object.keys(differences(before ?? {}, after)).filter((field) => field !== 'deleted');
+  if (before) fields.push(...ORIGIN_FIELDS.filter((field) => before[field] !== after[field]));
   const actionsOf = RECORD_ACTIONS[entity] as unknown as ActionsOf<Envelope>;
   const own = before && fields.length === 0 ? [] : actionsOf({ before, after, fields, added });
-  return after.deleted === (before?.deleted ?? false) ? own : ['delete', ...own];
+  const isFoundAgain = !after.deleted && own.includes('add-found-equipment');
+  return after.deleted === (before?.deleted ?? false) || isFoundAgain ? own : ['delete', ...own];
 }
 
 /** The actions that one entry amounts to, given each of its records before and after. */

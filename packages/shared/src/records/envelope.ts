@@ -12,6 +12,9 @@ export const envelopeSchema = z.object({
   createdBy: personText,
   updatedAt: instantSchema,
   updatedBy: personText,
+  /** Set by the backend, where whoever sent the record, or its last edit, is not the author named above. */
+  sentBy: personText.optional(),
+  editSentBy: personText.optional(),
   deleted: z.boolean(),
 });
 export type Envelope = z.infer<typeof envelopeSchema>;

@@ -1,10 +1,11 @@
 import type { EntryResult } from '../api/sync.types';
-import { t } from '../i18n';
+import { roleProblem, withSender, type Sender } from '../permissions/judge-entry';
 import type { ChangeEntry, WrittenRecord } from '../types/change.types';
 import type { Entity, RecordOf, Revision, TypedRecord } from '../records';
 import type { Instant } from '../types/vocabulary.types';
 import { entryProblem } from './check-entry';
-import { clamped, fixedFieldProblem, mergeRecord, type MergeContext, type RecordMerge } from './merge-record';
+import { entryDueDateProblem } from './due-date-guards';
+import { clamped, fixedFieldProblem, mergeRecord, type MergeContext, type RecordPlan } from './merge-record';
 import { keyOf, recordKey, recordsOf, revisionId } from './versions';
 
 export interface CheckedEntry {
@@ -30,19 +31,12 @@ export interface Merge {
 
 interface Working extends Pick<Merge, 'accepted' | 'changed'> {
   now: Instant;
+  sender: Sender;
   known: Set<string>;
   stored: Map<string, TypedRecord>;
   replyKeys: Set<string>;
   /** The keys of the revisions and conflicts that the merge asked for and did not find. */
   missed: Set<string>;
-}
-
-/** What one record of an entry would do. Nothing is stored until the whole entry is accepted. */
-interface RecordPlan {
-  key: string;
-  sent: WrittenRecord;
-  stored: TypedRecord | undefined;
-  merge: RecordMerge;
 }
 
 /** Needs nothing from the backend, so it is done before taking the lock. */
@@ -87,9 +81,12 @@ function noteUnlessAsSent({ stored, replyKeys }: Working, key: string, sent: Typ
   if (version !== sent.payload.version || updatedAt !== sent.payload.updatedAt) replyKeys.add(key);
 }
 
-function storePlan(working: Working, { key, sent, merge: { next, conflicts = [] } }: RecordPlan): void {
+function storePlan(working: Working, entry: ChangeEntry, plan: RecordPlan): void {
+  const { key, sent, merge } = plan;
+  const next = merge.next && withSender(merge.next, plan, entry, working.sender);
+  if (next !== merge.next) working.replyKeys.add(key);
   if (next) store(working, key, { entity: sent.entity, payload: next } as TypedRecord);
-  for (const payload of conflicts) {
+  for (const payload of merge.conflicts ?? []) {
     const conflictKey = recordKey('conflict', payload.id);
     store(working, conflictKey, { entity: 'conflict', payload });
     working.replyKeys.add(conflictKey).add(key);
@@ -112,10 +109,13 @@ function mergeEntry(working: Working, { entry, problem }: CheckedEntry): EntryRe
   if (problem) return reject(working, entry, problem);
 
   const plans = planEntry(working, records);
-  const reason = plans.map(({ sent, stored }) => fixedFieldProblem(sent, stored)).find(Boolean);
+  const reason =
+    plans.map(({ sent, stored }) => fixedFieldProblem(sent, stored)).find(Boolean) ??
+    roleProblem(working.sender, entry, plans, (entity, recordId) => find(working, entity, recordId)) ??
+    entryDueDateProblem(plans, working.now);
   if (reason) return reject(working, entry, reason);
 
-  for (const plan of plans) storePlan(working, plan);
+  for (const plan of plans) storePlan(working, entry, plan);
   if (plans.every(({ merge }) => merge.outcome === 'same')) return { id, status: 'duplicate' };
   working.known.add(id);
   working.accepted.push(entry);
@@ -128,7 +128,12 @@ function mergeEntry(working: Working, { entry, problem }: CheckedEntry): EntryRe
  * Only edits that crossed need more than their own records. The revisions and conflicts that they ask for are fetched
  * together, and if there are any, the push is worked out again with them.
  */
-export async function mergePush(source: MergeSource, checked: readonly CheckedEntry[], now: Instant): Promise<Merge> {
+export async function mergePush(
+  source: MergeSource,
+  checked: readonly CheckedEntry[],
+  now: Instant,
+  sender: Sender,
+): Promise<Merge> {
   const entries = checked.map(({ entry }) => entry);
   const first = await source(
     entries.map(({ id }) => id),
@@ -140,6 +145,7 @@ export async function mergePush(source: MergeSource, checked: readonly CheckedEn
     const known = new Set(first.knownEntryIds);
     const working: Working = {
       now,
+      sender,
       known,
       stored,
       accepted: [],

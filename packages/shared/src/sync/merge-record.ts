@@ -24,6 +24,14 @@ export interface RecordMerge {
   conflicts?: Conflict[];
 }
 
+/** What one record of an entry would do. Nothing is stored until the whole entry is accepted. */
+export interface RecordPlan {
+  key: string;
+  sent: WrittenRecord;
+  stored: TypedRecord | undefined;
+  merge: RecordMerge;
+}
+
 function isFinal({ entity }: TypedRecord, payload: Envelope): boolean {
   const { merge } = recordType(entity);
   return merge.kind === 'editable' && merge.isFinal?.(payload) === true;

@@ -11,4 +11,8 @@ export type ChangeEntry = WrittenRecord & {
   op: 'upsert' | 'delete';
   createdAt: Instant;
   carried: WrittenRecord[];
+  /** The id of the person who was signed in when it was queued. */
+  madeBy?: string;
+  /** Other people's unsent entries that it was made on top of: their ids, and who made each. */
+  includes?: Record<string, string>;
 };

@@ -13,6 +13,8 @@ const ENVELOPE = {
   createdBy: true,
   updatedAt: true,
   updatedBy: true,
+  sentBy: true,
+  editSentBy: true,
   deleted: true,
 } as const;
 

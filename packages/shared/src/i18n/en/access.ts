@@ -20,6 +20,11 @@ export const access = {
   appTooOld: 'This app is too old for the backend. Update it to sync again.',
   databaseDown: 'The backend cannot reach its database.',
   readOnly: 'The backend’s database is read-only, so it can store nothing.',
+  onlyInTheApp: {
+    chosenPercent: 'Its percentage can be lowered only in the app.',
+    enteredDetailedAt: 'Its last Detailed can be made later only in the app.',
+    importedInspection: 'Its imported inspection can be made later only in the app.',
+  },
   provision: {
     signedIn: 'Signed in as {{name}}, an Admin.',
     schemaCreated: 'The tables were created.',

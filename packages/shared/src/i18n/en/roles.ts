@@ -7,6 +7,10 @@ export const roles = {
   },
   only: 'Only {{who}} can {{action}}.',
   yours: 'Your role is {{role}}.',
+  madeBy:
+    'This holds work by {{name}}, whose role is {{role}}. Approve it to send it on your authority, or discard it.',
+  madeWithoutAccess:
+    'This holds work by {{name}}, who no longer has access. Approve it to send it on your authority, or discard it.',
   notAllowed: 'This needs another role',
   action: {
     inspect: 'record an inspection',
@@ -18,7 +22,7 @@ export const roles = {
     'correct-nameplate': 'correct nameplate data',
     'add-found-equipment': 'add equipment',
     'attach-file': 'add photos and files',
-    'edit-equipment': 'change an item’s tag number, area or service details',
+    'edit-equipment': 'add an assessed item, or change an item’s tag number, area, type or service details',
     'set-risk': 'set risk scores',
     'edit-places': 'add or change sites and areas',
     'manage-lots': 'change lots and their samples',

@@ -1,20 +1,12 @@
-import { createHash } from 'node:crypto';
-import {
-  addDays,
-  enteredDateProblems,
-  idSchema,
-  keyOf,
-  localDay,
-  MAX_PUSH_ENTRIES,
-  recordKey,
-  ENTITIES,
-  type Entity,
-  type Person,
-} from '@hei/shared';
 import { z } from 'zod';
-import type { Database } from '../db/database';
-import { mergeSource } from '../db/records';
-import { ServiceError } from './errors';
+import { MAX_PUSH_ENTRIES } from '../api/sync.types';
+import { ENTITIES, type Entity } from '../records';
+import { idSchema } from '../types/fields';
+import { localDay } from '../utils/days';
+import { sha256Hex } from '../utils/hash';
+import { dueDateProblem } from './due-date-guards';
+import type { MergeSource } from './merge-push';
+import { keyOf, recordKey } from './versions';
 
 type Fields = Record<string, unknown>;
 
@@ -30,12 +22,12 @@ const shortEntrySchema = z.looseObject({
 type ShortEntry = z.infer<typeof shortEntrySchema>;
 
 /** The fields that the app's forms fill in by themselves. */
-const DEFAULTS: Partial<Record<Entity, (createdAt: string) => Fields>> = {
+const DEFAULTS: Partial<Record<Entity, (createdAt: string, now: number) => Fields>> = {
   // Its first Detailed is due on that day, so a sender's wrong clock must not put it in the future.
-  equipment: (createdAt) => ({
+  equipment: (createdAt, now) => ({
     description: '',
     status: 'active',
-    createdOn: localDay(Math.min(Date.parse(createdAt), Date.now())),
+    createdOn: localDay(Math.min(Date.parse(createdAt), now)),
   }),
   lot: () => ({ settledFailureIds: [], inheritedHold: false }),
 };
@@ -49,17 +41,6 @@ function givenFields({ payload }: ShortEntry): Fields {
   return Object.fromEntries(fields.map(([name, value]) => [STORED_NAMES.get(name) ?? name, value ?? undefined]));
 }
 
-/** The app's own guards against a later due date. Only a device knows a stored record's inspections. */
-function problemOf(given: Fields, stored: Fields | undefined): string | undefined {
-  // The sender's today can be a day ahead of the server's.
-  const [future] = enteredDateProblems(given, addDays(localDay(Date.now()), 1), false);
-  if (future || !stored) return future?.message;
-  if (Number(given.chosenPercent) < Number(stored.chosenPercent))
-    return 'Its percentage can be lowered only in the app.';
-  const isLater = String(given.enteredDetailedAt ?? '') > String(stored.enteredDetailedAt ?? '');
-  return isLater ? 'Its last Detailed can be made later only in the app.' : undefined;
-}
-
 function isShort(entry: unknown): boolean {
   const { id, payload } = (entry ?? {}) as { id?: unknown; payload?: Fields };
   return id === undefined || payload?.version === undefined;
@@ -67,17 +48,17 @@ function isShort(entry: unknown): boolean {
 
 /** From its content, so that an entry which is sent again is still applied once. */
 function idOf(entry: ShortEntry): string {
-  return entry.id ?? createHash('sha256').update(JSON.stringify(entry)).digest('hex');
+  return entry.id ?? sha256Hex(new TextEncoder().encode(JSON.stringify(entry)));
 }
 
-function complete(entry: ShortEntry, stored: Fields | undefined, { name }: Person): Fields {
+function complete(entry: ShortEntry, stored: Fields | undefined, name: string, now: number): Fields {
   const id = idOf(entry);
   const given = givenFields(entry);
   const stamp = (value: unknown = entry.createdAt): unknown => instant.safeParse(value).data ?? value;
   const createdAt = stamp(stored?.createdAt ?? given.createdAt);
   const isDelete = entry.op === 'delete';
   const payload = {
-    ...DEFAULTS[entry.entity]?.(String(createdAt)),
+    ...DEFAULTS[entry.entity]?.(String(createdAt), now),
     ...stored,
     id: entry.entityId,
     ...given,
@@ -96,27 +77,36 @@ function complete(entry: ShortEntry, stored: Fields | undefined, { name }: Perso
 /**
  * Another program may push only entity, entityId, op, payload and createdAt. This adds, in place, what the app's own
  * entries carry besides. The body is unchecked yet, and whatever is malformed is left for that check to name.
+ * Gives the reason if the request is to be refused whole.
  */
-export async function completeShortEntries(database: Database, person: Person, body: unknown): Promise<void> {
+export async function completeShortEntries(
+  source: MergeSource,
+  body: unknown,
+  senderName: string,
+  now: number,
+): Promise<string | undefined> {
   const entries = (body as { entries?: unknown } | null | undefined)?.entries;
-  if (!Array.isArray(entries) || entries.length > MAX_PUSH_ENTRIES) return;
+  if (!Array.isArray(entries) || entries.length > MAX_PUSH_ENTRIES) return undefined;
   const short = entries.flatMap((sent: unknown, index) => {
     const entry = isShort(sent) ? shortEntrySchema.safeParse(sent).data : undefined;
     return entry ? [{ entry, index, key: recordKey(entry.entity, entry.entityId) }] : [];
   });
-  if (short.length === 0) return;
+  if (short.length === 0) return undefined;
 
   const keys = short.map(({ key }) => key);
   const ids = short.map(({ entry }) => idOf(entry));
-  const { knownEntryIds, records: stored } = await mergeSource(await database.connect())(ids, keys);
+  const { knownEntryIds, records: stored } = await source(ids, keys);
   const known = new Set(knownEntryIds);
   const latest = new Map<string, Fields>(stored.map((record) => [keyOf(record), record.payload]));
   for (const { entry, index, key } of short) {
-    const problem = known.has(idOf(entry)) ? undefined : problemOf(givenFields(entry), latest.get(key));
-    if (problem) throw new ServiceError(400, 'invalid', `${key}: ${problem}`);
-    entries[index] = complete(entry, latest.get(key), person);
+    const problem = known.has(idOf(entry))
+      ? undefined
+      : dueDateProblem(latest.get(key), givenFields(entry), new Date(now).toISOString());
+    if (problem) return `${key}: ${problem}`;
+    entries[index] = complete(entry, latest.get(key), senderName, now);
     const { payload } = entries[index];
     if (!known.has(idOf(entry)) && payload.updatedAt >= String(latest.get(key)?.updatedAt ?? ''))
       latest.set(key, payload);
   }
+  return undefined;
 }
