@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { listEdits } from '@hei/register';
-import { formatInstant, type Envelope, type Instant } from '@hei/shared';
+import { listEdits, type EditSummary } from '@hei/register';
+import { formatInstant, type Envelope } from '@hei/shared';
 import { useRegisterQuery } from '../hooks/useRegisterQuery';
 import { SPACE } from '../theme';
 import { RowsCard } from './Card';
@@ -14,13 +14,21 @@ interface Props {
   record: Envelope;
 }
 
-function Entry({ at, by, children }: { at: Instant; by: string; children: ReactNode }): ReactElement {
+function Entry({
+  at,
+  by,
+  source,
+  children,
+}: Pick<EditSummary, 'at' | 'by' | 'source'> & { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.entry}>
       {children}
       <Text variant="caption" tone="secondary">
-        {t('equipment.edits.stamp', { at: formatInstant(at), by: by || t('equipment.edits.unnamed') })}
+        {t(source ? 'equipment.edits.importStamp' : 'equipment.edits.stamp', {
+          at: formatInstant(at),
+          by: by || t('equipment.edits.unnamed'),
+        })}
       </Text>
     </View>
   );
@@ -35,13 +43,14 @@ export function EditList({ record }: Props): ReactElement {
       {(edits) => (
         <ShortList>
           {[
-            ...edits.map(({ id, at, by, changes }) => (
-              <Entry key={id} at={at} by={by}>
+            ...edits.map(({ id, at, by, changes, reason, source }) => (
+              <Entry key={id} at={at} by={by} source={source}>
                 {changes.map(({ label, from, to }) => (
                   <Text key={label}>
                     <Text variant="strong">{label}</Text> {t('equipment.edits.change', { from, to })}
                   </Text>
                 ))}
+                {reason && <Text testID="edit-reason">{t('reasons.kept', { reason })}</Text>}
               </Entry>
             )),
             <Entry key="added" at={record.createdAt} by={record.createdBy}>

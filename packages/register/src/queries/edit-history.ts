@@ -1,4 +1,4 @@
-import type { Instant } from '@hei/shared';
+import type { Instant, Revision } from '@hei/shared';
 import type { Register } from '../register';
 import { fieldLabel, fieldText } from '../sync/record-labels';
 import { listRevisions } from './equipment-detail';
@@ -7,6 +7,8 @@ export interface EditSummary {
   id: string;
   at: Instant;
   by: string;
+  reason?: string;
+  source?: Revision['source'];
   changes: { label: string; from: string; to: string }[];
 }
 
@@ -15,13 +17,13 @@ export async function listEdits(register: Register, recordId: string): Promise<E
   const revisions = await listRevisions(register, recordId);
   return register.read(async ({ db }) => {
     const edits: EditSummary[] = [];
-    for (const { id, entity, createdAt, createdBy, changes } of revisions) {
-      const edit: EditSummary = { id, at: createdAt, by: createdBy, changes: [] };
+    for (const { id, entity, createdAt, createdBy, changes, reason, source } of revisions) {
+      const edit: EditSummary = { id, at: createdAt, by: createdBy, reason, source, changes: [] };
       for (const { field, from, to } of changes) {
         edit.changes.push({
-          label: fieldLabel(field),
-          from: await fieldText(db, entity, field, from),
-          to: await fieldText(db, entity, field, to),
+          label: await fieldLabel(db, field, createdAt),
+          from: await fieldText(db, entity, field, from, createdAt),
+          to: await fieldText(db, entity, field, to, createdAt),
         });
       }
       edits.push(edit);

@@ -1,16 +1,24 @@
 import {
+  areaLabel,
   daySchema,
+  EQUIPMENT_FIELDS,
   formatDay,
+  formatFieldValue,
   formatInstant,
   i18n,
   instantSchema,
+  isCustomFieldId,
+  recordBefore,
   recordType,
   t,
   type Entity,
+  type Equipment,
+  type Instant,
+  type RecordOf,
   type TypedRecord,
 } from '@hei/shared';
 import type { Database } from '../database/database.types';
-import { findRecord } from '../store/read-records';
+import { findRecord, findRecords } from '../store/read-records';
 
 const VOCABULARIES: Record<string, string> = { environment: 'terms.environment', status: 'changes.status' };
 
@@ -34,8 +42,28 @@ function wording(group: string, word: string): string {
   return typeof found === 'string' ? found : word;
 }
 
-export function fieldLabel(field: string): string {
-  return wording('changes.field', field);
+/** The record as it was at the time of an edit, so that a later rename does not rewrite history. */
+async function recordAt<E extends Entity>(
+  db: Database,
+  entity: E,
+  id: string,
+  at?: Instant,
+): Promise<RecordOf<E> | undefined> {
+  const record = await findRecord(db, entity, id);
+  if (!record || !at || record.updatedAt < at) return record;
+  return recordBefore(record, await findRecords(db, 'revision', 'entityId', [id]), at);
+}
+
+async function referenceText(db: Database, entity: Entity, id: string, at?: Instant): Promise<string> {
+  const payload = await recordAt(db, entity, id, at);
+  if (!payload) return t('changes.unnamed');
+  const record = { entity, payload } as TypedRecord;
+  if (record.entity !== 'area') return nameOf(db, record);
+  return areaLabel(record.payload, await referenceText(db, 'site', record.payload.siteId, at));
+}
+
+export async function fieldLabel(db: Database, field: string, at?: Instant): Promise<string> {
+  return isCustomFieldId(field) ? referenceText(db, 'customField', field, at) : wording('changes.field', field);
 }
 
 function plainText(value: unknown): string {
@@ -46,10 +74,33 @@ function plainText(value: unknown): string {
   return instantSchema.safeParse(value).success ? formatInstant(String(value)) : String(value);
 }
 
-export async function fieldText(db: Database, entity: Entity, field: string, value: unknown): Promise<string> {
+function equipmentText(name: string, value: unknown): string | undefined {
+  const { verdict, importedInspection: imported }: Partial<Equipment> = { [name as 'verdict']: value as never };
+  if (verdict)
+    return t('suitability.verdict.summary', { ...verdict, status: t(`suitability.verdict.${verdict.status}`) });
+  if (imported)
+    return t('equipment.history.inspection', {
+      grade: t(`terms.grade.${imported.grade}`),
+      day: formatDay(imported.day),
+    });
+  const field = EQUIPMENT_FIELDS.find((candidate) => candidate.name === name);
+  if (!field || !(field.options ?? field.unit)) return undefined;
+  return typeof value === 'string' || typeof value === 'number' ? formatFieldValue(field, value) : undefined;
+}
+
+/** A value in plain words. With `at`, another record is named as it was then. */
+export async function fieldText(
+  db: Database,
+  entity: Entity,
+  field: string,
+  value: unknown,
+  at?: Instant,
+): Promise<string> {
+  const described = entity === 'equipment' && equipmentText(field, value);
+  if (described) return described;
   if (field === 'settledFailureIds' && Array.isArray(value)) return String(value.length);
   if (typeof value !== 'string') return plainText(value);
   const referred = recordType(entity).refersTo[field];
-  if (referred) return nameById(db, referred, value);
+  if (referred) return referenceText(db, referred, value, at);
   return VOCABULARIES[field] ? wording(VOCABULARIES[field], value) : plainText(value);
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { t } from '../i18n';
 import { idSchema, noteText, oneOf } from '../types/fields';
+import type { Instant } from '../types/vocabulary.types';
 import { ENTITIES } from './entities';
 import { envelopeSchema } from './envelope';
 import type { RecordType } from './record-type';
@@ -15,6 +16,19 @@ export const revisionSchema = envelopeSchema.extend({
   source: oneOf(['import']).optional(),
 });
 export type Revision = z.infer<typeof revisionSchema>;
+
+/** The record as it was just before an instant, by undoing its revisions from then on. */
+export function recordBefore<Stored extends object>(
+  record: Stored,
+  revisions: readonly Revision[],
+  instant: Instant,
+): Stored {
+  const undone = revisions
+    .filter(({ createdAt }) => createdAt >= instant)
+    .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))
+    .flatMap(({ changes }) => changes.map(({ field, from }) => [field, from]));
+  return { ...record, ...(Object.fromEntries(undone) as object) };
+}
 
 export const revisionType: RecordType<Revision> = {
   schema: revisionSchema,

@@ -49,7 +49,13 @@ export function PlaceCard({ kind, place, onEdit, children }: Props): ReactElemen
           {children}
         </Row>
         <Row style={styles.actions}>
-          <IconButton icon="create-outline" label={t(`places.edit${kind}`)} testID="edit-place" onPress={onEdit} />
+          <IconButton
+            icon="create-outline"
+            label={t(`places.edit${kind}`)}
+            needs="edit-places"
+            testID="edit-place"
+            onPress={onEdit}
+          />
           <IconButton
             icon="time-outline"
             label={t('equipment.edits.title')}
@@ -61,6 +67,7 @@ export function PlaceCard({ kind, place, onEdit, children }: Props): ReactElemen
               icon="trash-outline"
               tone="fail"
               label={t(`places.delete${kind}`)}
+              needs="delete"
               testID="delete-place"
               onPress={() => void remove()}
             />

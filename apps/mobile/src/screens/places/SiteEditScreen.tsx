@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createSite, getSite, updateSite } from '@hei/register';
-import { siteInputSchema, type Site } from '@hei/shared';
+import { changedFields, siteInputSchema, type Site } from '@hei/shared';
 import { Card, FormScreen, QueryScreen, TextField } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useForm } from '../../hooks/useForm';
@@ -12,12 +12,13 @@ import { showToast } from '../../platform/toast';
 function SiteForm({ site }: { site?: Site }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const [initialValues] = useState({ name: site?.name ?? '' });
   const form = useForm({
-    initialValues: { name: site?.name ?? '' },
+    initialValues,
     schema: siteInputSchema,
     async save(register, input) {
       if (!site) return createSite(register, input);
-      await updateSite(register, site.id, input);
+      await updateSite(register, site.id, changedFields(initialValues, input));
       return site.id;
     },
     onSaved(siteId) {

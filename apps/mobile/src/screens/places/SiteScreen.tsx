@@ -83,6 +83,7 @@ export function SiteScreen({ navigation, route }: RouteProps<'Site'>): ReactElem
                       variant="pill"
                       icon="add"
                       label={t('places.addArea')}
+                      needs="edit-places"
                       testID="add-area"
                       onPress={() => navigation.navigate('AreaEdit', { siteId })}
                     />
