@@ -40,7 +40,7 @@ async function summariseConflict(db: Database, conflict: Conflict): Promise<Conf
   for (const [field, value] of Object.entries(valuesIn(other, disputedFields(conflict, current)))) {
     fields.push({
       field,
-      label: fieldLabel(field),
+      label: await fieldLabel(db, field),
       current: await fieldText(db, entity, field, current[field as keyof Envelope]),
       other: await fieldText(db, entity, field, value),
     });

@@ -75,7 +75,8 @@ function plainText(value: unknown): string {
 }
 
 function equipmentText(name: string, value: unknown): string | undefined {
-  const { verdict, importedInspection: imported }: Partial<Equipment> = { [name as 'verdict']: value as never };
+  const verdict = name === 'verdict' && (value as Equipment['verdict']);
+  const imported = name === 'importedInspection' && (value as Equipment['importedInspection']);
   if (verdict)
     return t('suitability.verdict.summary', { ...verdict, status: t(`suitability.verdict.${verdict.status}`) });
   if (imported)
