@@ -30,7 +30,7 @@ export {
   listEquipmentIds,
   type EquipmentSummary,
 } from './queries/equipment-list';
-export { getFault, listFaults, type FaultSummary } from './queries/faults';
+export * from './faults';
 export * from './queries/holdings';
 export * from './queries/inspections';
 export * from './queries/lot-list';

@@ -1,4 +1,14 @@
-import { chunks, fixDaysOf, SEVERITIES, severityRank, type Severity, type Site, type TypedRecord } from '@hei/shared';
+import {
+  chunks,
+  fixDaysOf,
+  nameKey,
+  searchKey,
+  SEVERITIES,
+  severityRank,
+  type Severity,
+  type Site,
+  type TypedRecord,
+} from '@hei/shared';
 import type { Database, SqlValue } from '../database/database.types';
 import { listedIn, replaceRows, selectCount, selectDocs, selectIds } from '../database/sql';
 import type { Reader } from '../register';
@@ -20,12 +30,39 @@ export const FAULT_STATE_SQL = `
     raisedOn TEXT NOT NULL,
     fixBy TEXT NOT NULL,
     endedAt TEXT,
-    fixDays TEXT NOT NULL
+    fixDays TEXT NOT NULL, -- the site's periods that fixBy rests on
+    tagKey TEXT,
+    title TEXT NOT NULL COLLATE NOCASE,
+    owner TEXT COLLATE NOCASE,
+    workOrderKey TEXT,
+    makerKey TEXT,
+    modelKey TEXT,
+    isOfPresentUnit INTEGER NOT NULL,
+    lacksChecklist INTEGER NOT NULL,
+    searchText TEXT NOT NULL
   );
   CREATE INDEX fault_state_by_item ON fault_state (equipmentId, isOpen, severity);
   CREATE INDEX fault_state_by_area ON fault_state (areaId, siteId);
   CREATE INDEX fault_state_by_site ON fault_state (siteId, fixDays);
-  CREATE INDEX fault_state_by_urgency ON fault_state (isOpen, severity DESC, fixBy);`;
+  -- The trailing columns let filters, counts and rates be answered without visiting the table.
+  CREATE INDEX fault_state_by_urgency ON fault_state (isOpen DESC, severity DESC, fixBy, tagKey, state, siteId, checkId, owner);
+  CREATE INDEX fault_state_by_check ON fault_state (checkId, equipmentId, isOfPresentUnit, state, makerKey, modelKey, areaId, raisedOn);
+  CREATE INDEX fault_state_by_ending ON fault_state (isOpen, endedAt);
+  CREATE INDEX fault_state_by_owner ON fault_state (owner) WHERE owner IS NOT NULL;
+  CREATE INDEX fault_state_lacking ON fault_state (lacksChecklist) WHERE lacksChecklist = 1;
+  -- Counts the items of each manufacturer and model, for the failure rates.
+  DROP INDEX IF EXISTS equipment_by_make;
+  CREATE INDEX equipment_by_make ON equipment (doc->>'manufacturer', doc->>'model') WHERE NOT doc->>'deleted';`;
+
+/** The faults that repeats and rates count. */
+export const COUNTED = `isOfPresentUnit AND state != 'withdrawn'`;
+
+export const keyOf = (name: string | null | undefined): string | undefined => nameKey(name ?? '') || undefined;
+
+function searchTextOf({ fault, equipment }: PlacedFault): string {
+  const texts = [equipment?.tagNo, equipment?.description, fault.title, fault.note, fault.owner, fault.workOrder];
+  return [...texts, ...fault.events.map(({ note }) => note)].flatMap((text) => (text ? searchKey(text) : [])).join(' ');
+}
 
 const fixDaysKey = (site: Site | undefined): string => Object.values(fixDaysOf(site)).join();
 
@@ -42,6 +79,15 @@ const COLUMNS: Record<string, (placed: PlacedFault) => SqlValue | undefined> = {
   fixBy: ({ fault }) => fault.fixBy,
   endedAt: ({ fault }) => fault.ending?.createdAt,
   fixDays: ({ site }) => fixDaysKey(site),
+  tagKey: ({ equipment }) => keyOf(equipment?.tagNo),
+  title: ({ fault }) => fault.title,
+  owner: ({ fault }) => fault.owner,
+  workOrderKey: ({ fault }) => keyOf(fault.workOrder),
+  makerKey: ({ equipment }) => keyOf(equipment?.manufacturer),
+  modelKey: ({ equipment }) => keyOf(equipment?.model),
+  isOfPresentUnit: ({ isOfPresentUnit }) => Number(isOfPresentUnit),
+  lacksChecklist: ({ lacksChecklist }) => Number(lacksChecklist),
+  searchText: searchTextOf,
 };
 
 /** Renaming a place touches no fault: only rows that hold another site, or other periods, are out of date. */
@@ -65,6 +111,9 @@ async function outdatedFaultIds(db: Database, records: readonly TypedRecord[]): 
   for (const [from, wanted] of lookups) {
     if (Object.keys(wanted).length === 0) continue;
     for (const id of await selectIds(db, `SELECT fault_state.id FROM ${from}`, [JSON.stringify(wanted)])) ids.add(id);
+  }
+  if (records.some(({ entity }) => entity === 'inspection' || entity === 'checklist')) {
+    for (const id of await selectIds(db, 'SELECT id FROM fault_state WHERE lacksChecklist = 1')) ids.add(id);
   }
   return ids;
 }

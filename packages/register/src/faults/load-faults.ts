@@ -6,6 +6,7 @@ import {
   severityRank,
   trackFault,
   type Area,
+  type Checklist,
   type Equipment,
   type Fault,
   type Site,
@@ -21,19 +22,22 @@ export interface PlacedFault {
   equipment: Equipment | undefined;
   area: Area | undefined;
   site: Site | undefined;
+  /** The unit on which it was found has been neither replaced nor deleted. */
+  isOfPresentUnit: boolean;
+  /** A fault of format 1 that arrived ahead of its inspection, so that its check is not known yet. */
+  lacksChecklist: boolean;
 }
 
 /** Format 1 kept the wording of the failed check, and not its id. The inspection's checklist has both. */
-async function checkIdsByWording(db: Database, faults: readonly Fault[]): Promise<Map<string, string>> {
+async function checklistsByInspection(
+  db: Database,
+  faults: readonly Fault[],
+): Promise<Map<string | undefined, Checklist | undefined>> {
   const inspectionIds = faults.flatMap(({ defect, inspectionId }) => (defect === undefined && inspectionId) || []);
   const inspections = await findRecords(db, 'inspection', 'id', inspectionIds);
-  const checklists = await findRecords(
-    db,
-    'checklist',
-    'id',
-    inspections.flatMap(({ checklistId }) => checklistId ?? []),
-  );
-  return new Map(checklists.flatMap(({ checks }) => checks.map(({ id, text }) => [text, id] as const)));
+  const checklistIds = inspections.flatMap(({ checklistId }) => checklistId ?? []);
+  const checklists = byId(await findRecords(db, 'checklist', 'id', checklistIds));
+  return new Map(inspections.map(({ id, checklistId }) => [id, checklists.get(checklistId ?? '')]));
 }
 
 /** Works out the state of these faults from their records, in a fixed number of queries and in no promised order. */
@@ -43,51 +47,28 @@ export async function loadPlacedFaults(
   ids: Iterable<string>,
 ): Promise<PlacedFault[]> {
   const faults = await findRecords(db, 'fault', by, ids);
-  const events = groupBy(
-    await findRecords(
-      db,
-      'faultEvent',
-      'faultId',
-      faults.map(({ id }) => id),
-    ),
-    ({ faultId }) => faultId,
-  );
-  const items = byId(
-    await findRecords(
-      db,
-      'equipment',
-      'id',
-      faults.map(({ equipmentId }) => equipmentId),
-    ),
-  );
-  const areas = byId(
-    await findRecords(
-      db,
-      'area',
-      'id',
-      [...items.values()].map(({ areaId }) => areaId),
-    ),
-  );
-  const sites = byId(
-    await findRecords(
-      db,
-      'site',
-      'id',
-      [...areas.values()].map(({ siteId }) => siteId),
-    ),
-  );
-  const checkIds = await checkIdsByWording(db, faults);
+  const faultIds = faults.map(({ id }) => id);
+  const events = groupBy(await findRecords(db, 'faultEvent', 'faultId', faultIds), ({ faultId }) => faultId);
+  const itemIds = faults.map(({ equipmentId }) => equipmentId);
+  const items = byId(await findRecords(db, 'equipment', 'id', itemIds));
+  const areaIds = [...items.values()].map(({ areaId }) => areaId);
+  const areas = byId(await findRecords(db, 'area', 'id', areaIds));
+  const siteIds = [...areas.values()].map(({ siteId }) => siteId);
+  const sites = byId(await findRecords(db, 'site', 'id', siteIds));
+  const checklists = await checklistsByInspection(db, faults);
 
   return faults.map((found) => {
     const equipment = items.get(found.equipmentId);
     const area = equipment && areas.get(equipment.areaId);
     const site = area && sites.get(area.siteId);
+    const checklist = checklists.get(found.inspectionId);
     const fault = trackFault(found, events.get(found.id) ?? [], {
       fixDays: fixDaysOf(site),
       isOutOfService: equipment && (equipment.deleted || equipment.status !== 'active'),
-      checkId: found.defect === undefined ? checkIds.get(found.description) : undefined,
+      checkId: checklist?.checks.find(({ text }) => text === found.description)?.id,
     });
-    return { fault, equipment, area, site };
+    const isOfPresentUnit = equipment?.deleted === false;
+    return { fault, equipment, area, site, isOfPresentUnit, lacksChecklist: found.defect === undefined && !checklist };
   });
 }
 

@@ -15,7 +15,7 @@ import {
 } from '../types/fields';
 import { SEVERITIES, type Day } from '../types/vocabulary.types';
 import { addMonths, formatDay } from '../utils/days';
-import { parseOrRefuse, Refusal } from '../utils/refusal';
+import { parseOrRefuse, refuse } from '../utils/refusal';
 import { severityRank, type TrackedFault } from './track-fault';
 
 /** A mistyped year must not put a fault out of sight. */
@@ -54,10 +54,6 @@ const faultActionSchema = z.discriminatedUnion('does', [
 ]);
 export type FaultAction = z.infer<typeof faultActionSchema>;
 type ActionOf<Does> = Extract<FaultAction, { does: Does }>;
-
-function refuse(code: string, message: string, field?: string): never {
-  throw new Refusal([{ code, message, field }]);
-}
 
 /** The repair, unless one is recorded already, and then the re-check. Only a passed one closes the fault. */
 export function recheckSteps(

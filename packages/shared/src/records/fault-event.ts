@@ -72,7 +72,7 @@ export const faultEventType: RecordType<FaultEvent> = {
   name: ({ equipmentId }) => ({ entity: 'equipment', id: equipmentId }),
   title: (name) => t('faults.eventRecord.title', { name }),
   refersTo: { faultId: 'fault', equipmentId: 'equipment', inspectionId: 'inspection' },
-  foundBy: ['faultId'],
+  foundBy: ['faultId', 'equipmentId'],
   affects: ({ equipmentId }) => [{ scope: 'sampled-item', id: equipmentId }],
   photos: ({ photos = [] }) => photos,
 };

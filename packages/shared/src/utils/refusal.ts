@@ -22,6 +22,10 @@ export class Refusal extends Error {
   }
 }
 
+export function refuse(code: string, message: string, field?: string): never {
+  throw new Refusal([{ code, message, field }]);
+}
+
 export function refuseIfAny(problems: Problem[]): void {
   if (problems.length > 0) throw new Refusal(problems);
 }

@@ -4,6 +4,7 @@ import {
   countListed,
   listCustomFields,
   listEquipment,
+  listEquipmentIds,
   type EquipmentFilter,
   type EquipmentSummary,
 } from '@hei/register';
@@ -23,7 +24,7 @@ import { TutorialTarget } from '../TutorialTarget';
 import { EquipmentCard, equipmentColumns } from './EquipmentColumns';
 import { EquipmentFilters } from './EquipmentFilters';
 import { PickerBar, SelectionBar } from './SelectionBar';
-import { useMatchingSelection, type Selection } from './useMatchingSelection';
+import { useMatchingSelection, type Selection } from '../table/useMatchingSelection';
 import { itemCount } from './wording';
 
 /** What a list's actions work on: all that match its filter, or else the selected items, which `filter.ids` holds. */
@@ -79,8 +80,8 @@ export function EquipmentBrowser({
   const total = counts ? counts.equipment + counts.removed : Infinity;
   const selection = useMatchingSelection(
     picked ?? { ids: selected ?? NO_IDS, onChange: setSelected },
-    filter,
-    query.data ?? [],
+    (register) => listEquipmentIds(register, filter),
+    query.data?.map(({ equipment }) => equipment.id) ?? [],
     total,
   );
   const endSelecting = (): void => setSelected(undefined);

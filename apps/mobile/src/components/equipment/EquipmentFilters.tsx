@@ -1,5 +1,5 @@
 import { memo, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import type { EquipmentFilter } from '@hei/register';
 import {
@@ -13,9 +13,10 @@ import {
 import { useIsWide } from '../../hooks/useIsWide';
 import { SPACE } from '../../theme';
 import { Button, IconButton } from '../Button';
+import { ChipRow } from '../ChipRow';
 import { FilterChip, RemovableChip } from '../fields/Dropdowns';
 import { SearchField } from '../fields/SearchField';
-import { Row, Stack } from '../Layout';
+import { Stack } from '../Layout';
 import type { EquipmentColumn } from './EquipmentColumns';
 import { FILTER_NAMES, filterTestId, useFilterOptions, type FilterName, type FilterOptions } from './filter-options';
 import { FilterDialog } from './FilterDialog';
@@ -112,19 +113,7 @@ export function EquipmentFilters({ scope, filter, customFields, columns, onChang
           onPress={() => setIsOpen(true)}
         />
       </View>
-      {isWide ? (
-        <Row style={styles.chips}>{chips}</Row>
-      ) : (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.bleed}
-          contentContainerStyle={[styles.chips, styles.gutter]}
-        >
-          {chips}
-        </ScrollView>
-      )}
+      <ChipRow>{chips}</ChipRow>
       {isOpen && (
         <FilterDialog
           names={names}
@@ -144,7 +133,4 @@ export function EquipmentFilters({ scope, filter, customFields, columns, onChang
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: SPACE.sm },
   search: { flex: 1 },
-  chips: { gap: 6 },
-  bleed: { marginHorizontal: -SPACE.lg },
-  gutter: { paddingHorizontal: SPACE.lg },
 });

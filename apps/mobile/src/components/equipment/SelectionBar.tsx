@@ -5,7 +5,7 @@ import { RADIUS, SPACE, useTheme } from '../../theme';
 import { Button, IconButton } from '../Button';
 import { Row } from '../Layout';
 import { Text } from '../Text';
-import type { MatchingSelection } from './useMatchingSelection';
+import type { MatchingSelection } from '../table/useMatchingSelection';
 
 interface Props {
   selection: MatchingSelection;

@@ -1,96 +1,138 @@
-import { closeFault, getFault } from '@hei/register';
-import { formatInstant } from '@hei/shared';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { getFault, type FaultDetail } from '@hei/register';
+import { formatDay, t, type Action, type TrackedFault } from '@hei/shared';
+import { useState, type ReactElement } from 'react';
 import {
-  Callout,
-  Card,
+  Button,
+  Columns,
+  Deferred,
+  dotted,
   LinkRow,
   QueryScreen,
-  Row,
   RowsCard,
   Screen,
-  SeverityBadge,
+  ShortList,
   Stack,
-  Text,
+  type IconName,
 } from '../../components';
+import { EquipmentLink, equipmentName } from '../../features/equipment/EquipmentLink';
+import { FaultRow } from '../../features/faults/FaultLinks';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import type { RouteProps } from '../../navigation/routes.types';
-import { EquipmentLink, equipmentName } from '../../features/equipment/EquipmentLink';
-import { Photo } from '../../features/photos/Photo';
-import { SignedNoteForm } from '../../features/people/SignedNoteForm';
-import { FaultAge } from './FaultAge';
+import { FaultActionDialog, type DialogAction } from './FaultActionDialog';
+import { FaultHistory } from './FaultHistory';
+import { FaultSummaryCard } from './FaultSummaryCard';
+import { RepairCard } from './RepairCard';
 
-function Passage({ label, text }: { label: string; text: string }): ReactElement {
-  return (
-    <Stack gap="xs">
-      <Text variant="label" tone="secondary">
-        {label}
-      </Text>
-      <Text selectable>{text}</Text>
-    </Stack>
-  );
+const CONTROLS: Record<DialogAction, { icon: IconName; needs: Action }> = {
+  comment: { icon: 'chatbubble-outline', needs: 'raise-fault' },
+  assign: { icon: 'person-outline', needs: 'assign-fault' },
+  'work-order': { icon: 'document-text-outline', needs: 'assign-fault' },
+  'make-safe': { icon: 'shield-outline', needs: 'repair-fault' },
+  'lift-safeguard': { icon: 'flash-outline', needs: 'repair-fault' },
+  regrade: { icon: 'swap-vertical', needs: 'raise-fault' },
+  extend: { icon: 'calendar-outline', needs: 'extend-deadline' },
+  reopen: { icon: 'refresh', needs: 'raise-fault' },
+  withdraw: { icon: 'remove-circle-outline', needs: 'withdraw-fault' },
+};
+
+function buttonsFor({ ending, madeSafe }: TrackedFault): DialogAction[] {
+  return ending ? ['reopen'] : [madeSafe ? 'lift-safeguard' : 'make-safe', 'regrade', 'extend', 'withdraw'];
 }
 
-export function FaultScreen({ route, navigation }: RouteProps<'Fault'>): ReactElement {
-  const { t } = useTranslation();
-  const signed = (by: string | undefined, at: string | undefined): string =>
-    [by, at && formatInstant(at)].filter(Boolean).join(', ');
+function FaultView({ detail }: { detail: FaultDetail }): ReactElement {
+  const navigation = useAppNavigation();
+  const [doing, setDoing] = useState<DialogAction>();
+  const { fault, equipment, site, area, inspection, repeats } = detail;
+  const { owner, workOrder, fixBy, firstFixBy } = fault;
+  const button = (does: DialogAction, variant: 'outlined' | 'plain' = 'outlined'): ReactElement => (
+    <Button
+      key={does}
+      {...CONTROLS[does]}
+      variant={variant}
+      label={t(`faults.action.${does}.label`)}
+      testID={`fault-${does}`}
+      onPress={() => setDoing(does)}
+    />
+  );
+  const row = (does: DialogAction, title: string): ReactElement => (
+    <LinkRow
+      {...CONTROLS[does]}
+      title={title}
+      testID={`fault-${does}`}
+      onPress={fault.ending ? undefined : () => setDoing(does)}
+    />
+  );
+
   return (
-    <QueryScreen title={t('faults.detail.title')} query={useRegisterQuery(getFault, route.params.faultId)}>
-      {(summary) => {
-        const { fault, equipment, area } = summary;
-        const isOpen = fault.isOpen;
-        return (
-          <Screen
-            title={t('faults.detail.titleOf', { tagNo: equipmentName(equipment) })}
-            subtitle={area?.name}
-            testID="fault-detail"
-          >
-            <Card>
-              <Row>
-                <SeverityBadge severity={fault.severity} />
-                <FaultAge summary={summary} />
-              </Row>
-              <Passage label={t('faults.detail.check')} text={fault.description} />
-              {fault.note !== undefined && <Passage label={t('faults.detail.found')} text={fault.note} />}
-              {fault.photos.map((hash) => (
-                <Photo key={hash} hash={hash} />
-              ))}
-              {isOpen && fault.severity === 'high' && <Callout tone="fail" message={t('faults.detail.holdsDue')} />}
-            </Card>
-            <Card>
-              {isOpen ? (
-                <SignedNoteForm
-                  label={t('faults.detail.rectification')}
-                  hint={t('faults.detail.rectificationHint')}
-                  submitLabel={t('faults.detail.close')}
-                  savedMessage={t('faults.detail.closed')}
-                  save={(register, note) => closeFault(register, fault.id, note)}
-                />
-              ) : (
-                <Stack testID="rectification">
-                  <Passage label={t('faults.detail.rectification')} text={fault.ending?.note ?? ''} />
-                  <Passage
-                    label={t('faults.detail.closedBy')}
-                    text={signed(fault.ending?.createdBy, fault.ending?.createdAt)}
-                  />
-                </Stack>
-              )}
-            </Card>
-            <RowsCard>
-              <EquipmentLink equipment={equipment} />
+    <Screen
+      title={t('faults.detail.titleOf', { tagNo: equipmentName(equipment) })}
+      subtitle={dotted(site?.name, area?.name, equipment?.location)}
+      width="table"
+      testID="fault-detail"
+    >
+      <Columns minWidth={400}>
+        <Stack>
+          <FaultSummaryCard detail={detail} />
+          <Columns minWidth={150} gap="sm">
+            {buttonsFor(fault).map((does) => button(does))}
+          </Columns>
+          <RepairCard fault={fault} />
+        </Stack>
+        <Stack>
+          <RowsCard>
+            <LinkRow
+              icon="time-outline"
+              title={t('faults.fixBy', { day: formatDay(fixBy) })}
+              subtitle={
+                fixBy === firstFixBy ? undefined : t('faults.detail.firstFixBy', { day: formatDay(firstFixBy) })
+              }
+              testID="fix-by"
+            />
+            {row('assign', owner ? t('faults.detail.ownerIs', { owner }) : t('faults.list.noOwner'))}
+            {row(
+              'work-order',
+              workOrder ? t('faults.detail.workOrderIs', { workOrder }) : t('faults.detail.noWorkOrder'),
+            )}
+            <EquipmentLink equipment={equipment} />
+            {inspection && (
               <LinkRow
                 icon="clipboard-outline"
                 title={t('faults.detail.inspection')}
-                subtitle={signed(fault.raisedBy, fault.raisedAt)}
+                subtitle={dotted(inspection.inspector, formatDay(inspection.performedOn))}
                 testID="open-inspection"
-                onPress={() => navigation.push('Inspection', { inspectionId: fault.inspectionId ?? '' })}
+                onPress={() => navigation.push('Inspection', { inspectionId: inspection.id })}
               />
-            </RowsCard>
-          </Screen>
-        );
-      }}
+            )}
+          </RowsCard>
+          <Deferred>
+            {repeats.length > 0 && (
+              <RowsCard title={t('faults.detail.repeats', { times: repeats.length + 1 })} testID="fault-repeats">
+                <ShortList limit={3}>
+                  {repeats.map((other) => (
+                    <FaultRow
+                      key={other.id}
+                      fault={other}
+                      title={t('faults.detail.foundOn', { day: formatDay(other.raisedOn) })}
+                      testID="repeat-fault"
+                    />
+                  ))}
+                </ShortList>
+              </RowsCard>
+            )}
+            <FaultHistory fault={fault} action={button('comment', 'plain')} />
+          </Deferred>
+        </Stack>
+      </Columns>
+      {doing && <FaultActionDialog does={doing} target={fault} onClose={() => setDoing(undefined)} />}
+    </Screen>
+  );
+}
+
+export function FaultScreen({ route }: RouteProps<'Fault'>): ReactElement {
+  return (
+    <QueryScreen title={t('faults.detail.title')} query={useRegisterQuery(getFault, route.params.faultId)}>
+      {(detail) => <FaultView key={detail.fault.id} detail={detail} />}
     </QueryScreen>
   );
 }

@@ -1,101 +1,178 @@
-import { listFaults, type FaultSummary } from '@hei/register';
-import type { Fault } from '@hei/shared';
+import { faultsTable, listFaultIds, listFaults } from '@hei/register';
+import { parseFaultFilter, t, type FaultFilter } from '@hei/shared';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
-  Choices,
+  Button,
+  ColumnsButton,
+  DataTable,
+  Dialog,
   EmptyState,
-  ListItem,
-  PagedList,
+  IconButton,
   Row,
+  SaveTableButtons,
   Screen,
-  SeverityBadge,
-  TableHead,
   Text,
+  useColumnChoice,
+  useMatchingSelection,
 } from '../../components';
+import { equipmentName } from '../../features/equipment/EquipmentLink';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsWide } from '../../hooks/useIsWide';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { MAX_WIDTH, SPACE } from '../../theme';
-import { equipmentName } from '../../features/equipment/EquipmentLink';
-import { faultHeadline } from '../../features/faults/fault-wording';
-import { FaultAge } from './FaultAge';
+import { useToday } from '../../hooks/useToday';
+import { useUrlFilter } from '../../hooks/useUrlFilter';
+import { FAULT_COLUMNS, FaultCard } from './fault-columns';
+import { FaultActionDialog } from './FaultActionDialog';
+import { countChips, FaultFilters, unfiltered } from './FaultFilters';
 
-const COLUMNS = { equipment: 4, fault: 9, severity: 3, age: 4 };
-const STATUSES = ['open', 'closed'] as const;
+const BULK_ACTIONS = ['assign', 'work-order'] as const;
 
-function FaultItem({ summary }: { summary: FaultSummary }): ReactElement {
+function FilesDialog({
+  filter,
+  count,
+  onClose,
+}: {
+  filter: FaultFilter;
+  count: number;
+  onClose(): void;
+}): ReactElement {
   const navigation = useAppNavigation();
-  const { fault, equipment, area } = summary;
-  const cells = {
-    equipment: (
-      <>
-        <Text variant={useIsWide() ? 'strong' : 'heading'}>{equipmentName(equipment)}</Text>
-        <Text variant="caption" tone="secondary">
-          {area?.name}
-        </Text>
-      </>
-    ),
-    fault: <Text numberOfLines={3}>{faultHeadline(fault)}</Text>,
-    severity: <SeverityBadge severity={fault.severity} />,
-    age: <FaultAge summary={summary} />,
-  };
+  function openImport(): void {
+    onClose();
+    navigation.navigate('WorkOrderImport');
+  }
   return (
-    <ListItem
-      columns={COLUMNS}
-      cells={cells}
-      testID="fault-row"
-      onPress={() => navigation.navigate('Fault', { faultId: fault.id })}
+    <Dialog
+      title={t('faults.list.export')}
+      onDismiss={onClose}
+      actions={<Button variant="plain" label={t('faults.list.done')} testID="close-files" onPress={onClose} />}
     >
-      {cells.equipment}
-      {cells.fault}
-      <Row gap="xs" style={styles.badges}>
-        {cells.severity}
-        {cells.age}
+      <Text>{t('faults.list.exportMessage', { count })}</Text>
+      <SaveTableButtons
+        fileName={`faults-${useToday()}`}
+        table={(register, onProgress) => faultsTable(register, filter, onProgress)}
+        disabled={count === 0}
+        testID="export-faults"
+      />
+      <Text>{t('faults.list.importMessage')}</Text>
+      <Row>
+        <Button
+          variant="outlined"
+          icon="document-outline"
+          label={t('workOrders.title')}
+          needs="import"
+          testID="import-work-orders"
+          onPress={openImport}
+        />
       </Row>
-    </ListItem>
+    </Dialog>
   );
 }
 
 export function FaultsScreen(): ReactElement {
-  const { t } = useTranslation();
-  const [status, setStatus] = useState<Fault['status']>('open');
-  const query = usePagedQuery(listFaults, status);
+  const navigation = useAppNavigation();
+  const isWide = useIsWide();
+  const [filter, setFilter] = useUrlFilter(parseFaultFilter);
+  const query = usePagedQuery(listFaults, filter);
+  const columns = useColumnChoice('faults', FAULT_COLUMNS);
+  const count = query.total ?? 0;
+  const [ids, setIds] = useState(new Set<string>());
+  const loadedIds = query.data?.map(({ fault }) => fault.id) ?? [];
+  const selection = useMatchingSelection(
+    { ids, onChange: setIds },
+    (register) => listFaultIds(register, filter),
+    loadedIds,
+    count,
+  );
+  const deselect = (): void => setIds(new Set());
+  const [dialog, setDialog] = useState<'files' | (typeof BULK_ACTIONS)[number]>();
+  const emptiness = filter.search || countChips(filter) > 0 ? 'filtered' : (filter.show ?? 'open');
+  const FilesButton = isWide ? Button : IconButton;
+
+  function closeDialog(isSaved = false): void {
+    setDialog(undefined);
+    if (isSaved) deselect();
+  }
+
   return (
-    <Screen title={t('faults.title')} scroll={false} testID="faults">
-      <PagedList
+    <Screen
+      title={t('faults.title')}
+      scroll={false}
+      testID="faults"
+      actions={
+        <>
+          <Button
+            variant="plain"
+            icon="repeat"
+            label={t('faults.repeats.title')}
+            testID="open-repeats"
+            onPress={() => navigation.navigate('FaultRepeats')}
+          />
+          <FilesButton
+            {...(isWide && { variant: 'outlined' })}
+            icon="download-outline"
+            label={t('faults.list.export')}
+            testID="fault-files"
+            onPress={() => setDialog('files')}
+          />
+        </>
+      }
+    >
+      <DataTable
         query={query}
-        joined={useIsWide()}
+        columns={columns.shown}
+        Card={FaultCard}
         keyOf={({ fault }) => fault.id}
-        renderItem={(summary) => <FaultItem summary={summary} />}
+        nameOf={({ fault, equipment }) => `${equipmentName(equipment)}, ${fault.title}`}
+        testIdOf={() => 'fault-row'}
+        onOpen={({ fault }) => navigation.navigate('Fault', { faultId: fault.id })}
+        sort={filter.sort}
+        onSort={(sort) => setFilter({ ...filter, sort })}
+        selection={isWide ? selection : undefined}
         header={
           <>
-            <View style={styles.switch}>
-              <Choices
-                label={t('faults.show')}
-                options={STATUSES.map((value) => ({ value, label: t(`faults.status.${value}`) }))}
-                value={status}
-                testID="faults"
-                onChange={setStatus}
-              />
-            </View>
-            {!!query.data?.length && <TableHead columns={COLUMNS} labelOf={(name) => t(`faults.columns.${name}`)} />}
+            <FaultFilters filter={filter} onChange={setFilter} />
+            <Row>
+              <Text variant="label" tone="secondary" aria-live="polite" testID="fault-count" style={styles.count}>
+                {ids.size > 0
+                  ? t('faults.list.selected', { count: ids.size })
+                  : query.data && t('faults.count', { count })}
+              </Text>
+              {ids.size > 0 && (
+                <>
+                  <Button variant="plain" label={t('faults.list.deselect')} onPress={deselect} />
+                  {BULK_ACTIONS.map((does) => (
+                    <Button
+                      key={does}
+                      label={t(`faults.action.${does}.label`)}
+                      needs="assign-fault"
+                      testID={`bulk-${does}`}
+                      onPress={() => setDialog(does)}
+                    />
+                  ))}
+                </>
+              )}
+              {isWide && <ColumnsButton choice={columns} />}
+            </Row>
           </>
         }
         empty={
           <EmptyState
-            icon="checkmark-done"
-            title={t(`faults.empty.${status}.title`)}
-            message={t(`faults.empty.${status}.message`)}
-          />
+            icon={emptiness === 'filtered' ? 'search' : 'checkmark-done'}
+            title={t(`faults.empty.${emptiness}.title`)}
+            message={t(`faults.empty.${emptiness}.message`)}
+          >
+            {emptiness === 'filtered' && (
+              <Button variant="outlined" label={t('faults.list.clear')} onPress={() => setFilter(unfiltered(filter))} />
+            )}
+          </EmptyState>
         }
       />
+      {dialog === 'files' && <FilesDialog filter={filter} count={count} onClose={() => closeDialog()} />}
+      {dialog && dialog !== 'files' && <FaultActionDialog does={dialog} target={[...ids]} onClose={closeDialog} />}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  switch: { maxWidth: MAX_WIDTH.card },
-  badges: { marginTop: SPACE.xs },
-});
+const styles = StyleSheet.create({ count: { flexGrow: 1 } });

@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeRow, type ImportPlan } from '@hei/register';
 import { Badge, Card, LinkRow } from '../../components';
-import { GrowingList } from './GrowingList';
+import { GrowingList } from '../../components/GrowingList';
 
 export function PlannedRows({ plan }: { plan: ImportPlan }): ReactElement | null {
   const { t } = useTranslation();

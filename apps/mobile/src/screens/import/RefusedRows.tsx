@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { refusedRowsCsv, type ImportPlan } from '@hei/register';
 import { groupBy } from '@hei/shared';
 import { Card, LinkRow, SaveCsvButton, Text } from '../../components';
-import { GrowingList } from './GrowingList';
+import { GrowingList } from '../../components/GrowingList';
 
 export function RefusedRows({ plan }: { plan: ImportPlan }): ReactElement | null {
   const { t } = useTranslation();

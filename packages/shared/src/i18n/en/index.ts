@@ -36,3 +36,4 @@ export { terms } from './terms';
 export { tutorial } from './tutorial';
 export { validation } from './validation';
 export { walkRound } from './walk-round';
+export { workOrders } from './work-orders';

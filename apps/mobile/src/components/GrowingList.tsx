@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Divided } from '../../components';
+import { Button, Divided } from '.';
 
 const AT_FIRST = 5;
 const AT_EACH_TAP = 50;

@@ -1,6 +1,6 @@
-import { listEquipmentIds, type EquipmentFilter, type EquipmentSummary } from '@hei/register';
+import type { Register } from '@hei/register';
 import { useCommand } from '../../hooks/useCommand';
-import type { RowSelection } from '../table/DataTable';
+import type { RowSelection } from './DataTable';
 
 export interface Selection {
   ids: ReadonlySet<string>;
@@ -15,8 +15,8 @@ export interface MatchingSelection extends RowSelection {
 /** Adds to a selection the ways to change it from a filtered list. Items that the filter hides stay selected. */
 export function useMatchingSelection(
   { ids, onChange }: Selection,
-  filter: EquipmentFilter,
-  loaded: readonly EquipmentSummary[],
+  listMatchingIds: (register: Register) => Promise<string[]>,
+  loadedIds: readonly string[],
   total: number,
 ): MatchingSelection {
   const command = useCommand();
@@ -31,10 +31,10 @@ export function useMatchingSelection(
   }
 
   function setAll(selected: boolean): void {
-    void command.run(async (register) => set(await listEquipmentIds(register, filter), selected));
+    void command.run(async (register) => set(await listMatchingIds(register), selected));
   }
 
-  const hasAll = ids.size >= total && loaded.every(({ equipment }) => ids.has(equipment.id));
+  const hasAll = ids.size >= total && loadedIds.every((id) => ids.has(id));
   return {
     ids,
     setAll,

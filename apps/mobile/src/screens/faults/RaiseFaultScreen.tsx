@@ -1,0 +1,102 @@
+import { getEquipmentDetail, raiseFault, type EquipmentDetail } from '@hei/register';
+import { checklistFor, defectOf, faultInputSchema, t, type Severity } from '@hei/shared';
+import { useState, type ReactElement } from 'react';
+import { z } from 'zod';
+import {
+  Callout,
+  Card,
+  ChoiceField,
+  dotted,
+  DropdownField,
+  FormScreen,
+  QueryScreen,
+  TextField,
+} from '../../components';
+import { sign, SignatureField } from '../../features/people/Signature';
+import { CameraAccess, PhotosField } from '../../features/photos/Photos';
+import { usePhotoSource } from '../../features/photos/usePhotoSource';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useForm } from '../../hooks/useForm';
+import { useRegister } from '../../hooks/useRegister';
+import { useRegisterQuery } from '../../hooks/useRegisterQuery';
+import type { RouteProps } from '../../navigation/routes.types';
+import { showToast } from '../../platform/toast';
+import { SEVERITY_OPTIONS } from './fault-wording';
+
+/** No check has this id, so the command takes the typed defect. */
+const OTHER = 'other';
+
+const schema = faultInputSchema.extend({ checkId: z.string(t('validation.choose')), author: z.string() });
+
+function RaiseFaultForm({ detail: { equipment, openFaults } }: { detail: EquipmentDetail }): ReactElement {
+  const navigation = useAppNavigation();
+  const source = usePhotoSource();
+  const [id] = useState(useRegister().newId);
+  const checks = checklistFor(equipment, 'detailed');
+  const form = useForm({
+    initialValues: {
+      checkId: undefined as string | undefined,
+      defect: '',
+      severity: undefined as Severity | undefined,
+      note: '',
+      photos: [] as string[],
+      author: '',
+    },
+    schema,
+    toInput: (values) => ({ ...values, id, equipmentId: equipment.id }),
+    async save(register, { author, ...input }) {
+      await sign(register, author);
+      return raiseFault(register, input);
+    },
+    onSaved(faultId) {
+      showToast(t(faultId === id ? 'faults.raise.saved' : 'faults.raise.confirmed'));
+      navigation.replace('Fault', { faultId });
+    },
+  });
+  const { checkId, severity } = form.values;
+  const hasTwin = checkId !== undefined && openFaults.some((fault) => fault.checkId === checkId && fault.id !== id);
+
+  return (
+    <FormScreen
+      form={form}
+      title={t('faults.raise.title')}
+      subtitle={dotted(equipment.tagNo, equipment.description)}
+      submitLabel={t(hasTwin ? 'common.save' : 'faults.raise.title')}
+      testID="raise-fault-screen"
+    >
+      <CameraAccess source={source} />
+      <Card>
+        <DropdownField
+          label={t('faults.raise.check')}
+          options={[
+            { value: OTHER, label: t('faults.raise.other') },
+            ...checks.map((check) => ({ value: check.id, label: defectOf(check) })),
+          ]}
+          {...form.field('checkId')}
+          onChange={(chosen) =>
+            form.setValues({ checkId: chosen, severity: checks.find((check) => check.id === chosen)?.severity })
+          }
+        />
+        {hasTwin && <Callout message={t('faults.raise.twin')} testID="already-open" />}
+        {checkId === OTHER && <TextField label={t('faults.raise.defect')} {...form.field('defect')} />}
+        <ChoiceField
+          label={t('faults.field.severity')}
+          hint={severity === 'high' ? t('faults.raise.high') : undefined}
+          options={SEVERITY_OPTIONS}
+          {...form.field('severity')}
+        />
+        <TextField multiline optional label={t('faults.field.note')} {...form.field('note')} />
+        <PhotosField capture={source.capture} {...form.field('photos')} />
+        <SignatureField {...form.field('author')} />
+      </Card>
+    </FormScreen>
+  );
+}
+
+export function RaiseFaultScreen({ route }: RouteProps<'RaiseFault'>): ReactElement {
+  return (
+    <QueryScreen title={t('faults.raise.title')} query={useRegisterQuery(getEquipmentDetail, route.params.equipmentId)}>
+      {(detail) => <RaiseFaultForm detail={detail} />}
+    </QueryScreen>
+  );
+}

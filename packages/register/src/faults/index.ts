@@ -1,0 +1,11 @@
+export {
+  getFault,
+  listFaultChoices,
+  listFaultIds,
+  listFaults,
+  type FaultDetail,
+  type FaultSummary,
+} from '../queries/faults';
+export * from './export-faults';
+export * from './import-work-orders';
+export * from './repeats';
