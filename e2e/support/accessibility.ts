@@ -21,15 +21,20 @@ function cutOffText(page: Page): Promise<string[]> {
         right: Math.max(...words.map(({ right }) => right)),
         bottom: Math.max(...words.map(({ bottom }) => bottom)),
       };
-      let isCut = text.left < -1 || text.right > innerWidth + 1;
+      let isCut = false;
+      let scrollsSideways = false;
       let scrolls = false;
       for (let box: Element | null = parent; box && !isCut; box = box.parentElement) {
         const { overflowX, overflowY, webkitLineClamp } = getComputedStyle(box);
         const edges = box.getBoundingClientRect();
         scrolls ||= overflowY === 'auto' || overflowY === 'scroll' || webkitLineClamp !== 'none';
-        isCut ||= overflowX !== 'visible' && (text.left < edges.left - 1 || text.right > edges.right + 1);
+        // A row of filter chips and a wide table are made to scroll that way.
+        scrollsSideways ||= overflowX === 'auto' && !!box.closest('[data-testid$=-list]');
+        isCut ||=
+          !scrollsSideways && overflowX !== 'visible' && (text.left < edges.left - 1 || text.right > edges.right + 1);
         isCut ||= !scrolls && overflowY === 'hidden' && text.bottom > edges.bottom + 2;
       }
+      isCut ||= !scrollsSideways && (text.left < -1 || text.right > innerWidth + 1);
       if (isCut) found.push(walker.currentNode.textContent!);
     }
     return found;
