@@ -6,6 +6,7 @@ import { FormScreen } from '../../components';
 import { changedValues, type FieldValues } from '../../features/equipment/field-values';
 import { FieldsCard } from '../../features/equipment/FieldInputs';
 import { NameplateFields } from '../../features/equipment/NameplateFields';
+import { usePhotoSource } from '../../features/photos/usePhotoSource';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useForm } from '../../hooks/useForm';
 import { SKIP, useRegisterQuery } from '../../hooks/useRegisterQuery';
@@ -32,6 +33,7 @@ interface Props extends EquipmentFormData {
 export function EquipmentForm({ areas, customFields, detail, preset, scanned }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const photoSource = usePhotoSource();
   const stored = detail?.equipment;
   const [custom] = useState(() => customFields.map(describeCustomField));
   const [initialValues] = useState(() => valuesOf(stored ?? preset, custom));
@@ -60,11 +62,11 @@ export function EquipmentForm({ areas, customFields, detail, preset, scanned }: 
 
   return (
     <FormScreen
-      form={form}
+      form={{ ...form, pending: form.pending || photoSource.pending }}
       title={stored ? t('equipment.form.edit', { tagNo: stored.tagNo }) : t('equipment.form.new')}
       testID="equipment-edit-screen"
     >
-      <IdentityFields form={form} areas={areas} isNew={!stored} />
+      <IdentityFields form={form} areas={areas} isNew={!stored} photoSource={photoSource} />
       <NameplateFields form={form} area={area} />
       <RiskFields form={form} area={area} lot={lots.find(({ id }) => id === form.values.lotId)} />
       <ServiceFields form={form} lots={lots} isDetailedLocked={detail?.isDetailedLocked ?? false} />

@@ -4,6 +4,8 @@ import { isDeletedTag, type AreaChoice } from '@hei/register';
 import { followZone } from '@hei/shared';
 import { Callout, DropdownField, TextField } from '../../components';
 import { FieldsCard } from '../../features/equipment/FieldInputs';
+import type { PhotoSource } from '../../features/photos/photo-source.types';
+import { CameraAccess, PhotosField } from '../../features/photos/Photos';
 import type { Form } from '../../hooks/useForm';
 import { SKIP, useRegisterQuery } from '../../hooks/useRegisterQuery';
 import type { EquipmentValues } from './equipment-form';
@@ -12,11 +14,12 @@ interface Props {
   form: Form<EquipmentValues>;
   areas: AreaChoice[];
   isNew: boolean;
+  photoSource: PhotoSource;
 }
 
-export function IdentityFields({ form, areas, isNew }: Props): ReactElement {
+export function IdentityFields({ form, areas, isNew, photoSource }: Props): ReactElement {
   const { t } = useTranslation();
-  const { tagNo } = form.values;
+  const { tagNo, photo } = form.values;
   const siteName = areas.find(({ id }) => id === form.values.areaId)?.siteName;
   const comesBack = useRegisterQuery(isDeletedTag, isNew && siteName && tagNo ? { siteName, tagNo } : SKIP).data;
 
@@ -44,6 +47,18 @@ export function IdentityFields({ form, areas, isNew }: Props): ReactElement {
         {...form.field('areaId')}
         onChange={moveTo}
       />
+    ),
+    photo: (
+      <>
+        <CameraAccess source={photoSource} />
+        <PhotosField
+          label={t(photo ? 'equipment.form.replacePhoto' : 'equipment.form.addPhoto')}
+          capture={photoSource.capture}
+          value={photo ? [photo] : []}
+          testID="field-photo"
+          onChange={(hashes) => form.setValues({ photo: hashes.at(-1) })}
+        />
+      </>
     ),
   };
   return <FieldsCard section="identity" form={form} controls={controls} />;

@@ -7,6 +7,7 @@ import {
   Badge,
   Button,
   EmptyState,
+  itemCount,
   LinkRow,
   PagedList,
   QueryScreen,
@@ -29,12 +30,7 @@ function AreaCard({ area, onPress }: { area: AreaSummary; onPress(): void }): Re
   const { t } = useTranslation();
   return (
     <RowsCard>
-      <LinkRow
-        title={area.name}
-        subtitle={t('equipment.count', { count: area.equipment })}
-        testID="area-row"
-        onPress={onPress}
-      >
+      <LinkRow title={area.name} subtitle={itemCount(area)} testID="area-row" onPress={onPress}>
         <Row gap="xs" style={styles.badges}>
           <AreaBadges area={area} />
           {area.overdue > 0 && <Badge tone="fail" label={t('places.overdue', { count: area.overdue })} />}
@@ -49,6 +45,7 @@ export function SiteScreen({ navigation, route }: RouteProps<'Site'>): ReactElem
   const { siteId } = route.params;
   const query = useRegisterQuery(getSiteWithAreas, siteId);
   const equipment = query.data?.areas.reduce((sum, area) => sum + area.equipment, 0) ?? 0;
+  const removed = query.data?.areas.reduce((sum, area) => sum + area.removed, 0) ?? 0;
 
   return (
     <QueryScreen title={t('places.site')} query={query}>
@@ -64,9 +61,9 @@ export function SiteScreen({ navigation, route }: RouteProps<'Site'>): ReactElem
               <>
                 <PlaceCard kind="Site" place={site} onEdit={() => navigation.navigate('SiteEdit', { siteId })}>
                   <Badge label={t('places.areas', { count: areas.length })} />
-                  <Badge label={t('equipment.count', { count: equipment })} />
+                  <Badge label={itemCount({ equipment, removed })} />
                 </PlaceCard>
-                {equipment > 0 && (
+                {equipment + removed > 0 && (
                   <RowsCard>
                     <LinkRow
                       icon="search"

@@ -73,6 +73,8 @@ export const equipment = {
     saved: 'Equipment saved',
     comesBack:
       'A deleted item on this site had this tag. Saving brings it back, with its inspections, faults and any recall.',
+    addPhoto: 'Add an identifying photo',
+    replacePhoto: 'Replace the photo',
     concepts: 'Protection concepts',
     epl: 'Equipment protection level (EPL)',
     detailedHint: 'A Detailed inspection made before this register was kept.',
