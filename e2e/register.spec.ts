@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, shown, startEvaluation, startSingleDevice, tap, test, unlock } from './support';
+import { expect, giveReason, shown, startEvaluation, startSingleDevice, tap, test, unlock } from './support';
 
 async function pick(page: Page, testId: string, option: string | RegExp) {
   await tap(page, testId);
@@ -71,6 +71,7 @@ test('Acceptance check 4: the same equipment in a harsh area has an interval of 
     await tap(page, 'back', 'delete-place', 'confirm-accept');
     await expect(page.getByTestId('confirm-dialog')).toContainText('Pump House still holds 1 item of equipment');
     await tap(page, 'confirm-cancel', 'equipment-row-P-101', 'delete-equipment', 'confirm-accept');
+    await giveReason(page);
     await expect(shown(page, 'equipment-count')).toHaveText('0 items');
     await tap(page, 'delete-place', 'confirm-accept');
     await expect(page.getByTestId('site-screen').getByText('No areas yet')).toBeVisible();

@@ -9,3 +9,9 @@ export function shown(page: Page, testId: string): Locator {
 export async function tap(page: Page, ...testIds: string[]): Promise<void> {
   for (const testId of testIds) await shown(page, testId).first().click();
 }
+
+/** Answers the dialog that asks why something is relaxed. */
+export async function giveReason(page: Page, reason = 'Agreed with the area owner'): Promise<void> {
+  await page.getByTestId('confirm-answer').fill(reason);
+  await tap(page, 'confirm-accept');
+}

@@ -85,6 +85,7 @@ export const DUST_MOTOR: Nameplate = {
   protection: ['t'],
   epl: 'Db',
   group: 'IIIC',
+  surfaceTemp: 125,
   marking: 'II 2D Ex tb IIIC T125 °C Db',
   certNo: 'IECEx SMP 18.0066',
 };
@@ -95,6 +96,7 @@ export const DUST_SWITCH: Nameplate = {
   protection: ['t'],
   epl: 'Da',
   group: 'IIIC',
+  surfaceTemp: 85,
   marking: 'II 1D Ex ta IIIC T85 °C Da',
   certNo: 'IECEx SMP 22.0009',
 };

@@ -75,6 +75,7 @@ export const MILL: SampleSite = {
       zone: 20,
       environment: 'moderate',
       dustGroup: 'IIIB',
+      maxSurfaceTemp: 200,
       items: [
         item('LS-2101', 'High level switch, silo 1', plates.DUST_SWITCH, [3, 4], 200),
         item('LS-2102', 'High level switch, silo 2', plates.DUST_SWITCH, [3, 4], 345),
@@ -85,6 +86,7 @@ export const MILL: SampleSite = {
       zone: 21,
       environment: 'moderate',
       dustGroup: 'IIIB',
+      maxSurfaceTemp: 200,
       items: [
         ...BELT_SWITCH_TAGS.map((tag, n) => item(tag, `Belt drift switch ${n + 1}`, plates.DUST_SWITCH, [3, 3], 715)),
         item('M-2210', 'Bucket elevator motor, 11 kW', plates.DUST_MOTOR, [4, 4], 390, { rfidUid: 'E004015000002210' }),
@@ -96,6 +98,7 @@ export const MILL: SampleSite = {
       zone: 22,
       environment: 'benign',
       dustGroup: 'IIIB',
+      maxSurfaceTemp: 200,
       items: [
         item('M-2301', 'Bag filler motor, 4 kW', plates.DUST_MOTOR, [2, 3], 420),
         item('M-2302', 'Dust extractor fan motor, 5.5 kW', plates.DUST_MOTOR, [3, 3], 420),

@@ -4,7 +4,7 @@ import type { AreaInput, EquipmentInput, Grade } from '@hei/shared';
 
 export type Nameplate = Pick<
   EquipmentInput,
-  'manufacturer' | 'model' | 'protection' | 'epl' | 'group' | 'tempClass' | 'marking' | 'certNo'
+  'manufacturer' | 'model' | 'protection' | 'epl' | 'group' | 'tempClass' | 'surfaceTemp' | 'marking' | 'certNo'
 >;
 
 export interface SampleItem {

@@ -4,6 +4,7 @@ import { getEquipmentDetail, recordVerdict, type EquipmentDetail } from '@hei/re
 import { changedFields, verdictBasis, verdictInputSchema, type VerdictInput } from '@hei/shared';
 import { Card, ChoiceField, FormScreen, QueryScreen, TextField } from '../../components';
 import { SuitabilityCallout } from '../../features/equipment/SuitabilityCallout';
+import { sign, SignatureField } from '../../features/people/Signature';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useForm } from '../../hooks/useForm';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
@@ -18,7 +19,8 @@ function VerdictForm(props: { detail: EquipmentDetail }): ReactElement {
   // The verdict is on what the engineer saw when this opened. If a sync changes that, saving is refused.
   const [detail] = useState(props.detail);
   const { equipment, area, lot } = detail;
-  const initialValues: Partial<VerdictInput> = {
+  const initialValues: Partial<VerdictInput> & { author: string } = {
+    author: '',
     status: undefined,
     reference: '',
     likelihood: equipment.likelihood,
@@ -32,7 +34,10 @@ function VerdictForm(props: { detail: EquipmentDetail }): ReactElement {
       ...changedFields(initialValues, values),
       basis: area && verdictBasis(equipment, area),
     }),
-    save: (register, input, options) => recordVerdict(register, equipment.id, input, options),
+    async save(register, input, options): Promise<void> {
+      await sign(register, form.values.author);
+      await recordVerdict(register, equipment.id, input, options);
+    },
     onSaved() {
       showToast(t('suitability.verdict.saved'));
       navigation.goBack();
@@ -62,6 +67,7 @@ function VerdictForm(props: { detail: EquipmentDetail }): ReactElement {
           hint={t('suitability.verdict.referenceHint')}
           {...form.field('reference')}
         />
+        <SignatureField {...form.field('author')} />
       </Card>
       {equipment.toAssess === 'added-in-field' && <RiskFields form={form} area={area} lot={lot} />}
       <EquipmentFacts detail={detail} />
