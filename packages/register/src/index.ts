@@ -8,6 +8,10 @@ export { createEquipment, deleteEquipment, updateEquipment } from './commands/eq
 export * from './commands/faults';
 export * from './commands/inspections';
 export * from './commands/lots';
+export * from './commands/no-access';
+export { correctPastInspection, enterPastInspection } from './commands/past-inspections';
+export * from './commands/replace-unit';
+export { voidInspection } from './commands/voids';
 export { setPerson } from './commands/person';
 export * from './commands/places';
 export * from './commands/tags';
@@ -33,6 +37,7 @@ export {
 export * from './faults';
 export * from './queries/holdings';
 export * from './queries/inspections';
+export { getCyclePicks, type CyclePicks, type CycleSummary, type OpenCycle } from './queries/lot-cycles';
 export * from './queries/lot-list';
 export * from './queries/lots';
 export * from './queries/overview';

@@ -1,9 +1,9 @@
-import { localDay, Refusal, t, type Day } from '@hei/shared';
+import { localDay, Refusal, t, type Day, type Instant } from '@hei/shared';
 import type { Database } from './database/database.types';
 import { migrate } from './database/migrate';
-import { AUTHOR_SETTING, CLOCK_OFFSET_SETTING, readSetting } from './database/settings';
+import { AUTHOR_SETTING, readSetting } from './database/settings';
 import { Transactions } from './database/transactions';
-import { forgetRounds } from './schedule/load-rounds';
+import { nextOrderStamp, readClockCorrection } from './device-time';
 import { areCachesCurrent, rebuildCaches } from './schedule/rebuild-caches';
 
 /** How much of a long sync a kill can make the device repeat. Where commits are slow, they are further apart. */
@@ -28,6 +28,8 @@ export interface Reader {
 export interface Transaction extends Reader, Pick<RegisterOptions, 'newId' | 'keepsChangeLog'> {
   /** Corrected by the server's clock, once that is known. */
   now: number;
+  /** This action's place in the order of actions: now, or else just after every record that the device holds. */
+  orderAt: Instant;
   /** Empty until a name is given. */
   author: string;
 }
@@ -36,6 +38,8 @@ export interface Transaction extends Reader, Pick<RegisterOptions, 'newId' | 'ke
 export type WriteKind = 'edit' | 'sync' | 'draft';
 
 export interface Register extends Pick<RegisterOptions, 'clock' | 'newId' | 'keepsChangeLog'> {
+  /** The time by the backend's clock, once that is known. The register takes its day from it. */
+  now: () => number;
   /** Work runs one piece at a time, so it must not wait on another `read` or `write`. */
   read<Result>(work: (reader: Reader) => Promise<Result>): Promise<Result>;
   /** One transaction: if the work throws, nothing is changed. */
@@ -58,9 +62,11 @@ export async function openRegister(options: RegisterOptions): Promise<Register> 
   await migrate(db);
 
   const listeners = new Set<(kind: WriteKind) => void>();
-  const transactions = new Transactions(db, () => forgetRounds(db));
+  const transactions = new Transactions(db);
+  let corrected = await readClockCorrection(db);
+  const now = (): number => corrected(clock());
   if (!(await areCachesCurrent(db))) {
-    await transactions.run(() => rebuildCaches({ db, today: localDay(clock()) }, onUpgrade));
+    await transactions.run(() => rebuildCaches({ db, today: localDay(now()) }, onUpgrade));
     await transactions.commit();
   }
 
@@ -78,9 +84,16 @@ export async function openRegister(options: RegisterOptions): Promise<Register> 
 
   async function begin(): Promise<Transaction> {
     const author = (await readSetting<string>(db, AUTHOR_SETTING)) ?? '';
-    const offset = (await readSetting<number>(db, CLOCK_OFFSET_SETTING)) ?? 0;
-    const time = clock();
-    return { db, newId, keepsChangeLog, author, now: time + offset, today: localDay(time) };
+    const time = now();
+    const orderAt = await nextOrderStamp(db, time);
+    return { db, newId, keepsChangeLog, author, now: time, today: localDay(time), orderAt };
+  }
+
+  async function perform<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
+    const result = await work(await begin());
+    // The work may have heard from the backend.
+    if (keepsChangeLog) corrected = await readClockCorrection(db);
+    return result;
   }
 
   function announce(kind: WriteKind): void {
@@ -98,23 +111,24 @@ export async function openRegister(options: RegisterOptions): Promise<Register> 
 
   async function transact<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
     await commitSyncPages();
-    const result = await transactions.run(async () => work(await begin()));
+    const result = await transactions.run(() => perform(work));
     await transactions.commit();
     return result;
   }
 
   async function addSyncPage<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
     if (!transactions.isOpen) firstPageAt = clock();
-    const result = await transactions.run(async () => work(await begin()));
+    const result = await transactions.run(() => perform(work));
     if (Math.abs(clock() - firstPageAt) >= pagesCommitMs) await commitSyncPages();
     return result;
   }
 
   return {
     clock,
+    now,
     newId,
     keepsChangeLog,
-    read: (work) => enqueue(() => work({ db, today: localDay(clock()) })),
+    read: (work) => enqueue(() => work({ db, today: localDay(now()) })),
     async write(work, kind = 'edit') {
       const result = await enqueue(() => transact(work));
       announce(kind);

@@ -46,6 +46,14 @@ const QUESTIONS: Record<string, (ask: Ask, message: string) => Promise<CommitOpt
     });
     return answer === undefined ? undefined : { endCover: true };
   },
+  async 'tightens-lot'(ask, message) {
+    const answer = await ask({
+      title: t('lotRules.warnings.title'),
+      message,
+      confirmLabel: t('lotRules.warnings.confirm'),
+    });
+    return answer === undefined ? undefined : { tightenLot: true };
+  },
   async 'needs-reason'(ask, message) {
     const reason = await ask({
       title: t('reasons.title'),

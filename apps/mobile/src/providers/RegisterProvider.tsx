@@ -31,13 +31,13 @@ function createClient(): QueryClient {
 
 export function RegisterProvider({ register, children }: Props): ReactElement {
   const [client] = useState(createClient);
-  const [today, setToday] = useState(() => localDay(register.clock()));
+  const [today, setToday] = useState(() => localDay(register.now()));
 
   useEffect(() => refreshOnWrites(register, client), [register, client]);
   useEffect(() => () => client.clear(), [client]);
   useEffect(
     () =>
-      watchDay(register.clock, today, (day) => {
+      watchDay(register.now, today, (day) => {
         setToday(day);
         void client.invalidateQueries();
       }),

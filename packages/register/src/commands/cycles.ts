@@ -1,50 +1,60 @@
 import {
   currentPercent,
   eligibilityProblems,
-  instantAfter,
   nextRoundNumber,
   nothingDueProblems,
   openRound,
   pickSample,
   Refusal,
+  type Cycle,
+  type Round,
 } from '@hei/shared';
-import { JSON_LIST, selectValue } from '../database/sql';
+import type { Database } from '../database/database.types';
+import { selectIds } from '../database/sql';
 import type { Register } from '../register';
-import { roundsOf } from '../schedule/load-rounds';
+import { loadLotHistory, roundsOf } from '../schedule/load-rounds';
 import { activeMembers, memberRows } from '../schedule/lot-members';
 import { commit, type CommitOptions } from '../store/commit';
 import { created, edited } from '../store/edits';
 import { findRecords, requireLive } from '../store/read-records';
 
+function openCycles(db: Database, rounds: readonly Round[]): Promise<Cycle[]> {
+  const ids = openRound(rounds)?.cycles.flatMap(({ id, cancelled }) => (cancelled ? [] : id));
+  return findRecords(db, 'cycle', 'id', ids ?? []);
+}
+
 /** Opens a cycle and gives the ids of its picks. While one is open, gives the same picks again. */
 export function generateSample(register: Register, lotId: string): Promise<string[]> {
   return register.write(async (tx) => {
     const lot = await requireLive(tx.db, 'lot', lotId);
-    const rounds = await roundsOf(tx.db, lotId);
-    const open = openRound(rounds);
-    if (open) return [...open.picks];
+    const history = await loadLotHistory(tx.db, lot);
+    const open = await openCycles(tx.db, history.rounds);
+    if (open.length > 0) return [...new Set(open.flatMap((cycle) => cycle.pickIds))];
 
-    const members = activeMembers(tx, await memberRows(tx, lotId));
+    const rows = await memberRows(tx, lotId);
+    const members = activeMembers(tx, rows);
     const problems = [...eligibilityProblems(lot.siteId, members), ...nothingDueProblems(members)];
     const [profile] = members;
     if (problems.length > 0 || !profile) throw new Refusal(problems);
 
-    const percent = currentPercent(lot, rounds);
+    const percent = currentPercent(lot, history);
     const pickIds = pickSample(members, percent).map((member) => member.id);
-    const lastInspectedAt = await selectValue<string | null>(
+    const deletedIds = await selectIds(
       tx.db,
-      `SELECT max(doc->>'performedAt') FROM inspection WHERE equipmentId IN ${JSON_LIST}`,
-      [JSON.stringify(pickIds)],
+      `SELECT id FROM deleted_tag CROSS JOIN equipment ON id = equipmentId WHERE doc->>'deleted' AND doc->>'lotId' = ?`,
+      [lotId],
     );
-    const earlier = [...rounds.map((round) => round.lastEventAt), ...(lastInspectedAt ? [lastInspectedAt] : [])];
+    const outOfServiceIds = [...rows.filter(({ dueOn }) => dueOn === null).map(({ id }) => id), ...deletedIds];
     const cycle = created('cycle', tx.newId(), {
       lotId,
-      round: nextRoundNumber(rounds),
-      openedAt: instantAfter(tx.now, earlier),
+      round: nextRoundNumber(history.rounds),
+      openedAt: new Date(tx.now).toISOString(),
+      orderAt: tx.orderAt,
       openedOn: tx.today,
       percent,
       memberIds: members.map((member) => member.id),
       pickIds,
+      outOfServiceIds,
       zone: profile.zone,
       environment: profile.environment,
       protection: [...profile.protection],
@@ -57,11 +67,11 @@ export function generateSample(register: Register, lotId: string): Promise<strin
 /** A cancelled cycle covers nobody. A failure in it still stands. */
 export function cancelCycle(register: Register, lotId: string, options?: CommitOptions): Promise<void> {
   return register.write(async (tx) => {
-    const open = openRound(await roundsOf(tx.db, lotId));
-    if (!open) return;
-    const cancelledAt = instantAfter(tx.now, [open.lastEventAt]);
-    const cycleIds = open.cycles.map((cycle) => cycle.id);
-    const cycles = await findRecords(tx.db, 'cycle', 'id', cycleIds);
-    await commit(tx, [cycles.map((cycle) => edited('cycle', cycle, { cancelledAt }))], options);
+    const cycles = await openCycles(tx.db, await roundsOf(tx.db, lotId));
+    await commit(
+      tx,
+      [cycles.map((cycle) => edited('cycle', cycle, { cancelledAt: tx.orderAt, cancelledOn: tx.today }))],
+      options,
+    );
   });
 }

@@ -15,12 +15,15 @@ import {
   type Problem,
 } from '@hei/shared';
 import type { Register, Transaction } from '../register';
+import { loadItemFacts } from '../schedule/load-facts';
+import { findJudgedInspections } from '../schedule/load-histories';
 import { nameKey, type ScheduleRow } from '../schedule/schedule-rows';
 import { commit, type CommitOptions } from '../store/commit';
 import { created, deleted, edited, type Edit } from '../store/edits';
-import { findRecord, findRecords, requireLive, requireRecord } from '../store/read-records';
+import { findRecord, requireLive, requireRecord } from '../store/read-records';
 import { broughtBack, findDeletedEquipment } from './deleted-equipment';
 import { planLotMove } from './lot-membership';
+import { lastDetailedCorrection } from './past-inspections';
 import { patched } from './patch';
 
 /** Built-in fields and custom values, and nothing else that the caller's object may hold. */
@@ -70,7 +73,7 @@ async function checkChange(
   changed: Partial<EquipmentInput>,
 ): Promise<void> {
   if (changed.areaId) await requireLive(tx.db, 'area', changed.areaId, 'areaId');
-  const inspections = await findRecords(tx.db, 'inspection', 'equipmentId', [id]);
+  const inspections = await findJudgedInspections(tx.db, [id]);
   refuseIfAny([
     ...(await takenProblems(tx, id, next, changed)),
     ...ambientProblems(next),
@@ -89,7 +92,7 @@ export async function planNewEquipment(tx: Transaction, input: EquipmentInput): 
     Object.entries(fields).filter(([, value]) => String(value ?? '') !== ''),
   ) as Partial<EquipmentInput>;
   await checkChange(tx, id, fields, given);
-  const lotEdits = await planLotMove(tx, fields, undefined);
+  const lotEdits = await planLotMove(tx, { ...fields, id }, undefined);
   if (!former) return [created('equipment', id, { ...fields, createdOn: tx.today }), ...lotEdits];
 
   // A blank keeps what the item had, but a new rating must not be mixed with the old one.
@@ -115,7 +118,16 @@ export async function planEquipmentUpdate(
   const reread = area && followZone({ ...equipment, ...patch }, area.zone);
   const { next, changed } = patched(equipmentValuesSchema, equipment, { ...patch, ...reread });
   await checkChange(tx, id, next, changed);
-  return [edited('equipment', equipment, changed), ...(await planLotMove(tx, next, equipment.lotId))];
+  const { enteredDetailedAt, ...others } = changed;
+  const redating =
+    'enteredDetailedAt' in changed
+      ? lastDetailedCorrection(tx, await loadItemFacts(tx.db, equipment), enteredDetailedAt)
+      : undefined;
+  return [
+    edited('equipment', equipment, { ...redating?.fields, ...others }),
+    ...(redating?.edits ?? []),
+    ...(await planLotMove(tx, { ...next, id }, equipment.lotId)),
+  ];
 }
 
 export function updateEquipment(

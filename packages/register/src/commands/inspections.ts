@@ -7,26 +7,23 @@ import {
   leftoverChecks,
   photosIn,
   remarkOn,
-  computeSchedule,
-  dueAsOf,
-  explanationSchema,
   inspectionInputSchema,
-  instantAfter,
-  isOpenPick,
   parseOrRefuse,
   Refusal,
   refuseIfAny,
   t,
   wordingOf,
+  worstSeverityOf,
   type Answer,
   type InspectionInput,
 } from '@hei/shared';
 import type { Register, Transaction } from '../register';
 import { loadItemFacts } from '../schedule/load-facts';
-import { commit, type CommitOptions } from '../store/commit';
-import { created, edited, type Edit } from '../store/edits';
+import { commit } from '../store/commit';
+import { created, type Edit } from '../store/edits';
 import { findRecord, requireRecord } from '../store/read-records';
 import { removeDraft } from './drafts';
+import { inspectionStamp } from './inspection-stamp';
 
 async function planInspection(tx: Transaction, form: InspectionInput): Promise<Edit[]> {
   const { id, equipmentId, grade } = form;
@@ -51,24 +48,15 @@ async function planInspection(tx: Transaction, form: InspectionInput): Promise<E
     ...(input.otherDefects ?? []),
   ];
 
-  const schedule = computeSchedule(facts);
-  const openRound = facts.rounds.find((round) => isOpenPick(round, equipmentId, facts.lot?.id));
-  const performedAt = instantAfter(tx.now, [
-    ...facts.inspections.map((earlier) => earlier.performedAt),
-    ...facts.rounds.map((round) => round.lastEventAt),
-  ]);
   const { id: checklistId, ...wording } = wordingOf(checks.asked);
 
   const inspection = created('inspection', id, {
     equipmentId,
     grade,
-    dueGrade: dueAsOf(schedule, tx.today).nextGrade,
+    ...inspectionStamp(tx, facts),
     inspector: tx.author,
-    performedAt,
-    performedOn: tx.today,
     result: failed.length > 0 ? 'fail' : 'pass',
-    cycleId: openRound?.cycles.find((cycle) => cycle.picks.has(equipmentId))?.id,
-    recallIds: schedule.recallIds.length > 0 ? schedule.recallIds : undefined,
+    worstSeverity: worstSeverityOf(failed),
     fromScan: input.fromScan,
     notes: input.notes || undefined,
     checklistId,
@@ -88,7 +76,7 @@ async function planInspection(tx: Transaction, form: InspectionInput): Promise<E
       inspectionId: id,
       photo: photos?.[0],
       status: 'open',
-      raisedAt: performedAt,
+      raisedAt: new Date(tx.now).toISOString(),
       raisedOn: tx.today,
     }),
   );
@@ -105,16 +93,5 @@ export function submitInspection(register: Register, form: InspectionInput): Pro
       throw new Refusal([{ code: 'no-inspector', field: 'inspector', message: t('refusals.inspectorName') }]);
     await commit(tx, [await planInspection(tx, form)], { endCover: true });
     await removeDraft(tx.db, form.equipmentId);
-  });
-}
-
-/** It stays in the history and no longer counts. Its faults stay open. */
-export function voidInspection(register: Register, id: string, why: string, options?: CommitOptions): Promise<void> {
-  return register.write(async (tx) => {
-    const reason = parseOrRefuse(explanationSchema, why);
-    const inspection = await requireRecord(tx.db, 'inspection', id);
-    if (inspection.voided) return;
-    const voided = { at: new Date(tx.now).toISOString(), by: tx.author, reason };
-    await commit(tx, [[edited('inspection', inspection, { voided })]], options);
   });
 }

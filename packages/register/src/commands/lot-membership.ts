@@ -3,76 +3,82 @@ import {
   eligibilityProblems,
   FULL_PERCENT,
   isHeldAtFull,
-  isNewLot,
+  lotBarOf,
+  nextRoundNumber,
   openRound,
   refuseIfAny,
   t,
   type EquipmentInput,
+  type Lot,
+  type LotHistory,
   type LotMember,
+  type PercentFields,
   type Problem,
 } from '@hei/shared';
 import type { Reader } from '../register';
-import { loadRounds, roundsOf } from '../schedule/load-rounds';
+import { failuresBrought, loadLotHistories } from '../schedule/load-rounds';
 import { activeMembers, memberRows } from '../schedule/lot-members';
 import { edited, type Edit } from '../store/edits';
 import { findRecords, requireLive, requireRecord } from '../store/read-records';
 
-export const INHERITED_HOLD = { inheritedHold: true, chosenPercent: FULL_PERCENT };
-
 interface MembershipChange {
   problems: Problem[];
-  /** A failure holds one of the source lots at 100%. */
-  fromHeldLot: boolean;
+  /** The fields that hold the lot at 100%, if a failure holds any of the joining items or the lot that it leaves. */
+  hold: Partial<PercentFields> | undefined;
 }
 
-/** Checks a change to the members of `lotId`, and of the lots that its new members come from. */
+/** Checks a change to the members of `lot`, which is missing if it is new, and of the lots that the items leave. */
 export async function checkMembershipChange(
   { db }: Reader,
-  lotId: string | undefined,
-  sourceLotIds: readonly string[],
+  lot: Lot | undefined,
+  joining: readonly { id: string; lotId?: string | null }[],
 ): Promise<MembershipChange> {
-  const lotIds = lotId ? [lotId, ...sourceLotIds] : sourceLotIds;
-  const lots = (await findRecords(db, 'lot', 'id', lotIds)).filter((lot) => !lot.deleted);
-  const rounds = await loadRounds(db, lotIds);
+  const sourceIds = joining.flatMap(({ lotId }) => lotId ?? []);
+  const sources = (await findRecords(db, 'lot', 'id', sourceIds)).filter(({ deleted }) => !deleted);
+  const lots = lot ? [lot, ...sources] : sources;
+  const histories = await loadLotHistories(db, lots);
+  const historyOf = (one: Lot): LotHistory => histories[lots.indexOf(one)] as LotHistory;
+  const itemIds = joining.map(({ id }) => id);
+  const isHeld =
+    sources.some((source) => isHeldAtFull(source, historyOf(source))) ||
+    (await failuresBrought(db, itemIds, lot)).length > 0;
+  const heldAfterRound = lot ? nextRoundNumber(historyOf(lot).rounds) - 1 : 0;
   return {
     problems: lots
-      .filter((lot) => openRound(rounds.get(lot.id) ?? []))
-      .map((lot) => ({
+      .filter((one) => openRound(historyOf(one).rounds))
+      .map(({ id, name }) => ({
         code: 'cycle-open',
         field: 'memberIds',
-        relatedId: lot.id,
-        message: t('lotRules.cycle-open', { lot: lot.name }),
+        relatedId: id,
+        message: t('lotRules.cycle-open', { lot: name }),
       })),
-    fromHeldLot: lots.some((lot) => lot.id !== lotId && isHeldAtFull(lot, rounds.get(lot.id) ?? [])),
+    hold: isHeld ? { inheritedHold: true, chosenPercent: FULL_PERCENT, heldAfterRound } : undefined,
   };
 }
 
 /** Applies the lot editor's rules to one item that changes its own lot. Gives any edit that its new lot needs. */
 export async function planLotMove(
   reader: Reader,
-  item: EquipmentInput,
+  item: EquipmentInput & { id: string },
   previousLotId: string | undefined,
 ): Promise<Edit[]> {
   if (item.lotId === previousLotId) return [];
-  const { problems, fromHeldLot } = await checkMembershipChange(
-    reader,
-    item.lotId,
-    previousLotId ? [previousLotId] : [],
-  );
+  const lot = item.lotId ? await requireLive(reader.db, 'lot', item.lotId, 'lotId') : undefined;
+  const { problems, hold } = await checkMembershipChange(reader, lot, [{ id: item.id, lotId: previousLotId }]);
   const edits: Edit[] = [];
-  if (item.lotId) {
-    const lot = await requireLive(reader.db, 'lot', item.lotId, 'lotId');
+  if (lot) {
     const area = await requireRecord(reader.db, 'area', item.areaId);
     const joining: LotMember = {
       ...area,
       tagNo: item.tagNo,
       protection: item.protection,
       band: assessRisk(item, area).band,
+      lotBar: lotBarOf(item),
     };
     problems.push(
       ...eligibilityProblems(lot.siteId, [...activeMembers(reader, await memberRows(reader, lot.id)), joining]),
     );
-    if (fromHeldLot && isNewLot(await roundsOf(reader.db, lot.id))) edits.push(edited('lot', lot, INHERITED_HOLD));
+    if (hold) edits.push(edited('lot', lot, hold));
   }
   refuseIfAny(problems.map((problem) => ({ ...problem, field: 'lotId' })));
   return edits;

@@ -3,31 +3,37 @@ import {
   eligibilityProblems,
   failureIds,
   FULL_PERCENT,
-  isNewLot,
   lotInputSchema,
   loweringOf,
+  nameKey,
   percentProblems,
   problemsOf,
+  Refusal,
   refuseIfAny,
+  t,
   type Lot,
   type LotInput,
   type Lowering,
-  type PercentFacts,
+  type PercentFields,
   type Problem,
 } from '@hei/shared';
 import type { Reader, Register, Transaction } from '../register';
-import { roundsOf } from '../schedule/load-rounds';
+import { loadLotHistory } from '../schedule/load-rounds';
 import { activeMembers, memberRows, scheduleRows } from '../schedule/lot-members';
 import { commit, type CommitOptions } from '../store/commit';
 import { created, deleted, edited, type Edit, type Fields } from '../store/edits';
 import { findRecords, requireLive } from '../store/read-records';
-import { checkMembershipChange, INHERITED_HOLD } from './lot-membership';
+import { checkMembershipChange } from './lot-membership';
 
 export type LotPatch = Partial<Omit<LotInput, 'siteId'>>;
 
 export interface LotReview {
   /** Everything that would block the save. */
   problems: Problem[];
+  /** What the save does that cannot simply be undone. It asks before it goes ahead. */
+  warnings: string[];
+  /** The percentage that the lot will have. */
+  samplePercent: number;
   lowering: Lowering;
   activeMembers: number;
   /** How many of the members would be taken from other lots. */
@@ -38,12 +44,30 @@ interface LotPlan extends LotReview {
   fields: Fields<'lot'>;
   joining: string[];
   leaving: string[];
+  /** The members that are not overdue before the save. */
+  inDate: string[];
 }
 
-const UNSAMPLED: PercentFacts = { chosenPercent: FULL_PERCENT, settledFailureIds: [], inheritedHold: false };
+const UNSAMPLED: PercentFields = { chosenPercent: FULL_PERCENT, settledFailureIds: [], inheritedHold: false };
+
+async function nameProblems({ db }: Reader, lot: Lot | undefined, { siteId, name }: LotInput): Promise<Problem[]> {
+  // A duplicate left by a sync blocks no other edit.
+  if (lot && nameKey(lot.name) === nameKey(name)) return [];
+  const others = await findRecords(db, 'lot', 'siteId', [siteId]);
+  const holder = others.find((other) => !other.deleted && nameKey(other.name) === nameKey(name));
+  if (!holder) return [];
+  return [
+    {
+      code: 'name-taken',
+      field: 'name',
+      relatedId: holder.id,
+      message: t('refusals.nameTaken', { name: holder.name }),
+    },
+  ];
+}
 
 async function planLot(reader: Reader, lot: Lot | undefined, patch: Partial<LotInput>): Promise<LotPlan> {
-  const rounds = lot ? await roundsOf(reader.db, lot.id) : [];
+  const history = lot ? await loadLotHistory(reader.db, lot) : { rounds: [], brought: [] };
   const before = lot ? await memberRows(reader, lot.id) : [];
   const rows = patch.memberIds ? await scheduleRows(reader, patch.memberIds) : before;
   const members = activeMembers(reader, rows);
@@ -52,37 +76,45 @@ async function planLot(reader: Reader, lot: Lot | undefined, patch: Partial<LotI
   const leaving = before.filter((row) => !staying.has(row.id));
   const sourceLotIds = joining.flatMap((row) => row.lotId ?? []);
 
-  const { chosenPercent, settledFailureIds, inheritedHold } = lot ?? UNSAMPLED;
-  let percentFacts: PercentFacts = { chosenPercent, settledFailureIds, inheritedHold };
+  const { chosenPercent, settledFailureIds, inheritedHold, heldAfterRound } = lot ?? UNSAMPLED;
+  let percent: PercentFields = { chosenPercent, settledFailureIds, inheritedHold, heldAfterRound };
   const input = { ...lot, samplePercent: FULL_PERCENT, memberIds: [], ...patch } as LotInput;
   const parsed = lotInputSchema.safeParse(input);
-  const problems = parsed.success ? [] : problemsOf(parsed.error);
+  const problems = parsed.success ? await nameProblems(reader, lot, parsed.data) : problemsOf(parsed.error);
+  const warnings: string[] = [];
 
   if (joining.length > 0 || leaving.length > 0) {
-    const change = await checkMembershipChange(reader, lot?.id, sourceLotIds);
+    const change = await checkMembershipChange(reader, lot, joining);
     problems.push(...change.problems, ...eligibilityProblems(input.siteId, members));
-    if (change.fromHeldLot && isNewLot(rounds)) percentFacts = { ...percentFacts, ...INHERITED_HOLD };
+    percent = { ...percent, ...change.hold };
+    if (change.hold) warnings.push(t('lotRules.warnings.inherits-hold'));
   }
 
-  const current = currentPercent(percentFacts, rounds);
+  const current = currentPercent(percent, history);
   const wanted = patch.samplePercent ?? current;
-  const lowering = loweringOf(
-    percentFacts,
-    rounds,
-    members.some((member) => member.hasHighFault),
-  );
+  const hasHighFault = members.some((member) => member.hasHighFault);
+  const lowering = loweringOf(percent, history, hasHighFault);
   problems.push(...percentProblems(wanted, current, lowering));
-  if (wanted > current) percentFacts.chosenPercent = wanted;
-  if (wanted < current)
-    percentFacts = { chosenPercent: wanted, settledFailureIds: failureIds(rounds), inheritedHold: false };
+  if (wanted > current) {
+    percent.chosenPercent = wanted;
+    if (!loweringOf(percent, history, hasHighFault).allowed)
+      warnings.push(t('lotRules.warnings.raises-percent', { percent: wanted }));
+  }
+  if (wanted < current) {
+    const settled = [...new Set([...settledFailureIds, ...failureIds(history)])];
+    percent = { ...percent, chosenPercent: wanted, settledFailureIds: settled, inheritedHold: false };
+  }
 
   const { siteId, name, intervalMonths } = parsed.data ?? input;
   return {
     problems,
+    warnings,
+    samplePercent: wanted < current && !lowering.allowed ? current : wanted,
+    inDate: members.filter(({ due }) => due.status !== 'overdue').map(({ id }) => id),
     lowering,
     activeMembers: members.length,
     takenFromOtherLots: sourceLotIds.length,
-    fields: { siteId, name, intervalMonths, ...percentFacts },
+    fields: { siteId, name, intervalMonths, ...percent },
     joining: joining.map((row) => row.id),
     leaving: leaving.map((row) => row.id),
   };
@@ -92,11 +124,27 @@ async function moveMembers(tx: Transaction, ids: string[], lotId: string | undef
   return (await findRecords(tx.db, 'equipment', 'id', ids)).map((item) => edited('equipment', item, { lotId }));
 }
 
+async function saveLot(tx: Transaction, edit: Edit, plan: LotPlan, options?: CommitOptions): Promise<void> {
+  const moves = [
+    ...(await moveMembers(tx, plan.joining, edit.id)),
+    ...(await moveMembers(tx, plan.leaving, undefined)),
+  ];
+  await commit(tx, [[edit, ...moves]], options);
+  if (options?.tightenLot) return;
+
+  // The saved schedules show the effect, and a refusal undoes them.
+  const isShorter = plan.fields.intervalMonths < ((edit.previous as Lot | undefined)?.intervalMonths ?? Infinity);
+  const members = isShorter ? activeMembers(tx, await scheduleRows(tx, plan.inDate)) : [];
+  const count = members.filter(({ due }) => due.status === 'overdue').length;
+  const warnings = count > 0 ? [...plan.warnings, t('lotRules.warnings.makes-overdue', { count })] : plan.warnings;
+  if (warnings.length > 0) throw new Refusal([{ code: 'tightens-lot', message: warnings.join('\n\n') }]);
+}
+
 /** What saving would run into, for the editor to show as the person works. Leave out the id for a new lot. */
 export function reviewLot(register: Register, id: string | undefined, patch: Partial<LotInput>): Promise<LotReview> {
   return register.read(async (reader) => {
     const lot = id ? await requireLive(reader.db, 'lot', id) : undefined;
-    const { fields, joining, leaving, ...review } = await planLot(reader, lot, patch);
+    const { fields, joining, leaving, inDate, ...review } = await planLot(reader, lot, patch);
     return review;
   });
 }
@@ -107,7 +155,7 @@ export function createLot(register: Register, input: LotInput, options?: CommitO
     const plan = await planLot(tx, undefined, input);
     refuseIfAny(plan.problems);
     await requireLive(tx.db, 'site', input.siteId, 'siteId');
-    await commit(tx, [[created('lot', id, plan.fields), ...(await moveMembers(tx, plan.joining, id))]], options);
+    await saveLot(tx, created('lot', id, plan.fields), plan, options);
     return id;
   });
 }
@@ -117,16 +165,15 @@ export function updateLot(register: Register, id: string, patch: LotPatch, optio
     const lot = await requireLive(tx.db, 'lot', id);
     const plan = await planLot(tx, lot, { ...patch, siteId: lot.siteId });
     refuseIfAny(plan.problems);
-    const moves = [...(await moveMembers(tx, plan.joining, id)), ...(await moveMembers(tx, plan.leaving, undefined))];
-    await commit(tx, [[edited('lot', lot, plan.fields), ...moves]], options);
+    await saveLot(tx, edited('lot', lot, plan.fields), plan, options);
   });
 }
 
-/** Its members go back to their own schedules. A recall stands. */
+/** Its members go back to their own schedules. A recall stands, and a hold at 100% follows them into their next lot. */
 export function deleteLot(register: Register, id: string, options?: CommitOptions): Promise<void> {
   return register.write(async (tx) => {
     const lot = await requireLive(tx.db, 'lot', id);
-    refuseIfAny((await checkMembershipChange(tx, id, [])).problems);
+    refuseIfAny((await checkMembershipChange(tx, lot, [])).problems);
     const memberIds = (await memberRows(tx, id)).map((row) => row.id);
     await commit(tx, [[deleted('lot', lot), ...(await moveMembers(tx, memberIds, undefined))]], options);
   });

@@ -4,10 +4,7 @@ import type { Database } from './database.types';
 export class Transactions {
   isOpen = false;
 
-  constructor(
-    private readonly db: Database,
-    private readonly onRollback?: () => void,
-  ) {}
+  constructor(private readonly db: Database) {}
 
   /** Begins a transaction unless one is open. If the work throws, all that is not yet committed is undone. */
   async run<Result>(work: () => Promise<Result>): Promise<Result> {
@@ -17,7 +14,6 @@ export class Transactions {
       return await work();
     } catch (error) {
       this.isOpen = false;
-      this.onRollback?.();
       // After a full disk SQLite has rolled back already, and the first error is the one to report.
       await this.db.exec('ROLLBACK').catch(() => undefined);
       throw error;

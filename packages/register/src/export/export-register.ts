@@ -1,13 +1,4 @@
-import {
-  assessSuitability,
-  byId,
-  byTimePerformed,
-  computeSchedule,
-  counts,
-  dueAsOf,
-  type Day,
-  type Grade,
-} from '@hei/shared';
+import { assessSuitability, byId, computeSchedule, counts, dueAsOf, type Day, type Grade } from '@hei/shared';
 import { IMPORT_FIELDS } from '../import/headings';
 import type { ImportField, OnProgress } from '../import/import.types';
 import type { Reader, Register } from '../register';
@@ -35,7 +26,7 @@ type ExportRow = Partial<Record<ImportField | (typeof WORKED_OUT)[number], CsvCe
 function gradeOn(day: Day, { inspections, equipment }: ItemFacts): Grade | undefined {
   const recorded = inspections.filter((made) => made.performedOn === day && counts(made));
   const entered = equipment.enteredDetailedAt === day ? 'detailed' : equipment.importedInspection?.grade;
-  return recorded.sort(byTimePerformed).at(-1)?.grade ?? entered;
+  return recorded.at(-1)?.grade ?? entered;
 }
 
 function rowOf(facts: ItemFacts, site: string | undefined, today: Day): ExportRow {

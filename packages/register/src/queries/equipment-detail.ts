@@ -1,15 +1,14 @@
 import {
-  byTimePerformed,
   compareText,
   computeSchedule,
-  covers,
-  currentPercent,
   dueAsOf,
   explainDue,
   FULL_PERCENT,
   isCoverable,
   isDetailedLocked,
-  isOpenPick,
+  openPickOf,
+  roundsSpeakingFor,
+  takesCover,
   wasUnsampledMember,
   type Area,
   type CustomField,
@@ -17,7 +16,8 @@ import {
   type Due,
   type Equipment,
   type TrackedFault,
-  type Inspection,
+  type Installation,
+  type JudgedInspection,
   type Lot,
   type Revision,
   type Schedule,
@@ -25,10 +25,10 @@ import {
 } from '@hei/shared';
 import { liveCustomFields } from '../commands/custom-fields';
 import { findDraft, type Draft } from '../commands/drafts';
+import { selectValue } from '../database/sql';
 import { loadOpenFaults } from '../faults/load-faults';
 import type { Register } from '../register';
 import { loadItemFacts } from '../schedule/load-facts';
-import { roundsOf } from '../schedule/load-rounds';
 import { findRecord, findRecords, requireRecord } from '../store/read-records';
 
 export interface SampleCover {
@@ -53,8 +53,10 @@ export interface EquipmentDetail {
   mayBeCovered: boolean;
   /** A Detailed is recorded here, so the typed date cannot change. */
   isDetailedLocked: boolean;
-  /** Newest first, voided ones included. */
-  inspections: Inspection[];
+  /** Newest first, with voided ones and the dates typed on the item. */
+  inspections: JudgedInspection[];
+  /** Its replacements and reinstallations, newest first. */
+  installations: Installation[];
   /** The clean samples that stood in for an inspection, newest first. */
   covers: SampleCover[];
   /** The worst first. */
@@ -74,15 +76,11 @@ export function getEquipmentDetail(register: Register, id: string): Promise<Equi
     const facts = await loadItemFacts(db, equipment);
     const { area, lot, rounds } = facts;
     const schedule = computeSchedule(facts);
-    const candidate = {
-      ...facts.surroundings,
-      id,
-      lotId: lot?.id,
-      band: schedule.band,
-      protection: equipment.protection,
-    };
-    const isPick = rounds.some((round) => isOpenPick(round, id, lot?.id));
-    const isSampled = lot !== undefined && currentPercent(lot, await roundsOf(db, lot.id)) < FULL_PERCENT;
+    const speaking = roundsSpeakingFor(facts);
+    const isPick = openPickOf(facts) !== undefined;
+    const percent =
+      lot && (await selectValue<number>(db, 'SELECT samplePercent FROM lot_state WHERE id = ?', [lot.id]));
+    const isSampled = percent !== undefined && percent < FULL_PERCENT && takesCover(facts);
     return {
       equipment,
       area,
@@ -93,10 +91,11 @@ export function getEquipmentDetail(register: Register, id: string): Promise<Equi
       isPick,
       mayBeCovered: isSampled && !isPick && isCoverable(schedule, today),
       isDetailedLocked: isDetailedLocked(facts.inspections),
-      inspections: [...facts.inspections].sort(byTimePerformed).reverse(),
+      inspections: [...facts.inspections].reverse(),
+      installations: [...facts.installations].reverse(),
       covers: rounds
-        .filter((round) => round.status === 'clean' && wasUnsampledMember(round, id))
-        .map((round) => ({ lotId: round.lotId, openedOn: round.openedOn, holds: covers(round, candidate) }))
+        .filter((each) => each.round.status === 'clean' && wasUnsampledMember(each))
+        .map(({ round }) => ({ lotId: round.lotId, openedOn: round.openedOn, holds: speaking.includes(round) }))
         .sort((a, b) => compareText(b.openedOn, a.openedOn)),
       openFaults: await loadOpenFaults(db, [id]),
       customFields: await liveCustomFields(db),
@@ -108,6 +107,6 @@ export function getEquipmentDetail(register: Register, id: string): Promise<Equi
 /** Every edit of any one record, newest first. Its creation is in the record's own `createdAt` and `createdBy`. */
 export function listRevisions(register: Register, recordId: string): Promise<Revision[]> {
   return register.read(async ({ db }) =>
-    (await findRecords(db, 'revision', 'entityId', [recordId])).sort((a, b) => compareText(b.createdAt, a.createdAt)),
+    (await findRecords(db, 'revision', 'entityId', [recordId])).sort((a, b) => compareText(b.updatedAt, a.updatedAt)),
   );
 }

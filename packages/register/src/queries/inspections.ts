@@ -13,8 +13,9 @@ import {
 import type { Database } from '../database/database.types';
 import type { Register } from '../register';
 import { loadItemFacts } from '../schedule/load-facts';
+import { requireInspection } from '../schedule/load-histories';
 import { roundsOf } from '../schedule/load-rounds';
-import { findRecord, findRecords, requireRecord } from '../store/read-records';
+import { findRecord, findRecords } from '../store/read-records';
 import { explainedDue, type EquipmentDetail } from './equipment-detail';
 
 export interface AnsweredCheck {
@@ -59,7 +60,7 @@ async function sampleOf(db: Database, { cycleId, result }: Inspection): Promise<
   return {
     lotId: cycle.lotId,
     lotName: (await findRecord(db, 'lot', cycle.lotId))?.name,
-    picksLeft: open ? open.picks.size - open.done.size : 0,
+    picksLeft: open ? open.picks - open.picksDone : 0,
     isClean: (open ?? rounds.at(-1))?.status === 'clean',
     awaitsFullCycle: isFailedSample && last?.status === 'failed' && last.number === cycle.round,
   };
@@ -67,7 +68,7 @@ async function sampleOf(db: Database, { cycleId, result }: Inspection): Promise<
 
 export function getInspectionDetail(register: Register, id: string): Promise<InspectionDetail> {
   return register.read(async ({ db, today }) => {
-    const inspection = await requireRecord(db, 'inspection', id);
+    const inspection = await requireInspection(db, id);
     const checklist = await findRecord(db, 'checklist', inspection.checklistId);
     const faults = await findRecords(db, 'fault', 'equipmentId', [inspection.equipmentId]);
     const equipment = await findRecord(db, 'equipment', inspection.equipmentId);

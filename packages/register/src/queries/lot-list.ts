@@ -12,6 +12,8 @@ export interface LotSummary {
   intervalMonths: number;
   samplePercent: number;
   members: number;
+  /** Its members are no longer alike, or one may not be sampled. `getLotDetail` says why. */
+  isIneligible: boolean;
   /** When its first member falls due. */
   nextDueAt: Day | null;
   /** Null unless a cycle is open. */
@@ -37,13 +39,16 @@ export function listLots(register: Register, siteId?: string, offset = 0): Promi
     const lots = await db.query<LotSummary>(
       `SELECT lot.id, lot.doc->>'name' AS name, lot.siteId, site.doc->>'name' AS siteName,
               lot.doc->>'intervalMonths' AS intervalMonths, samplePercent, openPicks, openPicksDone,
+              count(DISTINCT zone || environment || protection) > 1 OR
+                count(*) FILTER (WHERE dueOn NOTNULL AND (band = 'high' OR lotBar NOTNULL OR schedule.siteId IS NOT lot.siteId)) AS isIneligible,
               count(dueOn) AS members, min(iif(hasHighFault, min(dueOn, ?), dueOn)) AS nextDueAt
        FROM lot JOIN lot_state USING (id)
        LEFT JOIN site ON site.id = lot.siteId
-       LEFT JOIN schedule ON schedule.lotId = lot.id
+       LEFT JOIN schedule ON schedule.lotId = lot.id AND dueOn NOTNULL
        WHERE lot.id IN ${JSON_LIST} GROUP BY lot.id`,
       [today, JSON.stringify(ids.slice(offset, offset + PAGE_SIZE + 1))],
     );
+    for (const lot of lots) lot.isIneligible = Boolean(lot.isIneligible);
     return pageOf(lots.sort(inOrder), offset);
   });
 }

@@ -1,38 +1,23 @@
 import {
+  byId,
   currentPercent,
   eligibilityProblems,
   isHeldAtFull,
   isLongUnseen,
   loweringOf,
-  memberCount,
   needsDetailedRegardless,
   nothingDueProblems,
   openRound,
   sampleSize,
-  type Day,
   type Lot,
   type Lowering,
   type Problem,
-  type Round,
-  type RoundStatus,
 } from '@hei/shared';
 import type { Register } from '../register';
-import { roundsOf } from '../schedule/load-rounds';
+import { loadLotHistory } from '../schedule/load-rounds';
 import { activeMembers, memberRows } from '../schedule/lot-members';
 import { findRecord, requireRecord } from '../store/read-records';
-
-export interface CycleSummary {
-  status: RoundStatus;
-  openedOn: Day;
-  percent: number;
-  members: number;
-  pickIds: string[];
-  doneIds: string[];
-  /** The items whose inspection failed. */
-  failedIds: string[];
-  /** The inspections that a clean cycle saved, or that an open one will if it ends clean. */
-  saved: number;
-}
+import { loadCyclePicks, strandedPicks, summariseCycles, type CycleSummary, type OpenCycle } from './lot-cycles';
 
 export interface LotDetail {
   lot: Lot;
@@ -51,51 +36,40 @@ export interface LotDetail {
   nothingDue: Problem | undefined;
   /** Newest first, so an open one leads. */
   cycles: CycleSummary[];
-  /** Unfinished picks of the open cycle that were removed or deleted, so that it can only be cancelled. */
-  strandedPicks: number;
+  openCycle: OpenCycle | undefined;
   needDetailedIds: string[];
   longUnseenIds: string[];
-}
-
-function summariseRound(round: Round): CycleSummary {
-  const members = memberCount(round);
-  const saves = round.status === 'clean' || round.status === 'open';
-  return {
-    status: round.status,
-    openedOn: round.openedOn,
-    percent: round.percent,
-    members,
-    pickIds: [...round.picks],
-    doneIds: [...round.done.keys()],
-    failedIds: round.failures.map(({ inspection }) => inspection.equipmentId),
-    saved: saves ? members - round.picks.size : 0,
-  };
 }
 
 export function getLotDetail(register: Register, id: string): Promise<LotDetail> {
   return register.read(async (reader) => {
     const { db, today } = reader;
     const lot = await requireRecord(db, 'lot', id);
-    const rounds = await roundsOf(db, id);
+    const history = await loadLotHistory(db, lot);
     const rows = await memberRows(reader, id);
     const members = activeMembers(reader, rows);
-    const activeIds = new Set(members.map((member) => member.id));
-    const samplePercent = currentPercent(lot, rounds);
-    const open = openRound(rounds);
+    const samplePercent = currentPercent(lot, history);
+    const cycles = await summariseCycles(db, id, history.rounds);
+    const open = openRound(history.rounds)?.cycles.find(({ cancelled }) => !cancelled);
+    let openCycle: OpenCycle | undefined;
+    if (open && cycles[0]) {
+      const picks = await loadCyclePicks(db, history.rounds, open.id);
+      openCycle = { ...cycles[0], ...picks, strandedIds: await strandedPicks(db, lot, open, picks, byId(members)) };
+    }
     const hasHighFault = members.some((member) => member.hasHighFault);
     return {
       lot,
       siteName: (await findRecord(db, 'site', lot.siteId))?.name,
       samplePercent,
-      isHeld: isHeldAtFull(lot, rounds),
-      lowering: loweringOf(lot, rounds, hasHighFault),
+      isHeld: isHeldAtFull(lot, history),
+      lowering: loweringOf(lot, history, hasHighFault),
       memberIds: rows.map((row) => row.id),
       activeMembers: members.length,
       nextSampleSize: sampleSize(members.length, samplePercent),
       eligibility: eligibilityProblems(lot.siteId, members),
       nothingDue: nothingDueProblems(members)[0],
-      cycles: [...rounds.filter((round) => round !== open), ...(open ? [open] : [])].map(summariseRound).reverse(),
-      strandedPicks: [...(open?.picks ?? [])].filter((pick) => !activeIds.has(pick) && !open?.done.has(pick)).length,
+      cycles,
+      openCycle,
       needDetailedIds: members.filter((member) => needsDetailedRegardless(member, today)).map((member) => member.id),
       longUnseenIds: members.filter((member) => isLongUnseen(member, today)).map((member) => member.id),
     };

@@ -15,6 +15,7 @@ import { selectCount } from '../database/sql';
 import type { OnProgress } from '../import/import.types';
 import type { Page } from '../queries/paging';
 import type { Reader, Register } from '../register';
+import { findJudgedInspections } from '../schedule/load-histories';
 import { findRecords } from '../store/read-records';
 import { reportCsv, type ReportColumn } from './report-csv';
 
@@ -30,9 +31,10 @@ export const periodSchema = z
 
 export interface ReportedInspection {
   inspection: Inspection;
-  /** Can be a tombstone. The area and site are the item's present ones. */
+  /** Can be a tombstone. */
   equipment: Equipment | undefined;
-  area: Area | undefined;
+  /** Where it was made. For a format 1 record, which did not keep that, the item's present place. */
+  area: Pick<Area, 'name' | 'zone'> | undefined;
   siteName: string | undefined;
 }
 
@@ -67,8 +69,13 @@ async function loadInspections({ db }: Reader, ids: string[]): Promise<ReportedI
     ),
   );
   const [itemsById, areasById] = [byId(items), byId(areas)];
-  return inspections.map((inspection) => {
+  const judged = byId(await findJudgedInspections(db, [...itemsById.keys()]));
+  return inspections.map((stored) => {
+    const inspection = judged.get(stored.id) ?? stored;
     const equipment = itemsById.get(inspection.equipmentId);
+    const { place } = inspection;
+    if (place)
+      return { inspection, equipment, area: { name: place.areaName, zone: place.zone }, siteName: place.siteName };
     const area = areasById.get(equipment?.areaId ?? '');
     return { inspection, equipment, area, siteName: sites.get(area?.siteId ?? '')?.name };
   });

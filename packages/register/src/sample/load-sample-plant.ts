@@ -20,9 +20,10 @@ const INSPECTOR = 'Day shift inspector';
 /** By a site's or lot's name, or an item's tag. */
 type Ids = Map<string, string>;
 
-function backdated(tx: Transaction, daysAgo: number, author: string): Transaction {
+function backdated(tx: Transaction, daysAgo: number, author: string, step = 0): Transaction {
   const today = addDays(tx.today, -daysAgo);
-  return { ...tx, author, today, now: new Date(`${today}T10:00:00`).getTime() };
+  const now = new Date(`${today}T10:00:00`).getTime() + step;
+  return { ...tx, author, today, now, orderAt: new Date(now).toISOString() };
 }
 
 /** Lets the real commands run inside a transaction that is already open. */
@@ -74,12 +75,15 @@ function answersFor(tag: string, grade: Grade, finding?: Finding): Record<string
 
 async function replay(register: Register, tx: Transaction, event: SampleEvent, ids: Ids): Promise<void> {
   const idOf = (name: string): string => ids.get(name) as string;
-  const past = within(register, backdated(tx, event.daysAgo, event.does === 'inspect' ? INSPECTOR : ENGINEER));
+  const past = within(
+    register,
+    backdated(tx, event.daysAgo, event.does === 'inspect' ? INSPECTOR : ENGINEER, SAMPLE_HISTORY.indexOf(event)),
+  );
   switch (event.does) {
     case 'make-lot': {
       const { lot: name, site, tags, samplePercent, intervalMonths } = event;
       const input = { siteId: idOf(site), name, memberIds: tags.map(idOf), samplePercent, intervalMonths };
-      ids.set(name, await createLot(past, input));
+      ids.set(name, await createLot(past, input, { tightenLot: true }));
       break;
     }
     case 'sample':

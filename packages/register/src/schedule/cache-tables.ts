@@ -1,6 +1,7 @@
 import type { Entity } from '@hei/shared';
 import { FAULT_STATE_SQL } from '../faults/fault-cache';
 import { SEARCH_INDEX_SQL } from './search-index';
+import { CYCLE_MEMBER_SQL, LOT_ROUND_SQL, LOT_STATE_SQL, LOT_VISIT_SQL } from './lot-tables';
 
 interface CacheTable {
   /** Passing all records of this type to `refreshCaches` fills the table. */
@@ -14,24 +15,10 @@ interface CacheTable {
  */
 export const CACHE_TABLES: Record<string, CacheTable> = {
   fault_state: { builtFrom: 'fault', sql: FAULT_STATE_SQL },
-  cycle_member: {
-    builtFrom: 'cycle',
-    sql: `
-  -- A lot's cycles go on affecting an item after it has left the lot.
-  CREATE TABLE cycle_member (equipmentId TEXT, lotId TEXT, PRIMARY KEY (equipmentId, lotId)) WITHOUT ROWID;
-  CREATE INDEX cycle_member_by_lot ON cycle_member (lotId);`,
-  },
-  lot_state: {
-    builtFrom: 'lot',
-    sql: `
-  CREATE TABLE lot_state (
-    id TEXT PRIMARY KEY,
-    samplePercent INTEGER,
-    openPicks INTEGER,
-    openPicksDone INTEGER,
-    outcomes TEXT NOT NULL
-  );`,
-  },
+  cycle_member: { builtFrom: 'cycle', sql: CYCLE_MEMBER_SQL },
+  lot_visit: { builtFrom: 'cycle', sql: LOT_VISIT_SQL },
+  lot_round: { builtFrom: 'cycle', sql: LOT_ROUND_SQL },
+  lot_state: { builtFrom: 'lot', sql: LOT_STATE_SQL },
   deleted_tag: {
     builtFrom: 'equipment',
     sql: `
@@ -69,6 +56,8 @@ export const CACHE_TABLES: Record<string, CacheTable> = {
     lastCountedOn TEXT,
     lastSeenOn TEXT NOT NULL,
     coveredOn TEXT,
+    lotBar TEXT,
+    savedIn TEXT,
     suitability TEXT NOT NULL
   );
   CREATE UNIQUE INDEX schedule_by_id ON schedule (id);

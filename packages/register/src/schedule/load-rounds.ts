@@ -1,66 +1,104 @@
-import { chunks, groupBy, replayRounds, type Inspection, type Round } from '@hei/shared';
+import {
+  byId,
+  failuresOf,
+  groupBy,
+  isMember,
+  type Failure,
+  type Lot,
+  type LotHistory,
+  type Parts,
+  type Round,
+} from '@hei/shared';
 import type { Database } from '../database/database.types';
+import { docOfColumns, listedIn, selectDocs } from '../database/sql';
 import { findRecords } from '../store/read-records';
 
 export type RoundsByLot = Map<string, Round[]>;
 
-/** Bounds the inspections held in memory, and the time that the screen waits for a replay. */
-export const LOTS_AT_ONCE = 100;
-
-interface Replay {
-  /** Has an entry for each pick that has been read, inspected or not. */
-  inspections: Map<string, Inspection[]>;
-  rounds: RoundsByLot;
+export interface CycleMember {
+  equipmentId: string;
+  lotId: string;
+  parts: Parts;
 }
 
-/** The lot last worked on. Without it, each tap on a member would read every pick's inspections again. */
-const lastReplays = new WeakMap<Database, Replay>();
-
-/** Call when these items' inspections or these lots' cycles have been written. */
-export function outdateRounds(db: Database, itemIds: Iterable<string>, lotIds: Iterable<string>): void {
-  const last = lastReplays.get(db);
-  if (!last) return;
-  for (const id of itemIds) if (last.inspections.delete(id)) last.rounds.clear();
-  for (const id of lotIds) last.rounds.delete(id);
-}
-
-/** Call after a rollback, which may have undone what was remembered. */
-export function forgetRounds(db: Database): void {
-  lastReplays.delete(db);
-}
-
-async function replay(db: Database, lotIds: string[], last: Replay | undefined): Promise<Replay> {
-  const cycles = await findRecords(db, 'cycle', 'lotId', lotIds);
-  const pickIds = [...new Set(cycles.flatMap((cycle) => cycle.pickIds))];
-  const unread = pickIds.filter((id) => !last?.inspections.has(id));
-  const read = groupBy(await findRecords(db, 'inspection', 'equipmentId', unread), (made) => made.equipmentId);
-
-  const inspections = new Map(pickIds.map((id) => [id, last?.inspections.get(id) ?? read.get(id) ?? []]));
-  const byLot = groupBy(cycles, (cycle) => cycle.lotId);
-  return { inspections, rounds: new Map(lotIds.map((id) => [id, replayRounds(byLot.get(id) ?? [], inspections)])) };
-}
-
-/** Fills in those of the lots that `known` does not have yet. If it holds many, it first lets go of the others. */
-export async function loadRounds(
+export async function findCycleMembers(
   db: Database,
-  lotIds: Iterable<string>,
-  known: RoundsByLot = new Map(),
-): Promise<RoundsByLot> {
-  const last = lastReplays.get(db);
-  for (const [id, rounds] of last?.rounds ?? []) known.set(id, rounds);
-  const wanted = new Set(lotIds);
-  const missing = [...wanted].filter((id) => !known.has(id));
-  if (missing.length === 0) return known;
+  by: 'equipmentId' | 'lotId',
+  ids: Iterable<string>,
+): Promise<CycleMember[]> {
+  const wanted = [...new Set(ids)];
+  if (wanted.length === 0) return [];
+  const columns = docOfColumns(['equipmentId', 'lotId', 'parts']);
+  return selectDocs(db, `SELECT ${columns} FROM ${listedIn('cycle_member', by)}`, [JSON.stringify(wanted)]);
+}
 
-  if (known.size >= LOTS_AT_ONCE) for (const id of known.keys()) if (!wanted.has(id)) known.delete(id);
-  for (const ids of chunks(missing, LOTS_AT_ONCE)) {
-    const replayed = await replay(db, ids, last);
-    if (missing.length === 1) lastReplays.set(db, replayed);
-    for (const [id, rounds] of replayed.rounds) known.set(id, rounds);
-  }
-  return known;
+/** Each lot's rounds from the cache, oldest first. A lot that has had no cycle is left out. */
+export async function loadRounds(db: Database, lotIds: Iterable<string>): Promise<RoundsByLot> {
+  const wanted = [...new Set(lotIds)];
+  if (wanted.length === 0) return new Map();
+  const rounds = await selectDocs<Round>(db, `SELECT doc FROM ${listedIn('lot_round', 'lotId')}`, [
+    JSON.stringify(wanted),
+  ]);
+  return groupBy(
+    rounds.sort((a, b) => a.number - b.number),
+    (round) => round.lotId,
+  );
 }
 
 export async function roundsOf(db: Database, lotId: string): Promise<Round[]> {
   return (await loadRounds(db, [lotId])).get(lotId) ?? [];
+}
+
+/**
+ * The failures in other lots that still hold these items at 100%. One is settled for an item when a lot that has had
+ * the item in a cycle was lowered knowing of it.
+ */
+export async function failuresBrought(db: Database, itemIds: Iterable<string>, lot?: Lot): Promise<Failure[]> {
+  const members = await findCycleMembers(db, 'equipmentId', itemIds);
+  const lotIds = members.map(({ lotId }) => lotId);
+  const rounds = await loadRounds(
+    db,
+    lotIds.filter((id) => id !== lot?.id),
+  );
+  const failed = [...rounds.values()].flat().filter((round) => round.failureGroups.length > 0);
+  if (failed.length === 0) return [];
+
+  const lots = byId(await findRecords(db, 'lot', 'id', lotIds));
+  const items = groupBy(members, ({ equipmentId }) => equipmentId).values();
+  const brought = new Map<string, Failure>();
+  // Items that have been through the same lots have had the same failures settled.
+  for (const alike of groupBy(items, (rows) => rows.map(({ lotId }) => lotId).join()).values()) {
+    const settled = new Set(alike[0].flatMap(({ lotId }) => lots.get(lotId)?.settledFailureIds ?? []));
+    for (const id of lot?.settledFailureIds ?? []) settled.add(id);
+    const rows = alike.flat();
+    for (const round of failed) {
+      if (!rows.some(({ lotId, parts }) => lotId === round.lotId && isMember({ round, parts }))) continue;
+      for (const failure of failuresOf(round)) if (!settled.has(failure.id)) brought.set(failure.id, failure);
+    }
+  }
+  return [...brought.values()];
+}
+
+/** The rounds of these lots, and the holds that their present members have brought. */
+export async function loadLotHistories(db: Database, lots: readonly Lot[]): Promise<LotHistory[]> {
+  const ids = lots.map(({ id }) => id);
+  const rounds = await loadRounds(db, ids);
+  const sampledElsewhere = await selectDocs<[lotId: string, equipmentId: string]>(
+    db,
+    `SELECT json_array(schedule.lotId, id) AS doc FROM ${listedIn('schedule', 'schedule.lotId')}
+     CROSS JOIN cycle_member ON equipmentId = id AND cycle_member.lotId != schedule.lotId`,
+    [JSON.stringify(ids)],
+  );
+  const newcomers = groupBy(sampledElsewhere, ([lotId]) => lotId);
+  const histories: LotHistory[] = [];
+  for (const lot of lots) {
+    const itemIds = (newcomers.get(lot.id) ?? []).map(([, id]) => id);
+    histories.push({ rounds: rounds.get(lot.id) ?? [], brought: await failuresBrought(db, itemIds, lot) });
+  }
+  return histories;
+}
+
+export async function loadLotHistory(db: Database, lot: Lot): Promise<LotHistory> {
+  const [history] = (await loadLotHistories(db, [lot])) as [LotHistory];
+  return history;
 }

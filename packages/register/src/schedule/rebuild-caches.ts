@@ -1,7 +1,8 @@
-import { chunks, RULES_VERSION, sha256Hex, type Entity, type TypedRecord } from '@hei/shared';
+import { chunks, RULES_VERSION, sha256Hex, type Entity, type Inspection, type TypedRecord } from '@hei/shared';
 import type { Database } from '../database/database.types';
 import { readSetting, writeSetting } from '../database/settings';
-import { selectValue } from '../database/sql';
+import { selectDocs, selectValue } from '../database/sql';
+import { noteOrderOf } from '../device-time';
 import type { Reader } from '../register';
 import { findRecords } from '../store/read-records';
 import { CACHE_TABLES } from './cache-tables';
@@ -39,5 +40,14 @@ export async function rebuildCaches(reader: Reader, onProgress?: (fraction: numb
       payloads.map((payload) => ({ entity, payload }) as TypedRecord),
     );
   }
+  // Format 1 kept no count of actions, and the next one has to come after its last inspection.
+  const latest = await selectDocs<Inspection>(
+    db,
+    `SELECT doc FROM inspection ORDER BY doc->>'performedAt' DESC LIMIT 1`,
+  );
+  await noteOrderOf(
+    db,
+    latest.map((payload) => ({ entity: 'inspection', payload })),
+  );
   await writeSetting(db, VERSION_SETTING, cacheVersion());
 }

@@ -1,12 +1,13 @@
-import { affectedBy, chunks, type Affected, type Equipment, type TypedRecord } from '@hei/shared';
+import { affectedBy, chunks, type Affected, type Cycle, type Equipment, type TypedRecord } from '@hei/shared';
 import type { Database } from '../database/database.types';
-import { JSON_LIST, replaceRows, selectIds } from '../database/sql';
+import { JSON_LIST, selectIds } from '../database/sql';
+import { noteOrderOf } from '../device-time';
 import { refreshFaults } from '../faults/fault-cache';
 import type { Reader } from '../register';
 import { findRecords } from '../store/read-records';
 import { loadFacts, openConflicts } from './load-facts';
-import { LOTS_AT_ONCE, outdateRounds, type RoundsByLot } from './load-rounds';
 import { refreshLots } from './refresh-lots';
+import { refreshRounds } from './refresh-rounds';
 import { scheduleRowOf } from './schedule-rows';
 import { noEffects, type ScheduleEffects } from './schedule-effects';
 import { indexForSearch } from './search-index';
@@ -18,7 +19,7 @@ const ITEMS_AT_ONCE = 5000;
 interface Touched extends Record<Affected['scope'], Set<string>> {
   /** The items among the records, which need not be read again. */
   written: Map<string, Equipment>;
-  memberships: [equipmentId: string, lotId: string][];
+  cycles: Cycle[];
 }
 
 function touchedBy(records: readonly TypedRecord[]): Touched {
@@ -29,12 +30,12 @@ function touchedBy(records: readonly TypedRecord[]): Touched {
     lot: new Set(),
     site: new Set(),
     written: new Map(),
-    memberships: [],
+    cycles: [],
   };
   for (const { entity, payload } of records) {
     for (const { scope, id } of affectedBy(entity, payload)) touched[scope].add(id);
     if (entity === 'equipment') touched.written.set(payload.id, payload);
-    if (entity === 'cycle') for (const id of payload.memberIds) touched.memberships.push([id, payload.lotId]);
+    if (entity === 'cycle') touched.cycles.push(payload);
   }
   return touched;
 }
@@ -44,15 +45,7 @@ async function idsWhere(db: Database, select: string, values: Iterable<string>):
   return list.length === 0 ? [] : selectIds(db, `${select} IN ${JSON_LIST}`, [JSON.stringify(list)]);
 }
 
-async function affectedItems(db: Database, touched: Touched, rounds: RoundsByLot): Promise<Set<string>> {
-  const sampling = await idsWhere(
-    db,
-    'SELECT lotId AS id FROM cycle_member WHERE equipmentId',
-    touched['sampled-item'],
-  );
-  const lots = [...touched.lot];
-  for (const ids of chunks([...new Set([...lots, ...sampling])], LOTS_AT_ONCE))
-    lots.push(...(await refreshLots(db, ids, rounds)));
+async function affectedItems(db: Database, touched: Touched): Promise<Set<string>> {
   // A losing version may place an item in an area other than the one that the cache has for it.
   const disputed = touched.area.size > 0 ? (await openConflicts(db)).map((conflict) => conflict.entityId) : [];
   return new Set([
@@ -66,8 +59,8 @@ async function affectedItems(db: Database, touched: Touched, rounds: RoundsByLot
       'SELECT schedule.id FROM area CROSS JOIN schedule ON areaId = area.id WHERE area.siteId',
       touched.site,
     )),
-    ...(await idsWhere(db, 'SELECT id FROM schedule WHERE lotId', lots)),
-    ...(await idsWhere(db, 'SELECT equipmentId AS id FROM cycle_member WHERE lotId', lots)),
+    ...(await idsWhere(db, 'SELECT id FROM schedule WHERE lotId', touched.lot)),
+    ...(await idsWhere(db, 'SELECT equipmentId AS id FROM cycle_member WHERE lotId', touched.lot)),
   ]);
 }
 
@@ -76,25 +69,35 @@ export async function refreshCaches(reader: Reader, records: readonly TypedRecor
   const { db } = reader;
   const touched = touchedBy(records);
   await refreshFaults(db, records);
-  outdateRounds(db, touched['sampled-item'], touched.lot);
-  await replaceRows(db, 'cycle_member', ['equipmentId', 'lotId'], touched.memberships);
+  await noteOrderOf(db, records);
+  const rounds = await refreshRounds(db, touched.cycles, [...touched['sampled-item'], ...touched.written.keys()]);
+  for (const id of rounds.decided) touched.lot.add(id);
+  for (const id of rounds.itemIds) touched.item.add(id);
 
-  const rounds: RoundsByLot = new Map();
+  const lotsLeft = await idsWhere(
+    db,
+    'SELECT lotId AS id FROM schedule WHERE +lotId NOTNULL AND schedule.id',
+    touched.written.keys(),
+  );
+  const lotIds = new Set([...touched.lot, ...rounds.replayed, ...lotsLeft]);
   const effects = noEffects();
-  for (const ids of chunks([...(await affectedItems(db, touched, rounds))], ITEMS_AT_ONCE)) {
+  for (const ids of chunks([...(await affectedItems(db, touched))], ITEMS_AT_ONCE)) {
     const unread = ids.filter((id) => !touched.written.has(id));
     const items = [
       ...ids.flatMap((id) => touched.written.get(id) ?? []),
       ...(await findRecords(db, 'equipment', 'id', unread)),
     ];
 
+    for (const { lotId } of items) if (lotId) lotIds.add(lotId);
+
     const deleted = items.filter((item) => item.deleted);
     await dropSchedules(reader, deleted, effects);
 
     const live = items.filter((item) => !item.deleted);
-    const facts = await loadFacts(db, live, rounds);
+    const facts = await loadFacts(db, live);
     await writeSchedules(reader, facts.map(scheduleRowOf), effects);
     await indexForSearch(db, facts, records);
   }
+  await refreshLots(db, lotIds);
   return effects;
 }

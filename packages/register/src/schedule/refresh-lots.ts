@@ -1,29 +1,23 @@
-import { byId, currentPercent, failureIds, openRound } from '@hei/shared';
+import { chunks, currentPercent, openRound, type LotHistory } from '@hei/shared';
 import type { Database } from '../database/database.types';
 import { JSON_LIST, replaceRows } from '../database/sql';
 import { findRecords } from '../store/read-records';
-import { loadRounds, type RoundsByLot } from './load-rounds';
+import { loadLotHistories } from './load-rounds';
 
-/** Recomputes the lots' cached state. Gives those whose outcomes changed, since that reaches all of their members. */
-export async function refreshLots(db: Database, lotIds: readonly string[], rounds: RoundsByLot): Promise<string[]> {
-  await loadRounds(db, lotIds, rounds);
-  const lots = byId(await findRecords(db, 'lot', 'id', lotIds));
-  const before = byId(
-    await db.query<{ id: string; outcomes: string }>(`SELECT id, outcomes FROM lot_state WHERE id IN ${JSON_LIST}`, [
-      JSON.stringify(lotIds),
-    ]),
-  );
+const LOTS_AT_ONCE = 500;
 
-  const changed: string[] = [];
-  const rows = lotIds.map((id) => {
-    const lot = lots.get(id);
-    const history = rounds.get(id) ?? [];
-    const open = openRound(history);
-    const failedAt = history.flatMap((round) => round.failures.map(({ inspection }) => inspection.performedAt));
-    const outcomes = [history.map((round) => round.status), failureIds(history), failedAt].join(';');
-    if (before.get(id)?.outcomes !== outcomes) changed.push(id);
-    return [id, lot && currentPercent(lot, history), open?.picks.size, open?.done.size, outcomes];
-  });
-  await replaceRows(db, 'lot_state', ['id', 'samplePercent', 'openPicks', 'openPicksDone', 'outcomes'], rows);
-  return changed;
+/** Recomputes what lists show of these lots. It reads their members' schedules, so it goes last. */
+export async function refreshLots(db: Database, lotIds: Iterable<string>): Promise<void> {
+  for (const ids of chunks([...new Set(lotIds)], LOTS_AT_ONCE)) {
+    const lots = await findRecords(db, 'lot', 'id', ids);
+    const histories = await loadLotHistories(db, lots);
+    const rows = lots.map((lot, index) => {
+      const history = histories[index] as LotHistory;
+      const open = openRound(history.rounds);
+      return [lot.id, currentPercent(lot, history), open?.picks, open?.picksDone];
+    });
+    if (lots.length < ids.length)
+      await db.query(`DELETE FROM lot_state WHERE id IN ${JSON_LIST}`, [JSON.stringify(ids)]);
+    await replaceRows(db, 'lot_state', ['id', 'samplePercent', 'openPicks', 'openPicksDone'], rows);
+  }
 }

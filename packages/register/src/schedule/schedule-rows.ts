@@ -3,7 +3,12 @@ import {
   computeSchedule,
   conceptKey,
   dueAsOf,
+  groupBy,
+  lotBarOf,
   nameKey,
+  roundsThatSaved,
+  type LotBar,
+  type Round,
   type Band,
   type Day,
   type Due,
@@ -47,6 +52,9 @@ export interface ScheduleRow {
   lastCountedOn: Day | null;
   lastSeenOn: Day;
   coveredOn: Day | null;
+  lotBar: LotBar | null;
+  /** As JSON, by lot id: the numbers of the rounds that saved it an inspection. */
+  savedIn: string | null;
   suitability: Suitability['status'];
 }
 
@@ -77,10 +85,18 @@ export const SCHEDULE_COLUMNS = Object.keys({
   lastCountedOn: true,
   lastSeenOn: true,
   coveredOn: true,
+  lotBar: true,
+  savedIn: true,
   suitability: true,
 } satisfies Record<keyof ScheduleRow, true>) as (keyof ScheduleRow)[];
 
 export { nameKey };
+
+function numbersByLot(rounds: Round[]): string | null {
+  if (rounds.length === 0) return null;
+  const lots = [...groupBy(rounds, ({ lotId }) => lotId)];
+  return JSON.stringify(Object.fromEntries(lots.map(([id, own]) => [id, own.map(({ number }) => number)])));
+}
 
 export function scheduleRowOf(facts: ItemFacts): ScheduleRow {
   const { equipment, surroundings } = facts;
@@ -114,6 +130,8 @@ export function scheduleRowOf(facts: ItemFacts): ScheduleRow {
     lastCountedOn: schedule.lastCountedOn ?? null,
     lastSeenOn: schedule.lastSeenOn,
     coveredOn: schedule.coveredOn ?? null,
+    lotBar: lotBarOf(equipment),
+    savedIn: numbersByLot(roundsThatSaved(facts, schedule)),
     suitability: suitability.status,
   };
 }

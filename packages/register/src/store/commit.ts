@@ -34,6 +34,8 @@ export interface CommitOptions {
   reason?: string;
   /** Whether a new serial, maker, concept or area corrects the record, or the unit was really replaced or moved. */
   unitChange?: 'correction' | 'real';
+  /** The person has been told what saving a lot does to its percentage and its members' dates, and agreed. */
+  tightenLot?: boolean;
   source?: Revision['source'];
 }
 
@@ -64,6 +66,8 @@ function stamp(
   const payload = { ...previous, ...fields, version, lineage: lineageAfter(previous), updatedAt, updatedBy: tx.author };
   const revision: Revision = {
     ...newEnvelope(revisionId(version, entity, id), version, updatedAt, tx.author),
+    createdAt: now,
+    orderAt: tx.orderAt,
     entity,
     entityId: id,
     changes,

@@ -1,4 +1,4 @@
-import { formatDay, groupBy, t, type Day, type Problem, type SuitabilityStatus } from '@hei/shared';
+import { formatDay, groupBy, t, type Day, type Inspection, type Problem, type SuitabilityStatus } from '@hei/shared';
 import type { Relaxation } from '../schedule/schedule-effects';
 import type { Edit } from './edits';
 
@@ -24,8 +24,9 @@ export function unexplained(relaxations: Relaxation[], edits: Edit[]): Relaxatio
     new Set(plainEdits.filter(({ fields }) => matches(fields as Record<string, unknown>)).map(({ id }) => id));
   const judged = idsWhere(({ verdict }) => verdict);
   const redated = idsWhere((fields) => TYPED_DATES.some((name) => fields[name]));
+  for (const edit of edits) if ((edit.fields as Partial<Inspection>).past?.corrects) redated.add(subjectOf(edit) ?? '');
   const recorded = new Set(edits.map(subjectOf));
-  const installed = new Set(edits.filter(({ entity }) => (entity as string) === 'installation').map(subjectOf));
+  const installed = new Set(edits.filter(({ entity }) => entity === 'installation').map(subjectOf));
 
   return relaxations.filter(({ id, kind, hasLongerInterval }) => {
     if (kind === 'unscheduled') return true;

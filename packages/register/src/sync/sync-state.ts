@@ -1,7 +1,8 @@
 import { START_OF_TIME, type Instant, type Checkpoint, type Receipt } from '@hei/shared';
 import { followRole } from '../commands/person';
 import type { Database } from '../database/database.types';
-import { CLOCK_OFFSET_SETTING, readSetting, writeSetting } from '../database/settings';
+import { readSetting, writeSetting } from '../database/settings';
+import { noteBackendTime } from '../device-time';
 
 const SYNC_SETTING = 'sync';
 
@@ -35,8 +36,7 @@ export function checkpointOf({ registerId, token }: Receipt): Checkpoint {
 export async function keepReceipt(db: Database, reply: Answered<Receipt>, change?: Partial<SyncState>): Promise<void> {
   await updateSyncState(db, { checkpoint: checkpointOf(reply), ...change });
   if (reply.person) await followRole(db, reply.person);
-  // Measured on arrival, so that the corrected clock is never ahead of the backend's.
-  await writeSetting(db, CLOCK_OFFSET_SETTING, Date.parse(reply.serverTime) - reply.arrivedAt);
+  await noteBackendTime(db, reply.serverTime, reply.arrivedAt);
 }
 
 /** The state of a device that had all of the backend's changes when this reply came. */

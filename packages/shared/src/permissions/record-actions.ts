@@ -21,6 +21,8 @@ const RECORD_ACTIONS: { [E in Entity]: ActionsOf<RecordOf<E>> } = {
   inspection: inspectionActions,
   fault: faultActions,
   faultEvent: faultEventActions,
+  installation: always('replace-unit'),
+  missedVisit: always('inspect'),
   // The edit that a revision describes is judged in its place.
   revision: () => [],
   conflict: always('settle-conflict'),

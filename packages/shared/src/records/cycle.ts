@@ -13,13 +13,19 @@ export const cycleSchema = envelopeSchema.extend({
   round: z.int().positive(),
   openedAt: instantSchema,
   openedOn: daySchema,
+  /** Its place in the order of actions. In format 1, `openedAt` serves. */
+  orderAt: instantSchema.optional(),
   percent: wholeNumber(20, 100),
   memberIds,
   pickIds: memberIds,
+  /** Members left out because they were not in service. A failure recalls those that come back in time. */
+  outOfServiceIds: z.array(idSchema).optional(),
   zone: oneOf(ZONES),
   environment: oneOf(ENVIRONMENTS),
   protection: conceptList,
+  /** In the order of actions. */
   cancelledAt: instantSchema.optional(),
+  cancelledOn: daySchema.optional(),
 });
 export type Cycle = z.infer<typeof cycleSchema>;
 

@@ -12,5 +12,7 @@ export const ENTITIES = [
   'conflict',
   'customField',
   'faultEvent',
+  'installation',
+  'missedVisit',
 ] as const;
 export type Entity = (typeof ENTITIES)[number];

@@ -15,6 +15,8 @@ export const envelopeSchema = z.object({
   /** Set by the backend, where whoever sent the record, or its last edit, is not the author named above. */
   sentBy: personText.optional(),
   editSentBy: personText.optional(),
+  /** Set by the backend on a record that reached it with a time or day still to come. */
+  receivedAt: instantSchema.optional(),
   deleted: z.boolean(),
 });
 export type Envelope = z.infer<typeof envelopeSchema>;

@@ -213,6 +213,13 @@ export const FIELD_DESCRIPTIONS = {
   },
   /** The next-due date of the file that it came from. It is due no later, until its next counting inspection. */
   importedDueOn: { kind: 'special', schema: daySchema.optional(), section: 'service', isNotCopied: true, headings: '' },
+  importedDueGrade: {
+    kind: 'special',
+    schema: oneOf(GRADES).optional(),
+    section: 'service',
+    isNotCopied: true,
+    headings: '',
+  },
   lotId: { kind: 'special', schema: idSchema.optional(), section: 'service', isNotCopied: true, headings: '' },
   rfidUid: {
     kind: 'special',

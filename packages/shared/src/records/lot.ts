@@ -14,12 +14,14 @@ export const lotSchema = envelopeSchema.extend({
   settledFailureIds: z.array(idSchema),
   /** It took members from a lot held at 100%, so it has to earn a lower percentage too. */
   inheritedHold: z.boolean(),
+  /** Its last round before that. Only later ones earn the lower percentage. */
+  heldAfterRound: z.int().nonnegative().optional(),
 });
 export type Lot = z.infer<typeof lotSchema>;
 
 export const lotType: RecordType<Lot> = {
   schema: lotSchema,
-  merge: { kind: 'editable', groups: [['chosenPercent', 'settledFailureIds', 'inheritedHold']] },
+  merge: { kind: 'editable', groups: [['chosenPercent', 'settledFailureIds', 'inheritedHold', 'heldAfterRound']] },
   plural: 'lots',
   kindName: (count) => t('records.lot.kind', { count }),
   name: ({ name }) => name,

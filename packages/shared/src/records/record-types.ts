@@ -8,7 +8,9 @@ import { equipmentType } from './equipment';
 import { faultType } from './fault';
 import { faultEventType } from './fault-event';
 import { inspectionType } from './inspection';
+import { installationType } from './installation';
 import { lotType } from './lot';
+import { missedVisitType } from './missed-visit';
 import { revisionType } from './revision';
 import { siteType } from './site';
 import type { Entity } from './entities';
@@ -28,6 +30,8 @@ const RECORD_TYPES = {
   revision: revisionType,
   conflict: conflictType,
   customField: customFieldType,
+  installation: installationType,
+  missedVisit: missedVisitType,
 };
 
 // An entity with no description above fails to compile here.

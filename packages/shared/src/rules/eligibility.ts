@@ -1,17 +1,27 @@
 import { t } from '../i18n';
+import type { Equipment } from '../records';
 import type { Band, Concept } from '../types/vocabulary.types';
 import { groupBy } from '../utils/collections';
 import type { Problem } from '../utils/refusal';
-import { conceptKey } from './lot-effects';
+import { conceptKey, profileOf } from './lot-visits';
 import type { Surroundings } from './risk';
+import { isRated } from './suitability';
 
 const TAGS_NAMED = 3;
+
+/** What keeps an item out of any lot, besides its band. */
+export type LotBar = 'movable' | 'unrated';
+
+export function lotBarOf(item: Parameters<typeof isRated>[0] & Pick<Equipment, 'movable'>): LotBar | null {
+  return item.movable ? 'movable' : isRated(item) ? null : 'unrated';
+}
 
 export interface LotMember extends Surroundings {
   tagNo: string;
   siteId: string | undefined;
   protection: readonly Concept[];
   band: Band;
+  lotBar: LotBar | null;
 }
 
 function nameTags(members: readonly LotMember[]): string {
@@ -26,14 +36,10 @@ const MUST_MATCH = {
   'mixed-protection': (member: LotMember) => `Ex ${conceptKey(member.protection)}`,
 };
 
-function profileOf(member: LotMember): string {
-  return `${member.zone} ${member.environment} ${conceptKey(member.protection)}`;
-}
-
 /** Every reason why these items cannot be sampled as one lot. */
 export function eligibilityProblems(siteId: string, members: readonly LotMember[]): Problem[] {
   const problems: Problem[] = [];
-  const profiles = [...groupBy(members, profileOf).values()];
+  const profiles = [...groupBy(members, (member) => profileOf(member, member.protection)).values()];
   for (const code of Object.keys(MUST_MATCH) as (keyof typeof MUST_MATCH)[]) {
     const kinds = [...groupBy(profiles, ([first]) => MUST_MATCH[code](first))];
     if (kinds.length < 2) continue;
@@ -43,6 +49,8 @@ export function eligibilityProblems(siteId: string, members: readonly LotMember[
   const barred = {
     'mixed-sites': members.filter((member) => member.siteId !== siteId),
     'high-band': members.filter((member) => member.band === 'high'),
+    movable: members.filter((member) => member.lotBar === 'movable'),
+    unrated: members.filter((member) => member.lotBar === 'unrated'),
   };
   for (const code of Object.keys(barred) as (keyof typeof barred)[]) {
     if (barred[code].length === 0) continue;

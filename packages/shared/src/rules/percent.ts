@@ -1,27 +1,35 @@
 import { t } from '../i18n';
 import type { Lot } from '../records';
 import type { Problem } from '../utils/refusal';
-import { FULL_PERCENT, type Round } from './rounds';
+import { isAfter } from './moments';
+import { failuresOf, FULL_PERCENT, type Failure, type Round } from './rounds';
 
 const MIN_PERCENT = 20;
 const CLEAN_ROUNDS_TO_LOWER = 2;
 
-export type PercentFacts = Pick<Lot, 'chosenPercent' | 'settledFailureIds' | 'inheritedHold'>;
+export type PercentFields = Pick<Lot, 'chosenPercent' | 'settledFailureIds' | 'inheritedHold' | 'heldAfterRound'>;
 
-export function failureIds(rounds: readonly Round[]): string[] {
-  return rounds.flatMap((round) => round.failures.map((failure) => failure.inspection.id));
+export interface LotHistory {
+  rounds: readonly Round[];
+  /** The failures in other lots whose hold its members have brought with them. */
+  brought: readonly Failure[];
+}
+
+export function failureIds({ rounds, brought }: LotHistory): string[] {
+  return [...rounds.flatMap(failuresOf), ...brought].map(({ id }) => id);
 }
 
 /** A failure holds the lot at 100% until the engineer lowers it knowing of that failure, however late it arrived. */
-export function isHeldAtFull(lot: PercentFacts, rounds: readonly Round[]): boolean {
-  return lot.inheritedHold || failureIds(rounds).some((id) => !lot.settledFailureIds.includes(id));
+export function isHeldAtFull(lot: PercentFields, history: LotHistory): boolean {
+  const settled = new Set(lot.settledFailureIds);
+  return lot.inheritedHold || failureIds(history).some((id) => !settled.has(id));
 }
 
-export function currentPercent(lot: PercentFacts, rounds: readonly Round[]): number {
-  return isHeldAtFull(lot, rounds) ? FULL_PERCENT : Math.max(MIN_PERCENT, lot.chosenPercent);
+export function currentPercent(lot: PercentFields, history: LotHistory): number {
+  return isHeldAtFull(lot, history) ? FULL_PERCENT : Math.max(MIN_PERCENT, lot.chosenPercent);
 }
 
-export function isNewLot(rounds: readonly Round[]): boolean {
+function isNewLot(rounds: readonly Round[]): boolean {
   return rounds.every((round) => round.status === 'cancelled');
 }
 
@@ -31,17 +39,23 @@ export interface Lowering {
   explanation: string;
 }
 
-export function loweringOf(lot: PercentFacts, rounds: readonly Round[], memberHasHighFault: boolean): Lowering {
-  if (isNewLot(rounds) && !lot.inheritedHold) return { allowed: true, explanation: t('lotRules.lowering.newLot') };
+export function loweringOf(lot: PercentFields, history: LotHistory, memberHasHighFault: boolean): Lowering {
+  const { rounds, brought } = history;
+  const isInherited = lot.inheritedHold || brought.length > 0;
+  if (isNewLot(rounds) && !isInherited) return { allowed: true, explanation: t('lotRules.lowering.newLot') };
 
-  const percent = currentPercent(lot, rounds);
+  const percent = currentPercent(lot, history);
   if (percent === MIN_PERCENT) return { allowed: false, explanation: t('lotRules.lowering.atFloor') };
 
-  const decided = rounds.filter((round) => round.status === 'clean' || round.failures.length > 0);
+  // Cycles from before a hold came say nothing of the members that brought it.
+  const decided = rounds
+    .filter((round) => round.status === 'clean' || round.failureGroups.length > 0)
+    .filter((round) => round.number > (lot.heldAfterRound ?? 0))
+    .filter((round) => round.cycles.some(({ opened }) => brought.every((failure) => isAfter(opened, failure))));
   const clean =
     decided.length - 1 - decided.findLastIndex((round) => round.status !== 'clean' || round.percent !== percent);
   if (clean < CLEAN_ROUNDS_TO_LOWER) {
-    const key = lot.inheritedHold ? 'lotRules.lowering.inherited' : 'lotRules.lowering.needsCycles';
+    const key = isInherited ? 'lotRules.lowering.inherited' : 'lotRules.lowering.needsCycles';
     return { allowed: false, explanation: t(key, { percent, clean }) };
   }
   if (memberHasHighFault) return { allowed: false, explanation: t('lotRules.lowering.highFault') };

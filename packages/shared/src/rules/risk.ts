@@ -1,7 +1,7 @@
 import type { Area, Equipment } from '../records';
 import { ENVIRONMENTS, type Band, type Zone } from '../types/vocabulary.types';
 
-export type RiskFactors = Pick<Equipment, 'likelihood' | 'consequence'>;
+export type RiskFactors = Pick<Equipment, 'likelihood' | 'consequence' | 'movable'>;
 export type Surroundings = Pick<Area, 'zone' | 'environment'>;
 
 export interface Risk {
@@ -13,6 +13,7 @@ export interface Risk {
 const BAND_MONTHS: Record<Band, number> = { low: 36, medium: 24, high: 12 };
 const CONTINUOUS_ZONE_CAP_MONTHS = 12;
 const HARSH_FACTOR = 0.75;
+const MOVABLE_CAP_MONTHS = { yes: 12, 'opened-often': 6 };
 
 /** Assumed while an item's area has not arrived, so that nothing falls due late. */
 export const WORST_SURROUNDINGS: Surroundings = { zone: 0, environment: 'harsh' };
@@ -28,11 +29,16 @@ export function assessRisk(factors: RiskFactors, surroundings: Surroundings, lot
   let months = BAND_MONTHS[band];
   if (zoneLevel(surroundings.zone) === 0) months = Math.min(months, CONTINUOUS_ZONE_CAP_MONTHS);
   if (surroundings.environment === 'harsh') months = Math.floor(months * HARSH_FACTOR);
+  if (factors.movable) months = Math.min(months, MOVABLE_CAP_MONTHS[factors.movable]);
   return { score, band, intervalMonths: Math.min(months, lotIntervalMonths) };
 }
 
 export function stricterFactors(a: RiskFactors, b: RiskFactors): RiskFactors {
-  return { likelihood: Math.max(a.likelihood, b.likelihood), consequence: Math.max(a.consequence, b.consequence) };
+  return {
+    likelihood: Math.max(a.likelihood, b.likelihood),
+    consequence: Math.max(a.consequence, b.consequence),
+    movable: a.movable ?? b.movable,
+  };
 }
 
 export function stricterSurroundings(a: Surroundings, b: Surroundings): Surroundings {

@@ -1,119 +1,179 @@
-import type { Cycle, Inspection } from '../records';
-import type { Day, Instant } from '../types/vocabulary.types';
-import { groupBy } from '../utils/collections';
-import { counts } from './grades';
-import { byTimePerformed, compareText, hasBelievableTime } from './inspection-order';
+import type { Cycle } from '../records';
+import type { Day, Grade } from '../types/vocabulary.types';
+import { addDays } from '../utils/days';
+import { isAtLeast } from './grades';
+import { compareText } from './inspection-order';
+import type { Visit } from './lot-visits';
+import { isAfter, isBelievable, openingMoment, type Moment } from './moments';
 
 export const FULL_PERCENT = 100;
+const DAYS_THAT_WORK_CARRIES_OVER = 30;
 
 export type RoundStatus = 'open' | 'clean' | 'failed' | 'cancelled';
 
-export interface IndexedCycle extends Cycle {
-  members: ReadonlySet<string>;
-  picks: ReadonlySet<string>;
+/** A cycle without its lists of members. */
+export interface CycleHead {
+  id: string;
+  /** Its place among all of the lot's cycles, and so in a member's `Parts`. */
+  index: number;
+  opened: Moment;
+  cancelled?: Moment;
+  percent: number;
+  profile: string;
+  members: number;
+  picks: number;
+  hasFailure?: true;
 }
 
-export interface Failure {
-  inspection: Inspection;
-  cycle: IndexedCycle;
+export interface Failure extends Moment {
+  id: string;
+  equipmentId: string;
+  /** The earliest day of this failure and those after it in its group. */
+  dueOn: Day;
 }
 
-/** What became of a cycle, or of several that devices opened unaware of each other. */
+/** Failures of one kind, oldest first. An inspection that answers one answers all before it. */
+export interface FailureGroup {
+  grade: Grade;
+  /** They came in a cycle at 100%, which spares those already done, or recalls would never end. */
+  sparesDone: boolean;
+  failures: Failure[];
+}
+
+/** What became of a cycle, or of several that devices opened unaware of each other. It names no passed member. */
 export interface Round {
   lotId: string;
   number: number;
   status: RoundStatus;
   openedOn: Day;
   percent: number;
-  /** Those not cancelled, unless all were. */
-  cycles: IndexedCycle[];
-  picks: ReadonlySet<string>;
-  /** Each pick's first counting inspection in the round. */
-  done: ReadonlyMap<string, Inspection>;
-  failures: Failure[];
-  lastEventAt: Instant;
+  /** Cancelled ones too. */
+  cycles: CycleHead[];
+  members: number;
+  picks: number;
+  picksDone: number;
+  failureGroups: FailureGroup[];
+  finished?: Moment;
+  /** The opening of the next round, which takes this one's place even if a void leaves it unfinished. */
+  superseded?: Moment & { by: number };
+  /** For the full cycle after a failed sample, that sample's last failure. */
+  follows?: Failure & { grade: Grade };
 }
 
-export type InspectionsByItem = ReadonlyMap<string, readonly Inspection[]>;
+/** One letter for each cycle of a lot: what part an item had in it. */
+export type Parts = string;
+const PART = { pick: 'p', unpicked: 'm', outOfService: 'o', none: '-' };
 
-/** An inspection that names no cycle still belongs to one that was open, on a device that it had not yet reached. */
-function cycleOf(
-  inspection: Inspection,
-  cycles: IndexedCycle[],
-  endedAt: Instant | undefined,
-): IndexedCycle | undefined {
-  if (inspection.cycleId) return cycles.find((cycle) => cycle.id === inspection.cycleId);
-  const at = inspection.performedAt;
-  if (endedAt !== undefined && at > endedAt) return undefined;
-  return cycles.find(
-    (cycle) =>
-      cycle.picks.has(inspection.equipmentId) &&
-      at > cycle.openedAt &&
-      (!cycle.cancelledAt || at < cycle.cancelledAt) &&
-      (inspection.result === 'fail' || hasBelievableTime(inspection)),
+/** One item's view of a round. */
+export interface Membership {
+  round: Round;
+  parts: Parts;
+}
+
+export function inCycleOrder(cycles: readonly Cycle[]): Cycle[] {
+  return [...cycles].sort(
+    (a, b) =>
+      a.round - b.round || compareText(openingMoment(a).order, openingMoment(b).order) || compareText(a.id, b.id),
   );
 }
 
-function replayRound(
-  cycles: [IndexedCycle, ...IndexedCycle[]],
-  byItem: InspectionsByItem,
-  supersededAt?: Instant,
-): Round {
-  const live = cycles.filter((cycle) => !cycle.cancelledAt);
-  const standing = live.length > 0 ? live : cycles;
-  const picks = new Set(standing.flatMap((cycle) => cycle.pickIds));
-  const candidates = [...new Set(cycles.flatMap((cycle) => cycle.pickIds))]
-    .flatMap((id) => byItem.get(id) ?? [])
-    // Most of a pick's inspections belong to other rounds, and need not be sorted.
-    .filter((inspection) => !inspection.voided && cycleOf(inspection, cycles, undefined))
-    .sort(byTimePerformed);
-
-  const done = new Map<string, Inspection>();
-  const failures: Failure[] = [];
-  const events = cycles.map((cycle) => cycle.cancelledAt ?? cycle.openedAt);
-  let finishedAt: Instant | undefined;
-  for (const inspection of candidates) {
-    const cycle = cycleOf(inspection, cycles, finishedAt ?? supersededAt);
-    if (!cycle) continue;
-    events.push(inspection.performedAt);
-    if (counts(inspection) && standing.includes(cycle) && !done.has(inspection.equipmentId)) {
-      done.set(inspection.equipmentId, inspection);
-    }
-    if (inspection.result === 'fail') failures.push({ inspection, cycle });
-    const sampleFailed = inspection.result === 'fail' && cycle.percent < FULL_PERCENT;
-    if (sampleFailed || done.size === picks.size) finishedAt ??= inspection.performedAt;
+/** By item id. The cycles are in order, and `skipped` earlier ones were left out. */
+export function partsIn(cycles: readonly Cycle[], skipped = 0): Map<string, Parts> {
+  const parts = new Map<string, Parts>();
+  for (const [index, { memberIds, pickIds, outOfServiceIds = [] }] of cycles.entries()) {
+    const add = (id: string, part: string): void => {
+      const before = parts.get(id) ?? '';
+      if (before.length <= skipped + index) parts.set(id, before.padEnd(skipped + index, PART.none) + part);
+    };
+    for (const id of pickIds) add(id, PART.pick);
+    for (const id of memberIds) add(id, PART.unpicked);
+    for (const id of outOfServiceIds) add(id, PART.outOfService);
   }
-
-  const abandoned = live.length === 0 || (finishedAt === undefined && supersededAt !== undefined);
-  const outcome = failures.length > 0 ? 'failed' : abandoned ? 'cancelled' : 'clean';
-  return {
-    lotId: cycles[0].lotId,
-    number: cycles[0].round,
-    status: abandoned || finishedAt !== undefined ? outcome : 'open',
-    openedOn: (live[0] ?? cycles[0]).openedOn,
-    percent: Math.min(...standing.map((cycle) => cycle.percent)),
-    cycles: standing,
-    picks,
-    done,
-    failures,
-    lastEventAt: events.reduce((a, b) => (a > b ? a : b)),
-  };
+  return parts;
 }
 
-/** Replays one lot's cycles against its picks' inspections. Oldest first. */
-export function replayRounds(cycles: readonly Cycle[], byItem: InspectionsByItem): Round[] {
-  const indexed = cycles
-    .map((cycle) => ({ ...cycle, members: new Set(cycle.memberIds), picks: new Set(cycle.pickIds) }))
-    .sort((a, b) => b.round - a.round || compareText(a.openedAt, b.openedAt) || compareText(a.id, b.id));
-  const rounds: Round[] = [];
-  // Voiding an inspection can leave an old round unfinished. A later one has then taken its place.
-  let supersededAt: Instant | undefined;
-  for (const sameRound of groupBy(indexed, (cycle) => cycle.round).values()) {
-    const round = replayRound(sameRound, byItem, supersededAt);
-    if (round.status !== 'cancelled') supersededAt = sameRound[0].openedAt;
-    rounds.push(round);
-  }
-  return rounds.reverse();
+export function hasPart(parts: Parts, cycle: CycleHead, part: keyof typeof PART): boolean {
+  return parts[cycle.index] === PART[part];
+}
+
+function isMemberOf(parts: Parts, cycle: CycleHead): boolean {
+  return hasPart(parts, cycle, 'pick') || hasPart(parts, cycle, 'unpicked');
+}
+
+export function isMember({ round, parts }: Membership): boolean {
+  return round.cycles.some((cycle) => (!cycle.cancelled || cycle.hasFailure) && isMemberOf(parts, cycle));
+}
+
+/** The cycle that picked the item, unless it was cancelled. */
+export function pickingCycle({ round, parts }: Membership): CycleHead | undefined {
+  return round.cycles.find((cycle) => !cycle.cancelled && hasPart(parts, cycle, 'pick'));
+}
+
+function isBeforeEnd(visit: Visit, end: Moment | undefined): boolean {
+  return !end || visit.order <= end.order || (visit.isPast === true && visit.day < end.day);
+}
+
+/** An inspection that names no cycle still belongs to one that was open, on a device that it had not yet reached. */
+export function cycleOf(visit: Visit, { round, parts }: Membership): CycleHead | undefined {
+  if (visit.cycleId) return round.cycles.find(({ id }) => id === visit.cycleId);
+  if (!isBeforeEnd(visit, round.finished) || !isBeforeEnd(visit, round.superseded)) return undefined;
+  return round.cycles.find(
+    (cycle) =>
+      (visit.failure === 'high' ? isMemberOf(parts, cycle) : hasPart(parts, cycle, 'pick')) &&
+      visit.order > cycle.opened.order &&
+      (!visit.isPast || visit.day >= cycle.opened.day) &&
+      isBeforeEnd(visit, cycle.cancelled) &&
+      (visit.failure !== undefined || isBelievable(visit.order)),
+  );
+}
+
+/** Whether the item was still the unit that was picked, and still like the rest of its lot. */
+export function speaksFor({ unit, replacedAt }: Pick<Visit, 'unit' | 'replacedAt'>, cycle: CycleHead): boolean {
+  if (replacedAt && replacedAt > cycle.opened.order) return false;
+  return !unit || (unit.isEligible && unit.profile === cycle.profile);
+}
+
+/** A past inspection needs a later day. One from a clock that ran ahead has to have known of the failure. */
+export function comesAfterFailure(visit: Visit, failure: Failure): boolean {
+  if (visit.isPast) return visit.day > failure.day;
+  return visit.recallIds?.includes(failure.id) || (isBelievable(visit.order) && isAfter(visit, failure));
+}
+
+/** The inspection with which a member starts the full cycle after a failed sample already done. */
+export function carriedOver(visits: readonly Visit[], membership: Membership): Visit | undefined {
+  const { follows } = membership.round;
+  const cycle = pickingCycle(membership);
+  if (!follows || !cycle) return undefined;
+  const from = addDays(cycle.opened.day, -DAYS_THAT_WORK_CARRIES_OVER);
+  const recent = visits.filter((visit) => visit.day >= from && isAfter(cycle.opened, visit));
+  if (recent.some((visit) => visit.failure && isAfter(visit, follows))) return undefined;
+  return recent.find(
+    (visit) =>
+      visit.counts &&
+      visit.order < cycle.opened.order &&
+      isAtLeast(visit.grade, follows.grade) &&
+      comesAfterFailure(visit, follows) &&
+      speaksFor(visit, cycle),
+  );
+}
+
+export function completes(visit: Visit, cycle: CycleHead, parts: Parts): boolean {
+  return visit.counts && hasPart(parts, cycle, 'pick') && speaksFor(visit, cycle);
+}
+
+/** The inspection that completed this item's pick. */
+export function doneBy(visits: readonly Visit[], membership: Membership): Visit | undefined {
+  return (
+    carriedOver(visits, membership) ??
+    visits.find((visit) => {
+      const cycle = cycleOf(visit, membership);
+      return cycle && !cycle.cancelled && completes(visit, cycle, membership.parts);
+    })
+  );
+}
+
+export function failuresOf(round: Round): Failure[] {
+  return round.failureGroups.flatMap(({ failures }) => failures);
 }
 
 export function openRound(rounds: readonly Round[]): Round | undefined {
@@ -123,8 +183,4 @@ export function openRound(rounds: readonly Round[]): Round | undefined {
 /** A cancelled cycle gives up its number, so that its replacement pairs with a cycle opened elsewhere. */
 export function nextRoundNumber(rounds: readonly Round[]): number {
   return (rounds.findLast((round) => round.status !== 'cancelled')?.number ?? 0) + 1;
-}
-
-export function memberCount(round: Round): number {
-  return new Set(round.cycles.flatMap((cycle) => cycle.memberIds)).size;
 }

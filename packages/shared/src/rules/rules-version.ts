@@ -1,2 +1,2 @@
 /** Raise it whenever the same records could give another due date, grade or verdict. Devices then rebuild their caches. */
-export const RULES_VERSION = 2;
+export const RULES_VERSION = 4;

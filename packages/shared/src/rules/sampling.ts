@@ -11,7 +11,8 @@ const LONGEST_UNSEEN_MONTHS = 36;
 
 export interface SampleCandidate extends Pick<Schedule, 'lastCountedOn'> {
   id: string;
-  tagNo: string;
+  /** The `nameKey` of its tag number, which sorts as people count. */
+  tagKey: string;
   due: Due;
 }
 
@@ -37,7 +38,7 @@ export function pickSample<Member extends SampleCandidate>(members: readonly Mem
       (a, b) =>
         Number(isDue(b)) - Number(isDue(a)) ||
         compareText(a.lastCountedOn ?? '', b.lastCountedOn ?? '') ||
-        compareText(a.tagNo, b.tagNo) ||
+        compareText(a.tagKey, b.tagKey) ||
         compareText(a.id, b.id),
     )
     .slice(0, sampleSize(members.length, percent));
@@ -51,7 +52,7 @@ export function needsDetailedRegardless(member: Pick<Schedule, 'detailedBy' | 'i
 /** Only the routine date makes it due, and a clean sample opened today would move that by a whole interval. */
 export function isCoverable(item: Schedule, today: Day): boolean {
   const isRoutine = item.reason.kind === 'routine' || item.reason.kind === 'cover';
-  return isRoutine && !item.hasHighFault && item.band !== 'high' && !needsDetailedRegardless(item, today);
+  return isRoutine && !item.hasHighFault && !needsDetailedRegardless(item, today);
 }
 
 export function isLongUnseen(member: Pick<Schedule, 'lastSeenOn'>, today: Day): boolean {

@@ -1,130 +1,126 @@
-import type { Equipment, Inspection, Lot } from '../records';
-import type { Day, Grade } from '../types/vocabulary.types';
-import { addDays, addMonths } from '../utils/days';
-import { counts, deeperGrade } from './grades';
-import { byTimePerformed } from './inspection-order';
-import { covers, isOpenPick, standingRecalls } from './lot-effects';
+import type { Area, InspectionTerms, Lot } from '../records';
+import type { Day } from '../types/vocabulary.types';
+import { addDays } from '../utils/days';
+import { highFaultsOn, roundsSpeakingFor } from './cover';
+import { counts } from './grades';
+import { earnedBy, type ItemHistory } from './judging';
+import { visitsOf } from './lot-visits';
+import { installationMoment, isAfter, type Moment, type Order } from './moments';
+import { nextVisit, type Limit, type NextVisit } from './next-visit';
+import { standingRecalls } from './recalls';
 import { assessRisk, type Risk, type RiskFactors, type Surroundings } from './risk';
-import type { Round } from './rounds';
+import { doneBy, pickingCycle, type CycleHead, type Membership } from './rounds';
 
-const INTERVALS_BETWEEN_DETAILED = 3;
 const DAYS_TO_INSPECT_A_PICK = 30;
 
-export interface ScheduleFacts {
-  equipment: Equipment;
+export interface ScheduleFacts extends ItemHistory {
+  /** Missing while the item has arrived ahead of its area. */
+  area: Area | undefined;
   /** The item's own and its area's, or the stricter of two versions while a conflict is unreviewed. */
   factors: RiskFactors;
   surroundings: Surroundings;
   lot: Lot | undefined;
-  inspections: readonly Inspection[];
   hasHighFault: boolean;
+  /** Closed ones too, since they held the due date in their time. */
+  highFaults: readonly { raisedOn: Day; endedOn: Day | null; inspectionId: string | null }[];
   /** Of every lot that has had the item in a cycle. */
-  rounds: readonly Round[];
-}
-
-export interface DueReason {
-  kind: 'recall' | 'first-detailed' | 'detailed-deadline' | 'routine' | 'cover' | 'pick';
-  /** The day that the due date is counted from. */
-  since: Day;
-  /** The grade of the inspection on that day, if there was one. */
-  grade?: Grade;
+  rounds: readonly Membership[];
+  /** Each time that it came back into service. Only needed if a cycle opened without it. */
+  returns: readonly Order[];
 }
 
 /** Holds on any day, so a cached copy needs no refreshing at midnight. `dueAsOf` reads it for a given day. */
-export interface Schedule extends Risk {
-  dueOn: Day;
-  reason: DueReason;
-  detailedBy: Day;
-  /** The grade, unless the Detailed deadline is near. */
-  routineGrade: Grade;
+export interface Schedule extends Risk, NextVisit {
   hasHighFault: boolean;
+  /** Of the unit that is there now. Before that day, the item is not yet installed. */
+  installedOn: Day;
   lastDetailedAt: Day | undefined;
   lastCountedOn: Day | undefined;
   /** The last inspection of any grade, or else the installation. */
   lastSeenOn: Day;
-  /** The opening day of the clean sample that stands in for an inspection. */
-  coveredOn: Day | undefined;
+  limits: Limit[];
+  /** The last failure behind each recall. */
   recallIds: string[];
 }
 
-interface Visit {
-  day: Day;
-  grade: Grade;
+type Limits = Pick<Schedule, 'limits' | 'recallIds'>;
+
+/** A void can reopen a cycle of a lot that the item has since left, which is then no longer its concern. */
+function openPicks({ rounds, lot }: ScheduleFacts): Membership[] {
+  return rounds.filter((each) => each.round.status === 'open' && each.round.lotId === lot?.id && pickingCycle(each));
 }
 
-/** On the same day, the one listed later wins. */
-function latest(...visits: (Visit | undefined)[]): Visit | undefined {
-  return visits.reduce((last, visit) => (visit && (!last || visit.day >= last.day) ? visit : last), undefined);
+/** The open cycle that has picked the item. */
+export function openPickOf(facts: ScheduleFacts): CycleHead | undefined {
+  const [membership] = openPicks(facts);
+  return membership && pickingCycle(membership);
 }
 
-function lastVisits(
-  equipment: Equipment,
-  inspections: readonly Inspection[],
-): Record<'seen' | 'counted' | 'detailed', Visit | undefined> {
-  const { enteredDetailedAt, importedInspection: imported } = equipment;
-  const entered: Visit | undefined = enteredDetailedAt ? { day: enteredDetailedAt, grade: 'detailed' } : undefined;
-  const recorded = inspections.filter((inspection) => !inspection.voided).sort(byTimePerformed);
-  const last = (matches: (inspection: Inspection) => boolean): Visit | undefined => {
-    const found = recorded.findLast(matches);
-    return found && { day: found.performedOn, grade: found.grade };
-  };
+function lotLimits(facts: ScheduleFacts, at: Moment | undefined): Limits {
+  if (facts.rounds.length === 0) return { limits: [], recallIds: [] };
+  const isEarlier = (moment: Moment): boolean => !at || isAfter(at, moment);
+  const visits = visitsOf(facts).filter(isEarlier);
+  const replaced = facts.installations
+    .filter(({ kind }) => kind === 'replacement')
+    .map(installationMoment)
+    .findLast(isEarlier);
+
+  const recalls = standingRecalls({ visits, replaced, rounds: facts.rounds, returns: facts.returns });
+  const limits = recalls.map(({ dueOn, grade, lastFailureId, isOnlyFailure }): Limit => {
+    return { kind: 'recall', dueOn, since: dueOn, grade, failureId: isOnlyFailure ? lastFailureId : undefined };
+  });
+  for (const membership of openPicks(facts)) {
+    const since = membership.round.openedOn;
+    if (!doneBy(visits, membership))
+      limits.push({ kind: 'pick', dueOn: addDays(since, DAYS_TO_INSPECT_A_PICK), since });
+  }
   return {
-    seen: latest(imported, entered, last(Boolean)),
-    counted: latest(imported, entered, last(counts)),
-    detailed: latest(
-      imported?.grade === 'detailed' ? imported : undefined,
-      entered,
-      last(({ grade }) => grade === 'detailed'),
-    ),
+    limits: limits.filter(({ since }) => !at || since <= at.day),
+    recallIds: recalls.map(({ lastFailureId }) => lastFailureId),
   };
+}
+
+/** The deadlines from lots and from the item's file, now or at a past moment. */
+function limitsOf(facts: ScheduleFacts, at?: Moment): Limits {
+  const found = lotLimits(facts, at);
+  const { importedDueOn: dueOn, importedDueGrade: grade, createdOn } = facts.equipment;
+  if (!dueOn) return found;
+  const last = facts.inspections.findLast((made) => counts(made) && (!at || isAfter(at, made.moment)));
+  const isSameInstallation = facts.installations.every((later) => at && !isAfter(at, installationMoment(later)));
+  if (isSameInstallation && (!last || last.past?.arrival)) {
+    found.limits.push({ kind: 'imported', dueOn, since: createdOn, grade });
+  }
+  return found;
+}
+
+function termsWith(facts: ScheduleFacts, limits: Limit[], at?: Moment): InspectionTerms {
+  const { factors, surroundings, lot } = facts;
+  const cover = roundsSpeakingFor(facts).findLast(
+    ({ status, finished }) => status === 'clean' && (!at || !finished || isAfter(at, finished)),
+  );
+  return {
+    intervalMonths: assessRisk(factors, surroundings, lot?.intervalMonths).intervalMonths,
+    movable: factors.movable,
+    coveredOn: cover?.openedOn,
+    limits: limits.length > 0 ? limits : undefined,
+  };
+}
+
+/** What an inspection at this moment is judged by, apart from the inspections before it. */
+export function termsAt(facts: ScheduleFacts, moment: Moment): InspectionTerms {
+  const at = moment.isPast && moment;
+  const holds = highFaultsOn(facts, at?.day).map(({ raisedOn, inspectionId }): Limit => {
+    return { kind: 'high-fault', dueOn: moment.day, since: raisedOn, failureId: inspectionId ?? undefined };
+  });
+  return termsWith(facts, [...limitsOf(facts, at).limits, ...holds], at);
 }
 
 export function computeSchedule(facts: ScheduleFacts): Schedule {
-  const { equipment, surroundings, lot, inspections, rounds } = facts;
-  const { score, band, intervalMonths } = assessRisk(facts.factors, surroundings, lot?.intervalMonths);
-  const { seen, counted, detailed } = lastVisits(equipment, inspections);
-  const installedOn = equipment.installedAt ?? equipment.createdOn;
-
-  // On the same day, the reason listed first is the one shown.
-  const deadlines: { dueOn: Day; reason: DueReason }[] = [];
-  let routineGrade: Grade = !detailed ? 'detailed' : counted?.grade === 'close' ? 'visual' : 'close';
-
-  const recalls = standingRecalls(rounds, equipment.id, inspections);
-  for (const { performedOn, grade } of recalls) {
-    deadlines.push({ dueOn: performedOn, reason: { kind: 'recall', since: performedOn, grade } });
-    routineGrade = deeperGrade(routineGrade, grade);
-  }
-
-  const detailedBy = detailed ? addMonths(detailed.day, INTERVALS_BETWEEN_DETAILED * intervalMonths) : installedOn;
-  deadlines.push({
-    dueOn: detailedBy,
-    reason: detailed
-      ? { kind: 'detailed-deadline', since: detailed.day, grade: 'detailed' }
-      : { kind: 'first-detailed', since: installedOn },
-  });
-
-  let coveredOn: Day | undefined;
-  if (counted) {
-    const { zone, environment } = surroundings;
-    const candidate = { id: equipment.id, lotId: lot?.id, band, zone, environment, protection: equipment.protection };
-    coveredOn = rounds.findLast((round) => round.openedOn > counted.day && covers(round, candidate))?.openedOn;
-    deadlines.push({
-      dueOn: addMonths(coveredOn ?? counted.day, intervalMonths),
-      reason: coveredOn
-        ? { kind: 'cover', since: coveredOn }
-        : { kind: 'routine', since: counted.day, grade: counted.grade },
-    });
-  }
-
-  for (const round of rounds) {
-    if (!isOpenPick(round, equipment.id, lot?.id) || round.done.has(equipment.id)) continue;
-    deadlines.push({
-      dueOn: addDays(round.openedOn, DAYS_TO_INSPECT_A_PICK),
-      reason: { kind: 'pick', since: round.openedOn },
-    });
-  }
-
-  const { dueOn, reason } = deadlines.reduce((first, next) => (next.dueOn < first.dueOn ? next : first));
+  const { score, band, intervalMonths } = assessRisk(facts.factors, facts.surroundings, facts.lot?.intervalMonths);
+  const { limits, recallIds } = limitsOf(facts);
+  const earned = earnedBy(facts);
+  const { dueOn, reason, detailedBy, routineGrade, coveredOn } = nextVisit(earned, termsWith(facts, limits));
+  const seen = facts.inspections.findLast(({ applies, voided }) => applies && !voided);
   return {
     score,
     band,
@@ -133,11 +129,13 @@ export function computeSchedule(facts: ScheduleFacts): Schedule {
     reason,
     detailedBy,
     routineGrade,
-    hasHighFault: facts.hasHighFault,
-    lastDetailedAt: detailed?.day,
-    lastCountedOn: counted?.day,
-    lastSeenOn: seen?.day ?? installedOn,
     coveredOn,
-    recallIds: recalls.map((failed) => failed.id),
+    hasHighFault: facts.hasHighFault,
+    installedOn: earned.installedOn,
+    lastDetailedAt: earned.detailedOn,
+    lastCountedOn: earned.counted?.day,
+    lastSeenOn: seen?.performedOn ?? earned.installedOn,
+    limits,
+    recallIds,
   };
 }

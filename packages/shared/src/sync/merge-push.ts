@@ -3,6 +3,7 @@ import { roleProblem, withSender, type Sender } from '../permissions/judge-entry
 import type { ChangeEntry, WrittenRecord } from '../types/change.types';
 import type { Entity, RecordOf, Revision, TypedRecord } from '../records';
 import type { Instant } from '../types/vocabulary.types';
+import { withArrival } from './arrival';
 import { entryProblem } from './check-entry';
 import { entryDueDateProblem } from './due-date-guards';
 import { clamped, fixedFieldProblem, mergeRecord, type MergeContext, type RecordPlan } from './merge-record';
@@ -67,7 +68,12 @@ function planEntry(working: Working, records: readonly WrittenRecord[]): RecordP
   return records.map((sent) => {
     const key = keyOf(sent);
     const stored = working.stored.get(key);
-    return { key, sent, stored, merge: mergeRecord(clamped(sent, now), stored?.payload, context) };
+    return {
+      key,
+      sent,
+      stored,
+      merge: mergeRecord(withArrival(clamped(sent, now), stored, now), stored?.payload, context),
+    };
   });
 }
 
@@ -77,8 +83,13 @@ function store({ stored, changed, accepted }: Working, key: string, record: Type
 }
 
 function noteUnlessAsSent({ stored, replyKeys }: Working, key: string, sent: TypedRecord): void {
-  const { version, updatedAt } = stored.get(key)?.payload ?? {};
-  if (version !== sent.payload.version || updatedAt !== sent.payload.updatedAt) replyKeys.add(key);
+  const { version, updatedAt, receivedAt } = stored.get(key)?.payload ?? {};
+  if (
+    version !== sent.payload.version ||
+    updatedAt !== sent.payload.updatedAt ||
+    receivedAt !== sent.payload.receivedAt
+  )
+    replyKeys.add(key);
 }
 
 function storePlan(working: Working, entry: ChangeEntry, plan: RecordPlan): void {

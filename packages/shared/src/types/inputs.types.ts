@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { t } from '../i18n';
-import { idSchema, MAX_LOT_MEMBERS, MAX_NAME_LENGTH, MAX_NOTE_LENGTH, requiredText, wholeNumber } from './fields';
+import { idSchema, MAX_LOT_MEMBERS, MAX_NAME_LENGTH, MAX_NOTE_LENGTH, requiredText } from './fields';
 import { areaSchema, equipmentSchema, lotSchema, siteSchema, type CustomValues } from '../records';
 
 // What a person enters. Forms, the importer and the commands all check it with these.
@@ -15,6 +15,7 @@ const ENVELOPE = {
   updatedBy: true,
   sentBy: true,
   editSentBy: true,
+  receivedAt: true,
   deleted: true,
 } as const;
 
@@ -24,9 +25,11 @@ export const siteInputSchema = siteSchema.omit(ENVELOPE);
 export const areaInputSchema = areaSchema.omit(ENVELOPE);
 export const equipmentInputSchema = equipmentSchema.omit({ ...ENVELOPE, createdOn: true });
 
+const PERCENT_RANGE = t('validation.wholeNumber', { min: 20, max: 100 });
+
 export const lotInputSchema = lotSchema.pick({ siteId: true, name: true, intervalMonths: true }).extend({
   // The floor is a lot rule, with its own explanation.
-  samplePercent: wholeNumber(0, 100),
+  samplePercent: z.int(PERCENT_RANGE).max(100, PERCENT_RANGE),
   memberIds: z.array(idSchema).max(MAX_LOT_MEMBERS, t('validation.tooManyMembers', { max: MAX_LOT_MEMBERS })),
 });
 

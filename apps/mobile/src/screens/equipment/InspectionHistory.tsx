@@ -14,11 +14,13 @@ function visitTitle(grade: Grade, day: Day): string {
 function InspectionRow({ inspection }: { inspection: Inspection }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { id, grade, performedOn, inspector, result, voided, cycleId } = inspection;
+  const { id, grade, performedOn, inspector, result, voided, cycleId, past } = inspection;
   return (
     <LinkRow
       title={visitTitle(grade, performedOn)}
-      subtitle={inspector}
+      subtitle={
+        inspector || (past && t(past.source === 'import' ? 'equipment.history.imported' : 'equipment.history.entered'))
+      }
       testID="inspection-row"
       onPress={() => navigation.navigate('Inspection', { inspectionId: id })}
     >
@@ -35,7 +37,6 @@ function InspectionRow({ inspection }: { inspection: Inspection }): ReactElement
 export function InspectionHistory({ detail }: { detail: EquipmentDetail }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { enteredDetailedAt, importedInspection: imported } = detail.equipment;
 
   const entries: [Day, ReactElement][] = detail.inspections.map((inspection) => [
     inspection.performedOn,
@@ -52,26 +53,6 @@ export function InspectionHistory({ detail }: { detail: EquipmentDetail }): Reac
       />,
     ]),
   );
-  if (imported) {
-    entries.push([
-      imported.day,
-      <LinkRow
-        key="imported"
-        title={visitTitle(imported.grade, imported.day)}
-        subtitle={t('equipment.history.imported')}
-      />,
-    ]);
-  }
-  if (enteredDetailedAt && !(imported?.grade === 'detailed' && imported.day === enteredDetailedAt)) {
-    entries.push([
-      enteredDetailedAt,
-      <LinkRow
-        key="entered"
-        title={visitTitle('detailed', enteredDetailedAt)}
-        subtitle={t('equipment.history.entered')}
-      />,
-    ]);
-  }
 
   return (
     <RowsCard title={t('equipment.history.title')} testID="inspection-history">

@@ -1,6 +1,7 @@
-import type { CycleSummary } from '@hei/register';
+import type { OpenCycle } from '@hei/register';
 
-export function remainingPicks({ pickIds, doneIds }: CycleSummary): string[] {
-  const done = new Set(doneIds);
-  return pickIds.filter((id) => !done.has(id));
+/** The picks that can still be done. */
+export function remainingPicks({ pickIds, doneIds, strandedIds }: OpenCycle): string[] {
+  const over = new Set([...doneIds, ...strandedIds]);
+  return pickIds.filter((id) => !over.has(id));
 }

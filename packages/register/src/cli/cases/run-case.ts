@@ -1,8 +1,9 @@
 import { Refusal } from '@hei/shared';
+import { z } from 'zod';
 import { createSite } from '../..';
 import { openTestRegister } from '../../testing';
 import { CaseSite } from './case-site';
-import type { Case, Step } from './case.types';
+import { stepSchema, type Case, type Step } from './case.types';
 
 async function checkStep(site: CaseSite, step: Step): Promise<void> {
   try {
@@ -20,10 +21,12 @@ export async function runCase({ steps }: Case): Promise<void> {
   const register = await openTestRegister();
   try {
     const site = new CaseSite(register, await createSite(register, { name: 'Site' }));
-    for (const [index, step] of steps.entries()) {
+    for (const [index, given] of steps.entries()) {
+      const { data: step, error } = stepSchema.safeParse(given);
+      if (error) throw new Error(`Step ${index + 1} is not understood: ${z.prettifyError(error)}`);
       register.setToday(step.on);
-      await checkStep(site, step).catch((error: Error) => {
-        throw new Error(`Step ${index + 1} (${step.do} on ${step.on}): ${error.message}`);
+      await checkStep(site, step).catch(({ message }: Error) => {
+        throw new Error(`Step ${index + 1} (${step.do} on ${step.on}): ${message}`);
       });
     }
   } finally {

@@ -28,6 +28,7 @@ export const fields = {
     installedAt: 'Installed',
     enteredDetailedAt: 'Last Detailed',
     importedInspection: 'Imported inspection',
+    importedDueGrade: 'Grade due in the imported file',
     importedDueOn: 'Due date in the imported file',
     lotId: 'Lot',
     rfidUid: 'RFID tag',

@@ -40,8 +40,10 @@ export const lots = {
     hasFailure: 'An inspection in this cycle failed. It stays open for the rest, and will end as failed.',
     toInspect: 'To inspect',
     inspected: 'Inspected',
-    stranded_one: '{{count}} pick was removed or deleted, so this cycle cannot finish. Cancel it and sample again.',
-    stranded_other: '{{count}} picks were removed or deleted, so this cycle cannot finish. Cancel it and sample again.',
+    stranded_one:
+      '{{count}} pick was removed, replaced or changed so that it is unlike the rest, so this cycle cannot finish. Cancel it and sample again.',
+    stranded_other:
+      '{{count}} picks were removed, replaced or changed so that they are unlike the rest, so this cycle cannot finish. Cancel it and sample again.',
     cancel: 'Cancel cycle',
     cancelTitle: 'Cancel this cycle?',
     cancelMessage: 'A cancelled cycle covers nobody. Inspections already made are kept, and a failure still stands.',

@@ -26,9 +26,8 @@ import { WatchLists } from './WatchLists';
 export function LotOverview({ detail }: { detail: LotDetail }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { lot, lowering, cycles, eligibility } = detail;
-  const open = cycles.find(({ status }) => status === 'open');
-  const past = cycles.filter((cycle) => cycle !== open);
+  const { lot, lowering, cycles, eligibility, openCycle: open } = detail;
+  const past = cycles.filter(({ status }) => status !== 'open');
   const edit = (): void => navigation.navigate('LotEdit', { lotId: lot.id });
   const editing = { icon: 'create-outline', label: t('common.edit'), testID: 'edit-lot', onPress: edit } as const;
   const searchMembers = (): void => navigation.push('EquipmentList', { lotId: lot.id });
@@ -70,11 +69,7 @@ export function LotOverview({ detail }: { detail: LotDetail }): ReactElement {
           {detail.isHeld && !lowering.allowed && (
             <Callout tone="warning" title={t('lots.detail.heldTitle')} message={t('lots.detail.held')} testID="held" />
           )}
-          {open ? (
-            <OpenCycleCard lotId={lot.id} cycle={open} strandedPicks={detail.strandedPicks} />
-          ) : (
-            <NextCycleCard detail={detail} />
-          )}
+          {open ? <OpenCycleCard lotId={lot.id} cycle={open} /> : <NextCycleCard detail={detail} />}
           <WatchLists detail={detail} />
           <Card title={t('lots.detail.percentage')}>
             <Text>{t('lots.detail.interval', { count: lot.intervalMonths })}</Text>

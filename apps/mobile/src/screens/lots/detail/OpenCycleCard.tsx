@@ -1,4 +1,4 @@
-import { cancelCycle, type CycleSummary } from '@hei/register';
+import { cancelCycle, type OpenCycle } from '@hei/register';
 import { formatDay } from '@hei/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,14 +12,14 @@ import { PickResult } from './PickResult';
 
 interface Props {
   lotId: string;
-  cycle: CycleSummary;
-  strandedPicks: number;
+  cycle: OpenCycle;
 }
 
-export function OpenCycleCard({ lotId, cycle, strandedPicks }: Props): ReactElement {
+export function OpenCycleCard({ lotId, cycle }: Props): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const command = useCommand();
+  const strandedPicks = cycle.strandedIds.length;
   const progress = { done: cycle.doneIds.length, total: cycle.pickIds.length };
 
   async function cancel(): Promise<void> {

@@ -1,8 +1,9 @@
-import type { CycleSummary } from '@hei/register';
+import { getCyclePicks, type CycleSummary } from '@hei/register';
 import { formatDay, type RoundStatus } from '@hei/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, RowsCard } from '../../../components';
+import { Badge, QueryView, RowsCard } from '../../../components';
+import { useRegisterQuery } from '../../../hooks/useRegisterQuery';
 import type { Tone } from '../../../theme';
 import { Expandable } from './Expandable';
 import { ItemRows } from './ItemRows';
@@ -10,17 +11,30 @@ import { PickResult } from './PickResult';
 
 const TONES: Record<RoundStatus, Tone> = { open: 'primary', clean: 'pass', failed: 'fail', cancelled: 'neutral' };
 
+function Picks({ cycle }: { cycle: CycleSummary }): ReactElement {
+  return (
+    <QueryView query={useRegisterQuery(getCyclePicks, cycle.lotId, cycle.id)}>
+      {(picks) => (
+        <ItemRows
+          filter={{ ids: picks.pickIds }}
+          badge={({ equipment }) => <PickResult cycle={picks} itemId={equipment.id} />}
+        />
+      )}
+    </QueryView>
+  );
+}
+
 /** Newest first. */
 export function PastCyclesCard({ cycles }: { cycles: CycleSummary[] }): ReactElement {
   const { t } = useTranslation();
   return (
     <RowsCard title={t('lots.detail.pastCycles')}>
-      {cycles.map((cycle, index) => (
+      {cycles.map((cycle) => (
         <Expandable
-          key={cycles.length - index}
+          key={cycle.id}
           title={formatDay(cycle.openedOn)}
           subtitle={t('lots.detail.pastCycle', {
-            picks: cycle.pickIds.length,
+            picks: cycle.picks,
             members: cycle.members,
             percent: cycle.percent,
             count: cycle.saved,
@@ -28,10 +42,7 @@ export function PastCyclesCard({ cycles }: { cycles: CycleSummary[] }): ReactEle
           badge={<Badge tone={TONES[cycle.status]} label={t(`lots.detail.outcome.${cycle.status}`)} />}
           testID="past-cycle"
         >
-          <ItemRows
-            filter={{ ids: cycle.pickIds }}
-            badge={({ equipment }) => <PickResult cycle={cycle} itemId={equipment.id} />}
-          />
+          <Picks cycle={cycle} />
         </Expandable>
       ))}
     </RowsCard>

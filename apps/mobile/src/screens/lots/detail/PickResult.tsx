@@ -1,9 +1,9 @@
-import type { CycleSummary } from '@hei/register';
+import type { CyclePicks } from '@hei/register';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, ResultBadge } from '../../../components';
 
-export function PickResult({ cycle, itemId }: { cycle: CycleSummary; itemId: string }): ReactElement {
+export function PickResult({ cycle, itemId }: { cycle: CyclePicks; itemId: string }): ReactElement {
   const { t } = useTranslation();
   if (cycle.failedIds.includes(itemId)) return <ResultBadge result="fail" />;
   return cycle.doneIds.includes(itemId) ? (
