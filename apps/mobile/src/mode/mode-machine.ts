@@ -1,11 +1,11 @@
-import { openRegister, setAuthor, type Register } from '@hei/register';
-import { messageOf, Refusal, t } from '@hei/shared';
+import { getAuthor, getPerson, openRegister, setAuthor, setPerson, type Register } from '@hei/register';
+import { messageOf, Refusal, t, type Person } from '@hei/shared';
 import type { AppConfig, Mode } from '../platform/flags';
 import type { Account, Blocker, ConfigPatch, ModePlatform, ModeState } from './mode.types';
 import { checkPin, nextTryAt, savePin } from './pin';
 import { recoverConfig } from './recover-config';
 import { beginModeSession, type ModeSession } from './mode-session';
-import { eraseSecrets, wipe } from './wipe';
+import { endSignIn, eraseSecrets, wipe } from './wipe';
 
 type Phase = ModeState['phase'];
 type StateIn<Allowed extends Phase> = Extract<ModeState, { phase: Allowed }>;
@@ -59,8 +59,30 @@ export class ModeMachine {
       }),
     );
 
-  finishSignIn = ({ name, ...account }: Account): Promise<void> =>
-    this.move(['signed-out'], () => this.setUp({ mode: 'sync', ...account }, (register) => setAuthor(register, name)));
+  finishSignIn = ({ name, role, ...account }: Account): Promise<void> =>
+    this.move(['signed-out'], () =>
+      this.setUp({ mode: 'sync', ...account }, (register) => setPerson(register, { id: account.userId, name, role })),
+    );
+
+  /** Rejects, with nothing changed, if it cannot be recorded. Once it is, the next launch finishes it if need be. */
+  signOut = (): Promise<void> =>
+    this.move(['open'], async (state) => {
+      await this.platform.flags.write({ ...state.config, signedOut: true });
+      try {
+        await this.closeRegister({ phase: 'starting' }).finally(() => {
+          this.session = beginModeSession(this.platform.secrets);
+        });
+        await this.resume();
+      } catch (error) {
+        this.blockOpening(error);
+      }
+    });
+
+  signBackIn = (person: Person): Promise<void> =>
+    this.move(['closed'], async (state) => {
+      const config = { ...state.config, userId: person.id, signedOut: false, paused: false };
+      await this.open(config, person).catch((error) => this.blockOpening(error));
+    });
 
   backToModeSelect = (): Promise<void> =>
     this.move(['creating-pin', 'signed-out'], async ({ phase }) =>
@@ -98,7 +120,7 @@ export class ModeMachine {
     });
 
   /** Rejects, with nothing changed, if the order to wipe cannot be recorded. */
-  reset = (): Promise<void> => this.move(['open', 'locked', 'blocked'], () => this.orderWipe());
+  reset = (): Promise<void> => this.move(['open', 'locked', 'closed', 'blocked'], () => this.orderWipe());
 
   private move<Allowed extends Phase>(
     from: Allowed[],
@@ -142,6 +164,10 @@ export class ModeMachine {
       return this.enter({ phase: 'choosing' });
     }
     if (config.mode === 'sync' && !config.backendUrl) return this.enter({ phase: 'signed-out' });
+    if (config.signedOut) {
+      await endSignIn(this.platform);
+      return this.enter({ phase: 'closed', config });
+    }
     if (config.mode !== 'single') return this.open(config);
     return (await secrets.get('pin')) ? this.enter({ phase: 'locked', config }) : this.block('pin-lost');
   }
@@ -164,8 +190,15 @@ export class ModeMachine {
     }
   }
 
-  private async open(config: AppConfig): Promise<void> {
-    const register = await this.connect(config.mode);
+  private async open(config: AppConfig, signingIn?: Person): Promise<void> {
+    const register = this.register ?? (await this.connect(config.mode));
+    if (signingIn) {
+      await setPerson(register, signingIn);
+      await this.platform.flags.write(config);
+    } else if (config.userId && !(await getPerson(register))) {
+      // Format 1 stored no role, and its Member is an Engineer. The next sync brings the real one.
+      await setPerson(register, { id: config.userId, name: await getAuthor(register), role: 'Engineer' });
+    }
     // Leftovers must not keep anyone from the register, and the next launch tries again.
     await this.platform.recover(register).catch(() => undefined);
     this.enter({ phase: 'open', config, register, covered: false });
@@ -191,15 +224,20 @@ export class ModeMachine {
     await this.finishWipe();
   }
 
-  private async finishWipe(setUpError?: string): Promise<void> {
+  private async closeRegister(meanwhile: ModeState): Promise<void> {
     // Begun before the screens go, since they withdraw their work as they do.
     const stopped = this.session.end();
-    this.enter({ phase: 'resetting', progress: { label: t('reset.steps.stopping'), done: 0, total: 1 } });
+    this.enter(meanwhile);
+    await stopped;
+    const { register } = this;
+    this.register = undefined;
+    await register?.close();
+  }
+
+  private async finishWipe(setUpError?: string): Promise<void> {
     try {
-      await stopped;
-      const { register } = this;
-      this.register = undefined;
-      await register?.close();
+      const progress = { label: t('reset.steps.stopping'), done: 0, total: 1 };
+      await this.closeRegister({ phase: 'resetting', progress });
       await wipe(this.platform, (progress) => this.enter({ phase: 'resetting', progress }));
       this.session = beginModeSession(this.platform.secrets);
       this.enter({ phase: 'choosing', setUpError });

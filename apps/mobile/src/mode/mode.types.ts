@@ -1,4 +1,5 @@
 import type { Register } from '@hei/register';
+import type { Role } from '@hei/shared';
 import type { DatabaseFile } from '../platform/database.types';
 import type { Erasable } from '../platform/erasable.types';
 import type { AppConfig, FlagStore, Mode } from '../platform/flags';
@@ -20,7 +21,10 @@ export type ModeState =
   | { phase: 'in-another-tab' }
   | { phase: 'choosing'; setUpError?: string }
   | { phase: 'creating-pin' }
+  /** Synchronised mode has been chosen, and has no register yet. */
   | { phase: 'signed-out' }
+  /** After Sign out. The register is kept, and is not opened until someone signs in. */
+  | { phase: 'closed'; config: AppConfig }
   | { phase: 'setting-up'; mode: Mode }
   | { phase: 'upgrading'; fraction: number }
   /** At launch. The register is not opened until the PIN is right. */
@@ -35,6 +39,7 @@ export interface Account {
   userId: string;
   /** Goes on this person's inspections and edits. */
   name: string;
+  role: Role;
 }
 
 export type ConfigPatch = Partial<Pick<AppConfig, 'userId' | 'paused' | 'tutorialDone'>>;

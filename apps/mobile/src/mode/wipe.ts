@@ -4,7 +4,7 @@ import { SECRET_NAMES, type SecretStore } from '../platform/secrets.types';
 import type { ModePlatform, WipeProgress } from './mode.types';
 import { settleWithin } from './settle-within';
 
-/** A reset must work with no signal, so the backend gets this long and no more. */
+/** A reset and Sign out must work with no signal, so the backend gets this long and no more. */
 const REVOKE_LIMIT_MS = 5_000;
 
 function allSecrets(store: SecretStore): Erasable {
@@ -25,6 +25,11 @@ async function eraseAndCheck(name: string, store: Erasable): Promise<void> {
 /** A keychain outlives the app that filled it. */
 export function eraseSecrets(store: SecretStore): Promise<void> {
   return eraseAndCheck(t('reset.stores.secrets'), allSecrets(store));
+}
+
+export async function endSignIn(platform: ModePlatform): Promise<void> {
+  await settleWithin(REVOKE_LIMIT_MS, platform.revokeSignIn());
+  await platform.secrets.remove('signIn');
 }
 
 /** Safe to repeat from any point. The flags hold the order to wipe, so they go last. */

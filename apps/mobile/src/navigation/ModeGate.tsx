@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useModeState } from '../hooks/useMode';
 import { LoginScreen } from '../screens/login/LoginScreen';
+import { SignedOutScreen } from '../screens/login/SignedOutScreen';
 import { BlockedScreen } from '../screens/mode/BlockedScreen';
 import { BusyScreen } from '../screens/mode/BusyScreen';
 import { ModeSelectScreen } from '../screens/mode/ModeSelectScreen';
@@ -28,6 +29,8 @@ export function ModeGate(): ReactElement {
       return <CreatePinScreen />;
     case 'signed-out':
       return <LoginScreen />;
+    case 'closed':
+      return <SignedOutScreen backendUrl={state.config.backendUrl ?? ''} />;
     case 'setting-up':
       return <BusyScreen message={t(`modes.settingUp.${state.mode}`)} />;
     case 'upgrading':

@@ -6,6 +6,7 @@ import type { FaultParams } from './routes/fault.routes';
 import type { ImportParams } from './routes/import.routes';
 import type { InspectionParams } from './routes/inspection.routes';
 import type { LotParams } from './routes/lot.routes';
+import type { PeopleParams } from './routes/people.routes';
 import type { ReportParams } from './routes/report.routes';
 import type { SettingsParams } from './routes/settings.routes';
 import type { SyncParams } from './routes/sync.routes';
@@ -24,6 +25,7 @@ export type StackParams = {
   ImportParams &
   InspectionParams &
   LotParams &
+  PeopleParams &
   ReportParams &
   SettingsParams &
   SyncParams &

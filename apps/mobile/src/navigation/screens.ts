@@ -12,6 +12,7 @@ import { FAULT_ROUTES } from './routes/fault.routes';
 import { IMPORT_ROUTES } from './routes/import.routes';
 import { INSPECTION_ROUTES } from './routes/inspection.routes';
 import { LOT_ROUTES } from './routes/lot.routes';
+import { PEOPLE_ROUTES } from './routes/people.routes';
 import { REPORT_ROUTES } from './routes/report.routes';
 import { SETTINGS_ROUTES } from './routes/settings.routes';
 import { SYNC_ROUTES } from './routes/sync.routes';
@@ -33,6 +34,7 @@ export const STACK_ROUTES: Routes<StackParams> = {
   ...IMPORT_ROUTES,
   ...INSPECTION_ROUTES,
   ...LOT_ROUTES,
+  ...PEOPLE_ROUTES,
   ...REPORT_ROUTES,
   ...SETTINGS_ROUTES,
   ...SYNC_ROUTES,

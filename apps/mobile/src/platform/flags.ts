@@ -13,6 +13,8 @@ const appConfigSchema = z.object({
   userId: z.string().optional(),
   /** The sign-in has expired. */
   paused: z.boolean().optional(),
+  /** Someone chose Sign out. Unlike an expiry, that closes the register. */
+  signedOut: z.boolean().optional(),
   tutorialDone: z.boolean().optional(),
 });
 const flagsSchema = z.union([appConfigSchema, z.literal('wipe-pending')]);

@@ -1,7 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { createContext, useEffect, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { setAuthor, startSync, type SyncLoop } from '@hei/register';
-import { createApiClient, createSyncApi, t } from '@hei/shared';
+import { createContext, useEffect, useLayoutEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { getPerson, setPerson, startSync, type SyncLoop } from '@hei/register';
+import { createApiClient, createSyncApi, t, type ApiClient, type Role } from '@hei/shared';
+import { RoleContext } from '../hooks/useCan';
 import { useMode, useSecrets, useStopBeforeWipe } from '../hooks/useMode';
 import { useRegister } from '../hooks/useRegister';
 import { useSignIn, type SignIn } from '../hooks/useSignIn';
@@ -12,6 +13,7 @@ import { onChanceToSync } from './sync-triggers';
 
 export interface Sync {
   backendUrl: string;
+  client: ApiClient;
   loop: SyncLoop;
   /** Signs in again, as the same person or another. The register and its unsent changes stay as they are. */
   signIn: SignIn;
@@ -20,14 +22,25 @@ export interface Sync {
 export const SYNC_STATUS_KEY = ['sync-status'];
 export const SyncContext = createContext<Sync | undefined>(undefined);
 
-function useSyncLoop(backendUrl: string): SyncLoop | undefined {
+/** Read again after every write, since a sign-in or any reply from the backend can change it. */
+function useStoredRole(): Role | undefined | 'loading' {
   const register = useRegister();
-  const secrets = useSecrets();
+  const [role, setRole] = useState<Role | undefined | 'loading'>('loading');
+  useEffect(() => {
+    // If it cannot be read, the screens offer everything, and the commands still refuse.
+    const read = async (): Promise<void> => setRole((await getPerson(register).catch(() => undefined))?.role);
+    void read();
+    return register.subscribe(() => void read());
+  }, [register]);
+  return role;
+}
+
+function useSyncLoop(client: ApiClient): SyncLoop | undefined {
+  const register = useRegister();
   const queries = useQueryClient();
   const [loop, setLoop] = useState<SyncLoop>();
 
   useLayoutEffect(() => {
-    const client = createApiClient({ baseUrl: backendUrl, tokens: createTokenStore(secrets, backendUrl) });
     const started = startSync({ register, backend: createSyncApi(client), photos: photoStore });
     let wasCatchingUp = false;
     const stops = [
@@ -42,7 +55,7 @@ function useSyncLoop(backendUrl: string): SyncLoop | undefined {
     ];
     setLoop(started);
     return () => stops.forEach((stop) => void stop());
-  }, [backendUrl, register, secrets, queries]);
+  }, [client, register, queries]);
 
   useStopBeforeWipe(() => loop?.stop());
   return loop;
@@ -52,14 +65,22 @@ function Synchronised({ backendUrl, children }: { backendUrl: string; children: 
   const register = useRegister();
   const secrets = useSecrets();
   const { paused, updateConfig } = useMode();
-  const loop = useSyncLoop(backendUrl);
+  const api = useMemo(
+    () => createApiClient({ baseUrl: backendUrl, tokens: createTokenStore(secrets, backendUrl) }),
+    [backendUrl, secrets],
+  );
+  const loop = useSyncLoop(api);
+  const role = useStoredRole();
 
   const signIn = useSignIn(async ({ client, person }) => {
     const previous = await readSignIn(secrets);
-    await setAuthor(register, person.name);
-    await createTokenStore(secrets, backendUrl).write(await client.tokens.read());
+    // The old sign-in goes first, and its last sync ends, so that nothing of the new person's is sent under it.
+    await api.tokens.write(undefined);
+    await loop?.syncNow();
     // If the backend cannot be told, the old sign-in runs out by itself.
     revokeSignIn(previous).catch(() => undefined);
+    await setPerson(register, person);
+    await api.tokens.write(await client.tokens.read());
     await loop?.syncNow();
     await updateConfig({ userId: person.id, paused: false });
     showToast(t('sync.signedInAs', { name: person.name }));
@@ -78,7 +99,12 @@ function Synchronised({ backendUrl, children }: { backendUrl: string; children: 
     });
   }, [loop, paused, updateConfig]);
 
-  return loop ? <SyncContext value={{ backendUrl, loop, signIn }}>{children}</SyncContext> : null;
+  if (!loop || role === 'loading') return null;
+  return (
+    <SyncContext value={{ backendUrl, client: api, loop, signIn }}>
+      <RoleContext value={role}>{children}</RoleContext>
+    </SyncContext>
+  );
 }
 
 /** Keeps the register in step with its backend. In the other modes it does nothing. */

@@ -13,6 +13,8 @@ import {
 } from '@hei/shared';
 import type { SecretStore } from '../platform/secrets.types';
 import { signInBrowser } from '../platform/sign-in';
+import { explainRefusal } from './microsoft-refusals';
+import { describeThisDevice } from './this-device';
 
 export interface SignInRequest {
   backendUrl: string;
@@ -43,8 +45,7 @@ const scopes = ['openid', 'profile'];
 
 const newClient = (baseUrl: string): ApiClient => createApiClient({ baseUrl, tokens: createMemoryTokenStore() });
 const paramsOf = (redirectUrl: string): Params => Object.fromEntries(new URL(redirectUrl).searchParams);
-const refusedBy = ({ error = '', error_description: reason = error }: Params): Error =>
-  new Error(t('login.microsoftRefused', { reason }));
+const refusedBy = (params: Params): Error => new Error(explainRefusal(params, redirectUri));
 
 export async function readAttempt(secrets: SecretStore): Promise<Attempt | undefined> {
   const json = await secrets.get('signInAttempt');
@@ -59,8 +60,8 @@ export async function beginAttempt(secrets: SecretStore, { backendUrl, setsUp }:
     clientId,
     redirectUri,
     scopes,
-    // Devices are shared between shifts, so the browser's last account is not assumed.
-    prompt: Prompt.SelectAccount,
+    // Shifts share devices, and any other prompt lets the next person in on the browser's last session.
+    prompt: Prompt.Login,
     extraParams: { nonce },
   });
   const url = await request.makeAuthUrlAsync({ authorizationEndpoint });
@@ -92,5 +93,6 @@ export async function completeAttempt(attempt: Attempt, redirectUrl: string): Pr
   if (!code) throw refusedBy(failure);
   const { backendUrl, setsUp } = attempt;
   const client = newClient(backendUrl);
-  return { backendUrl, setsUp, client, ...(await signInWithIdToken(client, await redeemCode(attempt, code))) };
+  const idToken = await redeemCode(attempt, code);
+  return { backendUrl, setsUp, client, ...(await signInWithIdToken(client, idToken, await describeThisDevice())) };
 }

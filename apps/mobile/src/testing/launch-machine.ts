@@ -5,7 +5,12 @@ import type { Mode } from '../platform/flags';
 import { closeConnections, device } from './device';
 
 export const PIN = '482913';
-export const ACCOUNT = { backendUrl: 'https://backend.invalid', userId: 'user-1', name: 'Day shift inspector' };
+export const ACCOUNT = {
+  backendUrl: 'https://backend.invalid',
+  userId: 'user-1',
+  name: 'Day shift inspector',
+  role: 'Engineer',
+} as const;
 
 /** Starts the app's mode machine with no screens, as after a kill. Hashing takes one round, to keep tests quick. */
 export async function launchMachine(overrides: Partial<ModePlatform> = {}): Promise<ModeMachine> {

@@ -32,5 +32,6 @@ export function problemOf(error: unknown): SyncProblem {
   }
   const { kind, code, message, retryAfterMs } = error;
   if (code === 'app-too-old' || code === 'different-register') return { kind: code, message };
+  if (code === 'revoked') return { kind: 'signed-out', message, isRevoked: true };
   return { kind: kind === 'refused' ? 'failed' : kind, message, retryAfterMs };
 }

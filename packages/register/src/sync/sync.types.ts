@@ -12,6 +12,8 @@ export interface SyncProblem {
   kind: 'unreachable' | 'signed-out' | 'app-too-old' | 'different-register' | 'failed';
   /** Ready to show. */
   message: string;
+  /** The sign-in did not run out: the person's access was taken away. */
+  isRevoked?: boolean;
   /** How long the backend asked to be left alone. */
   retryAfterMs?: number;
 }

@@ -1,4 +1,5 @@
-import { refOfKey, t, type ChangeEntry, type Instant, type TypedRecord } from '@hei/shared';
+import { makersOf, refOfKey, t, type ChangeEntry, type Instant, type TypedRecord } from '@hei/shared';
+import { readPerson } from '../commands/person';
 import type { Database } from '../database/database.types';
 import { PAGE_SIZE, pageOf, type Page } from '../queries/paging';
 import type { Register } from '../register';
@@ -14,6 +15,8 @@ export interface ChangeSummary {
   createdAt: Instant;
   /** Why the backend rejected it. */
   reason?: string;
+  /** It was queued while someone else was signed in, or includes such work. */
+  isOthersWork?: boolean;
 }
 
 interface Row {
@@ -44,7 +47,9 @@ async function summariseRow(db: Database, { id, kind, reason, doc }: Row): Promi
   const edit = entry.op === 'delete' ? 'deleted' : (EDITS[entry.entity as keyof typeof EDITS] ?? 'changed');
   const action = kind === 'resent' ? kind : entry.baseVersion === null ? 'added' : edit;
   const label = t(`changes.action.${action}`, { record: await recordLabel(db, entry) });
-  return { ...shared, label, author: entry.payload.updatedBy, createdAt: entry.createdAt };
+  const person = await readPerson(db);
+  const isOthersWork = makersOf(entry).some((maker) => maker !== person?.id);
+  return { ...shared, isOthersWork, label, author: entry.payload.updatedBy, createdAt: entry.createdAt };
 }
 
 function listRows(register: Register, query: string, offset: number): Promise<Page<ChangeSummary>> {

@@ -34,6 +34,7 @@ export const LEAST_ROLE = {
   'extend-deadline': 'Engineer',
   'withdraw-fault': 'Engineer',
   'settle-conflict': 'Engineer',
+  'approve-work': 'Engineer',
   'customise-register': 'Engineer',
 
   'set-up-backend': 'Admin',
@@ -60,4 +61,9 @@ export function whoCan(action: Action): string {
 /** For the person who is refused: who can, and their own role. */
 export function whyNot(role: Role, action: Action): string {
   return `${whoCan(action)} ${t('roles.yours', { role: t(`roles.name.${role}`) })}`;
+}
+
+/** An author's name for a history, with the sender's if that was someone else. */
+export function authorAndSender(author: string, sentBy: string | undefined): string {
+  return sentBy ? t('roles.sentBy', { author, sentBy }) : author;
 }

@@ -5,7 +5,7 @@ import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { ResetConfirmation } from './ResetConfirmation';
 
 interface Props {
-  reason: 'forgotten-pin' | 'newer-database' | 'cannot-open' | 'pin-lost';
+  reason: 'forgotten-pin' | 'newer-database' | 'cannot-open' | 'pin-lost' | 'signed-out';
   onCancel(): void;
 }
 

@@ -5,8 +5,9 @@ import { formatInstant } from '@hei/shared';
 import { Button, Callout, Card, Row, Stack, Text } from '../../components';
 import { useCommand } from '../../hooks/useCommand';
 import { useConfirm } from '../../hooks/useConfirm';
+import { ApproveButton } from '../people/ApproveButton';
 
-function Rejection({ change: { id, label, reason } }: { change: ChangeSummary }): ReactElement {
+function Rejection({ change: { id, label, reason, isOthersWork } }: { change: ChangeSummary }): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { run, pending } = useCommand();
@@ -32,6 +33,7 @@ function Rejection({ change: { id, label, reason } }: { change: ChangeSummary })
           testID="retry-change"
           onPress={() => void run((register) => retryChange(register, id))}
         />
+        {isOthersWork && <ApproveButton changeId={id} />}
         <Button
           variant="plain"
           tone="fail"

@@ -59,6 +59,10 @@ export function syncNotice(
   isSlow: boolean,
 ): SyncNotice | undefined {
   const { problem, catchingUp, clockErrorMs } = status;
+  if (problem?.isRevoked) {
+    const detail = `${problem.message} ${t('login.revoked.detail')}`;
+    return { tone: 'fail', icon: 'alert-circle', headline: t('login.revoked.headline'), detail };
+  }
   if (problem && problem.kind !== 'unreachable') {
     const detail = `${problem.message} ${t('sync.workIsKept')}`;
     return { tone: 'fail', icon: 'alert-circle', headline: t(`sync.problem.${problem.kind}`), detail };

@@ -8,6 +8,7 @@ import { useModeMachine } from '../../hooks/useMode';
 import { signInBrowser } from '../../platform/sign-in';
 import { SPACE } from '../../theme';
 import { SetUpWizard } from './SetUpWizard';
+import { SignInHelp } from './SignInHelp';
 import { SignInButton } from '../../features/people/SignInButton';
 import { SignInError } from '../../features/people/SignInError';
 import { useLogin } from './useLogin';
@@ -50,6 +51,7 @@ export function LoginScreen(): ReactElement {
         />
         {signIn.error && <SignInError error={signIn.error} />}
         <SignInButton busy={signIn.busy} onPress={() => start(false)} />
+        <SignInHelp signIn={signIn} />
       </Card>
       <Card style={styles.card}>
         <Text tone="secondary">{t('login.setUp.hint')}</Text>

@@ -39,7 +39,7 @@ export function useLogin(): Login {
 
   async function enter({ backendUrl, client, person }: SignedIn): Promise<void> {
     await createTokenStore(secrets, backendUrl).write(await client.tokens.read());
-    await machine.finishSignIn({ backendUrl, userId: person.id, name: person.name });
+    await machine.finishSignIn({ backendUrl, userId: person.id, name: person.name, role: person.role });
   }
 
   async function provision(signedIn: SignedIn): Promise<void> {

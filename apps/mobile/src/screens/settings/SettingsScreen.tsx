@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkRow, RowsCard, Screen, Text, type IconName } from '../../components';
+import { AccountRows } from '../../features/people/AccountRows';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMode } from '../../hooks/useMode';
 import { useTutorial } from '../../hooks/useTutorial';
@@ -56,6 +57,7 @@ export function SettingsScreen(): ReactElement {
         <Link to="CustomFields" />
         {mode !== 'evaluation' && <Link to="Backup" />}
       </RowsCard>
+      {mode === 'sync' && <AccountRows />}
       <RowsCard>
         <Link to="AppReset" />
       </RowsCard>

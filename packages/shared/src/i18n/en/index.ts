@@ -17,6 +17,7 @@ export { lotRules } from './lot-rules';
 export { lots } from './lots';
 export { modes } from './modes';
 export { navigation } from './navigation';
+export { people } from './people';
 export { photos } from './photos';
 export { pin } from './pin';
 export { places } from './places';

@@ -58,6 +58,7 @@ export const reset = {
       'Nothing is wrong with this register: the newer version opens it. Reset only if you no longer need it.',
     'cannot-open': 'Restart the device and try again first. Reset only if there is no other way to open this register.',
     'pin-lost': 'Restart the device and try again first. Reset only if the PIN is still missing then.',
+    'signed-out': 'This device may hold work that the backend does not have. Reset only if nobody can sign in.',
     keep: 'Keep the register',
     title: 'All of the app’s data here will be erased',
     body: 'That is all equipment, inspections, faults, photos and unsent changes, with the PIN or sign-in. A backup that you saved earlier can be restored afterwards.',

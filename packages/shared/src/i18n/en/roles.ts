@@ -7,10 +7,16 @@ export const roles = {
   },
   only: 'Only {{who}} can {{action}}.',
   yours: 'Your role is {{role}}.',
-  madeBy:
-    'This holds work by {{name}}, whose role is {{role}}. Approve it to send it on your authority, or discard it.',
-  madeWithoutAccess:
-    'This holds work by {{name}}, who no longer has access. Approve it to send it on your authority, or discard it.',
+  madeBy: 'This holds work by {{name}}, whose role is {{role}}. An Engineer can approve it.',
+  madeWithoutAccess: 'This holds work by {{name}}, who no longer has access. An Engineer can approve it.',
+  sentBy: '{{author}} (sent by {{sentBy}})',
+  approve: {
+    action_one: 'Approve and send',
+    action_other: 'Approve and send all',
+    title_one: 'Send this on your authority?',
+    title_other: 'Send all {{count}} on your authority?',
+    message: 'The backend judges the work by your role. The history shows its author, and that you sent it.',
+  },
   notAllowed: 'This needs another role',
   action: {
     inspect: 'record an inspection',
@@ -37,6 +43,7 @@ export const roles = {
     'extend-deadline': 'extend a deadline',
     'withdraw-fault': 'withdraw a fault',
     'settle-conflict': 'settle conflicts and merge duplicates',
+    'approve-work': 'approve someone else’s rejected work',
     'customise-register': 'change custom fields and a site’s own checks',
     'set-up-backend': 'set up the backend',
     'manage-people': 'see and revoke people',
