@@ -38,6 +38,19 @@ const QUESTIONS: Record<string, (ask: Ask, message: string) => Promise<CommitOpt
     });
     return answer ? { unitChange: answer as CommitOptions['unitChange'] } : undefined;
   },
+  async 'open-faults'(ask, message) {
+    const options = (['keep', 'set-aside', 'close'] as const).map((value) => ({
+      value,
+      label: t(`faults.outcome.${value}`),
+    }));
+    const answer = await ask({
+      title: t('faults.outcome.title'),
+      message,
+      field: { label: t('faults.outcome.label'), options },
+      confirmLabel: t('reasons.confirm'),
+    });
+    return answer ? { openFaults: answer as CommitOptions['openFaults'] } : undefined;
+  },
   async 'ends-cover'(ask, message) {
     const answer = await ask({
       title: t('common.endCover.title'),

@@ -46,12 +46,17 @@ export function createSite(register: Register, input: SiteInput): Promise<string
 }
 
 /** Saving a site that another device deleted brings it back. */
-export function updateSite(register: Register, id: string, patch: Partial<SiteInput>): Promise<void> {
+export function updateSite(
+  register: Register,
+  id: string,
+  patch: Partial<SiteInput>,
+  options?: CommitOptions,
+): Promise<void> {
   return register.write(async (tx) => {
     const site = await requireRecord(tx.db, 'site', id);
     const { changed } = patched(siteInputSchema, site, patch);
     if (changed.name) refuseTakenName(changed.name, id, await liveRecords(tx.db, 'site'));
-    await commit(tx, [[edited('site', site, { ...changed, deleted: false })]]);
+    await commit(tx, [[edited('site', site, { ...changed, deleted: false })]], options);
   });
 }
 

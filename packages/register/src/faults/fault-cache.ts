@@ -100,6 +100,7 @@ async function outdatedFaultIds(db: Database, records: readonly TypedRecord[]): 
     if (entity === 'fault') ids.add(payload.id);
     else if (entity === 'faultEvent') ids.add(payload.faultId);
     else if (entity === 'equipment') itemIds.add(payload.id);
+    else if (entity === 'installation') itemIds.add(payload.equipmentId);
     else if (entity === 'area') siteOfArea[payload.id] = payload.siteId;
     else if (entity === 'site') periodsOfSite[payload.id] = fixDaysKey(payload);
   }

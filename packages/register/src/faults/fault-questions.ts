@@ -1,11 +1,12 @@
-/** What `commit` has to ask about faults, whichever command removes an item or lengthens a site's periods. */
 import {
   fixDaysOf,
   groupBy,
   SEVERITIES,
   severityRank,
+  t,
   type Equipment,
   type FaultEventKind,
+  type Problem,
   type Site,
 } from '@hei/shared';
 import { JSON_LIST, selectCount } from '../database/sql';
@@ -28,36 +29,58 @@ function leavesService({ entity, previous, fields }: Edit): boolean {
   return deleted === true || (status === 'removed' && (previous as Equipment).status !== 'removed');
 }
 
-/** Adds the chosen outcome for each open fault to the action that removes or deletes its item, and counts those faults. */
-export async function withFaultOutcomes(
-  tx: Transaction,
-  actions: readonly Edit[][],
-  { openFaults: outcome = 'keep', reason }: { openFaults?: FaultOutcome; reason?: string },
-): Promise<{ actions: readonly Edit[][]; faults: number }> {
-  const leaving = actions.flatMap((edits) => edits.filter(leavesService).map(({ id }) => id));
-  const faults = leaving.length > 0 ? await loadOpenFaults(tx.db, leaving) : [];
-  if (faults.length === 0) return { actions, faults: 0 };
-
-  const byItem = groupBy(faults, ({ equipmentId }) => equipmentId);
-  const step = { kind: EVENT_OF_OUTCOME[outcome], note: reason?.trim() };
-  const eventsFor = ({ id }: Edit): Edit[] => (byItem.get(id) ?? []).flatMap((fault) => faultEvents(tx, fault, [step]));
-  return {
-    actions: actions.map((edits) => [...edits, ...edits.filter(leavesService).flatMap(eventsFor)]),
-    faults: faults.length,
-  };
+/** How many open faults an edit of a site gives longer to be fixed. */
+function countGivenLonger({ db }: Transaction, { id, previous, fields }: Edit): Promise<number> {
+  const [before, after] = [fixDaysOf(previous as Site), fixDaysOf({ ...(previous as Site), ...fields })];
+  const longer = SEVERITIES.filter((severity) => after[severity] > before[severity]).map(severityRank);
+  return selectCount(db, `fault_state WHERE isOpen = 1 AND +siteId = ? AND severity IN ${JSON_LIST}`, [
+    id,
+    JSON.stringify(longer),
+  ]);
 }
 
-/** How many open faults are given longer by the edits of sites among these actions. */
-export async function countGivenLonger({ db }: Transaction, actions: readonly Edit[][]): Promise<number> {
-  let count = 0;
-  for (const { entity, id, previous, fields } of actions.flat()) {
-    if (entity !== 'site' || !previous) continue;
-    const [before, after] = [fixDaysOf(previous as Site), fixDaysOf({ ...(previous as Site), ...fields })];
-    const longer = SEVERITIES.filter((severity) => after[severity] > before[severity]).map(severityRank);
-    count += await selectCount(db, `fault_state WHERE isOpen = 1 AND +siteId = ? AND severity IN ${JSON_LIST}`, [
-      id,
-      JSON.stringify(longer),
-    ]);
+/** What one `commit` has to ask about faults, whichever command removes an item or lengthens a site's periods. */
+export class FaultQuestions {
+  private leftBehind = 0;
+  private givenLonger = 0;
+
+  constructor(
+    private readonly tx: Transaction,
+    private readonly answers: { openFaults?: FaultOutcome; reason?: string },
+  ) {}
+
+  /** Adds the chosen outcome for each open fault to the action that removes or deletes its item. */
+  async withOutcomes(actions: readonly Edit[][]): Promise<readonly Edit[][]> {
+    const { tx, answers } = this;
+    const all = actions.flat();
+    for (const edit of all)
+      if (edit.entity === 'site' && edit.previous) this.givenLonger += await countGivenLonger(tx, edit);
+
+    const leaving = all.filter(leavesService).map(({ id }) => id);
+    if (leaving.length === 0) return actions;
+    // A fault that the action itself edits is being moved to another item.
+    const moved = new Set(all.filter(({ entity }) => entity === 'fault').map(({ id }) => id));
+    const faults = (await loadOpenFaults(tx.db, leaving)).filter(({ id }) => !moved.has(id));
+    this.leftBehind += faults.length;
+
+    const byItem = groupBy(faults, ({ equipmentId }) => equipmentId);
+    const step = { kind: EVENT_OF_OUTCOME[answers.openFaults ?? 'keep'], note: answers.reason?.trim() };
+    const eventsFor = ({ id }: Edit): Edit[] =>
+      (byItem.get(id) ?? []).flatMap((fault) => faultEvents(tx, fault, [step]));
+    return actions.map((edits) => [...edits, ...edits.filter(leavesService).flatMap(eventsFor)]);
   }
-  return count;
+
+  /** The commit's other questions, with these. One reason is asked for everything. */
+  addTo(questions: Problem[]): Problem[] {
+    const { leftBehind: count, givenLonger, answers } = this;
+    if (count > 0 && !answers.openFaults)
+      return [{ code: 'open-faults', message: t('faults.outcome.message', { count }) }];
+    if (answers.reason) return questions;
+
+    const effects = questions.filter(({ code }) => code === 'needs-reason').map(({ message }) => message);
+    if (count > 0 && answers.openFaults === 'close') effects.push(t('faults.outcome.closes', { count }));
+    if (givenLonger > 0) effects.push(t('faults.periods.longer', { count: givenLonger }));
+    const others = questions.filter(({ code }) => code !== 'needs-reason');
+    return effects.length > 0 ? [...others, { code: 'needs-reason', message: effects.join('\n') }] : others;
+  }
 }

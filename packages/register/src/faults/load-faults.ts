@@ -9,6 +9,7 @@ import {
   type Checklist,
   type Equipment,
   type Fault,
+  type Installation,
   type Site,
   type TrackedFault,
 } from '@hei/shared';
@@ -40,6 +41,12 @@ async function checklistsByInspection(
   return new Map(inspections.map(({ id, checklistId }) => [id, checklists.get(checklistId ?? '')]));
 }
 
+function isOfEarlierUnit({ raisedOn, raisedAt, ending }: TrackedFault, installations: Installation[] = []): boolean {
+  const cameLater = ({ installedOn, createdAt }: Installation): boolean =>
+    installedOn === raisedOn ? createdAt > raisedAt : installedOn > raisedOn;
+  return ending?.kind === 'replaced' || installations.some((each) => each.kind === 'replacement' && cameLater(each));
+}
+
 /** Works out the state of these faults from their records, in a fixed number of queries and in no promised order. */
 export async function loadPlacedFaults(
   db: Database,
@@ -55,6 +62,10 @@ export async function loadPlacedFaults(
   const areas = byId(await findRecords(db, 'area', 'id', areaIds));
   const siteIds = [...areas.values()].map(({ siteId }) => siteId);
   const sites = byId(await findRecords(db, 'site', 'id', siteIds));
+  const installations = groupBy(
+    await findRecords(db, 'installation', 'equipmentId', itemIds),
+    (each) => each.equipmentId,
+  );
   const checklists = await checklistsByInspection(db, faults);
 
   return faults.map((found) => {
@@ -67,7 +78,7 @@ export async function loadPlacedFaults(
       isOutOfService: equipment && (equipment.deleted || equipment.status !== 'active'),
       checkId: checklist?.checks.find(({ text }) => text === found.description)?.id,
     });
-    const isOfPresentUnit = equipment?.deleted === false;
+    const isOfPresentUnit = equipment?.deleted === false && !isOfEarlierUnit(fault, installations.get(equipment.id));
     return { fault, equipment, area, site, isOfPresentUnit, lacksChecklist: found.defect === undefined && !checklist };
   });
 }

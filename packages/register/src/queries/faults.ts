@@ -124,9 +124,9 @@ export function getFault(register: Register, id: string): Promise<FaultDetail> {
     const { db } = reader;
     const { equipmentId, inspectionId } = await requireRecord(db, 'fault', id);
     const others = await db.query<{ id: string }>(
-      `SELECT id FROM fault_state WHERE equipmentId = ?1 AND id != ?2 AND ${COUNTED}
-         AND checkId = (SELECT checkId FROM fault_state WHERE id = ?2 AND ${COUNTED}) ORDER BY raisedOn DESC`,
-      [equipmentId, id],
+      `SELECT id FROM fault_state WHERE equipmentId = ? AND id != ? AND ${COUNTED}
+         AND checkId = (SELECT checkId FROM fault_state WHERE id = ? AND ${COUNTED}) ORDER BY raisedOn DESC`,
+      [equipmentId, id, id],
     );
     const [summary, ...repeats] = await summariseFaults(reader, [id, ...others.map((other) => other.id)]);
     return {

@@ -1,6 +1,5 @@
 import { addDays, checklistFor, Refusal, t, type AnswerInput, type Grade } from '@hei/shared';
 import { generateSample } from '../commands/cycles';
-import { closeFault } from '../commands/faults';
 import { submitInspection } from '../commands/inspections';
 import { createLot } from '../commands/lots';
 import { readSetting, writeSetting } from '../database/settings';
@@ -8,7 +7,7 @@ import { selectCount } from '../database/sql';
 import type { Register, Transaction } from '../register';
 import { commit } from '../store/commit';
 import { created, type Edit } from '../store/edits';
-import { findRecords } from '../store/read-records';
+import { SAMPLE_FAULTS, takeFaultStep } from './sample-faults';
 import { SAMPLE_HISTORY } from './sample-history';
 import { SAMPLE_SITES } from './sample-sites';
 import type { Finding, SampleEvent, SampleItem, SampleSite } from './sample.types';
@@ -16,6 +15,13 @@ import type { Finding, SampleEvent, SampleItem, SampleSite } from './sample.type
 const SAMPLE_SETTING = 'sample';
 const ENGINEER = 'Inspection engineer';
 const INSPECTOR = 'Day shift inspector';
+const FIELD_WORK = ['inspect', 'raise', 'make-safe', 'repair', 'close'];
+
+/** Oldest first. */
+const EVENTS = [
+  ...SAMPLE_HISTORY,
+  ...SAMPLE_FAULTS.map(([daysAgo, tag, step]): SampleEvent => ({ daysAgo, does: 'fault', tag, step })),
+].sort((a, b) => b.daysAgo - a.daysAgo);
 
 /** By a site's or lot's name, or an item's tag. */
 type Ids = Map<string, string>;
@@ -75,10 +81,9 @@ function answersFor(tag: string, grade: Grade, finding?: Finding): Record<string
 
 async function replay(register: Register, tx: Transaction, event: SampleEvent, ids: Ids): Promise<void> {
   const idOf = (name: string): string => ids.get(name) as string;
-  const past = within(
-    register,
-    backdated(tx, event.daysAgo, event.does === 'inspect' ? INSPECTOR : ENGINEER, SAMPLE_HISTORY.indexOf(event)),
-  );
+  const isFieldWork = FIELD_WORK.includes(event.does === 'fault' ? event.step.does : event.does);
+  const then = backdated(tx, event.daysAgo, isFieldWork ? INSPECTOR : ENGINEER, EVENTS.indexOf(event));
+  const past = within(register, then);
   switch (event.does) {
     case 'make-lot': {
       const { lot: name, site, tags, samplePercent, intervalMonths } = event;
@@ -96,10 +101,8 @@ async function replay(register: Register, tx: Transaction, event: SampleEvent, i
         await submitInspection(past, { id: tx.newId(), equipmentId: idOf(tag), grade, answers, fromScan: false });
       }
       break;
-    case 'close-faults':
-      for (const fault of await findRecords(tx.db, 'fault', 'equipmentId', [idOf(event.tag)])) {
-        await closeFault(past, fault.id, event.note, 'pass');
-      }
+    case 'fault':
+      await takeFaultStep(past, then, idOf(event.tag), event.step);
   }
 }
 
@@ -113,7 +116,7 @@ export function loadSamplePlant(register: Register): Promise<void> {
     const ids: Ids = new Map();
     for (const site of SAMPLE_SITES)
       await commit(backdated(tx, site.enteredDaysAgo, ENGINEER), [planSite(tx, site, ids)]);
-    for (const event of SAMPLE_HISTORY) await replay(register, tx, event, ids);
+    for (const event of EVENTS) await replay(register, tx, event, ids);
     await writeSetting(tx.db, SAMPLE_SETTING, true);
   });
 }

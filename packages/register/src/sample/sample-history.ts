@@ -33,8 +33,6 @@ export const SAMPLE_HISTORY: SampleEvent[] = [
     grade: 'close',
     finding: { checkId: 'entries-tight', note: 'The supply cable gland turns by hand.' },
   },
-  { daysAgo: 81, does: 'close-faults', tag: 'M-1111', note: 'Gland remade with a new sealing washer and tightened.' },
-  { daysAgo: 70, does: 'close-faults', tag: 'LT-1201', note: 'New marker fitted at both ends of the cable.' },
   {
     daysAgo: 40,
     does: 'make-lot',

@@ -37,7 +37,7 @@ export const TERMINAL: SampleSite = {
         item('M-1110', 'Transfer pump motor, 15 kW', plates.GAS_MOTOR, [3, 4], 805, { rfidUid: 'E004015000001110' }),
         item('M-1111', 'Standby pump motor, 15 kW', plates.GAS_MOTOR, [3, 4], 805, { rfidUid: 'E004015000001111' }),
         item('HS-1112', 'Pump start and stop station', plates.CONTROL_STATION, [2, 3], 860),
-        item('HS-1113', 'Old sump pump starter', plates.CONTROL_STATION, [2, 3], 860, { status: 'removed' }),
+        item('HS-1113', 'Old sump pump starter', plates.CONTROL_STATION, [2, 3], 860),
       ],
     },
     {

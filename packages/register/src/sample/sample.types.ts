@@ -1,4 +1,4 @@
-import type { AreaInput, EquipmentInput, Grade } from '@hei/shared';
+import type { AreaInput, EquipmentInput, FaultAction, FaultInput, Grade } from '@hei/shared';
 
 // Every date of the sample plant is a number of days before today.
 
@@ -28,9 +28,16 @@ export interface Finding {
   note: string;
 }
 
+/** An action is taken on the item's worst open fault. */
+export type SampleFaultStep =
+  | FaultAction
+  | ({ does: 'raise' } & Omit<FaultInput, 'equipmentId'>)
+  | { does: 'extend-by'; days: number; note: string }
+  | { does: 'remove-item'; note: string };
+
 export type SampleEvent = { daysAgo: number } & (
   | { does: 'make-lot'; lot: string; site: string; tags: string[]; samplePercent: number; intervalMonths: number }
   | { does: 'sample'; lot: string }
   | { does: 'inspect'; tags: string[]; grade: Grade; finding?: Finding }
-  | { does: 'close-faults'; tag: string; note: string }
+  | { does: 'fault'; tag: string; step: SampleFaultStep }
 );

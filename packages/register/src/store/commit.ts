@@ -17,6 +17,7 @@ import {
   type WrittenRecord,
 } from '@hei/shared';
 import { requireRoleFor } from '../commands/person';
+import { FaultQuestions, type FaultOutcome } from '../faults/fault-questions';
 import { keepPhotos } from '../photos/loose-photos';
 import type { Transaction } from '../register';
 import { noEffects, type ScheduleEffects } from '../schedule/schedule-effects';
@@ -36,6 +37,8 @@ export interface CommitOptions {
   unitChange?: 'correction' | 'real';
   /** The person has been told what saving a lot does to its percentage and its members' dates, and agreed. */
   tightenLot?: boolean;
+  /** What becomes of the open faults of an item that is removed or deleted. */
+  openFaults?: FaultOutcome;
   source?: Revision['source'];
 }
 
@@ -106,8 +109,9 @@ export async function commitInSteps(
   options: CommitOptions = {},
 ): Promise<void> {
   const total = noEffects();
+  const faults = new FaultQuestions(tx, options);
   for await (const actions of steps) {
-    const { lostCover, nowOverdue, relaxations } = await save(tx, actions, options);
+    const { lostCover, nowOverdue, relaxations } = await save(tx, await faults.withOutcomes(actions), options);
     total.lostCover += lostCover;
     total.nowOverdue += nowOverdue;
     for (const relaxation of relaxations) total.relaxations.push(relaxation);
@@ -118,7 +122,7 @@ export async function commitInSteps(
     questions.push({ code: 'ends-cover', message });
   }
   if (total.relaxations.length > 0 && !options.reason) questions.push(reasonNeeded(total.relaxations, tx.today));
-  refuseIfAny(questions);
+  refuseIfAny(faults.addTo(questions));
 }
 
 /**

@@ -144,6 +144,27 @@ describe('two devices', () => {
   });
 });
 
+it('ends no high fault without a re-check or a decision, however two devices’ events interleave', () => {
+  const steps: FaultStep[] = [
+    ...(['closed', 'repaired', 'recheck-passed', 'recheck-failed'] as const).map((kind) => ({ kind })),
+    { kind: 'downgraded', severity: 'low' },
+    { kind: 'confirmed', severity: 'high' },
+  ];
+  const longer = (runs: FaultStep[][]) => [[], ...runs.flatMap((run) => steps.map((step) => [...run, step]))];
+  const kinds = (run: FaultStep[]) => run.map(({ kind }) => kind).join(' ');
+  const earns = (own: string, other: string) =>
+    !/failed|confirmed/.test(other) &&
+    /(passed(?!.*(failed|confirmed))|downgraded(?!.*confirmed)).*closed(?!.*failed)/.test(own);
+
+  const wrong = longer(longer(longer([[]]))).flatMap((a) =>
+    longer(longer([[]])).flatMap((b) => {
+      const { isOpen } = trackFault(fault(), [...chain('a', [], ...a), ...chain('b', [], ...b)]);
+      return isOpen === (earns(kinds(a), kinds(b)) || earns(kinds(b), kinds(a))) ? `${kinds(a)} | ${kinds(b)}` : [];
+    }),
+  );
+  expect(wrong).toEqual([]);
+});
+
 describe('format 1', () => {
   const closure = { status: 'closed', closedOn: '2027-01-08', closedBy: 'B', rectification: 'Lid renewed' } as const;
   const old = fault({ defect: undefined, ...closure });

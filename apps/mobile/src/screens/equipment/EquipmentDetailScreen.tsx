@@ -61,7 +61,7 @@ export function EquipmentDetailScreen({ navigation, route }: RouteProps<'Equipme
                 <TutorialTarget name="schedule">
                   <NextInspectionCard detail={detail} />
                 </TutorialTarget>
-                <OpenFaultsCard faults={detail.openFaults} />
+                <OpenFaultsCard detail={detail} />
                 {due && (
                   <SuitabilityCallout
                     item={equipment}

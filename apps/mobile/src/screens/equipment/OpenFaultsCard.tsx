@@ -1,27 +1,21 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { formatDay, type TrackedFault } from '@hei/shared';
-import { LinkRow, RowsCard, SeverityBadge, ShortList } from '../../components';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { faultHeadline } from '../../features/faults/fault-wording';
+import type { EquipmentDetail } from '@hei/register';
+import { t } from '@hei/shared';
+import { RowsCard, ShortList } from '../../components';
+import { FaultRow, RaiseFaultButton } from '../../features/faults/FaultLinks';
 
-export function OpenFaultsCard({ faults }: { faults: TrackedFault[] }): ReactElement | null {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  if (faults.length === 0) return null;
+export function OpenFaultsCard({
+  detail: { equipment, openFaults },
+}: {
+  detail: EquipmentDetail;
+}): ReactElement | null {
+  const raise = !equipment.deleted && <RaiseFaultButton variant="plain" equipmentId={equipment.id} />;
+  if (openFaults.length === 0) return raise ? <RowsCard title={t('faults.empty.open.title')} action={raise} /> : null;
   return (
-    <RowsCard title={t('equipment.section.faults')} testID="open-faults">
+    <RowsCard title={t('equipment.section.faults')} action={raise} testID="open-faults">
       <ShortList>
-        {faults.map((fault) => (
-          <LinkRow
-            key={fault.id}
-            title={faultHeadline(fault)}
-            subtitle={t('equipment.detail.raised', { day: formatDay(fault.raisedOn) })}
-            testID="open-fault-row"
-            onPress={() => navigation.navigate('Fault', { faultId: fault.id })}
-          >
-            <SeverityBadge severity={fault.severity} />
-          </LinkRow>
+        {openFaults.map((fault) => (
+          <FaultRow key={fault.id} fault={fault} testID="open-fault-row" />
         ))}
       </ShortList>
     </RowsCard>

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createSite, getSite, updateSite } from '@hei/register';
-import { changedFields, siteInputSchema, type Site } from '@hei/shared';
+import { changedFields, siteInputSchema, type Site, type SiteInput } from '@hei/shared';
 import { Card, FormScreen, QueryScreen, TextField } from '../../components';
+import { FixDaysCard, fixDaysInput, fixDaysValues } from '../../features/faults/FixDaysCard';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useForm } from '../../hooks/useForm';
 import { SKIP, useRegisterQuery } from '../../hooks/useRegisterQuery';
@@ -12,13 +13,15 @@ import { showToast } from '../../platform/toast';
 function SiteForm({ site }: { site?: Site }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [initialValues] = useState({ name: site?.name ?? '' });
+  const [initialValues] = useState({ name: site?.name ?? '', ...fixDaysValues(site) });
+  const toInput = (values: typeof initialValues): SiteInput => ({ name: values.name, ...fixDaysInput(values) });
   const form = useForm({
     initialValues,
     schema: siteInputSchema,
-    async save(register, input) {
+    toInput,
+    async save(register, input, options) {
       if (!site) return createSite(register, input);
-      await updateSite(register, site.id, changedFields(initialValues, input));
+      await updateSite(register, site.id, changedFields(toInput(initialValues), input), options);
       return site.id;
     },
     onSaved(siteId) {
@@ -37,6 +40,7 @@ function SiteForm({ site }: { site?: Site }): ReactElement {
           {...form.field('name')}
         />
       </Card>
+      <FixDaysCard field={form.field} />
     </FormScreen>
   );
 }
