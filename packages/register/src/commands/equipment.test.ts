@@ -44,6 +44,53 @@ describe('relaxing', () => {
   });
 });
 
+describe('a change of unit', () => {
+  const nextVisit = async () =>
+    Object.values(await listedDue(register, item))
+      .slice(0, 2)
+      .join(' ');
+  beforeEach(async () => {
+    await inspect(register, item, 'detailed', 'low');
+    await api.updateEquipment(register, item, { serial: 'S1', manufacturer: 'Northlight' });
+  });
+
+  test.each([{ serial: 'S2' }, { manufacturer: undefined }, { protection: ['e'] }])(
+    '%j is a correction or a replacement',
+    async (patch) => {
+      await expect(api.updateEquipment(register, item, patch)).rejects.toMatchObject(refusal('is-correction', /^E00/));
+      await api.updateEquipment(register, item, patch, { unitChange: 'real' });
+      expect(await nextVisit()).toBe('2027-01-06 detailed');
+      expect((await api.getEquipmentDetail(register, item)).openFaults).toEqual([]);
+    },
+  );
+
+  test('a correction keeps the inspections, and a reinstallation keeps the faults', async () => {
+    await api.updateEquipment(register, item, { serial: 'S2' }, { unitChange: 'correction' });
+    expect(await nextVisit()).toBe('2029-01-06 close');
+    await api.updateEquipment(register, item, { areaId: await addArea({ name: 'Jetty' }) }, { unitChange: 'real' });
+    expect(await nextVisit()).toBe('2027-01-06 detailed');
+    expect((await api.getEquipmentDetail(register, item)).openFaults).toHaveLength(1);
+  });
+
+  test('an item that was never inspected is not asked about', async () => {
+    const id = await api.createEquipment(register, equipmentInput(plant.areaId, 'New', { serial: 'S1' }));
+    await api.updateEquipment(register, id, { serial: 'S2' });
+    expect(await stored(id)).toMatchObject({ serial: 'S2' });
+  });
+});
+
+test('Last Detailed corrects the past inspection that gave it, and asks why if it is then due later', async () => {
+  const id = await api.createEquipment(register, equipmentInput(plant.areaId, 'New'));
+  await api.enterPastInspection(register, id, { day: '2026-06-01', grade: 'detailed', defects: [] });
+  const redate = (enteredDetailedAt) => api.updateEquipment(register, id, { enteredDetailedAt });
+  await expect(redate('2027-01-06')).rejects.toMatchObject(refusal('needs-reason', /6 Jan 2029/));
+  await redate('2022-06-01');
+  expect(await listedDue(register, id)).toMatchObject({ nextDueAt: '2024-06-01', status: 'overdue' });
+  await expect(redate(undefined)).rejects.toMatchObject(refusal('needs-reason', /no longer be overdue/));
+  await api.updateEquipment(register, id, { enteredDetailedAt: undefined }, AGREED);
+  expect((await api.getEquipmentDetail(register, id)).schedule.lastDetailedAt).toBeUndefined();
+});
+
 describe('a deleted tag', () => {
   test('comes back with its history and its high fault', async () => {
     await inspect(register, item, 'close', 'high');

@@ -25,6 +25,7 @@ import { broughtBack, findDeletedEquipment } from './deleted-equipment';
 import { planLotMove } from './lot-membership';
 import { lastDetailedCorrection } from './past-inspections';
 import { patched } from './patch';
+import { withUnitChanges } from './unit-changes';
 
 /** Built-in fields and custom values, and nothing else that the caller's object may hold. */
 const equipmentValuesSchema = withCustomValues(equipmentInputSchema).transform(
@@ -102,7 +103,7 @@ export async function planNewEquipment(tx: Transaction, input: EquipmentInput): 
 export function createEquipment(register: Register, input: EquipmentInput, options?: CommitOptions): Promise<string> {
   return register.write(async (tx) => {
     const edits = await planNewEquipment(tx, input);
-    await commit(tx, [edits], options);
+    await commit(tx, await withUnitChanges(tx, [edits], options), options);
     return edits[0].id;
   });
 }
@@ -112,6 +113,7 @@ export async function planEquipmentUpdate(
   tx: Transaction,
   id: string,
   patch: Partial<EquipmentInput>,
+  reason?: string,
 ): Promise<Edit[]> {
   const equipment = await requireLive(tx.db, 'equipment', id);
   const area = patch.areaId === equipment.areaId ? undefined : await findRecord(tx.db, 'area', patch.areaId);
@@ -119,9 +121,10 @@ export async function planEquipmentUpdate(
   const { next, changed } = patched(equipmentValuesSchema, equipment, { ...patch, ...reread });
   await checkChange(tx, id, next, changed);
   const { enteredDetailedAt, ...others } = changed;
+  // The date being corrected may be a past inspection's, so it can differ though the item's own field does not.
   const redating =
-    'enteredDetailedAt' in changed
-      ? lastDetailedCorrection(tx, await loadItemFacts(tx.db, equipment), enteredDetailedAt)
+    'enteredDetailedAt' in patch
+      ? lastDetailedCorrection(tx, await loadItemFacts(tx.db, equipment), next.enteredDetailedAt, reason)
       : undefined;
   return [
     edited('equipment', equipment, { ...redating?.fields, ...others }),
@@ -136,7 +139,10 @@ export function updateEquipment(
   patch: Partial<EquipmentInput>,
   options?: CommitOptions,
 ): Promise<void> {
-  return register.write(async (tx) => commit(tx, [await planEquipmentUpdate(tx, id, patch)], options));
+  return register.write(async (tx) => {
+    const edits = await planEquipmentUpdate(tx, id, patch, options?.reason);
+    await commit(tx, await withUnitChanges(tx, [edits], options), options);
+  });
 }
 
 /** Its inspections are kept, and its open faults stay listed. */

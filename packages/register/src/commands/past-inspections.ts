@@ -142,12 +142,12 @@ export function lastDetailedCorrection(
   tx: Transaction,
   facts: ItemFacts,
   day: Day | undefined,
+  reason: string = t('schedule.lastDetailedCorrected'),
 ): { fields: Partial<EquipmentInput>; edits: Edit[] } {
   const last = facts.inspections.findLast(({ grade, voided, applies }) => grade === 'detailed' && !voided && applies);
   if (last?.performedOn === day) return { fields: {}, edits: [] };
   if (!last?.past || enteredInspectionSource(last.id))
     return { fields: withLastDetailed(facts.equipment, day), edits: [] };
-  const reason = t('schedule.lastDetailedCorrected');
   const edits = day
     ? correctionEdits(tx, facts, last, { day }, reason)
     : [voidEdit(tx, facts, last.id, { reason, keptFaults: true })];

@@ -1,4 +1,5 @@
 import {
+  assessSuitability,
   compareText,
   computeSchedule,
   dueAsOf,
@@ -22,6 +23,7 @@ import {
   type Revision,
   type Schedule,
   type Site,
+  type Suitability,
 } from '@hei/shared';
 import { liveCustomFields } from '../commands/custom-fields';
 import { findDraft, type Draft } from '../commands/drafts';
@@ -45,6 +47,7 @@ export interface EquipmentDetail {
   site: Site | undefined;
   lot: Lot | undefined;
   schedule: Schedule;
+  suitability: Suitability;
   /** Removed and deleted equipment has none. */
   due: (Due & { explanation: string }) | undefined;
   /** An inspection now would be part of its lot's sample. */
@@ -87,6 +90,7 @@ export function getEquipmentDetail(register: Register, id: string): Promise<Equi
       site: await findRecord(db, 'site', area?.siteId),
       lot,
       schedule,
+      suitability: assessSuitability(equipment, area),
       due: explainedDue(equipment, schedule, today),
       isPick,
       mayBeCovered: isSampled && !isPick && isCoverable(schedule, today),

@@ -13,7 +13,7 @@ function subjectOf({ previous, fields }: Edit): string | undefined {
 
 /**
  * The relaxations that need a reason. A record about an item, such as an inspection, is its own reason, and so is a
- * verdict. But a longer interval or a typed date is not excused by an inspection that is saved beside it.
+ * verdict. But a longer interval or a changed date is not excused by an inspection that is saved beside it.
  */
 export function unexplained(relaxations: Relaxation[], edits: Edit[]): Relaxation[] {
   if (relaxations.length === 0) return [];
@@ -24,7 +24,10 @@ export function unexplained(relaxations: Relaxation[], edits: Edit[]): Relaxatio
     new Set(plainEdits.filter(({ fields }) => matches(fields as Record<string, unknown>)).map(({ id }) => id));
   const judged = idsWhere(({ verdict }) => verdict);
   const redated = idsWhere((fields) => TYPED_DATES.some((name) => fields[name]));
-  for (const edit of edits) if ((edit.fields as Partial<Inspection>).past?.corrects) redated.add(subjectOf(edit) ?? '');
+  for (const edit of edits) {
+    const { past, voided } = edit.fields as Partial<Inspection>;
+    if (past?.corrects ?? voided) redated.add(subjectOf(edit) ?? '');
+  }
   const recorded = new Set(edits.map(subjectOf));
   const installed = new Set(edits.filter(({ entity }) => entity === 'installation').map(subjectOf));
 

@@ -1,6 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { assessSuitability, formatDay, localDay, type Area, type Equipment, type Rating } from '@hei/shared';
+import {
+  assessSuitability,
+  formatDay,
+  localDay,
+  type Area,
+  type Equipment,
+  type Rating,
+  type Suitability,
+} from '@hei/shared';
 import { Button, Callout, Row } from '../../components';
 
 // Green is kept for "in date, with nothing open", which a suitable item need not be.
@@ -9,14 +17,16 @@ const TONES = { suitable: 'primary', unsuitable: 'fail', unknown: 'warning' } as
 interface Props {
   item: Rating & Pick<Equipment, 'eplInferred'>;
   area: Area | undefined;
+  /** The register's own, for a stored item. A form's values are assessed here. */
+  suitability?: Suitability;
   /** Offers a verdict, where one could change the result. */
   onAssess?(): void;
   testID: string;
 }
 
-export function SuitabilityCallout({ item, area, onAssess, testID }: Props): ReactElement {
+export function SuitabilityCallout({ item, area, suitability, onAssess, testID }: Props): ReactElement {
   const { t } = useTranslation();
-  const { status, needsAssessment, verdict, reasons } = assessSuitability(item, area);
+  const { status, needsAssessment, verdict, reasons } = suitability ?? assessSuitability(item, area);
   const sentences = [
     ...reasons,
     area && status === 'suitable' && !verdict && t('suitability.meets', { zone: area.zone }),

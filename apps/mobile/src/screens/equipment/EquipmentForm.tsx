@@ -36,7 +36,9 @@ export function EquipmentForm({ areas, customFields, detail, preset, scanned }: 
   const photoSource = usePhotoSource();
   const stored = detail?.equipment;
   const [custom] = useState(() => customFields.map(describeCustomField));
-  const [initialValues] = useState(() => valuesOf(stored ?? preset, custom));
+  const [initialValues] = useState(() =>
+    valuesOf(detail ? { ...stored, enteredDetailedAt: detail.schedule.lastDetailedAt } : preset, custom),
+  );
   const [schema] = useState(() => equipmentFormSchema(custom, initialValues));
   const form = useForm({
     initialValues,

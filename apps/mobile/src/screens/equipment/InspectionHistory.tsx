@@ -2,8 +2,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { EquipmentDetail } from '@hei/register';
-import { compareText, counts, formatDay, t as translate, type Day, type Grade, type Inspection } from '@hei/shared';
-import { Badge, LinkRow, ResultBadge, Row, RowsCard, ShortList, Text } from '../../components';
+import {
+  compareText,
+  counts,
+  enteredInspectionSource,
+  formatDay,
+  t as translate,
+  type Day,
+  type Equipment,
+  type Grade,
+  type Installation,
+  type JudgedInspection,
+} from '@hei/shared';
+import { Badge, dotted, LinkRow, ResultBadge, Row, RowsCard, ShortList, Text } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { SPACE } from '../../theme';
 
@@ -11,25 +22,43 @@ function visitTitle(grade: Grade, day: Day): string {
   return translate('equipment.history.inspection', { grade: translate(`terms.grade.${grade}`), day: formatDay(day) });
 }
 
-function InspectionRow({ inspection }: { inspection: Inspection }): ReactElement {
+function InspectionRow({ inspection }: { inspection: JudgedInspection }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { id, grade, performedOn, inspector, result, voided, cycleId, past } = inspection;
+  const { id, grade, performedOn, inspector, result, voided, cycleId, past, applies } = inspection;
+  // A bare date says nothing of the result.
+  const hasResult = !voided && !enteredInspectionSource(past?.corrects ?? id);
   return (
     <LinkRow
       title={visitTitle(grade, performedOn)}
-      subtitle={
-        inspector || (past && t(past.source === 'import' ? 'equipment.history.imported' : 'equipment.history.entered'))
-      }
+      subtitle={dotted(inspector, past && t(`equipment.history.source.${past.source}`))}
       testID="inspection-row"
       onPress={() => navigation.navigate('Inspection', { inspectionId: id })}
     >
       <Row gap="xs">
-        {voided ? <Badge icon="ban" label={t('equipment.history.voided')} /> : <ResultBadge result={result} />}
+        {voided && <Badge icon="ban" label={t(`equipment.history.${voided.correctedBy ? 'corrected' : 'voided'}`)} />}
+        {hasResult && <ResultBadge result={result} />}
         {cycleId !== undefined && <Badge tone="primary" label={t('equipment.history.sampled')} />}
-        {!voided && !counts(inspection) && <Badge tone="warning" label={t('equipment.history.belowGrade')} />}
+        {!voided && applies && !counts(inspection) && (
+          <Badge tone="warning" label={t('equipment.history.belowGrade')} />
+        )}
+        {!voided && !applies && <Badge label={t('equipment.history.superseded')} />}
       </Row>
     </LinkRow>
+  );
+}
+
+function InstallationRow({ installation }: { installation: Installation }): ReactElement {
+  const { t } = useTranslation();
+  const { kind, installedOn, createdBy, note, oldNameplate = {} } = installation;
+  const { manufacturer, model, serial, marking } = oldNameplate as Partial<Equipment>;
+  const nameplate = [manufacturer, model, serial, marking].filter(Boolean).join(', ');
+  return (
+    <LinkRow
+      title={t(`equipment.history.${kind}`, { day: formatDay(installedOn) })}
+      subtitle={dotted(createdBy, note, nameplate && t('equipment.history.oldUnit', { nameplate }))}
+      testID="installation-row"
+    />
   );
 }
 
@@ -38,10 +67,15 @@ export function InspectionHistory({ detail }: { detail: EquipmentDetail }): Reac
   const { t } = useTranslation();
   const navigation = useAppNavigation();
 
-  const entries: [Day, ReactElement][] = detail.inspections.map((inspection) => [
-    inspection.performedOn,
-    <InspectionRow key={inspection.id} inspection={inspection} />,
-  ]);
+  // Newest first, each installation goes after the inspections that followed it.
+  const { inspections, installations } = detail;
+  const entries: [Day, ReactElement][] = [];
+  for (const [index, installation] of [...installations, undefined].entries()) {
+    for (const inspection of inspections.filter((made) => made.installation === installations.length - index))
+      entries.push([inspection.performedOn, <InspectionRow key={inspection.id} inspection={inspection} />]);
+    if (installation)
+      entries.push([installation.installedOn, <InstallationRow key={installation.id} installation={installation} />]);
+  }
   detail.covers.forEach(({ lotId, openedOn, holds }, index) =>
     entries.push([
       openedOn,

@@ -4,11 +4,13 @@ import type { EquipmentDetail } from '@hei/register';
 import { formatDay } from '@hei/shared';
 import { Badge, Button, Callout, Card, dotted, DueBadge, Row, Stack, Text } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useToday } from '../../hooks/useToday';
 import { RiskSummary } from './RiskSummary';
 
 export function NextInspectionCard({ detail }: { detail: EquipmentDetail }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const today = useToday();
   const { equipment, area, lot, schedule, due, isPick, draft } = detail;
   return (
     <Card testID="next-inspection">
@@ -22,6 +24,9 @@ export function NextInspectionCard({ detail }: { detail: EquipmentDetail }): Rea
           </Text>
           <Row gap="xs">
             {due.status !== 'later' && <DueBadge due={due} />}
+            {schedule.installedOn > today && (
+              <Badge icon="construct-outline" label={t('equipment.detail.notInstalled')} testID="not-installed" />
+            )}
             {isPick && <Badge tone="primary" icon="layers" label={t('equipment.detail.pick')} />}
           </Row>
           <Text tone="secondary" testID="due-reason">

@@ -50,7 +50,7 @@ function VerdictForm(props: { detail: EquipmentDetail }): ReactElement {
       subtitle={equipment.description}
       testID="verdict-screen"
     >
-      <SuitabilityCallout item={equipment} area={area} testID="verdict-suitability" />
+      <SuitabilityCallout item={equipment} area={area} suitability={detail.suitability} testID="verdict-suitability" />
       <Card>
         <ChoiceField
           label={t('suitability.verdict.status')}

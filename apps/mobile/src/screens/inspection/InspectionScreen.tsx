@@ -6,6 +6,7 @@ import { Badge, Callout, Deferred, LinkRow, QueryScreen, RowsCard, Screen, Sever
 import { dotted } from '../../components/equipment/wording';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import type { RouteProps } from '../../navigation/routes.types';
+import { CorrectPastInspection } from '../../features/equipment/CorrectPastInspection';
 import { equipmentName } from '../../features/equipment/EquipmentLink';
 import { AnswersCard } from './record/AnswersCard';
 import { FactsCard } from './record/FactsCard';
@@ -64,6 +65,7 @@ export function InspectionScreen({ route, navigation }: RouteProps<'Inspection'>
             <FactsCard detail={detail} />
             <Deferred>
               <AnswersCard answers={answers} />
+              <CorrectPastInspection inspection={inspection} />
               {!voided && <VoidCard inspectionId={inspection.id} />}
             </Deferred>
           </Screen>

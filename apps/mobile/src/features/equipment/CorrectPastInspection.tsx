@@ -1,0 +1,82 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { correctPastInspection } from '@hei/register';
+import { explanationSchema, GRADES, pastInspectionInputSchema, type Day, type Inspection } from '@hei/shared';
+import { Button, ChoiceField, DateField, Dialog, ProblemsCallout, Text, TextField } from '../../components';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useForm } from '../../hooks/useForm';
+import { useDiscardQuestion } from '../../hooks/useLeaveGuard';
+import { useToday } from '../../hooks/useToday';
+import { showToast } from '../../platform/toast';
+
+const schema = pastInspectionInputSchema
+  .pick({ day: true, grade: true, inspector: true })
+  .extend({ why: explanationSchema });
+
+function CorrectionDialog({ inspection, onClose }: { inspection: Inspection; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const mayDiscard = useDiscardQuestion();
+  const { id, performedOn, grade, inspector } = inspection;
+  const form = useForm({
+    initialValues: { day: performedOn as Day | undefined, grade, inspector, why: '' },
+    schema,
+    save: (register, { why, ...patch }, options) => correctPastInspection(register, id, patch, why, options),
+    onSaved(inspectionId) {
+      showToast(t('equipment.correction.saved'));
+      onClose();
+      navigation.replace('Inspection', { inspectionId });
+    },
+  });
+
+  async function dismiss(): Promise<void> {
+    if (!form.hasUnsavedChanges || (await mayDiscard())) onClose();
+  }
+
+  return (
+    <Dialog
+      title={t('equipment.correction.title')}
+      testID="correction-dialog"
+      onDismiss={() => void dismiss()}
+      actions={
+        <>
+          <Button variant="plain" label={t('common.cancel')} onPress={() => void dismiss()} />
+          <Button label={t('common.save')} busy={form.pending} testID="save" onPress={form.submit} />
+        </>
+      }
+    >
+      <Text tone="secondary">{t('equipment.correction.message')}</Text>
+      <DateField label={t('equipment.correction.day')} max={today} {...form.field('day')} />
+      <ChoiceField
+        label={t('equipment.correction.grade')}
+        options={GRADES.map((value) => ({ value, label: t(`terms.grade.${value}`) }))}
+        {...form.field('grade')}
+      />
+      <TextField optional label={t('equipment.correction.inspector')} {...form.field('inspector')} />
+      <TextField label={t('reasons.label')} hint={t('reasons.hint')} {...form.field('why')} />
+      <ProblemsCallout problems={form.generalProblems} />
+    </Dialog>
+  );
+}
+
+/** Offered only on a past inspection that still stands. */
+export function CorrectPastInspection({ inspection }: { inspection: Inspection }): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      {inspection.past && !inspection.voided && (
+        <Button
+          variant="outlined"
+          icon="create-outline"
+          label={t('equipment.correction.open')}
+          needs="enter-past-inspection"
+          testID="correct-inspection"
+          onPress={() => setIsOpen(true)}
+        />
+      )}
+      {isOpen && <CorrectionDialog inspection={inspection} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
