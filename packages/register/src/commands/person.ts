@@ -47,7 +47,7 @@ export async function followRole(db: Database, { id, role }: Person): Promise<vo
   const person = await readPerson(db);
   if (person?.id !== id || person.role === role) return;
   await writeSetting(db, PERSON_SETTING, { ...person, role });
-  await retryRejected(db);
+  if (hasRole(role, person.role)) await retryRejected(db);
 }
 
 const notAllowed = (role: Role, action: Action): Refusal =>

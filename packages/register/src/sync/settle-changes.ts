@@ -17,6 +17,7 @@ import { removeEntries, setRejection } from './change-log';
 import { holdAsAbsent, releaseHeldBack } from './held-back';
 import { removeFromPhotoQueue, setPhotoRejection } from './photo-queue';
 import { PULL_FROM_THE_START, updateSyncState } from './sync-state';
+import { takeBackEdits } from './take-back-edits';
 
 const isPhoto = (id: string): boolean => sha256Schema.safeParse(id).success;
 
@@ -83,6 +84,8 @@ export function discardChange(register: Register, id: string): Promise<void> {
     ]);
     if (json === undefined) return;
     await removeEntries(tx.db, [Number(id)]);
-    await undoEntry(tx, JSON.parse(json) as ChangeEntry);
+    const entry = JSON.parse(json) as ChangeEntry;
+    await takeBackEdits(tx, entry, Number(id));
+    await undoEntry(tx, entry);
   });
 }

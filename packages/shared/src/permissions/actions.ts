@@ -26,6 +26,7 @@ export const LEAST_ROLE = {
   import: 'Engineer',
   'enter-past-inspection': 'Engineer',
   'give-verdict': 'Engineer',
+  'replace-without-nameplate': 'Engineer',
   'remove-equipment': 'Engineer',
   delete: 'Engineer',
   'void-inspection': 'Engineer',

@@ -43,7 +43,13 @@ function addingActions({ after, fields }: ChangeOf<Equipment>): RecordAction[] {
   return [...others.map(actionOfEquipmentField), after.toAssess ? 'add-found-equipment' : 'edit-equipment'];
 }
 
-function editingActions({ after, fields }: ChangeOf<Equipment>): RecordAction[] {
+/** The new unit has its own nameplate, and no verdict on the old one applies to it. */
+function replacingActions({ after, fields }: ChangeOf<Equipment>): RecordAction[] {
+  const ofTheUnit: string[] = after.verdict ? NAMEPLATE_FIELDS : [...NAMEPLATE_FIELDS, 'verdict'];
+  return ['replace-unit', ...editingActions({ after, fields: fields.filter((field) => !ofTheUnit.includes(field)) })];
+}
+
+function editingActions({ after, fields }: Pick<ChangeOf<Equipment>, 'after' | 'fields'>): RecordAction[] {
   const actions = fields.map(actionOfEquipmentField);
   // To change a rating without leaving the item for assessment is to vouch for it.
   const vouches = !after.toAssess && fields.some((field) => field === 'toAssess' || RATING_FIELDS.includes(field));
@@ -51,7 +57,8 @@ function editingActions({ after, fields }: ChangeOf<Equipment>): RecordAction[] 
 }
 
 export function equipmentActions(change: ChangeOf<Equipment>): RecordAction[] {
-  const { before, after } = change;
+  const { before, after, replacedIds } = change;
+  if (replacedIds.has(after.id)) return replacingActions(change);
   // Adding an item with the tag of a deleted one brings that one back.
   return !before || (before.deleted && !after.deleted) ? addingActions(change) : editingActions(change);
 }

@@ -25,6 +25,7 @@ const ACTION_OF_KIND: Record<FaultEventKind, RecordAction> = {
   retired: 'remove-equipment',
 };
 
-export function faultEventActions({ after }: ChangeOf<FaultEvent>): RecordAction[] {
+export function faultEventActions({ after, replacedIds }: ChangeOf<FaultEvent>): RecordAction[] {
+  if (after.kind === 'replaced' && !replacedIds.has(after.equipmentId)) return ['replace-without-nameplate'];
   return [ACTION_OF_KIND[after.kind]];
 }

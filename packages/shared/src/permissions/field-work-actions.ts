@@ -1,19 +1,21 @@
-import type { Fault, Inspection } from '../records';
+import type { Fault, Inspection, Installation } from '../records';
 import type { RecordAction } from './actions';
 import type { ChangeOf } from './record-change.types';
 
 export function inspectionActions({ before, after }: ChangeOf<Inspection>): RecordAction[] {
   if (before || after.voided) return ['void-inspection'];
-  return [after.inspector === after.createdBy ? 'inspect' : 'enter-past-inspection'];
+  return [!after.past && after.inspector === after.createdBy ? 'inspect' : 'enter-past-inspection'];
 }
 
+export function installationActions({ after, replacedIds }: ChangeOf<Installation>): RecordAction[] {
+  if (after.kind === 'reinstallation') return ['edit-equipment'];
+  return [replacedIds.has(after.equipmentId) ? 'replace-unit' : 'replace-without-nameplate'];
+}
+
+/** Format 1 closed a fault by editing these. Nothing else of a fault is ever edited. */
 const CLOSING_FIELDS = ['status', 'closedAt', 'closedOn', 'closedBy', 'rectification'];
 
 export function faultActions({ before, fields }: ChangeOf<Fault>): RecordAction[] {
   if (!before) return ['raise-fault'];
-  return fields.map((field) => {
-    if (CLOSING_FIELDS.includes(field)) return 'repair-fault';
-    if (field === 'severity') return 'lower-severity';
-    return field === 'raisedOn' ? 'extend-deadline' : 'withdraw-fault';
-  });
+  return [fields.every((field) => CLOSING_FIELDS.includes(field)) ? 'repair-fault' : 'withdraw-fault'];
 }

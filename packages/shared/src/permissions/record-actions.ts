@@ -1,9 +1,9 @@
-import type { Entity, Envelope, RecordOf, TypedRecord } from '../records';
+import { NAMEPLATE_FIELDS, type Entity, type Envelope, type Installation, type RecordOf } from '../records';
 import { differences } from '../sync/versions';
 import { can, hasRole, type RecordAction, type Role } from './actions';
 import { equipmentActions } from './equipment-actions';
 import { faultEventActions } from './fault-event-actions';
-import { faultActions, inspectionActions } from './field-work-actions';
+import { faultActions, inspectionActions, installationActions } from './field-work-actions';
 import type { ActionsOf, RecordChange } from './record-change.types';
 
 /** For a type that one action covers. */
@@ -21,7 +21,7 @@ const RECORD_ACTIONS: { [E in Entity]: ActionsOf<RecordOf<E>> } = {
   inspection: inspectionActions,
   fault: faultActions,
   faultEvent: faultEventActions,
-  installation: always('replace-unit'),
+  installation: installationActions,
   missedVisit: always('inspect'),
   // The edit that a revision describes is judged in its place.
   revision: () => [],
@@ -31,21 +31,31 @@ const RECORD_ACTIONS: { [E in Entity]: ActionsOf<RecordOf<E>> } = {
 /** No edit in the app changes who made a record, or when. No type opens them to inspectors. */
 const ORIGIN_FIELDS = ['createdAt', 'createdBy'] as const;
 
-function actionsOfChange({ entity, before, after }: RecordChange, added: TypedRecord[]): RecordAction[] {
+function actionsOfChange({ entity, before, after }: RecordChange, replacedIds: Set<string>): RecordAction[] {
   const fields = Object.keys(differences(before ?? {}, after)).filter((field) => field !== 'deleted');
   if (before) fields.push(...ORIGIN_FIELDS.filter((field) => before[field] !== after[field]));
   const actionsOf = RECORD_ACTIONS[entity] as unknown as ActionsOf<Envelope>;
-  const own = before && fields.length === 0 ? [] : actionsOf({ before, after, fields, added });
+  const own = before && fields.length === 0 ? [] : actionsOf({ before, after, fields, replacedIds });
   const isFoundAgain = !after.deleted && own.includes('add-found-equipment');
   return after.deleted === (before?.deleted ?? false) || isFoundAgain ? own : ['delete', ...own];
 }
 
+function replacedItems(changes: readonly RecordChange[]): Set<string> {
+  const recorded = new Set<string>();
+  const withNewPlate: string[] = [];
+  for (const { entity, before, after } of changes) {
+    const { kind, equipmentId } = after as Installation;
+    if (entity === 'installation' && kind === 'replacement') recorded.add(equipmentId);
+    const changed = entity === 'equipment' && before ? differences(before, after) : {};
+    if (NAMEPLATE_FIELDS.some((field) => field in changed)) withNewPlate.push(after.id);
+  }
+  return new Set(withNewPlate.filter((id) => recorded.has(id)));
+}
+
 /** The actions that one entry amounts to, given each of its records before and after. */
-export function actionsOf(changes: readonly RecordChange[]): RecordAction[] {
-  const added = changes.flatMap(({ entity, before, after }) =>
-    before ? [] : ({ entity, payload: after } as TypedRecord),
-  );
-  return [...new Set(changes.flatMap((change) => actionsOfChange(change, added)))];
+function actionsOf(changes: readonly RecordChange[]): RecordAction[] {
+  const replacedIds = replacedItems(changes);
+  return [...new Set(changes.flatMap((change) => actionsOfChange(change, replacedIds)))];
 }
 
 /** The first of an entry's actions that the role may not take. */

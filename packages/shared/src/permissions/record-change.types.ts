@@ -1,4 +1,4 @@
-import type { Entity, Envelope, TypedRecord } from '../records';
+import type { Entity, Envelope } from '../records';
 import type { RecordAction } from './actions';
 
 export interface RecordChange {
@@ -13,8 +13,8 @@ export interface ChangeOf<Stored> {
   after: Stored;
   /** The record's own fields that differ. For a new record, all that it has. */
   fields: string[];
-  /** Every record that the same entry adds. */
-  added: TypedRecord[];
+  /** The items that the same entry both records as replaced, and gives a new nameplate. */
+  replacedIds: ReadonlySet<string>;
 }
 
 export type ActionsOf<Stored> = (change: ChangeOf<Stored>) => RecordAction[];

@@ -14,7 +14,10 @@ const instant = z.iso.datetime({ offset: true }).transform((text) => new Date(te
 
 const shortEntrySchema = z.looseObject({
   id: idSchema.optional(),
-  entity: z.string().toLowerCase().pipe(z.enum(ENTITIES)),
+  entity: z
+    .string()
+    .transform((name) => ENTITIES.find((entity) => entity.toLowerCase() === name.toLowerCase()))
+    .pipe(z.enum(ENTITIES)),
   entityId: idSchema,
   createdAt: instant,
   payload: z.record(z.string(), z.unknown()).nullable().default(null),

@@ -9,6 +9,7 @@ export const roles = {
   yours: 'Your role is {{role}}.',
   madeBy: 'This holds work by {{name}}, whose role is {{role}}. An Engineer can approve it.',
   madeWithoutAccess: 'This holds work by {{name}}, who no longer has access. An Engineer can approve it.',
+  builtOnDiscarded: 'It was made on top of a change that has now been discarded. Retry sends it without that one.',
   sentBy: '{{author}} (sent by {{sentBy}})',
   approve: {
     action_one: 'Approve and send',
@@ -35,6 +36,7 @@ export const roles = {
     import: 'import a file',
     'enter-past-inspection': 'enter or correct a past inspection',
     'give-verdict': 'give a verdict on suitability',
+    'replace-without-nameplate': 'replace a unit without a new nameplate, such as its own serial number',
     'remove-equipment': 'remove equipment from service, or return it',
     delete: 'delete a record, or bring one back',
     'void-inspection': 'void an inspection',
