@@ -2,8 +2,8 @@ import { fileURLToPath } from 'node:url';
 import { expect, test } from 'vitest';
 import { previewOutput } from './preview-output';
 
-const outputOf = (name, withNameplate = false) =>
-  previewOutput(fileURLToPath(new URL(`../../../../fixtures/registers/${name}`, import.meta.url)), withNameplate);
+const outputOf = (name, nameplate = false) =>
+  previewOutput(fileURLToPath(new URL(`../../../../fixtures/registers/${name}`, import.meta.url)), { nameplate });
 
 test('a register prints the same as a spreadsheet saved it, and its nameplates on request', async () => {
   const clean = await outputOf('clean.csv');

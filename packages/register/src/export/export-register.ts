@@ -1,52 +1,68 @@
-import { assessSuitability, byId, computeSchedule, counts, dueAsOf, type Day, type Grade } from '@hei/shared';
-import { IMPORT_FIELDS } from '../import/headings';
+import {
+  assessSuitability,
+  computeSchedule,
+  counts,
+  dueAsOf,
+  GRADES,
+  groupBy,
+  type CustomFieldId,
+  type Day,
+  type TrackedFault,
+} from '@hei/shared';
+import { listCustomFields } from '../commands/custom-fields';
+import { loadOpenFaults } from '../faults/load-faults';
+import { columnName, GRADE_FIELDS, TEMPLATE_FIELDS, WORKED_OUT_COLUMNS } from '../import/import-fields';
 import type { ImportField, OnProgress } from '../import/import.types';
+import { defectText, isDateField } from '../import/read-cells';
+import { inSteps } from '../import/steps';
 import type { Reader, Register } from '../register';
 import { loadFacts, type ItemFacts } from '../schedule/load-facts';
 import { findRecords } from '../store/read-records';
-import { csvFile, type CsvCell } from './csv';
+import type { CsvCell } from './csv';
 import { inOrderOf, readInBatches } from './read-in-batches';
+import type { ExportColumn, ExportTable } from './table-file';
 
-const WORKED_OUT = [
-  'lot',
-  'riskScore',
-  'band',
-  'intervalMonths',
-  'nextDueAt',
-  'nextGrade',
-  'dueStatus',
-  'suitability',
-  'suitabilityReason',
-] as const;
-const COLUMNS = [...IMPORT_FIELDS, ...WORKED_OUT];
+type ExportRow = Partial<Record<ImportField | CustomFieldId | (typeof WORKED_OUT_COLUMNS)[number], unknown>>;
 
-type ExportRow = Partial<Record<ImportField | (typeof WORKED_OUT)[number], CsvCell>>;
-
-/** The grade of the counting inspection on that day, whether it was recorded here, typed or imported. */
-function gradeOn(day: Day, { inspections, equipment }: ItemFacts): Grade | undefined {
-  const recorded = inspections.filter((made) => made.performedOn === day && counts(made));
-  const entered = equipment.enteredDetailedAt === day ? 'detailed' : equipment.importedInspection?.grade;
-  return recorded.at(-1)?.grade ?? entered;
+/** The last inspections of the unit that is there now, and its open faults. */
+function historyCells({ inspections }: ItemFacts, faults: TrackedFault[]): ExportRow {
+  const standing = inspections.filter(({ applies, voided }) => applies && !voided);
+  const [latest, counted] = [standing.at(-1), standing.findLast(counts)];
+  const cells: ExportRow = {
+    lastInspectionAt: counted?.performedOn,
+    lastInspectionGrade: counted?.grade,
+    result: latest?.past && !latest.inspector && latest.result === 'pass' ? undefined : latest?.result,
+    inspector: latest?.inspector,
+    defects: faults
+      .map(({ title, severity, raisedOn }) => defectText({ description: title, severity, day: raisedOn }))
+      .join('\n'),
+    defectStatus: faults.length > 0 ? 'open' : latest?.result === 'fail' ? 'closed' : undefined,
+  };
+  for (const grade of GRADES)
+    cells[GRADE_FIELDS[grade].day] = standing.findLast((made) => made.grade === grade)?.performedOn;
+  return cells;
 }
 
-function rowOf(facts: ItemFacts, site: string | undefined, today: Day): ExportRow {
-  const { equipment, area, lot } = facts;
+function rowOf(facts: ItemFacts, faults: TrackedFault[], today: Day): ExportRow {
+  const { equipment, site, area, lot } = facts;
   const schedule = computeSchedule(facts);
   const due = equipment.status === 'active' ? dueAsOf(schedule, today) : undefined;
   const suitability = assessSuitability(equipment, area);
   return {
     ...equipment,
-    site,
+    ...historyCells(facts, faults),
+    site: site?.name,
     area: area?.name,
     zone: area?.zone,
     environment: area?.environment,
     areaGroup: [area?.gasGroup, area?.dustGroup].filter(Boolean).join(' '),
     areaTempClass: area?.tempClass,
+    areaMaxSurfaceTemp: area?.maxSurfaceTemp,
+    areaAmbientMin: area?.ambientMin,
+    areaAmbientMax: area?.ambientMax,
     protection: equipment.protection.join(' '),
     eplInferred: equipment.eplInferred ? 'yes' : undefined,
-    lastDetailedAt: schedule.lastDetailedAt,
-    lastInspectionAt: schedule.lastCountedOn,
-    lastInspectionGrade: schedule.lastCountedOn && gradeOn(schedule.lastCountedOn, facts),
+    lastEditedAt: equipment.updatedAt,
     lot: lot?.name,
     riskScore: schedule.score,
     band: schedule.band,
@@ -65,25 +81,47 @@ async function loadRows({ db, today }: Reader, ids: string[]): Promise<ExportRow
     db,
     items.filter((item) => !item.deleted),
   );
-  const sites = byId(
-    await findRecords(
-      db,
-      'site',
-      'id',
-      facts.flatMap(({ area }) => area?.siteId ?? []),
-    ),
-  );
-  return facts.map((item) => rowOf(item, sites.get(item.area?.siteId ?? '')?.name, today));
+  const faults = groupBy(await loadOpenFaults(db, ids), ({ equipmentId }) => equipmentId);
+  return facts.map((item) => rowOf(item, faults.get(item.equipment.id) ?? [], today));
 }
 
-/** Every item, by site and tag, in the import's columns and then its schedule and suitability. */
-export function registerCsv(register: Register, onProgress?: OnProgress): AsyncIterable<string> {
+async function* readRows(
+  register: Register,
+  onProgress?: OnProgress,
+  ids?: readonly string[],
+): AsyncGenerator<ExportRow[]> {
   const order = `(SELECT doc->>'name' FROM site WHERE site.id = siteId), tagKey`;
-  const batches = readInBatches(
-    register,
-    () => ({ from: { sql: 'schedule', params: [] }, order }),
-    loadRows,
-    onProgress,
-  );
-  return csvFile(COLUMNS, batches, (row) => COLUMNS.map((column) => row[column]));
+  if (!ids)
+    yield* readInBatches(register, () => ({ from: { sql: 'schedule', params: [] }, order }), loadRows, onProgress);
+  else for await (const step of inSteps(ids, onProgress)) yield register.read((reader) => loadRows(reader, step));
+}
+
+/** The first release's columns keep their places, for those who read an export by position. */
+const COLUMNS = [
+  ...new Set([
+    ...TEMPLATE_FIELDS.slice(0, TEMPLATE_FIELDS.indexOf('areaTempClass') + 1),
+    ...WORKED_OUT_COLUMNS.flatMap((name) =>
+      name === 'dueStatus' ? (['nextDueAt', 'nextGrade', name] as const) : name,
+    ),
+    ...TEMPLATE_FIELDS,
+    'lastEditedAt' as const,
+  ]),
+];
+
+/** The items with their schedules, in columns that the importer reads back. Without `ids`: all, by site and tag. */
+export async function registerTable(
+  register: Register,
+  onProgress?: OnProgress,
+  ids?: readonly string[],
+): Promise<ExportTable<ExportRow>> {
+  const column = (heading: string, key: keyof ExportRow, isDate: boolean): ExportColumn<ExportRow> => ({
+    heading,
+    isDate,
+    cellOf: (row) => row[key] as CsvCell,
+  });
+  const custom = (await listCustomFields(register)).map(({ id, name, kind }) => column(name, id, kind === 'date'));
+  return {
+    columns: [...COLUMNS.map((name) => column(columnName(name), name, isDateField(name as ImportField))), ...custom],
+    batches: readRows(register, onProgress, ids),
+  };
 }

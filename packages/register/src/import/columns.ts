@@ -1,67 +1,132 @@
-import { matchHeading, type Match } from './headings';
-import type { ColumnMapping, ImportField } from './import.types';
+import { GRADES } from '@hei/shared';
+import { checkedByValues, holdsScores, holdsZones, matchValues } from './column-values';
+import { AREA_TWINS, matchHeading, OF_THE_AREA, OF_THE_ITEM } from './headings';
+import { isAboutTheFuture, type Match } from './history-headings';
+import { GRADE_FIELDS, INSPECTION_DATE_FIELDS } from './import-fields';
+import type { ImportField } from './import.types';
+import { plainWords } from './plain-words';
 
-/** Ratings that a register gives twice: what the area requires, and what the item has. A required EPL is not kept. */
-const AREA_TWINS: Partial<Record<ImportField, ImportField | null>> = {
-  group: 'areaGroup',
-  tempClass: 'areaTempClass',
-  epl: null,
-};
-const AREA_FIELDS: readonly unknown[] = ['zone', 'areaGroup', 'areaTempClass'];
-const INSPECTION_FIELDS: readonly unknown[] = ['lastDetailedAt', 'lastInspectionAt', 'lastInspectionGrade'];
-const OF_THE_AREA = /\b(area|zone|required|req|min(imum)?)\b/i;
-const OF_THE_ITEM = /\b(equip(ment)?|installed|actual|nameplate|apparatus|device)\b/i;
-const AREA_BANNER = /^((hazardous )?(area|zone)( (classification|requirements?|data|details))?|require(d|ments?))$/i;
-const FUTURE = /\b(next|due|planned|scheduled)\b/i;
+const AREA_FIELDS: readonly unknown[] = ['zone', ...Object.values(AREA_TWINS)];
+const AREA_BANNER =
+  /^((hazardous )?(area|zone)( (classification|requirements?|data|details|atex))?|require(d|ments?)|zonage|(ex )?bereich|zoneneinteilung|gebied|omrade)$/;
 
 interface Heading extends Match {
   column: number;
-  text: string;
+  /** As `plainWords` gives it. So is the banner's. */
+  words: string;
   /** The heading in the row above, which may be merged across several columns, and the column where it starts. */
-  banner: { text: string; column: number };
+  banner: { words: string; column: number };
+  samples: readonly string[];
 }
 
-function knownHeadings(headings: readonly string[], above: readonly string[]): Heading[] {
-  let banner = { text: '', column: -1 };
+function knownHeadings(headings: readonly string[], above: readonly string[], values: readonly string[][]): Heading[] {
+  let banner = { words: '', column: -1 };
   return headings.flatMap((text, column) => {
-    if (above[column]?.trim()) banner = { text: above[column].trim(), column };
-    const whole = text.trim() || banner.column === column ? `${banner.text} ${text}` : '';
-    const match = matchHeading(whole) ?? matchHeading(text);
+    if (above[column]?.trim()) banner = { words: plainWords(above[column]), column };
+    const whole = text.trim() || banner.column === column ? `${above[banner.column] ?? ''} ${text}`.trim() : '';
+    const samples = values[column] ?? [];
+    const named = matchHeading(whole) ?? (banner.column < 0 ? undefined : matchHeading(text));
+    const match = named ? checkedByValues(named, whole, samples) : matchValues(text, samples);
+    if (!match) return [];
     // A plain "Grade" belongs to the date before it.
-    const context = match?.field === 'lastInspectionGrade' ? `${headings[column - 1]} ${whole}` : whole;
-    const isFuture = INSPECTION_FIELDS.includes(match?.field) && FUTURE.test(context) && !/last/i.test(whole);
-    return match && !isFuture ? { ...match, column, text, banner } : [];
+    const isGrade = match.field === 'lastInspectionGrade';
+    const isFuture = isGrade && isAboutTheFuture(plainWords(`${headings[column - 1]} ${whole}`)) && match.rank > 0;
+    return { ...match, field: isFuture ? 'nextGrade' : match.field, column, words: plainWords(text), banner, samples };
   });
 }
 
 /** What a heading says decides, then where it stands. To take the area's rating for the item's would hide a misfit. */
 function isOfTheArea(heading: Heading, all: Heading[], previous: ImportField | undefined): boolean {
-  const { field, column, text, banner } = heading;
-  if (OF_THE_AREA.test(text) || OF_THE_ITEM.test(text)) return OF_THE_AREA.test(text);
-  if (AREA_BANNER.test(banner.text)) return true;
+  const { field, column, words, banner } = heading;
+  if (OF_THE_AREA.test(words) || OF_THE_ITEM.test(words)) return OF_THE_AREA.test(words);
+  if (AREA_BANNER.test(banner.words)) return true;
   const zone = all.find((other) => other.field === 'zone')?.column;
-  if (zone === undefined || (banner.column > zone && OF_THE_ITEM.test(banner.text))) return false;
+  if (zone === undefined || (banner.column > zone && OF_THE_ITEM.test(banner.words))) return false;
   const twin = all.find((other) => other !== heading && other.field === field && other.rank === heading.rank);
-  if (twin && OF_THE_AREA.test(twin.text)) return false;
-  if (twin) return OF_THE_ITEM.test(twin.text) || Math.abs(column - zone) < Math.abs(twin.column - zone);
-  return field !== 'epl' && AREA_FIELDS.includes(previous);
+  if (twin && OF_THE_AREA.test(twin.words)) return false;
+  if (twin) return OF_THE_ITEM.test(twin.words) || Math.abs(column - zone) < Math.abs(twin.column - zone);
+  return field !== 'epl' && AREA_FIELDS.includes(previous) && !all.some((other) => other.field === AREA_TWINS[field]);
 }
 
-/** `above` is the row before the headings, which may hold their first half. */
-export function matchColumns(headings: readonly string[], above: readonly string[] = []): ColumnMapping {
-  const known = knownHeadings(headings, above);
+/** A "Result" or "By" that is repeated after each grade's date belongs to that grade. */
+function ofItsGrade({ words, column }: Heading, part: 'result' | 'inspector', all: Heading[]): ImportField {
+  const isRepeated = all.some((other) => other.words === words && other.column !== column);
+  const date = all.findLast(
+    (other) => other.column < column && INSPECTION_DATE_FIELDS.some((field) => field === other.field),
+  );
+  const grade = GRADES.find((known) => GRADE_FIELDS[known].day === date?.field);
+  return isRepeated && grade ? GRADE_FIELDS[grade][part] : part;
+}
+
+/** What a heading means beside the sheet's other columns. */
+function fieldAmong(heading: Heading, all: Heading[], previous: ImportField | undefined): ImportField | undefined {
+  const { field, isVague, rank, samples } = heading;
+  const has = (...fields: ImportField[]): boolean =>
+    all.some((other) => other !== heading && fields.includes(other.field));
+  const onlyIf = (isSo: boolean): ImportField | undefined => (isSo ? field : undefined);
+  if (field in AREA_TWINS) return isOfTheArea(heading, all, previous) ? (AREA_TWINS[field] ?? undefined) : field;
+  switch (field) {
+    case 'area':
+      return !has('zone') && holdsZones(samples) ? 'zone' : field;
+    case 'severity': {
+      const isOfDefects = has('defects', 'result');
+      const mayBeRisk = rank === 0 && !has('consequence');
+      return mayBeRisk && (!isOfDefects || (has('likelihood') && holdsScores(samples)))
+        ? 'consequence'
+        : onlyIf(isOfDefects);
+    }
+    case 'defectStatus':
+      return onlyIf(has('defects', 'result'));
+    case 'result':
+    case 'inspector':
+      // One of several columns of passes is a single check, and not the inspection's result.
+      return isVague && (has(field) || !has(...INSPECTION_DATE_FIELDS)) ? undefined : ofItsGrade(heading, field, all);
+    case 'lastInspectionGrade':
+      return onlyIf(!isVague || (has('lastInspectionAt') && !has('nextDueAt')));
+    case 'lastInspectionAt':
+      return onlyIf(!isVague || (has('lastInspectionGrade', 'result', 'inspector') && !has(...INSPECTION_DATE_FIELDS)));
+    case 'lastCloseAt':
+      // "Close date" alone is the day that a job was closed.
+      return onlyIf(!isVague || has('lastVisualAt', 'lastDetailedAt'));
+    case 'nextDueAt':
+      return onlyIf(!isVague || (previous !== 'defects' && previous !== 'severity'));
+    case 'tagNo':
+      return onlyIf(!isVague || !has(field));
+    default:
+      return field;
+  }
+}
+
+/** Headings compete for a slot. A field may have one column for gas and another for dust, and some have any number. */
+function slotOf(field: ImportField, { words, column }: Heading): string {
+  if (field === 'defects' && /\d$|visual|close|detail/.test(words)) return `${field} ${column}`;
+  if (field === 'nextDueAt') return `${field} ${column}`;
+  return /^(?!.*gas).*\bdust\b/.test(words) ? `${field} for dust` : field;
+}
+
+/** `above` is the row before the headings, which may hold their first half. `samples` are each column's first values. */
+export function matchColumns(
+  headings: readonly string[],
+  above: readonly string[] = [],
+  samples: readonly string[][] = [],
+): (ImportField | undefined)[] {
+  const known = knownHeadings(headings, above, samples);
   const best = new Map<string, Heading>();
   let previous: ImportField | undefined;
   for (const heading of known) {
-    const twin = AREA_TWINS[heading.field];
-    const field = twin !== undefined && isOfTheArea(heading, known, previous) ? twin : heading.field;
+    const field = fieldAmong(heading, known, previous);
     if (!field) continue;
     previous = field;
-    // A field may have one column for gas and another for dust.
-    const key = /^(?!.*gas).*\bdust\b/is.test(heading.text) ? `${field} for dust` : field;
-    if (heading.rank < (best.get(key)?.rank ?? Infinity)) best.set(key, { ...heading, field });
+    const slot = slotOf(field, heading);
+    if (heading.rank < (best.get(slot)?.rank ?? Infinity)) best.set(slot, { ...heading, field });
   }
-  const columns: ColumnMapping = headings.map(() => undefined);
+  const columns: (ImportField | undefined)[] = headings.map(() => undefined);
   for (const { column, field } of best.values()) columns[column] = field;
+
+  // Beside an Area column, "Location" says where in the area.
+  const location = known.find(
+    ({ field, column, words }) => field === 'area' && !columns[column] && /^lo[ck]a|ort$|place|plass/.test(words),
+  );
+  if (location && !best.has('location')) columns[location.column] = 'location';
   return columns;
 }

@@ -1,11 +1,17 @@
 import type {
+  CustomFieldId,
+  CustomFieldInput,
+  CustomValues,
   Day,
   DustGroup,
   Environment,
+  EquipmentFieldName,
   EquipmentInput,
   GasGroup,
   Grade,
+  Instant,
   Problem,
+  Severity,
   TempClass,
   Zone,
 } from '@hei/shared';
@@ -18,57 +24,104 @@ export interface Sheet {
   encoding?: string;
 }
 
-/** What each column that the importer knows holds, once it is read. */
-export interface CellValues {
+export type Result = 'pass' | 'fail';
+
+/** An export gives each defect its own severity and day. Others take the row's. */
+export interface ListedDefect {
+  description: string;
+  severity?: Severity;
+  day?: Day;
+}
+
+export interface AmbientRange {
+  ambientMin?: number;
+  ambientMax?: number;
+}
+
+/** The columns that are no equipment field, and what each holds once it is read. */
+export interface OtherCells {
   site: string;
   area: string;
   zone: Zone;
   environment: Environment;
-  tagNo: string;
-  description: string;
+  areaGroup: { gasGroup?: GasGroup; dustGroup?: DustGroup };
+  areaTempClass: TempClass;
+  areaMaxSurfaceTemp: number;
+  areaAmbientMin: number;
+  areaAmbientMax: number;
+  areaAmbient: AmbientRange;
+  ambient: AmbientRange;
+  lastVisualAt: Day;
+  lastCloseAt: Day;
+  lastDetailedAt: Day;
+  lastInspectionAt: Day;
+  lastInspectionGrade: Grade;
+  result: Result;
+  visualResult: Result;
+  closeResult: Result;
+  detailedResult: Result;
+  inspector: string;
+  visualInspector: string;
+  closeInspector: string;
+  detailedInspector: string;
+  defects: ListedDefect[];
+  severity: Severity;
+  defectStatus: 'open' | 'closed';
+  nextDueAt: Day;
+  nextGrade: Grade;
+  /** In an export: the item's last edit, so that importing it back can tell which edits the file already has. */
+  lastEditedAt: Instant;
+}
+
+/** Equipment fields whose cell says more than the field holds. */
+interface RicherCells {
   /** Written as a marking, because "Ex ia" says more than the concept alone. */
   protection: string;
   /** As written, since it may give one for gas and one for dust, or only an ATEX category. */
   epl: string;
-  likelihood: number;
-  consequence: number;
-  lastDetailedAt: Day;
+  group: string;
   /** Two forms when E0 is at both ends. */
   rfidUid: string[];
-  marking: string;
-  eplInferred: boolean;
-  /** As written, like the EPL. */
-  group: string;
-  tempClass: TempClass;
-  certNo: string;
-  manufacturer: string;
-  model: string;
-  serial: string;
-  installedAt: Day;
-  lastInspectionAt: Day;
-  lastInspectionGrade: Grade;
-  status: EquipmentInput['status'];
-  areaGroup: { gasGroup?: GasGroup; dustGroup?: DustGroup };
-  areaTempClass: TempClass;
+  movable: NonNullable<EquipmentInput['movable']> | 'no';
 }
+
+export type CellValues = OtherCells &
+  RicherCells &
+  Required<Pick<EquipmentInput, Exclude<EquipmentFieldName, keyof RicherCells>>>;
 
 export type ImportField = keyof CellValues;
 /** Blank cells are left out. */
 export type RowValues = Partial<CellValues>;
-/** The field that each column holds, by position. A field's columns for gas and for dust are read as one. */
-export type ColumnMapping = (ImportField | undefined)[];
+/** A column is read as a field, kept as a custom field, or left out. */
+export type ColumnUse = ImportField | 'custom' | undefined;
+/** By position. Several columns of one field, such as for gas and for dust, are read together. */
+export type ColumnMapping = ColumnUse[];
 
-/** A question named after a field asks for one value in place of its missing column. */
-export type QuestionId = 'sheet' | 'dateOrder' | 'uidOrder' | ImportField;
-export type Answers = Partial<Record<QuestionId, string>>;
+/** By the id of a question, or of one of its parts. */
+export type Answers = Partial<Record<string, string>>;
+
+export interface Option {
+  value: string;
+  label: string;
+}
 
 export interface Question {
-  id: QuestionId;
+  id: string;
   title: string;
   message: string;
   /** Without options the answer is typed. With an empty list, only choosing a column settles it. */
-  options?: { value: string; label: string }[];
+  options?: Option[];
+  /** Likely answers, where it is typed. */
+  suggestions?: string[];
+  /** The field whose column was not found. Choosing that column settles the question too. */
+  missingColumn?: ImportField;
+  /** The ways to answer for groups of rows in place of all. The choice is the answer to `id`. */
+  grouping?: { id: string; options: Option[] };
+  /** Each is answered from the options by itself. `assumed` holds until it is. */
+  parts?: { id: string; label: string; rowCount: number; assumed?: string }[];
   isAnswered: boolean;
+  /** The import can go ahead without an answer. */
+  isOptional?: boolean;
 }
 
 /** What the person has corrected or answered. */
@@ -84,6 +137,8 @@ export interface Layout {
   headerRow: number;
   headers: string[];
   columns: ColumnMapping;
+  /** The columns are those chosen for an earlier file with these headings. */
+  isRemembered?: boolean;
 }
 
 export interface RowProblem extends Problem {
@@ -94,15 +149,20 @@ export interface RowProblem extends Problem {
 export interface ReadRow {
   row: number;
   values: RowValues;
+  custom: CustomValues;
+  /** Its cells that cannot be read. Any of them refuses the row. */
+  problems: Problem[];
 }
 
-/** The file as it was read, before it meets the register. */
+/** The file as it was read, before it meets the register's equipment. */
 export interface Reading {
   layout: Layout;
-  answers: Answers;
+  choices: ImportChoices;
   questions: Question[];
   rows: ReadRow[];
-  problems: RowProblem[];
+  /** Cells and rows that were passed over or not taken as they stand, and why. None refuses a row. */
+  notes: RowProblem[];
+  customFields: Map<CustomFieldId, CustomFieldInput>;
 }
 
 /** Called with the share of the work that is done, from 0 to 1. */

@@ -1,22 +1,34 @@
+import { allCustomFields } from '../commands/custom-fields';
 import { selectValue } from '../database/sql';
 import type { Reader } from '../register';
-import { IMPORT_FIELDS } from './headings';
-import { findHolders } from './find-holders';
+import type { Edit } from '../store/edits';
+import { customFieldEdits } from './custom-columns';
+import { findFormerHolders, findHolders } from './find-holders';
+import { ofRow, RowGrouper } from './group-rows';
+import { IMPORT_FIELDS } from './import-fields';
 import type { ImportField, OnProgress, Question, Reading, RowProblem } from './import.types';
+import { faultsOf } from './plan-history';
 import { PlacePlanner, type PlaceChanges } from './plan-places';
-import { missingColumnQuestion } from './questions';
 import { RowPlanner, type PlannedRow } from './row-planner';
-import { inSteps } from './steps';
+import { StandIns } from './stand-ins';
+import { between, inSteps } from './steps';
+
+const ROWS_GROUPED_AT_ONCE = 5000;
+const GROUPING_SHARE = 0.1;
 
 export interface ImportPlan {
   reading: Reading;
   /** Answered ones too, so that an answer can be changed. */
   questions: Question[];
   rows: PlannedRow[];
-  /** In the order of the file. A row may have several. */
+  /** Why rows are refused, in the order of the file. A row may have several. */
   problems: RowProblem[];
+  /** What is passed over or not taken as it stands, in the rows that are not refused. */
+  notes: RowProblem[];
   places: PlaceChanges;
+  customFieldEdits: Edit[];
   counts: Record<PlannedRow['action'] | 'refused', number>;
+  added: { inspections: number; faults: number; customFields: number };
   /** The `basisOf` the register when it was planned. */
   basis: string;
 }
@@ -29,46 +41,73 @@ export async function basisOf({ db, today }: Reader): Promise<string> {
 /** A question keeps its place in the list when it is answered. */
 const byColumn = (a: Question, b: Question): number =>
   IMPORT_FIELDS.indexOf(a.id as ImportField) - IMPORT_FIELDS.indexOf(b.id as ImportField);
+const byRow = (a: RowProblem, b: RowProblem): number => a.row - b.row;
 
 /** Works out what loading the rows would do to the register as it is now. */
 export async function planImport(
-  { db, today }: Reader,
+  reader: Reader,
   newId: () => string,
   reading: Reading,
   onProgress?: OnProgress,
 ): Promise<ImportPlan> {
+  const { db, today } = reader;
   const places = await PlacePlanner.load(db, newId);
-  const planner = new RowPlanner(reading, places, today);
-  const { site } = planner.standIns;
-  const rows: PlannedRow[] = [];
-  const problems = [...reading.problems];
-  const counts = { create: 0, update: 0, unchanged: 0, refused: 0 };
+  const standIns = new StandIns(reading);
+  const grouper = new RowGrouper(reading.layout, today);
+  for await (const step of inSteps(reading.rows, between(0, GROUPING_SHARE, onProgress), ROWS_GROUPED_AT_ONCE)) {
+    for (const read of step) {
+      const given = standIns.hasColumn('site') ? read.values.site : standIns.valueFor('site', read.values);
+      const site = given && places.presentName(given);
+      grouper.add(site === read.values.site ? read : { ...read, values: { ...read.values, site } }, places.keyOf(site));
+    }
+  }
 
-  for await (const step of inSteps(reading.rows, onProgress)) {
-    const sited = site ? step.map(({ row, values }) => ({ row, values: { ...values, site } })) : step;
-    const holders = await findHolders(db, sited, places);
-    for (const read of sited) {
-      const outcome = planner.plan(read, holders);
+  const { items, problems } = grouper;
+  const former = await findFormerHolders(db, places, items);
+  const planner = new RowPlanner(reading, places, standIns, today);
+  const rows: PlannedRow[] = [];
+  const counts = { create: 0, update: 0, unchanged: 0, refused: 0 };
+  const added = { inspections: 0, faults: 0, customFields: 0 };
+  for await (const step of inSteps([...items.values()], between(GROUPING_SHARE, 1, onProgress))) {
+    const holders = await findHolders(db, step, places, former);
+    for (const item of step) {
+      const outcome = planner.plan(item, holders);
       if (Array.isArray(outcome)) {
-        problems.push(...outcome.map((problem) => ({ row: read.row, tagNo: read.values.tagNo ?? '', ...problem })));
+        for (const read of item.rows) problems.push(...outcome.map((problem) => ofRow(read, problem)));
       } else {
         rows.push(outcome);
         counts[outcome.action] += 1;
+        added.inspections += outcome.history.visits.length + (outcome.changes.enteredDetailedAt ? 1 : 0);
+        added.faults += faultsOf(outcome.history).length;
       }
     }
   }
-  counts.refused = new Set(problems.map(({ row }) => row)).size;
 
-  const answered = (Object.keys(planner.standIns) as ImportField[]).map((field) =>
-    missingColumnQuestion(field, planner.standIns),
+  const refused = new Set(problems.map(({ row }) => row));
+  const fieldEdits = customFieldEdits(
+    reading.customFields,
+    await allCustomFields(db),
+    rows.map(({ changes }) => changes),
   );
+  const siteNames = [...places.sites.values()].flatMap(({ name, deleted }) => (deleted ? [] : name));
+  // Blanks that refuse no row are those of items that already have a place.
+  const lacksPlaces =
+    reading.choices.answers.fillDown !== undefined ||
+    problems.some(({ code, field }) => code === 'missing' && field !== 'tagNo');
   return {
     reading,
-    questions: [...reading.questions, ...[...answered, ...planner.questions.values()].sort(byColumn)],
+    questions: [
+      ...reading.questions.filter(({ id }) => id !== 'fillDown' || lacksPlaces),
+      ...planner.questions(),
+      ...standIns.questions(siteNames).sort(byColumn),
+    ],
     rows,
-    problems: problems.sort((a, b) => a.row - b.row),
+    problems: problems.sort(byRow),
+    notes: [...reading.notes, ...planner.notes].filter(({ row }) => !refused.has(row)).sort(byRow),
     places: places.changes(),
-    counts,
-    basis: await basisOf({ db, today }),
+    customFieldEdits: fieldEdits,
+    counts: { ...counts, refused: refused.size },
+    added: { ...added, customFields: fieldEdits.filter(({ previous }) => previous?.deleted ?? true).length },
+    basis: await basisOf(reader),
   };
 }

@@ -1,114 +1,134 @@
 import {
-  changedFields,
-  computeSchedule,
+  atmosphereOf,
+  CONCEPTS,
   conceptKey,
+  followZone,
   readMarking,
+  rememberedReading,
+  t,
   type EquipmentInput,
   type MarkingReading,
   type Zone,
 } from '@hei/shared';
-import type { ItemFacts } from '../schedule/load-facts';
+import { IMPORTED_EQUIPMENT_FIELDS, importFieldLabel } from './import-fields';
 import type { RowValues } from './import.types';
 
 export type ItemFields = Partial<EquipmentInput>;
-type MarkingReader = typeof readMarking;
+type Note = (message: string) => void;
 
-const COPIED = [
-  'tagNo',
-  'description',
-  'manufacturer',
-  'model',
-  'serial',
-  'certNo',
-  'likelihood',
-  'consequence',
-  'installedAt',
-  'status',
-] as const;
+/** The fields that a cell sets as it is. */
+const COPIED = IMPORTED_EQUIPMENT_FIELDS.filter(({ kind, mergeGroup }) => kind !== 'special' && !mergeGroup).map(
+  ({ name }) => name,
+);
 
-function withoutBlanks<Fields extends object>(fields: Fields): Partial<Fields> {
-  const filled: Partial<Fields> = {};
-  for (const field in fields) if (fields[field] !== undefined) filled[field] = fields[field];
-  return filled;
-}
+const isForDust = (zone: Zone | undefined): boolean => zone !== undefined && atmosphereOf(zone) === 'D';
 
-/** A register repeats a few markings many times. */
-export function rememberingMarkings(): MarkingReader {
-  const readings = new Map<string, MarkingReading>();
-  return (marking, zone) => {
-    const key = `${zone} ${marking}`;
-    const reading = readings.get(key) ?? readMarking(marking, zone);
-    readings.set(key, reading);
-    return reading;
+/** The higher, the more capable. A rating for the other atmosphere is the least capable of all. */
+const CAPABILITY = {
+  epl: (epl, zone) => (isForDust(zone) ? ['Dc', 'Db', 'Da'] : ['Gc', 'Gb', 'Ga']).indexOf(String(epl)),
+  group: (group, zone) =>
+    (isForDust(zone) ? ['IIIA', 'IIIB', 'IIIC'] : ['IIA', 'IIB', 'IIC']).indexOf(
+      group === 'II' ? 'IIC' : String(group),
+    ),
+  tempClass: (tempClass) => Number(String(tempClass).slice(1)),
+  surfaceTemp: (degrees) => -Number(degrees),
+  ambientMin: (degrees) => -Number(degrees),
+  ambientMax: Number,
+} satisfies Record<string, (value: unknown, zone: Zone | undefined) => number>;
+type Part = keyof typeof CAPABILITY;
+const PARTS = Object.keys(CAPABILITY) as Part[];
+
+const read = (text: string, zone: Zone | undefined): Readonly<MarkingReading> =>
+  zone === undefined ? readMarking(text) : rememberedReading(text, zone);
+
+/** What the row's own columns say, apart from its marking. */
+function columnRatings(
+  values: RowValues,
+  zone: Zone | undefined,
+  knownEpl: string | undefined,
+): Pick<ItemFields, Part | 'eplInferred'> {
+  // A bare category takes its atmosphere from the plate, or else from the zone.
+  const atmosphere = knownEpl?.[0] ?? (isForDust(zone) ? 'D' : 'G');
+  const level =
+    values.epl === undefined ? undefined : read(/^\d$/.test(values.epl) ? values.epl + atmosphere : values.epl, zone);
+  return {
+    epl: level?.epl,
+    eplInferred: level?.eplInferred,
+    group: values.group === undefined ? undefined : read(values.group, zone).group,
+    tempClass: values.tempClass,
+    surfaceTemp: values.surfaceTemp,
+    ambientMin: values.ambientMin ?? values.ambient?.ambientMin,
+    ambientMax: values.ambientMax ?? values.ambient?.ambientMax,
   };
 }
 
-type Level = Pick<ItemFields, 'epl' | 'eplInferred'>;
-
-/** The EPL column's reading. A category there yields to an EPL that is printed, and takes its atmosphere if it has none. */
-function columnLevel(text: string, zone: Zone | undefined, known: Level, read: MarkingReader): Level | undefined {
-  const level = read(/^\d$/.test(text) ? text + (known.epl?.[0] ?? '') : text, zone);
-  return level.eplInferred && known.epl && !known.eplInferred ? undefined : level;
+/** A column of concepts may hold the whole marking, or all that is known of a plate such as "Ex s". */
+function markingOf({ marking, protection }: RowValues, zone: Zone | undefined): string | undefined {
+  if (marking !== undefined || protection === undefined) return marking;
+  const { group, tempClass, otherPlate, epl, eplInferred } = read(protection, zone);
+  return (group ?? tempClass ?? otherPlate ?? (epl && !eplInferred)) ? protection : undefined;
 }
 
-/** A column wins over the marking. A marking that the item already has is not read again, so corrections stay. */
-function rating(values: RowValues, zone: Zone | undefined, current: ItemFields, read: MarkingReader): ItemFields {
-  const listed = values.protection === undefined ? undefined : read(values.protection, zone);
-  const listsWholeMarking = listed && (listed.group ?? listed.tempClass ?? (listed.epl && !listed.eplInferred));
-  const marking = values.marking ?? (listsWholeMarking ? values.protection : undefined);
-  const plate = marking === undefined || marking === current.marking ? undefined : read(marking, zone);
+function disagreement(
+  field: Part | 'protection',
+  ...[marked = '', listed = '', held = '']: (string | number | undefined)[]
+): string {
+  return t('importing.note.disagrees', { field: importFieldLabel(field), marked, listed, held });
+}
 
-  const concepts = listed?.protection ?? (plate?.protection.length ? plate.protection : undefined);
-  const hasNewConcepts = concepts && conceptKey(concepts) !== conceptKey(current.protection ?? []);
-  const source = plate?.epl ? plate : hasNewConcepts && (!current.epl || current.eplInferred) ? listed : undefined;
-  const column = values.epl === undefined ? undefined : columnLevel(values.epl, zone, source ?? current, read);
-  const { epl, eplInferred } = column ?? source ?? {};
-  const isInferred = values.eplInferred ?? (eplInferred || (column && epl === current.epl && current.eplInferred));
+/**
+ * Where the marking and a column disagree, the less capable rating holds. What the item already has is not read again,
+ * so corrections stay.
+ */
+function rating(values: RowValues, zone: Zone | undefined, current: ItemFields, note: Note): ItemFields {
+  const marking = markingOf(values, zone) ?? current.marking;
+  const isNewPlate = marking !== current.marking;
+  const plate = read(marking ?? '', zone);
+  const oldPlate = read(current.marking ?? '', zone);
+  const fields: ItemFields = isNewPlate ? { marking } : zone === undefined ? {} : followZone(current, zone);
 
-  const fields = withoutBlanks<ItemFields>({
-    marking,
-    protection: hasNewConcepts ? concepts : undefined,
-    epl,
-    eplInferred: epl && Boolean(isInferred) !== Boolean(current.eplInferred) ? Boolean(isInferred) : undefined,
-    group: values.group === undefined ? plate?.group : read(values.group, zone).group,
-    tempClass: values.tempClass ?? plate?.tempClass,
-  });
-  // What only the replaced marking said no longer holds.
-  const replaced = plate && current.marking ? read(current.marking, zone) : undefined;
-  for (const part of ['group', 'tempClass'] as const)
-    if (replaced?.[part] && replaced[part] === current[part]) fields[part] ??= undefined;
+  const listed = read(values.protection ?? '', zone);
+  const listsOthers = (concepts: readonly string[] = []): boolean =>
+    listed.protection.some((concept) => !concepts.includes(concept));
+  const hasNewList =
+    listed.protection.length > 0 && conceptKey(listed.protection) !== conceptKey(current.protection ?? []);
+  if (isNewPlate || hasNewList) {
+    const concepts = CONCEPTS.filter(
+      (concept) => plate.protection.includes(concept) || listed.protection.includes(concept),
+    );
+    if (concepts.length > 0 || oldPlate.protection.length > 0) fields.protection = concepts;
+    if (plate.protection.length > 0 && listsOthers(plate.protection))
+      note(disagreement('protection', plate.protection.join(' '), listed.protection.join(' '), concepts.join(' ')));
+  }
+
+  const columns = columnRatings(values, zone, plate.epl ?? listed.epl ?? current.epl);
+  // With no EPL column, the concepts that the marking lacks say what the EPL can be at best.
+  const mayInfer = isNewPlate || (hasNewList && (!current.epl || current.eplInferred));
+  if (!columns.epl && mayInfer && listsOthers(plate.protection))
+    Object.assign(columns, { epl: listed.epl, eplInferred: true });
+
+  for (const part of PARTS) {
+    const [marked, column] = [plate[part], columns[part]];
+    if (!isNewPlate && (column === undefined || column === current[part])) continue;
+    const capability: (value: unknown, zone: Zone | undefined) => number = CAPABILITY[part];
+    const lead = marked === undefined || column === undefined ? 0 : capability(column, zone) - capability(marked, zone);
+    const source = marked === undefined || lead < 0 ? columns : plate;
+    if (lead !== 0) note(disagreement(part, marked, column, source[part]));
+    // What only the replaced marking said no longer holds.
+    if (source[part] === undefined && (current[part] === undefined || oldPlate[part] !== current[part])) continue;
+    Object.assign(fields, { [part]: source[part] });
+    const isStated = [plate, columns].some(({ epl, eplInferred }) => epl === source.epl && !eplInferred);
+    if (part === 'epl') fields.eplInferred = !isStated || undefined;
+  }
+  if (values.eplInferred !== undefined && ('epl' in fields || values.epl))
+    fields.eplInferred = values.eplInferred || undefined;
   return fields;
 }
 
-/** Leaves out what the item's history already says, so that an export imports back unchanged. */
-function pastInspections(values: RowValues, facts: ItemFacts | undefined): ItemFields {
-  const { lastInspectionAt: day, lastInspectionGrade: grade, lastDetailedAt } = values;
-  const last = day && grade ? { day, grade } : undefined;
-  // The next import may replace the last inspection, so the date of a Detailed is kept in its own field too.
-  const detailedAt = last?.grade === 'detailed' && last.day > (lastDetailedAt ?? '') ? last.day : lastDetailedAt;
-  if (!facts || (!last && !detailedAt)) return { enteredDetailedAt: detailedAt, importedInspection: last };
-
-  const isKnown =
-    facts.inspections.some((made) => !made.voided && made.performedOn === day && made.grade === grade) ||
-    (grade === 'detailed' && day === facts.equipment.enteredDetailedAt);
-  return {
-    enteredDetailedAt: detailedAt === computeSchedule(facts).lastDetailedAt ? undefined : detailedAt,
-    importedInspection: isKnown ? undefined : last,
-  };
-}
-
-/** The fields that a row changes, or all that it gives for a new item. A blank cell changes nothing. */
-export function itemChanges(
-  values: RowValues,
-  zone: Zone | undefined,
-  facts: ItemFacts | undefined,
-  read: MarkingReader,
-): ItemFields {
-  const current: ItemFields = facts?.equipment ?? {};
-  const given: Record<string, unknown> = {
-    ...rating(values, zone, current, read),
-    ...withoutBlanks(pastInspections(values, facts)),
-  };
-  for (const field of COPIED) if (values[field] !== undefined) given[field] = values[field];
-  return facts ? changedFields(current, { ...current, ...given }) : (given as ItemFields);
+/** The built-in fields that a row gives. A blank cell gives nothing. */
+export function itemFields(values: RowValues, zone: Zone | undefined, current: ItemFields, note: Note): ItemFields {
+  const fields = rating(values, zone, current, note);
+  for (const field of COPIED)
+    if (values[field] !== undefined) (fields as Record<string, unknown>)[field] = values[field];
+  return fields;
 }

@@ -1,204 +1,183 @@
 import {
   areaInputSchema,
-  CONCEPTS,
-  equipmentInputSchema,
-  ratingsIn,
-  readMarking,
+  cleanName,
+  daySchema,
+  EQUIPMENT_FIELD,
+  instantSchema,
+  MAX_NOTE_LENGTH,
+  personText,
   readUid,
   siteInputSchema,
   t,
-  ZONES,
+  type Field,
+  type Severity,
 } from '@hei/shared';
 import type { z } from 'zod';
 import { unguard } from '../export/csv';
-import type { CellValues, ImportField } from './import.types';
-import { readDate, type DateOrder } from './read-dates';
+import {
+  asNumber,
+  checked,
+  code,
+  errorCause,
+  found,
+  isErrorCell,
+  isPlaceholder,
+  type CellReader,
+  type CellReading,
+} from './cell-reading';
+import { INSPECTION_DATE_FIELDS, isEquipmentField } from './import-fields';
+import type { CellValues, ImportField, ListedDefect, OtherCells } from './import.types';
+import { plainWords } from './plain-words';
+import { dayIn, firstDayOfPeriod, isWrittenDate, readDate, type DateOrder } from './read-dates';
+import { RATING_READERS } from './read-ratings';
+import * as vocabulary from './vocabulary';
 
-/** Has neither a value nor a cause when the cell is blank, or waits for an answer. */
-export interface CellReading<Value = unknown> {
-  value?: Value;
-  cause?: string;
-}
-
-type CellReader<Value> = (text: string, dateOrder?: DateOrder) => CellReading<Value>;
-
-/** Stands in a workbook's cell whose formula was saved without its result. */
-export const UNSAVED_FORMULA = '#FORMULA!';
-const LONGEST_CODE = 400;
-const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!)$/;
-const PLACEHOLDER = /^([-–—?]+|n\/?a|n\.a\.?|none|null|nil|never|unknown|tb[acd])$/;
-const NOT_HAZARDOUS = /^(non|not|un)[- ]?(haz|class|zoned|ex)|^safe|^nha?$/;
-/** All that a zone's cell may hold besides its number, as in "Class I, Zone 2, Gr. IIA, T3". */
-const BESIDE_A_ZONE =
-  /class ?[i1](?![i\d])|i{2,3}[ -]?[abc](\/[abc])*|\+ ?h2|t ?\d+(\/\d)*( ?°? ?c)?|z(on[ea]s?)?|(at)?ex|gas|dust|[gd][abc]|gr(oup|p)?|hazardous|area|and|or/g;
-const DITTO = /^(ditto|-do-|(same )?as above|["”〃])$/i;
+/** Parts the cells of a field that has a list of columns, such as "Defect 1" and "Defect 2". */
+export const NEXT_CELL = '\u001e';
 const SHORTENED_NUMBER = /^\d[.,]\d+E\+\d+$/;
-/** Names for concepts besides our own. */
-const CONCEPT_NAMES = {
-  i: 'intrinsically safe|^is$',
-  p: 'pressurized|purged',
-  m: 'encapsulation',
-  o: 'oil immers\\w+',
-};
+/** How an export starts each open fault, as in "[high, 2026-12-01] Lens cracked". */
+const DEFECT_LABEL = /\[(low|medium|high), (\d{4}-\d\d-\d\d)\] /;
 
-const checked = <Value>(schema: z.ZodType<Value>, input: unknown): CellReading<Value> => {
-  const { data, error } = schema.safeParse(input);
-  return error ? { cause: error.issues[0]?.message } : { value: data };
-};
-const found = <Value>(value: Value | undefined, cause: () => string): CellReading<Value> =>
-  value === undefined ? { cause: cause() } : { value };
+export function defectText({ description, severity, day }: Required<ListedDefect>): string {
+  return `[${severity}, ${day}] ${description}`;
+}
 
 const words =
   <Value>(schema: z.ZodType<Value>): CellReader<NonNullable<Value>> =>
   (text) =>
-    checked(schema, unguard(text)) as CellReading<NonNullable<Value>>;
+    checked(schema, unguard(text));
 
-/** A name that tells one place or item from another. */
-const name =
-  (schema: z.ZodType<string>, mishap: RegExp, cause: () => string): CellReader<string> =>
-  (text) =>
-    mishap.test(text) ? { cause: cause() } : words(schema)(text);
-
-export const isPlaceholder = (cell: string): boolean => PLACEHOLDER.test(cell.trim().toLowerCase());
-export const tidyCode = (text: string): string => text.slice(0, LONGEST_CODE).normalize('NFKC').trim();
-
-/** A cell that holds a code, a number or a date, where "n/a" and its like mean blank. */
-const code =
-  <Value>(read: CellReader<Value>): CellReader<Value> =>
-  (text, dateOrder) =>
-    isPlaceholder(text) ? {} : read(tidyCode(text), dateOrder);
-
-const named = <Value>(names: [Value, RegExp][], cause: () => string): CellReader<Value> =>
-  code((text) => found(names.find(([, name]) => name.test(text))?.[0], cause));
-
-const epl = code((text) => {
-  const category = /^(?:II ?|cat(?:egory|\.)? ?)?([123])$/i.exec(text)?.[1];
-  return found(category ?? (readMarking(text).epl && text), () => t('importing.cause.epl'));
-});
-
-// The plain group II of older equipment, and a dust temperature, have no place in these two fields.
-const group = code((text) =>
-  /^III?$/i.test(text) ? {} : found(readMarking(text).group && text, () => t('importing.cause.group')),
-);
-const tempClass = code<CellValues['tempClass']>((text) =>
-  /^T? ?\d{2,3} ?[°º]?C?$/i.test(text) ? {} : found(readMarking(text).tempClass, () => t('importing.cause.tempClass')),
-);
-
-const asNumber = (text = ''): number => (text ? Number(text.replace(',', '.')) : NaN);
+/** Without a cause, a word that is not known refuses nothing. */
+const named = <Value>(names: vocabulary.Vocabulary<Value | undefined>, cause?: () => string): CellReader<Value> =>
+  code((text) => {
+    const plain = plainWords(text) || text;
+    const known = names.find(([, pattern]) => pattern.test(plain));
+    return known ? { value: known[0], isOwnWord: known[2] === 'assumed' } : { cause: cause?.(), isOwnWord: true };
+  });
 
 const score = code((text) => {
   // One number, alone or beside its name, as in "4 - Likely" and "Likely (4)".
-  const named = /^(\d)[\s:=(–-]+[a-z]\D*$|^[a-z ]+\((\d)\)$/i.exec(text);
-  return checked(equipmentInputSchema.shape.likelihood, asNumber(named?.[1] ?? named?.[2] ?? text));
+  const labelled = /^(\d)[\s:=(–-]+\p{L}\D*$|^[\p{L} ]+\((\d)\)$/u.exec(text);
+  const reading = checked(EQUIPMENT_FIELD.likelihood.schema, asNumber(labelled?.[1] ?? labelled?.[2] ?? text));
+  return { ...reading, isOwnWord: !/\d/.test(text) } as CellReading<number>;
 });
 
 const date = code<string>((text, order) => {
-  const readings = readDate(text);
-  const days = [...new Set(Object.values(readings))].filter((day) => day !== undefined);
-  if (days.length === 0) return { cause: t('importing.cause.date') };
-  if (order) return found(readings[order], () => t(`importing.cause.${order}`));
-  return days.length === 1 ? { value: days[0] } : {};
-});
-
-const zone = code<CellValues['zone']>((text) => {
-  const lower = text.toLowerCase();
-  if (NOT_HAZARDOUS.test(lower)) return { cause: t('importing.cause.notHazardous') };
-  const numbers = lower.replace(BESIDE_A_ZONE, ' ').match(/\d+[.,]0+|[\p{L}\d?]+/gu) ?? [];
-  const zones = numbers.map((number) => ZONES.find((known) => known === asNumber(number)));
-  if (zones.length === 0 || zones.includes(undefined)) return { cause: t('importing.cause.zone') };
-  return zones.length > 1 ? { cause: t('importing.cause.severalZones') } : { value: zones[0] };
-});
-
-const protection = code<string>((text) => {
-  let symbols = text;
-  for (const concept of CONCEPTS) {
-    const names = [t(`terms.concept.${concept}`), (CONCEPT_NAMES as Record<string, string>)[concept] ?? []].flat();
-    symbols = symbols.replace(new RegExp(names.join('|'), 'gi'), concept);
+  if (Object.values(readDate(text)).some(Boolean)) {
+    const value = dayIn(text, order);
+    return order ? found(value, () => t(`importing.cause.${order}`)) : { value };
   }
-  const marking = [symbols, `Ex ${symbols.replace(/[;|()]/g, ' ')}`].find(
-    (form) => readMarking(form).protection.length > 0,
+  const value = firstDayOfPeriod(text);
+  return value ? { value, note: t('importing.note.noDay') } : { cause: t('importing.cause.date') };
+});
+
+const earliestDate: CellReader<string> = (text, order) => {
+  const readings = text.split(NEXT_CELL).map((cell) => date(cell, order));
+  const [value] = readings.flatMap((reading) => reading.value ?? []).sort();
+  return { ...readings.find(({ cause, note }) => cause ?? note), value };
+};
+
+const tagNo: CellReader<string> = (text) => {
+  if (SHORTENED_NUMBER.test(text)) return { cause: t('importing.cause.shortened') };
+  const tag = cleanName(unguard(text));
+  return tag ? (checked(EQUIPMENT_FIELD.tagNo.schema, tag) as CellReading<string>) : {};
+};
+
+const grade = named(vocabulary.GRADE_NAMES, () => t('importing.cause.grade'));
+const result = named(vocabulary.RESULT_NAMES, () => t('importing.cause.result'));
+const serviceStatus = named(vocabulary.STATUS_NAMES, () => t('importing.cause.status'));
+const defectStatus = named(vocabulary.DEFECT_STATUS_NAMES);
+
+function defectsIn(cell: string): ListedDefect[] {
+  const [unlabelled = '', ...labelled] = unguard(cell)
+    .split(DEFECT_LABEL)
+    .map((part) => part.trim());
+  const isNone = !unlabelled || isPlaceholder(unlabelled) || vocabulary.NO_DEFECT.test(plainWords(unlabelled));
+  const description = /^(\d+|y|yes|x)$/i.test(unlabelled)
+    ? t('importing.unnamedDefects', { text: unlabelled })
+    : unlabelled;
+  const defects: ListedDefect[] = isNone || result(unlabelled).value === 'pass' ? [] : [{ description }];
+  for (let at = 0; at < labelled.length; at += 3) {
+    const [severity, day, text = ''] = labelled.slice(at, at + 3);
+    defects.push({ description: text, severity: severity as Severity, day: daySchema.safeParse(day).data });
+  }
+  return defects;
+}
+
+/** Reads a field by its description alone. */
+function readByKind({ kind, schema, options = [], unit }: Field, text: string, order?: DateOrder): CellReading {
+  if (kind === 'text') return checked(schema, unguard(text));
+  if (kind === 'date') return date(text, order);
+  if (isPlaceholder(text)) return {};
+  if (kind === 'number') return checked(schema, asNumber((unit ? text.replace(unit, '') : text).trim()));
+  const plain = plainWords(text);
+  const chosen = options.find(({ value, label }) => plainWords(String(value)) === plain || plainWords(label) === plain);
+  return found(chosen?.value, () =>
+    t('importing.cause.choice', { options: options.map(({ label }) => label).join(', ') }),
   );
-  return found(marking, () => t('importing.cause.protection'));
-});
+}
 
-const areaGroup = code<CellValues['areaGroup']>((text) => {
-  const { groups } = ratingsIn(text);
-  // An area that names several groups needs the most demanding.
-  const gasGroup = groups.findLast((group) => !group.startsWith('III'));
-  const dustGroup = groups.findLast((group) => group.startsWith('III'));
-  if (groups.length === 0) return { cause: t('importing.cause.group') };
-  return checked(areaInputSchema.pick({ gasGroup: true, dustGroup: true }), { gasGroup, dustGroup });
-});
+type Readers<Fields extends ImportField> = { [Name in Fields]: CellReader<CellValues[Name]> };
 
-const areaTempClass = code<CellValues['areaTempClass']>((text) => {
-  const coolest = ratingsIn(text).tempClasses.at(-1);
-  return coolest ? { value: coolest } : tempClass(text);
-});
-
-const item = equipmentInputSchema.shape;
-
-const READERS: { [Field in ImportField]: CellReader<CellValues[Field]> } = {
-  site: name(siteInputSchema.shape.name, DITTO, () => t('importing.cause.ditto')),
-  area: name(areaInputSchema.shape.name, DITTO, () => t('importing.cause.ditto')),
-  tagNo: name(item.tagNo, SHORTENED_NUMBER, () => t('importing.cause.shortened')),
-  description: words(item.description),
-  marking: words(item.marking),
-  certNo: words(item.certNo),
-  manufacturer: words(item.manufacturer),
-  model: words(item.model),
-  serial: words(item.serial),
-  zone,
-  protection,
-  areaGroup,
-  areaTempClass,
-  epl,
-  group,
-  tempClass,
+const READERS: Readers<keyof OtherCells> & Partial<Readers<ImportField>> = {
+  ...RATING_READERS,
+  site: words(siteInputSchema.shape.name),
+  area: words(areaInputSchema.shape.name),
+  environment: named(vocabulary.ENVIRONMENT_NAMES, () => t('importing.cause.environment')),
+  areaAmbientMin: (text) => readByKind(EQUIPMENT_FIELD.ambientMin, text) as CellReading<number>,
+  areaAmbientMax: (text) => readByKind(EQUIPMENT_FIELD.ambientMax, text) as CellReading<number>,
+  tagNo,
   likelihood: score,
   consequence: score,
-  lastDetailedAt: date,
-  lastInspectionAt: date,
-  installedAt: date,
+  eplInferred: named(vocabulary.YES_OR_NO, () => t('importing.cause.yesOrNo')),
+  movable: named(vocabulary.MOVABLE_NAMES, () => t('importing.cause.movable')),
+  // An item that passed or failed is in service.
+  status: (text) => (result(text).value ? { value: 'active' } : serviceStatus(text)),
+  type: (text) => {
+    const exact = readByKind(EQUIPMENT_FIELD.type, text) as CellReading<CellValues['type']>;
+    return exact.cause ? { value: named(vocabulary.TYPE_NAMES)(text).value ?? 'other', saysMore: true } : exact;
+  },
   rfidUid: code((text) => {
     const forms = readUid('typed', text);
     return forms.length > 0 ? { value: forms } : { cause: t('importing.cause.uid') };
   }),
-  environment: named(
-    [
-      ['benign', /^benign\.?$/i],
-      ['moderate', /^moderate\.?$/i],
-      ['harsh', /^(harsh|severe)\.?$/i],
-    ],
-    () => t('importing.cause.environment'),
-  ),
-  lastInspectionGrade: named(
-    [
-      ['visual', /^v(isual( inspection)?)?\.?$/i],
-      ['close', /^c(lose( inspection)?)?\.?$/i],
-      ['detailed', /^d(etail(ed)?( inspection)?)?\.?$/i],
-    ],
-    () => t('importing.cause.grade'),
-  ),
-  status: named(
-    [
-      ['active', /^(active|in service|in use|installed|operational)\.?$/i],
-      ['removed', /^(removed|decommissioned|scrapped)\.?$/i],
-    ],
-    () => t('importing.cause.status'),
-  ),
-  eplInferred: named(
-    [
-      [true, /^(y|yes|true|1)$/i],
-      [false, /^(n|no|false|0)$/i],
-    ],
-    () => t('importing.cause.yesOrNo'),
-  ),
+  lastVisualAt: date,
+  lastCloseAt: date,
+  lastDetailedAt: date,
+  lastInspectionAt: date,
+  nextDueAt: earliestDate,
+  lastInspectionGrade: grade,
+  nextGrade: grade,
+  result,
+  visualResult: result,
+  closeResult: result,
+  detailedResult: result,
+  inspector: words(personText),
+  visualInspector: words(personText),
+  closeInspector: words(personText),
+  detailedInspector: words(personText),
+  defects: (text) => {
+    const defects = text.split(NEXT_CELL).flatMap(defectsIn);
+    if (defects.some(({ description }) => description.length > MAX_NOTE_LENGTH))
+      return { cause: t('validation.tooLong', { max: MAX_NOTE_LENGTH }) };
+    return defects.length > 0 ? { value: defects } : {};
+  },
+  severity: named(vocabulary.SEVERITY_NAMES),
+  defectStatus: (text) => (isWrittenDate(text) ? { value: 'closed', saysMore: true } : defectStatus(text)),
+  lastEditedAt: (text) => ({ value: instantSchema.safeParse(text).data }),
 };
+
+export function isDateField(field: ImportField): boolean {
+  if (isEquipmentField(field)) return EQUIPMENT_FIELD[field].kind === 'date';
+  return field === 'nextDueAt' || INSPECTION_DATE_FIELDS.some((known) => known === field);
+}
 
 export function readCell(field: ImportField, cell: string, dateOrder?: DateOrder): CellReading {
   const text = cell.trim();
   if (text === '') return {};
-  if (text === UNSAVED_FORMULA) return { cause: t('importing.cause.unsavedFormula') };
-  if (SPREADSHEET_ERROR.test(text)) return { cause: t('importing.cause.spreadsheetError') };
-  return READERS[field](text, dateOrder);
+  if (isErrorCell(text)) return { cause: errorCause(text) };
+  return (
+    READERS[field]?.(text, dateOrder) ??
+    readByKind(EQUIPMENT_FIELD[field as keyof typeof EQUIPMENT_FIELD], text, dateOrder)
+  );
 }

@@ -5,7 +5,7 @@ export type DateOrder = 'day-first' | 'month-first';
 /** The day that a text stands for under each order. Both are the same unless it is all numbers with the year last. */
 type DateReadings = Record<DateOrder, Day | undefined>;
 
-// English, then the German, French, Spanish and Dutch names that begin differently.
+// English, then the German, French, Spanish, Dutch and Norwegian names that begin differently.
 const MONTHS = [
   /^(jan|jän|ene)/,
   /^f[eé][bv]/,
@@ -18,16 +18,19 @@ const MONTHS = [
   /^sep/,
   /^o[ck]t/,
   /^nov/,
-  /^d[eéi][cz]/,
+  /^d[eéi][czs]/,
 ];
 const LONGEST_DATE = 60;
 const TIME = /(t|,? +)\d{1,2}:\d{2}.*$/;
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
-const ORDINAL = /(\d)(st|nd|rd|th)\b/;
+const ORDINAL = /(\d)(st|nd|rd|th|er)\b/;
 /** A spreadsheet's count of days, from 1954 to 2064. */
 const SERIAL = /^([2-5]\d{4})([.,]\d+)?$/;
 const SERIAL_ZERO = '1899-12-30';
 const CENTURY_PIVOT = 50;
+const DATES_THAT_SETTLE_THE_ORDER = 3;
+
+const monthNamed = (word = ''): number => MONTHS.findIndex((name) => name.test(word)) + 1;
 
 function toDay(year = '', month: string | number = '', day = ''): Day | undefined {
   const century = year.length !== 2 ? '' : Number(year) < CENTURY_PIVOT ? '20' : '19';
@@ -47,7 +50,7 @@ export function readDate(cell: string): DateReadings {
   const words = text.match(/[a-zäéû]+/g) ?? [];
   const [first = '', second, third] = numbers;
   if (words.length === 1 && numbers.length === 2) {
-    const month = MONTHS.findIndex((name) => name.test(words[0] ?? '')) + 1;
+    const month = monthNamed(words[0]);
     return plain(first.length === 4 ? toDay(first, month, second) : toDay(second, month, first));
   }
   if (words.length > 0 || numbers.length !== 3) return plain(undefined);
@@ -55,15 +58,45 @@ export function readDate(cell: string): DateReadings {
   return { 'day-first': toDay(third, second, first), 'month-first': toDay(third, first, second) };
 }
 
-/** A date such as 21/01/2025 settles the order for the file, unless another contradicts it. */
+/** Undefined where the text is no date in that order, or could be either of two days and no order is given. */
+export function dayIn(text: string, order: DateOrder | undefined): Day | undefined {
+  const readings = readDate(text);
+  if (order) return readings[order];
+  const { 'day-first': dayFirst, 'month-first': monthFirst } = readings;
+  return dayFirst && monthFirst && dayFirst !== monthFirst ? undefined : (dayFirst ?? monthFirst);
+}
+
+/** A date that nobody would take for a number, a code or a version such as 1.2.10. */
+export function isWrittenDate(text: string): boolean {
+  return !/^\d+([.,]\d+)?$|^\d\.\d+\.\d\d?$/.test(text) && Object.values(readDate(text)).some(Boolean);
+}
+
+/** For "March 2024", "03/2024" or "2024". The first day is the one that makes an item due soonest. */
+export function firstDayOfPeriod(cell: string): Day | undefined {
+  const [, before, year, after] =
+    /^(?:(\p{L}+|\d\d?)[-/. ]+)?((?:19|20)\d\d)(?:[-/](\d\d))?$/u.exec(cell.toLowerCase()) ?? [];
+  if (!year || (before && after)) return undefined;
+  const month = before ?? after ?? '1';
+  return toDay(year, /\d/.test(month) ? month : monthNamed(month), '1');
+}
+
+/** Dates such as 21/01/2025 settle the order for the file, when there are enough of them and none is against. */
 export function surveyDates(cells: Iterable<string>): { order: DateOrder | undefined; ambiguous: string | undefined } {
   const shown = new Set<DateOrder>();
+  const telling = new Set<Day | undefined>();
   let ambiguous: string | undefined;
   for (const cell of cells) {
     const { 'day-first': dayFirst, 'month-first': monthFirst } = readDate(cell);
     if (dayFirst === monthFirst) continue;
-    if (dayFirst && monthFirst) ambiguous ??= cell;
-    else shown.add(dayFirst ? 'day-first' : 'month-first');
+    if (dayFirst && monthFirst) {
+      ambiguous ??= cell;
+    } else {
+      shown.add(dayFirst ? 'day-first' : 'month-first');
+      telling.add(dayFirst ?? monthFirst);
+    }
   }
-  return { order: shown.size === 1 ? [...shown][0] : undefined, ambiguous };
+  return {
+    order: shown.size === 1 && telling.size >= DATES_THAT_SETTLE_THE_ORDER ? [...shown][0] : undefined,
+    ambiguous,
+  };
 }

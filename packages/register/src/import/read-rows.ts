@@ -1,105 +1,180 @@
-import { groupBy, t, type Problem } from '@hei/shared';
-import { findLayout } from './find-layout';
-import type { ImportChoices, ImportField, Layout, OnProgress, Reading, RowValues, Sheet } from './import.types';
-import { dateOrderQuestion } from './questions';
-import { isPlaceholder, readCell, tidyCode, type CellReading } from './read-cells';
+import { GRADES, readMarking, t, type CustomField, type CustomFieldId, type CustomFieldInput } from '@hei/shared';
+import { isErrorCell, tidyCode, type CellReading } from './cell-reading';
+import { CustomColumns, kindOfColumn, readCustomCell } from './custom-columns';
+import { fieldColumns, type FieldColumn } from './field-columns';
+import { GRADE_FIELDS, INSPECTION_DATE_FIELDS } from './import-fields';
+import type {
+  ImportChoices,
+  ImportField,
+  Layout,
+  OnProgress,
+  Reading,
+  ReadRow,
+  RowProblem,
+  RowValues,
+} from './import.types';
+import { dateOrderQuestion, yesOrNoQuestion } from './questions';
+import { isDateField } from './read-cells';
 import { surveyDates, type DateOrder } from './read-dates';
+import { fillPlacesDown, quoted, siftRows, type BodyRow } from './sift-rows';
 import { inSteps } from './steps';
 
-const DATE_FIELDS: readonly unknown[] = ['lastDetailedAt', 'lastInspectionAt', 'installedAt'];
-const ROWS_SIFTED_AT_ONCE = 10_000;
-const QUOTED_LENGTH = 60;
-const TOTAL = /^\s*(sub.?|grand )?totals?( (items|equipment|tags|count|number|no)\b\D*)?[\s:=]*\d*\s*$/i;
-/** A cell such as "Zone 1 IIB T3" gives these too, where they have no column of their own. */
-const IN_THE_ZONE_CELL = ['areaGroup', 'areaTempClass'] as const;
+/**
+ * A row is refused when one of these cannot be read, since without it the item would be misplaced or look safer than
+ * the file says. Any other cell that cannot be read is kept as it is written, and the row loads.
+ */
+const ESSENTIAL = new Set<ImportField>([
+  ...(['site', 'area', 'zone', 'environment', 'tagNo', 'rfidUid', 'marking', 'likelihood', 'consequence'] as const),
+  ...(['status', 'movable', 'lastInspectionGrade', 'result', 'defects'] as const),
+  ...INSPECTION_DATE_FIELDS,
+  ...GRADES.map((grade) => GRADE_FIELDS[grade].result),
+]);
 
-interface Column {
-  field: ImportField;
-  indexes: number[];
-  /** Missing where the cell belongs to another field, which reports what is wrong with it. */
-  heading?: string;
-  /** A column holds few distinct texts, so each is read once. */
-  readings: Map<string, CellReading>;
+const hasInspection = (values: RowValues): boolean => INSPECTION_DATE_FIELDS.some((field) => values[field]);
+const hasDefect = (values: RowValues): boolean =>
+  values.defects !== undefined ||
+  values.result === 'fail' ||
+  GRADES.some((grade) => values[GRADE_FIELDS[grade].result] === 'fail');
+
+/** Cells that only describe something else on the row. Without that, they are kept as they are written. */
+const HAS_A_USE: Partial<Record<ImportField, (values: RowValues) => unknown>> = {
+  lastInspectionGrade: ({ lastInspectionAt }) => lastInspectionAt,
+  nextGrade: ({ nextDueAt }) => nextDueAt,
+  inspector: hasInspection,
+  result: (values) => values.result !== 'pass' || hasInspection(values),
+  severity: hasDefect,
+  defectStatus: hasDefect,
+  protection: ({ marking, protection = '' }) =>
+    !marking || protection.startsWith('Ex ') || !readMarking(protection).otherPlate,
+};
+for (const { day, result, inspector } of Object.values(GRADE_FIELDS)) {
+  HAS_A_USE[inspector] = (values) => values[day];
+  HAS_A_USE[result] = (values) => values[day] ?? values[result] !== 'pass';
 }
 
-function mappedColumns({ columns, headers }: Layout): Column[] {
-  const indexesOf = groupBy([...columns.keys()], (index) => columns[index]);
-  const mapped = [...indexesOf].flatMap(([field, indexes]): Column[] => {
-    if (!field) return [];
-    const heading = indexes.map((index) => headers[index]).join(' / ') || t(`importing.field.${field}`);
-    return [{ field, indexes, heading, readings: new Map() }];
+interface KeptColumn extends CustomFieldInput {
+  id: CustomFieldId;
+  index: number;
+  readings: Map<string, CellReading<string>>;
+}
+
+function keptColumns({ columns, headers }: Layout, body: BodyRow[], custom: CustomColumns): KeptColumn[] {
+  return columns.flatMap((use, index) => {
+    const cells = use === 'custom' ? body.map((row) => row.cells[index] ?? '') : [];
+    if (!cells.some((cell) => cell.trim())) return [];
+    const heading = headers[index] || t('importScreen.unnamedColumn', { number: index + 1 });
+    return { ...custom.add(heading, () => kindOfColumn(cells)), index, readings: new Map() };
   });
-  const indexes = indexesOf.get('zone');
-  const implied = IN_THE_ZONE_CELL.filter((field) => !indexesOf.has(field));
-  return indexes ? [...mapped, ...implied.map((field) => ({ field, indexes, readings: new Map() }))] : mapped;
 }
 
-function cellAt(indexes: number[], cells: string[]): string {
-  if (indexes.length === 1) return cells[indexes[0] as number] ?? '';
-  const parts = indexes.map((index) => cells[index] ?? '');
-  return parts.filter((part) => !isPlaceholder(part)).join(' ');
-}
+class RowReader {
+  order: DateOrder | undefined;
+  readonly fields: FieldColumn[];
+  readonly kept: KeptColumn[];
+  private readonly asWrittenIds = new Map<FieldColumn, CustomFieldId>();
+  private readonly width: number;
 
-/** Empty rows, ruled lines, totals and the headings repeated on each page hold no item. */
-function holdsItem(cells: string[], headerCells: string[], { columns }: Layout): boolean {
-  const tagColumn = columns.indexOf('tagNo');
-  const says = (index: number): boolean => cells[index] !== headerCells[index] && /[^\s=_*`-]/.test(cells[index] ?? '');
-  if (says(tagColumn)) return !TOTAL.test(cells[tagColumn] ?? '');
-  if (TOTAL.test(cells.find(Boolean) ?? '')) return false;
-  return cells.some((_, index) => (tagColumn < 0 || columns[index]) && says(index));
-}
-
-function readValues(cells: string[], columns: Column[], order?: DateOrder): { values: RowValues; problems: Problem[] } {
-  const values: Record<string, unknown> = {};
-  const problems: Problem[] = [];
-  for (const { field, indexes, heading, readings } of columns) {
-    const cell = cellAt(indexes, cells);
-    const reading = readings.get(cell) ?? readCell(field, cell, order);
-    readings.set(cell, reading);
-    if (reading.value !== undefined) values[field] = reading.value;
-    if (!reading.cause || !heading) continue;
-    const text = cell.length > QUOTED_LENGTH ? `${cell.slice(0, QUOTED_LENGTH)}…` : cell.trim();
-    problems.push({ code: 'invalid', field, message: `${heading} “${text}”: ${reading.cause}` });
+  constructor(
+    layout: Layout,
+    { answers }: ImportChoices,
+    body: BodyRow[],
+    private readonly custom: CustomColumns,
+    private readonly notes: RowProblem[],
+  ) {
+    this.fields = fieldColumns(layout, answers);
+    this.kept = keptColumns(layout, body, custom);
+    this.width = layout.sheet.rows[layout.headerRow - 1]?.length ?? 0;
   }
-  return { values, problems };
+
+  read({ row, cells }: BodyRow): ReadRow {
+    const read: ReadRow = { row, values: {}, custom: {}, problems: [] };
+    const readings = this.fields.map((column) => {
+      const reading = column.read(column.cellOf(cells), this.order);
+      if (reading.value !== undefined) (read.values as Record<string, unknown>)[column.field] ??= reading.value;
+      return reading;
+    });
+    for (const [index, column] of this.fields.entries()) {
+      if (column.heading) this.accountFor(column, readings[index] as CellReading, cells, read);
+    }
+    for (const { id, name, kind, index, readings: known } of this.kept) {
+      const cell = cells[index];
+      if (!cell) continue;
+      let reading = known.get(cell);
+      if (!reading) known.set(cell, (reading = readCustomCell(kind, cell, this.order)));
+      if (reading.value) read.custom[id] = reading.value;
+      if (reading.note) this.note(read, `${name} ${quoted(cell)}: ${reading.note}`);
+    }
+    // An unquoted separator pushes the rest of the row under the wrong headings.
+    if (cells.slice(this.width).some((cell) => cell.trim()))
+      read.problems = [{ code: 'extra-cells', message: t('importing.extraCells') }];
+    return read;
+  }
+
+  /** A cell that did not become a value, or that says more than its value, refuses the row or is kept as it is written. */
+  private accountFor(column: FieldColumn, reading: CellReading, cells: string[], read: ReadRow): void {
+    const { field, heading } = column;
+    const { value, cause, note, saysMore, isOwnWord } = reading;
+    const hasUse = HAS_A_USE[field];
+    const isIdle = hasUse && (value !== undefined || isOwnWord) && !hasUse(read.values);
+    if (!cause && !note && !saysMore && !isIdle && !(isOwnWord && value === undefined)) return;
+
+    const cell = column.cellOf(cells);
+    const about = `${heading} ${quoted(cell)}:`;
+    if (cause && ESSENTIAL.has(field) && !isIdle) {
+      read.problems.push({ code: 'invalid', field, message: `${about} ${cause}` });
+    } else if (note || isErrorCell(cell.trim())) {
+      this.note(read, `${about} ${note ?? cause}`);
+    } else {
+      read.custom[this.asWrittenId(column)] = readCustomCell('text', cell).value;
+      if (cause) this.note(read, `${about} ${cause} ${t('importing.note.keptAsWritten')}`);
+    }
+  }
+
+  private asWrittenId(column: FieldColumn): CustomFieldId {
+    let id = this.asWrittenIds.get(column);
+    if (!id) {
+      id = this.custom.add(t('importing.asWritten', { heading: column.heading ?? '' }), () => ({ kind: 'text' })).id;
+      this.asWrittenIds.set(column, id);
+    }
+    return id;
+  }
+
+  private note({ row, values }: ReadRow, message: string): void {
+    this.notes.push({ row, tagNo: values.tagNo ?? '', code: 'cell', message });
+  }
+}
+
+function dateCells({ fields, kept }: RowReader, body: BodyRow[]): string[] {
+  const indexes = [
+    ...fields.flatMap((column) => (isDateField(column.field) ? column.indexes : [])),
+    ...kept.flatMap(({ kind, index }) => (kind === 'date' ? index : [])),
+  ];
+  const distinct = new Set<string>();
+  for (const { cells } of body) for (const index of indexes) distinct.add(cells[index] ?? '');
+  return [...distinct].map(tidyCode);
 }
 
 export async function readRows(
-  sheets: readonly Sheet[],
+  layout: Layout,
   choices: ImportChoices,
+  customFields: readonly CustomField[],
   onProgress?: OnProgress,
 ): Promise<Reading> {
-  const { layout, questions } = findLayout(sheets, choices);
-  const { sheet, headerRow } = layout;
-  const columns = mappedColumns(layout);
-  const headerCells = sheet.rows[headerRow - 1] ?? [];
-  const dateColumns = columns.filter(({ field }) => DATE_FIELDS.includes(field));
-  const body: { cells: string[]; row: number }[] = [];
-  const dateCells = new Set<string>();
-  let lastRow = headerRow;
-  for await (const step of inSteps(sheet.rows.slice(headerRow), undefined, ROWS_SIFTED_AT_ONCE)) {
-    for (const cells of step) {
-      lastRow += 1;
-      if (!holdsItem(cells, headerCells, layout)) continue;
-      body.push({ cells, row: lastRow });
-      for (const { indexes } of dateColumns) dateCells.add(cellAt(indexes, cells));
-    }
-  }
+  const { answers } = choices;
+  const { body, notes } = await siftRows(layout);
+  const fillable = fillPlacesDown(body, layout, answers.fillDown === 'yes');
+  const custom = new CustomColumns(customFields);
+  const reader = new RowReader(layout, choices, body, custom, notes);
 
-  const { order: shownOrder, ambiguous } = surveyDates([...dateCells].map(tidyCode));
-  if (ambiguous && !shownOrder) questions.push(dateOrderQuestion(ambiguous, choices.answers));
-  const order = shownOrder ?? (choices.answers.dateOrder as DateOrder | undefined);
+  const { order, ambiguous } = surveyDates(dateCells(reader, body));
+  reader.order = (answers.dateOrder as DateOrder | undefined) ?? order;
 
-  const reading: Reading = { layout, answers: choices.answers, questions, rows: [], problems: [] };
-  for await (const step of inSteps(body, onProgress)) {
-    for (const { cells, row } of step) {
-      const { values, problems } = readValues(cells, columns, order);
-      // An unquoted separator pushes the rest of the row under the wrong headings.
-      const isShifted = cells.slice(headerCells.length).some((cell) => cell.trim());
-      const causes = isShifted ? [{ code: 'extra-cells', message: t('importing.extraCells') }] : problems;
-      if (causes.length === 0) reading.rows.push({ row, values });
-      for (const cause of causes) reading.problems.push({ row, tagNo: values.tagNo ?? '', ...cause });
-    }
-  }
-  return reading;
+  const rows: ReadRow[] = [];
+  for await (const step of inSteps(body, onProgress)) for (const row of step) rows.push(reader.read(row));
+  const questions = [
+    ...(ambiguous && !order ? [dateOrderQuestion(ambiguous, answers)] : []),
+    ...(fillable > 0 ? [yesOrNoQuestion('fillDown', fillable, answers)] : []),
+    ...reader.fields.flatMap((column) => column.questions()),
+  ];
+  return { layout, choices, questions, rows, notes, customFields: custom.fields };
 }

@@ -4,6 +4,7 @@ import { strToU8, unzipSync, zipSync } from 'fflate';
 import { writeXlsx } from 'hucre/xlsx';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
+import { isCustomFieldId } from '@hei/shared';
 import { openTestRegister } from '../testing';
 import { previewFile } from '../testing/test-import';
 import { readDate } from './read-dates';
@@ -16,10 +17,12 @@ const register = await openTestRegister();
 
 async function read(file, choices?) {
   const { rows, problems, questions } = await previewFile(register, file, choices);
-  const items = rows.map(({ place, changes: { areaId, marking, eplInferred, group, tempClass, ...fields } }) => ({
-    ...place,
-    ...fields,
-  }));
+  const items = rows.map(
+    ({ place, changes: { areaId, marking, eplInferred, group, tempClass, surfaceTemp, ...fields } }) => ({
+      ...place,
+      ...Object.fromEntries(Object.entries(fields).filter(([name]) => !isCustomFieldId(name))),
+    }),
+  );
   return { items, problems, questions };
 }
 
@@ -159,7 +162,7 @@ test('a group and class after the zone are the area’s, and later ones the item
     'group',
     'tempClass',
     'likelihood',
-    undefined,
+    'custom',
   ]);
 });
 

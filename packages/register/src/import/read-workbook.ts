@@ -4,7 +4,7 @@ import { rangeRef, readXls, readXlsx, type Cell, type CellValue, type Sheet as W
 import { format } from 'numfmt';
 import type { Sheet } from './import.types';
 import { LIMITS, MAX_COLUMNS, megabytes, refuseOver } from './limits';
-import { UNSAVED_FORMULA } from './read-cells';
+import { UNSAVED_FORMULA } from './cell-reading';
 
 /** Deflate cannot expand data more than this many times. */
 const GREATEST_EXPANSION = 1032;
@@ -50,9 +50,12 @@ function shownText({ value, formula, style }: Cell): string | undefined {
   return isRounded || !/\d/.test(shown) ? undefined : shown;
 }
 
-function toSheet({ name, rows: values, cells = new Map<string, Cell>(), merges = [] }: Worksheet): Sheet {
-  // The reader of .xls files leaves holes for empty rows.
-  const rows = Array.from(values, (row = []) => row.map(cellText));
+function toSheet(
+  { name, rows: values, cells = new Map<string, Cell>(), merges = [] }: Worksheet,
+  width: number,
+): Sheet {
+  // The readers of .xls and .ods files leave out empty rows and the empty cells that end a row.
+  const rows = Array.from(values, (row = []) => row.map(cellText).concat(Array<string>(width - row.length).fill('')));
   for (const [position, cell] of cells) {
     const shown = shownText(cell);
     if (shown === undefined) continue;
@@ -65,10 +68,7 @@ function toSheet({ name, rows: values, cells = new Map<string, Cell>(), merges =
     const text = rows[startRow]?.[startCol];
     const below = rows.slice(startRow + 1, endRow + 1);
     refuseOver('cells', (filled += below.length));
-    for (const row of text ? below : []) {
-      while (row.length < startCol) row.push('');
-      row[startCol] = text as string;
-    }
+    if (text) for (const row of below) row[startCol] = text;
   }
   return { name, rows };
 }
@@ -80,8 +80,9 @@ async function collectSheets(worksheets: AsyncIterable<Worksheet> | Worksheet[])
     const { rows } = sheet;
     rows.length = rows.findLastIndex((row = []) => row.some((value) => value !== null)) + 1;
     refuseOver('rows', rows.length);
-    refuseOver('cells', (cells += rows.reduce((sum, row) => sum + row.length, 0)));
-    refuseOver('sheets', sheets.push(toSheet(sheet)));
+    const width = rows.reduce((widest, row) => Math.max(widest, row.length), 0);
+    refuseOver('cells', (cells += rows.length * width));
+    refuseOver('sheets', sheets.push(toSheet(sheet, width)));
   }
   return sheets;
 }

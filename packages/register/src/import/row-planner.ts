@@ -1,160 +1,277 @@
 import {
-  enteredDateProblems,
+  changedFields,
+  compareText,
+  computeSchedule,
   formatDay,
-  isDetailedLocked,
+  GRADES,
+  isCustomFieldId,
   t,
+  zoneLevel,
+  type CustomValues,
   type Day,
   type Equipment,
   type Problem,
 } from '@hei/shared';
-import { itemKey, type Holders } from './find-holders';
-import type { ImportField, Question, QuestionId, Reading, ReadRow, RowValues } from './import.types';
-import { itemChanges, rememberingMarkings, type ItemFields } from './plan-item';
-import type { Place, PlacePlanner } from './plan-places';
-import { missingColumnQuestion, standInValues, uidOrderQuestion } from './questions';
+import { undoneFields, valuesEditedAway } from './app-edits';
+import { describeEdit, describePlace } from './describe-row';
+import type { Holder, Holders } from './find-holders';
+import { isExport } from './find-layout';
+import { ofRow, type ItemRows } from './group-rows';
+import { GRADE_FIELDS, importFieldLabel } from './import-fields';
+import type { ImportField, Question, Reading, ReadRow, RowProblem, RowValues } from './import.types';
+import { planHistory, type PlannedHistory } from './plan-history';
+import { itemFields, type ItemFields } from './plan-item';
+import { demandsOf, type Place, type PlacePlanner } from './plan-places';
+import { UidPlanner } from './plan-uids';
+import { yesOrNoQuestion } from './questions';
+import type { StandIns } from './stand-ins';
 
 export interface PlannedRow {
   row: number;
   action: 'create' | 'update' | 'unchanged';
   /** Incomplete only while a question is open. So are `changes`. */
   place: Partial<Place>;
+  /** Where the item is now. */
+  from: Place | undefined;
   current: Equipment | undefined;
   changes: ItemFields;
+  history: PlannedHistory;
 }
 
-const PLACE_FIELDS = ['site', 'area', 'zone', 'environment'] as const;
-const NEEDED_OF_AN_ITEM = ['tagNo', 'protection', 'epl', 'likelihood', 'consequence'] as const;
-const NEW_ITEM: ItemFields = { description: '', status: 'active' };
+type Note = (message: string) => void;
 
-/** Decides, row after row, what the import does with each, and gathers the questions that come up. */
+const PLACE_FIELDS = ['site', 'area', 'zone', 'environment'] as const;
+const NEEDED_OF_A_NEW_ITEM = ['tagNo', 'area', 'zone', 'environment', 'likelihood', 'consequence'] as const;
+
+/** Decides, item after item, what the import does with each, and gathers the questions and notes that come up. */
 export class RowPlanner {
-  readonly questions = new Map<QuestionId, Question>();
-  readonly standIns: RowValues;
-  private readonly rowsByTag = new Map<string, number>();
-  private readonly rowsByUid = new Map<string, number>();
-  private readonly readMarking = rememberingMarkings();
+  readonly notes: RowProblem[] = [];
+  private readonly uids: UidPlanner;
+  private readonly rowsThatUndoEdits = new Set<number>();
+  private rowsWithOlderDates = 0;
+  private readonly isExport: boolean;
+  private readonly causeColumn: number;
 
   constructor(
     private readonly reading: Reading,
     private readonly places: PlacePlanner,
+    private readonly standIns: StandIns,
     private readonly today: Day,
   ) {
-    this.standIns = standInValues(reading);
+    this.uids = new UidPlanner(reading.choices.answers);
+    this.isExport = isExport(reading.layout);
+    this.causeColumn = reading.layout.headers.indexOf(t('importing.refusedFile.cause'));
   }
 
-  /** Gives the reasons when the row cannot load. */
-  plan({ row, values: given }: ReadRow, holders: Holders): PlannedRow | Problem[] {
-    const key = itemKey(given.site, given.tagNo ?? '');
-    const [facts, twin] = holders.byTag.get(key) ?? [];
-    const current = facts?.equipment;
-    // A value given for a missing column never overwrites what an item already has.
-    const values = {
-      ...(facts ? { lastInspectionGrade: this.standIns.lastInspectionGrade } : this.standIns),
-      ...given,
-    };
-    const here = facts?.area && this.places.placeOf(facts.area);
-    const place: Partial<Place> = {
-      site: values.site,
-      area: values.area ?? here?.area,
-      zone: values.zone ?? here?.zone,
-      environment: values.environment ?? here?.environment,
-    };
-    const changes = itemChanges(values, place.zone, facts, this.readMarking);
-
-    const missing: ImportField[] = [
-      ...PLACE_FIELDS.filter((field) => place[field] === undefined),
-      ...(current ? [] : NEEDED_OF_AN_ITEM.filter((field) => changes[field] === undefined)),
+  questions(): Question[] {
+    const { answers } = this.reading.choices;
+    const counts = [
+      ['undoEdits', this.rowsThatUndoEdits.size],
+      ['correctDates', this.rowsWithOlderDates],
+    ] as const;
+    return [
+      ...this.uids.questions,
+      ...counts.flatMap(([id, count]) => (count > 0 ? yesOrNoQuestion(id, count, answers) : [])),
     ];
-    if (values.lastInspectionAt && !values.lastInspectionGrade) missing.push('lastInspectionGrade');
-    const hasRecordedDetailed = isDetailedLocked(facts?.inspections ?? []);
+  }
+
+  /** Gives the reasons when the item cannot load. */
+  plan(item: ItemRows, holders: Holders): PlannedRow | Problem[] {
+    const [first] = item.rows;
+    const { row } = first;
+    const [holder, twin] = holders.byTag.get(item.key) ?? [];
+    const current = holder?.equipment;
+    const rows = item.rows.map((read) => this.withGrade(read));
+    rows.sort((a, b) => compareText(a.values.lastInspectionAt ?? '', b.values.lastInspectionAt ?? ''));
+    // Of an item's several rows, the latest inspection's has the last word.
+    const values: RowValues = Object.assign({}, ...rows.map((read) => read.values));
+    const custom: CustomValues =
+      rows.length === 1 ? first.custom : Object.assign({}, ...rows.map((read) => read.custom));
+
     const problems = [
-      ...this.missingProblems(missing, values),
-      ...this.tagProblems(given.tagNo ? key : undefined, row, twin !== undefined),
-      ...this.uidProblems(values, row, current, holders),
-      ...datedProblems(changes, this.today, hasRecordedDetailed),
+      ...this.fillInMissing(values, rows, holder),
+      ...this.tagProblems(row, holder, twin),
+      ...this.uids.problems(values, row, current, holders),
     ];
     if (problems.length > 0) return problems;
 
-    const rfidUid = this.chooseUid(values, row, current);
-    if (rfidUid) changes.rfidUid = rfidUid;
-    if (PLACE_FIELDS.every((field) => place[field] !== undefined)) {
-      const areaId = this.places.areaIdFor(place as Place, facts?.area, values);
-      if (areaId !== current?.areaId) changes.areaId = areaId;
-    }
-    if (!current) return { row, action: 'create', place, current, changes: { ...NEW_ITEM, ...changes } };
-    return { row, action: Object.keys(changes).length > 0 ? 'update' : 'unchanged', place, current, changes };
+    const note: Note = (message) => void this.notes.push(ofRow(first, { code: 'item', message }));
+    const from = holder?.area && this.places.placeOf(holder.area);
+    const place: Partial<Place> = {
+      site: values.site,
+      area: values.area ?? from?.area,
+      zone: values.zone ?? from?.zone,
+      environment: values.environment ?? from?.environment,
+    };
+    const history = planHistory(rows, holder, {
+      today: this.today,
+      isExport: this.isExport,
+      severityFor: (own) => this.standIns.valueFor('severity', own),
+      notesFor: (read) => (rows.length > 1 ? this.cellsThatDiffer(read.custom, custom) : undefined),
+      note,
+    });
+    const planned: PlannedRow = { row, action: 'create', place, from, current, changes: {}, history };
+    const areaId = this.placeItem(planned, values, holder, note);
+    const fields = Object.assign(itemFields(values, planned.place.zone, current ?? {}, note), custom);
+    if (values.movable === 'no') fields.movable = undefined;
+    if (areaId) fields.areaId = areaId;
+    const rfidUid = this.uids.choose(values, row, current);
+    if (rfidUid) fields.rfidUid = rfidUid;
+
+    if (!holder) return asNewItem(planned, fields, values);
+    if (fields.movable && current?.lotId && !current.movable)
+      return [{ code: 'movable', field: 'movable', message: t('importing.movableInLot') }];
+    return this.asUpdate(planned, fields, holder, values, note);
   }
 
-  /** A value is asked for when its whole column is missing, and is the row's own problem when its cell is blank. */
-  private missingProblems(missing: ImportField[], { marking, protection }: RowValues): Problem[] {
-    const { columns } = this.reading.layout;
+  private withGrade(read: ReadRow): ReadRow {
+    const { values } = read;
+    if (!values.lastInspectionAt || values.lastInspectionGrade) return read;
+    const lastInspectionGrade =
+      GRADES.findLast((grade) => values[GRADE_FIELDS[grade].day] === values.lastInspectionAt) ??
+      this.standIns.valueFor('lastInspectionGrade', values);
+    return { ...read, values: { ...values, lastInspectionGrade } };
+  }
+
+  /**
+   * Puts in the person's answers, which never overwrite what an item already has. What is still missing waits for an
+   * answer if it has no column, and is the row's own problem if its cell is blank.
+   */
+  private fillInMissing(values: RowValues, rows: ReadRow[], holder: Holder | undefined): Problem[] {
+    const { standIns } = this;
+    const blank = (field: ImportField): Problem => ({
+      code: 'missing',
+      field,
+      message: t('importing.blank', { field: importFieldLabel(field) }),
+    });
     // With no tag, it is a note or a heading as often as an item, and one cause is enough.
-    const fields = missing.includes('tagNo') && columns.includes('tagNo') ? (['tagNo'] as const) : missing;
-    const isRated = (field: ImportField): boolean => field === 'protection' || field === 'epl';
-    const problems: Problem[] = [];
-    for (const field of fields) {
-      const sources: ImportField[] = isRated(field) ? [field, 'marking', 'protection'] : [field];
-      if (!sources.some((source) => columns.includes(source))) {
-        this.questions.set(field, this.questions.get(field) ?? missingColumnQuestion(field, this.standIns));
-      } else if (field !== 'epl' || !missing.includes('protection')) {
-        const text = marking ?? protection;
-        const message =
-          isRated(field) && text
-            ? t(`importing.notInMarking.${field as 'protection' | 'epl'}`, { text })
-            : t('importing.blank', { field: t(`importing.field.${field}`) });
-        problems.push({ code: 'missing', field, message });
-      }
+    if (values.tagNo === undefined && standIns.hasColumn('tagNo')) return [blank('tagNo')];
+    if (values.site === undefined && standIns.hasColumn('site')) return [blank('site')];
+
+    const missing: ImportField[] = [];
+    if (!holder && this.updatesOnly()) {
+      return values.site === undefined
+        ? []
+        : [{ code: 'unknown-tag', field: 'tagNo', message: t('importing.unknownTag') }];
     }
-    return problems;
-  }
-
-  private tagProblems(key: string | undefined, row: number, isHeldTwice: boolean): Problem[] {
-    if (key === undefined) return [];
-    const first = this.rowsByTag.get(key);
-    if (first === undefined) this.rowsByTag.set(key, row);
-    const message = first ? t('importing.duplicateTag', { row: first }) : isHeldTwice && t('importing.heldTwice');
-    return message ? [{ code: 'duplicate-tag', field: 'tagNo', message }] : [];
-  }
-
-  private uidProblems(
-    { rfidUid: forms = [] }: RowValues,
-    row: number,
-    current: Equipment | undefined,
-    holders: Holders,
-  ): Problem[] {
-    if (forms.includes(current?.rfidUid ?? '')) return [];
-    for (const uid of forms) {
-      const [holder] = holders.byUid.get(uid) ?? [];
-      if (holder) {
-        const message = t('refusals.uidTaken', { tagNo: holder.tagNo });
-        return [{ code: 'uid-taken', field: 'rfidUid', relatedId: holder.id, message }];
-      }
-      const first = this.rowsByUid.get(uid);
-      if (first)
-        return [{ code: 'duplicate-uid', field: 'rfidUid', message: t('importing.duplicateUid', { row: first }) }];
-      this.rowsByUid.set(uid, row);
+    for (const field of holder ? [] : NEEDED_OF_A_NEW_ITEM) {
+      if (values[field] !== undefined) continue;
+      const isOwnToEachRow = (field === 'area' || field === 'zone') && standIns.hasColumn(field);
+      Object.assign(values, { [field]: isOwnToEachRow ? undefined : standIns.valueFor(field, values) });
+      if (values[field] === undefined) missing.push(field);
     }
-    return [];
+    if (!holder && !standIns.hasColumn('marking') && !standIns.hasColumn('protection'))
+      values.protection = standIns.valueFor('protection', values);
+    if (rows.some((read) => read.values.lastInspectionAt && !read.values.lastInspectionGrade))
+      missing.push('lastInspectionGrade');
+    return missing.filter((field) => standIns.hasColumn(field)).map(blank);
   }
 
-  private chooseUid(
-    { rfidUid: forms = [] }: RowValues,
-    row: number,
-    current: Equipment | undefined,
+  /** A sheet of results that says nothing of zones or nameplates. A tag that it alone has is a slip, and no new item. */
+  private updatesOnly(): boolean {
+    const has = (field: ImportField): boolean => this.standIns.hasColumn(field);
+    return has('tagNo') && (has('result') || has('defects')) && !has('zone') && !has('marking') && !has('protection');
+  }
+
+  private tagProblems(row: number, holder: Holder | undefined, twin: Holder | undefined): Problem[] {
+    // In the saved file of refused rows, a duplicate would otherwise pass for an update of the item that took its tag.
+    const cause = this.reading.layout.sheet.rows[row - 1]?.[this.causeColumn];
+    const isStillDuplicate = holder && cause?.includes(t('importing.duplicate'));
+    if (!twin && !isStillDuplicate) return [];
+    const message = twin ? t('importing.heldTwice') : `${t('importing.duplicate')} ${t('importing.stillDuplicate')}`;
+    return [{ code: 'duplicate-tag', field: 'tagNo', message }];
+  }
+
+  /** Counts the row towards the question, and says whether the app's edit stays. */
+  private keepsEdit(row: number): boolean {
+    this.rowsThatUndoEdits.add(row);
+    return this.reading.choices.answers.undoEdits !== 'yes';
+  }
+
+  private placeItem(
+    planned: PlannedRow,
+    values: RowValues,
+    holder: Holder | undefined,
+    note: Note,
   ): string | undefined {
-    if (forms.includes(current?.rfidUid ?? '')) return undefined;
-    if (forms.length < 2) return forms[0];
-    const { answers } = this.reading;
-    if (!this.questions.has('uidOrder')) this.questions.set('uidOrder', uidOrderQuestion(row, forms, answers));
-    return answers.uidOrder && forms[answers.uidOrder === 'reversed' ? 1 : 0];
+    if (PLACE_FIELDS.some((field) => planned.place[field] === undefined)) return undefined;
+    const place = planned.place as Place;
+    if (holder && planned.from && this.undoesMove(place, holder, values) && this.keepsEdit(planned.row)) {
+      note(t('importing.note.keptPlace', { file: describePlace(place), app: describePlace(planned.from) }));
+      planned.place = planned.from;
+      return undefined;
+    }
+    const area = holder?.equipment.deleted && holder.area?.deleted ? undefined : holder?.area;
+    const areaId = this.places.areaIdFor(place, area);
+    for (const refused of this.places.demand(areaId, demandsOf(values), () => !this.keepsEdit(planned.row)))
+      note(t('importing.note.areaKeeps', refused));
+    return areaId;
+  }
+
+  private undoesMove(place: Place, { area, revisions, equipment }: Holder, { lastEditedAt }: RowValues): boolean {
+    const target = this.places.findArea(place, area);
+    if (!area || equipment.deleted || target === area.id) return false;
+    if (this.places.describesFormerly(place, area)) return true;
+    const former = valuesEditedAway(revisions, 'areaId', lastEditedAt);
+    return former.includes(target) || (former.length > 0 && zoneLevel(place.zone) >= zoneLevel(area.zone));
+  }
+
+  private asUpdate(planned: PlannedRow, fields: ItemFields, holder: Holder, values: RowValues, note: Note): PlannedRow {
+    const { equipment, revisions } = holder;
+    const { history, row } = planned;
+    const changes: ItemFields = changedFields<ItemFields>(equipment, { ...equipment, ...fields });
+    for (const field of undoneFields(changes, holder, values.lastEditedAt)) {
+      if (field === 'areaId' || !this.keepsEdit(row)) continue;
+      note(t('importing.note.keptEdit', { edit: describeEdit(field, equipment, changes, this.reading) }));
+      delete changes[field];
+    }
+
+    const correctedDays = valuesEditedAway(revisions, 'enteredDetailedAt', values.lastEditedAt);
+    const corrected = history.visits.find(({ day, grade }) => grade === 'detailed' && correctedDays.includes(day));
+    if (corrected && this.keepsEdit(row)) {
+      const edit = describeEdit('enteredDetailedAt', equipment, { enteredDetailedAt: corrected.day }, this.reading);
+      note(t('importing.note.keptEdit', { edit }));
+      history.visits = history.visits.filter((visit) => visit !== corrected);
+      history.corrections = history.corrections.filter(({ inspection }) => inspection.grade !== 'detailed');
+      history.faults.push(...corrected.faults);
+    }
+    if (history.corrections.length > 0) this.rowsWithOlderDates += 1;
+    if (this.reading.choices.answers.correctDates !== 'yes') history.corrections = [];
+
+    const { nextDueAt } = values;
+    if (
+      nextDueAt &&
+      !this.isExport &&
+      nextDueAt !== equipment.importedDueOn &&
+      nextDueAt !== computeSchedule(holder).dueOn
+    )
+      note(t('importing.note.ownDueDate', { day: formatDay(nextDueAt) }));
+    if (equipment.deleted && fields.rfidUid) changes.rfidUid = fields.rfidUid;
+    const isChanged =
+      equipment.deleted || Object.keys(changes).length + history.visits.length + history.faults.length > 0;
+    return { ...planned, changes, action: isChanged ? 'update' : 'unchanged' };
+  }
+
+  /** An earlier inspection's own cells, such as its report number, which the item's custom fields cannot hold too. */
+  private cellsThatDiffer(own: CustomValues, kept: CustomValues): string {
+    const ids = Object.keys(own)
+      .filter(isCustomFieldId)
+      .filter((id) => own[id] !== kept[id]);
+    return ids.map((id) => `${this.reading.customFields.get(id)?.name}: ${own[id]}`).join('\n');
   }
 }
 
-function datedProblems(changes: ItemFields, today: Day, hasRecordedDetailed: boolean): Problem[] {
-  return enteredDateProblems(changes, today, hasRecordedDetailed).map(({ code, field: stored, message }) => {
-    const isDetailed = stored === 'enteredDetailedAt';
-    const field = isDetailed ? 'lastDetailedAt' : 'lastInspectionAt';
-    const day = (isDetailed ? changes.enteredDetailedAt : changes.importedInspection?.day) ?? '';
-    return { code, field, message: `${t(`importing.field.${field}`)} “${formatDay(day)}”: ${message}` };
-  });
+function asNewItem(planned: PlannedRow, fields: ItemFields, { nextDueAt, nextGrade }: RowValues): PlannedRow {
+  if (nextDueAt) Object.assign(fields, { importedDueOn: nextDueAt, importedDueGrade: nextGrade });
+  fields.description ??= '';
+  fields.status ??= 'active';
+  fields.protection ??= [];
+  // A Detailed of which nothing but the day is known is kept on the item, as one typed in the form is.
+  const [visit, another] = planned.history.visits;
+  if (visit?.grade === 'detailed' && !another && !visit.result && !visit.inspector) {
+    fields.enteredDetailedAt = visit.day;
+    planned.history.visits = [];
+  }
+  planned.changes = fields;
+  return planned;
 }

@@ -3,6 +3,7 @@ import { previewImport, runImport } from '../import/import-register';
 import type { ImportPlan } from '../import/plan-import';
 import { readSpreadsheet } from '../import/read-spreadsheet';
 import type { Register } from '../register';
+import { AGREED } from '.';
 
 export async function previewFile(
   register: Register,
@@ -20,7 +21,7 @@ export async function importFile(
   choices?: Partial<ImportChoices>,
 ): Promise<ImportPlan> {
   const plan = await previewFile(register, file, choices);
-  await runImport(register, plan);
+  await runImport(register, plan, AGREED);
   return plan;
 }
 

@@ -1,3 +1,4 @@
+import { guarded } from '../../features/people/guarded';
 import { ImportScreen } from '../../screens/import/ImportScreen';
 import type { Routes } from './route';
 
@@ -6,5 +7,5 @@ export type ImportParams = {
 };
 
 export const IMPORT_ROUTES: Routes<ImportParams> = {
-  Import: { screen: ImportScreen, url: 'import' },
+  Import: { screen: guarded('import', ImportScreen), url: 'import' },
 };

@@ -1,8 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { HEADER_SEARCH_ROWS, IMPORT_FIELDS, type ImportChoices, type ImportField, type Layout } from '@hei/register';
+import {
+  HEADER_SEARCH_ROWS,
+  IMPORT_FIELDS,
+  importFieldLabel,
+  type ColumnUse,
+  type ImportChoices,
+  type Layout,
+} from '@hei/register';
+import { compareNames } from '@hei/shared';
 import { Button, Card, Columns, DropdownField, Text } from '../../components';
 import { excerpt, fileColumns, withColumn } from './file-columns';
+
+const FIELD_OPTIONS = IMPORT_FIELDS.map((value) => ({ value, label: importFieldLabel(value) })).sort((a, b) =>
+  compareNames(a.label, b.label),
+);
 
 interface Props {
   layout: Layout;
@@ -17,7 +29,9 @@ export function ColumnsCard({ layout, choices, disabled, onChoose }: Props): Rea
   const { sheet, headerRow } = layout;
   const columns = choices.columns ?? layout.columns;
   const shown = fileColumns(layout);
-  const unused = shown.filter(({ index }) => !columns[index]).map(({ heading }) => `“${heading}”`);
+  const headingsOf = (use: ColumnUse): string[] =>
+    shown.filter(({ index }) => columns[index] === use).map(({ heading }) => `“${heading}”`);
+  const [custom, unused] = [headingsOf('custom'), headingsOf(undefined)];
 
   return (
     <Card
@@ -33,6 +47,8 @@ export function ColumnsCard({ layout, choices, disabled, onChoose }: Props): Rea
     >
       <Text tone="secondary" testID="import-columns-summary">
         {t('importScreen.columnsUsed', { used: shown.length - unused.length, count: shown.length })}
+        {layout.isRemembered && ` ${t('importScreen.columnsRemembered')}`}
+        {custom.length > 0 && ` ${t('importScreen.columnsCustom', { names: custom.join(', ') })}`}
         {unused.length > 0 && ` ${t('importScreen.columnsUnused', { names: unused.join(', ') })}`}
       </Text>
       {isOpen && (
@@ -50,15 +66,16 @@ export function ColumnsCard({ layout, choices, disabled, onChoose }: Props): Rea
           />
           <Columns>
             {shown.map(({ heading, index, example }) => (
-              <DropdownField<ImportField | 'unused'>
+              <DropdownField<ColumnUse | 'unused'>
                 key={index}
                 label={heading}
                 hint={example && t('importScreen.example', { text: excerpt(example) })}
                 value={columns[index] ?? 'unused'}
                 disabled={disabled}
                 options={[
+                  { value: 'custom', label: t('importScreen.asCustom') },
                   { value: 'unused', label: t('importScreen.notImported') },
-                  ...IMPORT_FIELDS.map((field) => ({ value: field, label: t(`importing.field.${field}`) })),
+                  ...FIELD_OPTIONS,
                 ]}
                 onChange={(field) =>
                   onChoose(withColumn(choices, layout, index, field === 'unused' ? undefined : field))

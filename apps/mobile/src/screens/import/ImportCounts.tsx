@@ -5,11 +5,15 @@ import { Text, Tiles } from '../../components';
 
 const ACTION_TONES = { create: 'pass', update: 'primary', unchanged: undefined } as const;
 const PLACE_COUNTS = ['newSites', 'newAreas', 'changedAreas'] as const;
+const ADDED_COUNTS = ['inspections', 'faults', 'customFields'] as const;
 
-export function ImportCounts({ plan: { counts, places } }: { plan: ImportPlan }): ReactElement {
+export function ImportCounts({ plan: { counts, places, added } }: { plan: ImportPlan }): ReactElement {
   const { t } = useTranslation();
   const placeNotes = PLACE_COUNTS.filter((kind) => places[kind] > 0).map((kind) =>
     t(`importScreen.${kind}`, { count: places[kind] }),
+  );
+  const addedNotes = ADDED_COUNTS.filter((kind) => added[kind] > 0).map((kind) =>
+    t(`importScreen.added.${kind}`, { count: added[kind] }),
   );
   return (
     <>
@@ -24,6 +28,11 @@ export function ImportCounts({ plan: { counts, places } }: { plan: ImportPlan })
       {placeNotes.length > 0 && (
         <Text centred tone="secondary" testID="import-places">
           {placeNotes.join(' · ')}
+        </Text>
+      )}
+      {addedNotes.length > 0 && (
+        <Text centred tone="secondary" testID="import-added">
+          {addedNotes.join(' · ')}
         </Text>
       )}
     </>

@@ -4,7 +4,7 @@ import type { ImportPlan } from '@hei/register';
 import { Button, Callout } from '../../components';
 import { openTab } from '../../navigation/navigation-ref';
 import { ImportCounts } from './ImportCounts';
-import { RefusedRows } from './RefusedRows';
+import { RowMessages } from './RowMessages';
 
 export function ImportDone({ plan, onPick }: { plan: ImportPlan; onPick(): void }): ReactElement {
   const { t } = useTranslation();
@@ -13,7 +13,7 @@ export function ImportDone({ plan, onPick }: { plan: ImportPlan; onPick(): void 
     <>
       <Callout alert tone="pass" title={t('importScreen.done', { count })} testID="import-done" />
       <ImportCounts plan={plan} />
-      <RefusedRows plan={plan} />
+      <RowMessages plan={plan} />
       <Button label={t('importScreen.seeDue')} onPress={() => openTab('Home')} testID="import-home" />
       <Button variant="outlined" label={t('importScreen.pickAnother')} onPress={onPick} testID="import-pick" />
     </>

@@ -1,30 +1,34 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ImportChoices, ImportPlan, Question } from '@hei/register';
+import { hasChanges, openQuestions, type ImportPlan } from '@hei/register';
 import { Button, Callout } from '../../components';
 import { ColumnsCard } from './ColumnsCard';
+import { EffectCard } from './EffectCard';
+import { EncodingCard } from './EncodingCard';
 import { withColumn } from './file-columns';
 import { ImportCounts } from './ImportCounts';
 import { PlannedRows } from './PlannedRows';
 import { QuestionCard } from './QuestionCard';
-import { RefusedRows } from './RefusedRows';
+import { RowMessages } from './RowMessages';
+import type { Importer, OpenFile } from './useImport';
 
 interface Props {
   plan: ImportPlan;
-  choices: ImportChoices;
-  /** The rows are being loaded. */
-  locked: boolean;
-  onChoose(choices: ImportChoices): void;
-  onPick(): void;
+  file: OpenFile;
+  importer: Importer;
 }
 
-export function ImportPreview({ plan, choices, locked, onChoose, onPick }: Props): ReactElement {
+export function ImportPreview({ plan, file: { choices, encoding }, importer }: Props): ReactElement {
   const { t } = useTranslation();
+  const { work, choose, chooseEncoding, pick } = importer;
   const { layout } = plan.reading;
+  const locked = work?.step === 'loading';
+  // The plan's answers include those remembered from an earlier file.
+  const answers = { ...plan.reading.choices.answers, ...choices.answers };
 
-  function answer({ id }: Question, value: string): void {
+  function answer(id: string, value: string): void {
     // Another sheet has other columns, and other questions.
-    onChoose(
+    choose(
       id === 'sheet' ? { answers: { sheet: value } } : { ...choices, answers: { ...choices.answers, [id]: value } },
     );
   }
@@ -38,22 +42,24 @@ export function ImportPreview({ plan, choices, locked, onChoose, onPick }: Props
         <QuestionCard
           key={question.id}
           question={question}
-          answer={choices.answers[question.id]}
+          answers={answers}
           disabled={locked}
           layout={layout}
-          onChooseColumn={(index, field) => onChoose(withColumn(choices, layout, index, field))}
-          onAnswer={(value) => answer(question, value)}
+          onChooseColumn={(index, field) => choose(withColumn(choices, layout, index, field))}
+          onAnswer={answer}
         />
       ))}
       <ImportCounts plan={plan} />
-      <RefusedRows plan={plan} />
-      <ColumnsCard layout={layout} choices={choices} disabled={locked} onChoose={onChoose} />
+      {hasChanges(plan) && openQuestions(plan).length === 0 && <EffectCard plan={plan} isBusy={work !== undefined} />}
+      <RowMessages plan={plan} />
+      <ColumnsCard layout={layout} choices={choices} disabled={locked} onChoose={choose} />
+      <EncodingCard sheet={layout.sheet} encoding={encoding} disabled={work !== undefined} onChoose={chooseEncoding} />
       <PlannedRows plan={plan} />
       <Button
         variant="outlined"
         label={t('importScreen.pickAnother')}
         disabled={locked}
-        onPress={onPick}
+        onPress={pick}
         testID="import-pick"
       />
     </>

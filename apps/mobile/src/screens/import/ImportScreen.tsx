@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { openQuestions } from '@hei/register';
+import { hasChanges, openQuestions } from '@hei/register';
 import { Button, LoadingState, ProblemsCallout, ProgressBar, Screen } from '../../components';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { ImportDone } from './ImportDone';
@@ -19,7 +19,6 @@ function Footer({ plan, work, problems = [], load }: Importer): ReactElement | n
   const { create, update, refused } = plan.counts;
   const count = create + update;
   const open = openQuestions(plan).length;
-  const hasChanges = count + plan.places.changedAreas > 0;
   const loadLabel =
     count === 0
       ? t('importScreen.loadAreas')
@@ -27,13 +26,13 @@ function Footer({ plan, work, problems = [], load }: Importer): ReactElement | n
   const label =
     open > 0
       ? t('importScreen.answerFirst', { count: open })
-      : hasChanges
+      : hasChanges(plan)
         ? loadLabel
         : t('importScreen.nothingToLoad');
   return (
     <>
       <ProblemsCallout problems={problems} title={t('importScreen.notLoaded')} />
-      <Button label={label} disabled={open > 0 || !hasChanges} onPress={load} testID="import-load" />
+      <Button label={label} disabled={open > 0 || !hasChanges(plan)} onPress={load} testID="import-load" />
     </>
   );
 }
@@ -41,22 +40,13 @@ function Footer({ plan, work, problems = [], load }: Importer): ReactElement | n
 export function ImportScreen(): ReactElement {
   const { t } = useTranslation();
   const importer = useImport();
-  const { file, plan, work, isLoaded, problems = [], pick, choose } = importer;
+  const { file, plan, work, isLoaded, problems = [], pick } = importer;
   const hasChoices = file && (file.choices.columns !== undefined || Object.keys(file.choices.answers).length > 0);
   useLeaveGuard(Boolean(hasChoices) && !isLoaded);
 
   function content(): ReactElement {
     if (plan && isLoaded) return <ImportDone plan={plan} onPick={pick} />;
-    if (plan && file)
-      return (
-        <ImportPreview
-          plan={plan}
-          choices={file.choices}
-          locked={work?.step === 'loading'}
-          onChoose={choose}
-          onPick={pick}
-        />
-      );
+    if (plan && file) return <ImportPreview plan={plan} file={file} importer={importer} />;
     if (work) return <LoadingState message={t('importScreen.step.reading')} />;
     return <ImportStart problems={problems} onPick={pick} />;
   }
@@ -64,7 +54,7 @@ export function ImportScreen(): ReactElement {
   return (
     <Screen
       title={t('importScreen.title')}
-      subtitle={file?.name}
+      subtitle={file?.picked.name}
       footer={file && !isLoaded ? <Footer {...importer} /> : undefined}
       testID="import-screen"
     >

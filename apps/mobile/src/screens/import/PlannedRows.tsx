@@ -19,7 +19,7 @@ export function PlannedRows({ plan }: { plan: ImportPlan }): ReactElement | null
           <LinkRow
             key={planned.row}
             title={planned.changes.tagNo ?? planned.current?.tagNo ?? t('importScreen.row', { row: planned.row })}
-            subtitle={describeRow(planned).join('\n')}
+            subtitle={describeRow(planned, plan.reading).join('\n')}
           >
             <Badge tone={planned.current ? 'primary' : 'pass'} label={t(`importScreen.action.${planned.action}`)} />
           </LinkRow>

@@ -1,4 +1,4 @@
-import type { ImportChoices, ImportField, Layout } from '@hei/register';
+import type { ColumnUse, ImportChoices, Layout } from '@hei/register';
 import { t } from '@hei/shared';
 
 const ROWS_SEARCHED_FOR_AN_EXAMPLE = 20;
@@ -24,15 +24,10 @@ export function fileColumns({ sheet, headerRow, headers }: Layout): FileColumn[]
   });
 }
 
-/** A field has one column, so any other that held it is let go. */
-export function withColumn(
-  choices: ImportChoices,
-  layout: Layout,
-  index: number,
-  field: ImportField | undefined,
-): ImportChoices {
+/** A field has one column, so any other that held it becomes a custom field. */
+export function withColumn(choices: ImportChoices, layout: Layout, index: number, field: ColumnUse): ImportChoices {
   const columns = (choices.columns ?? layout.columns).map((held, at) =>
-    at === index ? field : held === field ? undefined : held,
+    at === index ? field : held && held === field ? 'custom' : held,
   );
   return { ...choices, columns };
 }

@@ -4,10 +4,13 @@ import { Refusal, t, type Problem } from '@hei/shared';
 import { useCommand } from '../../hooks/useCommand';
 import { useRegister } from '../../hooks/useRegister';
 import { pickFile } from '../../platform/files';
+import type { PickedFile } from '../../platform/files.types';
 import { readSheets } from '../../platform/spreadsheet';
 
-interface OpenFile {
-  name: string;
+export interface OpenFile {
+  picked: PickedFile;
+  /** The one that the person chose, if any. */
+  encoding?: string;
   sheets: Sheet[];
   choices: ImportChoices;
 }
@@ -24,6 +27,7 @@ interface ImportState {
 export interface Importer extends ImportState {
   pick(): Promise<void>;
   choose(choices: ImportChoices): void;
+  chooseEncoding(encoding: string | undefined): void;
   load(): Promise<void>;
 }
 
@@ -53,7 +57,13 @@ export function useImport(): Importer {
     if (!picked) return;
     latest.current = undefined;
     setState({ work: { step: 'reading', done: 0 } });
-    await preview({ name: picked.name, sheets: await readSheets(picked), choices: { answers: {} } });
+    await preview({ picked, sheets: await readSheets(picked), choices: { answers: {} } });
+  }
+
+  async function readAgain(file: OpenFile, encoding: string | undefined): Promise<void> {
+    update({ work: { step: 'reading', done: 0 } });
+    const sheets = await readSheets(file.picked, encoding);
+    if (latest.current?.picked === file.picked) await preview({ ...latest.current, encoding, sheets });
   }
 
   async function load(): Promise<void> {
@@ -72,6 +82,7 @@ export function useImport(): Importer {
     ...state,
     pick: () => pick().catch(fail),
     choose: (choices) => void (state.file && preview({ ...state.file, choices }).catch(fail)),
+    chooseEncoding: (encoding) => void (state.file && readAgain(state.file, encoding).catch(fail)),
     load: () => load().catch(fail),
   };
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { countEquipment, registerCsv } from '@hei/register';
-import { Button, Card, QueryView, SaveCsvButton, Text } from '../../components';
+import { countEquipment, registerTable } from '@hei/register';
+import { Button, Card, QueryView, SaveTableButtons, Text } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import { useToday } from '../../hooks/useToday';
@@ -19,11 +19,11 @@ export function RegisterExport(): ReactElement {
           <Card title={t('reports.register.title', { count })}>
             <Text>{t('reports.register.message')}</Text>
             <Text tone="secondary">{t('reports.register.notBackup')}</Text>
-            <SaveCsvButton
+            <SaveTableButtons
               variant="filled"
-              label={t('reports.export')}
+
               fileName={`register-${today}`}
-              csv={registerCsv}
+              table={registerTable}
               disabled={count === 0}
               testID="report-export"
             />

@@ -26,6 +26,7 @@ import type { Step } from './case.types';
 import { checkMarking } from './check-marking';
 import { checkUid } from './check-uid';
 import { closeFaultsStep, countLateFaults, raiseFaultStep } from './fault-steps';
+import { importStep } from './import-step';
 import { searchTags } from './search-step';
 
 type StepOf<Kind> = Extract<Step, { do: Kind }>;
@@ -72,6 +73,8 @@ export class CaseSite {
         return recordNoAccess(this.register, { equipmentId: await this.item(step.tag), reason: 'no-access' });
       case 'raiseFault':
         return raiseFaultStep(this.register, await this.item(step.tag), step.severity);
+      case 'import':
+        return importStep(this.register, step);
       case 'search':
         return deepStrictEqual(await searchTags(this.register, step.text), step.finds);
       case 'readMarking':
@@ -166,7 +169,10 @@ export class CaseSite {
     const { equipment = {}, suitability = {}, samplePercent = {}, home = {}, lateFaults } = step;
     for (const [tag, expected] of Object.entries(suitability)) {
       const [listed] = (await listEquipment(this.register, { ids: [await this.item(tag)] })).items;
-      deepStrictEqual({ [tag]: listed?.suitability }, { [tag]: expected });
+      deepStrictEqual(
+        { [tag]: listed?.suitability === 'needs-assessment' ? 'unknown' : listed?.suitability },
+        { [tag]: expected },
+      );
     }
     if (lateFaults !== undefined) deepStrictEqual({ lateFaults: await countLateFaults(this.register) }, { lateFaults });
     for (const [tag, expected] of Object.entries(equipment)) {

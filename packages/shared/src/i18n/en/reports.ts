@@ -26,7 +26,7 @@ export const reports = {
     title_other: 'All {{count}} items',
     message:
       'Each item with its risk, next due date and suitability. You can edit the file in a spreadsheet and import it back.',
-    notBackup: 'It holds no inspection records, faults or photos, so it is not a backup.',
+    notBackup: 'It holds only the last inspections and the open faults, and no lots or photos, so it is not a backup.',
   },
   periodBackwards: 'The period cannot end before it starts.',
   faultAge_one: 'Failed “{{description}}” (open {{count}} day)',

@@ -1,0 +1,78 @@
+import { groupBy } from '@hei/shared';
+import { isPlaceholder, type CellReading } from './cell-reading';
+import { importFieldLabel } from './import-fields';
+import type { Answers, ImportField, Layout, Question } from './import.types';
+import { meaningId, meaningsQuestion } from './questions';
+import { NEXT_CELL, readCell } from './read-cells';
+import type { DateOrder } from './read-dates';
+
+const MOST_WORDS_ASKED_ABOUT = 30;
+
+/** A cell can give other fields too, where they have no column, as "Zone 1 IIB T3" gives the area's group. */
+const IMPLIED_BY: [implied: ImportField, source: ImportField][] = [
+  ['areaGroup', 'zone'],
+  ['areaTempClass', 'areaGroup'],
+  ['areaTempClass', 'zone'],
+  ['areaMaxSurfaceTemp', 'areaTempClass'],
+  ['tempClass', 'group'],
+  ['surfaceTemp', 'tempClass'],
+  ['result', 'status'],
+];
+
+/** Reads one field from its column, or from its several columns as one. */
+export class FieldColumn {
+  /** A column holds few distinct texts, so each is read once. */
+  private readonly readings = new Map<string, CellReading>();
+  private readonly ownWords = new Map<string, NonNullable<Question['parts']>[number]>();
+
+  constructor(
+    readonly field: ImportField,
+    readonly indexes: number[],
+    /** Missing where the cell belongs to another field, which reports what is wrong with it. */
+    readonly heading: string | undefined,
+    private readonly answers: Answers,
+  ) {}
+
+  cellOf(cells: string[]): string {
+    if (this.indexes.length === 1) return cells[this.indexes[0] as number] ?? '';
+    const parts = this.indexes.map((index) => cells[index] ?? '').filter((part) => part.trim() && !isPlaceholder(part));
+    return parts.join(this.field === 'defects' || this.field === 'nextDueAt' ? NEXT_CELL : ' ');
+  }
+
+  read(cell: string, order: DateOrder | undefined): CellReading {
+    let reading = this.readings.get(cell);
+    if (!reading) this.readings.set(cell, (reading = readCell(this.field, cell, order)));
+    if (!reading.isOwnWord || !this.heading) return reading;
+
+    const id = meaningId(this.field, cell);
+    const word = this.ownWords.get(id) ?? { id, label: cell.trim(), rowCount: 0, assumed: reading.value?.toString() };
+    word.rowCount += 1;
+    this.ownWords.set(id, word);
+    const meaning = this.answers[id];
+    return meaning === undefined ? reading : readCell(this.field, meaning);
+  }
+
+  /** Asks what the words that were not understood mean, the commonest first. */
+  questions(): Question[] {
+    const parts = [...this.ownWords.values()].sort((a, b) => b.rowCount - a.rowCount).slice(0, MOST_WORDS_ASKED_ABOUT);
+    return this.heading && parts.length > 0 ? [meaningsQuestion(this.field, this.heading, parts, this.answers)] : [];
+  }
+}
+
+export function fieldColumns({ columns, headers }: Layout, answers: Answers): FieldColumn[] {
+  const indexesOf = groupBy([...columns.keys()], (index) => columns[index]);
+  const own = [...indexesOf].flatMap(([field, indexes]) => {
+    if (!field || field === 'custom') return [];
+    return new FieldColumn(
+      field,
+      indexes,
+      indexes.map((index) => headers[index]).join(' / ') || importFieldLabel(field),
+      answers,
+    );
+  });
+  const implied = IMPLIED_BY.flatMap(([field, source]) => {
+    const indexes = indexesOf.get(source);
+    return indexes && !indexesOf.has(field) ? new FieldColumn(field, indexes, undefined, answers) : [];
+  });
+  return [...own, ...implied];
+}

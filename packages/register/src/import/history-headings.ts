@@ -1,0 +1,61 @@
+import { GRADES } from '@hei/shared';
+import { GRADE_FIELDS } from './import-fields';
+import type { ImportField } from './import.types';
+import { plainWords } from './plain-words';
+import { GRADE_WORDS } from './vocabulary';
+
+export interface Match {
+  field: ImportField;
+  /** The lower, the surer. */
+  rank: number;
+  /** It could as well mean something else, so its values and the other columns have to bear it out. */
+  isVague?: boolean;
+}
+
+const anyOf = (words: string): RegExp => new RegExp(`\\b(?:${words})\\b`, 'g');
+const has = (words: string, pattern: RegExp): boolean => words.search(pattern) >= 0;
+
+const LAST = anyOf('last|latest|previous|prev|most recent|dernier|derniere|letzte[nr]?|laatste|vorige|siste?|forrige');
+const NEXT = anyOf('next|prochaine?|nae?chste[nr]?|volgende|neste|re ?inspection');
+const DUE = anyOf('due(?: by)?|planned|scheduled|echeance|fae?llig(?:keit)?|vervaldatum|forfall|frist');
+const INSPECTION = anyOf(
+  'inspections?|inspected|insp|examination|examined|survey|check|checked|controle|verification|visite|prue?f(?:ung|datum|termin)|geprue?ft|inspektion|(?:inspectie|keurings?)(?:datum)?|(?:inspeksjons?|kontroll)(?:dato)?|inspisert',
+);
+const DATE = anyOf('date|datum|dato');
+const FILLER = anyOf('ex|atex|periodic|done|completed|of|the|on|at|de|la|du|d|l|der|am|van');
+const GRADE_PATTERNS = GRADES.map((grade) => ({ grade, pattern: anyOf(GRADE_WORDS[grade]) }));
+
+export function saysLast(heading: string): boolean {
+  return has(plainWords(heading), LAST) || heading === 'lastInspectionAt';
+}
+
+export function isAboutTheFuture(words: string): boolean {
+  return (has(words, NEXT) || has(words, DUE)) && !has(words, LAST);
+}
+
+/**
+ * Headings of inspections are made of a few words in any order, such as "Date of last close inspection" or "Visual:
+ * result". `fieldNamed` looks up what remains when those are taken out.
+ */
+export function matchHistoryHeading(
+  words: string,
+  fieldNamed: (rest: string) => ImportField | undefined,
+): Match | undefined {
+  // The deepest first, since a "close visual" is a Close.
+  const graded = GRADE_PATTERNS.findLast(({ pattern }) => has(words, pattern));
+  const known = [...(graded ? [graded.pattern] : []), LAST, NEXT, DUE, INSPECTION, DATE, FILLER];
+  const rest = known.reduce((left, pattern) => left.replace(pattern, ''), words).trim();
+  if (isAboutTheFuture(words)) {
+    const isVague = !has(words, NEXT) && !has(words, INSPECTION) && !graded;
+    return rest ? undefined : { field: 'nextDueAt', rank: isVague ? 2 : 1, isVague };
+  }
+  if (rest) {
+    const part = fieldNamed(rest);
+    if (part !== 'result' && part !== 'inspector') return part === 'defects' ? { field: part, rank: 1 } : undefined;
+    return { field: graded ? GRADE_FIELDS[graded.grade][part] : part, rank: 1 };
+  }
+  const rank = [LAST, INSPECTION].findIndex((pattern) => has(words, pattern)) + 1;
+  const field = graded ? GRADE_FIELDS[graded.grade].day : 'lastInspectionAt';
+  if (rank > 0) return { field, rank };
+  return graded || has(words, DATE) ? { field, rank: 3, isVague: true } : undefined;
+}
