@@ -13,5 +13,5 @@ Object.assign(process.env, provider.env, {
 
 console.log(`Demo of Synchronised mode, with a stand-in for Microsoft. Its data is in ${process.env.DATA_DIR}.
   1. Open the address below, choose Synchronised and Set up backend, and sign in as the Admin.
-  2. Open it in a second browser profile, choose Synchronised, and sign in as a Member.`);
+  2. Open it in a second browser profile, choose Synchronised, and sign in with another role.`);
 await import('../apps/server/src/main');

@@ -116,7 +116,7 @@ const CASES = { ...INSPECTOR_MAY, ...ENGINEER_MAY };
 
 it('has a case for every record type, and for every action that an entry can amount to', () => {
   // The tests of the people routes and of other people's work try these.
-  const others = ['set-up-backend', 'manage-people', 'approve-work'];
+  const others = ['set-up-backend', 'manage-people', 'approve-work', 'restore-backup'];
   expect(new Set([...Object.keys(CASES), ...others])).toEqual(new Set(Object.keys(LEAST_ROLE)));
   expect(new Set(Object.values(CASES).flatMap((cases) => cases.map(({ entity }) => entity)))).toEqual(
     new Set(ENTITIES.filter((entity) => entity !== 'revision')),

@@ -1,4 +1,5 @@
 import { ENTITIES, sha256Hex } from '@hei/shared';
+import { requireAction } from '../commands/person';
 import type { Database } from '../database/database.types';
 import { withLargeCache } from '../database/large-cache';
 import { selectValue } from '../database/sql';
@@ -58,6 +59,7 @@ export async function restoreBackup(
 ): Promise<RestoredBackup> {
   if (await holdsSampleData(register)) throw refusal('sample');
   return writeWithPhotos(register, options.photos, backup.photoHashes, async (tx) => {
+    await requireAction(tx.db, 'restore-backup');
     if (await isOccupied(tx.db, register)) throw refusal('occupied');
     return withLargeCache(tx.db, () => restoreFrames(tx, backup, options));
   });

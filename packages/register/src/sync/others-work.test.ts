@@ -60,6 +60,8 @@ test('a command refuses what the role may not do, says who can, and changes noth
     'Only an Engineer or an Admin can set risk scores. Your role is Inspector.',
   );
   await phone.signIn(VIEWER);
+  const device = { register: phone, photos: phone.photos };
+  await expect(restoreInto(device, (await backupOf(device)).bytes)).rejects.toThrow(/can restore a backup/);
   await expect(inspect(phone, item, 'close')).rejects.toThrow(/Only an Inspector, an Engineer or an Admin/);
   await expectAllSent(phone);
 });

@@ -18,6 +18,7 @@ export const LEAST_ROLE = {
   'correct-nameplate': 'Inspector',
   'add-found-equipment': 'Inspector',
   'attach-file': 'Inspector',
+  'restore-backup': 'Inspector',
 
   'edit-equipment': 'Engineer',
   'set-risk': 'Engineer',

@@ -1,3 +1,4 @@
+import { guarded } from '../../features/people/guarded';
 import { LotEditScreen } from '../../screens/lots/LotEditScreen';
 import { LotScreen } from '../../screens/lots/LotScreen';
 import type { Routes } from './route';
@@ -8,6 +9,6 @@ export type LotParams = {
 };
 
 export const LOT_ROUTES: Routes<LotParams> = {
-  LotEdit: { screen: LotEditScreen, url: 'lots/edit' },
+  LotEdit: { screen: guarded('manage-lots', LotEditScreen), url: 'lots/edit' },
   Lot: { screen: LotScreen, url: 'lots/:lotId' },
 };

@@ -48,6 +48,7 @@ export function RestoreCard(): ReactElement {
           icon="folder-open-outline"
           label={t('backup.restore.choose')}
           busy={job.pending}
+          needs="restore-backup"
           testID="choose-backup"
           onPress={choose}
         />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { EquipmentDetail } from '@hei/register';
 import {
+  authorAndSender,
   compareText,
   counts,
   enteredInspectionSource,
@@ -50,13 +51,17 @@ function InspectionRow({ inspection }: { inspection: JudgedInspection }): ReactE
 
 function InstallationRow({ installation }: { installation: Installation }): ReactElement {
   const { t } = useTranslation();
-  const { kind, installedOn, createdBy, note, oldNameplate = {} } = installation;
+  const { kind, installedOn, createdBy, sentBy, note, oldNameplate = {} } = installation;
   const { manufacturer, model, serial, marking } = oldNameplate as Partial<Equipment>;
   const nameplate = [manufacturer, model, serial, marking].filter(Boolean).join(', ');
   return (
     <LinkRow
       title={t(`equipment.history.${kind}`, { day: formatDay(installedOn) })}
-      subtitle={dotted(createdBy, note, nameplate && t('equipment.history.oldUnit', { nameplate }))}
+      subtitle={dotted(
+        authorAndSender(createdBy, sentBy),
+        note,
+        nameplate && t('equipment.history.oldUnit', { nameplate }),
+      )}
       testID="installation-row"
     />
   );

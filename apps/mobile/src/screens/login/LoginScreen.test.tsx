@@ -87,6 +87,7 @@ test('an Admin sets the backend up, syncs, and signs in again once the sign-in h
   expect(Object.fromEntries(accepted)).toMatchObject({
     redirect_uri: 'hazardous-equipment-inspection://signed-in',
     code_challenge_method: 'S256',
+    prompt: 'login',
   });
   for (const name of ['nonce', 'state', 'code_challenge']) expect(accepted.get(name)).not.toBe(refused.get(name));
   await expectSetUpAndSynced();
@@ -141,6 +142,48 @@ test('a refusal by Microsoft is explained, and a plain-http address is not tried
   fireEvent.changeText(screen.getByTestId('backend-url'), 'http://plant.example.com');
   fireEvent.press(screen.getByTestId('sign-in'));
   await screen.findByText(/must start with https/);
+});
+
+test('the wizard’s failing step explains Entra’s common refusals, also when Microsoft sends nothing back', async () => {
+  await openLogin();
+  (await openBrowser('set-up-backend')).close();
+  fireEvent.press(await screen.findByTestId('sign-in-help'));
+  await screen.findByText(/must list the redirect address hazardous-equipment-inspection:\/\/signed-in/);
+
+  let button = 'set-up-backend';
+  for (const [code, advice] of [
+    [65001, /Grant admin consent/],
+    [50105, /not assigned to the app/],
+    [50011, /must list the redirect address/],
+    [53003, /Conditional Access policy/],
+  ]) {
+    const { query, close } = await openBrowser(button);
+    const refusal = `error=access_denied&error_description=AADSTS${code}%3A+Refused&state=${query.get('state')}`;
+    close(`${query.get('redirect_uri')}?${refusal}`);
+    expect(await screen.findByText(new RegExp(`AADSTS${code}: Refused`))).toHaveTextContent(advice);
+    screen.getByText('Step 1 failed');
+    button = 'set-up-retry';
+  }
+});
+
+test('Sign out ends the sign-in, and keeps the register closed through a relaunch until someone signs in', async () => {
+  await openLogin();
+  await signInAs('admin', 'set-up-backend');
+  await expectSetUpAndSynced();
+  const tokens = createMemoryTokenStore(await readSignIn(secretStore));
+  for (const testID of ['nav-settings', 'settings-sign-out']) fireEvent.press(await screen.findByTestId(testID));
+  await screen.findByText(/Signing in needs a connection/);
+  fireEvent.press(screen.getByTestId('confirm-accept'));
+  await screen.findByTestId('signed-out');
+  expect(await readSignIn(secretStore)).toBeUndefined();
+  const oldSignIn = createSyncApi(createApiClient({ baseUrl: backend.url, tokens }));
+  await expect(oldSignIn.pull({})).rejects.toMatchObject({ kind: 'signed-out' });
+
+  await launchApp();
+  await screen.findByTestId('signed-out');
+  await signInAs('viewer');
+  for (const testID of ['nav-settings', 'settings-people']) fireEvent.press(await screen.findByTestId(testID));
+  await screen.findByText('Only an Admin can see and revoke people. Your role is Viewer.');
 });
 
 test('the phone’s fetch follows no redirect from a backend', async () => {

@@ -85,7 +85,12 @@ export function LotsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const query = usePagedQuery(listLots, undefined);
   const isWide = useIsWide();
-  const add = { icon: 'add', label: t('lots.add'), onPress: () => navigation.navigate('LotEdit') } as const;
+  const add = {
+    icon: 'add',
+    needs: 'manage-lots',
+    label: t('lots.add'),
+    onPress: () => navigation.navigate('LotEdit'),
+  } as const;
   return (
     <Screen
       title={t('lots.title')}

@@ -28,6 +28,7 @@ export const roles = {
     'replace-unit': 'replace a unit',
     'correct-nameplate': 'correct nameplate data',
     'add-found-equipment': 'add equipment',
+    'restore-backup': 'restore a backup',
     'attach-file': 'add photos and files',
     'edit-equipment': 'add an assessed item, or change an item’s tag number, area, type or service details',
     'set-risk': 'set risk scores',

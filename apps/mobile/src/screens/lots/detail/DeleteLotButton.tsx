@@ -38,6 +38,7 @@ export function DeleteLotButton({ lot, hasOpenCycle }: { lot: Lot; hasOpenCycle:
       icon="trash-outline"
       label={t('lots.detail.delete')}
       busy={command.pending}
+      needs="delete"
       testID="delete-lot"
       onPress={remove}
     />

@@ -29,7 +29,13 @@ export function LotOverview({ detail }: { detail: LotDetail }): ReactElement {
   const { lot, lowering, cycles, eligibility, openCycle: open } = detail;
   const past = cycles.filter(({ status }) => status !== 'open');
   const edit = (): void => navigation.navigate('LotEdit', { lotId: lot.id });
-  const editing = { icon: 'create-outline', label: t('common.edit'), testID: 'edit-lot', onPress: edit } as const;
+  const editing = {
+    icon: 'create-outline',
+    label: t('common.edit'),
+    needs: 'manage-lots',
+    testID: 'edit-lot',
+    onPress: edit,
+  } as const;
   const searchMembers = (): void => navigation.push('EquipmentList', { lotId: lot.id });
 
   return (
@@ -75,7 +81,13 @@ export function LotOverview({ detail }: { detail: LotDetail }): ReactElement {
             <Text>{t('lots.detail.interval', { count: lot.intervalMonths })}</Text>
             <Text testID="lowering">{lowering.explanation}</Text>
             {lowering.allowed && past.some(({ status }) => status === 'clean') && (
-              <Button variant="outlined" label={t('lots.detail.lower')} testID="lower-percent" onPress={edit} />
+              <Button
+                variant="outlined"
+                label={t('lots.detail.lower')}
+                needs="manage-lots"
+                testID="lower-percent"
+                onPress={edit}
+              />
             )}
           </Card>
         </Stack>

@@ -28,6 +28,7 @@ export function NextCycleCard({ detail }: { detail: LotDetail }): ReactElement {
         label={t(followsFailedSample ? 'inspection.outcome.openFullCycle' : 'lots.detail.generate')}
         disabled={nothingDue !== undefined || eligibility.length > 0}
         busy={command.pending}
+        needs="manage-lots"
         testID="generate-sample"
         onPress={generate}
       />

@@ -39,6 +39,7 @@ export function OpenCycleCard({ lotId, cycle }: Props): ReactElement {
       tone="fail"
       label={t('lots.detail.cancel')}
       busy={command.pending}
+      needs="manage-lots"
       testID="cancel-cycle"
       onPress={cancel}
     />
