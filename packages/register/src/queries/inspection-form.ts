@@ -1,1 +1,62 @@
-export {};
+import {
+  assessSuitability,
+  type Area,
+  type Day,
+  type Equipment,
+  type Inspected,
+  type Inspection,
+  type Remark,
+} from '@hei/shared';
+import { getAuthor } from '../commands/author';
+import { currentOwner } from '../commands/person';
+import { readSiteChecks } from '../commands/site-checks';
+import type { Database } from '../database/database.types';
+import type { Register } from '../register';
+import { getEquipmentDetail, type EquipmentDetail } from './equipment-detail';
+
+export type PreviousReading = NonNullable<Remark['reading']> & { on: Day };
+
+export interface InspectionFormData {
+  detail: EquipmentDetail;
+  inspected: Inspected;
+  /** Empty until a name is given. */
+  author: string;
+  /** The account that the form is for. */
+  owner: string;
+  installationId: string | undefined;
+  /** By check id, the latest of this unit. */
+  readings: Record<string, PreviousReading>;
+  /** This unit's latest inspection on which something was written. */
+  lastRemarked: Inspection | undefined;
+}
+
+export async function readInspected(db: Database, equipment: Equipment, area: Area | undefined): Promise<Inspected> {
+  const isUnsuitable = assessSuitability(equipment, area).status === 'unsuitable';
+  return { equipment, siteId: area?.siteId, siteChecks: await readSiteChecks(db), isUnsuitable };
+}
+
+function latestReadings(newestFirst: readonly Inspection[]): Record<string, PreviousReading> {
+  const readings: Record<string, PreviousReading> = {};
+  for (const { remarks, performedOn } of newestFirst) {
+    for (const { checkId, reading } of remarks) if (reading) readings[checkId] ??= { ...reading, on: performedOn };
+  }
+  return readings;
+}
+
+export async function getInspectionForm(register: Register, equipmentId: string): Promise<InspectionFormData> {
+  const [detail, author] = await Promise.all([getEquipmentDetail(register, equipmentId), getAuthor(register)]);
+  return register.read(async ({ db }) => {
+    const { installations, inspections } = detail;
+    const unitBegins = [...installations].reverse().findLastIndex(({ kind }) => kind === 'replacement') + 1;
+    const ofUnit = inspections.filter(({ voided, installation }) => !voided && installation >= unitBegins);
+    return {
+      detail,
+      inspected: await readInspected(db, detail.equipment, detail.area),
+      author,
+      owner: await currentOwner(db),
+      installationId: installations[0]?.id,
+      readings: latestReadings(ofUnit),
+      lastRemarked: ofUnit.find(({ notes, remarks }) => notes || remarks.some(({ note }) => note)),
+    };
+  });
+}

@@ -3,28 +3,30 @@ import {
   counts,
   FULL_PERCENT,
   openRound,
-  photosIn,
   t,
   type Answer,
   type Equipment,
-  type Fault,
+  type Checklist,
+  type JudgedInspection,
+  type Remark,
+  type TrackedFault,
   type Inspection,
 } from '@hei/shared';
 import type { Database } from '../database/database.types';
+import { loadFaults } from '../faults/load-faults';
 import type { Register } from '../register';
 import { loadItemFacts } from '../schedule/load-facts';
 import { requireInspection } from '../schedule/load-histories';
 import { roundsOf } from '../schedule/load-rounds';
-import { findRecord, findRecords } from '../store/read-records';
+import { findRecord } from '../store/read-records';
 import { explainedDue, type EquipmentDetail } from './equipment-detail';
 
-export interface AnsweredCheck {
-  checkId: string;
+export interface AnsweredCheck extends Remark {
   /** As it was worded when asked. */
   text: string;
-  answer: Answer;
-  note?: string;
-  photos: string[];
+  /** Missing for a check that has a remark but was not on the checklist. */
+  answer?: Answer;
+  withTheRest?: boolean;
 }
 
 /** The lot whose sample an inspection was part of, as it stands now. */
@@ -40,11 +42,11 @@ export interface InspectedSample {
 }
 
 export interface InspectionDetail {
-  inspection: Inspection;
+  inspection: Inspection & Partial<JudgedInspection>;
   equipment: Equipment | undefined;
   counts: boolean;
   answers: AnsweredCheck[];
-  faults: Fault[];
+  faults: Record<'raised' | 'confirmed' | 'closed', TrackedFault[]>;
   /** The item's next inspection, as of now. */
   due: EquipmentDetail['due'];
   sample: InspectedSample | undefined;
@@ -66,22 +68,39 @@ async function sampleOf(db: Database, { cycleId, result }: Inspection): Promise<
   };
 }
 
+function answersOf(
+  { answers, remarks, passedWithTheRest = [] }: Inspection,
+  checklist: Checklist | undefined,
+): AnsweredCheck[] {
+  const asked = answers.map((answer, index) => {
+    const check = checklist?.checks[index] ?? { id: String(index), text: t('terms.wordingPending') };
+    const remark = remarks.find(({ checkId }) => checkId === check.id);
+    return { ...remark, checkId: check.id, text: check.text, answer, withTheRest: passedWithTheRest.includes(index) };
+  });
+  return [...asked, ...remarks.flatMap(({ text, ...remark }) => (text ? { ...remark, text } : []))];
+}
+
 export function getInspectionDetail(register: Register, id: string): Promise<InspectionDetail> {
   return register.read(async ({ db, today }) => {
     const inspection = await requireInspection(db, id);
     const checklist = await findRecord(db, 'checklist', inspection.checklistId);
-    const faults = await findRecords(db, 'fault', 'equipmentId', [inspection.equipmentId]);
+    const faults = await loadFaults(db, 'equipmentId', [inspection.equipmentId]);
     const equipment = await findRecord(db, 'equipment', inspection.equipmentId);
     return {
       inspection,
       equipment,
       counts: counts(inspection),
-      answers: inspection.answers.map((answer, index) => {
-        const check = checklist?.checks[index] ?? { id: String(index), text: t('terms.wordingPending') };
-        const remark = inspection.remarks.find(({ checkId }) => checkId === check.id);
-        return { ...remark, photos: photosIn(remark ?? {}), checkId: check.id, text: check.text, answer };
-      }),
-      faults: faults.filter((fault) => fault.inspectionId === id),
+      answers: answersOf(inspection, checklist),
+      faults: {
+        // A corrected past inspection takes over the faults of the one that it corrects.
+        raised: faults.filter(
+          ({ inspectionId }) => inspectionId && [id, inspection.past?.corrects].includes(inspectionId),
+        ),
+        confirmed: faults.filter(({ events }) =>
+          events.some((event) => event.kind === 'confirmed' && event.inspectionId === id),
+        ),
+        closed: faults.filter(({ ending }) => ending?.inspectionId === id),
+      },
       due: equipment && explainedDue(equipment, computeSchedule(await loadItemFacts(db, equipment)), today),
       sample: await sampleOf(db, inspection),
     };

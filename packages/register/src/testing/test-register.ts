@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
-  assessSuitability,
-  checklistFor,
+  formChecks,
   mustFail,
   type Day,
   type EquipmentInput,
@@ -11,7 +10,7 @@ import {
 } from '@hei/shared';
 import { setAuthor } from '../commands/author';
 import { submitInspection } from '../commands/inspections';
-import { getEquipmentDetail } from '../queries/equipment-detail';
+import { getInspectionForm } from '../queries/inspection-form';
 import { openRegister, type Register, type RegisterOptions } from '../register';
 import { openNodeDatabase } from './node-database';
 
@@ -65,11 +64,7 @@ export async function inspect(register: Register, equipmentId: string, grade: Gr
 }
 
 export async function passingForm(register: Register, equipmentId: string, grade: Grade): Promise<InspectionInput> {
-  const { equipment, area } = await getEquipmentDetail(register, equipmentId);
-  const isUnsuitable = assessSuitability(equipment, area).status === 'unsuitable';
-  const answers = checklistFor(equipment, grade).map((check) => [
-    check.id,
-    { answer: mustFail(check, isUnsuitable) ? 'fail' : 'pass' },
-  ]);
+  const { asked, isUnsuitable } = formChecks((await getInspectionForm(register, equipmentId)).inspected, grade);
+  const answers = asked.map((check) => [check.id, { answer: mustFail(check, isUnsuitable) ? 'fail' : 'pass' }]);
   return { id: register.newId(), equipmentId, grade, answers: Object.fromEntries(answers), fromScan: false };
 }

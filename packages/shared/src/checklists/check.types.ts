@@ -8,6 +8,8 @@ export interface Check {
   severity: Severity;
   /** Worded so that Pass means the statement is true. */
   text: string;
+  /** The title of its fault, for a site's own check. */
+  defect?: string;
   /** It is answered by itself, and takes no N/A. */
   isCore?: boolean;
   /** Set where the check takes a measured value. */

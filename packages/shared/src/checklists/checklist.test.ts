@@ -27,3 +27,14 @@ it.each([
 ])('checks the special conditions of %s: %s', (certNo, expected) => {
   expect(ids(['d'], 'visual', certNo).includes('special-conditions')).toBe(expected);
 });
+
+it.each(CONCEPTS)(
+  'takes at most 9 taps at Close and 16 at Detailed for Ex %s, even with an X certificate',
+  (concept) => {
+    // One for each core check, one for Pass the rest and one for Submit.
+    const taps = (grade) =>
+      checklistFor({ protection: [concept], certNo: '1234X' }, grade).filter(({ isCore }) => isCore).length + 2;
+    expect(taps('close')).toBeLessThanOrEqual(9);
+    expect(taps('detailed')).toBeLessThanOrEqual(16);
+  },
+);

@@ -52,16 +52,21 @@ export const answerInputSchema = remarkSchema
   });
 export type AnswerInput = z.infer<typeof answerInputSchema>;
 
+const repairInputSchema = z.object({ isRepaired: z.boolean(), note: z.string().trim().optional() });
+export type RepairInput = z.infer<typeof repairInputSchema>;
+
 export const inspectionInputSchema = z.object({
   /** Chosen when the form opens, so that submitting twice makes one inspection. */
   id: idSchema,
   equipmentId: idSchema,
+  /** The item's latest replacement or move when the form was begun. */
+  installationId: idSchema.optional(),
   grade: oneOf(GRADES),
   /** By check id. */
   answers: z.record(z.string(), answerInputSchema),
   otherDefects: z.array(otherDefectSchema).max(MAX_OTHER_DEFECTS).optional(),
   /** By the id of an open fault whose check was passed. A fault that is not named here stays open. */
-  repairs: z.record(z.string(), z.object({ isRepaired: z.boolean(), note: z.string().trim().optional() })).optional(),
+  repairs: z.record(z.string(), repairInputSchema).optional(),
   notes: noteText.optional(),
   photos: photoList.optional(),
   fromScan: z.boolean(),

@@ -84,6 +84,6 @@ const DEFECTS = new Map(
   }),
 );
 
-export function defectOf(check: { id: string | undefined; text: string }): string {
-  return DEFECTS.get(check.id ?? '') ?? t('faults.failedCheck', { check: check.text });
+export function defectOf(check: { id: string | undefined; text: string; defect?: string }): string {
+  return check.defect ?? DEFECTS.get(check.id ?? '') ?? t('faults.failedCheck', { check: check.text });
 }

@@ -15,6 +15,7 @@ const RECORD_ACTIONS: { [E in Entity]: ActionsOf<RecordOf<E>> } = {
   area: always('edit-places'),
   equipment: equipmentActions,
   customField: always('customise-register'),
+  siteCheck: always('customise-register'),
   lot: always('manage-lots'),
   cycle: always('manage-lots'),
   checklist: always('inspect'),

@@ -14,5 +14,6 @@ export const ENTITIES = [
   'faultEvent',
   'installation',
   'missedVisit',
+  'siteCheck',
 ] as const;
 export type Entity = (typeof ENTITIES)[number];

@@ -18,3 +18,4 @@ export * from './record-type';
 export * from './record-types';
 export * from './revision';
 export * from './site';
+export { SITE_CHECK_PREFIX, siteCheckInputSchema, type SiteCheck, type SiteCheckInput } from './site-check';

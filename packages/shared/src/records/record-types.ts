@@ -13,6 +13,7 @@ import { lotType } from './lot';
 import { missedVisitType } from './missed-visit';
 import { revisionType } from './revision';
 import { siteType } from './site';
+import { siteCheckType } from './site-check';
 import type { Entity } from './entities';
 import type { Envelope } from './envelope';
 import type { Affected, RecordType } from './record-type';
@@ -32,6 +33,7 @@ const RECORD_TYPES = {
   customField: customFieldType,
   installation: installationType,
   missedVisit: missedVisitType,
+  siteCheck: siteCheckType,
 };
 
 // An entity with no description above fails to compile here.

@@ -9,6 +9,7 @@ import {
   type InspectionInput,
   type Remark,
 } from '../checklists';
+import type { TrackedFault } from '../faults/track-fault';
 import { t } from '../i18n';
 import { noteText } from '../types/fields';
 import { ANSWERS, SEVERITIES, type Answer, type Severity } from '../types/vocabulary.types';
@@ -57,9 +58,41 @@ export function holdsWork({ answers, otherDefects, notes, photos }: InspectionIn
   return isAnswered || !!otherDefects?.length || !!notes || !!photos?.length;
 }
 
-/** Whether Pass the rest leaves the check to the inspector. */
-export function needsOwnAnswer(check: Check, isUnsuitable: boolean, hasOpenFault: boolean): boolean {
-  return !!check.isCore || hasOpenFault || (isUnsuitable && RATING_CHECKS.includes(check.id));
+export interface FormProgress {
+  /** The checks that are answered one by one: core ones, and those with an open fault. */
+  oneByOne: Check[];
+  rest: Check[];
+  /** The first of `oneByOne` that lacks its answer, or the answer to "was it repaired?". */
+  next: Check | undefined;
+  /** How many checks Pass the rest would answer. */
+  restLeft: number;
+  done: number;
+  failed: number;
+}
+
+export function formProgress(
+  { asked, isUnsuitable }: FormChecks,
+  { answers, repairs = {} }: InspectionInput,
+  openFaults: readonly TrackedFault[],
+): FormProgress {
+  const faultsOf = ({ id }: Check): TrackedFault[] => openFaults.filter(({ checkId }) => checkId === id);
+  const oneByOne = asked.filter(
+    (check) => check.isCore || faultsOf(check).length > 0 || (isUnsuitable && RATING_CHECKS.includes(check.id)),
+  );
+  const rest = asked.filter((check) => !oneByOne.includes(check));
+  const left = asked.filter((check) => {
+    const answer = answerTo(check, answers[check.id]);
+    if (!answer || !allowedAnswers(check, isUnsuitable).includes(answer)) return true;
+    return answer === 'pass' && faultsOf(check).some(({ id }) => !repairs[id]);
+  });
+  return {
+    oneByOne,
+    rest,
+    next: left.find((check) => oneByOne.includes(check)),
+    restLeft: left.filter((check) => rest.includes(check)).length,
+    done: asked.length - left.length,
+    failed: asked.filter(({ id }) => answers[id]?.answer === 'fail').length,
+  };
 }
 
 /** Passes those of `rest` that have no answer yet. */
@@ -88,7 +121,7 @@ function problemAt(field: string, name: string, code: string, problem: string): 
 }
 
 /** Each problem names the part of the form that it is in, since that may be far off the screen. */
-export function invalidAt(field: string, name: string, schema: z.ZodType, value: unknown): Problem[] {
+function invalidAt(field: string, name: string, schema: z.ZodType, value: unknown): Problem[] {
   return (schema.safeParse(value).error?.issues ?? []).map(({ message }) => problemAt(field, name, 'invalid', message));
 }
 
@@ -105,7 +138,11 @@ function brokenRule(
 }
 
 /** Why a form cannot be submitted. A problem at a check has the field `answers.<check id>`. */
-export function answerProblems(checks: FormChecks, { answers, otherDefects = [], notes }: InspectionInput): Problem[] {
+export function answerProblems(
+  checks: FormChecks,
+  { answers, otherDefects = [], repairs = {}, notes }: InspectionInput,
+  openFaults: readonly TrackedFault[],
+): Problem[] {
   const count = checks.asked.filter((check) => !answerTo(check, answers[check.id])).length;
   if (count > 0) return [{ code: 'unanswered', field: 'answers', message: t('refusals.unanswered', { count }) }];
 
@@ -117,7 +154,15 @@ export function answerProblems(checks: FormChecks, { answers, otherDefects = [],
     ];
     const code = brokenRule(check, given, checks);
     if (code) return problemAt(field, name, code, t(`inspection.problems.${code}`));
-    return invalidAt(field, name, answerInputSchema, given);
+    const repaired = openFaults.filter(
+      ({ id, checkId }) => checkId === check.id && given.answer === 'pass' && repairs[id]?.isRepaired,
+    );
+    if (repaired.some(({ id, repair }) => !repair && !repairs[id]?.note?.trim()))
+      return problemAt(field, name, 'repair-note', t('inspection.problems.repairNote'));
+    return [
+      ...invalidAt(field, name, answerInputSchema, given),
+      ...repaired.flatMap(({ id }) => invalidAt(field, name, noteText.optional(), repairs[id]?.note)),
+    ];
   });
   const atDefects = otherDefects.flatMap((defect, index) =>
     invalidAt(`otherDefects.${index}`, t('inspection.defect.title', { number: index + 1 }), otherDefectSchema, defect),

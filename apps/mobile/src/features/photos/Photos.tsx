@@ -10,10 +10,11 @@ import type { PhotoSource } from './photo-source.types';
 /** Thumbnails that open large. With no photos it draws nothing. */
 export function Photos({
   hashes = [],
-  onRemove,
+  onChange,
 }: {
   hashes: readonly string[] | undefined;
-  onRemove?(hash: string): void;
+  /** Gives each photo a button that removes it. */
+  onChange?(hashes: string[]): unknown;
 }): ReactElement | null {
   const { t } = useTranslation();
   if (hashes.length === 0) return null;
@@ -22,8 +23,13 @@ export function Photos({
       {hashes.map((hash) => (
         <Stack key={hash} gap="xs" style={styles.photo}>
           <Photo hash={hash} />
-          {onRemove && (
-            <IconButton icon="trash-outline" tone="fail" label={t('photos.remove')} onPress={() => onRemove(hash)} />
+          {onChange && (
+            <IconButton
+              icon="trash-outline"
+              tone="fail"
+              label={t('photos.remove')}
+              onPress={() => onChange(hashes.filter((other) => other !== hash))}
+            />
           )}
         </Stack>
       ))}
@@ -33,17 +39,16 @@ export function Photos({
 
 interface FieldProps {
   value: readonly string[] | undefined;
-  onChange(hashes: string[]): void;
+  onChange(hashes: string[]): unknown;
   /** From the screen's one `usePhotoSource`. */
   capture: PhotoSource['capture'];
   label?: string;
-  /** Other buttons for the same row. */
-  children?: ReactNode;
   /** Goes on the add button. */
   testID?: string;
 }
 
-export function PhotosField({ value = [], onChange, capture, label, children, testID }: FieldProps): ReactElement {
+export function AddPhotoButton(props: FieldProps & { iconOnly?: boolean }): ReactElement {
+  const { value = [], onChange, capture, label, iconOnly, testID } = props;
   const { t } = useTranslation();
   const [isAdding, setIsAdding] = useState(false);
   // The form can change while a large photo is being shrunk.
@@ -56,22 +61,26 @@ export function PhotosField({ value = [], onChange, capture, label, children, te
     setIsAdding(false);
   }
 
+  const isFull = value.length >= MAX_PHOTOS;
+  const button = {
+    icon: 'camera-outline',
+    label: isFull ? t('photos.tooMany', { max: MAX_PHOTOS }) : (label ?? t('photos.add')),
+    disabled: !capture || isFull,
+    testID,
+    onPress: add,
+  } as const;
+  return iconOnly ? (
+    <IconButton {...button} />
+  ) : (
+    <Button variant="plain" busy={isAdding} style={styles.button} {...button} />
+  );
+}
+
+export function PhotosField(props: FieldProps): ReactElement {
   return (
     <Stack gap="xs">
-      <Photos hashes={value} onRemove={(removed) => onChange(value.filter((hash) => hash !== removed))} />
-      <Row gap="xs" style={styles.buttons}>
-        {children}
-        <Button
-          variant="plain"
-          icon="camera-outline"
-          label={value.length < MAX_PHOTOS ? (label ?? t('photos.add')) : t('photos.tooMany', { max: MAX_PHOTOS })}
-          disabled={!capture || value.length >= MAX_PHOTOS}
-          busy={isAdding}
-          testID={testID}
-          style={styles.button}
-          onPress={add}
-        />
-      </Row>
+      <Photos hashes={props.value} onChange={props.onChange} />
+      <AddPhotoButton {...props} />
     </Stack>
   );
 }
@@ -95,6 +104,5 @@ export function CameraAccess({ source: { overlay, reconsider } }: { source: Phot
 
 const styles = StyleSheet.create({
   photo: { maxWidth: '100%' },
-  buttons: { marginHorizontal: -SPACE.sm },
-  button: { paddingHorizontal: SPACE.sm },
+  button: { alignSelf: 'flex-start', marginLeft: -SPACE.sm, paddingHorizontal: SPACE.sm },
 });

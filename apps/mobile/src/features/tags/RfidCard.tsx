@@ -50,6 +50,7 @@ export function RfidCard({ equipment: { id, tagNo, rfidUid } }: { equipment: Equ
           variant="outlined"
           icon="radio"
           label={t(rfidUid ? 'scan.card.replace' : 'scan.card.link')}
+          needs="link-tag"
           testID="link-rfid"
           onPress={() => navigation.navigate('LinkTag', { equipmentId: id })}
         />
@@ -58,6 +59,7 @@ export function RfidCard({ equipment: { id, tagNo, rfidUid } }: { equipment: Equ
             variant="plain"
             tone="fail"
             label={t('scan.card.unlink')}
+            needs="link-tag"
             testID="unlink-rfid"
             onPress={() => unlink(rfidUid)}
           />

@@ -1,3 +1,4 @@
+import { guarded } from '../../features/people/guarded';
 import { AssignTagScreen } from '../../screens/scan/AssignTagScreen';
 import { LinkTagScreen } from '../../screens/scan/LinkTagScreen';
 import { ScanScreen } from '../../screens/scan/ScanScreen';
@@ -13,7 +14,7 @@ export type TagParams = {
 
 export const TAG_ROUTES: Routes<TagParams> = {
   Scan: { screen: ScanScreen, url: 'scan' },
-  AssignTag: { screen: AssignTagScreen, url: { path: 'scan/assign/:uid', parse: NEVER_SCANNED } },
-  LinkTag: { screen: LinkTagScreen, url: 'equipment/:equipmentId/link-tag' },
-  TaggingRound: { screen: TaggingRoundScreen, url: 'scan/round' },
+  AssignTag: { screen: guarded('link-tag', AssignTagScreen), url: { path: 'scan/assign/:uid', parse: NEVER_SCANNED } },
+  LinkTag: { screen: guarded('link-tag', LinkTagScreen), url: 'equipment/:equipmentId/link-tag' },
+  TaggingRound: { screen: guarded('link-tag', TaggingRoundScreen), url: 'scan/round' },
 };

@@ -1,30 +1,78 @@
-import { getAuthor, getEquipmentDetail, type EquipmentDetail, type Register } from '@hei/register';
+import {
+  getInspectionForm,
+  getWalkRound,
+  passOverStop,
+  type InspectionFormData,
+  type Register,
+  type WalkRound,
+} from '@hei/register';
 import { StackActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryScreen } from '../../components';
+import { IconButton, QueryScreen } from '../../components';
+import { nextStopRoute } from '../../features/walk-round/StartRoundButton';
+import { RoundBar } from '../../features/walk-round/RoundBar';
+import { useCommand } from '../../hooks/useCommand';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import type { RouteProps } from '../../navigation/routes.types';
 import { InspectionForm } from './form/InspectionForm';
 
-function loadForm(register: Register, equipmentId: string): Promise<[EquipmentDetail, string]> {
-  return Promise.all([getEquipmentDetail(register, equipmentId), getAuthor(register)]);
+/** One query, so that the round's bar does not arrive late and move the checks under a finger. */
+function loadForm(
+  register: Register,
+  equipmentId: string,
+  inRound: boolean,
+): Promise<[InspectionFormData, WalkRound | null]> {
+  return Promise.all([getInspectionForm(register, equipmentId), inRound ? getWalkRound(register) : null]);
 }
 
 export function InspectionFormScreen({ route, navigation }: RouteProps<'InspectionForm'>): ReactElement {
   const { t } = useTranslation();
-  const { equipmentId, scanned = false } = route.params;
+  const { run } = useCommand();
+  const { equipmentId, scanned = false, inRound = false } = route.params;
 
-  function showOutcome(inspectionId: string): void {
-    const replace = StackActions.replace('Inspection', { inspectionId, submitted: true });
+  function replaceWith(name: string, params?: object): void {
     // Without a target it would replace whichever screen is on top by the time the save ends.
-    navigation.dispatch({ ...replace, source: route.key, target: navigation.getState().key });
+    navigation.dispatch({
+      ...StackActions.replace(name, params),
+      source: route.key,
+      target: navigation.getState().key,
+    });
+  }
+
+  async function goOn({ skip = false } = {}): Promise<void> {
+    const outcome = await run(async (register) => {
+      if (skip) await passOverStop(register, equipmentId, 'skipped');
+      return getWalkRound(register);
+    });
+    if (!outcome.ok) return;
+    const { name, params } = nextStopRoute(outcome.value);
+    replaceWith(name, params);
   }
 
   return (
-    <QueryScreen title={t('inspection.title')} query={useRegisterQuery(loadForm, equipmentId)}>
-      {([detail, author]) => (
-        <InspectionForm key={equipmentId} detail={detail} author={author} scanned={scanned} onSubmitted={showOutcome} />
+    <QueryScreen title={t('inspection.title')} query={useRegisterQuery(loadForm, equipmentId, inRound)}>
+      {([data, round]) => (
+        <InspectionForm
+          key={`${equipmentId} ${data.owner} ${data.installationId}`}
+          data={data}
+          scanned={scanned}
+          actions={
+            <IconButton
+              icon="scan"
+              label={t('scan.title')}
+              testID="form-scan"
+              onPress={() => navigation.push('Scan')}
+            />
+          }
+          onSubmitted={(inspectionId) =>
+            round ? goOn() : replaceWith('Inspection', { inspectionId, submitted: true })
+          }
+          onMissed={() => (round ? goOn() : navigation.goBack())}
+          onSkip={round ? () => goOn({ skip: true }) : undefined}
+        >
+          {round && <RoundBar round={round} />}
+        </InspectionForm>
       )}
     </QueryScreen>
   );

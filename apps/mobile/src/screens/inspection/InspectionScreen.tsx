@@ -1,19 +1,42 @@
-import { getInspectionDetail } from '@hei/register';
-import { formatDay, formatInstant } from '@hei/shared';
+import { getInspectionDetail, type InspectionDetail } from '@hei/register';
+import { authorAndSender, formatDay, formatInstant } from '@hei/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Callout, Deferred, LinkRow, QueryScreen, RowsCard, Screen, SeverityBadge } from '../../components';
+import { Callout, Deferred, QueryScreen, RowsCard, Screen } from '../../components';
 import { dotted } from '../../components/equipment/wording';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import type { RouteProps } from '../../navigation/routes.types';
 import { CorrectPastInspection } from '../../features/equipment/CorrectPastInspection';
 import { equipmentName } from '../../features/equipment/EquipmentLink';
+import { FaultRow } from '../../features/faults/FaultLinks';
 import { AnswersCard } from './record/AnswersCard';
 import { FactsCard } from './record/FactsCard';
 import { OutcomeCard } from './record/OutcomeCard';
-import { VoidCard } from './record/VoidCard';
+import { VoidButton } from './record/VoidButton';
 
-export function InspectionScreen({ route, navigation }: RouteProps<'Inspection'>): ReactElement {
+function NotCounted({ detail: { inspection, faults, due } }: { detail: InspectionDetail }): ReactElement {
+  const { t } = useTranslation();
+  const holdsDate = [...faults.raised, ...faults.confirmed].some(
+    ({ isOpen, severity }) => isOpen && severity === 'high',
+  );
+  const sentences = [
+    t('inspection.record.lower', { due: t(`terms.grade.${inspection.dueGrade}`) }),
+    holdsDate && t('inspection.record.heldByFault'),
+    due &&
+      due.nextGrade !== inspection.dueGrade &&
+      t('inspection.record.otherGrade', { grade: t(`terms.grade.${due.nextGrade}`) }),
+  ];
+  return (
+    <Callout
+      tone="warning"
+      title={t('inspection.record.notCounted')}
+      message={sentences.filter(Boolean).join(' ')}
+      testID="not-counted"
+    />
+  );
+}
+
+export function InspectionScreen({ route }: RouteProps<'Inspection'>): ReactElement {
   const { t } = useTranslation();
   const { inspectionId, submitted } = route.params;
   return (
@@ -34,39 +57,34 @@ export function InspectionScreen({ route, navigation }: RouteProps<'Inspection'>
               <Callout
                 tone="warning"
                 title={t('inspection.void.title')}
-                message={t('inspection.void.by', { ...voided, at: formatInstant(voided.at) })}
+                message={t('inspection.void.by', {
+                  ...voided,
+                  by: authorAndSender(voided.by, inspection.editSentBy),
+                  at: formatInstant(voided.at),
+                })}
                 testID="voided"
               />
             )}
-            {!voided && !counts && (
-              <Callout
-                tone="warning"
-                title={t('inspection.record.notCounted')}
-                message={t('inspection.record.lower', { due: t(`terms.grade.${inspection.dueGrade}`) })}
-              />
+            {!voided && !counts && <NotCounted detail={detail} />}
+            {!voided && inspection.applies === false && (
+              <Callout tone="neutral" message={t('inspection.record.earlierUnit')} />
             )}
             {submitted && !voided && <OutcomeCard detail={detail} />}
-            {faults.length > 0 && (
-              <RowsCard title={t('inspection.record.faults')}>
-                {faults.map((fault) => (
-                  <LinkRow
-                    key={fault.id}
-                    title={t('faults.failedCheck', { check: fault.description })}
-                    subtitle={fault.note}
-                    testID="raised-fault"
-                    onPress={() => navigation.navigate('Fault', { faultId: fault.id })}
-                  >
-                    <SeverityBadge severity={fault.severity} />
-                    {fault.status === 'closed' && <Badge tone="pass" label={t('faults.status.closed')} />}
-                  </LinkRow>
-                ))}
-              </RowsCard>
+            {(['raised', 'confirmed', 'closed'] as const).map(
+              (kind) =>
+                faults[kind].length > 0 && (
+                  <RowsCard key={kind} title={t(`inspection.record.faults.${kind}`)}>
+                    {faults[kind].map((fault) => (
+                      <FaultRow key={fault.id} fault={fault} testID={`${kind}-fault`} />
+                    ))}
+                  </RowsCard>
+                ),
             )}
             <FactsCard detail={detail} />
             <Deferred>
-              <AnswersCard answers={answers} />
+              {answers.length > 0 && <AnswersCard answers={answers} />}
               <CorrectPastInspection inspection={inspection} />
-              {!voided && <VoidCard inspectionId={inspection.id} />}
+              <VoidButton detail={detail} />
             </Deferred>
           </Screen>
         );

@@ -3,6 +3,7 @@ import { formatUid, type Equipment } from '@hei/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Button, EmptyState, LinkRow, PagedList, RowsCard, Screen, SearchField } from '../../components';
+import { useCan } from '../../hooks/useCan';
 import { useIsWide } from '../../hooks/useIsWide';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import type { RouteProps } from '../../navigation/routes.types';
@@ -13,6 +14,7 @@ import { useLinkTag } from './useLinkTag';
 export function AssignTagScreen({ navigation, route }: RouteProps<'AssignTag'>): ReactElement {
   const { uid, scanned } = route.params;
   const { t } = useTranslation();
+  const canEdit = useCan('edit-equipment');
   const isWide = useIsWide();
   const [search, setSearch] = useState('');
   const query = usePagedQuery(listTagCandidates, search);
@@ -68,7 +70,7 @@ export function AssignTagScreen({ navigation, route }: RouteProps<'AssignTag'>):
             <Button
               icon="add"
               label={t('scan.result.create')}
-              onPress={() => navigation.replace('EquipmentEdit', { rfidUid: uid, scanned })}
+              onPress={() => navigation.replace(canEdit ? 'EquipmentEdit' : 'AddFound', { rfidUid: uid, scanned })}
             />
           </EmptyState>
         }

@@ -61,7 +61,15 @@ export function ReaderStatus({ reader }: { reader: TagReader }): ReactElement {
     return <Callout title={t(`scan.reader.${phase}.title`)} message={t(`scan.reader.${phase}.message`)} />;
   }
   if (phase === 'resting') {
-    return <Button variant="outlined" icon="radio" label={t('scan.actions.start')} onPress={() => machine.scan()} />;
+    return (
+      <Button
+        variant="outlined"
+        icon="radio"
+        label={t('scan.actions.start')}
+        testID="scan-again"
+        onPress={() => machine.scan()}
+      />
+    );
   }
   return <PhaseCard reader={reader} phase={phase === 'paused' ? 'starting' : phase} />;
 }

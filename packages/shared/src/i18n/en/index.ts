@@ -8,6 +8,7 @@ export { bulkChange, equipmentList } from './equipment-list';
 export { faults } from './faults';
 export { crash } from './crash';
 export { fields } from './fields';
+export { fieldWork } from './field-work';
 export { home } from './home';
 export { importScreen } from './import-screen';
 export { importing } from './importing';

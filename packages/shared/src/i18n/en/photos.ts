@@ -1,6 +1,7 @@
 export const photos = {
   add: 'Add photo',
-  replace: 'Replace photo',
+  addIdentifying: 'Add identifying photo',
+  replace: 'Retake',
   remove: 'Remove photo',
   adding: 'Saving the photo…',
   tooMany: 'At most {{max}} photos can be added here.',

@@ -9,8 +9,6 @@ export const refusals = {
   detailedLocked: 'A Detailed inspection is recorded here, so this date can no longer be changed.',
   unanswered_one: '{{count}} check still needs an answer.',
   unanswered_other: '{{count}} checks still need an answer.',
-  hiddenFail: 'A check marked Fail is not part of this grade. Go back to the deeper grade, or change that answer.',
-  allNotApplicable: 'Every check is marked N/A, so nothing was inspected.',
   alreadyClosed: 'Someone has already closed this fault.',
   inspectorName: 'Enter the inspector’s name.',
   endsCover_one: 'This ends the sample cover of {{count}} item.',

@@ -1,112 +1,109 @@
-import { SEVERITIES, t, type Answer, type AnswerInput, type Check } from '@hei/shared';
-import { memo, useState, type ReactElement } from 'react';
+import type { PreviousReading } from '@hei/register';
+import { allowedAnswers, answerTo, mustFail, photosIn, t, type AnswerInput, type Check } from '@hei/shared';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, ChoiceField, Choices, Columns, Row, Text, type Option } from '../../../components';
+import { Card, Choices, Columns, IconButton, Text } from '../../../components';
+import type { PhotoSource } from '../../../features/photos/photo-source.types';
+import { AddPhotoButton, Photos } from '../../../features/photos/Photos';
 import { RADIUS, SPACE, useTheme } from '../../../theme';
-import { Photo } from '../../../features/photos/Photo';
+import { ReadingField, SeverityFields } from './CheckFields';
 import { NoteField } from './NoteField';
 import type { SetAnswer } from './useInspectionDraft';
 
-const ANSWER_OPTIONS: Option<Answer>[] = [
-  { value: 'pass', label: t('terms.answer.pass'), tone: 'pass' },
-  { value: 'fail', label: t('terms.answer.fail'), tone: 'fail' },
-  { value: 'na', label: t('terms.answer.na'), tone: 'neutral' },
-];
-const SEVERITY_OPTIONS = SEVERITIES.map((value) => ({ value, label: t(`terms.severity.${value}`) }));
+const TONES = { pass: 'pass', fail: 'fail', na: 'neutral' } as const;
 
 interface Props {
   check: Check;
-  number: number;
+  /** A check that is no longer asked has none. */
+  number?: number;
   given: AnswerInput | undefined;
+  previous: PreviousReading | undefined;
+  isUnsuitable: boolean;
   /** The footer jumped here. */
   isSought: boolean;
   setAnswer: SetAnswer;
-  /** Missing while photos are off. */
-  capture: ((attach: (hash: string) => unknown) => Promise<void>) | undefined;
-  onMount(checkId: string, card: View | null): void;
+  capture: PhotoSource['capture'];
+  onMount(field: string, card: View | null): void;
+  /** Its open faults. */
+  children?: ReactNode;
 }
 
 /** Memoised, so that answering one check of forty draws only that one again. */
 export const CheckCard = memo(function CheckCard(props: Props): ReactElement {
-  const { check, number, given = {}, isSought, setAnswer, capture, onMount } = props;
+  const { check, number, given = {}, previous, isUnsuitable, isSought, setAnswer, capture, onMount, children } = props;
   const { colors } = useTheme();
   const [askedForNote, setAskedForNote] = useState(false);
-  const isFail = given.answer === 'fail';
+  const answer = answerTo(check, given);
+  const isFail = answer === 'fail';
   const hasNote = isFail || askedForNote || given.note !== undefined;
-  const severity = given.severity ?? check.severity;
   const testID = `check-${check.id}`;
-
-  async function addPhoto(): Promise<void> {
-    await capture?.((hash) => setAnswer(check.id, 'photo', hash));
-  }
+  const onChange = (changed: AnswerInput): void => setAnswer(check.id, changed);
+  const setPhotos = (photos: string[]): void => onChange({ photos, photo: undefined });
+  const fields = { check, given, testID, onChange };
 
   return (
     <View
-      ref={(card) => onMount(check.id, card)}
+      ref={(card) => onMount(`answers.${check.id}`, card)}
       tabIndex={-1}
       testID={testID}
       style={isSought && [styles.sought, { outlineColor: colors.primary.text }]}
     >
       <Card style={styles.card}>
         <Columns minWidth={300}>
-          <Text variant="strong">{`${number}. ${check.text}`}</Text>
-          <Choices
-            label={check.text}
-            options={ANSWER_OPTIONS}
-            value={given.answer}
-            testID={`${testID}-answer`}
-            onChange={(answer) => setAnswer(check.id, 'answer', answer)}
-          />
+          <Text variant="strong">{number ? `${number}. ${check.text}` : check.text}</Text>
+          <View style={styles.controls}>
+            <View style={styles.answers}>
+              <Choices
+                label={check.text}
+                options={allowedAnswers(check, isUnsuitable).map((value) => ({
+                  value,
+                  label: t(`terms.answer.${value}`),
+                  tone: TONES[value],
+                }))}
+                value={answer}
+                testID={`${testID}-answer`}
+                onChange={(chosen) => onChange({ answer: chosen, withTheRest: undefined })}
+              />
+            </View>
+            <IconButton
+              icon="create-outline"
+              label={t('inspection.form.addNote')}
+              disabled={hasNote}
+              testID={`${testID}-add-note`}
+              onPress={() => setAskedForNote(true)}
+            />
+            <AddPhotoButton
+              iconOnly
+              value={photosIn(given)}
+              capture={capture}
+              testID={`${testID}-add-photo`}
+              onChange={setPhotos}
+            />
+          </View>
         </Columns>
-        {isFail && (
-          <ChoiceField
-            label={t('inspection.form.severity')}
-            hint={severity === 'high' ? t('inspection.form.highHint') : undefined}
-            options={SEVERITY_OPTIONS}
-            value={severity}
-            testID={`${testID}-severity`}
-            onChange={(chosen) => setAnswer(check.id, 'severity', chosen)}
-          />
+        {mustFail(check, isUnsuitable) && (
+          <Text variant="caption" tone="fail">
+            {t('inspection.problems.unsuitable')}
+          </Text>
         )}
+        {answer === 'na' && check.notApplicable !== undefined && (
+          <Text variant="caption" tone="secondary">
+            {check.notApplicable}
+          </Text>
+        )}
+        {children}
+        {!!check.unit && (answer !== 'na' || !!given.reading) && <ReadingField {...fields} previous={previous} />}
+        {isFail && <SeverityFields {...fields} isUnsuitable={isUnsuitable} />}
         {hasNote && (
           <NoteField
             label={t(isFail ? 'inspection.form.faultNote' : 'inspection.form.note')}
             autoFocus={askedForNote}
             value={given.note}
             testID={`${testID}-note`}
-            onChange={(note) => setAnswer(check.id, 'note', note)}
+            onChange={(note) => onChange({ note })}
           />
         )}
-        {given.photo && <Photo hash={given.photo} />}
-        <Row gap="xs" style={styles.extras}>
-          {!hasNote && (
-            <Button
-              variant="plain"
-              icon="create-outline"
-              label={t('inspection.form.addNote')}
-              style={styles.extra}
-              onPress={() => setAskedForNote(true)}
-            />
-          )}
-          <Button
-            variant="plain"
-            icon="camera-outline"
-            label={t(given.photo ? 'photos.replace' : 'photos.add')}
-            disabled={!capture}
-            testID={`${testID}-add-photo`}
-            style={styles.extra}
-            onPress={addPhoto}
-          />
-          {given.photo && (
-            <Button
-              variant="plain"
-              tone="fail"
-              label={t('photos.remove')}
-              style={styles.extra}
-              onPress={() => setAnswer(check.id, 'photo', undefined)}
-            />
-          )}
-        </Row>
+        <Photos hashes={photosIn(given)} onChange={setPhotos} />
       </Card>
     </View>
   );
@@ -114,7 +111,7 @@ export const CheckCard = memo(function CheckCard(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   sought: { borderRadius: RADIUS.card, outlineWidth: 2, outlineStyle: 'solid' },
-  card: { paddingBottom: SPACE.xs },
-  extras: { marginTop: -SPACE.sm, marginHorizontal: -SPACE.sm },
-  extra: { paddingHorizontal: SPACE.sm },
+  card: { paddingVertical: SPACE.md },
+  controls: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -SPACE.md },
+  answers: { flex: 1, marginRight: SPACE.xs },
 });

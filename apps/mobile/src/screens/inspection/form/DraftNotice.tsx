@@ -1,21 +1,31 @@
-import { formatDay, type Day } from '@hei/shared';
+import type { InspectionFormData } from '@hei/register';
+import { formatDay, t, type Day, type InspectionInput } from '@hei/shared';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Callout, Row } from '../../../components';
 
-interface Props {
-  /** Set when the answers were begun before today. */
-  oldSince: Day | undefined;
-  onStartAgain(): void;
+/** Why the answers may no longer hold: they are of another day, or of the unit that was there before. */
+export function whyStale(
+  { detail: { draft }, installationId }: InspectionFormData,
+  values: InspectionInput,
+  today: Day,
+): string | undefined {
+  if (values.installationId !== installationId) return t('inspection.form.otherUnitTitle');
+  if (draft?.id !== values.id || draft.startedOn >= today) return undefined;
+  return t('inspection.form.oldTitle', { day: formatDay(draft.startedOn) });
 }
 
-export function DraftNotice({ oldSince, onStartAgain }: Props): ReactElement {
-  const { t } = useTranslation();
+export function DraftNotice({
+  stale,
+  onStartAgain,
+}: {
+  stale: string | undefined;
+  onStartAgain(): void;
+}): ReactElement {
   return (
     <Callout
-      tone={oldSince ? 'warning' : 'primary'}
-      title={oldSince && t('inspection.form.oldTitle', { day: formatDay(oldSince) })}
-      message={t(oldSince ? 'inspection.form.old' : 'inspection.form.restored')}
+      tone={stale ? 'warning' : 'primary'}
+      title={stale}
+      message={t(stale ? 'inspection.form.old' : 'inspection.form.restored')}
       testID="draft-restored"
     >
       <Row>

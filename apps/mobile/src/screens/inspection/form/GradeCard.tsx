@@ -1,7 +1,8 @@
-import { GRADES, isAtLeast, type Grade } from '@hei/shared';
+import { isAtLeast, type Grade } from '@hei/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout, Card, ChoiceField } from '../../../components';
+import { GRADE_OPTIONS } from '../../../features/inspection/options';
 
 interface Props {
   grade: Grade;
@@ -20,7 +21,7 @@ export function GradeCard({ grade, dueGrade, isPick, onChange }: Props): ReactEl
       <ChoiceField
         label={t('inspection.form.grade')}
         hint={counts ? t('inspection.form.gradeDue', { grade: due }) : undefined}
-        options={GRADES.map((value) => ({ value, label: t(`terms.grade.${value}`) }))}
+        options={GRADE_OPTIONS}
         value={grade}
         testID="grade"
         onChange={onChange}

@@ -1,89 +1,96 @@
-import { submitInspection, type EquipmentDetail } from '@hei/register';
+import { submitInspection, type InspectionFormData } from '@hei/register';
 import {
   answerProblems,
-  checklistFor,
   dueAsOf,
-  formatDay,
   formChecks,
-  type Day,
+  formProgress,
+  passTheRest,
   type InspectionInput,
   type Problem,
 } from '@hei/shared';
-import { Fragment, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Callout, Card, Heading, NameDialog, Row, Screen, Text } from '../../../components';
+import { Button, Card, NameDialog, Row, Screen, Text } from '../../../components';
+import { CameraAccess, PhotosField } from '../../../features/photos/Photos';
+import { usePhotoSource } from '../../../features/photos/usePhotoSource';
 import { useCommand } from '../../../hooks/useCommand';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useMode } from '../../../hooks/useMode';
 import { useToday } from '../../../hooks/useToday';
 import { SPACE } from '../../../theme';
-import { usePhotoSource } from '../../../features/photos/usePhotoSource';
-import { CheckCard } from './CheckCard';
-import { DraftNotice } from './DraftNotice';
+import { CheckList } from './CheckList';
+import { DraftNotice, whyStale } from './DraftNotice';
 import { FormFooter } from './FormFooter';
 import { GradeCard } from './GradeCard';
 import { ItemCard } from './ItemCard';
+import { NotAsExpected } from './NotAsExpected';
 import { NoteField } from './NoteField';
+import { OtherDefects } from './OtherDefects';
 import { useInspectionDraft } from './useInspectionDraft';
 import { useJumpToCheck } from './useJumpToCheck';
 
-/** Enough to fill a screen. The rest follow in the background, so that the form opens at once. */
-const CHECKS_DRAWN_FIRST = 4;
-
 interface Props {
-  detail: EquipmentDetail;
-  /** Empty until a name is given. */
-  author: string;
+  data: InspectionFormData;
   scanned: boolean;
+  /** Buttons opposite the title. */
+  actions: ReactNode;
+  /** Goes above the item. */
+  children: ReactNode;
   onSubmitted(inspectionId: string): void;
+  onMissed(): void;
+  onSkip?(): void;
 }
 
-export function InspectionForm({ detail, author, scanned, onSubmitted }: Props): ReactElement {
+export function InspectionForm({
+  data,
+  scanned,
+  actions,
+  children,
+  onSubmitted,
+  onMissed,
+  onSkip,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { mode } = useMode();
   const command = useCommand({ inline: true });
   const photos = usePhotoSource();
-  const { scrollRef, contentRef, onMount, soughtId, jumpTo } = useJumpToCheck();
+  const { scrollRef, contentRef, ...jump } = useJumpToCheck();
   const [askingName, setAskingName] = useState<'to-submit' | 'to-change'>();
   const [stopped, setStopped] = useState<{ values: InspectionInput; problems: Problem[] }>();
-  const { equipment } = detail;
+  const { detail, inspected, author } = data;
   const today = useToday();
   const dueGrade = dueAsOf(detail.schedule, today).nextGrade;
 
-  const draft = useInspectionDraft({ detail, dueGrade, scanned, onSubmit: save });
+  const draft = useInspectionDraft({ data, dueGrade, scanned, onSubmit: save });
   const { values } = draft;
-  const oldSince =
-    detail.draft?.id === values.id && detail.draft.startedOn < today ? detail.draft.startedOn : undefined;
-  const checks = useMemo(() => checklistFor(equipment, values.grade), [equipment, values.grade]);
-  const drawn = useDeferredValue(checks.length, CHECKS_DRAWN_FIRST);
+  const stale = whyStale(data, values, today);
+  const checks = useMemo(() => formChecks(inspected, values.grade), [inspected, values.grade]);
+  const progress = formProgress(checks, values, detail.openFaults);
 
   const releaseGuard = useLeaveGuard(draft.isUnsaved);
 
+  function stop(problems: Problem[]): void {
+    setStopped({ values, problems });
+    jump.jumpTo(problems[0]?.field ?? '');
+  }
+
   async function save(submitted: InspectionInput): Promise<void> {
     const outcome = await command.run((register) => submitInspection(register, submitted));
-    if (outcome.ok) {
-      releaseGuard();
-      onSubmitted(submitted.id);
-    } else if (outcome.problems.length > 0) setStopped({ values: submitted, problems: outcome.problems });
+    if (!outcome.ok) return stop(outcome.problems);
+    releaseGuard();
+    onSubmitted(submitted.id);
   }
 
   async function submit(): Promise<void> {
-    const problems = answerProblems(formChecks({ equipment, isUnsuitable: false }, values.grade), values);
-    if (problems.length > 0) return setStopped({ values, problems });
-    if (oldSince && !(await confirmOldAnswers(oldSince))) return;
+    const problems = answerProblems(checks, values, detail.openFaults);
+    if (problems.length > 0) return stop(problems);
+    const question = { message: t('inspection.form.oldQuestion'), confirmLabel: t('inspection.form.submitAsToday') };
+    if (stale && !(await confirm({ ...question, title: stale }))) return;
     if (author) draft.submit();
     else setAskingName('to-submit');
-  }
-
-  function confirmOldAnswers(day: Day): Promise<boolean> {
-    return confirm({
-      title: t('inspection.form.oldTitle', { day: formatDay(day) }),
-      message: t('inspection.form.oldQuestion'),
-      confirmLabel: t('inspection.form.submitAsToday'),
-    });
   }
 
   async function startAgain(): Promise<void> {
@@ -98,54 +105,56 @@ export function InspectionForm({ detail, author, scanned, onSubmitted }: Props):
 
   return (
     <Screen
-      title={t('inspection.form.title', { tagNo: equipment.tagNo })}
+      title={t('inspection.form.title', { tagNo: detail.equipment.tagNo })}
+      actions={actions}
       scrollRef={scrollRef}
       testID="inspection-form"
       footer={
         <FormFooter
-          checks={checks}
-          answers={values.answers}
+          progress={progress}
           problems={stopped?.values === values ? stopped.problems : []}
           isUnsaved={draft.isUnsaved}
-          busy={command.pending || photos.pending}
-          onJump={jumpTo}
+          isAddingPhoto={photos.pending}
+          busy={command.pending}
+          onJump={jump.jumpTo}
+          onPassTheRest={() => draft.change({ answers: passTheRest(progress.rest, values.answers) })}
           onSubmit={submit}
+          onSkip={onSkip}
         />
       }
     >
       <View ref={contentRef} collapsable={false} style={styles.content}>
-        {(draft.isRestored || oldSince) && <DraftNotice oldSince={oldSince} onStartAgain={startAgain} />}
-        <ItemCard detail={detail} />
-        <GradeCard grade={values.grade} dueGrade={dueGrade} isPick={detail.isPick} onChange={draft.setGrade} />
-        {photos.reconsider && (
-          <Callout tone="warning" title={t('photos.deniedTitle')} message={t('photos.denied')} testID="camera-denied">
-            <Row>
-              <Button variant="outlined" label={t('photos.allow')} onPress={photos.reconsider} />
-            </Row>
-          </Callout>
-        )}
-        {checks.slice(0, drawn).map((check, index) => (
-          <Fragment key={`${values.id} ${check.id}`}>
-            {check.grade !== checks[index - 1]?.grade && (
-              <Heading>{t('inspection.form.checks', { grade: t(`terms.grade.${check.grade}`) })}</Heading>
-            )}
-            <CheckCard
-              check={check}
-              number={index + 1}
-              given={values.answers[check.id]}
-              isSought={check.id === soughtId && !values.answers[check.id]?.answer}
-              setAnswer={draft.setAnswer}
-              capture={photos.reconsider ? undefined : photos.capture}
-              onMount={onMount}
-            />
-          </Fragment>
-        ))}
+        {children}
+        {(draft.isRestored || !!stale) && <DraftNotice stale={stale} onStartAgain={startAgain} />}
+        <ItemCard data={data} capture={photos.capture} />
+        {!detail.equipment.deleted && <NotAsExpected equipment={detail.equipment} onMissed={onMissed} />}
+        <GradeCard
+          grade={values.grade}
+          dueGrade={dueGrade}
+          isPick={detail.isPick}
+          onChange={(grade) => draft.change({ grade })}
+        />
+        <CameraAccess source={photos} />
+        <CheckList data={data} checks={checks} progress={progress} draft={draft} jump={jump} capture={photos.capture} />
+        <OtherDefects
+          defects={values.otherDefects}
+          photos={photos}
+          onChange={(otherDefects) => draft.change({ otherDefects })}
+          onMount={jump.onMount}
+        />
         <Card>
           <NoteField
             label={t('inspection.notes')}
             value={values.notes}
             testID="field-notes"
-            onChange={draft.setNotes}
+            onChange={(notes) => draft.change({ notes })}
+          />
+          <PhotosField
+            label={t('inspection.form.addGeneralPhoto')}
+            value={values.photos}
+            capture={photos.capture}
+            testID="add-general-photo"
+            onChange={(hashes) => draft.change({ photos: hashes })}
           />
           {!!author && (
             <Row>
@@ -161,7 +170,6 @@ export function InspectionForm({ detail, author, scanned, onSubmitted }: Props):
           )}
         </Card>
       </View>
-      {photos.overlay}
       {askingName && (
         <NameDialog
           title={t('inspection.form.askName')}

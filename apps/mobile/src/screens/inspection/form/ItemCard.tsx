@@ -1,32 +1,89 @@
-import type { EquipmentDetail } from '@hei/register';
-import { assessSuitability } from '@hei/shared';
-import { memo, type ReactElement } from 'react';
+import type { InspectionFormData } from '@hei/register';
+import { formatDay, hasSpecialConditions } from '@hei/shared';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Callout, Card, conceptCodes, dotted, DueBadge, Row, Stack, Text, zoneName } from '../../../components';
+import { StyleSheet, View } from 'react-native';
+import {
+  Badge,
+  Callout,
+  Card,
+  conceptCodes,
+  dotted,
+  DueBadge,
+  Icon,
+  Row,
+  Stack,
+  Tappable,
+  Text,
+  zoneName,
+} from '../../../components';
 import { SuitabilityCallout } from '../../../features/equipment/SuitabilityCallout';
-import { faultHeadline } from '../../../features/faults/fault-wording';
+import { IdentifyingPhoto } from '../../../features/photos/IdentifyingPhoto';
+import type { PhotoSource } from '../../../features/photos/photo-source.types';
+import { RADIUS, SPACE, useTheme, type Tone } from '../../../theme';
 
 const listed = (parts: (string | undefined)[], separator: string): string => parts.filter(Boolean).join(separator);
 
+interface FoldedProps {
+  title: string;
+  lines: (string | undefined)[];
+  tone: Tone;
+  testID: string;
+}
+
+/** Two lines until it is tapped, so that long notes leave the checks in view. */
+function Folded({ title, lines, tone, testID }: FoldedProps): ReactElement {
+  const { colors } = useTheme();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <Tappable
+      aria-expanded={isOpen}
+      testID={testID}
+      style={[styles.folded, { backgroundColor: colors[tone].tint }]}
+      onPress={() => setIsOpen(!isOpen)}
+    >
+      <View style={styles.words}>
+        <Text variant="label" tone={tone}>
+          {title}
+        </Text>
+        <Text variant="caption" numberOfLines={isOpen ? undefined : 2}>
+          {listed(lines, '\n')}
+        </Text>
+      </View>
+      <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />
+    </Tappable>
+  );
+}
+
+interface Props {
+  data: InspectionFormData;
+  capture: PhotoSource['capture'];
+}
+
 /** What the inspector needs in order to answer the checks, and to know that this is the right item. */
-export const ItemCard = memo(function ItemCard({ detail }: { detail: EquipmentDetail }): ReactElement {
+export const ItemCard = memo(function ItemCard({ data, capture }: Props): ReactElement {
   const { t } = useTranslation();
-  const { equipment, area, site, lot, due, isPick, openFaults } = detail;
+  const { lastRemarked, inspected } = data;
+  const { equipment, area, site, lot, due, isPick, openFaults } = data.detail;
   const rating = [conceptCodes(equipment), equipment.group, equipment.tempClass, equipment.epl];
-  const areaNeeds = [zoneName(area), area?.gasGroup, area?.dustGroup, area?.tempClass];
   const facts = {
-    areaNeeds: listed(areaNeeds, ', '),
+    location: equipment.location,
+    areaNeeds: listed([zoneName(area), area?.gasGroup, area?.dustGroup, area?.tempClass], ', '),
     nameplate: equipment.marking || listed(rating, ' '),
+    unit: listed([equipment.manufacturer, equipment.model, equipment.serial], ', '),
     certificate: equipment.certNo,
+    circuit: equipment.circuit,
   };
   return (
-    <Card testID="inspected-item">
+    <Card testID="inspected-item" style={styles.card}>
       <Stack gap="xs">
-        <Text variant="heading">{equipment.description || equipment.tagNo}</Text>
+        <Text variant="heading" numberOfLines={3}>
+          {equipment.description || equipment.tagNo}
+        </Text>
         <Text variant="caption" tone="secondary">
           {dotted(site?.name, area?.name)}
         </Text>
-        {(['areaNeeds', 'nameplate', 'certificate'] as const).map(
+        {(Object.keys(facts) as (keyof typeof facts)[]).map(
           (name) =>
             !!facts[name] && (
               <Text key={name} variant="caption">
@@ -41,17 +98,39 @@ export const ItemCard = memo(function ItemCard({ detail }: { detail: EquipmentDe
         {lot && <Badge icon="layers-outline" label={lot.name} />}
       </Row>
       {!due && <Callout tone="warning" message={t('inspection.form.notInService')} />}
-      {assessSuitability(equipment, area).status === 'unsuitable' && (
-        <SuitabilityCallout item={equipment} area={area} testID="unsuitable" />
-      )}
+      {inspected.isUnsuitable && <SuitabilityCallout item={equipment} area={area} testID="unsuitable" />}
       {isPick && <Callout message={t('inspection.form.pick')} />}
-      {openFaults.length > 0 && (
-        <Callout
-          tone="warning"
-          title={t('inspection.form.openFaults', { count: openFaults.length })}
-          message={openFaults.map(faultHeadline).join('\n')}
+      {hasSpecialConditions(equipment) && (
+        <Folded
+          tone="primary"
+          title={t('inspection.form.specialConditions')}
+          lines={[equipment.specialConditions || t('inspection.form.seeCertificate')]}
+          testID="special-conditions"
         />
       )}
+      {openFaults.length > 0 && (
+        <Folded
+          tone="warning"
+          title={t('inspection.form.openFaults', { count: openFaults.length })}
+          lines={openFaults.map(({ title, note }) => listed([title, note], ': '))}
+          testID="form-open-faults"
+        />
+      )}
+      {lastRemarked && (
+        <Folded
+          tone="neutral"
+          title={t('inspection.form.lastRemarks', { day: formatDay(lastRemarked.performedOn) })}
+          lines={[lastRemarked.notes, ...lastRemarked.remarks.map(({ note }) => note)]}
+          testID="last-remarks"
+        />
+      )}
+      <IdentifyingPhoto equipment={equipment} capture={capture} />
     </Card>
   );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.sm, paddingBottom: SPACE.sm },
+  folded: { flexDirection: 'row', gap: SPACE.sm, padding: SPACE.sm, borderRadius: RADIUS.control },
+  words: { flex: 1 },
 });

@@ -1,20 +1,20 @@
-import { discardDraft, saveDraft, type EquipmentDetail } from '@hei/register';
+import { discardDraft, saveDraft, type InspectionFormData } from '@hei/register';
 import type { AnswerInput, Grade, InspectionInput } from '@hei/shared';
 import { useFormik } from 'formik';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useCommand } from '../../../hooks/useCommand';
 import { useRegister } from '../../../hooks/useRegister';
 
-export type SetAnswer = <Part extends keyof AnswerInput>(checkId: string, part: Part, value: AnswerInput[Part]) => void;
+export type SetAnswer = (checkId: string, changed: AnswerInput) => void;
 
 interface Options {
-  detail: EquipmentDetail;
+  data: InspectionFormData;
   dueGrade: Grade;
   scanned: boolean;
   onSubmit(values: InspectionInput): Promise<void>;
 }
 
-interface InspectionDraft {
+export interface InspectionDraft {
   values: InspectionInput;
   /** It began from what an earlier visit left. */
   isRestored: boolean;
@@ -22,64 +22,62 @@ interface InspectionDraft {
   isUnsaved: boolean;
   /** Stays the same function between renders, and leaves the other answers the same objects. */
   setAnswer: SetAnswer;
-  setGrade(grade: Grade): void;
-  setNotes(notes: string): void;
+  change(changed: Partial<InspectionInput>): void;
   startAgain(): Promise<void>;
   submit(): void;
 }
 
-/** The form's values, written to the register after every change. */
-export function useInspectionDraft({ detail, dueGrade, scanned, onSubmit }: Options): InspectionDraft {
+/** The form's values, written to the register with every change. */
+export function useInspectionDraft({ data, dueGrade, scanned, onSubmit }: Options): InspectionDraft {
   const register = useRegister();
   const { run } = useCommand();
-  const { draft, equipment } = detail;
+  const { draft, equipment } = data.detail;
   const blank = (): InspectionInput => ({
     id: register.newId(),
     equipmentId: equipment.id,
+    installationId: data.installationId,
     grade: dueGrade,
     answers: {},
     fromScan: scanned,
   });
   const [initialValues] = useState(() => (draft ? { ...draft, fromScan: draft.fromScan || scanned } : blank()));
   const [isRestored, setIsRestored] = useState(draft !== undefined);
-  const [isEdited, setIsEdited] = useState(false);
   const [isUnsaved, setIsUnsaved] = useState(false);
-  const { values, setFieldValue, setValues } = useFormik({
-    initialValues,
-    validateOnChange: false,
-    onSubmit,
-  });
-
-  useEffect(() => {
-    if (!isEdited) return;
-    saveDraft(register, values).then(
-      () => setIsUnsaved(false),
-      () => setIsUnsaved(true),
-    );
-  }, [register, values, isEdited]);
+  const { values, setValues } = useFormik({ initialValues, validateOnChange: false, onSubmit });
+  // Formik's values lag by a render, and two changes can come within one.
+  const latest = useRef<InspectionInput>(initialValues);
 
   const change = useCallback(
-    (path: string, value: unknown) => {
-      setIsEdited(true);
-      void setFieldValue(path, value);
+    (changed: Partial<InspectionInput>) => {
+      latest.current = { ...latest.current, ...changed };
+      void setValues(latest.current);
+      saveDraft(register, latest.current).then(
+        () => setIsUnsaved(false),
+        () => setIsUnsaved(true),
+      );
     },
-    [setFieldValue],
+    [register, setValues],
   );
 
   return {
     values,
     isRestored,
     isUnsaved,
-    setAnswer: useCallback((checkId, part, value) => change(`answers.${checkId}.${part}`, value), [change]),
-    setGrade: (grade) => change('grade', grade),
-    setNotes: (notes) => change('notes', notes),
+    change,
+    setAnswer: useCallback(
+      (checkId, changed) => {
+        const { answers } = latest.current;
+        change({ answers: { ...answers, [checkId]: { ...answers[checkId], ...changed } } });
+      },
+      [change],
+    ),
     async startAgain() {
       if (!(await run(() => discardDraft(register, equipment.id))).ok) return;
-      setIsEdited(false);
       setIsRestored(false);
-      await setValues(blank());
+      latest.current = blank();
+      await setValues(latest.current);
     },
-    // Formik's own submit would draw the form twice more first, to run a validation that is not Formik's here.
-    submit: () => void onSubmit(values),
+    // Not Formik's submit, which would first draw the form twice more for a validation that it does not do here.
+    submit: () => void onSubmit({ ...latest.current, fromScan: latest.current.fromScan || scanned }),
   };
 }

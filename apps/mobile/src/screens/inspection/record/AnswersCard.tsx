@@ -1,28 +1,50 @@
 import type { AnsweredCheck } from '@hei/register';
+import { photosIn } from '@hei/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge, ResultBadge, RowsCard, Stack, Text } from '../../../components';
-import { SPACE } from '../../../theme';
 import { Photos } from '../../../features/photos/Photos';
+import { SPACE } from '../../../theme';
+
+function AnswerRow({ answered }: { answered: AnsweredCheck }): ReactElement {
+  const { t } = useTranslation();
+  const { checkId, text, answer, withTheRest, reading, note, severityReason, notApplicable } = answered;
+  const findings = [reading && t('inspection.record.reading', reading), note].filter(Boolean).join('\n');
+  const aside = withTheRest
+    ? t('inspection.record.withTheRest')
+    : (notApplicable ?? (severityReason && t('inspection.record.severityReason', { severityReason })));
+  return (
+    <Stack gap="xs" testID={`answer-${checkId}`} style={styles.answer}>
+      <View style={styles.line}>
+        <Text style={styles.text}>{text}</Text>
+        {answer === 'pass' || answer === 'fail' ? (
+          <ResultBadge result={answer} />
+        ) : (
+          <Badge label={t(answer ? 'terms.answer.na' : 'inspection.record.notAsked')} />
+        )}
+      </View>
+      {!!aside && (
+        <Text variant="caption" tone="secondary">
+          {aside}
+        </Text>
+      )}
+      {!!findings && (
+        <Text selectable variant="strong">
+          {findings}
+        </Text>
+      )}
+      <Photos hashes={photosIn(answered)} />
+    </Stack>
+  );
+}
 
 export function AnswersCard({ answers }: { answers: AnsweredCheck[] }): ReactElement {
   const { t } = useTranslation();
   return (
     <RowsCard title={t('inspection.record.answers')}>
-      {answers.map(({ checkId, text, answer, note, photos }, index) => (
-        <Stack key={checkId} gap="sm" testID={`answer-${checkId}`} style={styles.answer}>
-          <View style={styles.line}>
-            <Text style={styles.text}>{`${index + 1}. ${text}`}</Text>
-            {answer === 'na' ? <Badge label={t('terms.answer.na')} /> : <ResultBadge result={answer} />}
-          </View>
-          {note !== undefined && (
-            <Text selectable variant="strong">
-              {note}
-            </Text>
-          )}
-          <Photos hashes={photos} />
-        </Stack>
+      {answers.map((answered) => (
+        <AnswerRow key={answered.checkId} answered={answered} />
       ))}
     </RowsCard>
   );

@@ -1,10 +1,11 @@
 import type { InspectionDetail } from '@hei/register';
-import { formatInstant } from '@hei/shared';
+import { authorAndSender, formatDay, formatInstant } from '@hei/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FactRow, LinkRow, ResultBadge, Row, RowsCard } from '../../../components';
+import { dotted, FactRow, LinkRow, ResultBadge, Row, RowsCard } from '../../../components';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { EquipmentLink } from '../../../features/equipment/EquipmentLink';
+import { Photos } from '../../../features/photos/Photos';
 
 export function FactsCard({ detail: { inspection, equipment, sample } }: { detail: InspectionDetail }): ReactElement {
   const { t } = useTranslation();
@@ -25,14 +26,33 @@ export function FactsCard({ detail: { inspection, equipment, sample } }: { detai
           <ResultBadge result={inspection.result} />
         </Row>
       </FactRow>
-      <FactRow label={t('inspection.record.performed')} value={formatInstant(inspection.performedAt)} />
-      <FactRow label={t('inspection.inspector')} value={inspection.inspector} testID="inspector" />
       <FactRow
-        label={t('inspection.record.found')}
-        value={t(inspection.fromScan ? 'inspection.record.byScan' : 'inspection.record.byHand')}
-        testID="identified-by"
+        label={t('inspection.record.performed')}
+        value={inspection.past ? formatDay(inspection.performedOn) : formatInstant(inspection.performedAt)}
       />
+      <FactRow
+        label={t('inspection.inspector')}
+        value={authorAndSender(inspection.inspector, inspection.sentBy)}
+        testID="inspector"
+      />
+      {inspection.past ? (
+        <FactRow
+          label={t('inspection.record.entered')}
+          value={dotted(inspection.createdBy, formatInstant(inspection.createdAt))}
+        />
+      ) : (
+        <FactRow
+          label={t('inspection.record.found')}
+          value={t(inspection.fromScan ? 'inspection.record.byScan' : 'inspection.record.byHand')}
+          testID="identified-by"
+        />
+      )}
       {inspection.notes !== undefined && <FactRow label={t('inspection.notes')} value={inspection.notes} />}
+      {inspection.photos && (
+        <FactRow label={t('inspection.record.photos')}>
+          <Photos hashes={inspection.photos} />
+        </FactRow>
+      )}
     </RowsCard>
   );
 }

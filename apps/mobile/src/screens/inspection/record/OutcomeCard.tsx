@@ -5,7 +5,7 @@ import { Button, Callout, Card, Columns, Stack, Text } from '../../../components
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCommand } from '../../../hooks/useCommand';
 
-/** What follows Submit. Its buttons are not in the footer, where the second half of a double tap would land. */
+/** What follows Submit. */
 export function OutcomeCard({ detail }: { detail: InspectionDetail }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -28,7 +28,7 @@ export function OutcomeCard({ detail }: { detail: InspectionDetail }): ReactElem
         title={
           inspection.result === 'pass'
             ? t('inspection.outcome.pass')
-            : t('inspection.outcome.fail', { count: faults.length })
+            : t('inspection.outcome.fail', { count: faults.raised.length })
         }
         message={sample?.isClean ? t('inspection.outcome.cycleClean') : undefined}
       />

@@ -1,0 +1,57 @@
+export const fieldWork = {
+  notAsExpected: 'No access, or not as listed?',
+  missed: {
+    title: 'Could not inspect',
+    titleFor: 'Could not inspect {{tagNo}}',
+    hint: 'No access, not found, or cannot isolate',
+    reason: 'Reason',
+    reasons: { 'no-access': 'No access', 'not-found': 'Not found', 'cannot-isolate': 'Cannot isolate' },
+    effect: 'The item stays due, and is listed for the engineer.',
+    on: 'Could not be inspected on {{day}}',
+    count_one: '{{count}} item needs another visit',
+    count_other: '{{count}} items need another visit',
+    listHint: 'Each stays listed until it has an inspection that counts.',
+    place: 'Place',
+    tried: 'Last tried',
+    none: 'Nothing was missed',
+    noneHint: 'An item shows here when an inspector records Could not inspect.',
+  },
+  correct: {
+    title: 'Correct the nameplate',
+    hint: 'The same unit, but the register has it wrong',
+    effect: 'Enter what the plate says. A change to the rating or certificate is left for an engineer to assess.',
+  },
+  replace: {
+    title: 'Replace unit',
+    hint: 'Another unit has been fitted in its place',
+    enter: 'Enter the new unit’s nameplate',
+    effect_zero:
+      'The tag number, RFID tag, place and risk stay. Earlier inspections stop applying, and a Detailed is due today.',
+    effect_one:
+      'The tag number, RFID tag, place and risk stay. Earlier inspections stop applying, the open fault closes as replaced, and a Detailed is due today.',
+    effect_other:
+      'The tag number, RFID tag, place and risk stay. Earlier inspections stop applying, the {{count}} open faults close as replaced, and a Detailed is due today.',
+    needsPlate: 'Enter the new unit’s marking, or choose its protection concept.',
+    sameModel: 'Same model as before',
+    why: 'Why it was replaced',
+    done: 'Unit replaced. A Detailed is due today.',
+  },
+  found: {
+    title: 'Add an unlisted item',
+    hint: 'It is here, but not in the register',
+    effect: 'It gets the highest risk until an engineer assesses it, and is due a Detailed today.',
+    noAreas: 'The register has no area yet. An engineer must add one first.',
+    tagHint: 'If it has none, make one up. An engineer can change it.',
+  },
+  past: {
+    title: 'Enter a past inspection',
+    hint: 'From paper or a contractor’s sheet',
+    effect: 'It is judged on its own day. Below the grade that was then due, it postpones nothing.',
+    day: 'Day of the inspection',
+    inspectorHint: 'Who carried it out. The record also says who entered it, and when.',
+    notesHint: 'Such as the number of the sheet.',
+    addDefect: 'Add a defect',
+    savePassed: 'Save as passed',
+    saveFailed: 'Save as failed',
+  },
+} as const;
