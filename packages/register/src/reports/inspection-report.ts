@@ -1,14 +1,4 @@
-import {
-  byId,
-  counts,
-  daySchema,
-  parseOrRefuse,
-  t,
-  type Area,
-  type Day,
-  type Equipment,
-  type Inspection,
-} from '@hei/shared';
+import { byId, counts, daySchema, parseOrRefuse, t, type Day, type Equipment, type Inspection } from '@hei/shared';
 import { z } from 'zod';
 import { inOrderOf, readInBatches, readPage, type Selection } from '../export/read-in-batches';
 import { selectCount } from '../database/sql';
@@ -17,6 +7,7 @@ import type { Page } from '../queries/paging';
 import type { Reader, Register } from '../register';
 import { findJudgedInspections } from '../schedule/load-histories';
 import { findRecords } from '../store/read-records';
+import { placesOf, type ReportedPlace } from './place-of-inspection';
 import { reportCsv, type ReportColumn } from './report-csv';
 
 /** Both days are included. */
@@ -29,65 +20,51 @@ export const periodSchema = z
   .object({ from: daySchema, to: daySchema })
   .refine(({ from, to }) => from <= to, { path: ['to'], error: t('reports.periodBackwards') });
 
-export interface ReportedInspection {
+export interface ReportedInspection extends ReportedPlace {
   inspection: Inspection;
   /** Can be a tombstone. */
   equipment: Equipment | undefined;
-  /** Where it was made. For a format 1 record, which did not keep that, the item's present place. */
-  area: Pick<Area, 'name' | 'zone'> | undefined;
-  siteName: string | undefined;
 }
 
-function selectPeriod(period: Period): Selection {
+const SORT_VALUES = new Map([
+  ['date', 'performedOn'],
+  ['tagNo', '(SELECT tagKey FROM schedule WHERE schedule.id = equipmentId)'],
+  ['grade', `instr('detailed close visual', doc->>'grade')`],
+  ['result', `doc->>'result'`],
+  ['inspector', `lower(doc->>'inspector')`],
+]);
+
+function selectPeriod(period: Period, sort = '-date'): Selection {
+  const value = SORT_VALUES.get(sort.replace(/^-/, '')) ?? 'performedOn';
+  const direction = sort.startsWith('-') ? 'DESC' : 'ASC';
   const { from, to } = parseOrRefuse(periodSchema, period);
   return {
     from: { sql: 'inspection WHERE performedOn BETWEEN ? AND ?', params: [from, to] },
-    order: 'performedOn DESC, rowid DESC',
+    order: `${value} ${direction}, rowid ${direction}`,
   };
 }
 
 async function loadInspections({ db }: Reader, ids: string[]): Promise<ReportedInspection[]> {
   const inspections = inOrderOf(ids, await findRecords(db, 'inspection', 'id', ids), ({ id }) => id);
-  const items = await findRecords(
-    db,
-    'equipment',
-    'id',
-    inspections.map(({ equipmentId }) => equipmentId),
-  );
-  const areas = await findRecords(
-    db,
-    'area',
-    'id',
-    items.map(({ areaId }) => areaId),
-  );
-  const sites = byId(
-    await findRecords(
-      db,
-      'site',
-      'id',
-      areas.map(({ siteId }) => siteId),
-    ),
-  );
-  const [itemsById, areasById] = [byId(items), byId(areas)];
-  const judged = byId(await findJudgedInspections(db, [...itemsById.keys()]));
-  return inspections.map((stored) => {
-    const inspection = judged.get(stored.id) ?? stored;
-    const equipment = itemsById.get(inspection.equipmentId);
-    const { place } = inspection;
-    if (place)
-      return { inspection, equipment, area: { name: place.areaName, zone: place.zone }, siteName: place.siteName };
-    const area = areasById.get(equipment?.areaId ?? '');
-    return { inspection, equipment, area, siteName: sites.get(area?.siteId ?? '')?.name };
-  });
+  const itemIds = [...new Set(inspections.map(({ equipmentId }) => equipmentId))];
+  const items = byId(await findRecords(db, 'equipment', 'id', itemIds));
+  const judged = byId(await findJudgedInspections(db, [...items.keys()]));
+  const places = await placesOf(db, inspections);
+  return inspections.map((stored) => ({
+    inspection: judged.get(stored.id) ?? stored,
+    equipment: items.get(stored.equipmentId),
+    ...places.get(stored.id),
+  }));
 }
 
-/** The latest day first, voided inspections included. */
+/** Voided inspections are included. With no `sort`, the latest day is first. */
 export function listInspectionReport(
   register: Register,
   period: Period,
   offset = 0,
+  sort?: string,
 ): Promise<Page<ReportedInspection>> {
-  return readPage(register, () => selectPeriod(period), loadInspections, offset);
+  return readPage(register, () => selectPeriod(period, sort), loadInspections, offset);
 }
 
 export function countInspectionReport(register: Register, period: Period): Promise<number> {

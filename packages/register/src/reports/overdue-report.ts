@@ -3,8 +3,9 @@ import { JSON_LIST, selectCount } from '../database/sql';
 import { inOrderOf, readInBatches, readPage, type Selection } from '../export/read-in-batches';
 import { loadOpenFaults } from '../faults/load-faults';
 import type { OnProgress } from '../import/import.types';
-import { dueCondition } from '../queries/equipment-filter';
+import { dueCondition, where } from '../queries/equipment-filter';
 import { summarise, type EquipmentSummary } from '../queries/equipment-list';
+import { sortOrder } from '../queries/equipment-sort';
 import type { Page } from '../queries/paging';
 import type { Reader, Register } from '../register';
 import type { ScheduleRow } from '../schedule/schedule-rows';
@@ -44,9 +45,14 @@ async function loadOverdue(reader: Reader, ids: string[]): Promise<OverdueItem[]
   }));
 }
 
-/** Open high faults first, then the longest overdue. */
-export function listOverdueReport(register: Register, offset = 0): Promise<Page<OverdueItem>> {
-  return readPage(register, selectOverdue, loadOverdue, offset);
+/** With no `sort`, open high faults come first, and then the longest overdue. */
+export function listOverdueReport(register: Register, offset = 0, sort?: string): Promise<Page<OverdueItem>> {
+  function select(reader: Reader): Selection {
+    const { from, order } = selectOverdue(reader);
+    const { sql, params } = sort ? sortOrder(sort, reader.today) : where(order);
+    return { from: where(from.sql, ...from.params, ...params), order: sql };
+  }
+  return readPage(register, select, loadOverdue, offset);
 }
 
 export function countOverdueReport(register: Register): Promise<{ overdue: number; withHighFault: number }> {

@@ -14,20 +14,11 @@ import {
 import { Row } from '../Layout';
 import { BandBadge } from '../StatusBadges';
 import type { TableColumn } from '../table/columns';
-import { Text } from '../Text';
+import { Caption, Text } from '../Text';
 import { ItemBadges, ItemDueBadge, OpenIssueBadges } from './ItemBadges';
 import { conceptCodes, dotted, zoneName } from './wording';
 
 export type EquipmentColumn = TableColumn<EquipmentSummary>;
-
-function Caption({ children }: { children: string | undefined }): ReactElement | null {
-  if (!children) return null;
-  return (
-    <Text variant="caption" tone="secondary" numberOfLines={3}>
-      {children}
-    </Text>
-  );
-}
 
 /** What a phone shows in place of the columns. */
 export function EquipmentCard({ item }: { item: EquipmentSummary }): ReactElement {

@@ -76,7 +76,7 @@ export function useFilterOptions(siteId: string | undefined): FilterOptions {
       siteId: [...sites].map(([value, label]) => ({ value, label })),
       areaId: (areas ?? [])
         .filter((area) => !siteId || area.siteId === siteId)
-        .map(({ id, name }) => ({ value: id, label: name })),
+        .map(({ id, label }) => ({ value: id, label })),
       lotId: [
         { value: 'none', label: t('equipmentList.filters.noLot') },
         ...(lots ?? []).map(({ id, name }) => ({ value: id, label: name })),

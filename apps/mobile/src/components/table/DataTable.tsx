@@ -13,7 +13,13 @@ export interface RowSelection {
   all: { checked: boolean | 'mixed'; onToggle(): void };
 }
 
-interface Props<Item> {
+export interface Sorting {
+  /** A column's id, after a minus sign if descending. */
+  sort?: string;
+  onSort?(sort: string): void;
+}
+
+interface Props<Item> extends Sorting {
   query: PagedQuery<Item>;
   /** Keep the array the same between renders, or every row is drawn again. */
   columns: readonly TableColumn<Item>[];
@@ -21,13 +27,10 @@ interface Props<Item> {
   Card: ComponentType<{ item: Item }>;
   keyOf(item: Item): string;
   /** Spoken with the row's checkbox. */
-  nameOf(item: Item): string;
+  nameOf?(item: Item): string;
   testIdOf(item: Item): string;
   /** Without it, the whole row is the checkbox. */
   onOpen?(item: Item): void;
-  /** A column's id, after a minus sign if descending. */
-  sort?: string;
-  onSort?(sort: string): void;
   /** On a phone this makes each card a checkbox. */
   selection?: RowSelection;
   header?: ReactNode;
@@ -63,7 +66,7 @@ export function DataTable<Item>({
           item={item}
           columns={columns}
           Card={Card}
-          name={nameOf(item)}
+          name={nameOf?.(item) ?? ''}
           testID={testIdOf(item)}
           selected={selection?.ids.has(list.keyOf(item))}
           onOpen={onOpen && open}

@@ -10,61 +10,45 @@ import {
   type Register,
   type ReportedInspection,
 } from '@hei/register';
-import { formatDay } from '@hei/shared';
 import {
-  Badge,
   Card,
   Columns,
+  ColumnsButton,
+  DataTable,
   DateField,
   EmptyState,
-  PagedList,
-  ResultBadge,
   Row,
   SaveCsvButton,
   Text,
+  useColumnChoice,
 } from '../../components';
+import type { Sorting } from '../../components/table/DataTable';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useIsWide } from '../../hooks/useIsWide';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { SKIP, useSteadyQuery } from '../../hooks/useRegisterQuery';
-import { ReportHead, ReportRow } from './ReportRow';
+import { INSPECTION_COLUMNS, InspectionCard } from './InspectionColumns';
 
 /** While a date is half typed there is no period, and nothing to list. */
-async function listPage(register: Register, period: Period | null, offset: number): Promise<Page<ReportedInspection>> {
-  return period ? listInspectionReport(register, period, offset) : { items: [], nextOffset: null };
+async function listPage(
+  register: Register,
+  { period, sort }: { period?: Period; sort?: string },
+  offset: number,
+): Promise<Page<ReportedInspection>> {
+  return period ? listInspectionReport(register, period, offset, sort) : { items: [], nextOffset: null };
 }
 
-function InspectionRow({ item }: { item: ReportedInspection }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { id, grade, performedOn, inspector, result, cycleId, voided } = item.inspection;
-  return (
-    <ReportRow {...item} onPress={() => navigation.navigate('Inspection', { inspectionId: id })}>
-      <Row>
-        <ResultBadge result={result} />
-        <Badge label={t(`terms.grade.${grade}`)} />
-        {cycleId !== undefined && <Badge tone="primary" label={t('reports.column.sampled')} />}
-        {voided && <Badge tone="warning" icon="ban" label={t('reports.column.voided')} />}
-      </Row>
-      <Text variant="caption" tone="secondary">
-        {formatDay(performedOn)} · {inspector}
-      </Text>
-    </ReportRow>
-  );
-}
-
-export function InspectionReport({
-  period,
-  onChange,
-}: {
+interface Props extends Sorting {
   period: Partial<Period>;
   onChange(period: Partial<Period>): void;
-}): ReactElement {
+}
+
+export function InspectionReport({ period, onChange, ...sorting }: Props): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { data: valid, error } = periodSchema.safeParse(period);
   const { data: count } = useSteadyQuery(countInspectionReport, valid ?? SKIP);
-  const isWide = useIsWide();
-  const query = usePagedQuery(listPage, valid ?? null);
+  const columns = useColumnChoice('inspections', INSPECTION_COLUMNS);
+  const query = usePagedQuery(listPage, { period: valid, sort: sorting.sort });
   const header = (
     <>
       <Card>
@@ -87,23 +71,29 @@ export function InspectionReport({
         )}
       </Card>
       {valid && (
-        <SaveCsvButton
-          variant="filled"
-          label={t('reports.export')}
-          fileName={`inspections-${valid.from}-to-${valid.to}`}
-          csv={(register, onProgress) => inspectionReportCsv(register, valid, onProgress)}
-          testID="report-export"
-        />
+        <Row>
+          <SaveCsvButton
+            variant="filled"
+            label={t('reports.export')}
+            fileName={`inspections-${valid.from}-to-${valid.to}`}
+            csv={(register, onProgress) => inspectionReportCsv(register, valid, onProgress)}
+            testID="report-export"
+          />
+          <ColumnsButton choice={columns} />
+        </Row>
       )}
-      {!!query.data?.length && <ReportHead resultLabel={t('reports.column.result')} />}
     </>
   );
   return (
-    <PagedList
+    <DataTable
+      {...sorting}
       query={query}
-      joined={isWide}
+      testID="report-list"
+      columns={columns.shown}
+      Card={InspectionCard}
       keyOf={({ inspection }) => inspection.id}
-      renderItem={(item) => <InspectionRow item={item} />}
+      testIdOf={() => 'report-row'}
+      onOpen={({ inspection }) => navigation.navigate('Inspection', { inspectionId: inspection.id })}
       header={header}
       empty={
         <EmptyState

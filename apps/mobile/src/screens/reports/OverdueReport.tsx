@@ -1,53 +1,89 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useMemo, type ReactElement } from 'react';
 import {
   countOverdueReport,
+  listCustomFields,
   listOverdueReport,
   overdueReportCsv,
   type OverdueItem,
   type Page,
   type Register,
 } from '@hei/register';
-import { EmptyState, ItemBadges, PagedList, Row, SaveCsvButton, Text, Tiles } from '../../components';
+import { t, type CustomField } from '@hei/shared';
+import {
+  ColumnsButton,
+  DataTable,
+  EmptyState,
+  Row,
+  SaveCsvButton,
+  Text,
+  Tiles,
+  useColumnChoice,
+  type TableColumn,
+} from '../../components';
+import { EquipmentCard, equipmentColumns } from '../../components/equipment/EquipmentColumns';
+import type { Sorting } from '../../components/table/DataTable';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useIsWide } from '../../hooks/useIsWide';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import { useToday } from '../../hooks/useToday';
-import { ReportHead, ReportRow } from './ReportRow';
 
-const listPage = (register: Register, _: null, offset: number): Promise<Page<OverdueItem>> =>
-  listOverdueReport(register, offset);
+const listPage = (register: Register, sort: string | undefined, offset: number): Promise<Page<OverdueItem>> =>
+  listOverdueReport(register, offset, sort);
 
-function OverdueRow({ item }: { item: OverdueItem }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
+function HighFaults({ item }: { item: OverdueItem }): ReactElement[] {
+  return item.highFaults.map(({ description, daysOpen }, index) => (
+    <Text key={index} variant="caption" tone="fail">
+      {t('reports.highFault', { description, count: daysOpen })}
+    </Text>
+  ));
+}
+
+function OverdueCard({ item }: { item: OverdueItem }): ReactElement {
   return (
-    <ReportRow {...item} onPress={() => navigation.navigate('EquipmentDetail', { equipmentId: item.equipment.id })}>
-      <Row>
-        <ItemBadges summary={item} />
-      </Row>
-      {item.highFaults.map(({ description, daysOpen }, index) => (
-        <Text key={index} variant="caption" tone="fail">
-          {t('reports.highFault', { description, count: daysOpen })}
-        </Text>
-      ))}
-    </ReportRow>
+    <>
+      <EquipmentCard item={item} />
+      <HighFaults item={item} />
+    </>
   );
 }
 
-export function OverdueReport(): ReactElement {
-  const { t } = useTranslation();
+/** The equipment list's columns, with each high fault named under the open issues. */
+function overdueColumns(customFields: CustomField[] = []): TableColumn<OverdueItem>[] {
+  return equipmentColumns(customFields).map((column) =>
+    column.id === 'faults'
+      ? {
+          ...column,
+          cell: (item: OverdueItem) => (
+            <>
+              {column.cell(item)}
+              <HighFaults item={item} />
+            </>
+          ),
+        }
+      : column,
+  );
+}
+
+export function OverdueReport(sorting: Sorting): ReactElement {
+  const navigation = useAppNavigation();
   const today = useToday();
   const { data: counts } = useRegisterQuery(countOverdueReport);
-  const isWide = useIsWide();
-  const query = usePagedQuery(listPage, null);
+  const { data: customFields } = useRegisterQuery(listCustomFields);
+  const columns = useColumnChoice(
+    'overdue',
+    useMemo(() => overdueColumns(customFields), [customFields]),
+  );
+  const query = usePagedQuery(listPage, sorting.sort);
   return (
-    <PagedList
+    <DataTable
+      {...sorting}
       query={query}
-      joined={isWide}
+      testID="report-list"
+      columns={columns.shown}
+      Card={OverdueCard}
       keyOf={({ equipment }) => equipment.id}
-      renderItem={(item) => <OverdueRow item={item} />}
+      testIdOf={() => 'report-row'}
+      onOpen={({ equipment }) => navigation.navigate('EquipmentDetail', { equipmentId: equipment.id })}
       header={
         counts && (
           <>
@@ -59,14 +95,16 @@ export function OverdueReport(): ReactElement {
                 testID: `report-count-${kind === 'overdue' ? kind : 'high'}`,
               }))}
             />
-            <SaveCsvButton
-              variant="filled"
-              label={t('reports.export')}
-              fileName={`overdue-${today}`}
-              csv={overdueReportCsv}
-              testID="report-export"
-            />
-            {!!query.data?.length && <ReportHead resultLabel={t('reports.column.due')} />}
+            <Row>
+              <SaveCsvButton
+                variant="filled"
+                label={t('reports.export')}
+                fileName={`overdue-${today}`}
+                csv={overdueReportCsv}
+                testID="report-export"
+              />
+              <ColumnsButton choice={columns} />
+            </Row>
           </>
         )
       }

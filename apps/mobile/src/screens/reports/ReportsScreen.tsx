@@ -1,20 +1,36 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import type { Period } from '@hei/register';
-import { addMonths } from '@hei/shared';
+import { addMonths, daySchema } from '@hei/shared';
 import { Choices, Screen } from '../../components';
 import { useToday } from '../../hooks/useToday';
+import { useUrlFilter } from '../../hooks/useUrlFilter';
 import { InspectionReport } from './InspectionReport';
 import { OverdueReport } from './OverdueReport';
 import { RegisterExport } from './RegisterExport';
 
 const REPORTS = ['overdue', 'inspections', 'register'] as const;
+const addressSchema = z.object({
+  report: z.enum(REPORTS).optional().catch(undefined),
+  from: daySchema.optional().catch(undefined),
+  to: daySchema.optional().catch(undefined),
+  sort: z.string().optional().catch(undefined),
+});
 
 export function ReportsScreen(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const [report, setReport] = useState<(typeof REPORTS)[number]>('overdue');
-  const [period, setPeriod] = useState<Partial<Period>>({ from: addMonths(today, -1), to: today });
+  const [address, setAddress] = useUrlFilter(addressSchema.parse);
+  const { report = 'overdue', sort, from = addMonths(today, -1), to = today } = address;
+  // Kept here too, since a date that is half typed is blank, which in the address would mean the usual one.
+  const [period, setPeriod] = useState<Partial<Period>>({ from, to });
+  const sorting = { sort, onSort: (next: string) => setAddress({ ...address, sort: next }) };
+
+  function changePeriod(next: Partial<Period>): void {
+    setPeriod(next);
+    setAddress({ ...address, ...next });
+  }
 
   return (
     <Screen title={t('reports.title')} scroll={false} testID="reports-screen">
@@ -23,11 +39,13 @@ export function ReportsScreen(): ReactElement {
         options={REPORTS.map((value) => ({ value, label: t(`reports.name.${value}`) }))}
         value={report}
         minWidth={100}
-        onChange={setReport}
+        onChange={(next) => setAddress({ ...address, report: next, sort: undefined })}
         testID="report"
       />
-      {report === 'overdue' && <OverdueReport />}
-      {report === 'inspections' && <InspectionReport period={period} onChange={setPeriod} />}
+      {report === 'overdue' && <OverdueReport {...sorting} />}
+      {report === 'inspections' && (
+        <InspectionReport {...sorting} sort={sort ?? '-date'} period={period} onChange={changePeriod} />
+      )}
       {report === 'register' && <RegisterExport />}
     </Screen>
   );
