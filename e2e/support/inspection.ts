@@ -1,18 +1,18 @@
 import { expect, type Page } from '@playwright/test';
 
-/** On the Inspection Form, answers every check that has no answer yet. */
-export async function answerTheRest(page: Page, answer: 'pass' | 'na' = 'pass'): Promise<void> {
+/** On the Inspection Form, passes every check that has no answer yet, and fails one that cannot be passed. */
+export async function answerTheRest(page: Page): Promise<void> {
   const progress = page.getByTestId('inspection-progress');
   const total = Number(/of (\d+)/.exec(await progress.innerText())![1]);
   const groups = page.getByTestId(/^check-.*-answer$/);
   await expect(groups).toHaveCount(total);
   // In one call, since a real click for each of thirty checks would take most of a test's time.
-  await groups.evaluateAll((all, answer) => {
+  await groups.evaluateAll((all) => {
     for (const group of all) {
       if (group.querySelector('[aria-checked="true"]')) continue;
-      group.querySelector<HTMLElement>(`[data-testid$="-answer-${answer}"]`)!.click();
+      group.querySelector<HTMLElement>('[role="radio"]')!.click();
     }
-  }, answer);
+  });
   await expect(progress).toContainText(`${total} of ${total}`);
 }
 

@@ -8,6 +8,7 @@ import {
   listAreasToTag,
   listSampleTags,
   listTagCandidates,
+  undoLink,
   unlinkTag,
   updateEquipment,
   type Register,
@@ -16,7 +17,7 @@ import { selectCount } from '../database/sql';
 import { commit } from '../store/commit';
 import { edited } from '../store/edits';
 import { requireRecord } from '../store/read-records';
-import { addPlant, openNodeDatabase, openTestRegister } from '../testing';
+import { addPlant, AGREED, openNodeDatabase, openTestRegister } from '../testing';
 
 const UID = 'E00403501B3249E0';
 const REVERSED = 'E049321B500304E0';
@@ -28,7 +29,7 @@ async function plant(options = {}) {
   return { register, areaId, items: items as [string, string, string] };
 }
 
-const problemsOf = (work: Promise<void>) =>
+const problemsOf = (work: Promise<unknown>) =>
   work.then(
     () => [],
     (error: Refusal) => error.problems,
@@ -45,14 +46,14 @@ test('a held tag is refused by name whatever was agreed, and is free once its ho
   const problems = await problemsOf(linkTag(register, items[1], UID));
   expect(problems).toEqual([{ code: 'uid-taken', relatedId: items[0], message: expect.stringContaining('E00') }]);
   expect(await problemsOf(linkTag(register, items[1], UID, problems))).toEqual(problems);
-  await deleteEquipment(register, items[0]);
+  await deleteEquipment(register, items[0], AGREED);
   await linkTag(register, items[1], UID);
   expect(await holders(register, UID)).toEqual({ [UID]: ['E01'] });
 });
 
 test('moving a tag from removed equipment over another asks both questions, and is one change', async () => {
   const { register, items } = await plant({ keepsChangeLog: true });
-  await updateEquipment(register, items[0], { rfidUid: UID, status: 'removed' });
+  await updateEquipment(register, items[0], { rfidUid: UID, status: 'removed' }, AGREED);
   const askedBefore = await problemsOf(linkTag(register, items[1], UID));
   await linkTag(register, items[1], OTHER);
 
@@ -63,9 +64,13 @@ test('moving a tag from removed equipment over another asks both questions, and 
   ]);
   const changes = () => register.read(({ db }) => selectCount(db, 'change_log'));
   const before = await changes();
-  await linkTag(register, items[1], UID, questions);
+  const link = await linkTag(register, items[1], UID, questions);
   expect(await changes()).toBe(before + 1);
   expect(await holders(register, UID, OTHER)).toEqual({ [UID]: ['E01'] });
+
+  await undoLink(register, link);
+  await undoLink(register, link);
+  expect(await holders(register, UID, OTHER)).toEqual({ [UID]: ['E00'], [OTHER]: ['E01'] });
 });
 
 test('an open byte order is settled by the register, and a duplicate shows both holders', async () => {
@@ -84,7 +89,7 @@ test('an open byte order is settled by the register, and a duplicate shows both 
 test('lists put untagged equipment first and leave out what was removed', async () => {
   const { register, areaId, items } = await plant();
   await linkTag(register, items[0], (await listSampleTags(register))[0]!.uid);
-  await updateEquipment(register, items[1], { status: 'removed' });
+  await updateEquipment(register, items[1], { status: 'removed' }, AGREED);
   const found = async (search: string) =>
     (await listTagCandidates(register, search)).items.map(({ equipment }) => equipment.tagNo);
   expect([await found(''), await found('e00')]).toEqual([['E02', 'E00'], ['E00']]);

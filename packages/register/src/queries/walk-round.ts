@@ -92,7 +92,10 @@ export function listWalkStops(register: Register, state: StopState | null, offse
   });
 }
 
-/** What is overdue or due soon, area by area and then by tag number. It stops once a round would be over its limit. */
+/**
+ * What is overdue or due soon, area by area and then by tag number. Items named in `filter.ids`, such as a lot's picks,
+ * count as due. It stops once a round would be over its limit.
+ */
 export function listDueIds(register: Register, filter: EquipmentFilter): Promise<string[]> {
   return register.read(async ({ db, today }) => {
     const { sql, params, index = '' } = await matching({ db, today }, filter);
@@ -100,9 +103,9 @@ export function listDueIds(register: Register, filter: EquipmentFilter): Promise
       db,
       `SELECT due.id FROM (
          SELECT * FROM (SELECT id, areaId, tagKey, dueOn, hasHighFault FROM schedule ${index} WHERE ${sql})
-         WHERE dueOn <= ? OR hasHighFault AND dueOn IS NOT NULL ORDER BY areaId, tagKey LIMIT ?
+         WHERE (dueOn <= ? OR hasHighFault OR ?) AND dueOn IS NOT NULL ORDER BY areaId, tagKey LIMIT ?
        ) due LEFT JOIN area ON area.id = due.areaId ORDER BY area.doc->>'siteId', area.doc->>'name', tagKey`,
-      [...params, dueSoonHorizon(today), MAX_WALK_STOPS + 1],
+      [...params, dueSoonHorizon(today), Number(filter.ids !== undefined), MAX_WALK_STOPS + 1],
     );
   });
 }

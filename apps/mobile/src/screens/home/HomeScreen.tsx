@@ -6,6 +6,8 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import { MAX_WIDTH, SPACE } from '../../theme';
 import { HomeSyncNotices } from '../../features/sync/HomeSyncNotices';
+import { MissedItemsLink } from '../../features/inspection/MissedVisits';
+import { ContinueRoundCard } from '../../features/walk-round/RoundBar';
 import { AttentionCard } from './AttentionCard';
 import { DraftsCard } from './DraftsCard';
 import { DueCounts } from './DueCounts';
@@ -36,11 +38,13 @@ export function HomeScreen(): ReactElement {
               <QueryView query={counts}>{(data) => <DueCounts counts={data} />}</QueryView>
             </TutorialTarget>
           </Columns>
+          <ContinueRoundCard />
           <DraftsCard />
           <Columns minWidth={COLUMN_WIDTH}>
             <Stack>
               <QueryView query={sites}>{(data) => <SitesCard sites={data} />}</QueryView>
               {counts.data && <AttentionCard counts={counts.data} />}
+              <MissedItemsLink />
             </Stack>
             {urgent && <UpNextCard due={urgent} />}
           </Columns>

@@ -13,6 +13,7 @@ const LINKS = {
   Sync: { icon: 'cloud-outline', testID: 'settings-sync' },
   ChangePin: { icon: 'keypad-outline', testID: 'settings-pin' },
   Reports: { icon: 'document-text-outline', testID: 'settings-reports' },
+  Checks: { icon: 'checkbox-outline', testID: 'settings-checks' },
   Import: { icon: 'enter-outline', testID: 'settings-import' },
   CustomFields: { icon: 'options-outline', testID: 'settings-custom-fields' },
   Backup: { icon: 'archive-outline', testID: 'settings-backup' },
@@ -55,6 +56,7 @@ export function SettingsScreen(): ReactElement {
         <Link to="Reports" />
         <Link to="Import" />
         <Link to="CustomFields" />
+        <Link to="Checks" />
         {mode !== 'evaluation' && <Link to="Backup" />}
       </RowsCard>
       {mode === 'sync' && <AccountRows />}

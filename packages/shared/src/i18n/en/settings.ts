@@ -17,6 +17,7 @@ export const settings = {
     ChangePin: { title: 'Change PIN', hint: 'Asked for at launch and after time away' },
     Reports: { title: 'Reports', hint: 'Overdue equipment and inspections done' },
     CustomFields: { title: 'Custom fields', hint: 'Your own columns, on every item' },
+    Checks: { title: 'Checks', hint: 'The built-in checklist, and your site’s own checks' },
     Import: { title: 'Import', hint: 'Load equipment from a spreadsheet' },
     Backup: { title: 'Backup and restore', hint: 'The whole register in one file' },
     AppReset: { title: 'App Reset', hint: 'Erase the app’s data and change mode' },

@@ -2,7 +2,7 @@ export const walkRound = {
   title: 'Round',
   start: 'Start round',
   resume: 'Continue round',
-  listName: 'Equipment list',
+  picksName: 'Picks of {{day}}',
   nothingDueTitle: 'No round to walk',
   nothingDue: 'Nothing here is overdue or due in the next 30 days.',
   replaceTitle: 'End your current round?',

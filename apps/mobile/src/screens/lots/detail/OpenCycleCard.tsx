@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Callout, Card, Heading, ProgressBar, Text } from '../../../components';
+import { StartRoundButton } from '../../../features/walk-round/StartRoundButton';
 import { useCommand } from '../../../hooks/useCommand';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { remainingPicks } from '../cycle-picks';
@@ -56,6 +57,13 @@ export function OpenCycleCard({ lotId, cycle }: Props): ReactElement {
         <Callout tone="fail" message={t('lots.detail.stranded', { count: strandedPicks })} testID="stranded">
           {cancelButton}
         </Callout>
+      )}
+      {remainingPicks(cycle).length > 0 && (
+        <StartRoundButton
+          variant="filled"
+          name={t('walkRound.picksName', { day: formatDay(cycle.openedOn) })}
+          items={{ ids: remainingPicks(cycle) }}
+        />
       )}
       <View>
         <Heading level={3} variant="label" tone="secondary">
