@@ -32,5 +32,5 @@ export async function act(world: World, device: Device): Promise<void> {
   } catch (error) {
     if (!(error instanceof Refusal || error instanceof NothingToActOn)) throw error;
   }
-  await device.noteNewEntries();
+  ledger.noteDeletions(await device.noteNewEntries(), records);
 }

@@ -1,9 +1,9 @@
-import { createSyncer, openRegister, setAuthor } from '@hei/register';
+import { createSyncer, openRegister, setPerson } from '@hei/register';
 import type { Database, Register, SyncLoop, SyncStatus } from '@hei/register';
 import { createMemoryPhotoStore, openNodeDatabase } from '@hei/register/testing';
 import { createApiClient, createMemoryTokenStore, createSyncApi, keyOf, recordsOf } from '@hei/shared';
 import type { ApiClient, ChangeEntry } from '@hei/shared';
-import { signInClient } from '../apps/server/src/testing';
+import { signInClient, type AccountName } from '../apps/server/src/testing';
 import { connect, type Connection } from './network';
 import type { World } from './world.types';
 
@@ -25,6 +25,7 @@ export class Device {
   constructor(
     private readonly world: World,
     readonly name: string,
+    readonly account: AccountName,
   ) {
     this.connection = connect(world, name);
   }
@@ -46,14 +47,13 @@ export class Device {
     };
     const clock = (): number => Date.now() + this.clockError;
     this.register = await openRegister({ database, clock, newId: this.world.dice.id, keepsChangeLog: true });
-    await setAuthor(this.register, this.name);
     const { tokens, photos, register, connection } = this;
     this.client = createApiClient({ baseUrl: 'http://127.0.0.1', tokens, clock, adapter: connection.adapter });
     this.syncer = createSyncer({ register, photos, backend: createSyncApi(this.client) });
   }
 
   async signIn(): Promise<void> {
-    await signInClient(this.client, 'member');
+    await setPerson(this.register, await signInClient(this.client, this.account));
   }
 
   async sync(): Promise<SyncStatus> {
@@ -100,10 +100,12 @@ export class Device {
   }
 
   /** Copies what the person has just done into the ledger, before a sync can strike it off. */
-  async noteNewEntries(): Promise<void> {
-    for (const { seq, entry } of await this.entriesAfter(this.notedSeq)) {
+  async noteNewEntries(): Promise<ChangeEntry[]> {
+    const rows = await this.entriesAfter(this.notedSeq);
+    for (const { seq, entry } of rows) {
       this.world.ledger.noteEntry(entry);
       this.notedSeq = seq;
     }
+    return rows.map(({ entry }) => entry);
   }
 }

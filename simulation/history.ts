@@ -1,4 +1,4 @@
-import { createArea, createLot } from '@hei/register';
+import { approveChanges, createArea, createLot } from '@hei/register';
 import { addPlant } from '@hei/register/testing';
 import { t } from '@hei/shared';
 import type { InstalledClock } from '@sinonjs/fake-timers';
@@ -6,7 +6,8 @@ import { act } from './actions';
 import { checkOutcome } from './checks';
 import { Device } from './device';
 import { createDice } from './dice';
-import type { Host } from './host';
+import { leaveFormat1Work } from './format-1';
+import { CREW, type Host } from './host';
 import { Ledger } from './ledger';
 import type { World } from './world.types';
 
@@ -33,6 +34,16 @@ async function restoreServer(world: World): Promise<void> {
   world.ledger.noteRestore();
 }
 
+async function backUpServer({ host, ledger }: World): Promise<void> {
+  await host.backUp();
+  ledger.noteBackup();
+}
+
+async function changeRole({ host, ledger, dice }: World, { account }: Device): Promise<void> {
+  ledger.hasRoleChanged = true;
+  await host.setRole(account, dice.weighted({ Inspector: 3, Viewer: 1, Engineer: 2 }));
+}
+
 async function step(world: World): Promise<void> {
   const { dice, host } = world;
   const device = dice.pick(world.devices);
@@ -43,6 +54,7 @@ async function step(world: World): Promise<void> {
     'signal lost or found': 10,
     'device killed mid-sync': 6,
     'clock changed': 3,
+    'role changed': 3,
     'days pass': 3,
     'late request arrives': 5,
     'server restart': 1,
@@ -58,10 +70,11 @@ async function step(world: World): Promise<void> {
   if (event === 'signal lost or found') device.connection.offline = !device.connection.offline;
   if (event === 'device killed mid-sync') await device.syncAndDie(dice.between(3, 50));
   if (event === 'clock changed') device.clockError = dice.pick(CLOCK_ERRORS);
+  if (event === 'role changed') await changeRole(world, device);
   if (event === 'days pass') world.wait(dice.between(1, 45) * DAY);
   if (event === 'late request arrives') await world.delayed.shift()?.();
   if (event === 'server restart') await host.restart();
-  if (event === 'server backup') await host.backUp();
+  if (event === 'server backup') await backUpServer(world);
 }
 
 /** While a reply is on its way, people go on working, on the syncing device too, and other devices sync. */
@@ -75,7 +88,7 @@ async function meanwhile(world: World): Promise<void> {
 }
 
 async function addDevice(world: World): Promise<Device> {
-  const device = new Device(world, `Device ${world.devices.length + 1}`);
+  const device = new Device(world, `Device ${world.devices.length + 1}`, world.dice.pick(CREW));
   device.clockError = world.dice.pick(CLOCK_ERRORS);
   world.devices.push(device);
   await device.launch();
@@ -91,17 +104,28 @@ async function setUp(world: World): Promise<void> {
   await createLot(first.register, lot);
   await first.noteNewEntries();
   for (let count = world.dice.between(3, 5); count > 1; count--) await addDevice(world);
-  await world.host.backUp();
+  await backUpServer(world);
   for (const device of world.devices) if (world.dice.chance(85)) await device.sync();
 }
 
+/** Makes a device that worked offline on the first release, and keeps it out of the history until it is upgraded. */
+async function prepareOldDevice(world: World): Promise<Device> {
+  const device = await addDevice(world);
+  for (const each of [world.devices[0] as Device, device]) await each.sync();
+  await leaveFormat1Work(world, device);
+  world.devices.pop();
+  return device;
+}
+
 /**
- * Everyone is back in range, and syncs twice: once to send, and once to hear the others. In between, a new device
- * joins, and every accepted entry arrives once more.
+ * Everyone is back in range as an Engineer, approves whatever was rejected, and syncs twice: once to send, and once to
+ * hear the others. In between, a new device joins, and every accepted entry arrives once more.
  */
 async function settle(world: World): Promise<void> {
   world.calm = true;
+  if (world.ledger.hasRoleChanged) for (const account of CREW) await world.host.setRole(account, 'Engineer');
   for (const device of world.devices) {
+    if (world.ledger.hasRoleChanged) await approveChanges(device.register);
     if ((await device.sync()).problem?.kind !== 'signed-out') continue;
     await device.signIn();
     await device.sync();
@@ -128,8 +152,17 @@ export async function runHistory(host: Host, clock: InstalledClock, seed: number
   };
   try {
     await setUp(world);
+    const oldDevice = world.dice.chance(30) ? await prepareOldDevice(world) : undefined;
     world.calm = false;
-    for (let steps = world.dice.between(40, 100); steps > 0; steps--) await step(world);
+    const steps = world.dice.between(40, 100);
+    const upgradeStep = world.dice.between(1, steps);
+    for (let count = 1; count <= steps; count++) {
+      if (oldDevice && count === upgradeStep) {
+        world.note('device arrives with format 1 work', oldDevice.name);
+        world.devices.push(oldDevice);
+      }
+      await step(world);
+    }
     await settle(world);
     await checkOutcome(world);
   } finally {

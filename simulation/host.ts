@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import type { Role } from '@hei/shared';
 import type { InjectOptions, LightMyRequestResponse } from 'fastify';
 import { sql } from 'kysely';
 import type { Api } from '../apps/server/src/api/api.types';
@@ -9,16 +10,21 @@ import { readConfig } from '../apps/server/src/config';
 import { createDatabase, type Database } from '../apps/server/src/db/database';
 import { migrate } from '../apps/server/src/db/migrate';
 import { createContext } from '../apps/server/src/services/context';
-import { startIdentityProvider } from '../apps/server/src/testing';
+import { ACCOUNTS, startIdentityProvider, type AccountName } from '../apps/server/src/testing';
 
 /** Parents before the tables that refer to them. */
 const TABLES = ['people', 'sessions', 'head', 'commits', 'records', 'entries', 'photos'];
+
+/** The accounts that devices sign in with. Each begins a history as an Engineer. */
+export const CREW = ['member', 'nightMember', 'engineer'] as const;
 
 /** The real server on its embedded database, with an administrator's and an accident's powers over it. */
 export interface Host {
   inject(request: InjectOptions): Promise<LightMyRequestResponse>;
   /** Makes the server's nth next query fail, which rolls back its transaction. Undefined calls that off. */
   failAtQuery(nth: number | undefined): void;
+  /** It holds at once on the server. Each device learns of it from its next reply. */
+  setRole(account: AccountName, role: Role): Promise<void>;
   restart(): Promise<void>;
   backUp(): Promise<void>;
   restore(): Promise<void>;
@@ -63,19 +69,25 @@ export async function startHost(): Promise<Host> {
   return {
     inject: (request) => app.inject(request),
     failAtQuery: (nth) => void (queriesLeft = nth),
+    async setRole(account, role) {
+      provider.setRoles(account, [role]);
+      await db.updateTable('people').set({ app_role: role }).where('name', '=', ACCOUNTS[account].name).execute();
+    },
     async restart() {
       await app.close();
       app = await build();
     },
     backUp: () => run([...emptied('backup'), ...filled('backup', 'public')]),
     restore: () => run([...emptied('public'), ...filled('public', 'backup')]),
-    reset: () =>
-      run([
+    reset() {
+      for (const account of CREW) provider.setRoles(account, ['Engineer']);
+      return run([
         `TRUNCATE ${TABLES.flatMap((table) => [table, `backup.${table}`]).join(', ')}`,
         ...filled('public', 'provisioned'),
         // Or the timer that it would set for this is left waiting on a clock that is about to go back.
         'PERFORM pg_stat_force_next_flush()',
-      ]),
+      ]);
+    },
     async close() {
       await app.close();
       await embedded.close();

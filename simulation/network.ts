@@ -34,7 +34,7 @@ async function deliver({ host, ledger }: World, config: Request, headers?: objec
   const { statusCode: status, statusMessage: statusText } = response;
   if (status === 500) ledger.violations.push(`${config.url} failed with 500.`);
   if (status === 200 && config.url === '/sync/push') {
-    ledger.noteResults(JSON.parse(config.data).entries, response.json<PushReply>().results);
+    ledger.noteReply(JSON.parse(config.data).entries, response.json<PushReply>());
   }
   const data = config.responseType === 'arraybuffer' ? new Uint8Array(response.rawPayload).buffer : response.body;
   return { status, statusText, data, headers: {}, config };

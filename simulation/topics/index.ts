@@ -5,5 +5,6 @@ import { faults } from './faults';
 import { inspections } from './inspections';
 import { lots } from './lots';
 import { places } from './places';
+import { time } from './time';
 
-export const TOPICS: Topic[] = [equipment, places, lots, inspections, faults, conflicts];
+export const TOPICS: Topic[] = [equipment, places, lots, inspections, faults, conflicts, time];

@@ -14,6 +14,7 @@ export * from './i18n';
 export * from './permissions';
 export * from './rules/answers';
 export * from './rules/cover';
+export * from './rules/disputed';
 export * from './rules/due';
 export * from './rules/eligibility';
 export * from './rules/entered-dates';

@@ -45,10 +45,17 @@ export function EditList({ record }: Props): ReactElement {
           {[
             ...edits.map(({ id, at, by, changes, reason, source }) => (
               <Entry key={id} at={at} by={by} source={source}>
-                {changes.map(({ label, from, to }) => (
-                  <Text key={label}>
-                    <Text variant="strong">{label}</Text> {t('equipment.edits.change', { from, to })}
-                  </Text>
+                {changes.map(({ label, from, to, lost }) => (
+                  <View key={label}>
+                    <Text>
+                      <Text variant="strong">{label}</Text> {t('equipment.edits.change', { from, to })}
+                    </Text>
+                    {lost && (
+                      <Text variant="label" tone="warning" testID="edit-lost">
+                        {t(`conflicts.lost.${lost}`)}
+                      </Text>
+                    )}
+                  </View>
                 ))}
                 {reason && <Text testID="edit-reason">{t('reasons.kept', { reason })}</Text>}
               </Entry>

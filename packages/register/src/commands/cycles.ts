@@ -11,11 +11,11 @@ import {
 } from '@hei/shared';
 import type { Database } from '../database/database.types';
 import { selectIds } from '../database/sql';
-import type { Register } from '../register';
+import type { Register, Transaction } from '../register';
 import { loadLotHistory, roundsOf } from '../schedule/load-rounds';
 import { activeMembers, memberRows } from '../schedule/lot-members';
 import { commit, type CommitOptions } from '../store/commit';
-import { created, edited } from '../store/edits';
+import { created, edited, type Edit } from '../store/edits';
 import { findRecords, requireLive } from '../store/read-records';
 
 function openCycles(db: Database, rounds: readonly Round[]): Promise<Cycle[]> {
@@ -64,14 +64,12 @@ export function generateSample(register: Register, lotId: string): Promise<strin
   });
 }
 
+export async function planCancel(tx: Transaction, lotId: string): Promise<Edit[]> {
+  const cycles = await openCycles(tx.db, await roundsOf(tx.db, lotId));
+  return cycles.map((cycle) => edited('cycle', cycle, { cancelledAt: tx.orderAt, cancelledOn: tx.today }));
+}
+
 /** A cancelled cycle covers nobody. A failure in it still stands. */
 export function cancelCycle(register: Register, lotId: string, options?: CommitOptions): Promise<void> {
-  return register.write(async (tx) => {
-    const cycles = await openCycles(tx.db, await roundsOf(tx.db, lotId));
-    await commit(
-      tx,
-      [cycles.map((cycle) => edited('cycle', cycle, { cancelledAt: tx.orderAt, cancelledOn: tx.today }))],
-      options,
-    );
-  });
+  return register.write(async (tx) => commit(tx, [await planCancel(tx, lotId)], options));
 }

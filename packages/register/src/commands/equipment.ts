@@ -67,7 +67,7 @@ async function takenProblems(
 }
 
 /** Checks only what changed, so that a duplicate left by a sync blocks no other correction. */
-async function checkChange(
+export async function checkEquipmentChange(
   tx: Transaction,
   id: string,
   next: EquipmentInput,
@@ -92,7 +92,7 @@ export async function planNewEquipment(tx: Transaction, input: EquipmentInput): 
   const given = Object.fromEntries(
     Object.entries(fields).filter(([, value]) => String(value ?? '') !== ''),
   ) as Partial<EquipmentInput>;
-  await checkChange(tx, id, fields, given);
+  await checkEquipmentChange(tx, id, fields, given);
   const lotEdits = await planLotMove(tx, { ...fields, id }, undefined);
   if (!former) return [created('equipment', id, { ...fields, createdOn: tx.today }), ...lotEdits];
 
@@ -119,7 +119,7 @@ export async function planEquipmentUpdate(
   const area = patch.areaId === equipment.areaId ? undefined : await findRecord(tx.db, 'area', patch.areaId);
   const reread = area && followZone({ ...equipment, ...patch }, area.zone);
   const { next, changed } = patched(equipmentValuesSchema, equipment, { ...patch, ...reread });
-  await checkChange(tx, id, next, changed);
+  await checkEquipmentChange(tx, id, next, changed);
   const { enteredDetailedAt, ...others } = changed;
   // The date being corrected may be a past inspection's, so it can differ though the item's own field does not.
   const redating =

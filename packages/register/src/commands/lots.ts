@@ -25,7 +25,10 @@ import { created, deleted, edited, type Edit, type Fields } from '../store/edits
 import { findRecords, requireLive } from '../store/read-records';
 import { checkMembershipChange } from './lot-membership';
 
-export type LotPatch = Partial<Omit<LotInput, 'siteId'>>;
+export interface LotPatch extends Partial<LotInput> {
+  /** The members that the editor opened with. Only the person's changes to that list are then saved. */
+  shownMemberIds?: string[];
+}
 
 export interface LotReview {
   /** Everything that would block the save. */
@@ -66,10 +69,18 @@ async function nameProblems({ db }: Reader, lot: Lot | undefined, { siteId, name
   ];
 }
 
-async function planLot(reader: Reader, lot: Lot | undefined, patch: Partial<LotInput>): Promise<LotPlan> {
+function wantedMemberIds(present: string[], chosen: string[], shown = present): string[] {
+  const [isChosen, wasShown] = [new Set(chosen), new Set(shown)];
+  const staying = present.filter((id) => isChosen.has(id) || !wasShown.has(id));
+  return [...new Set([...staying, ...chosen.filter((id) => !wasShown.has(id))])];
+}
+
+async function planLot(reader: Reader, lot: Lot | undefined, patch: LotPatch): Promise<LotPlan> {
   const history = lot ? await loadLotHistory(reader.db, lot) : { rounds: [], brought: [] };
   const before = lot ? await memberRows(reader, lot.id) : [];
-  const rows = patch.memberIds ? await scheduleRows(reader, patch.memberIds) : before;
+  const presentIds = before.map(({ id }) => id);
+  const memberIds = patch.memberIds && wantedMemberIds(presentIds, patch.memberIds, patch.shownMemberIds);
+  const rows = memberIds ? await scheduleRows(reader, memberIds) : before;
   const members = activeMembers(reader, rows);
   const staying = new Set(rows.map((row) => row.id));
   const joining = rows.filter((row) => !lot || row.lotId !== lot.id);
@@ -141,7 +152,7 @@ async function saveLot(tx: Transaction, edit: Edit, plan: LotPlan, options?: Com
 }
 
 /** What saving would run into, for the editor to show as the person works. Leave out the id for a new lot. */
-export function reviewLot(register: Register, id: string | undefined, patch: Partial<LotInput>): Promise<LotReview> {
+export function reviewLot(register: Register, id: string | undefined, patch: LotPatch): Promise<LotReview> {
   return register.read(async (reader) => {
     const lot = id ? await requireLive(reader.db, 'lot', id) : undefined;
     const { fields, joining, leaving, inDate, ...review } = await planLot(reader, lot, patch);
@@ -169,12 +180,28 @@ export function updateLot(register: Register, id: string, patch: LotPatch, optio
   });
 }
 
+/** Gives a lot values that it had before. A lower percentage has to be earned, as in the editor. */
+export async function planLotRestore(tx: Transaction, lot: Lot, values: Partial<Fields<'lot'>>): Promise<Edit> {
+  const { rivals, ...history } = await loadLotHistory(tx.db, lot);
+  const restored = { ...lot, ...values };
+  const samplePercent = currentPercent(restored, history);
+  const lowers = samplePercent < currentPercent(lot, history);
+  const { name, intervalMonths } = restored;
+  const plan = await planLot(tx, lot, { name, intervalMonths, ...(lowers && { samplePercent }) });
+  refuseIfAny(plan.problems);
+  return edited('lot', lot, values);
+}
+
+export async function planLotDeletion(tx: Transaction, lot: Lot): Promise<Edit[]> {
+  const memberIds = (await memberRows(tx, lot.id)).map((row) => row.id);
+  return [deleted('lot', lot), ...(await moveMembers(tx, memberIds, undefined))];
+}
+
 /** Its members go back to their own schedules. A recall stands, and a hold at 100% follows them into their next lot. */
 export function deleteLot(register: Register, id: string, options?: CommitOptions): Promise<void> {
   return register.write(async (tx) => {
     const lot = await requireLive(tx.db, 'lot', id);
     refuseIfAny((await checkMembershipChange(tx, lot, [])).problems);
-    const memberIds = (await memberRows(tx, id)).map((row) => row.id);
-    await commit(tx, [[deleted('lot', lot), ...(await moveMembers(tx, memberIds, undefined))]], options);
+    await commit(tx, [await planLotDeletion(tx, lot)], options);
   });
 }

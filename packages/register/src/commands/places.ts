@@ -8,6 +8,7 @@ import {
   t,
   type Area,
   type AreaInput,
+  type Site,
   type SiteInput,
 } from '@hei/shared';
 import type { Database } from '../database/database.types';
@@ -15,7 +16,7 @@ import { JSON_LIST, selectCount } from '../database/sql';
 import type { Register } from '../register';
 import { nameKey } from '../schedule/schedule-rows';
 import { commit, type CommitOptions } from '../store/commit';
-import { created, deleted, edited } from '../store/edits';
+import { created, deleted, edited, type Edit } from '../store/edits';
 import { findRecords, liveRecords, requireLive, requireRecord } from '../store/read-records';
 import { patched } from './patch';
 
@@ -45,6 +46,12 @@ export function createSite(register: Register, input: SiteInput): Promise<string
   });
 }
 
+export async function planSiteUpdate(db: Database, site: Site, patch: Partial<SiteInput>): Promise<Edit> {
+  const { changed } = patched(siteInputSchema, site, patch);
+  if (changed.name) refuseTakenName(changed.name, site.id, await liveRecords(db, 'site'));
+  return edited('site', site, { ...changed, deleted: false });
+}
+
 /** Saving a site that another device deleted brings it back. */
 export function updateSite(
   register: Register,
@@ -53,24 +60,23 @@ export function updateSite(
   options?: CommitOptions,
 ): Promise<void> {
   return register.write(async (tx) => {
-    const site = await requireRecord(tx.db, 'site', id);
-    const { changed } = patched(siteInputSchema, site, patch);
-    if (changed.name) refuseTakenName(changed.name, id, await liveRecords(tx.db, 'site'));
-    await commit(tx, [[edited('site', site, { ...changed, deleted: false })]], options);
+    await commit(tx, [[await planSiteUpdate(tx.db, await requireRecord(tx.db, 'site', id), patch)]], options);
   });
+}
+
+export async function planSiteDeletion(db: Database, site: Site): Promise<Edit[]> {
+  const areas = await findRecords(db, 'area', 'siteId', [site.id]);
+  await refuseIfHoldsEquipment(db, site.name, areas);
+  const lots = await findRecords(db, 'lot', 'siteId', [site.id]);
+  const contents = [...areas.map((area) => deleted('area', area)), ...lots.map((lot) => deleted('lot', lot))];
+  return [deleted('site', site), ...contents.filter(({ previous }) => !previous?.deleted)];
 }
 
 /** Its empty areas and lots go with it. */
 export function deleteSite(register: Register, id: string): Promise<void> {
-  return register.write(async (tx) => {
-    const site = await requireRecord(tx.db, 'site', id);
-    const areas = await findRecords(tx.db, 'area', 'siteId', [id]);
-    await refuseIfHoldsEquipment(tx.db, site.name, areas);
-    const lots = await findRecords(tx.db, 'lot', 'siteId', [id]);
-    await commit(tx, [
-      [deleted('site', site), ...areas.map((area) => deleted('area', area)), ...lots.map((lot) => deleted('lot', lot))],
-    ]);
-  });
+  return register.write(async (tx) =>
+    commit(tx, [await planSiteDeletion(tx.db, await requireRecord(tx.db, 'site', id))]),
+  );
 }
 
 /** One location can span several zones, so a name is only taken within a zone and environment. */
@@ -96,6 +102,14 @@ export function createArea(register: Register, input: AreaInput): Promise<string
   });
 }
 
+export async function planAreaUpdate(db: Database, area: Area, patch: Partial<AreaInput>): Promise<Edit> {
+  const { next, changed } = patched(areaInputSchema, area, { ...patch, siteId: area.siteId });
+  refuseIfAny(ambientProblems(next));
+  // Correcting a zone is never blocked, so only a new name is checked.
+  if ('name' in changed) await refuseTakenAreaName(db, area.id, next);
+  return edited('area', area, { ...changed, deleted: false });
+}
+
 /** Saving an area that another device deleted brings it back. */
 export function updateArea(
   register: Register,
@@ -104,19 +118,17 @@ export function updateArea(
   options?: CommitOptions,
 ): Promise<void> {
   return register.write(async (tx) => {
-    const area = await requireRecord(tx.db, 'area', id);
-    const { next, changed } = patched(areaInputSchema, area, { ...patch, siteId: area.siteId });
-    refuseIfAny(ambientProblems(next));
-    // Correcting a zone is never blocked, so only a new name is checked.
-    if ('name' in changed) await refuseTakenAreaName(tx.db, id, next);
-    await commit(tx, [[edited('area', area, { ...changed, deleted: false })]], options);
+    await commit(tx, [[await planAreaUpdate(tx.db, await requireRecord(tx.db, 'area', id), patch)]], options);
   });
 }
 
+export async function planAreaDeletion(db: Database, area: Area): Promise<Edit> {
+  await refuseIfHoldsEquipment(db, area.name, [area]);
+  return deleted('area', area);
+}
+
 export function deleteArea(register: Register, id: string): Promise<void> {
-  return register.write(async (tx) => {
-    const area = await requireRecord(tx.db, 'area', id);
-    await refuseIfHoldsEquipment(tx.db, area.name, [area]);
-    await commit(tx, [[deleted('area', area)]]);
-  });
+  return register.write(async (tx) =>
+    commit(tx, [[await planAreaDeletion(tx.db, await requireRecord(tx.db, 'area', id))]]),
+  );
 }

@@ -1,7 +1,17 @@
-import type { Instant, Revision } from '@hei/shared';
+import { compareText, isDeletion, t, valuesOfEdit, type Conflict, type Instant, type Revision } from '@hei/shared';
+import type { Database } from '../database/database.types';
 import type { Register } from '../register';
+import { findRecords } from '../store/read-records';
+import { findLosses } from '../sync/conflicts';
 import { fieldLabel, fieldText } from '../sync/record-labels';
-import { listRevisions } from './equipment-detail';
+
+interface ChangeInWords {
+  label: string;
+  from: string;
+  to: string;
+  /** Set if it lost to another edit: the status of that conflict. */
+  lost?: Conflict['status'];
+}
 
 export interface EditSummary {
   id: string;
@@ -9,24 +19,53 @@ export interface EditSummary {
   by: string;
   reason?: string;
   source?: Revision['source'];
-  changes: { label: string; from: string; to: string }[];
+  changes: ChangeInWords[];
+}
+
+/** The record's own edits and those of the duplicates that were merged into it, with the settling of their conflicts. */
+async function findHistory(db: Database, recordId: string): Promise<{ revisions: Revision[]; conflicts: Conflict[] }> {
+  const own = await findRecords(db, 'revision', 'entityId', [recordId]);
+  const mergedIds = own.flatMap((edit) => (valuesOfEdit(edit, 'to').mergedFrom as string[] | undefined) ?? []);
+  const conflicts = await findRecords(db, 'conflict', 'entityId', [recordId, ...mergedIds]);
+  const otherIds = [...mergedIds.filter((id) => id !== recordId), ...conflicts.map(({ id }) => id)];
+  const revisions = [...own, ...(await findRecords(db, 'revision', 'entityId', otherIds))];
+  return { revisions: revisions.sort((a, b) => compareText(b.updatedAt, a.updatedAt)), conflicts };
+}
+
+async function describeSettling(db: Database, { fields = [] }: Conflict, edit: Revision): Promise<ChangeInWords> {
+  const status = valuesOfEdit(edit, 'to').status as Conflict['status'];
+  const [first] = fields;
+  const label = first
+    ? t('conflicts.over', { field: await fieldLabel(db, first) })
+    : t('records.conflict.kind', { count: 1 });
+  return { label, from: t('conflicts.status.open'), to: t(`conflicts.status.${status}`) };
+}
+
+/** A deletion's own notes are left out, and so is the deletion of a duplicate, which would read as the record's own. */
+function shownChanges(edit: Revision, recordId: string): Revision['changes'] {
+  if (!isDeletion(edit)) return edit.changes;
+  return edit.entityId === recordId ? edit.changes.filter(({ field }) => field !== 'knownWork') : [];
 }
 
 /** A record's edits in plain words, newest first. */
-export async function listEdits(register: Register, recordId: string): Promise<EditSummary[]> {
-  const revisions = await listRevisions(register, recordId);
+export function listEdits(register: Register, recordId: string): Promise<EditSummary[]> {
   return register.read(async ({ db }) => {
+    const { revisions, conflicts } = await findHistory(db, recordId);
+    const lossOf = await findLosses(db, conflicts, revisions);
     const edits: EditSummary[] = [];
-    for (const { id, entity, createdAt, createdBy, changes, reason, source } of revisions) {
-      const edit: EditSummary = { id, at: createdAt, by: createdBy, reason, source, changes: [] };
-      for (const { field, from, to } of changes) {
-        edit.changes.push({
+    for (const revision of revisions) {
+      const { id, entity, entityId, createdAt, createdBy, reason, source } = revision;
+      const settled = conflicts.find((conflict) => conflict.id === entityId);
+      const changes = settled ? [await describeSettling(db, settled, revision)] : [];
+      for (const { field, from, to } of settled ? [] : shownChanges(revision, recordId)) {
+        changes.push({
           label: await fieldLabel(db, field, createdAt),
           from: await fieldText(db, entity, field, from, createdAt),
           to: await fieldText(db, entity, field, to, createdAt),
+          lost: lossOf(revision, field),
         });
       }
-      edits.push(edit);
+      if (changes.length > 0) edits.push({ id, at: createdAt, by: createdBy, reason, source, changes });
     }
     return edits;
   });

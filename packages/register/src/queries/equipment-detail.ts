@@ -1,5 +1,8 @@
 import {
-  assessSuitability,
+  asScheduled,
+  isScheduled,
+  suitabilityOf,
+  type PlacedItem,
   compareText,
   computeSchedule,
   dueAsOf,
@@ -46,6 +49,8 @@ export interface EquipmentDetail {
   area: Area | undefined;
   site: Site | undefined;
   lot: Lot | undefined;
+  /** What the schedule follows from: the same records, but with the stricter values while a conflict is open. */
+  scheduledAs: PlacedItem;
   schedule: Schedule;
   suitability: Suitability;
   /** Removed and deleted equipment has none. */
@@ -68,8 +73,8 @@ export interface EquipmentDetail {
   customFields: CustomField[];
 }
 
-export function explainedDue({ status, deleted }: Equipment, schedule: Schedule, today: Day): EquipmentDetail['due'] {
-  if (status !== 'active' || deleted) return undefined;
+export function explainedDue(item: PlacedItem, schedule: Schedule, today: Day): EquipmentDetail['due'] {
+  if (!isScheduled(item)) return undefined;
   return { ...dueAsOf(schedule, today), explanation: explainDue(schedule, today) };
 }
 
@@ -78,6 +83,7 @@ export function getEquipmentDetail(register: Register, id: string): Promise<Equi
     const equipment = await requireRecord(db, 'equipment', id);
     const facts = await loadItemFacts(db, equipment);
     const { area, lot, rounds } = facts;
+    const applying = asScheduled(facts);
     const schedule = computeSchedule(facts);
     const speaking = roundsSpeakingFor(facts);
     const isPick = openPickOf(facts) !== undefined;
@@ -90,8 +96,9 @@ export function getEquipmentDetail(register: Register, id: string): Promise<Equi
       site: await findRecord(db, 'site', area?.siteId),
       lot,
       schedule,
-      suitability: assessSuitability(equipment, area),
-      due: explainedDue(equipment, schedule, today),
+      suitability: suitabilityOf(facts),
+      scheduledAs: { equipment: applying.equipment, area: applying.area, lot: applying.lot },
+      due: explainedDue(facts, schedule, today),
       isPick,
       mayBeCovered: isSampled && !isPick && isCoverable(schedule, today),
       isDetailedLocked: isDetailedLocked(facts.inspections),

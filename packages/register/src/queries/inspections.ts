@@ -86,6 +86,7 @@ export function getInspectionDetail(register: Register, id: string): Promise<Ins
     const checklist = await findRecord(db, 'checklist', inspection.checklistId);
     const faults = await loadFaults(db, 'equipmentId', [inspection.equipmentId]);
     const equipment = await findRecord(db, 'equipment', inspection.equipmentId);
+    const facts = equipment && (await loadItemFacts(db, equipment));
     return {
       inspection,
       equipment,
@@ -101,7 +102,7 @@ export function getInspectionDetail(register: Register, id: string): Promise<Ins
         ),
         closed: faults.filter(({ ending }) => ending?.inspectionId === id),
       },
-      due: equipment && explainedDue(equipment, computeSchedule(await loadItemFacts(db, equipment)), today),
+      due: facts && explainedDue(facts, computeSchedule(facts), today),
       sample: await sampleOf(db, inspection),
     };
   });

@@ -1,5 +1,6 @@
 import type { Entity } from '@hei/shared';
 import { FAULT_STATE_SQL } from '../faults/fault-cache';
+import { DISPUTED_DELETION_SQL, RIVAL_PLACE_SQL } from './dispute-cache';
 import { SEARCH_INDEX_SQL } from './search-index';
 import { CYCLE_MEMBER_SQL, LOT_ROUND_SQL, LOT_STATE_SQL, LOT_VISIT_SQL } from './lot-tables';
 
@@ -28,7 +29,8 @@ export const CACHE_TABLES: Record<string, CacheTable> = {
   schedule: {
     builtFrom: 'equipment',
     sql: `
-  -- One row for each item that is not deleted. Nothing is UNIQUE but the id: duplicates made offline are both kept.
+  -- One row for each item, until it is deleted beyond dispute.
+  -- Nothing is UNIQUE but the id: duplicates made offline are both kept.
   CREATE TABLE schedule (
     id TEXT NOT NULL,
     siteId TEXT,
@@ -74,4 +76,6 @@ export const CACHE_TABLES: Record<string, CacheTable> = {
   CREATE INDEX schedule_to_install ON schedule (installsOn) WHERE installsOn IS NOT NULL;`,
   },
   search_index: { builtFrom: 'equipment', sql: SEARCH_INDEX_SQL },
+  disputed_deletion: { builtFrom: 'equipment', sql: DISPUTED_DELETION_SQL },
+  rival_place: { builtFrom: 'conflict', sql: RIVAL_PLACE_SQL },
 };

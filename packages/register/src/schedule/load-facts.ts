@@ -1,31 +1,26 @@
 import {
-  areaSchema,
+  asScheduled,
   byId,
-  equipmentSchema,
   groupBy,
   hasPart,
   isReturnToService,
   judgeHistory,
   orderOf,
   severityRank,
-  stricterFactors,
-  stricterSurroundings,
   WORST_SURROUNDINGS,
   type Area,
-  type Conflict,
   type Equipment,
   type Inspection,
   type Membership,
-  type RiskFactors,
   type ScheduleFacts,
   type Severity,
   type Site,
-  type Surroundings,
 } from '@hei/shared';
 import type { Database } from '../database/database.types';
 import { listedIn, selectDocs } from '../database/sql';
 import { worstOpenFaults } from '../faults/fault-cache';
 import { findRecords } from '../store/read-records';
+import { loadDisputes, strictestFacts } from './disputes';
 import { byItem } from './load-histories';
 import { findCycleMembers, loadRounds } from './load-rounds';
 
@@ -40,8 +35,9 @@ type Records = Omit<ItemFacts, 'inspections' | 'factors' | 'surroundings' | 'has
 
 /** Works out an item's facts from its records. To try another version of one, pass `{ ...facts, equipment }`. */
 export function factsOf(records: Records): ItemFacts {
-  const { equipment, area, site, lot, recorded, worstFault, highFaults, rounds, returns } = records;
-  const { inspections, installations } = judgeHistory(equipment, recorded, records.installations);
+  const { equipment, area, site, lot, recorded, worstFault, highFaults, rounds, returns, disputed } = records;
+  const applying = asScheduled(records);
+  const { inspections, installations } = judgeHistory(applying.equipment, recorded, records.installations);
   return {
     equipment,
     area,
@@ -50,8 +46,9 @@ export function factsOf(records: Records): ItemFacts {
     recorded,
     inspections,
     installations,
-    factors: equipment,
-    surroundings: area ?? WORST_SURROUNDINGS,
+    disputed,
+    factors: applying.equipment,
+    surroundings: applying.area ?? WORST_SURROUNDINGS,
     worstFault,
     hasHighFault: worstFault === 'high',
     highFaults,
@@ -64,18 +61,6 @@ export function factsOf(records: Records): ItemFacts {
 export function newItemFacts(equipment: Equipment, area: Area | undefined, site: Site | undefined): ItemFacts {
   const nothing = { recorded: [], installations: [], highFaults: [], rounds: [], returns: [] };
   return factsOf({ equipment, area, site, lot: undefined, worstFault: undefined, ...nothing });
-}
-
-export function openConflicts(db: Database): Promise<Conflict[]> {
-  return selectDocs(db, `SELECT doc FROM conflict WHERE status = 'open' ORDER BY id`);
-}
-
-/** The versions that lost an unreviewed conflict, by record id. */
-async function loadRivals(db: Database): Promise<{ items: Map<string, Equipment[]>; areas: Map<string, Area[]> }> {
-  const losers = groupBy(await openConflicts(db), (conflict) => conflict.entity);
-  const items = (losers.get('equipment') ?? []).flatMap(({ loser }) => equipmentSchema.safeParse(loser).data ?? []);
-  const areas = (losers.get('area') ?? []).flatMap(({ loser }) => areaSchema.safeParse(loser).data ?? []);
-  return { items: groupBy(items, ({ id }) => id), areas: groupBy(areas, ({ id }) => id) };
 }
 
 function findHighFaults(
@@ -113,8 +98,8 @@ const missedAFailure = ({ round, parts }: Membership): boolean =>
 /** Gathers what each item's schedule depends on, in a fixed number of queries. */
 export async function loadFacts(db: Database, items: readonly Equipment[]): Promise<ItemFacts[]> {
   const ids = items.map((item) => item.id);
-  const rivals = await loadRivals(db);
-  const areaIds = [...items, ...[...rivals.items.values()].flat()].map((item) => item.areaId);
+  const disputes = await loadDisputes(db, items);
+  const areaIds = items.map((item) => item.areaId);
   const lotIds = items.flatMap((item) => item.lotId ?? []);
 
   const areas = byId(await findRecords(db, 'area', 'id', areaIds));
@@ -129,12 +114,6 @@ export async function loadFacts(db: Database, items: readonly Equipment[]): Prom
   const absentIds = ids.filter((id) => memberships.get(id)?.some(missedAFailure));
   const revisions = await findRecords(db, 'revision', 'entityId', absentIds);
   const returns = groupBy(revisions.filter(isReturnToService), ({ entityId }) => entityId);
-
-  const surroundingsOf = ({ areaId }: Equipment): Surroundings =>
-    (rivals.areas.get(areaId) ?? []).reduce<Surroundings>(
-      stricterSurroundings,
-      areas.get(areaId) ?? WORST_SURROUNDINGS,
-    );
 
   return items.map((equipment) => {
     const { id, areaId, lotId } = equipment;
@@ -151,10 +130,7 @@ export async function loadFacts(db: Database, items: readonly Equipment[]): Prom
       rounds: memberships.get(id) ?? [],
       returns: returns.get(id)?.map((edit) => orderOf(edit.orderAt ?? edit.updatedAt, edit.receivedAt)) ?? [],
     });
-    const otherVersions = rivals.items.get(id) ?? [];
-    facts.factors = otherVersions.reduce<RiskFactors>(stricterFactors, equipment);
-    facts.surroundings = otherVersions.map(surroundingsOf).reduce(stricterSurroundings, surroundingsOf(equipment));
-    return facts;
+    return strictestFacts(facts, disputes.get(id), factsOf);
   });
 }
 

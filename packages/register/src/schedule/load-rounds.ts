@@ -1,8 +1,10 @@
 import {
   byId,
+  disputedFields,
   failuresOf,
   groupBy,
   isMember,
+  valuesIn,
   type Failure,
   type Lot,
   type LotHistory,
@@ -12,6 +14,7 @@ import {
 import type { Database } from '../database/database.types';
 import { docOfColumns, listedIn, selectDocs } from '../database/sql';
 import { findRecords } from '../store/read-records';
+import { openConflictsOver } from './disputes';
 
 export type RoundsByLot = Map<string, Round[]>;
 
@@ -90,10 +93,12 @@ export async function loadLotHistories(db: Database, lots: readonly Lot[]): Prom
     [JSON.stringify(ids)],
   );
   const newcomers = groupBy(sampledElsewhere, ([lotId]) => lotId);
+  const conflicts = await openConflictsOver(db, 'lot', lots);
   const histories: LotHistory[] = [];
   for (const lot of lots) {
     const itemIds = (newcomers.get(lot.id) ?? []).map(([, id]) => id);
-    histories.push({ rounds: rounds.get(lot.id) ?? [], brought: await failuresBrought(db, itemIds, lot) });
+    const rivals = conflicts.get(lot.id)?.map((one) => ({ ...lot, ...valuesIn(one.loser, disputedFields(one, lot)) }));
+    histories.push({ rivals, rounds: rounds.get(lot.id) ?? [], brought: await failuresBrought(db, itemIds, lot) });
   }
   return histories;
 }

@@ -5,7 +5,8 @@ import { noteOrderOf } from '../device-time';
 import { refreshFaults } from '../faults/fault-cache';
 import type { Reader } from '../register';
 import { findRecords } from '../store/read-records';
-import { loadFacts, openConflicts } from './load-facts';
+import { itemsDisputedIn, noteRivalPlaces, refreshDeletedItems, refreshDeletedLots } from './dispute-cache';
+import { loadFacts } from './load-facts';
 import { refreshLots } from './refresh-lots';
 import { refreshRounds } from './refresh-rounds';
 import { scheduleRowOf } from './schedule-rows';
@@ -46,13 +47,11 @@ async function idsWhere(db: Database, select: string, values: Iterable<string>):
 }
 
 async function affectedItems(db: Database, touched: Touched): Promise<Set<string>> {
-  // A losing version may place an item in an area other than the one that the cache has for it.
-  const disputed = touched.area.size > 0 ? (await openConflicts(db)).map((conflict) => conflict.entityId) : [];
   return new Set([
     ...touched.written.keys(),
     ...touched.item,
     ...touched['sampled-item'],
-    ...disputed,
+    ...(await itemsDisputedIn(db, [...touched.area, ...touched.lot])),
     ...(await idsWhere(db, 'SELECT id FROM schedule WHERE areaId', touched.area)),
     ...(await idsWhere(
       db,
@@ -70,6 +69,7 @@ export async function refreshCaches(reader: Reader, records: readonly TypedRecor
   const touched = touchedBy(records);
   await refreshFaults(db, records);
   await noteOrderOf(db, records);
+  await noteRivalPlaces(db, records);
   const rounds = await refreshRounds(db, touched.cycles, [...touched['sampled-item'], ...touched.written.keys()]);
   for (const id of rounds.decided) touched.lot.add(id);
   for (const id of rounds.itemIds) touched.item.add(id);
@@ -81,7 +81,8 @@ export async function refreshCaches(reader: Reader, records: readonly TypedRecor
   );
   const lotIds = new Set([...touched.lot, ...rounds.replayed, ...lotsLeft]);
   const effects = noEffects();
-  for (const ids of chunks([...(await affectedItems(db, touched))], ITEMS_AT_ONCE)) {
+
+  async function refreshItems(ids: string[]): Promise<void> {
     const unread = ids.filter((id) => !touched.written.has(id));
     const items = [
       ...ids.flatMap((id) => touched.written.get(id) ?? []),
@@ -90,14 +91,17 @@ export async function refreshCaches(reader: Reader, records: readonly TypedRecor
 
     for (const { lotId } of items) if (lotId) lotIds.add(lotId);
 
-    const deleted = items.filter((item) => item.deleted);
-    await dropSchedules(reader, deleted, effects);
+    const deleted = await refreshDeletedItems(db, items);
+    await dropSchedules(reader, [...deleted], effects);
 
-    const live = items.filter((item) => !item.deleted);
+    const live = items.filter((item) => !deleted.has(item));
     const facts = await loadFacts(db, live);
     await writeSchedules(reader, facts.map(scheduleRowOf), effects);
     await indexForSearch(db, facts, records);
   }
+
+  for (const ids of chunks([...(await affectedItems(db, touched))], ITEMS_AT_ONCE)) await refreshItems(ids);
+  for (const ids of chunks(await refreshDeletedLots(db, lotIds), ITEMS_AT_ONCE)) await refreshItems(ids);
   await refreshLots(db, lotIds);
   return effects;
 }

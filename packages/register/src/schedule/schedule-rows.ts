@@ -1,5 +1,5 @@
 import {
-  assessSuitability,
+  asScheduled,
   computeSchedule,
   conceptKey,
   dueAsOf,
@@ -9,6 +9,7 @@ import {
   roundsThatSaved,
   type LotBar,
   type Round,
+  suitabilityOf,
   type Band,
   type Day,
   type Due,
@@ -101,8 +102,9 @@ function numbersByLot(rounds: Round[]): string | null {
 export function scheduleRowOf(facts: ItemFacts): ScheduleRow {
   const { equipment, surroundings } = facts;
   const schedule = computeSchedule(facts);
-  const suitability = assessSuitability(equipment, facts.area);
-  const installedOn = equipment.installedAt ?? equipment.createdOn;
+  const suitability = suitabilityOf(facts);
+  const applying = asScheduled(facts).equipment;
+  const installedOn = applying.installedAt ?? equipment.createdOn;
   return {
     id: equipment.id,
     siteId: facts.area?.siteId ?? null,
@@ -114,7 +116,7 @@ export function scheduleRowOf(facts: ItemFacts): ScheduleRow {
     lotKey: facts.lot ? nameKey(facts.lot.name) : null,
     type: equipment.type ?? null,
     needsAssessment: suitability.needsAssessment ? 1 : 0,
-    installsOn: equipment.status === 'active' && installedOn > equipment.createdOn ? installedOn : null,
+    installsOn: applying.status === 'active' && installedOn > equipment.createdOn ? installedOn : null,
     gradeOnTime: dueAsOf(schedule, schedule.dueOn).nextGrade,
     rfidUid: equipment.rfidUid ?? null,
     zone: surroundings.zone,
@@ -122,7 +124,7 @@ export function scheduleRowOf(facts: ItemFacts): ScheduleRow {
     protection: conceptKey(equipment.protection),
     band: schedule.band,
     intervalMonths: schedule.intervalMonths,
-    dueOn: equipment.status === 'active' ? schedule.dueOn : null,
+    dueOn: applying.status === 'active' ? schedule.dueOn : null,
     detailedBy: schedule.detailedBy,
     routineGrade: schedule.routineGrade,
     hasHighFault: schedule.hasHighFault ? 1 : 0,
@@ -130,7 +132,7 @@ export function scheduleRowOf(facts: ItemFacts): ScheduleRow {
     lastCountedOn: schedule.lastCountedOn ?? null,
     lastSeenOn: schedule.lastSeenOn,
     coveredOn: schedule.coveredOn ?? null,
-    lotBar: lotBarOf(equipment),
+    lotBar: lotBarOf(applying),
     savedIn: numbersByLot(roundsThatSaved(facts, schedule)),
     suitability: suitability.status,
   };

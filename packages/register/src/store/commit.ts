@@ -22,6 +22,7 @@ import { keepPhotos } from '../photos/loose-photos';
 import type { Transaction } from '../register';
 import { noEffects, type ScheduleEffects } from '../schedule/schedule-effects';
 import { appendToChangeLog } from '../sync/change-log';
+import { withKnownWork } from '../sync/crossed-deletions';
 import type { Edit } from './edits';
 import { reasonNeeded, unexplained } from './relaxations';
 import { storeRecords } from './store-records';
@@ -87,7 +88,7 @@ async function save(tx: Transaction, actions: Actions, { reason, source }: Commi
   const now = new Date(tx.now).toISOString();
   const note = { ...(reason && { reason: parseOrRefuse(explanationSchema, reason) }), ...(source && { source }) };
   const entries: ChangeEntry[] = [];
-  for (const edits of actions) {
+  for (const edits of await withKnownWork(tx.db, actions)) {
     const id = tx.newId();
     const [main, ...carried] = edits.flatMap((edit) => stamp(tx, edit, id, now, note));
     if (!main) continue;

@@ -23,6 +23,11 @@ export function edited<E extends Entity>(
   return { entity, id: previous.id, previous, fields };
 }
 
+/** As `edited`, for code that treats every type alike. */
+export function editedAs(entity: Entity, previous: Envelope, fields: object): Edit {
+  return { entity, id: previous.id, previous, fields };
+}
+
 export function deleted<E extends Entity>(entity: E, previous: RecordOf<E>): Edit {
   return { entity, id: previous.id, previous, fields: { deleted: true } };
 }

@@ -2,6 +2,7 @@ import type { Database } from '../database/database.types';
 import { selectCount } from '../database/sql';
 import type { Register } from '../register';
 import { countRejectedEntries, countWaitingEntries } from './change-log';
+import { countOpenConflicts } from './conflicts';
 import { countDuplicates } from './duplicates';
 import { countPhotos } from './photo-queue';
 
@@ -24,8 +25,6 @@ async function countRejected(db: Database): Promise<number> {
   return (await countRejectedEntries(db)) + (await countPhotos(db, 'rejected'));
 }
 
-const OPEN_CONFLICTS = `conflict WHERE status = 'open'`;
-
 export function countUnsent(register: Register): Promise<UnsentCounts> {
   return register.read(async ({ db }) => ({
     pending: await countWaitingEntries(db),
@@ -37,13 +36,13 @@ export function countUnsent(register: Register): Promise<UnsentCounts> {
 
 /** Unlike `countToSettle`, this does not search the register for duplicates. */
 export function countConflicts(register: Register): Promise<Pick<CountsToSettle, 'conflicts'>> {
-  return register.read(async ({ db }) => ({ conflicts: await selectCount(db, OPEN_CONFLICTS) }));
+  return register.read(async ({ db }) => ({ conflicts: await countOpenConflicts(db) }));
 }
 
 export function countToSettle(register: Register): Promise<CountsToSettle> {
   return register.read(async ({ db }) => ({
     rejected: await countRejected(db),
-    conflicts: await selectCount(db, OPEN_CONFLICTS),
+    conflicts: await countOpenConflicts(db),
     duplicates: await countDuplicates(db),
   }));
 }

@@ -20,6 +20,8 @@ import {
 import type { Database } from '../database/database.types';
 import { findRecord, findRecords } from '../store/read-records';
 
+/** These are shown as counts. */
+const ID_LISTS = ['settledFailureIds', 'knownWork', 'mergedFrom', 'memberIds', 'pickIds'];
 const VOCABULARIES: Record<string, string> = { environment: 'terms.environment', status: 'changes.status' };
 
 async function nameById(db: Database, entity: Entity, id: string): Promise<string> {
@@ -99,9 +101,9 @@ export async function fieldText(
 ): Promise<string> {
   const described = entity === 'equipment' && equipmentText(field, value);
   if (described) return described;
-  if (field === 'settledFailureIds' && Array.isArray(value)) return String(value.length);
+  if (ID_LISTS.includes(field) && Array.isArray(value)) return String(value.length);
   if (typeof value !== 'string') return plainText(value);
-  const referred = recordType(entity).refersTo[field];
+  const referred = field === 'mergedInto' ? entity : recordType(entity).refersTo[field];
   if (referred) return referenceText(db, referred, value, at);
   return VOCABULARIES[field] ? wording(VOCABULARIES[field], value) : plainText(value);
 }

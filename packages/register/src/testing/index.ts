@@ -7,3 +7,4 @@ export * from './test-entries';
 export * from './test-plant';
 export { backupOf, busyDevice, restoreInto } from './test-backup';
 export * from './agreed';
+export * from './two-devices';

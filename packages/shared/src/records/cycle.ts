@@ -31,7 +31,14 @@ export type Cycle = z.infer<typeof cycleSchema>;
 
 export const cycleType: RecordType<Cycle> = {
   schema: cycleSchema,
-  merge: { kind: 'editable', isFinal: ({ cancelledAt }) => cancelledAt !== undefined },
+  merge: {
+    kind: 'editable',
+    groups: [
+      ['cancelledAt', 'cancelledOn'],
+      ['memberIds', 'pickIds', 'outOfServiceIds'],
+    ],
+    isFinal: ({ cancelledAt }) => cancelledAt !== undefined,
+  },
   plural: 'cycles',
   kindName: (count) => t('records.cycle.kind', { count }),
   name: ({ lotId }) => ({ entity: 'lot', id: lotId }),

@@ -18,5 +18,10 @@ export const envelopeSchema = z.object({
   /** Set by the backend on a record that reached it with a time or day still to come. */
   receivedAt: instantSchema.optional(),
   deleted: z.boolean(),
+  /** What belonged to it, as far as its device knew, when it was last deleted. */
+  knownWork: z.array(idSchema).optional(),
+  /** The duplicates that were merged into it, and on each of those, this record. */
+  mergedFrom: z.array(idSchema).optional(),
+  mergedInto: idSchema.optional(),
 });
 export type Envelope = z.infer<typeof envelopeSchema>;

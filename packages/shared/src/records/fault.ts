@@ -34,13 +34,16 @@ export const faultSchema = envelopeSchema.extend({
 });
 export type Fault = z.infer<typeof faultSchema>;
 
+const CLOSING_FIELDS: (keyof Fault)[] = ['status', 'closedAt', 'closedOn', 'closedBy', 'rectification'];
+
 export const faultType: RecordType<Fault> = {
   schema: faultSchema,
   merge: {
     kind: 'editable',
+    groups: [CLOSING_FIELDS],
     isFinal: ({ status }) => status !== 'open',
     only: {
-      fields: ['status', 'closedAt', 'closedOn', 'closedBy', 'rectification'],
+      fields: CLOSING_FIELDS,
       refusal: t('faults.refusals.edited'),
     },
   },

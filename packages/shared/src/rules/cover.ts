@@ -1,4 +1,5 @@
 import type { Day } from '../types/vocabulary.types';
+import { asScheduled, suitabilityOf } from './disputed';
 import { lotBarOf } from './eligibility';
 import { earnedBy } from './judging';
 import { profileOf } from './lot-visits';
@@ -6,16 +7,16 @@ import { nextVisit } from './next-visit';
 import { assessRisk } from './risk';
 import { hasPart, pickingCycle, type Membership, type Round } from './rounds';
 import type { Schedule, ScheduleFacts } from './schedule';
-import { assessSuitability } from './suitability';
 
 /** Whether any sample could stand in for this item's inspection. */
-export function takesCover({ equipment, area, lot, factors, surroundings }: ScheduleFacts): boolean {
+export function takesCover(facts: ScheduleFacts): boolean {
+  const { equipment, area, lot, factors, surroundings } = asScheduled(facts);
   return (
     lot !== undefined &&
     lot.siteId === area?.siteId &&
     !lotBarOf(equipment) &&
     assessRisk(factors, surroundings).band !== 'high' &&
-    assessSuitability(equipment, area).status !== 'unsuitable'
+    suitabilityOf(facts).status !== 'unsuitable'
   );
 }
 

@@ -13,6 +13,8 @@ export interface LotHistory {
   rounds: readonly Round[];
   /** The failures in other lots whose hold its members have brought with them. */
   brought: readonly Failure[];
+  /** The lot as edits that lost an open conflict would have it. */
+  rivals?: readonly PercentFields[];
 }
 
 export function failureIds({ rounds, brought }: LotHistory): string[] {
@@ -26,7 +28,11 @@ export function isHeldAtFull(lot: PercentFields, history: LotHistory): boolean {
 }
 
 export function currentPercent(lot: PercentFields, history: LotHistory): number {
-  return isHeldAtFull(lot, history) ? FULL_PERCENT : Math.max(MIN_PERCENT, lot.chosenPercent);
+  const versions = [lot, ...(history.rivals ?? [])];
+  return Math.max(
+    MIN_PERCENT,
+    ...versions.map((one) => (isHeldAtFull(one, history) ? FULL_PERCENT : one.chosenPercent)),
+  );
 }
 
 function isNewLot(rounds: readonly Round[]): boolean {

@@ -1,5 +1,5 @@
 import type { Area, Equipment } from '../records';
-import { ENVIRONMENTS, type Band, type Zone } from '../types/vocabulary.types';
+import type { Band, Zone } from '../types/vocabulary.types';
 
 export type RiskFactors = Pick<Equipment, 'likelihood' | 'consequence' | 'movable'>;
 export type Surroundings = Pick<Area, 'zone' | 'environment'>;
@@ -31,17 +31,4 @@ export function assessRisk(factors: RiskFactors, surroundings: Surroundings, lot
   if (surroundings.environment === 'harsh') months = Math.floor(months * HARSH_FACTOR);
   if (factors.movable) months = Math.min(months, MOVABLE_CAP_MONTHS[factors.movable]);
   return { score, band, intervalMonths: Math.min(months, lotIntervalMonths) };
-}
-
-export function stricterFactors(a: RiskFactors, b: RiskFactors): RiskFactors {
-  return {
-    likelihood: Math.max(a.likelihood, b.likelihood),
-    consequence: Math.max(a.consequence, b.consequence),
-    movable: a.movable ?? b.movable,
-  };
-}
-
-export function stricterSurroundings(a: Surroundings, b: Surroundings): Surroundings {
-  const harsher = ENVIRONMENTS.indexOf(b.environment) > ENVIRONMENTS.indexOf(a.environment) ? b : a;
-  return { zone: zoneLevel(b.zone) < zoneLevel(a.zone) ? b.zone : a.zone, environment: harsher.environment };
 }

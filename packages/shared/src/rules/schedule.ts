@@ -1,7 +1,8 @@
-import type { Area, InspectionTerms, Lot } from '../records';
+import type { InspectionTerms } from '../records';
 import type { Day } from '../types/vocabulary.types';
 import { addDays } from '../utils/days';
 import { highFaultsOn, roundsSpeakingFor } from './cover';
+import { asScheduled, type PlacedItem } from './disputed';
 import { counts } from './grades';
 import { earnedBy, type ItemHistory } from './judging';
 import { visitsOf } from './lot-visits';
@@ -13,13 +14,10 @@ import { doneBy, pickingCycle, type CycleHead, type Membership } from './rounds'
 
 const DAYS_TO_INSPECT_A_PICK = 30;
 
-export interface ScheduleFacts extends ItemHistory {
-  /** Missing while the item has arrived ahead of its area. */
-  area: Area | undefined;
-  /** The item's own and its area's, or the stricter of two versions while a conflict is unreviewed. */
+export interface ScheduleFacts extends ItemHistory, PlacedItem {
+  /** The item's own and its area's, or the stricter ones while a conflict is open. */
   factors: RiskFactors;
   surroundings: Surroundings;
-  lot: Lot | undefined;
   hasHighFault: boolean;
   /** Closed ones too, since they held the due date in their time. */
   highFaults: readonly { raisedOn: Day; endedOn: Day | null; inspectionId: string | null }[];
@@ -46,7 +44,8 @@ export interface Schedule extends Risk, NextVisit {
 type Limits = Pick<Schedule, 'limits' | 'recallIds'>;
 
 /** A void can reopen a cycle of a lot that the item has since left, which is then no longer its concern. */
-function openPicks({ rounds, lot }: ScheduleFacts): Membership[] {
+function openPicks(facts: ScheduleFacts): Membership[] {
+  const { rounds, lot } = asScheduled(facts);
   return rounds.filter((each) => each.round.status === 'open' && each.round.lotId === lot?.id && pickingCycle(each));
 }
 
@@ -83,7 +82,7 @@ function lotLimits(facts: ScheduleFacts, at: Moment | undefined): Limits {
 /** The deadlines from lots and from the item's file, now or at a past moment. */
 function limitsOf(facts: ScheduleFacts, at?: Moment): Limits {
   const found = lotLimits(facts, at);
-  const { importedDueOn: dueOn, importedDueGrade: grade, createdOn } = facts.equipment;
+  const { importedDueOn: dueOn, importedDueGrade: grade, createdOn } = asScheduled(facts).equipment;
   if (!dueOn) return found;
   const last = facts.inspections.findLast((made) => counts(made) && (!at || isAfter(at, made.moment)));
   const isSameInstallation = facts.installations.every((later) => at && !isAfter(at, installationMoment(later)));
@@ -94,7 +93,7 @@ function limitsOf(facts: ScheduleFacts, at?: Moment): Limits {
 }
 
 function termsWith(facts: ScheduleFacts, limits: Limit[], at?: Moment): InspectionTerms {
-  const { factors, surroundings, lot } = facts;
+  const { factors, surroundings, lot } = asScheduled(facts);
   const cover = roundsSpeakingFor(facts).findLast(
     ({ status, finished }) => status === 'clean' && (!at || !finished || isAfter(at, finished)),
   );
@@ -116,9 +115,10 @@ export function termsAt(facts: ScheduleFacts, moment: Moment): InspectionTerms {
 }
 
 export function computeSchedule(facts: ScheduleFacts): Schedule {
-  const { score, band, intervalMonths } = assessRisk(facts.factors, facts.surroundings, facts.lot?.intervalMonths);
+  const { factors, surroundings, lot } = asScheduled(facts);
+  const { score, band, intervalMonths } = assessRisk(factors, surroundings, lot?.intervalMonths);
   const { limits, recallIds } = limitsOf(facts);
-  const earned = earnedBy(facts);
+  const earned = earnedBy(asScheduled(facts));
   const { dueOn, reason, detailedBy, routineGrade, coveredOn } = nextVisit(earned, termsWith(facts, limits));
   const seen = facts.inspections.findLast(({ applies, voided }) => applies && !voided);
   return {

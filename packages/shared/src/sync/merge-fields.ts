@@ -36,6 +36,13 @@ function rivalEdit(group: FieldGroup, { record, unseen, edits }: Side, base: Env
   return editBehind(group, record, edits) ?? (wasKeptInUse || !agreeOn(group, record, base) ? record : undefined);
 }
 
+/** What deletions and merges of duplicates have noted is never in dispute, so that of both sides is kept. */
+function notesOf(a: Envelope, b: Envelope): Partial<Envelope> {
+  const united = (field: 'knownWork' | 'mergedFrom'): string[] | undefined =>
+    (a[field] ?? b[field]) && [...new Set([...(a[field] ?? []), ...(b[field] ?? [])])];
+  return { knownWork: united('knownWork'), mergedFrom: united('mergedFrom') };
+}
+
 /** All of the incoming side's revisions must be known. */
 export function mergeFields(entity: Entity, incoming: Side, stored: Side): FieldMerge {
   const base = incoming.edits.reduceRight(
@@ -44,7 +51,7 @@ export function mergeFields(entity: Entity, incoming: Side, stored: Side): Field
   );
   const changedFields = incoming.edits.flatMap(({ changes }) => changes.map(({ field }) => field));
   const changed = groupsOf(entity, [...changedFields.filter((field) => !ENVELOPE_FIELDS.includes(field)), 'deleted']);
-  const won: string[] = [];
+  const won = changedFields.includes('mergedInto') ? ['mergedInto'] : [];
   const losses: FieldMerge['losses'] = [];
   for (const group of changed) {
     const ours = editBehind(group, incoming.record, incoming.edits);
@@ -62,7 +69,12 @@ export function mergeFields(entity: Entity, incoming: Side, stored: Side): Field
   const version = mergedVersion(stored.record, incoming.record);
   const stamps = { version, lineage: lineageAfter(stored.record, incoming.unseen), updatedAt, updatedBy };
   return {
-    merged: { ...stored.record, ...valuesIn(incoming.record, won), ...stamps },
+    merged: {
+      ...stored.record,
+      ...valuesIn(incoming.record, won),
+      ...notesOf(stored.record, incoming.record),
+      ...stamps,
+    },
     base,
     crossed: changed.filter((group) => !agreeOn(group, stored.record, base)),
     losses,

@@ -39,13 +39,22 @@ function isFinal({ entity }: TypedRecord, payload: Envelope): boolean {
 
 const areAlike = (a: Envelope, b: Envelope): boolean => Object.keys(differences(a, b)).length === 0;
 
+/** Merging duplicates moves an item's history to another item, however fixed it is otherwise. */
+const MOVABLE_FIELD = 'equipmentId';
+
 /** The refusal, if the version changes a field that its type keeps fixed. */
 export function fixedFieldProblem(incoming: TypedRecord, stored: TypedRecord | undefined): string | undefined {
   const { merge } = recordType(incoming.entity);
   if (!stored || merge.kind !== 'editable' || !merge.only) return undefined;
   const { fields, refusal } = merge.only;
   const changed = Object.keys(differences(stored.payload, incoming.payload));
-  return changed.every((field) => fields.includes(field)) ? undefined : refusal;
+  return changed.every((field) => field === MOVABLE_FIELD || fields.includes(field)) ? undefined : refusal;
+}
+
+function staysAsFirstWritten({ entity, payload }: TypedRecord, stored: Envelope): boolean {
+  if (recordType(entity).merge.kind !== 'written-once') return false;
+  const mayBeMoved = MOVABLE_FIELD in stored && payload.lineage !== undefined;
+  return !mayBeMoved || Object.keys(differences(stored, payload)).some((field) => field !== MOVABLE_FIELD);
 }
 
 export function clamped<Written extends TypedRecord>(record: Written, now: Instant): Written {
@@ -108,10 +117,10 @@ function mergeWhole(incoming: WrittenRecord, stored: Envelope, { now, findConfli
 }
 
 export function mergeRecord(incoming: WrittenRecord, stored: Envelope | undefined, context: MergeContext): RecordMerge {
-  const { entity, payload, baseVersion } = incoming;
+  const { payload, baseVersion } = incoming;
   const asSent: RecordMerge = { outcome: 'applied', next: payload };
   if (!stored) return asSent;
-  if (recordType(entity).merge.kind === 'written-once') return { outcome: 'same' };
+  if (staysAsFirstWritten(incoming, stored)) return { outcome: 'same' };
   if (payload.version === stored.version && areAlike(payload, stored)) return { outcome: 'same' };
 
   const follows = baseVersion === stored.version || payload.lineage?.includes(stored.version);

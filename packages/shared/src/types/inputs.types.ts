@@ -17,6 +17,9 @@ const ENVELOPE = {
   editSentBy: true,
   receivedAt: true,
   deleted: true,
+  knownWork: true,
+  mergedFrom: true,
+  mergedInto: true,
 } as const;
 
 export const ENVELOPE_FIELDS: readonly string[] = Object.keys(ENVELOPE);

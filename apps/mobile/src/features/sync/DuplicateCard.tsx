@@ -3,13 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { updateEquipment, type Duplicate, type EquipmentSummary } from '@hei/register';
 import { formatInstant, formatUid } from '@hei/shared';
-import { Button, Card, Divided, LinkRow, Text } from '../../components';
+import { Button, Card, Divided, LinkRow, Row, Text } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCommand } from '../../hooks/useCommand';
 import { useConfirm } from '../../hooks/useConfirm';
 import { SPACE } from '../../theme';
+import { MergeButton } from './MergeButton';
 
-function Holder({ kind, summary }: { kind: Duplicate['kind']; summary: EquipmentSummary }): ReactElement {
+type DuplicateItems = Extract<Duplicate, { items: unknown }>;
+type DuplicatePlaces = Exclude<Duplicate, DuplicateItems>;
+
+function Holder({ kind, items, summary }: DuplicateItems & { summary: EquipmentSummary }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const confirm = useConfirm();
@@ -36,31 +40,63 @@ function Holder({ kind, summary }: { kind: Duplicate['kind']; summary: Equipment
         subtitle={[description, place, edited].filter(Boolean).join('\n')}
         onPress={() => navigation.navigate('EquipmentDetail', { equipmentId })}
       />
-      <Button
-        variant="outlined"
-        label={t(`sync.duplicate.${kind}.action`)}
-        style={styles.action}
-        testID="settle-duplicate"
-        onPress={() => void settle()}
-      />
+      <Row>
+        <Button
+          variant="outlined"
+          needs={kind === 'tagNo' ? 'edit-equipment' : 'link-tag'}
+          label={t(`sync.duplicate.${kind}.action`)}
+          testID="settle-duplicate"
+          onPress={() => void settle()}
+        />
+        <MergeButton
+          entity="equipment"
+          keptId={equipmentId}
+          name={tagNo}
+          ids={items.map(({ equipment }) => equipment.id)}
+        />
+      </Row>
     </View>
   );
 }
 
-export function DuplicateCard({ duplicate: { kind, value, items } }: { duplicate: Duplicate }): ReactElement {
+function Place({ kind, places, place }: DuplicatePlaces & { place: DuplicatePlaces['places'][number] }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { id, name, equipment, createdBy, createdAt } = place;
+  const added = t('sync.byAt', { by: createdBy, at: formatInstant(createdAt) });
   return (
-    <Card title={t(`sync.duplicate.${kind}.title`, { number: items.length })} testID="duplicate">
-      <Text tone="secondary">
-        {t(`sync.duplicate.${kind}.advice`, { value: kind === 'rfidUid' ? formatUid(value) : value })}
-      </Text>
-      <Divided>
-        {items.map((summary) => (
-          <Holder key={summary.equipment.id} kind={kind} summary={summary} />
-        ))}
-      </Divided>
+    <View style={styles.holder} testID="duplicate-place">
+      <LinkRow
+        title={name}
+        subtitle={`${t('sync.duplicate.holds', { count: equipment })}\n${added}`}
+        onPress={() =>
+          kind === 'site' ? navigation.navigate('Site', { siteId: id }) : navigation.navigate('Area', { areaId: id })
+        }
+      />
+      <Row>
+        <MergeButton entity={kind} keptId={id} name={name} ids={places.map((each) => each.id)} />
+      </Row>
+    </View>
+  );
+}
+
+export function DuplicateCard({ duplicate }: { duplicate: Duplicate }): ReactElement {
+  const { t } = useTranslation();
+  const { kind, value } = duplicate;
+  const rows =
+    'items' in duplicate
+      ? duplicate.items.map((summary) => <Holder key={summary.equipment.id} {...duplicate} summary={summary} />)
+      : duplicate.places.map((place) => <Place key={place.id} {...duplicate} place={place} />);
+  const names = {
+    value: kind === 'rfidUid' ? formatUid(value) : value,
+    site: ('places' in duplicate && duplicate.siteName) || '',
+  };
+  return (
+    <Card title={t(`sync.duplicate.${kind}.title`, { number: rows.length })} testID="duplicate">
+      <Text tone="secondary">{t(`sync.duplicate.${kind}.advice`, names)}</Text>
+      <Divided>{rows}</Divided>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ holder: { paddingBottom: SPACE.md }, action: { alignSelf: 'flex-start' } });
+const styles = StyleSheet.create({ holder: { paddingBottom: SPACE.md } });

@@ -31,7 +31,7 @@ export async function listSyncItems(register: Register, list: SyncList, offset: 
   }
   if (list === 'duplicates') {
     return mapPage(await listDuplicates(register, offset), (duplicate) => ({
-      key: `${duplicate.kind}:${duplicate.items[0]?.equipment.id}`,
+      key: `${duplicate.kind}:${('items' in duplicate ? duplicate.items[0]?.equipment : duplicate.places[0])?.id}`,
       duplicate,
     }));
   }

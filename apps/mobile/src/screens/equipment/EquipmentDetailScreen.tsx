@@ -5,6 +5,7 @@ import { Button, Columns, Deferred, EditHistory, QueryScreen, Screen, Stack, Tut
 import { useIsWide } from '../../hooks/useIsWide';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import type { RouteProps } from '../../navigation/routes.types';
+import { ItemConflicts } from '../../features/sync/ItemConflicts';
 import { RfidCard } from '../../features/tags/RfidCard';
 import { EquipmentFacts } from './EquipmentFacts';
 import { InspectionHistory } from './InspectionHistory';
@@ -58,6 +59,7 @@ export function EquipmentDetailScreen({ navigation, route }: RouteProps<'Equipme
           >
             <Columns minWidth={380}>
               <Stack>
+                <ItemConflicts equipmentId={equipmentId} />
                 <TutorialTarget name="schedule">
                   <NextInspectionCard detail={detail} />
                 </TutorialTarget>

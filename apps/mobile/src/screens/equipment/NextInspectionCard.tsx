@@ -11,7 +11,7 @@ export function NextInspectionCard({ detail }: { detail: EquipmentDetail }): Rea
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const today = useToday();
-  const { equipment, area, lot, schedule, due, isPick, draft } = detail;
+  const { equipment, lot, scheduledAs, schedule, due, isPick, draft } = detail;
   return (
     <Card testID="next-inspection">
       {due ? (
@@ -58,7 +58,12 @@ export function NextInspectionCard({ detail }: { detail: EquipmentDetail }): Rea
           </Row>
         </Callout>
       )}
-      <RiskSummary risk={schedule} factors={equipment} surroundings={area} lot={lot} />
+      <RiskSummary
+        risk={schedule}
+        factors={scheduledAs.equipment}
+        surroundings={scheduledAs.area}
+        lot={scheduledAs.lot}
+      />
     </Card>
   );
 }

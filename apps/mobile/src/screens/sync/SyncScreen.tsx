@@ -7,6 +7,8 @@ import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import { useIsSynchronised, useSync } from '../../hooks/useSync';
 import { AccountCard } from './AccountCard';
 import { listSyncItems, SYNC_LISTS, TO_SETTLE, type SyncList } from '../../features/sync/sync-lists';
+import { SettleBar } from '../../features/sync/SettleBar';
+import { useConflictSelection } from '../../features/sync/useConflictSelection';
 import { SyncItemCard } from '../../features/sync/SyncItemCard';
 import { SyncNowButton } from '../../features/sync/SyncNowButton';
 import { SyncSummary } from './SyncSummary';
@@ -15,6 +17,7 @@ function Lists({ toSettle }: { toSettle: CountsToSettle }): ReactElement {
   const { t } = useTranslation();
   const counts = { ...toSettle, waiting: useSync().unsent?.pending ?? 0 };
   const [list, setList] = useState<SyncList>(TO_SETTLE.find((each) => toSettle[each] > 0) ?? 'waiting');
+  const selection = useConflictSelection();
   const query = usePagedQuery(listSyncItems, list);
   const options = SYNC_LISTS.map((value) => ({
     value,
@@ -22,11 +25,17 @@ function Lists({ toSettle }: { toSettle: CountsToSettle }): ReactElement {
   }));
 
   return (
-    <Screen title={t('sync.title')} scroll={false} width="reading" actions={<SyncNowButton variant="pill" />}>
+    <Screen
+      title={t('sync.title')}
+      scroll={false}
+      width="reading"
+      footer={list === 'conflicts' && counts.conflicts > 0 ? <SettleBar selection={selection} /> : undefined}
+      actions={<SyncNowButton variant="pill" />}
+    >
       <PagedList
         query={query}
         keyOf={({ key }) => key}
-        renderItem={(item) => <SyncItemCard item={item} />}
+        renderItem={(item) => <SyncItemCard item={item} selection={selection} />}
         header={
           <>
             <SyncSummary />

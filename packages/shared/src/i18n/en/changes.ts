@@ -33,6 +33,10 @@ export const changes = {
   field: {
     ...fields.label,
     deleted: 'Deleted',
+    knownWork: 'Records seen before deleting',
+    mergedFrom: 'Duplicates merged into it',
+    mergedInto: 'Merged into',
+    equipmentId: 'Equipment',
     name: 'Name',
     siteId: 'Site',
     kind: 'Kind',

@@ -2,6 +2,7 @@ export { access } from './access';
 export { backup } from './backup';
 export { changes } from './changes';
 export { common } from './common';
+export { conflicts } from './conflicts';
 export { customFields } from './custom-fields';
 export { equipment } from './equipment';
 export { bulkChange, equipmentList } from './equipment-list';

@@ -63,12 +63,12 @@ export const sync = {
     conflicts: {
       label: 'Conflicts ({{number}})',
       about:
-        'Two devices changed the same record, and the later change stands. Until you choose, the schedule uses the stricter risk of the two.',
+        'Two devices changed the same field, or one deleted what another still used. Until you choose, due dates and suitability follow the stricter side.',
       empty: 'No conflicts',
     },
     duplicates: {
       label: 'Duplicates ({{number}})',
-      about: 'Devices that were out of touch gave different items the same tag. All of them were kept.',
+      about: 'Devices that were out of touch used the same name or tag twice. All of them were kept.',
       empty: 'No duplicates',
     },
     rejected: {
@@ -82,19 +82,10 @@ export const sync = {
     title: 'Discard this change?',
     message: '“{{label}}” will never reach the backend. This cannot be undone.',
   },
-  conflict: {
-    current: 'Current version',
-    other: 'Replaced version',
-    keep: 'Keep',
-    restore: 'Restore',
-    alike: 'A later edit has made the two versions alike.',
-    settled: 'Conflict settled',
-  },
   duplicate: {
     tagNo: {
       title: '{{number}} items have one tag number',
-      advice:
-        'Only one can be {{value}}, so renumber the other. If both are the same equipment, open the spare and delete it.',
+      advice: 'Only one can be {{value}}, so renumber the other. If both are the same equipment, merge them.',
       action: 'Renumber',
     },
     rfidUid: {
@@ -102,6 +93,16 @@ export const sync = {
       advice: 'Unlink {{value}} from the item that it is not fixed to.',
       action: 'Unlink tag',
     },
+    site: {
+      title: '{{number}} sites have one name',
+      advice: 'If each is the same {{value}}, merge them. Otherwise open one and rename it.',
+    },
+    area: {
+      title: '{{number}} areas have one name',
+      advice: 'If each is the same {{value}} on {{site}}, merge them. Otherwise open one and rename it.',
+    },
+    holds_one: '{{count}} item',
+    holds_other: '{{count}} items',
     unlinkTitle: 'Unlink the tag from {{tagNo}}?',
     unlinkMessage: 'Scanning the tag will no longer lead to this item.',
   },

@@ -1,4 +1,4 @@
-import { createLot, reviewLot, updateLot, type LotDetail, type LotReview } from '@hei/register';
+import { createLot, reviewLot, updateLot, type LotDetail, type LotPatch, type LotReview } from '@hei/register';
 import { changedFields, FULL_PERCENT, lotInputSchema, type LotInput } from '@hei/shared';
 import { useState } from 'react';
 import { useForm, type Form } from '../../../hooks/useForm';
@@ -47,8 +47,11 @@ export function useLotForm({ detail, siteId, onSaved }: Options): [Form<LotValue
   const lotId = detail?.lot.id;
   const [initialValues] = useState(() => valuesOf(detail, siteId));
   // Only what was changed is sent, so a failure that syncs meanwhile is not taken for a wish to lower the percentage.
-  const patchOf = (input: LotInput): Partial<LotInput> =>
-    lotId ? changedFields(toInput(initialValues), input) : input;
+  function patchOf(input: LotInput): LotPatch {
+    if (!lotId) return input;
+    const changed = changedFields(toInput(initialValues), input);
+    return changed.memberIds ? { ...changed, shownMemberIds: initialValues.memberIds } : changed;
+  }
 
   const form = useForm({
     initialValues,

@@ -1,0 +1,97 @@
+// Works from what people wrote, and not through the merge, so that it can disagree with it.
+
+import assert from 'node:assert/strict';
+import { isDeepStrictEqual } from 'node:util';
+import { differences, keyOf, recordKey, versionsOf } from '@hei/shared';
+import type { Conflict, Envelope, Revision, TypedRecord } from '@hei/shared';
+import type { World } from './world.types';
+
+type Values = Record<string, unknown>;
+
+/** One version that a person wrote. A new record has no changes. */
+interface Written {
+  record: Envelope & Values;
+  changes: Revision['changes'];
+}
+
+const knew = (later: Written, earlier: Written): boolean => versionsOf(later.record).includes(earlier.record.version);
+const crossed = (a: Written, b: Written): boolean => !knew(a, b) && !knew(b, a);
+
+/** Each field's edit stands, was overwritten by someone who saw it, or is in a conflict. */
+function checkFields(world: World, key: string, all: Written[], final: Values, conflicts: Conflict[]): void {
+  for (const edit of all) {
+    for (const [field, value] of Object.entries(differences(...beforeAndAfter(edit)))) {
+      const isIt = (other: unknown): boolean => isDeepStrictEqual(other, value);
+      const overwrites = (other: Written): boolean =>
+        !knew(edit, other) && other.changes.some((change) => change.field === field && isIt(change.from));
+      const holdsIt = ({ deleted, fields, loser }: Conflict): boolean =>
+        !deleted && !!fields?.includes(field) && isIt(loser[field]);
+      if (isIt(final[field]) && all.some((other) => crossed(edit, other))) world.note('crossed edit stands');
+      assert.ok(
+        isIt(final[field]) || all.some(overwrites) || conflicts.some(holdsIt),
+        `${key}: the ${field} that ${edit.record.version} wrote was overwritten with no conflict.`,
+      );
+    }
+  }
+}
+
+function beforeAndAfter({ changes }: Written): [Values, Values] {
+  const side = (name: 'from' | 'to'): Values =>
+    Object.fromEntries(changes.map((change) => [change.field, change[name]]));
+  return [side('from'), side('to')];
+}
+
+/** Each value is one that somebody wrote, and that nobody who knew of it then changed. */
+function checkValues(key: string, all: Written[], final: Values, conflicts: Conflict[]): void {
+  for (const field of new Set(all.flatMap(({ record }) => Object.keys(differences(record, final))))) {
+    const writers = all.filter(
+      ({ changes }) => changes.length === 0 || changes.some((change) => change.field === field),
+    );
+    const isLast = (one: Written): boolean => !writers.some((other) => other !== one && knew(other, one));
+    const isDisputed = conflicts.some(({ fields }) => fields?.includes(field));
+    assert.ok(
+      writers.some((one) => isDeepStrictEqual(one.record[field], final[field]) && (isDisputed || isLast(one))),
+      `${key}: its ${field} is a value that nobody wrote, or one that had been changed.`,
+    );
+  }
+}
+
+/** A server that lost revisions, or rejected an edit that others were made on, may have to merge whole. */
+function checkConflictsAreNeeded({ ledger }: World, key: string, all: Written[], conflicts: Conflict[]): void {
+  for (const { id, fields = [] } of conflicts) {
+    const wasMadeByMerging = ledger.versions.get(recordKey('conflict', id))?.[0]?.baseVersion === null;
+    const isAnyEdit = ledger.wasRestored || ledger.hasRejected || fields.includes('deleted');
+    const edits = all.filter(({ changes }) => isAnyEdit || changes.some(({ field }) => fields.includes(field)));
+    const collided = edits.some((one) => edits.some((other) => crossed(one, other)));
+    assert.ok(wasMadeByMerging || collided, `${key}: ${fields.join()} is a conflict, though no edits of it crossed.`);
+  }
+}
+
+export function checkNothingLost(world: World, records: TypedRecord[]): void {
+  const { ledger } = world;
+  const conflicts = records.flatMap(({ entity, payload }) => (entity === 'conflict' ? [payload] : []));
+  const revisions = records.flatMap(({ entity, payload }) => (entity === 'revision' ? [payload] : []));
+  const held = new Map(records.map((record) => [keyOf(record), record.payload]));
+  for (const [key, versions] of ledger.versions) {
+    const final = held.get(key);
+    assert.ok(final, `${key} was lost.`);
+    if (key.startsWith('checklist/') || key.startsWith('conflict/')) continue;
+    const isAbout = ({ entity, entityId }: Conflict | Revision): boolean => recordKey(entity, entityId) === key;
+    const all = versions.map(({ payload: record, baseVersion }) => ({
+      record,
+      changes: (baseVersion && revisions.find((one) => one.version === record.version && isAbout(one))?.changes) || [],
+    }));
+    const own = conflicts.filter(isAbout);
+    checkFields(world, key, all, final, own);
+    checkValues(key, all, final, own);
+    checkConflictsAreNeeded(world, key, all, own);
+  }
+  for (const record of records) {
+    const key = keyOf(record);
+    const written = ledger.versions.get(key);
+    if (record.entity !== 'conflict') assert.ok(written, `${key} was made by nobody.`);
+    else if (written?.some(({ baseVersion }) => baseVersion))
+      assert.notEqual(record.payload.status, 'open', `${key} was settled, and is open again.`);
+    else assert.ok(record.payload.status === 'open' || record.payload.deleted, `${key} was settled by nobody.`);
+  }
+}
