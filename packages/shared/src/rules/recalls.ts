@@ -2,7 +2,7 @@ import type { Day, Grade } from '../types/vocabulary.types';
 import { isAtLeast } from './grades';
 import type { Visit } from './lot-visits';
 import { isAfter, isBelievable, type Moment, type Order } from './moments';
-import { comesAfterFailure, doneBy, hasPart, isMember, type Failure, type Membership } from './rounds';
+import { comesAfterFailure, doneBy, hasPart, isLiveOrFailed, isMember, type Failure, type Membership } from './rounds';
 
 /** Failures of one grade that still have an item recalled. */
 export interface Recall {
@@ -61,7 +61,7 @@ export function standingRecalls({ visits, rounds, replaced, returns }: RecallFac
       const answers = visits.filter((visit) => visit.counts && isAtLeast(visit.grade, grade));
       const answered = answeredCount(failures, answers, replaced);
       let [first, last] = [failures[answered], failures.at(-1)];
-      const done = first && sparesDone ? doneBy(visits, membership) : undefined;
+      const done = first && sparesDone ? doneBy(visits, membership, isLiveOrFailed) : undefined;
       if (first && done && done.order < first.order && isAfter(first, done)) {
         const failedIds = visits.filter((visit) => visit.failure && visit.order > done.order).map(({ id }) => id);
         const own = failedIds.length > 0 ? failures.slice(answered).filter(({ id }) => failedIds.includes(id)) : [];

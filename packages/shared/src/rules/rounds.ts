@@ -100,13 +100,18 @@ function isMemberOf(parts: Parts, cycle: CycleHead): boolean {
   return hasPart(parts, cycle, 'pick') || hasPart(parts, cycle, 'unpicked');
 }
 
+type CycleTest = (cycle: CycleHead) => boolean;
+const isLive: CycleTest = ({ cancelled }) => !cancelled;
+/** A failure outlasts the cancelling of its cycle, and so does the sparing of those who were done before it. */
+export const isLiveOrFailed: CycleTest = (cycle) => isLive(cycle) || cycle.hasFailure === true;
+
 export function isMember({ round, parts }: Membership): boolean {
-  return round.cycles.some((cycle) => (!cycle.cancelled || cycle.hasFailure) && isMemberOf(parts, cycle));
+  return round.cycles.some((cycle) => isLiveOrFailed(cycle) && isMemberOf(parts, cycle));
 }
 
 /** The cycle that picked the item, unless it was cancelled. */
-export function pickingCycle({ round, parts }: Membership): CycleHead | undefined {
-  return round.cycles.find((cycle) => !cycle.cancelled && hasPart(parts, cycle, 'pick'));
+export function pickingCycle({ round, parts }: Membership, stands = isLive): CycleHead | undefined {
+  return round.cycles.find((cycle) => stands(cycle) && hasPart(parts, cycle, 'pick'));
 }
 
 function isBeforeEnd(visit: Visit, end: Moment | undefined): boolean {
@@ -140,9 +145,9 @@ export function comesAfterFailure(visit: Visit, failure: Failure): boolean {
 }
 
 /** The inspection with which a member starts the full cycle after a failed sample already done. */
-export function carriedOver(visits: readonly Visit[], membership: Membership): Visit | undefined {
+export function carriedOver(visits: readonly Visit[], membership: Membership, stands = isLive): Visit | undefined {
   const { follows } = membership.round;
-  const cycle = pickingCycle(membership);
+  const cycle = pickingCycle(membership, stands);
   if (!follows || !cycle) return undefined;
   const from = addDays(cycle.opened.day, -DAYS_THAT_WORK_CARRIES_OVER);
   const recent = visits.filter((visit) => visit.day >= from && isAfter(cycle.opened, visit));
@@ -162,12 +167,12 @@ export function completes(visit: Visit, cycle: CycleHead, parts: Parts): boolean
 }
 
 /** The inspection that completed this item's pick. */
-export function doneBy(visits: readonly Visit[], membership: Membership): Visit | undefined {
+export function doneBy(visits: readonly Visit[], membership: Membership, stands = isLive): Visit | undefined {
   return (
-    carriedOver(visits, membership) ??
+    carriedOver(visits, membership, stands) ??
     visits.find((visit) => {
       const cycle = cycleOf(visit, membership);
-      return cycle && !cycle.cancelled && completes(visit, cycle, membership.parts);
+      return cycle && stands(cycle) && completes(visit, cycle, membership.parts);
     })
   );
 }
