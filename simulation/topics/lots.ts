@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import * as commands from '@hei/register';
-import type { Inspection } from '@hei/shared';
+import { inspectionMoment, installationMoment, isAfter, type Inspection } from '@hei/shared';
 import { AGREED } from '../agreed';
 import { checkDueBy } from '../check-due';
 import type { Ending, Topic } from '../topic.types';
@@ -15,12 +15,16 @@ async function checkFailedSample(ending: Ending, failed: Inspection, inspections
   if (!lot.settledFailureIds.includes(failed.id))
     assert.equal(state?.samplePercent, 100, 'A failed lot is below 100%.');
 
+  const failure = inspectionMoment(failed);
   for (const id of cycle.percent < 100 ? cycle.memberIds : [failed.equipmentId]) {
     const seenSince = inspections.some(
-      ({ equipmentId, performedAt, recallIds }) =>
-        equipmentId === id && (performedAt > failed.performedAt || recallIds?.includes(failed.id)),
+      (made) =>
+        made.equipmentId === id && (isAfter(inspectionMoment(made), failure) || made.recallIds?.includes(failed.id)),
     );
-    if (!seenSince) await checkDueBy(ending, failed.performedOn, id, 'a failed sample');
+    const isReplaced = all('installation').some(
+      (unit) => unit.equipmentId === id && unit.kind === 'replacement' && isAfter(installationMoment(unit), failure),
+    );
+    if (!seenSince && !isReplaced) await checkDueBy(ending, failed.performedOn, id, 'a failed sample');
   }
 }
 

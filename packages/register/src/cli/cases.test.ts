@@ -27,6 +27,21 @@ describe('the runner', () => {
     await expect(runCase(wrong)).rejects.toThrow(/Step 10 \(expect/);
   });
 
+  it('fails a step with a key that it does not know', async () => {
+    const wrong = read('grades-rotate.json');
+    wrong.steps.at(-1).overdueFaults = 0;
+    await expect(runCase(wrong)).rejects.toThrow('overdueFaults');
+  });
+
+  it.each([{ lateFaults: 1 }, { suitability: { E01: 'unsuitable' } }, { home: { late: 0 } }])(
+    'checks %j',
+    async (keys) => {
+      const wrong = read('grades-rotate.json');
+      Object.assign(wrong.steps.at(-1), keys);
+      await expect(runCase(wrong)).rejects.toThrow(/Step 10 \(expect/);
+    },
+  );
+
   it('fails a case that expects a refusal which does not come', async () => {
     const wrong = read('grades-rotate.json');
     wrong.steps[2].refused = 'nothing-due';

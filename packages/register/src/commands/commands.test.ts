@@ -20,7 +20,7 @@ describe('equipment', () => {
     [{ tagNo: 'x'.repeat(41) }, { field: 'tagNo', message: 'Use 40 characters or fewer.' }],
     [{ tagNo: 'e01' }, { field: 'tagNo', code: 'tag-taken' }],
     [{ installedAt: '2026-02-31' }, { field: 'installedAt', code: 'invalid' }],
-    [{ enteredDetailedAt: '2027-01-07' }, { field: 'enteredDetailedAt', code: 'future-date' }],
+    [{ enteredDetailedAt: '2027-01-07' }, { field: 'enteredDetailedAt', code: 'implausible-date' }],
     [{ protection: [] }, { field: 'protection' }],
     [{ likelihood: 6 }, { field: 'likelihood' }],
   ])('refuses %j at its field', async (fields, problem) => {
@@ -129,7 +129,7 @@ describe('inspections', () => {
     ]);
 
     const { inspections, openFaults, draft } = await api.getEquipmentDetail(register, first);
-    expect([inspections.length, draft]).toEqual([1, undefined]);
+    expect([inspections.filter(({ past }) => !past).length, draft]).toEqual([1, undefined]);
     expect(openFaults.map((fault) => fault.severity).sort()).toEqual(['high', 'low']);
     expect((await api.getInspectionDetail(register, 'form')).answers).toContainEqual(
       expect.objectContaining({ text: expect.stringContaining('feeler gauge'), answer: 'fail', note: '0.4 mm' }),
@@ -201,7 +201,7 @@ describe('lots', () => {
     await expect(addLot(register, plant)).rejects.toMatchObject(open);
     await expect(api.deleteLot(register, lotId)).rejects.toMatchObject(open);
     await api.updateEquipment(register, first, { status: 'removed' });
-    expect((await api.getLotDetail(register, lotId)).strandedPicks).toBe(1);
+    expect((await api.getLotDetail(register, lotId)).openCycle.strandedIds).toEqual([first]);
   });
 
   it('stop picking an item that has left, when a void reopens their cycle', async () => {

@@ -45,7 +45,7 @@ describe('the sample plant', () => {
       const [open, due, proven] = await Promise.all(
         (await listLots(register)).items.map(({ id }) => getLotDetail(register, id)),
       );
-      expect(open!.cycles).toMatchObject([{ status: 'open', doneIds: { length: 1 }, pickIds: { length: 3 } }]);
+      expect(open!.openCycle).toMatchObject({ doneIds: { length: 1 }, pickIds: { length: 3 } });
       expect(proven!.cycles.map(({ status }) => status)).toEqual(['clean', 'clean']);
       expect(proven!.lowering.allowed).toBe(true);
       expect(due).toMatchObject({ activeMembers: 10, samplePercent: 20 });

@@ -77,7 +77,7 @@ it('does not let an earlier inspection from a clock a year ahead lift a recall',
   await inspect(a, plant.items[0], 'close', 'low');
   const clampedByServer = ({ entity, payload }) => ({
     entity,
-    payload: { ...payload, updatedAt: '2027-01-07T00:00:00.000Z' },
+    payload: { ...payload, updatedAt: '2027-01-06T12:01:00.000Z', receivedAt: '2027-01-06T12:01:00.000Z' },
   });
   await hand(b, a, clampedByServer);
   expect((await listedDue(a, plant.items[4])).nextDueAt).toBe('2027-01-06');

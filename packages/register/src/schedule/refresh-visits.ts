@@ -21,7 +21,7 @@ export interface LotVisit {
 
 type RaisedFault = [inspectionId: string, severity: Severity, state: string];
 
-/** Format 1 kept a failure's severity only on its faults. And faults kept at a void can be withdrawn later. */
+/** Format 1 kept a failure's severity only on its faults. And after a void, faults can still be withdrawn or reopened. */
 function inLightOfFaults(inspection: JudgedInspection, faults: RaisedFault[] | undefined): JudgedInspection {
   if (!faults) return inspection;
   const { voided, worstSeverity } = inspection;
@@ -29,7 +29,7 @@ function inLightOfFaults(inspection: JudgedInspection, faults: RaisedFault[] | u
   return {
     ...inspection,
     worstSeverity: faults.some(([, severity]) => severity === 'high') ? 'high' : worstSeverity,
-    voided: voided && areWithdrawn ? { ...voided, keptFaults: false } : voided,
+    voided: voided?.keptFaults === undefined ? voided : { ...voided, keptFaults: !areWithdrawn },
   };
 }
 

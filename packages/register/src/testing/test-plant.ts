@@ -2,7 +2,7 @@ import { ENTITIES, type Due, type EquipmentInput, type TypedRecord } from '@hei/
 import { createEquipment } from '../commands/equipment';
 import { createLot } from '../commands/lots';
 import { createArea, createSite } from '../commands/places';
-import { selectDocs } from '../database/sql';
+import { selectCount, selectDocs } from '../database/sql';
 import { listEquipment } from '../queries/equipment-list';
 import type { Register } from '../register';
 import { equipmentInput } from './test-register';
@@ -32,8 +32,15 @@ export async function addPlant(
   return { siteId, areaId, items };
 }
 
-export function addLot(register: Register, { siteId, items }: TestPlant, samplePercent = 20): Promise<string> {
-  return createLot(register, { siteId, name: 'Lot', memberIds: items, samplePercent, intervalMonths: 24 });
+/** Named Lot, Lot 2 and so on. */
+export async function addLot(register: Register, { siteId, items }: TestPlant, samplePercent = 20): Promise<string> {
+  const made = await register.read(({ db }) => selectCount(db, 'lot'));
+  const name = made === 0 ? 'Lot' : `Lot ${made + 1}`;
+  return createLot(
+    register,
+    { siteId, name, memberIds: items, samplePercent, intervalMonths: 24 },
+    { tightenLot: true },
+  );
 }
 
 /** As lists show it, from the cache. */

@@ -61,7 +61,7 @@ export function failedSampleBefore(earlier: readonly Round[]): Round['follows'] 
   const groups = earlier.findLast(({ status }) => status !== 'cancelled')?.failureGroups ?? [];
   return groups
     .filter(({ sparesDone }) => !sparesDone)
-    .flatMap(({ grade, failures }) => failures.map((failure) => ({ ...failure, grade })))
+    .flatMap(({ failures }) => failures)
     .reduce<Round['follows']>((last, next) => (!last || isAfter(next, last) ? next : last), undefined);
 }
 

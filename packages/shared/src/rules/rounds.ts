@@ -1,7 +1,6 @@
 import type { Cycle } from '../records';
 import type { Day, Grade } from '../types/vocabulary.types';
 import { addDays } from '../utils/days';
-import { isAtLeast } from './grades';
 import { compareText } from './inspection-order';
 import type { Visit } from './lot-visits';
 import { isAfter, isBelievable, openingMoment, type Moment } from './moments';
@@ -57,7 +56,7 @@ export interface Round {
   /** The opening of the next round, which takes this one's place even if a void leaves it unfinished. */
   superseded?: Moment & { by: number };
   /** For the full cycle after a failed sample, that sample's last failure. */
-  follows?: Failure & { grade: Grade };
+  follows?: Failure;
 }
 
 /** One letter for each cycle of a lot: what part an item had in it. */
@@ -124,7 +123,9 @@ export function cycleOf(visit: Visit, { round, parts }: Membership): CycleHead |
   if (!isBeforeEnd(visit, round.finished) || !isBeforeEnd(visit, round.superseded)) return undefined;
   return round.cycles.find(
     (cycle) =>
-      (visit.failure === 'high' ? isMemberOf(parts, cycle) : hasPart(parts, cycle, 'pick')) &&
+      (visit.failure === 'high'
+        ? isMemberOf(parts, cycle) || hasPart(parts, cycle, 'outOfService')
+        : hasPart(parts, cycle, 'pick')) &&
       visit.order > cycle.opened.order &&
       (!visit.isPast || visit.day >= cycle.opened.day) &&
       isBeforeEnd(visit, cycle.cancelled) &&
@@ -154,11 +155,7 @@ export function carriedOver(visits: readonly Visit[], membership: Membership, st
   if (recent.some((visit) => visit.failure && isAfter(visit, follows))) return undefined;
   return recent.find(
     (visit) =>
-      visit.counts &&
-      visit.order < cycle.opened.order &&
-      isAtLeast(visit.grade, follows.grade) &&
-      comesAfterFailure(visit, follows) &&
-      speaksFor(visit, cycle),
+      visit.counts && visit.order < cycle.opened.order && comesAfterFailure(visit, follows) && speaksFor(visit, cycle),
   );
 }
 
