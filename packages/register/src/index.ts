@@ -1,4 +1,6 @@
 export * from './commands/author';
+export { changeInBulk, type BulkChange } from './commands/bulk-change';
+export * from './commands/bulk-preview';
 export * from './commands/column-choice';
 export { createCustomField, deleteCustomField, listCustomFields, updateCustomField } from './commands/custom-fields';
 export * from './commands/cycles';

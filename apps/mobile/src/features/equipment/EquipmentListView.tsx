@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, EquipmentBrowser, parseEquipmentFilter, Screen } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useUrlFilter } from '../../hooks/useUrlFilter';
+import { ListActions } from './ListActions';
 
 interface Props extends ComponentProps<typeof EquipmentBrowser> {
   title: string;
@@ -37,6 +38,7 @@ export function EquipmentListView({ title, subtitle, testID, ...browser }: Props
     >
       <EquipmentBrowser
         {...browser}
+        Actions={ListActions}
         // An area's own screen has the area in its address, where clearing the filters must leave it.
         filterState={[filter, (next) => setFilter({ ...next, areaId: browser.scope?.areaId ?? next.areaId })]}
         onPress={({ equipment }) => navigation.navigate('EquipmentDetail', { equipmentId: equipment.id })}
