@@ -2,8 +2,19 @@ import { CONCEPTS, EPLS } from '@hei/shared';
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
-import { createEquipment, importTemplateCsv, loadSamplePlant, registerTable, tableFile } from '..';
-import { addPlant, equipmentInput, openTestRegister } from '../testing';
+import {
+  createCustomField,
+  createEquipment,
+  generateSample,
+  importTemplateCsv,
+  listEquipment,
+  loadSamplePlant,
+  registerTable,
+  tableFile,
+  updateEquipment,
+  updateLot,
+} from '..';
+import { addLot, addPlant, equipmentInput, inspect, openTestRegister } from '../testing';
 import { importFile, previewFile, textOf } from '../testing/test-import';
 
 const exportOf = async (register) => textOf(tableFile(await registerTable(register), 'csv'));
@@ -60,3 +71,39 @@ test('any text imports back unchanged, and no cell can run as a formula', async 
     expect(cells.filter((cell) => /^\s*[=+\-@]/.test(cell))).toEqual([]);
   }
 });
+
+test.each(['csv', 'xlsx'])(
+  'a high fault, a recall, a lot’s interval and the day of entry survive as %s',
+  async (format) => {
+    const register = await openTestRegister();
+    const plant = await addPlant(register, 6, { enteredDetailedAt: '2026-01-06', location: 'North wall' });
+    const lotId = await addLot(register, { ...plant, items: plant.items.slice(0, 5) });
+    await updateLot(register, lotId, { intervalMonths: 12 });
+    const [pick] = await generateSample(register, lotId);
+    await inspect(register, pick, 'detailed', 'low');
+    await inspect(register, plant.items[5], 'detailed', 'high');
+    const neverInspected = await createEquipment(register, equipmentInput(plant.areaId, '007'));
+    await updateEquipment(register, neverInspected, {
+      [await createCustomField(register, { name: 'Last Close', kind: 'date' })]: '2026-12-01',
+    });
+    register.setToday('2027-03-01');
+
+    const table = tableFile(await registerTable(register), format);
+    const empty = await openTestRegister();
+    empty.setToday('2027-03-01');
+    await importFile(empty, format === 'csv' ? await textOf(table) : (await table.next()).value);
+    const listOf = async (held) =>
+      (await listEquipment(held, { sort: 'tag' })).items.map(({ equipment, due, worstFault }) => [
+        equipment.tagNo,
+        equipment.location,
+        due,
+        worstFault,
+      ]);
+    expect(await listOf(empty)).toEqual(await listOf(register));
+    expect(parse(await exportOf(empty))[0]).toMatchObject({
+      tagNo: '007',
+      lastCloseAt: '',
+      'Last Close': '2026-12-01',
+    });
+  },
+);

@@ -71,6 +71,8 @@ export function matchValues(heading: string, samples: readonly string[]): Match 
 function statusMatch(match: Match, samples: readonly string[]): Match | undefined {
   const others = samples.filter((text) => !readsAs('result')(text));
   if (others.some(readsAs('status')) || samples.every(like(/^ok$/i))) return match;
+  if (samples.some(like(/^(open|closed)$/i)) && samples.every(readsAs('defectStatus')))
+    return { field: 'defectStatus', rank: BY_VALUES, isVague: true };
   return mostly(samples, readsAs('result')) ? { field: 'result', rank: BY_VALUES - 1 } : undefined;
 }
 

@@ -64,6 +64,7 @@ function fieldAmong(heading: Heading, all: Heading[], previous: ImportField | un
   const has = (...fields: ImportField[]): boolean =>
     all.some((other) => other !== heading && fields.includes(other.field));
   const onlyIf = (isSo: boolean): ImportField | undefined => (isSo ? field : undefined);
+  const followsDefects = previous === 'defects' || previous === 'severity';
   if (field in AREA_TWINS) return isOfTheArea(heading, all, previous) ? (AREA_TWINS[field] ?? undefined) : field;
   switch (field) {
     case 'area':
@@ -76,20 +77,21 @@ function fieldAmong(heading: Heading, all: Heading[], previous: ImportField | un
         : onlyIf(isOfDefects);
     }
     case 'defectStatus':
-      return onlyIf(has('defects', 'result'));
+      // A plain "Status" or "Closed" elsewhere on the row is that of the job.
+      return onlyIf(has('defects', 'result') && (/defect|fault|re(pair|ctif)/.test(heading.words) || followsDefects));
     case 'result':
     case 'inspector':
       // One of several columns of passes is a single check, and not the inspection's result.
       return isVague && (has(field) || !has(...INSPECTION_DATE_FIELDS)) ? undefined : ofItsGrade(heading, field, all);
     case 'lastInspectionGrade':
-      return onlyIf(!isVague || (has('lastInspectionAt') && !has('nextDueAt')));
+      return onlyIf(!isVague || (has('lastInspectionAt') && !/requ|strateg|plan|regime/.test(heading.words)));
     case 'lastInspectionAt':
       return onlyIf(!isVague || (has('lastInspectionGrade', 'result', 'inspector') && !has(...INSPECTION_DATE_FIELDS)));
     case 'lastCloseAt':
       // "Close date" alone is the day that a job was closed.
       return onlyIf(!isVague || has('lastVisualAt', 'lastDetailedAt'));
     case 'nextDueAt':
-      return onlyIf(!isVague || (previous !== 'defects' && previous !== 'severity'));
+      return onlyIf(!isVague || !followsDefects);
     case 'tagNo':
       return onlyIf(!isVague || !has(field));
     default:

@@ -4,7 +4,7 @@ import type { ImportField, OtherCells } from './import.types';
 /** The usual English names of the columns that are no equipment field, the surest first. */
 const OTHER_HEADINGS: Record<keyof OtherCells, string> = {
   site: 'site, plant, facility, installation, asset site, terminal, platform, rig, vessel',
-  area: 'area, location, plant area, process area, area description, location description, hazardous area, building, room, module, functional location, unit, process unit, deck, compartment',
+  area: 'area, plant area, process area, area description, location, location description, hazardous area, building, room, module, functional location, unit, process unit, deck, compartment',
   zone: 'zone, area zone, hazardous zone, hazardous area zone, zone classification, area classification, hazardous area classification, area class, classification, hac, gas zone, dust zone, zone div, zone division, zoning, haz zone, haz area, class div, class division',
   environment:
     'environment, environmental conditions, environmental severity, environment severity, area environment, env, exposure',
@@ -31,7 +31,7 @@ const OTHER_HEADINGS: Record<keyof OtherCells, string> = {
   inspector:
     'inspected by, last inspected by, last inspector, insp by, examined by, checked by, surveyor, technician, by',
   defects:
-    'open defects, open faults, defect, defect description, defects found, defect details, outstanding defects, faults, fault, fault description, faults found, deficiencies, deficiency, non conformances, non conformance, non conformity, non conformities, anomalies, anomaly, punch items, findings, finding',
+    'open defects, open faults, defect, defect description, defects description, description defect, defects found, defect details, outstanding defects, faults, fault, fault description, faults found, deficiencies, deficiency, non conformances, non conformance, non conformity, non conformities, anomalies, anomaly, punch items, findings, finding',
   severity:
     'defect severity, fault severity, defect priority, fault priority, defect category, fault category, defect cat, defect class, repair priority, action priority, priority, priority code, prio',
   defectStatus: 'fault status, action status, repair status, closed out, date closed, closed, rectified, repaired',
