@@ -9,7 +9,7 @@ import {
   updateEquipment,
   type SyncLoop,
 } from '@hei/register';
-import { addLot, addPlant, inspect, syncInTurn, type TestRegister } from '@hei/register/testing';
+import { addLot, addPlant, AGREED, inspect, syncInTurn, type TestRegister } from '@hei/register/testing';
 import { addMonths, checklistFor, localDay, type InspectionInput } from '@hei/shared';
 import { SENT_PHOTO, UNSENT_PHOTO } from './folder';
 
@@ -40,7 +40,7 @@ export async function actOutHistory(kept: Device, other: Device): Promise<void> 
   await inspect(register, item(1), 'close', 'low');
   for (const { id } of (await getEquipmentDetail(register, item(1))).openFaults)
     await closeFault(register, id, 'Label replaced');
-  await deleteEquipment(register, item(4));
+  await deleteEquipment(register, item(4), AGREED);
   const lotId = await addLot(register, { ...plant, items: plant.items.slice(5) });
   for (const pick of await generateSample(register, lotId)) await inspect(register, pick, 'close');
   await syncInTurn(kept.syncer, other.syncer);

@@ -10,7 +10,8 @@ import {
   type Field,
   type FieldSection,
 } from '@hei/shared';
-import { CONCEPT_OPTIONS, dotted, FactRow, LinkRow, RowsCard, ShortList, Text, zoneName } from '../../components';
+import { CONCEPT_OPTIONS, FactRow, LinkRow, Row, RowsCard, ShortList, Text } from '../../components';
+import { AreaBadges } from '../../features/equipment/AreaBadges';
 import { Photo } from '../../features/photos/Photo';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 
@@ -57,10 +58,14 @@ export function EquipmentFacts({ detail }: { detail: EquipmentDetail }): ReactEl
           <LinkRow
             icon="location-outline"
             title={area.name}
-            subtitle={dotted(site?.name, zoneName(area), t(`terms.environment.${area.environment}`))}
+            subtitle={site?.name}
             testID="equipment-area"
             onPress={() => navigation.navigate('Area', { areaId: area.id })}
-          />
+          >
+            <Row gap="xs">
+              <AreaBadges area={area} />
+            </Row>
+          </LinkRow>
         )}
         {lot && (
           <LinkRow

@@ -23,12 +23,21 @@ function visitTitle(grade: Grade, day: Day): string {
   return translate('equipment.history.inspection', { grade: translate(`terms.grade.${grade}`), day: formatDay(day) });
 }
 
-function InspectionRow({ inspection }: { inspection: JudgedInspection }): ReactElement {
+/** A date typed on the item says nothing of the result, and nor does a correction of one. */
+function isBareDate(id: string, all: readonly JudgedInspection[]): boolean {
+  const corrected = all.find((inspection) => inspection.id === id)?.past?.corrects;
+  return corrected
+    ? isBareDate(
+        corrected,
+        all.filter((other) => other.id !== id),
+      )
+    : enteredInspectionSource(id) !== undefined;
+}
+
+function InspectionRow({ inspection, all }: { inspection: JudgedInspection; all: JudgedInspection[] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { id, grade, performedOn, inspector, result, voided, cycleId, past, applies } = inspection;
-  // A bare date says nothing of the result.
-  const hasResult = !voided && !enteredInspectionSource(past?.corrects ?? id);
   return (
     <LinkRow
       title={visitTitle(grade, performedOn)}
@@ -38,7 +47,7 @@ function InspectionRow({ inspection }: { inspection: JudgedInspection }): ReactE
     >
       <Row gap="xs">
         {voided && <Badge icon="ban" label={t(`equipment.history.${voided.correctedBy ? 'corrected' : 'voided'}`)} />}
-        {hasResult && <ResultBadge result={result} />}
+        {!voided && !isBareDate(id, all) && <ResultBadge result={result} />}
         {cycleId !== undefined && <Badge tone="primary" label={t('equipment.history.sampled')} />}
         {!voided && applies && !counts(inspection) && (
           <Badge tone="warning" label={t('equipment.history.belowGrade')} />
@@ -77,7 +86,10 @@ export function InspectionHistory({ detail }: { detail: EquipmentDetail }): Reac
   const entries: [Day, ReactElement][] = [];
   for (const [index, installation] of [...installations, undefined].entries()) {
     for (const inspection of inspections.filter((made) => made.installation === installations.length - index))
-      entries.push([inspection.performedOn, <InspectionRow key={inspection.id} inspection={inspection} />]);
+      entries.push([
+        inspection.performedOn,
+        <InspectionRow key={inspection.id} inspection={inspection} all={inspections} />,
+      ]);
     if (installation)
       entries.push([installation.installedOn, <InstallationRow key={installation.id} installation={installation} />]);
   }

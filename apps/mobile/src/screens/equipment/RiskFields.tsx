@@ -16,8 +16,8 @@ interface Props {
 
 export function RiskFields({ form, area, lot }: Props): ReactElement {
   const { t } = useTranslation();
-  const { likelihood, consequence } = form.values;
-  const factors = likelihood && consequence ? { likelihood, consequence } : undefined;
+  const { likelihood, consequence, movable } = form.values;
+  const factors = likelihood && consequence ? { likelihood, consequence, movable } : undefined;
   const scale = (name: 'likelihood' | 'consequence'): ReactElement => {
     const { label, hint } = EQUIPMENT_FIELD[name];
     return <ChoiceField label={label} hint={hint} options={SCALE} minWidth={32} {...form.field(name)} />;

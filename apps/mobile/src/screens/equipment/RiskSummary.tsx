@@ -30,6 +30,7 @@ export function RiskSummary({ risk, factors, surroundings, lot }: Props): ReactE
         zone: surroundings.zone,
         environment: t(`terms.environment.${surroundings.environment}`).toLowerCase(),
       }),
+    factors.movable && t(`equipment.risk.movable.${factors.movable}`),
     lot && t('equipment.risk.lotCap', { interval: t('terms.months', { count: lot.intervalMonths }) }),
   ];
   return (

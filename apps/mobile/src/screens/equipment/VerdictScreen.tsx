@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getEquipmentDetail, recordVerdict, type EquipmentDetail } from '@hei/register';
-import { changedFields, verdictBasis, verdictInputSchema, type VerdictInput } from '@hei/shared';
+import { changedFields, verdictBasis, verdictInputSchema, type RiskFactors, type VerdictInput } from '@hei/shared';
 import { Card, ChoiceField, FormScreen, QueryScreen, TextField } from '../../components';
 import { SuitabilityCallout } from '../../features/equipment/SuitabilityCallout';
 import { sign, SignatureField } from '../../features/people/Signature';
@@ -19,12 +19,13 @@ function VerdictForm(props: { detail: EquipmentDetail }): ReactElement {
   // The verdict is on what the engineer saw when this opened. If a sync changes that, saving is refused.
   const [detail] = useState(props.detail);
   const { equipment, area, lot } = detail;
-  const initialValues: Partial<VerdictInput> & { author: string } = {
+  const initialValues: Partial<VerdictInput> & Partial<RiskFactors> & { author: string } = {
     author: '',
     status: undefined,
     reference: '',
     likelihood: equipment.likelihood,
     consequence: equipment.consequence,
+    movable: equipment.movable,
   };
   const form = useForm({
     initialValues,
@@ -62,7 +63,6 @@ function VerdictForm(props: { detail: EquipmentDetail }): ReactElement {
           {...form.field('status')}
         />
         <TextField
-          multiline
           label={t('suitability.verdict.reference')}
           hint={t('suitability.verdict.referenceHint')}
           {...form.field('reference')}

@@ -102,7 +102,7 @@ function AreaForm({ siteId, area }: { siteId: string; area?: Area }): ReactEleme
           {t('places.atmosphereHint')}
         </Text>
         <Columns minWidth={200}>
-          {RATINGS.filter(([, , atmosphere]) => isFor(atmosphere)).map(([name, values]) => (
+          {RATINGS.filter(([name, , atmosphere]) => isFor(atmosphere) || form.values[name]).map(([name, values]) => (
             <DropdownField
               key={name}
               optional
@@ -111,7 +111,8 @@ function AreaForm({ siteId, area }: { siteId: string; area?: Area }): ReactEleme
               {...form.field(name)}
             />
           ))}
-          {isFor('D') && temperature('maxSurfaceTemp', t('places.maxSurfaceTempHint'))}
+          {(isFor('D') || form.values.maxSurfaceTemp !== undefined) &&
+            temperature('maxSurfaceTemp', t('places.maxSurfaceTempHint'))}
         </Columns>
         <Columns minWidth={200}>
           {temperature('ambientMin')}

@@ -7,7 +7,7 @@ import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import type { RouteProps } from '../../navigation/routes.types';
 import { EquipmentListView } from '../../features/equipment/EquipmentListView';
 import { TaggingRoundLink } from '../../features/tags/TaggingRoundLink';
-import { AreaBadges } from './AreaBadges';
+import { AreaBadges } from '../../features/equipment/AreaBadges';
 import { PlaceCard } from './PlaceCard';
 
 /** One query, so that the heading is drawn once. An area can arrive in a sync before its site. */

@@ -18,7 +18,7 @@ import {
 } from '../../components';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import type { RouteProps } from '../../navigation/routes.types';
-import { AreaBadges } from './AreaBadges';
+import { AreaBadges } from '../../features/equipment/AreaBadges';
 import { PlaceCard } from './PlaceCard';
 
 /** One query, so that the screen is drawn once. */

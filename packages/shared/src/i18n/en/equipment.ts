@@ -22,6 +22,7 @@ export const equipment = {
     interval: 'Interval',
     factors: 'Likelihood {{likelihood}} × consequence {{consequence}}.',
     surroundings: 'Zone {{zone}}, {{environment}} environment.',
+    movable: { yes: 'Movable, so at most 12 months.', 'opened-often': 'Opened often, so at most 6 months.' },
     lotCap: 'Its lot allows at most {{interval}}.',
     pending: 'Choose an area, a likelihood and a consequence to see the risk band and interval.',
   },
