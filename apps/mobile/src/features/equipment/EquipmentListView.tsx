@@ -2,7 +2,10 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EquipmentBrowser, parseEquipmentFilter, Screen } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCan } from '../../hooks/useCan';
+import { useIsWide } from '../../hooks/useIsWide';
 import { useUrlFilter } from '../../hooks/useUrlFilter';
+import { StartRoundButton } from '../walk-round/StartRoundButton';
 import { ListActions } from './ListActions';
 
 interface Props extends ComponentProps<typeof EquipmentBrowser> {
@@ -16,7 +19,11 @@ export function EquipmentListView({ title, subtitle, testID, ...browser }: Props
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [filter, setFilter] = useUrlFilter(parseEquipmentFilter);
-  const add = (): void => navigation.navigate('EquipmentEdit', filter.areaId ? { areaId: filter.areaId } : undefined);
+  const isWide = useIsWide();
+  const canEdit = useCan('edit-equipment');
+  const startRound = <StartRoundButton name={title} items={{ ...filter, ...browser.scope }} />;
+  const add = (): void =>
+    navigation.navigate(canEdit ? 'EquipmentEdit' : 'AddFound', filter.areaId ? { areaId: filter.areaId } : undefined);
   return (
     <Screen
       title={title}
@@ -25,19 +32,28 @@ export function EquipmentListView({ title, subtitle, testID, ...browser }: Props
       width="sheet"
       testID={testID}
       actions={
-        <Button
-          variant="pill"
-          needs="edit-equipment"
-          icon="add"
-          label={t('common.add')}
-          aria-label={t('equipment.add')}
-          testID="add-equipment"
-          onPress={add}
-        />
+        <>
+          {isWide && startRound}
+          <Button
+            variant="pill"
+            needs="add-found-equipment"
+            icon="add"
+            label={t('common.add')}
+            aria-label={t('equipment.add')}
+            testID="add-equipment"
+            onPress={add}
+          />
+        </>
       }
     >
       <EquipmentBrowser
         {...browser}
+        header={
+          <>
+            {browser.header}
+            {!isWide && startRound}
+          </>
+        }
         Actions={ListActions}
         // An area's own screen has the area in its address, where clearing the filters must leave it.
         filterState={[filter, (next) => setFilter({ ...next, areaId: browser.scope?.areaId ?? next.areaId })]}

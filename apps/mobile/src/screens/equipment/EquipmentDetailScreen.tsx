@@ -6,6 +6,7 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import type { RouteProps } from '../../navigation/routes.types';
 import { ItemConflicts } from '../../features/sync/ItemConflicts';
+import { MissedVisitNotice } from '../../features/inspection/MissedVisits';
 import { RfidCard } from '../../features/tags/RfidCard';
 import { EquipmentFacts } from './EquipmentFacts';
 import { InspectionHistory } from './InspectionHistory';
@@ -63,6 +64,7 @@ export function EquipmentDetailScreen({ navigation, route }: RouteProps<'Equipme
                 <TutorialTarget name="schedule">
                   <NextInspectionCard detail={detail} />
                 </TutorialTarget>
+                <MissedVisitNotice equipmentId={equipmentId} />
                 <OpenFaultsCard detail={detail} />
                 {due && (
                   <SuitabilityCallout
