@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { listEdits, type EditSummary } from '@hei/register';
-import { formatInstant, type Envelope } from '@hei/shared';
+import { authorAndSender, formatInstant, type Envelope } from '@hei/shared';
 import { useRegisterQuery } from '../hooks/useRegisterQuery';
 import { SPACE } from '../theme';
 import { RowsCard } from './Card';
@@ -38,11 +38,20 @@ function Entry({
 export function EditList({ record }: Props): ReactElement {
   const { t } = useTranslation();
   const query = useRegisterQuery(listEdits, record.id);
+  const lastEditor = authorAndSender(record.updatedBy, record.editSentBy);
   return (
     <QueryView query={query}>
       {(edits) => (
         <ShortList>
           {[
+            // Another program can send an edit with no revision, which must not hide who sent it.
+            ...(record.editSentBy && !edits.some(({ by }) => by === lastEditor)
+              ? [
+                  <Entry key="last" at={record.updatedAt} by={lastEditor}>
+                    <Text variant="strong">{t('roles.lastChanged')}</Text>
+                  </Entry>,
+                ]
+              : []),
             ...edits.map(({ id, at, by, changes, reason, source }) => (
               <Entry key={id} at={at} by={by} source={source}>
                 {changes.map(({ label, from, to, lost }) => (
@@ -60,7 +69,7 @@ export function EditList({ record }: Props): ReactElement {
                 {reason && <Text testID="edit-reason">{t('reasons.kept', { reason })}</Text>}
               </Entry>
             )),
-            <Entry key="added" at={record.createdAt} by={record.createdBy}>
+            <Entry key="added" at={record.createdAt} by={authorAndSender(record.createdBy, record.sentBy)}>
               <Text variant="strong">{t('equipment.edits.added')}</Text>
             </Entry>,
           ]}

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { addingEntry } from '@hei/register/testing';
 import { changeAccess, createSyncApi, fetchPeople, provisionBackend, signOut } from '@hei/shared';
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { ACCOUNTS, signIn, startIdentityProvider, startTestServer } from '../testing';
@@ -58,6 +59,17 @@ test('a revoked person is told so each time, and once restored is asked to sign 
   await change(admin, 'nightMember', 'restore');
   await expect(pull(client)).rejects.toMatchObject({ kind: 'signed-out', code: 'signed-out' });
   await pull(await signIn(server.url, 'nightMember'));
+});
+
+test('work that a revoked person left on a device needs approval, whoever sends it', async () => {
+  await signIn(server.url, 'member');
+  await change(admin, 'member', 'revoke');
+  const entry = addingEntry('site', { name: 'Quay' });
+  const push = async (madeBy) => (await createSyncApi(admin).push({}, JSON.stringify([{ ...entry, madeBy }]))).results;
+  expect(await push((await listed('member')).id)).toMatchObject([
+    { status: 'rejected', reason: expect.stringContaining('Day shift inspector, who no longer has access') },
+  ]);
+  expect(await push((await listed('admin')).id)).toMatchObject([{ status: 'applied' }]);
 });
 
 test('an Admin cannot revoke themselves, or someone who never signed in', async () => {

@@ -31,6 +31,15 @@ const CYCLE = {
   protection: ['d'],
 };
 const FAULT = { equipmentId: 'item', description: '', severity: 'high', status: 'open', raisedAt: AT, raisedOn: ON };
+const SITE_CHECK = {
+  text: 'Guard fitted',
+  defect: 'No guard',
+  grade: 'close',
+  severity: 'low',
+  concepts: [],
+  types: [],
+  isCore: false,
+};
 const VERDICT = { status: 'suitable', reference: 'Report 1', by: 'Engineer', at: AT, basis: 'basis' };
 const VOIDED = { at: AT, by: 'Engineer', reason: 'Wrong item' };
 const CONFLICT = { entity: 'site', entityId: 'site', loser: addingEntry('site', SITE).payload, status: 'open' };
@@ -87,7 +96,11 @@ const ENGINEER_MAY = {
     adds('equipment', { ...FOUND, toAssess: undefined }),
     adds('installation', installationOf('item', 'reinstallation')),
   ],
-  'set-risk': [item({ likelihood: 1 }), adds('equipment', { ...FOUND, consequence: 4 })],
+  'set-risk': [
+    item({ likelihood: 1 }),
+    adds('equipment', { ...FOUND, consequence: 4 }),
+    edits('equipment', { ...FOUND, deleted: true, likelihood: 1 }, { deleted: false }),
+  ],
   'edit-places': [adds('site', SITE), edits('area', AREA, { zone: 2 })],
   'manage-lots': [adds('lot', LOT), edits('cycle', CYCLE, { cancelledAt: AT }), item({ lotId: 'lot' })],
   import: [item({ importedDueOn: ON })],
@@ -110,7 +123,10 @@ const ENGINEER_MAY = {
   'extend-deadline': events('extended'),
   'withdraw-fault': events('withdrawn'),
   'settle-conflict': [edits('conflict', CONFLICT, { status: 'kept' })],
-  'customise-register': [adds('customField', () => ({ id: `custom:${randomUUID()}`, name: 'Owner', kind: 'text' }))],
+  'customise-register': [
+    adds('customField', () => ({ id: `custom:${randomUUID()}`, name: 'Owner', kind: 'text' })),
+    adds('siteCheck', () => ({ ...SITE_CHECK, id: `site-${randomUUID()}` })),
+  ],
 };
 const CASES = { ...INSPECTOR_MAY, ...ENGINEER_MAY };
 

@@ -1,4 +1,13 @@
-import { compareText, isDeletion, t, valuesOfEdit, type Conflict, type Instant, type Revision } from '@hei/shared';
+import {
+  authorAndSender,
+  compareText,
+  isDeletion,
+  t,
+  valuesOfEdit,
+  type Conflict,
+  type Instant,
+  type Revision,
+} from '@hei/shared';
 import type { Database } from '../database/database.types';
 import type { Register } from '../register';
 import { findRecords } from '../store/read-records';
@@ -54,7 +63,7 @@ export function listEdits(register: Register, recordId: string): Promise<EditSum
     const lossOf = await findLosses(db, conflicts, revisions);
     const edits: EditSummary[] = [];
     for (const revision of revisions) {
-      const { id, entity, entityId, createdAt, createdBy, reason, source } = revision;
+      const { id, entity, entityId, createdAt, createdBy, sentBy, reason, source } = revision;
       const settled = conflicts.find((conflict) => conflict.id === entityId);
       const changes = settled ? [await describeSettling(db, settled, revision)] : [];
       for (const { field, from, to } of settled ? [] : shownChanges(revision, recordId)) {
@@ -65,7 +74,8 @@ export function listEdits(register: Register, recordId: string): Promise<EditSum
           lost: lossOf(revision, field),
         });
       }
-      if (changes.length > 0) edits.push({ id, at: createdAt, by: createdBy, reason, source, changes });
+      if (changes.length > 0)
+        edits.push({ id, at: createdAt, by: authorAndSender(createdBy, sentBy), reason, source, changes });
     }
     return edits;
   });

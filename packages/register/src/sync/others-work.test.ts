@@ -1,5 +1,8 @@
 import { expect, test } from 'vitest';
-import { updateEquipment } from '../commands/equipment';
+import { deleteEquipment, updateEquipment } from '../commands/equipment';
+import { actOnFault, raiseFault } from '../commands/faults';
+import { addFoundEquipment, correctNameplate } from '../commands/field-changes';
+import { recordNoAccess } from '../commands/no-access';
 import { getPerson, setPerson } from '../commands/person';
 import { replaceUnit } from '../commands/replace-unit';
 import { linkTag } from '../commands/tags';
@@ -67,7 +70,17 @@ test('a command refuses what the role may not do, says who can, and changes noth
 });
 
 test('the backend takes all that the commands let an Inspector do', async () => {
-  const { phone, item } = await setUp(INSPECTOR);
+  const { phone, desk, item, held } = await setUp(INSPECTOR);
+  const [{ areaId, tagNo }] = await held('equipment');
+  await deleteEquipment(desk, item, AGREED);
+  await syncInTurn(desk, phone);
+  for (const tag of [tagNo, 'Unlisted']) {
+    await addFoundEquipment(phone, { areaId, tagNo: tag, description: '', protection: ['d'], epl: 'Gc' }, AGREED);
+  }
+  await correctNameplate(phone, item, { epl: 'Gb' }, AGREED);
+  await recordNoAccess(phone, { equipmentId: item, reason: 'no-access' });
+  const fault = await raiseFault(phone, { equipmentId: item, defect: 'Cracked', severity: 'high' });
+  await actOnFault(phone, fault, { does: 'close', note: 'New cover', recheck: 'pass' });
   await inspect(phone, item, 'close', 'high');
   await linkTag(phone, item, UID);
   await expect(replaceUnit(phone, item, { protection: ['d'], epl: 'Gb' }, AGREED)).rejects.toThrow(/nameplate/);

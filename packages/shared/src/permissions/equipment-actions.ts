@@ -39,7 +39,7 @@ function addingActions({ after, fields }: ChangeOf<Equipment>): RecordAction[] {
   const asFound: Partial<Equipment> = { ...UNASSESSED_RISK, status: 'active', lotId: undefined };
   const isAsFound = (field: keyof Equipment): boolean =>
     field in asFound ? after[field] === asFound[field] : GIVEN_WHEN_FOUND.includes(field) || isCustomFieldId(field);
-  const others = (fields as (keyof Equipment)[]).filter((field) => !isAsFound(field));
+  const others = ([...fields, ...Object.keys(asFound)] as (keyof Equipment)[]).filter((field) => !isAsFound(field));
   return [...others.map(actionOfEquipmentField), after.toAssess ? 'add-found-equipment' : 'edit-equipment'];
 }
 

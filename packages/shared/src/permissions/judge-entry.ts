@@ -6,7 +6,7 @@ import { t } from '../i18n';
 import type { Conflict, Entity, Envelope } from '../records';
 import { disputedFields, valuesIn, valuesOfEdit } from '../sync/field-groups';
 import type { RecordPlan } from '../sync/merge-record';
-import { recordKey, versionsOf } from '../sync/versions';
+import { differences, recordKey, versionsOf } from '../sync/versions';
 import type { ChangeEntry } from '../types/change.types';
 import { hasRole, whoCan, whyNot, type RecordAction, type Role } from './actions';
 import { refusedAction } from './record-actions';
@@ -40,9 +40,10 @@ function changesOf({ sent, stored, merge: { next, conflicts = [] } }: RecordPlan
     // A value that loses still opens a conflict, so it needs the same role as one that wins.
     else if (conflict.loser.version === payload.version) Object.assign(after, lostIn(conflict));
   }
-  // An edit that crossed a deletion does not undo it: an engineer settles the conflict.
+  // An edit that crossed a deletion keeps the record only until an engineer settles the conflict, so it undoes nothing.
   const crossedDeletion = conflicts.some(({ status, fields }) => status === 'open' && fields?.includes('deleted'));
-  if (before.deleted && crossedDeletion) after.deleted = true;
+  const isEdit = payload.lineage !== undefined && Object.keys(differences(before, after)).length > 1;
+  if (before.deleted && isEdit && crossedDeletion) after.deleted = true;
   return changes;
 }
 

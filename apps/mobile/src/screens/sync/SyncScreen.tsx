@@ -6,6 +6,7 @@ import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import { useIsSynchronised, useSync } from '../../hooks/useSync';
 import { AccountCard } from './AccountCard';
+import { ApproveButton } from '../../features/people/ApproveButton';
 import { listSyncItems, SYNC_LISTS, TO_SETTLE, type SyncList } from '../../features/sync/sync-lists';
 import { SettleBar } from '../../features/sync/SettleBar';
 import { useConflictSelection } from '../../features/sync/useConflictSelection';
@@ -48,6 +49,7 @@ function Lists({ toSettle }: { toSettle: CountsToSettle }): ReactElement {
               testID="sync-list"
             />
             {counts[list] > 0 && <Text tone="secondary">{t(`sync.list.${list}.about`)}</Text>}
+            {list === 'rejected' && counts.rejected > 1 && <ApproveButton count={counts.rejected} />}
           </>
         }
         empty={<EmptyState icon="checkmark-done" tone="pass" title={t(`sync.list.${list}.empty`)} />}

@@ -10,6 +10,7 @@ export const roles = {
   madeBy: 'This holds work by {{name}}, whose role is {{role}}. An Engineer can approve it.',
   madeWithoutAccess: 'This holds work by {{name}}, who no longer has access. An Engineer can approve it.',
   builtOnDiscarded: 'It was made on top of a change that has now been discarded. Retry sends it without that one.',
+  lastChanged: 'Last changed',
   sentBy: '{{author}} (sent by {{sentBy}})',
   approve: {
     action_one: 'Approve and send',
