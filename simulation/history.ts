@@ -3,6 +3,7 @@ import { addPlant } from '@hei/register/testing';
 import { t } from '@hei/shared';
 import type { InstalledClock } from '@sinonjs/fake-timers';
 import { act } from './actions';
+import { AGREED } from './agreed';
 import { checkOutcome } from './checks';
 import { Device } from './device';
 import { createDice } from './dice';
@@ -101,7 +102,7 @@ async function setUp(world: World): Promise<void> {
   const { siteId, items } = await addPlant(first.register, 6);
   await createArea(first.register, { siteId, name: 'Jetty', zone: 2, environment: 'harsh' });
   const lot = { siteId, name: 'Lot', memberIds: items.slice(1), samplePercent: 40, intervalMonths: 12 };
-  await createLot(first.register, lot);
+  await createLot(first.register, lot, AGREED);
   await first.noteNewEntries();
   for (let count = world.dice.between(3, 5); count > 1; count--) await addDevice(world);
   await backUpServer(world);

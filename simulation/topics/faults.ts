@@ -23,7 +23,7 @@ function anyAction({ dice, register }: Person): FaultAction {
     { does: 'repair', note },
     { does: 'reopen', note },
     { does: 'withdraw', note },
-    { does: 'extend', note, fixBy: addDays(localDay(register.clock()), 400) },
+    { does: 'extend', note, fixBy: addDays(localDay(register.now()), 400) },
     { does: 'make-safe', note, safeguard: 'isolated' },
     { does: 'assign', owner: note },
   ]);
@@ -85,7 +85,7 @@ export const faults: Topic = {
       if (fault.ending && checkEndingEarned(stored, events)) world.note('ended high fault checked');
       if (fault.ending || fault.severity !== 'high') continue;
       world.note('open high fault checked');
-      await checkDueBy(ending, localDay(device.register.clock()), fault.equipmentId, 'an open high fault');
+      await checkDueBy(ending, localDay(device.register.now()), fault.equipmentId, 'an open high fault');
     }
   },
 };

@@ -20,7 +20,7 @@ it('lists duplicates made offline until one of the items is corrected', async ()
 });
 
 it('merges a site that two devices added, with its areas, items and histories', async () => {
-  const { a, b } = await twoDevices(0);
+  const { a, b, plant } = await twoDevices(0);
   async function addMill(device, serial) {
     const siteId = await app.createSite(device, { name: 'Mill' });
     const areaId = await app.createArea(device, { siteId, name: 'Silo', zone: 1, environment: 'benign' });
@@ -44,6 +44,7 @@ it('merges a site that two devices added, with its areas, items and histories', 
   expect((await app.listAreaChoices(b)).map(({ name, siteId }) => [name, siteId])).toEqual([
     ['Dryer', kept.siteId],
     ['Silo', kept.siteId],
+    ['Tank farm', plant.siteId],
   ]);
   const { inspections, openFaults } = await app.getEquipmentDetail(b, kept.item);
   expect(inspections.map(({ performedOn }) => performedOn)).toEqual(['2027-01-06', '2026-03-01']);

@@ -12,6 +12,7 @@ import {
   t,
   valuesIn,
   type Area,
+  type Conflict,
   type Entity,
   type Envelope,
   type Equipment,
@@ -48,7 +49,7 @@ const IDENTITY = ['name', 'tagNo', 'siteId', 'createdOn', 'deleted'];
 const isBlank = (value: unknown): boolean => value === undefined || String(value) === '';
 
 /** The kept record takes the spare's values where it has none. Where they disagree, that becomes a conflict. */
-function absorb(tx: Transaction, entity: Mergeable, { kept, spare }: Pair): Edit[] {
+function absorbOne(tx: Transaction, entity: Mergeable, { kept, spare }: Pair, earlier: Conflict[]): Edit[] {
   const fields: Values = {
     mergedFrom: [...new Set([...(kept.mergedFrom ?? []), spare.id, ...(spare.mergedFrom ?? [])])],
   };
@@ -57,8 +58,9 @@ function absorb(tx: Transaction, entity: Mergeable, { kept, spare }: Pair): Edit
   const differing = Object.keys(differences(kept, spare)).filter((field) => !IDENTITY.includes(field));
   for (const group of groupsOf(entity, differing)) {
     const isBlankIn = (record: Values): boolean => group.every((field) => isBlank(record[field]));
+    const wasRaised = earlier.some((one) => one.fields?.[0] === group[0] && agreeOn(group, one.loser, spare));
     if (isBlankIn(kept)) Object.assign(fields, valuesIn(spare, group));
-    else if (!isBlankIn(spare)) {
+    else if (!isBlankIn(spare) && !wasRaised) {
       const loser = { ...kept, ...valuesIn(spare, [...group, 'version', 'lineage', 'updatedAt', 'updatedBy']) };
       conflicts.push(
         created('conflict', tx.newId(), { entity, entityId: kept.id, loser, fields: [...group], status: 'open' }),
@@ -72,11 +74,18 @@ function absorb(tx: Transaction, entity: Mergeable, { kept, spare }: Pair): Edit
   ];
 }
 
+async function absorb(tx: Transaction, entity: Mergeable, pairs: Pair[]): Promise<Edit[]> {
+  // A spare is merged a second time when work on it arrives late.
+  const mergedAgain = pairs.filter(({ spare }) => spare.mergedInto).map(({ kept }) => kept.id);
+  const earlier = groupBy(await findRecords(tx.db, 'conflict', 'entityId', mergedAgain), ({ entityId }) => entityId);
+  return pairs.flatMap((pair) => absorbOne(tx, entity, pair, earlier.get(pair.kept.id) ?? []));
+}
+
 /** No record may be in two pairs. Each step is one action, so that no device sees a history half moved. */
 async function* mergeItems(tx: Transaction, all: Pair[]): Steps {
   for (const pairs of chunks(all, HISTORIES_AT_ONCE)) {
     const keptIds = new Map(pairs.map(({ kept, spare }) => [spare.id, kept.id]));
-    yield [[...pairs.flatMap((pair) => absorb(tx, 'equipment', pair)), ...(await planHistoryMove(tx, keptIds))]];
+    yield [[...(await absorb(tx, 'equipment', pairs)), ...(await planHistoryMove(tx, keptIds))]];
   }
 }
 
@@ -122,7 +131,7 @@ async function* mergeAreas(tx: Transaction, { kept, spare }: Pair): Steps {
     tx,
     pairs.filter((pair) => areOneUnit(pair.kept, pair.spare)),
   );
-  yield [absorb(tx, 'area', { kept, spare })];
+  yield [await absorb(tx, 'area', [{ kept, spare }])];
 }
 
 async function* mergeSites(tx: Transaction, { kept, spare }: Pair): Steps {
@@ -131,7 +140,7 @@ async function* mergeSites(tx: Transaction, { kept, spare }: Pair): Steps {
   const pairs = await pairUp(tx.db, 'area', [await areasOf(kept), await areasOf(spare)], areaIdentity);
   for (const pair of pairs) yield* mergeAreas(tx, pair);
 
-  const edits = absorb(tx, 'site', { kept, spare });
+  const edits = await absorb(tx, 'site', [{ kept, spare }]);
   for (const entity of typesFoundBy('siteId')) {
     for (const record of await findRecords(tx.db, entity as 'area', 'siteId', [spare.id])) {
       edits.push(editedAs(entity, record, { siteId: kept.id }));

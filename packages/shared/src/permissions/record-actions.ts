@@ -32,11 +32,23 @@ const RECORD_ACTIONS: { [E in Entity]: ActionsOf<RecordOf<E>> } = {
 /** No edit in the app changes who made a record, or when. No type opens them to inspectors. */
 const ORIGIN_FIELDS = ['createdAt', 'createdBy'] as const;
 
+/** Whether it confirms a deletion that was in dispute, or names a duplicate as merged. */
+function addsSettlingNote(before: Envelope, after: Envelope): boolean {
+  const notesOf = ({ knownWork = [], mergedFrom = [], mergedInto }: Envelope): string[] => [
+    ...(before.deleted ? knownWork : []),
+    ...mergedFrom,
+    ...(mergedInto ? [mergedInto] : []),
+  ];
+  const noted = new Set(notesOf(before));
+  return notesOf(after).some((id) => !noted.has(id));
+}
+
 function actionsOfChange({ entity, before, after }: RecordChange, replacedIds: Set<string>): RecordAction[] {
   const fields = Object.keys(differences(before ?? {}, after)).filter((field) => field !== 'deleted');
   if (before) fields.push(...ORIGIN_FIELDS.filter((field) => before[field] !== after[field]));
   const actionsOf = RECORD_ACTIONS[entity] as unknown as ActionsOf<Envelope>;
   const own = before && fields.length === 0 ? [] : actionsOf({ before, after, fields, replacedIds });
+  if (before && (fields.includes('equipmentId') || addsSettlingNote(before, after))) own.push('settle-conflict');
   const isFoundAgain = !after.deleted && own.includes('add-found-equipment');
   return after.deleted === (before?.deleted ?? false) || isFoundAgain ? own : ['delete', ...own];
 }
