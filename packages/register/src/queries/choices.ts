@@ -4,8 +4,6 @@ import type { Register } from '../register';
 import { findRecords, liveRecords, requireRecord } from '../store/read-records';
 import { byName } from './overview';
 
-export * from './next-equipment';
-
 // What dropdowns offer. These count nothing, so they cost the same however much equipment there is.
 
 export type AreaChoice = Area & {
