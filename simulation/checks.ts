@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
 import { countUnsent } from '@hei/register';
 import { allRecords } from '@hei/register/testing';
+import { photosOf } from '@hei/shared';
 import { checkNothingLost } from './check-edits';
 import type { Device } from './device';
 import type { Ending } from './topic.types';
@@ -42,9 +43,9 @@ export async function checkOutcome(world: World): Promise<void> {
 
   const records = await allRecords(newcomer.register);
   checkNothingLost(world, records);
-  for (const [hash, bytes] of ledger.photos) {
+  for (const hash of new Set([...ledger.versions.values()].flat().flatMap(photosOf))) {
     await assert.doesNotReject(newcomer.syncer.fetchPhoto(hash), `Photo ${hash} was lost.`);
-    assert.deepEqual(await newcomer.photos.read(hash), bytes);
+    assert.deepEqual(await newcomer.photos.read(hash), ledger.photos.get(hash));
   }
   const all = ((entity) =>
     records.flatMap((record) => (record.entity === entity ? [record.payload] : []))) as Ending['all'];

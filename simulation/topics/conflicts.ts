@@ -24,7 +24,8 @@ async function merge({ register, any }: Person): Promise<void> {
       ? { entity: 'equipment' as const, ids: duplicate.items.map(({ equipment }) => equipment.id) }
       : { entity: duplicate.kind, ids: duplicate.places.map(({ id }) => id) },
   );
-  const { entity = 'site', ids = [] } = groups[0] ?? {};
+  // Duplicates are rare, so where there is none, any two items stand in for them.
+  const { entity = 'equipment', ids = [any('equipment').id, any('equipment').id] } = groups[0] ?? {};
   const kept = any(entity, ({ id }) => ids.includes(id));
   await commands.mergeDuplicates(register, entity, kept.id, ids, AGREED);
 }
@@ -67,7 +68,12 @@ async function checkDeletionsWereInformed({ world, device, all }: Ending, schedu
 }
 
 export const conflicts: Topic = {
-  actions: { 'settle conflicts': [3, settle], 'add a site': [1, addSite], 'merge duplicates': [3, merge] },
+  actions: {
+    'settle conflicts': [3, settle],
+    'delete lot': [1, (p) => commands.deleteLot(p.register, p.any('lot').id, AGREED)],
+    'add a site': [2, addSite],
+    'merge duplicates': [2, merge],
+  },
   async check(ending) {
     const rows = await ending.device.disk.query<{ id: string }>('SELECT id FROM schedule');
     const scheduled = new Set(rows.map(({ id }) => id));

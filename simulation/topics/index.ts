@@ -1,4 +1,5 @@
 import type { Topic } from '../topic.types';
+import { bulkEdits } from './bulk-edits';
 import { conflicts } from './conflicts';
 import { equipment } from './equipment';
 import { faults } from './faults';
@@ -7,4 +8,4 @@ import { lots } from './lots';
 import { places } from './places';
 import { time } from './time';
 
-export const TOPICS: Topic[] = [equipment, places, lots, inspections, faults, conflicts, time];
+export const TOPICS: Topic[] = [equipment, places, lots, inspections, faults, bulkEdits, conflicts, time];
