@@ -99,7 +99,7 @@ const ENGINEER_MAY = {
   'set-risk': [
     item({ likelihood: 1 }),
     adds('equipment', { ...FOUND, consequence: 4 }),
-    edits('equipment', { ...FOUND, deleted: true, likelihood: 1 }, { deleted: false }),
+    edits('equipment', { ...FOUND, deleted: true, likelihood: 1 }, { deleted: false, serial: 'S-2' }),
   ],
   'edit-places': [adds('site', SITE), edits('area', AREA, { zone: 2 })],
   'manage-lots': [adds('lot', LOT), edits('cycle', CYCLE, { cancelledAt: AT }), item({ lotId: 'lot' })],
