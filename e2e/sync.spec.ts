@@ -1,14 +1,14 @@
 import type { Page, Request } from '@playwright/test';
 import { sql } from 'kysely';
-import { ACCOUNTS, signIn, type TestServer } from '../apps/server/src/testing';
-import { createSyncer, updateEquipment } from '@hei/register';
-import { addPlant, createMemoryPhotoStore, openTestRegister } from '@hei/register/testing';
-import { createSyncApi, PROTOCOL_HEADER, provisionBackend } from '@hei/shared';
+import { ACCOUNTS, signIn } from '../apps/server/src/testing';
+import { updateEquipment } from '@hei/register';
+import { PROTOCOL_HEADER, provisionBackend } from '@hei/shared';
 import {
   attachPhoto,
   auditScreen,
   chooseAccount,
   expect,
+  fillBackend,
   finishInspection,
   promptSync,
   setBackendReachable,
@@ -18,16 +18,6 @@ import {
 
 const DESKTOP = { viewport: { width: 1280, height: 800 } };
 test.use({ viewport: { width: 360, height: 740 } });
-
-/** A device with no screen, which puts E00 and E01 on the backend. */
-async function fillBackend(backend: TestServer) {
-  const register = await openTestRegister({ keepsChangeLog: true, clock: Date.now });
-  const { items } = await addPlant(register, 2);
-  const api = createSyncApi(await signIn(backend.url));
-  const { syncNow } = createSyncer({ register, backend: api, photos: createMemoryPhotoStore() });
-  expect((await syncNow()).problem).toBeUndefined();
-  return { register, items, syncNow };
-}
 
 async function openEquipment(page: Page, tagNo: string): Promise<void> {
   await page.getByTestId('nav-equipment').click();

@@ -99,7 +99,7 @@ test('a lot goes through a working year on two devices', async ({ page: phone, n
     await tap(desk, 'nav-faults', 'fault-row', 'save-note');
     await expect(shown(desk, 'field-note-error')).toHaveText('Fill this in.');
     await shown(desk, 'field-note').fill('Lid replaced');
-    await tap(desk, 'save-note');
+    await tap(desk, 'field-recheck-pass', 'save-note');
     await expect(shown(desk, 'rectification')).toContainText(/Lid replaced.*Inspection engineer/);
     await tap(desk, 'nav-faults', 'faults-closed');
     await expect(shown(desk, 'fault-row')).toContainText(/JB-1.*Lid cracked.*Closed after 2 days/);

@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
-import { provisionBackend } from '@hei/shared';
+import { createSyncer } from '@hei/register';
+import { addPlant, createMemoryPhotoStore, openTestRegister } from '@hei/register/testing';
+import { createSyncApi, provisionBackend } from '@hei/shared';
 import {
   ACCOUNTS,
   signIn,
@@ -66,4 +68,14 @@ export async function setBackendReachable(page: Page, reachable: boolean): Promi
 /** Syncs from any screen, as on returning to the foreground. Follow it with a wait for what should arrive. */
 export async function promptSync(page: Page): Promise<void> {
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+}
+
+/** A device with no screen, which puts E00 and E01 on the backend. */
+export async function fillBackend(backend: TestServer) {
+  const register = await openTestRegister({ keepsChangeLog: true, clock: Date.now });
+  const { items } = await addPlant(register, 2);
+  const api = createSyncApi(await signIn(backend.url));
+  const { syncNow } = createSyncer({ register, backend: api, photos: createMemoryPhotoStore() });
+  expect((await syncNow()).problem).toBeUndefined();
+  return { register, items, syncNow };
 }

@@ -10,7 +10,7 @@ import {
   type TypedRecord,
 } from '@hei/shared';
 import type { Database, SqlValue } from '../database/database.types';
-import { listedIn, replaceRows, selectCount, selectDocs, selectIds } from '../database/sql';
+import { JSON_LIST, listedIn, replaceRows, selectCount, selectDocs, selectIds } from '../database/sql';
 import type { Reader } from '../register';
 import { loadPlacedFaults, type PlacedFault } from './load-faults';
 
@@ -124,6 +124,9 @@ export async function refreshFaults(db: Database, records: readonly TypedRecord[
   const cells = Object.values(COLUMNS);
   for (const ids of chunks([...(await outdatedFaultIds(db, records))], FAULTS_AT_ONCE)) {
     const rows = (await loadPlacedFaults(db, 'id', ids)).map((placed) => cells.map((cell) => cell(placed)));
+    // A fault whose rejected change was discarded has no record any more.
+    if (rows.length < ids.length)
+      await db.query(`DELETE FROM fault_state WHERE id IN ${JSON_LIST}`, [JSON.stringify(ids)]);
     await replaceRows(db, 'fault_state', Object.keys(COLUMNS), rows);
   }
 }

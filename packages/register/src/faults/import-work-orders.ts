@@ -12,7 +12,7 @@ import {
 } from '@hei/shared';
 import { requireAction } from '../commands/person';
 import type { OnProgress, Sheet } from '../import/import.types';
-import { readDate, surveyDates, type DateOrder } from '../import/read-dates';
+import { dayIn, surveyDates, type DateOrder } from '../import/read-dates';
 import { inSteps } from '../import/steps';
 import type { Reader, Register } from '../register';
 import { commit } from '../store/commit';
@@ -54,9 +54,14 @@ function workOrderSteps(fault: TrackedFault, workOrder: string, today: Day): Fau
   return stepsFor(fault, { does: 'work-order', workOrder }, today);
 }
 
-function repairSteps(fault: TrackedFault, cells: WorkOrderCells, order: DateOrder, today: Day): FaultStep[] {
+function repairSteps(
+  fault: TrackedFault,
+  cells: WorkOrderCells,
+  order: DateOrder | undefined,
+  today: Day,
+): FaultStep[] {
   if (!cells.repairedOn) return [];
-  const on = readDate(cells.repairedOn)[order] ?? refuseRow(t('workOrders.notADate', { text: cells.repairedOn }));
+  const on = dayIn(cells.repairedOn, order) ?? refuseRow(t('workOrders.notADate', { text: cells.repairedOn }));
   // A repair that is already on record counts once, even if its re-check has since failed.
   if (fault.events.some((event) => event.on === on && (event.kind === 'repaired' || event.kind === 'closed')))
     return [];
@@ -81,7 +86,7 @@ export async function previewWorkOrders(
 ): Promise<WorkOrderPlan> {
   const rows = readWorkOrders(sheets);
   const { order, ambiguous } = surveyDates(rows.map(({ repairedOn }) => repairedOn));
-  const dateOrder = order ?? chosenOrder ?? (ambiguous ? undefined : 'day-first');
+  const dateOrder = order ?? chosenOrder;
   const plan: WorkOrderPlan = {
     changes: [],
     refused: [],
@@ -89,7 +94,7 @@ export async function previewWorkOrders(
     ambiguousDate: order ? undefined : ambiguous,
     dateOrder,
   };
-  if (!dateOrder) return plan;
+  if (ambiguous && !dateOrder) return plan;
 
   for await (const batch of inSteps([...groupBy(rows, ({ id, row }) => id || row).values()], onProgress)) {
     await register.read(async (reader) => {

@@ -39,7 +39,7 @@ export const faultInputSchema = z.object({
 });
 export type FaultInput = z.infer<typeof faultInputSchema>;
 
-const faultActionSchema = z.discriminatedUnion('does', [
+export const faultActionSchema = z.discriminatedUnion('does', [
   z.object({ does: z.literal('comment'), note, photos }),
   z.object({ does: z.literal('assign'), owner: personText, note }),
   z.object({ does: z.literal('work-order'), workOrder: text(MAX_NAME_LENGTH), note }),

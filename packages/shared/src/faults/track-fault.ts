@@ -3,6 +3,7 @@
  * relaxes the fault overrides only what its author knew of. So when two devices disagree, in whatever order their
  * events arrive, the fault stays open, at the higher severity and with the earlier deadline.
  */
+import { authorAndSender } from '../permissions/actions';
 import { faultType, type Fault, type FaultEvent, type FaultEventKind } from '../records';
 import { SEVERITIES, type Day, type Severity } from '../types/vocabulary.types';
 import { addDays } from '../utils/days';
@@ -83,6 +84,7 @@ function storedClosure(fault: Fault): FaultEvent[] {
       createdBy: fault.closedBy ?? updatedBy,
       updatedAt,
       updatedBy,
+      sentBy: fault.editSentBy,
       deleted: false,
       faultId: fault.id,
       equipmentId,
@@ -176,7 +178,7 @@ export function trackFault(fault: Fault, events: readonly FaultEvent[], context:
     photos: faultType.photos(fault),
     raisedAt: fault.raisedAt,
     raisedOn: fault.raisedOn,
-    raisedBy: fault.createdBy,
+    raisedBy: authorAndSender(fault.createdBy, fault.sentBy),
     raisedSeverity: fault.severity,
     lastFoundOn: ofKind(order, ...SIGHTINGS).reduce((last, { on }) => (on > last ? on : last), fault.raisedOn),
     severity,

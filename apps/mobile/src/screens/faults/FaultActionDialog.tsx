@@ -1,5 +1,14 @@
 import { actOnFault, actOnFaults, listFaultChoices } from '@hei/register';
-import { nameKey, SAFEGUARDS, searchKey, t, type Day, type FaultAction, type TrackedFault } from '@hei/shared';
+import {
+  faultActionSchema,
+  nameKey,
+  SAFEGUARDS,
+  searchKey,
+  t,
+  type Day,
+  type FaultAction,
+  type TrackedFault,
+} from '@hei/shared';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import {
@@ -30,8 +39,7 @@ const WITH_PHOTOS: DialogAction[] = ['comment', 'make-safe', 'reopen'];
 const OWNERS_OFFERED = 4;
 const SAFEGUARD_OPTIONS = SAFEGUARDS.map((value) => ({ value, label: t(`faults.safeguard.${value}`) }));
 
-/** The command checks the action, and names the field of each problem. */
-const schema = z.custom<FaultAction & { author: string }>();
+const schema = faultActionSchema.and(z.object({ author: z.string() }));
 
 /** Offers the owners already in use, so that one crew is not spelt three ways. */
 function OwnerField(binding: FieldBinding<string> & { onSubmitEditing(): void }): ReactElement {

@@ -55,6 +55,13 @@ function Chips({ filter, onChange }: Props): ReactElement {
     <ChipRow>
       {!!fromRepeats && <RemovableChip label={fromRepeats} onRemove={() => change(NOT_FROM_REPEATS)} />}
       <FilterChip
+        label={t('faults.field.deadline')}
+        options={LATE_OPTIONS}
+        value={filter.late}
+        testID="filter-late"
+        onChange={(late) => change({ late })}
+      />
+      <FilterChip
         label={t('faults.field.site')}
         options={[...sites].map(([value, label]) => ({ value, label }))}
         value={filter.siteId}
@@ -93,13 +100,6 @@ function Chips({ filter, onChange }: Props): ReactElement {
         value={filter.owner}
         testID="filter-owner"
         onChange={(owner) => change({ owner })}
-      />
-      <FilterChip
-        label={t('faults.field.deadline')}
-        options={LATE_OPTIONS}
-        value={filter.late}
-        testID="filter-late"
-        onChange={(late) => change({ late })}
       />
       <FilterChip
         label={t('faults.field.check')}

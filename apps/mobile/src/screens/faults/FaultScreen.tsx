@@ -1,5 +1,5 @@
 import { getFault, type FaultDetail } from '@hei/register';
-import { formatDay, t, type Action, type TrackedFault } from '@hei/shared';
+import { formatDay, t, type Action } from '@hei/shared';
 import { useState, type ReactElement } from 'react';
 import {
   Button,
@@ -36,15 +36,11 @@ const CONTROLS: Record<DialogAction, { icon: IconName; needs: Action }> = {
   withdraw: { icon: 'remove-circle-outline', needs: 'withdraw-fault' },
 };
 
-function buttonsFor({ ending, madeSafe }: TrackedFault): DialogAction[] {
-  return ending ? ['reopen'] : [madeSafe ? 'lift-safeguard' : 'make-safe', 'regrade', 'extend', 'withdraw'];
-}
-
 function FaultView({ detail }: { detail: FaultDetail }): ReactElement {
   const navigation = useAppNavigation();
   const [doing, setDoing] = useState<DialogAction>();
   const { fault, equipment, site, area, inspection, repeats } = detail;
-  const { owner, workOrder, fixBy, firstFixBy } = fault;
+  const { owner, workOrder, fixBy, firstFixBy, ending, madeSafe } = fault;
   const button = (does: DialogAction, variant: 'outlined' | 'plain' = 'outlined'): ReactElement => (
     <Button
       key={does}
@@ -55,14 +51,21 @@ function FaultView({ detail }: { detail: FaultDetail }): ReactElement {
       onPress={() => setDoing(does)}
     />
   );
-  const row = (does: DialogAction, title: string): ReactElement => (
+  const row = (
+    does: 'extend' | 'regrade' | 'assign' | 'work-order',
+    title: string,
+    subtitle?: string,
+  ): ReactElement => (
     <LinkRow
       {...CONTROLS[does]}
       title={title}
+      subtitle={dotted(subtitle, ending ? undefined : t(`faults.action.${does}.label`))}
       testID={`fault-${does}`}
-      onPress={fault.ending ? undefined : () => setDoing(does)}
+      onPress={ending ? undefined : () => setDoing(does)}
     />
   );
+  const firstDeadline =
+    fixBy === firstFixBy ? undefined : t('faults.detail.firstFixBy', { day: formatDay(firstFixBy) });
 
   return (
     <Screen
@@ -73,22 +76,15 @@ function FaultView({ detail }: { detail: FaultDetail }): ReactElement {
     >
       <Columns minWidth={400}>
         <Stack>
-          <FaultSummaryCard detail={detail} />
-          <Columns minWidth={150} gap="sm">
-            {buttonsFor(fault).map((does) => button(does))}
-          </Columns>
+          <FaultSummaryCard detail={detail}>
+            {button(ending ? 'reopen' : madeSafe ? 'lift-safeguard' : 'make-safe')}
+          </FaultSummaryCard>
           <RepairCard fault={fault} />
         </Stack>
         <Stack>
           <RowsCard>
-            <LinkRow
-              icon="time-outline"
-              title={t('faults.fixBy', { day: formatDay(fixBy) })}
-              subtitle={
-                fixBy === firstFixBy ? undefined : t('faults.detail.firstFixBy', { day: formatDay(firstFixBy) })
-              }
-              testID="fix-by"
-            />
+            {row('extend', t('faults.fixBy', { day: formatDay(fixBy) }), firstDeadline)}
+            {row('regrade', t('common.severityBadge', { severity: t(`terms.severity.${fault.severity}`) }))}
             {row('assign', owner ? t('faults.detail.ownerIs', { owner }) : t('faults.list.noOwner'))}
             {row(
               'work-order',
@@ -121,6 +117,7 @@ function FaultView({ detail }: { detail: FaultDetail }): ReactElement {
               </RowsCard>
             )}
             <FaultHistory fault={fault} action={button('comment', 'plain')} />
+            {!ending && button('withdraw', 'plain')}
           </Deferred>
         </Stack>
       </Columns>

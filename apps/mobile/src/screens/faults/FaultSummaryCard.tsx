@@ -1,13 +1,14 @@
 import type { FaultDetail } from '@hei/register';
 import { t } from '@hei/shared';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Callout, Card, Heading, Text } from '../../components';
 import { FaultBadges } from '../../features/faults/FaultBadges';
 import { Photos } from '../../features/photos/Photos';
 import { whatHappened, whoAndWhen } from './fault-wording';
 
 /** What is wrong, and where the fault stands. */
-export function FaultSummaryCard({ detail: { fault, equipment, inspection } }: { detail: FaultDetail }): ReactElement {
+export function FaultSummaryCard({ detail, children }: { detail: FaultDetail; children: ReactNode }): ReactElement {
+  const { fault, equipment, inspection } = detail;
   const { ending, madeSafe, repair, state } = fault;
   const holdsDue = fault.isOpen && fault.severity === 'high' && equipment?.status === 'active' && !equipment.deleted;
   return (
@@ -35,6 +36,7 @@ export function FaultSummaryCard({ detail: { fault, equipment, inspection } }: {
           </Text>
         </Callout>
       )}
+      {children}
     </Card>
   );
 }

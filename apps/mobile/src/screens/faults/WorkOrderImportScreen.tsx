@@ -2,6 +2,7 @@ import { importWorkOrders, previewWorkOrders, type Sheet, type WorkOrderPlan } f
 import { t } from '@hei/shared';
 import { useState, type ReactElement } from 'react';
 import { Button, Card, ChoiceField, ProblemsCallout, ProgressBar, Screen, Text } from '../../components';
+import { sign, SignatureField } from '../../features/people/Signature';
 import { useCommand } from '../../hooks/useCommand';
 import { openTab } from '../../navigation/navigation-ref';
 import { pickFile } from '../../platform/files';
@@ -22,7 +23,9 @@ interface Previewed {
 
 export function WorkOrderImportScreen(): ReactElement {
   const reading = useCommand({ inline: true });
-  const loading = useCommand();
+  const loading = useCommand({ inline: true });
+  const [author, setAuthor] = useState('');
+  const nameProblem = loading.problems.find(({ field }) => field === 'author');
   const [file, setFile] = useState<Previewed>();
   const [done, setDone] = useState(0);
 
@@ -45,7 +48,10 @@ export function WorkOrderImportScreen(): ReactElement {
 
   async function load(shown: Previewed): Promise<void> {
     setDone(0);
-    const { ok } = await loading.run((register) => importWorkOrders(register, shown.plan, setDone));
+    const { ok } = await loading.run(async (register) => {
+      await sign(register, author);
+      await importWorkOrders(register, shown.plan, setDone);
+    });
     if (!ok) return previewAgain(shown);
     showToast(t('faults.updated', { count: shown.plan.changes.length }));
     openTab('Faults');
@@ -60,16 +66,22 @@ export function WorkOrderImportScreen(): ReactElement {
       footer={
         file &&
         count > 0 && (
-          <Button
-            label={t('workOrders.load', { count })}
-            busy={loading.pending || reading.pending}
-            testID="work-orders-load"
-            onPress={() => load(file)}
-          />
+          <>
+            <SignatureField value={author} onChange={setAuthor} error={nameProblem?.message} testID="field-author" />
+            <Button
+              label={t('workOrders.load', { count })}
+              busy={loading.pending || reading.pending}
+              testID="work-orders-load"
+              onPress={() => load(file)}
+            />
+          </>
         )
       }
     >
-      <ProblemsCallout problems={reading.problems} title={t('workOrders.notRead')} />
+      <ProblemsCallout
+        problems={[...reading.problems, ...loading.problems].filter((problem) => problem !== nameProblem)}
+        title={t('workOrders.notRead')}
+      />
       {(reading.pending || loading.pending) && <ProgressBar label={t('workOrders.working')} done={done} total={1} />}
       {!file && (
         <Card>
@@ -88,7 +100,7 @@ export function WorkOrderImportScreen(): ReactElement {
           />
         </Card>
       )}
-      {file?.plan.dateOrder && <WorkOrderPreview plan={file.plan} />}
+      {file && (file.plan.dateOrder || !file.plan.ambiguousDate) && <WorkOrderPreview plan={file.plan} />}
       <Button
         variant={file ? 'outlined' : 'filled'}
         icon="document-outline"

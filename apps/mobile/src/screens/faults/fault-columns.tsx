@@ -1,7 +1,7 @@
 import type { FaultSummary } from '@hei/register';
 import { formatDay, t } from '@hei/shared';
 import type { ReactElement, ReactNode } from 'react';
-import { SeverityBadge, Stack, Text, type TableColumn } from '../../components';
+import { dotted, SeverityBadge, Stack, Text, type TableColumn } from '../../components';
 import { equipmentName } from '../../features/equipment/EquipmentLink';
 import { DeadlineBadge, FaultBadges, FaultStateBadge } from '../../features/faults/FaultBadges';
 
@@ -82,6 +82,7 @@ export function FaultCard({ item }: { item: FaultSummary }): ReactElement {
       </Text>
       {defect(item)}
       <FaultBadges fault={item.fault} />
+      <Caption>{dotted(item.fault.owner, item.fault.workOrder)}</Caption>
     </Stack>
   );
 }

@@ -1,4 +1,13 @@
-import { formatDay, formatInstant, localDay, SEVERITIES, t, type FaultEvent, type Severity } from '@hei/shared';
+import {
+  authorAndSender,
+  formatDay,
+  formatInstant,
+  localDay,
+  SEVERITIES,
+  t,
+  type FaultEvent,
+  type Severity,
+} from '@hei/shared';
 import { dotted, type Option } from '../../components';
 
 const SEVERITY_TONES = { low: 'neutral', medium: 'warning', high: 'fail' } as const;
@@ -37,6 +46,6 @@ export function whatHappened({
   return on === localDay(createdAt) ? event : t('faults.happenedOn', { event, day: formatDay(on) });
 }
 
-export function whoAndWhen({ createdBy, createdAt }: Pick<Happening, 'createdBy' | 'createdAt'>): string {
-  return dotted(createdBy, formatInstant(createdAt));
+export function whoAndWhen({ createdBy, sentBy, createdAt }: Happening): string {
+  return dotted(authorAndSender(createdBy, sentBy), formatInstant(createdAt));
 }

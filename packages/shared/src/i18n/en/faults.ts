@@ -71,7 +71,7 @@ export const faults = {
     notLate: 'Not late',
     noOwner: 'No owner',
     oneItem: 'One item',
-    counted: 'As counted in Repeats',
+    counted: 'From Repeats',
     selected: '{{count}} selected',
     deselect: 'Clear selection',
     export: 'Export and import',
