@@ -74,6 +74,7 @@ export async function refreshCaches(reader: Reader, records: readonly TypedRecor
   for (const id of rounds.decided) touched.lot.add(id);
   for (const id of rounds.itemIds) touched.item.add(id);
 
+  // The plus sign keeps SQLite from scanning the index of every lot's members.
   const lotsLeft = await idsWhere(
     db,
     'SELECT lotId AS id FROM schedule WHERE +lotId NOTNULL AND schedule.id',

@@ -104,7 +104,7 @@ export function scheduleRowOf(facts: ItemFacts): ScheduleRow {
   const schedule = computeSchedule(facts);
   const suitability = suitabilityOf(facts);
   const applying = asScheduled(facts).equipment;
-  const installedOn = applying.installedAt ?? equipment.createdOn;
+  const { installedOn } = schedule;
   return {
     id: equipment.id,
     siteId: facts.area?.siteId ?? null,

@@ -120,7 +120,8 @@ export function judgeHistory(
     const moment = inspectionMoment(inspection);
     const installation = installationsBefore(inspection, moment, installations);
     const applies = installation === installations.length;
-    return { ...inspection, performedOn: moment.day, moment, installation, applies };
+    // A spread followed by new keys is several times slower.
+    return Object.assign({}, inspection, { performedOn: moment.day, moment, installation, applies });
   });
   const history = { equipment, inspections: inSequence(placed), installations };
   judge(history);

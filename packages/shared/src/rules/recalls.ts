@@ -31,6 +31,7 @@ function cameBackDuring({ round, parts }: Membership, returns: readonly Order[])
 
 /** A binary search, so that a lot's failures cost each member only their logarithm. */
 function firstUnanswered(failures: readonly Failure[], isAnswered: (failure: Failure) => boolean): number {
+  if (isAnswered(failures.at(-1) as Failure)) return failures.length;
   let [low, high] = [0, failures.length];
   while (low < high) {
     const middle = (low + high) >> 1;
@@ -47,6 +48,7 @@ function answeredCount(failures: readonly Failure[], answers: readonly Visit[], 
       (replaced !== undefined && isAfter(replaced, failure)) ||
       answers.some((visit) => comesAfterFailure(visit, failure)),
   );
+  if (byTime === failures.length) return byTime;
   // An inspection names only the last failure that it knew of, which stands for those before it.
   const known = answers.flatMap((visit) => (isBelievable(visit.order) ? [] : (visit.recallIds ?? [])));
   return known.length === 0 ? byTime : Math.max(byTime, failures.findLastIndex(({ id }) => known.includes(id)) + 1);
@@ -58,7 +60,7 @@ export function standingRecalls({ visits, rounds, replaced, returns }: RecallFac
     const { failureGroups } = membership.round;
     if (failureGroups.length === 0 || !(isMember(membership) || cameBackDuring(membership, returns))) continue;
     for (const { grade, sparesDone, failures } of failureGroups) {
-      const answers = visits.filter((visit) => visit.counts && isAtLeast(visit.grade, grade));
+      const answers = visits.filter((visit) => visit.counts && isAtLeast(visit.grade, grade)).reverse();
       const answered = answeredCount(failures, answers, replaced);
       let [first, last] = [failures[answered], failures.at(-1)];
       const done = first && sparesDone ? doneBy(visits, membership, isLiveOrFailed) : undefined;
