@@ -45,8 +45,8 @@ test('an engineer enters an odd item, assesses it, corrects its history and copi
     await tap(page, 'inspection-row', 'correct-inspection');
     await fill('day', '2023-01-06');
     await fill('why', 'Wrong year');
-    await tap(page, 'save');
-    await expect(page.getByTestId('correction-dialog')).toBeHidden();
+    await tap(page, 'save-note');
+    await expect(page.getByTestId('save-note')).toBeHidden();
     await tap(page, 'back');
     await expect(shown(page, 'next-due')).toContainText('6 Jan 2025');
     await tap(page, 'edit-equipment');

@@ -2,7 +2,7 @@ import { checklistFor } from '@hei/shared';
 import { beforeEach, describe, expect, it } from 'vitest';
 import * as api from '..';
 import { storeRecords } from '../store/store-records';
-import { addLot, addPlant, allRecords, equipmentInput, inspect, listedDue, openTestRegister } from '../testing';
+import { addLot, addPlant, AGREED, allRecords, equipmentInput, inspect, listedDue, openTestRegister } from '../testing';
 
 let register, plant, first;
 
@@ -148,7 +148,7 @@ describe('inspections', () => {
     await api.voidInspection(register, await inspect(register, first, 'close', 'low'), 'Wrong item');
     expect(await listedDue(register, first)).toMatchObject({ nextDueAt: '2027-01-06', nextGrade: 'close' });
     await api.deleteEquipment(register, first, AGREED);
-    expect((await api.listFaults(register, 'open')).items).toMatchObject([{ equipment: { tagNo: 'E00' } }]);
+    expect((await api.listFaults(register, {})).items).toMatchObject([{ equipment: { tagNo: 'E00' } }]);
   });
 });
 

@@ -2,12 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { correctPastInspection } from '@hei/register';
 import { explanationSchema, GRADES, pastInspectionInputSchema, type Day, type Inspection } from '@hei/shared';
-import { Button, ChoiceField, DateField, Dialog, ProblemsCallout, Text, TextField } from '../../components';
+import { Button, ChoiceField, DateField, Text, TextField } from '../../components';
+import { FormDialog } from '../../components/FormDialog';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useForm } from '../../hooks/useForm';
-import { useDiscardQuestion } from '../../hooks/useLeaveGuard';
 import { useToday } from '../../hooks/useToday';
 import { showToast } from '../../platform/toast';
+import { useSignedForm } from '../people/useSignedForm';
 
 const schema = pastInspectionInputSchema
   .pick({ day: true, grade: true, inspector: true })
@@ -17,9 +17,8 @@ function CorrectionDialog({ inspection, onClose }: { inspection: Inspection; onC
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const today = useToday();
-  const mayDiscard = useDiscardQuestion();
   const { id, performedOn, grade, inspector } = inspection;
-  const form = useForm({
+  const form = useSignedForm({
     initialValues: { day: performedOn as Day | undefined, grade, inspector, why: '' },
     schema,
     save: (register, { why, ...patch }, options) => correctPastInspection(register, id, patch, why, options),
@@ -30,22 +29,8 @@ function CorrectionDialog({ inspection, onClose }: { inspection: Inspection; onC
     },
   });
 
-  async function dismiss(): Promise<void> {
-    if (!form.hasUnsavedChanges || (await mayDiscard())) onClose();
-  }
-
   return (
-    <Dialog
-      title={t('equipment.correction.title')}
-      testID="correction-dialog"
-      onDismiss={() => void dismiss()}
-      actions={
-        <>
-          <Button variant="plain" label={t('common.cancel')} onPress={() => void dismiss()} />
-          <Button label={t('common.save')} busy={form.pending} testID="save" onPress={form.submit} />
-        </>
-      }
-    >
+    <FormDialog title={t('equipment.correction.title')} form={form} onDismiss={onClose}>
       <Text tone="secondary">{t('equipment.correction.message')}</Text>
       <DateField label={t('equipment.correction.day')} max={today} {...form.field('day')} />
       <ChoiceField
@@ -55,8 +40,8 @@ function CorrectionDialog({ inspection, onClose }: { inspection: Inspection; onC
       />
       <TextField optional label={t('equipment.correction.inspector')} {...form.field('inspector')} />
       <TextField label={t('reasons.label')} hint={t('reasons.hint')} {...form.field('why')} />
-      <ProblemsCallout problems={form.generalProblems} />
-    </Dialog>
+      {form.nameField}
+    </FormDialog>
   );
 }
 

@@ -4,9 +4,8 @@ import { getEquipmentDetail, recordVerdict, type EquipmentDetail } from '@hei/re
 import { changedFields, verdictBasis, verdictInputSchema, type RiskFactors, type VerdictInput } from '@hei/shared';
 import { Card, ChoiceField, FormScreen, QueryScreen, TextField } from '../../components';
 import { SuitabilityCallout } from '../../features/equipment/SuitabilityCallout';
-import { sign, SignatureField } from '../../features/people/Signature';
+import { useSignedForm } from '../../features/people/useSignedForm';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useForm } from '../../hooks/useForm';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import type { RouteProps } from '../../navigation/routes.types';
 import { showToast } from '../../platform/toast';
@@ -19,15 +18,14 @@ function VerdictForm(props: { detail: EquipmentDetail }): ReactElement {
   // The verdict is on what the engineer saw when this opened. If a sync changes that, saving is refused.
   const [detail] = useState(props.detail);
   const { equipment, area, lot } = detail;
-  const initialValues: Partial<VerdictInput> & Partial<RiskFactors> & { author: string } = {
-    author: '',
+  const initialValues: Partial<VerdictInput & RiskFactors> = {
     status: undefined,
     reference: '',
     likelihood: equipment.likelihood,
     consequence: equipment.consequence,
     movable: equipment.movable,
   };
-  const form = useForm({
+  const form = useSignedForm({
     initialValues,
     schema: verdictInputSchema,
     toInput: (values) => ({
@@ -35,10 +33,7 @@ function VerdictForm(props: { detail: EquipmentDetail }): ReactElement {
       ...changedFields(initialValues, values),
       basis: area && verdictBasis(equipment, area),
     }),
-    async save(register, input, options): Promise<void> {
-      await sign(register, form.values.author);
-      await recordVerdict(register, equipment.id, input, options);
-    },
+    save: (register, input, options) => recordVerdict(register, equipment.id, input, options),
     onSaved() {
       showToast(t('suitability.verdict.saved'));
       navigation.goBack();
@@ -67,7 +62,7 @@ function VerdictForm(props: { detail: EquipmentDetail }): ReactElement {
           hint={t('suitability.verdict.referenceHint')}
           {...form.field('reference')}
         />
-        <SignatureField {...form.field('author')} />
+        {form.nameField}
       </Card>
       {equipment.toAssess === 'added-in-field' && <RiskFields form={form} area={area} lot={lot} />}
       <EquipmentFacts detail={detail} />
