@@ -1,4 +1,4 @@
-import { formChecks, isAtLeast, refuse, t, wordingOf, type InspectionInput } from '@hei/shared';
+import { formChecks, isAtLeast, refuse, suitabilityOf, t, wordingOf, type InspectionInput } from '@hei/shared';
 import { loadOpenFaults } from '../faults/load-faults';
 import { readInspected } from '../queries/inspection-form';
 import type { Register } from '../register';
@@ -23,7 +23,7 @@ export function submitInspection(register: Register, form: InspectionInput): Pro
     // Even if the item was deleted while the form was open, the inspection took place.
     const equipment = await requireRecord(db, 'equipment', equipmentId);
     const facts = await loadItemFacts(db, equipment);
-    const checks = formChecks(await readInspected(db, equipment, facts.area), grade);
+    const checks = formChecks(await readInspected(db, { ...facts, suitability: suitabilityOf(facts) }), grade);
     const { fields, faultEdits } = planFindings(tx, form, checks, await loadOpenFaults(db, [equipmentId]));
     const stamp = inspectionStamp(tx, facts);
     const { id: checklistId, ...wording } = wordingOf(checks.asked);

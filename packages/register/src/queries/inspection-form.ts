@@ -1,12 +1,4 @@
-import {
-  assessSuitability,
-  type Area,
-  type Day,
-  type Equipment,
-  type Inspected,
-  type Inspection,
-  type Remark,
-} from '@hei/shared';
+import type { Day, Inspected, Inspection, Remark } from '@hei/shared';
 import { getAuthor } from '../commands/author';
 import { currentOwner } from '../commands/person';
 import { readSiteChecks } from '../commands/site-checks';
@@ -30,8 +22,11 @@ export interface InspectionFormData {
   lastRemarked: Inspection | undefined;
 }
 
-export async function readInspected(db: Database, equipment: Equipment, area: Area | undefined): Promise<Inspected> {
-  const isUnsuitable = assessSuitability(equipment, area).status === 'unsuitable';
+export async function readInspected(
+  db: Database,
+  { equipment, area, suitability }: Pick<EquipmentDetail, 'equipment' | 'area' | 'suitability'>,
+): Promise<Inspected> {
+  const isUnsuitable = suitability.status === 'unsuitable';
   return { equipment, siteId: area?.siteId, siteChecks: await readSiteChecks(db), isUnsuitable };
 }
 
@@ -51,7 +46,7 @@ export async function getInspectionForm(register: Register, equipmentId: string)
     const ofUnit = inspections.filter(({ voided, installation }) => !voided && installation >= unitBegins);
     return {
       detail,
-      inspected: await readInspected(db, detail.equipment, detail.area),
+      inspected: await readInspected(db, detail),
       author,
       owner: await currentOwner(db),
       installationId: installations[0]?.id,

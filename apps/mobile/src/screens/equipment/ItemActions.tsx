@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { deleteEquipment } from '@hei/register';
 import type { Equipment } from '@hei/shared';
 import { LinkRow, RowsCard } from '../../components';
+import { FieldActions } from '../../features/inspection/FieldActions';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCommand } from '../../hooks/useCommand';
 import { useConfirm } from '../../hooks/useConfirm';
@@ -31,6 +32,15 @@ export function ItemActions({ equipment }: { equipment: Equipment }): ReactEleme
 
   return (
     <RowsCard>
+      {equipment.status === 'active' && <FieldActions equipment={equipment} />}
+      <LinkRow
+        icon="document-text-outline"
+        title={t('fieldWork.past.title')}
+        subtitle={t('fieldWork.past.hint')}
+        needs="enter-past-inspection"
+        testID="past-inspection"
+        onPress={() => navigation.navigate('PastInspection', { equipmentId })}
+      />
       <LinkRow
         icon="copy-outline"
         title={t('equipment.detail.copy')}

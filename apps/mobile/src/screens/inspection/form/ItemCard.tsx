@@ -98,7 +98,9 @@ export const ItemCard = memo(function ItemCard({ data, capture }: Props): ReactE
         {lot && <Badge icon="layers-outline" label={lot.name} />}
       </Row>
       {!due && <Callout tone="warning" message={t('inspection.form.notInService')} />}
-      {inspected.isUnsuitable && <SuitabilityCallout item={equipment} area={area} testID="unsuitable" />}
+      {inspected.isUnsuitable && (
+        <SuitabilityCallout item={equipment} area={area} suitability={data.detail.suitability} testID="unsuitable" />
+      )}
       {isPick && <Callout message={t('inspection.form.pick')} />}
       {hasSpecialConditions(equipment) && (
         <Folded
