@@ -1,6 +1,7 @@
 import { downloadText, expect, expectAccessible, finishInspection, shown, startEvaluation, tap, test } from './support';
 
 test('an engineer filters, changes and exports a list, and every tab shows the result', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
   await startEvaluation(page);
   const overdue = shown(page, 'count-overdue-value');
   const overdueAtFirst = Number(await overdue.innerText());

@@ -1,5 +1,6 @@
 import {
   changedFields,
+  compareText,
   describeCustomField,
   equipmentSchema,
   eligibilityProblems,
@@ -98,6 +99,8 @@ export async function planBulkChange(
   if (ids.length > MAX_ITEMS)
     throw new Refusal([{ code: 'too-many', message: t('bulkChange.tooMany', { max: MAX_ITEMS, count: ids.length }) }]);
   const items = (await findRecords(tx.db, 'equipment', 'id', ids)).filter((item) => !item.deleted);
+  // Each step refreshes the lots that it touches, so a lot's members are kept together.
+  items.sort((a, b) => compareText(a.lotId ?? '', b.lotId ?? ''));
 
   switch (change.kind) {
     case 'risk': {

@@ -6,6 +6,7 @@ import {
   followZone,
   isCustomFieldId,
   isDetailedLocked,
+  nameKey,
   parseOrRefuse,
   refuseIfAny,
   t,
@@ -17,7 +18,7 @@ import {
 import type { Register, Transaction } from '../register';
 import { loadItemFacts } from '../schedule/load-facts';
 import { findJudgedInspections } from '../schedule/load-histories';
-import { nameKey, type ScheduleRow } from '../schedule/schedule-rows';
+import type { ScheduleRow } from '../schedule/schedule-rows';
 import { commit, type CommitOptions } from '../store/commit';
 import { created, deleted, edited, type Edit } from '../store/edits';
 import { findRecord, requireLive, requireRecord } from '../store/read-records';

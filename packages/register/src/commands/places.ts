@@ -1,6 +1,7 @@
 import {
   ambientProblems,
   areaInputSchema,
+  nameKey,
   parseOrRefuse,
   Refusal,
   refuseIfAny,
@@ -14,7 +15,6 @@ import {
 import type { Database } from '../database/database.types';
 import { JSON_LIST, selectCount } from '../database/sql';
 import type { Register } from '../register';
-import { nameKey } from '../schedule/schedule-rows';
 import { commit, type CommitOptions } from '../store/commit';
 import { created, deleted, edited, type Edit } from '../store/edits';
 import { findRecords, liveRecords, requireLive, requireRecord } from '../store/read-records';

@@ -91,8 +91,6 @@ export const SCHEDULE_COLUMNS = Object.keys({
   suitability: true,
 } satisfies Record<keyof ScheduleRow, true>) as (keyof ScheduleRow)[];
 
-export { nameKey };
-
 function numbersByLot(rounds: Round[]): string | null {
   if (rounds.length === 0) return null;
   const lots = [...groupBy(rounds, ({ lotId }) => lotId)];

@@ -167,7 +167,7 @@ export function EquipmentBrowser({
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: 0, minHeight: TARGET, marginVertical: -SPACE.sm },
+  summary: { gap: 0, alignContent: 'center', minHeight: TARGET, marginVertical: -SPACE.sm },
   count: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
   tools: { gap: 0, justifyContent: 'flex-end' },
 });

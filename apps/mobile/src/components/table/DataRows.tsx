@@ -1,5 +1,5 @@
 import { memo, type ComponentType, type ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { t } from '@hei/shared';
 import { useIsWide } from '../../hooks/useIsWide';
 import { RADIUS, SPACE, TARGET, useTheme } from '../../theme';
@@ -17,6 +17,11 @@ export function leastWidth(columns: readonly { width: number }[], hasCheckbox: b
 
 const share = ({ width }: { width: number }): ViewStyle => ({ flexGrow: width, flexShrink: 1, flexBasis: width });
 
+/** Keeps the checkbox and the first column in view while a browser scrolls the others sideways beneath them. */
+function frozen(left: number, backgroundColor: string): ViewStyle | false {
+  return Platform.OS === 'web' && { position: 'sticky' as ViewStyle['position'], left, zIndex: 1, backgroundColor };
+}
+
 function Tick({ checked }: { checked: Checked }): ReactElement {
   const name = checked === 'mixed' ? 'remove-circle' : checked ? 'checkbox' : 'square-outline';
   return <Icon name={name} size={24} tone={checked ? 'primary' : 'neutral'} />;
@@ -31,8 +36,9 @@ function Checkbox({
   checked,
   onToggle,
   label,
+  fill,
   testID,
-}: CheckboxProps & { label: string; testID: string }): ReactElement {
+}: CheckboxProps & { label: string; fill: string; testID: string }): ReactElement {
   return (
     <Tappable
       role="checkbox"
@@ -40,7 +46,7 @@ function Checkbox({
       aria-label={label}
       testID={testID}
       onPress={onToggle}
-      style={styles.tick}
+      style={[styles.tick, frozen(0, fill)]}
     >
       <Tick checked={checked} />
     </Tappable>
@@ -65,11 +71,11 @@ export function DataHead<Item>({ columns, sort, onSort, all }: HeadProps<Item>):
         { backgroundColor: colors.card, borderColor: colors.border },
       ]}
     >
-      {all && <Checkbox {...all} label={t('table.selectAll')} testID="select-matching" />}
-      {columns.map((column) => {
+      {all && <Checkbox {...all} fill={colors.card} label={t('table.selectAll')} testID="select-matching" />}
+      {columns.map((column, index) => {
         const { id, label } = column;
         const order = sort === id ? 'ascending' : sort === `-${id}` ? 'descending' : undefined;
-        const style = [styles.heading, share(column)];
+        const style = [styles.heading, share(column), index === 0 && frozen(all ? TARGET : 0, colors.card)];
         const title = (
           <Text variant="label" tone={order ? 'primary' : 'secondary'} numberOfLines={2} style={styles.title}>
             {label}
@@ -130,6 +136,7 @@ function Row<Item>({ item, columns, Card, name, testID, selected, onOpen, onTogg
     <View style={[styles.row, selected === undefined && styles.inset, look]}>
       {selected !== undefined && !isCheckbox && (
         <Checkbox
+          fill={look.backgroundColor}
           checked={selected}
           onToggle={() => onToggle(item)}
           label={t('table.select', { name })}
@@ -138,15 +145,22 @@ function Row<Item>({ item, columns, Card, name, testID, selected, onOpen, onTogg
       )}
       <Tappable {...control} style={styles.cells}>
         {isCheckbox && (
-          <View style={styles.tick}>
+          <View style={[styles.tick, frozen(0, look.backgroundColor)]}>
             <Tick checked={selected} />
           </View>
         )}
-        {columns.map((column) => {
+        {columns.map((column, index) => {
           const content = column.cell(item);
           const isPlain = typeof content === 'string' || typeof content === 'number';
           return (
-            <View key={column.id} style={[styles.cell, share(column)]}>
+            <View
+              key={column.id}
+              style={[
+                styles.cell,
+                share(column),
+                index === 0 && frozen(selected === undefined ? 0 : TARGET, look.backgroundColor),
+              ]}
+            >
               {isPlain ? <Text numberOfLines={3}>{content}</Text> : content}
             </View>
           );
@@ -163,7 +177,12 @@ const styles = StyleSheet.create({
   cardBody: { flex: 1, gap: 2 },
   row: { flexDirection: 'row', borderBottomWidth: StyleSheet.hairlineWidth },
   inset: { paddingLeft: SPACE.sm },
-  head: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  head: {
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+    // `hidden` would stop the frozen cells from sticking.
+    overflow: Platform.select({ web: 'clip' }) as ViewStyle['overflow'],
+  },
   heading: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,4 @@
 export const suitability = {
-  badge: { unsuitable: 'Unsuitable', unknown: 'Suitability unknown' },
   markingHint: 'As on the nameplate, such as II 2 G Ex db IIC T4 Gb. It fills in the fields below.',
   markingUnread: 'No protection concept could be read from this. Choose the fields below yourself.',
   conceptHint: 'Choose none for Ex s, simple apparatus or a plate that cannot be read. An engineer then assesses it.',
