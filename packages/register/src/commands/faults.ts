@@ -1,10 +1,11 @@
 import {
-  checklistFor,
   faultInputSchema,
+  formChecks,
   parseOrRefuse,
   refuse,
   severityRank,
   stepsFor,
+  suitabilityOf,
   t,
   type FaultAction,
   type FaultInput,
@@ -15,7 +16,9 @@ import { faultEvents, raisedFault } from '../faults/fault-edits';
 import { loadFaults, loadOpenFaults } from '../faults/load-faults';
 import type { OnProgress } from '../import/import.types';
 import { inSteps } from '../import/steps';
+import { readInspected } from '../queries/inspection-form';
 import type { Register, Transaction } from '../register';
+import { loadItemFacts } from '../schedule/load-facts';
 import { commit } from '../store/commit';
 import type { Edit } from '../store/edits';
 import { findRecord, requireRecord } from '../store/read-records';
@@ -42,7 +45,9 @@ export function raiseFault(register: Register, input: FaultInput): Promise<strin
     const { id = tx.newId(), equipmentId, checkId, defect, ...found } = parseOrRefuse(faultInputSchema, input);
     if (await findRecord(tx.db, 'fault', id)) return id;
     const equipment = await requireRecord(tx.db, 'equipment', equipmentId);
-    const check = checklistFor(equipment, 'detailed').find((asked) => asked.id === checkId);
+    const facts = await loadItemFacts(tx.db, equipment);
+    const inspected = await readInspected(tx.db, { ...facts, suitability: suitabilityOf(facts) });
+    const check = formChecks(inspected, 'detailed').asked.find((asked) => asked.id === checkId);
     const wording = check ?? defect;
     if (!wording) refuse('invalid', t('validation.required'), 'defect');
     if (found.severity !== 'high' && (await isKnownUnsuitable(tx, { equipmentId, checkId }))) {

@@ -5,6 +5,7 @@ import {
   searchKey,
   SEVERITIES,
   severityRank,
+  type Equipment,
   type Severity,
   type Site,
   type TypedRecord,
@@ -12,7 +13,7 @@ import {
 import type { Database, SqlValue } from '../database/database.types';
 import { JSON_LIST, listedIn, replaceRows, selectCount, selectDocs, selectIds } from '../database/sql';
 import type { Reader } from '../register';
-import { loadPlacedFaults, type PlacedFault } from './load-faults';
+import { isRemovedOrDeleted, loadPlacedFaults, type PlacedFault } from './load-faults';
 
 const FAULTS_AT_ONCE = 5000;
 
@@ -39,6 +40,7 @@ export const FAULT_STATE_SQL = `
     modelKey TEXT,
     isOfPresentUnit INTEGER NOT NULL,
     lacksChecklist INTEGER NOT NULL,
+    wasSetAside INTEGER NOT NULL,
     searchText TEXT NOT NULL
   );
   CREATE INDEX fault_state_by_item ON fault_state (equipmentId, isOpen, severity);
@@ -49,6 +51,7 @@ export const FAULT_STATE_SQL = `
   CREATE INDEX fault_state_by_check ON fault_state (checkId, equipmentId, isOfPresentUnit, state, makerKey, modelKey, areaId, raisedOn);
   CREATE INDEX fault_state_by_ending ON fault_state (isOpen, endedAt);
   CREATE INDEX fault_state_by_owner ON fault_state (owner) WHERE owner IS NOT NULL;
+  CREATE INDEX fault_state_set_aside ON fault_state (equipmentId) WHERE wasSetAside = 1;
   CREATE INDEX fault_state_lacking ON fault_state (lacksChecklist) WHERE lacksChecklist = 1;
   -- Counts the items of each manufacturer and model, for the failure rates.
   DROP INDEX IF EXISTS equipment_by_make;
@@ -87,6 +90,7 @@ const COLUMNS: Record<string, (placed: PlacedFault) => SqlValue | undefined> = {
   modelKey: ({ equipment }) => keyOf(equipment?.model),
   isOfPresentUnit: ({ isOfPresentUnit }) => Number(isOfPresentUnit),
   lacksChecklist: ({ lacksChecklist }) => Number(lacksChecklist),
+  wasSetAside: ({ fault }) => Number(fault.events.some(({ kind }) => kind === 'set-aside')),
   searchText: searchTextOf,
 };
 
@@ -119,16 +123,31 @@ async function outdatedFaultIds(db: Database, records: readonly TypedRecord[]): 
   return ids;
 }
 
-/** Brings `fault_state` up to date with these records. Schedules read it, so it goes first. */
-export async function refreshFaults(db: Database, records: readonly TypedRecord[]): Promise<void> {
+async function cacheFaults(db: Database, faultIds: Iterable<string>): Promise<void> {
   const cells = Object.values(COLUMNS);
-  for (const ids of chunks([...(await outdatedFaultIds(db, records))], FAULTS_AT_ONCE)) {
+  for (const ids of chunks([...faultIds], FAULTS_AT_ONCE)) {
     const rows = (await loadPlacedFaults(db, 'id', ids)).map((placed) => cells.map((cell) => cell(placed)));
     // A fault whose rejected change was discarded has no record any more.
     if (rows.length < ids.length)
       await db.query(`DELETE FROM fault_state WHERE id IN ${JSON_LIST}`, [JSON.stringify(ids)]);
     await replaceRows(db, 'fault_state', Object.keys(COLUMNS), rows);
   }
+}
+
+/** Brings `fault_state` up to date with these records. Schedules read it, so it goes first. */
+export async function refreshFaults(db: Database, records: readonly TypedRecord[]): Promise<void> {
+  await cacheFaults(db, await outdatedFaultIds(db, records));
+}
+
+/** A dispute can put these items back in service with no change to their own records. */
+export async function refreshSetAside(db: Database, items: readonly Equipment[]): Promise<void> {
+  const equipmentIds = items.filter(isRemovedOrDeleted).map(({ id }) => id);
+  if (equipmentIds.length === 0) return;
+  const from = listedIn('fault_state INDEXED BY fault_state_set_aside', 'equipmentId');
+  await cacheFaults(
+    db,
+    await selectIds(db, `SELECT id FROM ${from} WHERE wasSetAside = 1`, [JSON.stringify(equipmentIds)]),
+  );
 }
 
 /** The severity of each item's worst open fault, from the index alone. An item with none is left out. */

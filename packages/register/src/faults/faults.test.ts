@@ -7,9 +7,12 @@ import {
   addPlant,
   AGREED,
   allRecords,
+  inspect,
   listedDue,
   openTestRegister,
   passingForm,
+  syncInTurn,
+  twoDevices,
   type TestPlant,
   type TestRegister,
 } from '../testing';
@@ -115,6 +118,15 @@ describe('taking an item out of service', () => {
     await api.updateEquipment(register, item, { status: 'active' }, AGREED);
     expect(await api.getHomeCounts(register)).toMatchObject({ openFaults: onceBack, dueSoon: onceBack });
   });
+});
+
+it('sets nothing aside while the deletion of its item is in dispute', async () => {
+  const { a, b, item: equipmentId } = await twoDevices();
+  await api.raiseFault(a, { equipmentId, defect: 'Lid missing', severity: 'high' });
+  await api.deleteEquipment(a, equipmentId, { ...AGREED, openFaults: 'set-aside' });
+  await inspect(b, equipmentId, 'detailed');
+  await syncInTurn(a, b, a);
+  for (const device of [a, b]) expect(await listedDue(device, equipmentId)).toMatchObject({ nextDueAt: '2027-01-06' });
 });
 
 describe('the list', () => {

@@ -15,6 +15,7 @@ import {
 } from '@hei/shared';
 import type { Database } from '../database/database.types';
 import { listedIn, selectIds } from '../database/sql';
+import { loadDisputes } from '../schedule/disputes';
 import { findRecords } from '../store/read-records';
 
 /** Each record around the fault can be a tombstone, or not have reached this device yet. */
@@ -47,6 +48,19 @@ function isOfEarlierUnit({ raisedOn, raisedAt, ending }: TrackedFault, installat
   return ending?.kind === 'replaced' || installations.some((each) => each.kind === 'replacement' && cameLater(each));
 }
 
+export const isRemovedOrDeleted = ({ deleted, status }: Equipment): boolean => deleted || status !== 'active';
+
+/** An item whose removal or deletion is in dispute is still in service, so nothing on it is set aside. */
+async function outOfServiceIds(db: Database, items: Equipment[]): Promise<Set<string>> {
+  const out = items.filter(isRemovedOrDeleted);
+  const disputes = await loadDisputes(db, out);
+  const mayBeIn = ({ id }: Equipment): boolean | undefined =>
+    disputes
+      .get(id)
+      ?.alternatives.some(({ record, values }) => record.id === id && ('deleted' in values || 'status' in values));
+  return new Set(out.filter((item) => !mayBeIn(item)).map(({ id }) => id));
+}
+
 /** Works out the state of these faults from their records, in a fixed number of queries and in no promised order. */
 export async function loadPlacedFaults(
   db: Database,
@@ -66,6 +80,7 @@ export async function loadPlacedFaults(
     await findRecords(db, 'installation', 'equipmentId', itemIds),
     (each) => each.equipmentId,
   );
+  const outOfService = await outOfServiceIds(db, [...items.values()]);
   const checklists = await checklistsByInspection(db, faults);
 
   return faults.map((found) => {
@@ -75,7 +90,7 @@ export async function loadPlacedFaults(
     const checklist = checklists.get(found.inspectionId);
     const fault = trackFault(found, events.get(found.id) ?? [], {
       fixDays: fixDaysOf(site),
-      isOutOfService: equipment && (equipment.deleted || equipment.status !== 'active'),
+      isOutOfService: outOfService.has(found.equipmentId),
       checkId: checklist?.checks.find(({ text }) => text === found.description)?.id,
     });
     const isOfPresentUnit = equipment?.deleted === false && !isOfEarlierUnit(fault, installations.get(equipment.id));

@@ -2,7 +2,7 @@ import { affectedBy, chunks, type Affected, type Cycle, type Equipment, type Typ
 import type { Database } from '../database/database.types';
 import { JSON_LIST, selectIds } from '../database/sql';
 import { noteOrderOf } from '../device-time';
-import { refreshFaults } from '../faults/fault-cache';
+import { refreshFaults, refreshSetAside } from '../faults/fault-cache';
 import type { Reader } from '../register';
 import { findRecords } from '../store/read-records';
 import { itemsDisputedIn, noteRivalPlaces, refreshDeletedItems, refreshDeletedLots } from './dispute-cache';
@@ -93,6 +93,7 @@ export async function refreshCaches(reader: Reader, records: readonly TypedRecor
     for (const { lotId } of items) if (lotId) lotIds.add(lotId);
 
     const deleted = await refreshDeletedItems(db, items);
+    await refreshSetAside(db, items);
     await dropSchedules(reader, [...deleted], effects);
 
     const live = items.filter((item) => !deleted.has(item));

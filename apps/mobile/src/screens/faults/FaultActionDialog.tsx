@@ -10,7 +10,6 @@ import {
   type TrackedFault,
 } from '@hei/shared';
 import { useState, type ReactElement } from 'react';
-import { z } from 'zod';
 import {
   Button,
   ChoiceField,
@@ -22,11 +21,11 @@ import {
   Text,
   TextField,
 } from '../../components';
-import { sign, SignatureField } from '../../features/people/Signature';
+import { useSignedForm } from '../../features/people/useSignedForm';
 import { CameraAccess, PhotosField } from '../../features/photos/Photos';
 import { usePhotoSource } from '../../features/photos/usePhotoSource';
 import { useWhyNot } from '../../hooks/useCan';
-import { useForm, type FieldBinding } from '../../hooks/useForm';
+import type { FieldBinding } from '../../hooks/useForm';
 import { useDiscardQuestion, useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import { showToast } from '../../platform/toast';
@@ -38,8 +37,6 @@ export type DialogAction = Exclude<FaultAction['does'], 'repair' | 'close'>;
 const WITH_PHOTOS: DialogAction[] = ['comment', 'make-safe', 'reopen'];
 const OWNERS_OFFERED = 4;
 const SAFEGUARD_OPTIONS = SAFEGUARDS.map((value) => ({ value, label: t(`faults.safeguard.${value}`) }));
-
-const schema = faultActionSchema.and(z.object({ author: z.string() }));
 
 /** Offers the owners already in use, so that one crew is not spelt three ways. */
 function OwnerField(binding: FieldBinding<string> & { onSubmitEditing(): void }): ReactElement {
@@ -74,7 +71,7 @@ export function FaultActionDialog({ does, target, onClose }: Props): ReactElemen
   const whyNotLower = useWhyNot('lower-severity');
   const [done, setDone] = useState(0);
   const fault = Array.isArray(target) ? undefined : target;
-  const form = useForm({
+  const form = useSignedForm({
     initialValues: {
       does,
       owner: fault?.owner ?? '',
@@ -84,11 +81,9 @@ export function FaultActionDialog({ does, target, onClose }: Props): ReactElemen
       fixBy: undefined as Day | undefined,
       note: '',
       photos: [] as string[],
-      author: '',
     },
-    schema,
-    async save(register, { author, ...action }) {
-      await sign(register, author);
+    schema: faultActionSchema,
+    async save(register, action) {
       if (Array.isArray(target)) return actOnFaults(register, target, action, setDone);
       await actOnFault(register, target.id, action);
       return 1;
@@ -154,7 +149,7 @@ export function FaultActionDialog({ does, target, onClose }: Props): ReactElemen
           <PhotosField capture={source.capture} {...form.field('photos')} testID="dialog-photo" />
         </>
       )}
-      <SignatureField {...form.field('author')} testID="dialog-author" />
+      {form.nameField}
       {form.pending && done > 0 && done < 1 && <ProgressBar label={t('faults.saving')} done={done} total={1} />}
       <ProblemsCallout problems={form.generalProblems} />
     </Dialog>

@@ -1,5 +1,5 @@
-import { getEquipmentDetail, raiseFault, type EquipmentDetail } from '@hei/register';
-import { checklistFor, defectOf, faultInputSchema, t, type Severity } from '@hei/shared';
+import { getInspectionForm, raiseFault, type InspectionFormData } from '@hei/register';
+import { defectOf, faultInputSchema, formChecks, t, type Severity } from '@hei/shared';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import {
@@ -12,11 +12,10 @@ import {
   QueryScreen,
   TextField,
 } from '../../components';
-import { sign, SignatureField } from '../../features/people/Signature';
+import { useSignedForm } from '../../features/people/useSignedForm';
 import { CameraAccess, PhotosField } from '../../features/photos/Photos';
 import { usePhotoSource } from '../../features/photos/usePhotoSource';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useForm } from '../../hooks/useForm';
 import { useRegister } from '../../hooks/useRegister';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import type { RouteProps } from '../../navigation/routes.types';
@@ -26,26 +25,25 @@ import { SEVERITY_OPTIONS } from './fault-wording';
 /** No check has this id, so the command takes the typed defect. */
 const OTHER = 'other';
 
-const schema = faultInputSchema.extend({ checkId: z.string(t('validation.choose')), author: z.string() });
+const schema = faultInputSchema.extend({ checkId: z.string(t('validation.choose')) });
 
-function RaiseFaultForm({ detail: { equipment, openFaults } }: { detail: EquipmentDetail }): ReactElement {
+function RaiseFaultForm({ detail, inspected }: InspectionFormData): ReactElement {
+  const { equipment, openFaults } = detail;
   const navigation = useAppNavigation();
   const source = usePhotoSource();
   const [id] = useState(useRegister().newId);
-  const checks = checklistFor(equipment, 'detailed');
-  const form = useForm({
+  const checks = formChecks(inspected, 'detailed').asked.filter(({ notApplicable }) => !notApplicable);
+  const form = useSignedForm({
     initialValues: {
       checkId: undefined as string | undefined,
       defect: '',
       severity: undefined as Severity | undefined,
       note: '',
       photos: [] as string[],
-      author: '',
     },
     schema,
     toInput: (values) => ({ ...values, id, equipmentId: equipment.id }),
-    async save(register, { author, ...input }) {
-      await sign(register, author);
+    async save(register, input) {
       return raiseFault(register, input);
     },
     onSaved(faultId) {
@@ -87,7 +85,7 @@ function RaiseFaultForm({ detail: { equipment, openFaults } }: { detail: Equipme
         />
         <TextField multiline optional label={t('faults.field.note')} {...form.field('note')} />
         <PhotosField capture={source.capture} {...form.field('photos')} />
-        <SignatureField {...form.field('author')} />
+        {form.nameField}
       </Card>
     </FormScreen>
   );
@@ -95,8 +93,8 @@ function RaiseFaultForm({ detail: { equipment, openFaults } }: { detail: Equipme
 
 export function RaiseFaultScreen({ route }: RouteProps<'RaiseFault'>): ReactElement {
   return (
-    <QueryScreen title={t('faults.raise.title')} query={useRegisterQuery(getEquipmentDetail, route.params.equipmentId)}>
-      {(detail) => <RaiseFaultForm detail={detail} />}
+    <QueryScreen title={t('faults.raise.title')} query={useRegisterQuery(getInspectionForm, route.params.equipmentId)}>
+      {(data) => <RaiseFaultForm {...data} />}
     </QueryScreen>
   );
 }

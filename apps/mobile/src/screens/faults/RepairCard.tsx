@@ -4,10 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { Button, Callout, Card, ChoiceField, ProblemsCallout, Text, TextField, type Option } from '../../components';
 import { Allowed } from '../../features/people/Allowed';
-import { sign, SignatureField } from '../../features/people/Signature';
+import { useSignedForm } from '../../features/people/useSignedForm';
 import { CameraAccess, PhotosField } from '../../features/photos/Photos';
 import { usePhotoSource } from '../../features/photos/usePhotoSource';
-import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { showToast } from '../../platform/toast';
 import { whatHappened, whoAndWhen } from './fault-wording';
@@ -22,12 +21,11 @@ const LATER: Option<Recheck> = { value: 'later', label: t('faults.repair.later')
 
 function RepairForm({ fault, onSaved }: { fault: TrackedFault; onSaved(): void }): ReactElement | null {
   const source = usePhotoSource();
-  const form = useForm({
-    initialValues: { note: '', photos: [] as string[], recheck: undefined as Recheck | undefined, author: '' },
-    schema: z.custom<FaultAction & { author: string; recheck?: Recheck }>(),
+  const form = useSignedForm({
+    initialValues: { note: '', photos: [] as string[], recheck: undefined as Recheck | undefined },
+    schema: z.custom<FaultAction & { recheck?: Recheck }>(),
     toInput: (values) => ({ ...values, does: values.recheck === 'later' ? 'repair' : 'close' }),
-    async save(register, { author, ...action }) {
-      await sign(register, author);
+    async save(register, action) {
       await actOnFault(register, fault.id, action);
       return action.recheck ?? 'pass';
     },
@@ -70,7 +68,7 @@ function RepairForm({ fault, onSaved }: { fault: TrackedFault; onSaved(): void }
         />
         <PhotosField capture={source.capture} {...form.field('photos')} />
         {!repair && question}
-        <SignatureField {...form.field('author')} />
+        {form.nameField}
         <ProblemsCallout problems={form.generalProblems} />
         <Button
           label={t(`faults.repair.submit.${recheck ?? 'pass'}`)}
