@@ -122,7 +122,11 @@ const ENGINEER_MAY = {
   'lower-severity': events('downgraded'),
   'extend-deadline': events('extended'),
   'withdraw-fault': events('withdrawn'),
-  'settle-conflict': [edits('conflict', CONFLICT, { status: 'kept' })],
+  'settle-conflict': [
+    edits('conflict', CONFLICT, { status: 'kept' }),
+    item({ mergedFrom: ['twin'] }),
+    adds('equipment', { ...FOUND, mergedFrom: ['twin'] }),
+  ],
   'customise-register': [
     adds('customField', () => ({ id: `custom:${randomUUID()}`, name: 'Owner', kind: 'text' })),
     adds('siteCheck', () => ({ ...SITE_CHECK, id: `site-${randomUUID()}` })),

@@ -96,6 +96,9 @@ test('on a shared phone, work goes with the next person if their role allows, an
   await phone.signIn(VIEWER);
   await syncInTurn(phone);
   expect(await reasons(phone)).toHaveLength(2);
+  await expect(discardChange(phone, (await listRejectedChanges(phone)).items[0].id)).rejects.toThrow(
+    /Only an Engineer/,
+  );
 
   await phone.signIn(INSPECTOR);
   await syncInTurn(phone);

@@ -2,7 +2,7 @@
 // was restored. Each entry therefore names who was signed in when it was queued, and the backend holds it to that
 // person's role as well as the sender's. What it rejects stays here until it is retried or approved.
 
-import { recordsOf, type ChangeEntry } from '@hei/shared';
+import { makersOf, recordsOf, type ChangeEntry } from '@hei/shared';
 import { readPerson } from '../commands/person';
 import type { Database } from '../database/database.types';
 import { JSON_LIST, selectDocs } from '../database/sql';
@@ -32,6 +32,12 @@ export async function withMakers(db: Database, entries: readonly ChangeEntry[]):
     const included = [...new Set(baseVersionsOf(entry))].flatMap(othersIn);
     return { ...entry, madeBy: person.id, includes: included.length > 0 ? Object.fromEntries(included) : undefined };
   });
+}
+
+export async function isOthersWork(db: Database, entry: ChangeEntry): Promise<boolean> {
+  const person = await readPerson(db);
+  if (!person) return false;
+  return entry.payload.updatedBy !== person.name || makersOf(entry).some((maker) => maker !== person.id);
 }
 
 /** The signed-in person answers for one rejected change, or for all. Its records keep their authors' names. */

@@ -7,6 +7,7 @@ import {
   type TypedRecord,
   type WrittenRecord,
 } from '@hei/shared';
+import { requireAction } from '../commands/person';
 import type { Database } from '../database/database.types';
 import { JSON_LIST, selectValue } from '../database/sql';
 import type { Register, Transaction } from '../register';
@@ -15,6 +16,7 @@ import { findRecord } from '../store/read-records';
 import { storeRecords } from '../store/store-records';
 import { removeEntries, setRejection } from './change-log';
 import { holdAsAbsent, releaseHeldBack } from './held-back';
+import { isOthersWork } from './others-work';
 import { removeFromPhotoQueue, setPhotoRejection } from './photo-queue';
 import { PULL_FROM_THE_START, updateSyncState } from './sync-state';
 import { takeBackEdits } from './take-back-edits';
@@ -78,13 +80,17 @@ async function undoEntry(tx: Transaction, entry: ChangeEntry): Promise<void> {
 /** Gives up a rejected change: what it added goes, and what it edited returns to the backend's version. */
 export function discardChange(register: Register, id: string): Promise<void> {
   return register.write(async (tx) => {
-    if (isPhoto(id)) return removeFromPhotoQueue(tx.db, id);
+    if (isPhoto(id)) {
+      await requireAction(tx.db, 'attach-file');
+      return removeFromPhotoQueue(tx.db, id);
+    }
     const json = await selectValue<string>(tx.db, 'SELECT entry FROM change_log WHERE seq = ? AND reason IS NOT NULL', [
       Number(id),
     ]);
     if (json === undefined) return;
-    await removeEntries(tx.db, [Number(id)]);
     const entry = JSON.parse(json) as ChangeEntry;
+    if (await isOthersWork(tx.db, entry)) await requireAction(tx.db, 'approve-work');
+    await removeEntries(tx.db, [Number(id)]);
     await takeBackEdits(tx, entry, Number(id));
     await undoEntry(tx, entry);
   });

@@ -1,9 +1,9 @@
-import { makersOf, refOfKey, t, type ChangeEntry, type Instant, type TypedRecord } from '@hei/shared';
-import { readPerson } from '../commands/person';
+import { refOfKey, t, type ChangeEntry, type Instant, type TypedRecord } from '@hei/shared';
 import type { Database } from '../database/database.types';
 import { PAGE_SIZE, pageOf, type Page } from '../queries/paging';
 import type { Register } from '../register';
 import { requireRecord } from '../store/read-records';
+import { isOthersWork } from './others-work';
 import { recordLabel } from './record-labels';
 
 export interface ChangeSummary {
@@ -15,7 +15,7 @@ export interface ChangeSummary {
   createdAt: Instant;
   /** Why the backend rejected it. */
   reason?: string;
-  /** It was queued while someone else was signed in, or includes such work. */
+  /** Only an Engineer can approve or discard it. */
   isOthersWork?: boolean;
 }
 
@@ -47,9 +47,13 @@ async function summariseRow(db: Database, { id, kind, reason, doc }: Row): Promi
   const edit = entry.op === 'delete' ? 'deleted' : (EDITS[entry.entity as keyof typeof EDITS] ?? 'changed');
   const action = kind === 'resent' ? kind : entry.baseVersion === null ? 'added' : edit;
   const label = t(`changes.action.${action}`, { record: await recordLabel(db, entry) });
-  const person = await readPerson(db);
-  const isOthersWork = makersOf(entry).some((maker) => maker !== person?.id);
-  return { ...shared, isOthersWork, label, author: entry.payload.updatedBy, createdAt: entry.createdAt };
+  return {
+    ...shared,
+    isOthersWork: await isOthersWork(db, entry),
+    label,
+    author: entry.payload.updatedBy,
+    createdAt: entry.createdAt,
+  };
 }
 
 function listRows(register: Register, query: string, offset: number): Promise<Page<ChangeSummary>> {

@@ -33,8 +33,8 @@ const RECORD_ACTIONS: { [E in Entity]: ActionsOf<RecordOf<E>> } = {
 const ORIGIN_FIELDS = ['createdAt', 'createdBy'] as const;
 
 /** Whether it confirms a deletion that was in dispute, or names a duplicate as merged. */
-function addsSettlingNote(before: Envelope, after: Envelope): boolean {
-  const notesOf = ({ knownWork = [], mergedFrom = [], mergedInto }: Envelope): string[] => [
+function addsSettlingNote(before: Partial<Envelope>, after: Envelope): boolean {
+  const notesOf = ({ knownWork = [], mergedFrom = [], mergedInto }: Partial<Envelope>): string[] => [
     ...(before.deleted ? knownWork : []),
     ...mergedFrom,
     ...(mergedInto ? [mergedInto] : []),
@@ -48,7 +48,7 @@ function actionsOfChange({ entity, before, after }: RecordChange, replacedIds: S
   if (before) fields.push(...ORIGIN_FIELDS.filter((field) => before[field] !== after[field]));
   const actionsOf = RECORD_ACTIONS[entity] as unknown as ActionsOf<Envelope>;
   const own = before && fields.length === 0 ? [] : actionsOf({ before, after, fields, replacedIds });
-  if (before && (fields.includes('equipmentId') || addsSettlingNote(before, after))) own.push('settle-conflict');
+  if ((before && fields.includes('equipmentId')) || addsSettlingNote(before ?? {}, after)) own.push('settle-conflict');
   const isFoundAgain = !after.deleted && own.includes('add-found-equipment');
   return after.deleted === (before?.deleted ?? false) || isFoundAgain ? own : ['delete', ...own];
 }

@@ -38,6 +38,7 @@ function Rejection({ change: { id, label, reason, isOthersWork } }: { change: Ch
           variant="plain"
           tone="fail"
           label={t('sync.discard.action')}
+          needs={isOthersWork ? 'approve-work' : undefined}
           testID="discard-change"
           onPress={() => void discard()}
         />

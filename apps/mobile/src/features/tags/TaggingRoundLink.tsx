@@ -13,6 +13,7 @@ export function TaggingRoundLink({ areaId }: { areaId?: string }): ReactElement 
         icon="pricetags"
         title={t('scan.round.title')}
         subtitle={t('scan.round.hint')}
+        needs="link-tag"
         testID="open-tagging-round"
         onPress={() => navigation.navigate('TaggingRound', { areaId })}
       />

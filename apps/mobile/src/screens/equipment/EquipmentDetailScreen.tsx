@@ -30,6 +30,7 @@ export function EquipmentDetailScreen({ navigation, route }: RouteProps<'Equipme
             <Button
               icon="clipboard-outline"
               label={t(draft ? 'equipment.detail.resume' : 'equipment.detail.inspect')}
+              needs="inspect"
               testID="inspect"
               onPress={() => navigation.navigate('InspectionForm', route.params)}
             />

@@ -28,6 +28,7 @@ export const ToolsCard = memo(function ToolsCard(): ReactElement {
         icon="cloud-upload-outline"
         title={t('navigation.Import')}
         subtitle={t('home.importHint')}
+        needs="import"
         testID="home-import"
         onPress={() => navigation.navigate('Import')}
       />

@@ -27,7 +27,12 @@ export function RegisterExport(): ReactElement {
               disabled={count === 0}
               testID="report-export"
             />
-            <Button variant="outlined" label={t('importScreen.title')} onPress={() => navigation.navigate('Import')} />
+            <Button
+              variant="outlined"
+              label={t('importScreen.title')}
+              needs="import"
+              onPress={() => navigation.navigate('Import')}
+            />
           </Card>
         )}
       </QueryView>

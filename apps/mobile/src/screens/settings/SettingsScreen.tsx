@@ -14,11 +14,11 @@ const LINKS = {
   ChangePin: { icon: 'keypad-outline', testID: 'settings-pin' },
   Reports: { icon: 'document-text-outline', testID: 'settings-reports' },
   Checks: { icon: 'checkbox-outline', testID: 'settings-checks' },
-  Import: { icon: 'enter-outline', testID: 'settings-import' },
+  Import: { icon: 'enter-outline', testID: 'settings-import', needs: 'import' },
   CustomFields: { icon: 'options-outline', testID: 'settings-custom-fields' },
   Backup: { icon: 'archive-outline', testID: 'settings-backup' },
   AppReset: { icon: 'trash-outline', testID: 'settings-reset', tone: 'fail' },
-} as const satisfies Record<string, { icon: IconName; testID: string; tone?: 'fail' }>;
+} as const satisfies Record<string, { icon: IconName; testID: string; tone?: 'fail'; needs?: 'import' }>;
 
 function Link({ to }: { to: keyof typeof LINKS }): ReactElement {
   const { t } = useTranslation();

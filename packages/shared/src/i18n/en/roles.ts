@@ -47,7 +47,7 @@ export const roles = {
     'extend-deadline': 'extend a deadline',
     'withdraw-fault': 'withdraw a fault',
     'settle-conflict': 'settle conflicts and merge duplicates',
-    'approve-work': 'approve someone else’s rejected work',
+    'approve-work': 'approve or discard someone else’s rejected work',
     'customise-register': 'change custom fields and a site’s own checks',
     'set-up-backend': 'set up the backend',
     'manage-people': 'see and revoke people',

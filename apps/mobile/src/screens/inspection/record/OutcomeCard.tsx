@@ -50,6 +50,7 @@ export function OutcomeCard({ detail }: { detail: InspectionDetail }): ReactElem
           <Button
             label={t('inspection.outcome.openFullCycle')}
             busy={command.pending}
+            needs="manage-lots"
             testID="open-full-cycle"
             onPress={() => openFullCycle(sample.lotId)}
           />
