@@ -11,14 +11,16 @@ export function AreaBadges({ area }: { area: Area }): ReactElement {
       ? [area.gasGroup, area.tempClass]
       : [area.dustGroup, limit && t('places.surfaceLimit', { limit })];
   const atmosphere = ratings.filter(Boolean).join(' ');
+  const ambient = [
+    ...(ambientMin === undefined ? [] : [t('places.ambient.from', { ambientMin })]),
+    ...(ambientMax === undefined ? [] : [t('places.ambient.to', { ambientMax })]),
+  ].join(' ');
   return (
     <>
       <Badge tone="primary" label={t('terms.zone', { zone: area.zone })} />
       <Badge label={t(`terms.environment.${area.environment}`)} />
       {atmosphere !== '' && <Badge label={atmosphere} />}
-      {(ambientMin ?? ambientMax) !== undefined && (
-        <Badge label={t('places.ambientRange', { min: ambientMin ?? '?', max: ambientMax ?? '?' })} />
-      )}
+      {ambient !== '' && <Badge label={t('places.ambient.range', { ends: ambient })} />}
     </>
   );
 }

@@ -78,6 +78,6 @@ export function FieldsCard({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
-  cell: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(240) },
+  cell: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(200) },
   line: { width: '100%', gap: SPACE.md },
 });

@@ -36,6 +36,7 @@ export function EquipmentDetailScreen({ navigation, route }: RouteProps<'Equipme
             />
           </TutorialTarget>
         );
+        const actions = !equipment.deleted && <ItemActions equipment={equipment} />;
         return (
           <Screen
             title={equipment.tagNo}
@@ -66,23 +67,25 @@ export function EquipmentDetailScreen({ navigation, route }: RouteProps<'Equipme
                   <NextInspectionCard detail={detail} />
                 </TutorialTarget>
                 <MissedVisitNotice equipmentId={equipmentId} />
-                <OpenFaultsCard detail={detail} />
                 {due && (
                   <SuitabilityCallout
                     item={equipment}
                     area={detail.area}
+                    suitability={detail.suitability}
                     onAssess={() => navigation.navigate('Verdict', { equipmentId })}
                     testID="suitability"
                   />
                 )}
+                <OpenFaultsCard detail={detail} />
                 <InspectionHistory detail={detail} />
+                {isWide && <Deferred>{actions}</Deferred>}
               </Stack>
               <Deferred>
                 <Stack>
-                  {!equipment.deleted && <RfidCard equipment={equipment} />}
                   <EquipmentFacts detail={detail} />
+                  {!equipment.deleted && <RfidCard equipment={equipment} />}
+                  {!isWide && actions}
                   <EditHistory record={equipment} />
-                  {!equipment.deleted && <ItemActions equipment={equipment} />}
                 </Stack>
               </Deferred>
             </Columns>

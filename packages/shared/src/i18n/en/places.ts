@@ -33,7 +33,7 @@ export const places = {
     'Equipment that is not rated for these is unsuitable. With no group or class here, only IIC or IIIC, and T6, count as suitable.',
   maxSurfaceTempHint:
     'The hottest surface allowed, after the margins for cloud and layer. Without it, suitability is unknown.',
-  ambientRange: 'Ambient {{min}} to {{max}} °C',
+  ambient: { range: 'Ambient {{ends}} °C', from: 'from {{ambientMin}}', to: 'to {{ambientMax}}' },
   surfaceLimit: 'max {{limit}} °C',
   areaLabel: '{{site}} › {{area}} (Zone {{zone}}, {{environment}})',
 } as const;
