@@ -48,7 +48,7 @@ const expectDescription = (page: Page, text: string) =>
     }),
   );
 
-test('Acceptance check 10: an offline edit reaches the other device, and a conflict is settled for both', async ({
+test('Acceptance check 10: offline edits of different fields both stand on both devices, and a conflict is settled for both', async ({
   page: a,
   newDevice,
   backend,
@@ -60,18 +60,27 @@ test('Acceptance check 10: an offline edit reaches the other device, and a confl
   await Promise.all([startSynchronised(a, backend, 'member'), startSynchronised(b, backend, 'admin')]);
   await Promise.all([openEquipment(a, 'E00'), openEquipment(b, 'E00')]);
 
-  await a.context().setOffline(true);
+  for (const page of [a, b]) await page.context().setOffline(true);
   await edit(a, 'description', 'Edited offline');
+  await edit(b, 'model', 'Model from B');
   await expect(a.getByTestId('sync-banner')).toContainText('Offline: 1 pending change');
-  await a.context().setOffline(false);
-  await expect(a.getByTestId('sync-banner')).toBeHidden();
-  await expectDescription(b, 'Edited offline');
+  for (const page of [a, b]) await page.context().setOffline(false);
+  for (const page of [a, b]) {
+    await expect(page.getByTestId('sync-banner')).toBeHidden();
+    await expectDescription(page, 'Edited offline');
+    await expectAfterSync(page, () =>
+      expect(page.getByText('Model from B', { exact: true })).toBeVisible({ timeout: 2000 }),
+    );
+    await expect(page.getByTestId('open-conflicts')).toBeHidden();
+  }
 
   await setBackendReachable(a, false);
   await edit(a, 'description', 'Earlier, on A');
   await edit(b, 'description', 'Later, on B');
   await setBackendReachable(a, true);
   await expectDescription(a, 'Later, on B');
+  await expect(a.getByTestId('open-conflicts')).toContainText('A conflict is open');
+  await expect(a.getByTestId('edit-lost')).toContainText('Lost to a later edit');
 
   await b.getByTestId('nav-home').click();
   await expectAfterSync(b, () =>

@@ -9,7 +9,7 @@ import type { Ending } from './topic.types';
 import { TOPICS } from './topics';
 import type { World } from './world.types';
 
-async function stateOf({ register, disk }: Device): Promise<Record<string, unknown>> {
+async function stateOf({ register, disk }: Device): Promise<Record<string, unknown[]>> {
   return {
     records: await allRecords(register),
     schedule: await disk.query('SELECT * FROM schedule ORDER BY id'),
@@ -30,7 +30,9 @@ async function checkAgreement(devices: Device[], newcomer: Device): Promise<void
       `${device.name} did not finish its sync: ${JSON.stringify({ problem, catchingUp, ...unsent })}`,
     );
     for (const [part, rows] of Object.entries(await stateOf(device))) {
-      assert.ok(isDeepStrictEqual(rows, expected[part]), `${device.name} differs from a new device in its ${part}.`);
+      const wanted = expected[part] ?? [];
+      const at = [...rows, undefined].findIndex((row, index) => !isDeepStrictEqual(row, wanted[index]));
+      assert.ok(at < 0, `${device.name} and a new device differ in ${part}: ${JSON.stringify([rows[at], wanted[at]])}`);
     }
   }
 }

@@ -56,9 +56,10 @@ export async function withKnownWork(db: Database, actions: readonly Edit[][]): P
       edits.map(({ id }) => id),
     );
     for (const edit of edits) {
-      const earlier = (edit.previous?.deleted && edit.previous.knownWork) || [];
+      // Confirming a deletion adds to its notes. A new deletion starts afresh.
+      const { knownWork: earlier = [], mergedInto } = edit.previous?.deleted ? edit.previous : {};
       const knownWork = [...new Set([...earlier, ...(dependants.get(edit.id) ?? []).map(({ id }) => id)])];
-      completed.set(edit, { ...edit, fields: { ...edit.fields, knownWork } });
+      completed.set(edit, { ...edit, fields: { mergedInto, ...edit.fields, knownWork } });
     }
   }
   return actions.map((edits) => edits.map((edit) => completed.get(edit) ?? edit));

@@ -53,9 +53,12 @@ export function mergeFields(entity: Entity, incoming: Side, stored: Side): Field
   const changed = groupsOf(entity, [...changedFields.filter((field) => !ENVELOPE_FIELDS.includes(field)), 'deleted']);
   const won = changedFields.includes('mergedInto') ? ['mergedInto'] : [];
   const losses: FieldMerge['losses'] = [];
+  const crossed: FieldGroup[] = [];
   for (const group of changed) {
     const ours = editBehind(group, incoming.record, incoming.edits);
-    if (!ours || agreeOn(group, incoming.record, stored.record)) continue;
+    if (!ours) continue;
+    if (!agreeOn(group, stored.record, base)) crossed.push(group);
+    if (agreeOn(group, incoming.record, stored.record)) continue;
     const theirs = rivalEdit(group, stored, base);
     if (theirs && isLater(theirs, ours)) {
       losses.push({ group, side: incoming, edit: ours });
@@ -76,7 +79,7 @@ export function mergeFields(entity: Entity, incoming: Side, stored: Side): Field
       ...stamps,
     },
     base,
-    crossed: changed.filter((group) => !agreeOn(group, stored.record, base)),
+    crossed,
     losses,
   };
 }

@@ -82,14 +82,12 @@ function store({ stored, changed, accepted }: Working, key: string, record: Type
   changed.set(key, { record, step: accepted.length });
 }
 
+/** What the backend may set on a record, even when it takes all of its fields. */
+const STAMPS = ['version', 'updatedAt', 'receivedAt', 'sentBy', 'editSentBy'] as const;
+
 function noteUnlessAsSent({ stored, replyKeys }: Working, key: string, sent: TypedRecord): void {
-  const { version, updatedAt, receivedAt } = stored.get(key)?.payload ?? {};
-  if (
-    version !== sent.payload.version ||
-    updatedAt !== sent.payload.updatedAt ||
-    receivedAt !== sent.payload.receivedAt
-  )
-    replyKeys.add(key);
+  const held = stored.get(key)?.payload;
+  if (held !== sent.payload && STAMPS.some((stamp) => held?.[stamp] !== sent.payload[stamp])) replyKeys.add(key);
 }
 
 function storePlan(working: Working, entry: ChangeEntry, plan: RecordPlan): void {
