@@ -11,7 +11,7 @@ const GUARD = /(^|[;\t\r\n])'(?=['" ]*[=+\-@＝＋－＠])/g;
 
 /** Takes off the apostrophes that an export put before anything like a formula. */
 export function unguard(text: string): string {
-  return text.replace(GUARD, '$1');
+  return text.includes("'") ? text.replace(GUARD, '$1') : text;
 }
 
 function lines(rows: readonly (readonly CsvCell[])[]): string {

@@ -1,10 +1,11 @@
 import {
-  assessSuitability,
   computeSchedule,
   counts,
   dueAsOf,
   GRADES,
   groupBy,
+  isScheduled,
+  suitabilityOf,
   type CustomFieldId,
   type Day,
   type TrackedFault,
@@ -46,8 +47,8 @@ function historyCells({ inspections }: ItemFacts, faults: TrackedFault[]): Expor
 function rowOf(facts: ItemFacts, faults: TrackedFault[], today: Day): ExportRow {
   const { equipment, site, area, lot } = facts;
   const schedule = computeSchedule(facts);
-  const due = equipment.status === 'active' ? dueAsOf(schedule, today) : undefined;
-  const suitability = assessSuitability(equipment, area);
+  const due = isScheduled(facts) ? dueAsOf(schedule, today) : undefined;
+  const suitability = suitabilityOf(facts);
   return {
     ...equipment,
     ...historyCells(facts, faults),
@@ -77,10 +78,8 @@ function rowOf(facts: ItemFacts, faults: TrackedFault[], today: Day): ExportRow 
 
 async function loadRows({ db, today }: Reader, ids: string[]): Promise<ExportRow[]> {
   const items = inOrderOf(ids, await findRecords(db, 'equipment', 'id', ids), ({ id }) => id);
-  const facts = await loadFacts(
-    db,
-    items.filter((item) => !item.deleted),
-  );
+  // An item whose deletion is disputed is still scheduled.
+  const facts = (await loadFacts(db, items)).filter((item) => !item.equipment.deleted || isScheduled(item));
   const faults = groupBy(await loadOpenFaults(db, ids), ({ equipmentId }) => equipmentId);
   return facts.map((item) => rowOf(item, faults.get(item.equipment.id) ?? [], today));
 }

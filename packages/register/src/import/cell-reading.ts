@@ -25,7 +25,7 @@ const PLACEHOLDER =
   /^([-–—?./]+|n\/?a|n\.a\.?|n\/k|none|null|nil|never|unknown|not (known|recorded|inspected)|t\.?b\.?[acd]\.?|n\.?v\.?t\.?|k\.a\.|s\/o|jamais|nie|nooit|aldri|inconnu|unbekannt|onbekend|ukjent)$/i;
 const LONGEST_CODE = 400;
 
-export const isErrorCell = (text: string): boolean => SPREADSHEET_ERROR.test(text);
+export const isErrorCell = (text: string): boolean => text.startsWith('#') && SPREADSHEET_ERROR.test(text);
 export const errorCause = (text: string): string =>
   t(text === UNSAVED_FORMULA ? 'importing.cause.unsavedFormula' : 'importing.cause.spreadsheetError');
 export const isPlaceholder = (cell: string): boolean => PLACEHOLDER.test(cell.trim());

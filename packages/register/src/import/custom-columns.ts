@@ -22,13 +22,16 @@ import { dayIn, isWrittenDate, type DateOrder } from './read-dates';
 const NUMBER = /^-?(0|[1-9]\d{0,14})(\.\d+)?$/;
 /** Three digits after a comma may be thousands, so such a column stays text. */
 const DECIMAL_COMMA = /^-?(0|[1-9]\d*),\d{1,2}$/;
+const MOST_TEXTS_LOOKED_AT = 1000;
 const CHOICE = { mostOptions: 12, leastUsesOfEach: 5, longestOption: 40 };
 /** Leaves room for a number that tells two columns with one heading apart. */
 const LONGEST_NAME = MAX_NAME_LENGTH - 20;
 
-/** The kind of custom field that holds all of a column's cells. */
+/** The kind of custom field that fits a column's cells. */
 export function kindOfColumn(cells: readonly string[]): Omit<CustomFieldInput, 'name'> {
-  const texts = [...new Set(cells)].map((cell) => cell.trim()).filter((text) => text && !isErrorCell(text));
+  const distinct = new Set<string>();
+  for (const cell of cells) if (distinct.add(cell.trim()).size > MOST_TEXTS_LOOKED_AT) break;
+  const texts = [...distinct].filter((text) => text && !isErrorCell(text));
   const allAre = (test: (text: string) => boolean): boolean =>
     texts.every((text) => test(text) || isPlaceholder(text)) && texts.some(test);
   if (allAre((text) => NUMBER.test(text) || DECIMAL_COMMA.test(text))) return { kind: 'number' };

@@ -3,10 +3,12 @@ import { isPlaceholder, type CellReading } from './cell-reading';
 import { importFieldLabel } from './import-fields';
 import type { Answers, ImportField, Layout, Question } from './import.types';
 import { meaningId, meaningsQuestion } from './questions';
-import { NEXT_CELL, readCell } from './read-cells';
+import { isDateField, NEXT_CELL, readCell } from './read-cells';
 import type { DateOrder } from './read-dates';
 
 const MOST_WORDS_ASKED_ABOUT = 30;
+/** A column with more, such as one of serial numbers, hardly repeats any. */
+const MOST_TEXTS_REMEMBERED = 1000;
 
 /** A cell can give other fields too, where they have no column, as "Zone 1 IIB T3" gives the area's group. */
 const IMPLIED_BY: [implied: ImportField, source: ImportField][] = [
@@ -41,7 +43,10 @@ export class FieldColumn {
 
   read(cell: string, order: DateOrder | undefined): CellReading {
     let reading = this.readings.get(cell);
-    if (!reading) this.readings.set(cell, (reading = readCell(this.field, cell, order)));
+    if (!reading) {
+      reading = readCell(this.field, cell, order);
+      if (this.readings.size < MOST_TEXTS_REMEMBERED || isDateField(this.field)) this.readings.set(cell, reading);
+    }
     if (!reading.isOwnWord || !this.heading) return reading;
 
     const id = meaningId(this.field, cell);

@@ -66,7 +66,8 @@ function bilingualMatch(heading: string): Match | undefined {
 }
 
 export function matchHeading(heading: string): Match | undefined {
-  if (!heading || heading.length > LONGEST_HEADING) return undefined;
+  // Most of the cells that are tried are data, such as tags and dates.
+  if (heading.length > LONGEST_HEADING || !/\p{L}/u.test(heading) || /^\S*\d\d/.test(heading)) return undefined;
   const text = heading.normalize('NFKC');
   const bare = text.replace(/\(.*?\)|\[.*?\]/g, '').replace(RANGE, '');
   const match = lookUp(text) ?? lookUp(bare.replace(/([a-z])([A-Z])/g, '$1 $2')) ?? bilingualMatch(bare);

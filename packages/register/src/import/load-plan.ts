@@ -4,6 +4,7 @@ import { correctionEdits, pastInspectionEdits } from '../commands/past-inspectio
 import { withUnitChanges } from '../commands/unit-changes';
 import { voidEdit } from '../commands/voids';
 import { withLargeCache } from '../database/large-cache';
+import { withWriteBehind } from '../database/write-behind';
 import { raisedFault } from '../faults/fault-edits';
 import type { Transaction } from '../register';
 import { loadFacts, newItemFacts, type ItemFacts } from '../schedule/load-facts';
@@ -18,7 +19,8 @@ import type { PlannedRow } from './row-planner';
 import { between, inSteps } from './steps';
 
 /** An item with a history is several records, so fewer of those fit between two frames. */
-const RECORDS_AT_ONCE = 1000;
+const PLAIN_ROWS_AT_ONCE = 1000;
+const INSPECTIONS_THAT_COST_A_ROW = 3;
 
 const hasHistory = ({ history }: PlannedRow): boolean => history.visits.length + history.faults.length > 0;
 
@@ -61,18 +63,18 @@ function historyActions(tx: Transaction, facts: ItemFacts, history: PlannedHisto
   return [...actions, ...faults.map((fault) => [faultEdit(tx, facts.equipment.id, fault)])];
 }
 
-function newItemActions(
+function newItemAction(
   tx: Transaction,
   row: PlannedRow,
   places: { sites: Map<string, Site>; areas: Map<string, Area> },
-): Edit[][] {
-  const edit = created('equipment', tx.newId(), { ...row.changes, createdOn: tx.today } as Fields<'equipment'>);
-  if (!hasHistory(row)) return [[edit]];
+): Edit[] {
+  const edit = created('equipment', tx.newId(), row.changes as Fields<'equipment'>);
+  if (!hasHistory(row)) return [edit];
   const now = new Date(tx.now).toISOString();
   const equipment = { ...edit.fields, id: edit.id, createdAt: now, updatedAt: now } as Equipment;
   const area = places.areas.get(equipment.areaId);
   const facts = newItemFacts(equipment, area, area && places.sites.get(area.siteId));
-  return [[edit], ...historyActions(tx, facts, row.history, true)];
+  return [edit, ...historyActions(tx, facts, row.history, true).flat()];
 }
 
 async function* stepsOf(
@@ -88,10 +90,8 @@ async function* stepsOf(
   const histories = new Map(updates.filter(hasHistory).map(({ current, history }) => [current.id, history]));
   const total = updates.length + histories.size + additions.length;
   const [updated, recorded] = [updates.length / total, (updates.length + histories.size) / total];
-  const rowsAtOnce =
-    Math.ceil(
-      (RECORDS_AT_ONCE * total) / (total + plan.rows.reduce((sum, row) => sum + row.history.visits.length, 0)),
-    ) || 1;
+  const visits = plan.rows.reduce((sum, row) => sum + row.history.visits.length, 0);
+  const rowsAtOnce = Math.ceil((PLAIN_ROWS_AT_ONCE * total) / (total + visits / INSPECTIONS_THAT_COST_A_ROW)) || 1;
 
   yield [...plan.places.edits, ...plan.customFieldEdits].map((edit) => [edit]);
 
@@ -110,7 +110,7 @@ async function* stepsOf(
 
   const places = await loadPlaces(tx.db);
   for await (const rows of inSteps(additions, between(recorded, 1, onProgress), rowsAtOnce)) {
-    yield rows.flatMap((row) => newItemActions(tx, row, places));
+    yield rows.map((row) => newItemAction(tx, row, places));
   }
 }
 
@@ -121,7 +121,7 @@ export function loadPlan(
   options: CommitOptions,
   onProgress: OnProgress,
 ): Promise<void> {
-  return withLargeCache(tx.db, () =>
-    commitInSteps(tx, stepsOf(tx, plan, options, onProgress), { ...options, source: 'import' }),
-  );
+  const save = (job: Transaction): Promise<void> =>
+    commitInSteps(job, stepsOf(job, plan, options, onProgress), { ...options, source: 'import' });
+  return withLargeCache(tx.db, () => withWriteBehind(tx.db, (db) => save({ ...tx, db })));
 }

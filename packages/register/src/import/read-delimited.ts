@@ -24,6 +24,7 @@ function findSeparator(head: string): string {
 
 /** A cell that only starts with a quoted word, such as `"A" side pump`, is quoted whole, so that it reads as it was typed. */
 function quoteWhole(text: string, separator: string): string {
+  if (!text.includes('"')) return text;
   const end = `\\u${separator.charCodeAt(0).toString(16).padStart(4, '0')}\\n`;
   const quotedCell = new RegExp(`(^|[${end}])("[^"]*(?:""[^"]*)*")([^${end}]*)`, 'g');
   return text.replace(quotedCell, (whole, start: string, quoted: string, rest: string) =>

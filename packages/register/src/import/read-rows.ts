@@ -55,6 +55,7 @@ for (const { day, result, inspector } of Object.values(GRADE_FIELDS)) {
 interface KeptColumn extends CustomFieldInput {
   id: CustomFieldId;
   index: number;
+  /** Only dates are slow enough to be worth remembering. */
   readings: Map<string, CellReading<string>>;
 }
 
@@ -99,8 +100,8 @@ class RowReader {
     for (const { id, name, kind, index, readings: known } of this.kept) {
       const cell = cells[index];
       if (!cell) continue;
-      let reading = known.get(cell);
-      if (!reading) known.set(cell, (reading = readCustomCell(kind, cell, this.order)));
+      const reading = known.get(cell) ?? readCustomCell(kind, cell, this.order);
+      if (kind === 'date') known.set(cell, reading);
       if (reading.value) read.custom[id] = reading.value;
       if (reading.note) this.note(read, `${name} ${quoted(cell)}: ${reading.note}`);
     }

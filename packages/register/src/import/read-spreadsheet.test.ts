@@ -47,6 +47,7 @@ test('the template’s columns are read', async () => {
     likelihood: 4,
     consequence: 4,
     enteredDetailedAt: '2026-02-13',
+    createdOn: '2027-01-06',
     status: 'active',
   });
 });

@@ -3,7 +3,6 @@ import {
   compareText,
   computeSchedule,
   formatDay,
-  GRADES,
   isCustomFieldId,
   t,
   zoneLevel,
@@ -17,8 +16,7 @@ import { describeEdit, describePlace } from './describe-row';
 import type { Holder, Holders } from './find-holders';
 import { isExport } from './find-layout';
 import { ofRow, type ItemRows } from './group-rows';
-import { GRADE_FIELDS, importFieldLabel } from './import-fields';
-import type { ImportField, Question, Reading, ReadRow, RowProblem, RowValues } from './import.types';
+import type { Question, Reading, ReadRow, RowProblem, RowValues } from './import.types';
 import { planHistory, type PlannedHistory } from './plan-history';
 import { itemFields, type ItemFields } from './plan-item';
 import { demandsOf, type Place, type PlacePlanner } from './plan-places';
@@ -41,7 +39,6 @@ export interface PlannedRow {
 type Note = (message: string) => void;
 
 const PLACE_FIELDS = ['site', 'area', 'zone', 'environment'] as const;
-const NEEDED_OF_A_NEW_ITEM = ['tagNo', 'area', 'zone', 'environment', 'likelihood', 'consequence'] as const;
 
 /** Decides, item after item, what the import does with each, and gathers the questions and notes that come up. */
 export class RowPlanner {
@@ -81,15 +78,16 @@ export class RowPlanner {
     const { row } = first;
     const [holder, twin] = holders.byTag.get(item.key) ?? [];
     const current = holder?.equipment;
-    const rows = item.rows.map((read) => this.withGrade(read));
+    const rows = item.rows.map((read) => this.standIns.withGrade(read));
     rows.sort((a, b) => compareText(a.values.lastInspectionAt ?? '', b.values.lastInspectionAt ?? ''));
     // Of an item's several rows, the latest inspection's has the last word.
-    const values: RowValues = Object.assign({}, ...rows.map((read) => read.values));
+    const given: RowValues = rows.length === 1 ? first.values : Object.assign({}, ...rows.map((read) => read.values));
+    const values = holder ? given : this.standIns.fillIn(given);
     const custom: CustomValues =
       rows.length === 1 ? first.custom : Object.assign({}, ...rows.map((read) => read.custom));
 
     const problems = [
-      ...this.fillInMissing(values, rows, holder),
+      ...this.standIns.problems(values, rows, holder === undefined),
       ...this.tagProblems(row, holder, twin),
       ...this.uids.problems(values, row, current, holders),
     ];
@@ -118,59 +116,10 @@ export class RowPlanner {
     const rfidUid = this.uids.choose(values, row, current);
     if (rfidUid) fields.rfidUid = rfidUid;
 
-    if (!holder) return asNewItem(planned, fields, values);
+    if (!holder) return asNewItem(planned, Object.assign(fields, { createdOn: this.today }), values);
     if (fields.movable && current?.lotId && !current.movable)
       return [{ code: 'movable', field: 'movable', message: t('importing.movableInLot') }];
     return this.asUpdate(planned, fields, holder, values, note);
-  }
-
-  private withGrade(read: ReadRow): ReadRow {
-    const { values } = read;
-    if (!values.lastInspectionAt || values.lastInspectionGrade) return read;
-    const lastInspectionGrade =
-      GRADES.findLast((grade) => values[GRADE_FIELDS[grade].day] === values.lastInspectionAt) ??
-      this.standIns.valueFor('lastInspectionGrade', values);
-    return { ...read, values: { ...values, lastInspectionGrade } };
-  }
-
-  /**
-   * Puts in the person's answers, which never overwrite what an item already has. What is still missing waits for an
-   * answer if it has no column, and is the row's own problem if its cell is blank.
-   */
-  private fillInMissing(values: RowValues, rows: ReadRow[], holder: Holder | undefined): Problem[] {
-    const { standIns } = this;
-    const blank = (field: ImportField): Problem => ({
-      code: 'missing',
-      field,
-      message: t('importing.blank', { field: importFieldLabel(field) }),
-    });
-    // With no tag, it is a note or a heading as often as an item, and one cause is enough.
-    if (values.tagNo === undefined && standIns.hasColumn('tagNo')) return [blank('tagNo')];
-    if (values.site === undefined && standIns.hasColumn('site')) return [blank('site')];
-
-    const missing: ImportField[] = [];
-    if (!holder && this.updatesOnly()) {
-      return values.site === undefined
-        ? []
-        : [{ code: 'unknown-tag', field: 'tagNo', message: t('importing.unknownTag') }];
-    }
-    for (const field of holder ? [] : NEEDED_OF_A_NEW_ITEM) {
-      if (values[field] !== undefined) continue;
-      const isOwnToEachRow = (field === 'area' || field === 'zone') && standIns.hasColumn(field);
-      Object.assign(values, { [field]: isOwnToEachRow ? undefined : standIns.valueFor(field, values) });
-      if (values[field] === undefined) missing.push(field);
-    }
-    if (!holder && !standIns.hasColumn('marking') && !standIns.hasColumn('protection'))
-      values.protection = standIns.valueFor('protection', values);
-    if (rows.some((read) => read.values.lastInspectionAt && !read.values.lastInspectionGrade))
-      missing.push('lastInspectionGrade');
-    return missing.filter((field) => standIns.hasColumn(field)).map(blank);
-  }
-
-  /** A sheet of results that says nothing of zones or nameplates. A tag that it alone has is a slip, and no new item. */
-  private updatesOnly(): boolean {
-    const has = (field: ImportField): boolean => this.standIns.hasColumn(field);
-    return has('tagNo') && (has('result') || has('defects')) && !has('zone') && !has('marking') && !has('protection');
   }
 
   private tagProblems(row: number, holder: Holder | undefined, twin: Holder | undefined): Problem[] {

@@ -67,7 +67,10 @@ export async function siftRows(layout: Layout): Promise<{ body: BodyRow[]; notes
         const above = body.at(-1)?.cells ?? [];
         body.push({
           row,
-          cells: isVerbatim ? cells : cells.map((cell, index) => (DITTO.test(cell) ? (above[index] ?? '') : cell)),
+          cells:
+            isVerbatim || !cells.some((cell) => DITTO.test(cell))
+              ? cells
+              : cells.map((cell, index) => (DITTO.test(cell) ? (above[index] ?? '') : cell)),
         });
       } else if (kind === 'remark') {
         const message = t('importing.note.noItem', { text: quoted(cells.filter(Boolean).join(', ')) });
@@ -84,6 +87,8 @@ export async function siftRows(layout: Layout): Promise<{ body: BodyRow[]; notes
  */
 export function fillPlacesDown(body: BodyRow[], { columns }: Layout, isWanted: boolean): number {
   const indexes = PLACE_COLUMNS.map((field) => [...columns.keys()].filter((index) => columns[index] === field));
+  const hasBlank = (index: number): boolean => body.some(({ cells }) => !cells[index]?.trim());
+  if (!indexes.flat().some(hasBlank)) return 0;
   let above: string[] = [];
   let count = 0;
   for (const row of body) {

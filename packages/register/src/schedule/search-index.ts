@@ -53,7 +53,8 @@ const SEARCHED_RECORDS = new Set<Entity>(['equipment', 'area', 'lot']);
 
 function searchedValues({ equipment, area, lot }: ItemFacts): string[] {
   const values: string[] = [];
-  for (const [name, value] of Object.entries(equipment)) {
+  for (const name in equipment) {
+    const value = equipment[name as keyof typeof equipment];
     const field = SEARCHED_FIELDS.get(name);
     if (value === undefined || !(field || isCustomFieldId(name))) continue;
     values.push(field?.options?.find((option) => option.value === value)?.label ?? String(value));
@@ -72,13 +73,6 @@ export async function indexForSearch(
     ({ equipment: { id, areaId, lotId = '' } }) => ids.has(id) || ids.has(areaId) || ids.has(lotId),
   );
   if (items.length === 0) return;
-  const rowids = new Map(
-    await selectDocs<[string, number]>(
-      db,
-      `SELECT json_array(id, schedule.rowid) AS doc FROM ${listedIn('schedule', 'id')}`,
-      [JSON.stringify(items.map(({ equipment }) => equipment.id))],
-    ),
-  );
   // Most values, such as makers and markings, recur from item to item.
   const keys = new Map<string, string>();
   function keyOf(value: string): string {
@@ -86,9 +80,18 @@ export async function indexForSearch(
     if (key === undefined) keys.set(value, (key = searchKey(value)));
     return key;
   }
-  const rows = items.map((item) => {
+  const rows = items.map((item): unknown[] => {
     const text = searchedValues(item).map(keyOf).join(' ');
-    return [rowids.get(item.equipment.id), ...signatureOf(text), keyOf(item.equipment.tagNo), text];
+    return [...signatureOf(text), keyOf(item.equipment.tagNo), text];
   });
-  await replaceRows(db, 'search_index', ['item', ...WORDS, 'tag', 'text'], rows);
+  // Read last, so that in a long job the work above is done while the schedule is still being written.
+  const rowids = new Map(
+    await selectDocs<[string, number]>(
+      db,
+      `SELECT json_array(id, schedule.rowid) AS doc FROM ${listedIn('schedule', 'id')}`,
+      [JSON.stringify(items.map(({ equipment }) => equipment.id))],
+    ),
+  );
+  for (const [index, { equipment }] of items.entries()) rows[index]?.push(rowids.get(equipment.id));
+  await replaceRows(db, 'search_index', [...WORDS, 'tag', 'text', 'item'], rows);
 }

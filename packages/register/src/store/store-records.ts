@@ -9,9 +9,9 @@ import type { ScheduleEffects } from '../schedule/schedule-effects';
  */
 export async function storeRecords(tx: Reader, records: readonly TypedRecord[]): Promise<ScheduleEffects> {
   for (const [entity, group] of groupBy(records, (record) => record.entity)) {
-    const docs = Object.fromEntries(group.map(({ payload }) => [payload.id, payload]));
+    const docs = group.map(({ payload }) => payload);
     await tx.db.query(
-      `INSERT INTO ${entity} (id, doc) SELECT key, value FROM json_each(?) WHERE true
+      `INSERT INTO ${entity} (id, doc) SELECT value->>'id', value FROM json_each(?) WHERE true
        ON CONFLICT (id) DO UPDATE SET doc = excluded.doc`,
       [JSON.stringify(docs)],
     );

@@ -20,7 +20,7 @@ export function readUid(source: UidSource, read: string): UidReadings {
   const given = read.replace(SEPARATORS, '').toUpperCase();
   const reversed = reverseBytes(given);
   const orders = { android: [reversed], ios: [given], typed: [given, reversed] }[source];
-  return [...new Set(orders)].filter((uid) => uidSchema.safeParse(uid).success) as UidReadings;
+  return [...new Set(orders)].filter((uid) => uid.startsWith('E0') && uidSchema.safeParse(uid).success) as UidReadings;
 }
 
 /** In pairs, as it is printed on a tag's label. */

@@ -5,18 +5,19 @@ import type { Day, Instant } from '../types/vocabulary.types';
 dayjs.extend(utc);
 
 const DAY_FORMAT = 'YYYY-MM-DD';
-const MAX_REMEMBERED_SUMS = 100_000;
+const MAX_REMEMBERED_SUMS = 20_000;
 
 // A register of any size holds few distinct days, and dayjs costs more than the rest of a schedule together.
-const sums = new Map<string, Day>();
+const remembered = { day: new Map<number, Map<Day, Day>>(), month: new Map<number, Map<Day, Day>>() };
 
 function add(day: Day, amount: number, unit: 'day' | 'month'): Day {
-  const key = day + unit + amount;
-  let sum = sums.get(key);
+  let sums = remembered[unit].get(amount);
+  if (!sums) remembered[unit].set(amount, (sums = new Map()));
+  let sum = sums.get(day);
   if (sum === undefined) {
     if (sums.size >= MAX_REMEMBERED_SUMS) sums.clear();
     sum = dayjs.utc(day).add(amount, unit).format(DAY_FORMAT);
-    sums.set(key, sum);
+    sums.set(day, sum);
   }
   return sum;
 }

@@ -1,9 +1,11 @@
 const INVISIBLE = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
 const DASHES = /[\u2010-\u2015\u2212]/g;
+const ALREADY_CLEAN = /^[!-~]+( [!-~]+)*$/;
 const LEADING_ZERO = /(^|\D)0\d/;
 
 /** Look-alike and repeated spaces become one plain space, and invisible characters go. */
 export function cleanName(name: string): string {
+  if (ALREADY_CLEAN.test(name)) return name;
   return name.normalize().replace(INVISIBLE, '').replace(/\s+/g, ' ').trim();
 }
 

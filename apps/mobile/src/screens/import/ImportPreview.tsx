@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasChanges, openQuestions, type ImportPlan } from '@hei/register';
 import { Button, Callout } from '../../components';
@@ -10,19 +10,20 @@ import { ImportCounts } from './ImportCounts';
 import { PlannedRows } from './PlannedRows';
 import { QuestionCard } from './QuestionCard';
 import { RowMessages } from './RowMessages';
-import type { Importer, OpenFile } from './useImport';
+import type { ImportActions, OpenFile, Step } from './useImport';
 
 interface Props {
   plan: ImportPlan;
   file: OpenFile;
-  importer: Importer;
+  step: Step | undefined;
+  actions: ImportActions;
 }
 
-export function ImportPreview({ plan, file: { choices, encoding }, importer }: Props): ReactElement {
+function Preview({ plan, file: { choices, encoding }, step, actions }: Props): ReactElement {
   const { t } = useTranslation();
-  const { work, choose, chooseEncoding, pick } = importer;
+  const { choose, chooseEncoding, pick } = actions;
   const { layout } = plan.reading;
-  const locked = work?.step === 'loading';
+  const locked = step === 'loading';
   // The plan's answers include those remembered from an earlier file.
   const answers = { ...plan.reading.choices.answers, ...choices.answers };
 
@@ -50,10 +51,10 @@ export function ImportPreview({ plan, file: { choices, encoding }, importer }: P
         />
       ))}
       <ImportCounts plan={plan} />
-      {hasChanges(plan) && openQuestions(plan).length === 0 && <EffectCard plan={plan} isBusy={work !== undefined} />}
+      {hasChanges(plan) && openQuestions(plan).length === 0 && <EffectCard plan={plan} isBusy={step !== undefined} />}
       <RowMessages plan={plan} />
       <ColumnsCard layout={layout} choices={choices} disabled={locked} onChoose={choose} />
-      <EncodingCard sheet={layout.sheet} encoding={encoding} disabled={work !== undefined} onChoose={chooseEncoding} />
+      <EncodingCard sheet={layout.sheet} encoding={encoding} disabled={step !== undefined} onChoose={chooseEncoding} />
       <PlannedRows plan={plan} />
       <Button
         variant="outlined"
@@ -65,3 +66,6 @@ export function ImportPreview({ plan, file: { choices, encoding }, importer }: P
     </>
   );
 }
+
+/** Not drawn again each time that the progress bar moves. */
+export const ImportPreview = memo(Preview);

@@ -40,13 +40,14 @@ function Footer({ plan, work, problems = [], load }: Importer): ReactElement | n
 export function ImportScreen(): ReactElement {
   const { t } = useTranslation();
   const importer = useImport();
-  const { file, plan, work, isLoaded, problems = [], pick } = importer;
+  const { file, plan, work, isLoaded, problems = [], actions } = importer;
+  const { pick } = actions;
   const hasChoices = file && (file.choices.columns !== undefined || Object.keys(file.choices.answers).length > 0);
   useLeaveGuard(Boolean(hasChoices) && !isLoaded);
 
   function content(): ReactElement {
     if (plan && isLoaded) return <ImportDone plan={plan} onPick={pick} />;
-    if (plan && file) return <ImportPreview plan={plan} file={file} importer={importer} />;
+    if (plan && file) return <ImportPreview plan={plan} file={file} step={work?.step} actions={actions} />;
     if (work) return <LoadingState message={t('importScreen.step.reading')} />;
     return <ImportStart problems={problems} onPick={pick} />;
   }

@@ -1,5 +1,12 @@
-import { useRef, useState } from 'react';
-import { previewImport, runImport, type ImportChoices, type ImportPlan, type Sheet } from '@hei/register';
+import { useMemo, useState, type Dispatch, type SetStateAction } from 'react';
+import {
+  previewImport,
+  runImport,
+  type ImportChoices,
+  type ImportPlan,
+  type Register,
+  type Sheet,
+} from '@hei/register';
 import { Refusal, t, type Problem } from '@hei/shared';
 import { useCommand } from '../../hooks/useCommand';
 import { useRegister } from '../../hooks/useRegister';
@@ -15,27 +22,32 @@ export interface OpenFile {
   choices: ImportChoices;
 }
 
+export type Step = 'reading' | 'checking' | 'loading';
+
 interface ImportState {
   file?: OpenFile;
   /** Stays on screen while a newer one is being made. */
   plan?: ImportPlan;
-  work?: { step: 'reading' | 'checking' | 'loading'; done: number };
+  work?: { step: Step; done: number };
   isLoaded?: boolean;
   problems?: Problem[];
 }
 
-export interface Importer extends ImportState {
+export interface ImportActions {
   pick(): Promise<void>;
   choose(choices: ImportChoices): void;
   chooseEncoding(encoding: string | undefined): void;
+  /** Shows why nothing was loaded, over a fresh preview. */
+  previewAgain(problems: Problem[]): void;
+}
+
+export interface Importer extends ImportState {
+  actions: ImportActions;
   load(): Promise<void>;
 }
 
-export function useImport(): Importer {
-  const register = useRegister();
-  const command = useCommand({ inline: true });
-  const [state, setState] = useState<ImportState>({});
-  const latest = useRef<OpenFile>(undefined);
+function importActions(register: Register, setState: Dispatch<SetStateAction<ImportState>>): ImportActions {
+  let latest: OpenFile | undefined;
   const update = (changes: ImportState): void => setState((before) => ({ ...before, ...changes }));
 
   function fail(error: unknown): void {
@@ -44,8 +56,8 @@ export function useImport(): Importer {
   }
 
   async function preview(file: OpenFile, problems?: Problem[]): Promise<void> {
-    latest.current = file;
-    const updateIfLatest = (changes: ImportState): unknown => latest.current === file && update(changes);
+    latest = file;
+    const updateIfLatest = (changes: ImportState): unknown => latest === file && update(changes);
     const showProgress = (done: number): unknown => updateIfLatest({ work: { step: 'checking', done } });
     update({ file, problems });
     showProgress(0);
@@ -55,34 +67,43 @@ export function useImport(): Importer {
   async function pick(): Promise<void> {
     const picked = await pickFile();
     if (!picked) return;
-    latest.current = undefined;
+    latest = undefined;
     setState({ work: { step: 'reading', done: 0 } });
     await preview({ picked, sheets: await readSheets(picked), choices: { answers: {} } });
   }
 
-  async function readAgain(file: OpenFile, encoding: string | undefined): Promise<void> {
+  async function readAgain({ picked }: OpenFile, encoding: string | undefined): Promise<void> {
     update({ work: { step: 'reading', done: 0 } });
-    const sheets = await readSheets(file.picked, encoding);
-    if (latest.current?.picked === file.picked) await preview({ ...latest.current, encoding, sheets });
-  }
-
-  async function load(): Promise<void> {
-    const { file, plan } = state;
-    if (!file || !plan) return;
-    const onProgress = (done: number): void => update({ work: { step: 'loading', done }, problems: undefined });
-    const outcome = await command.run((_, options) => {
-      onProgress(0);
-      return runImport(register, plan, { ...options, onProgress }).finally(() => update({ work: undefined }));
-    });
-    if (outcome.ok) update({ isLoaded: true });
-    else if (outcome.problems.length > 0) await preview(file, outcome.problems);
+    const sheets = await readSheets(picked, encoding);
+    if (latest?.picked === picked) await preview({ ...latest, encoding, sheets });
   }
 
   return {
-    ...state,
     pick: () => pick().catch(fail),
-    choose: (choices) => void (state.file && preview({ ...state.file, choices }).catch(fail)),
-    chooseEncoding: (encoding) => void (state.file && readAgain(state.file, encoding).catch(fail)),
-    load: () => load().catch(fail),
+    choose: (choices) => void (latest && preview({ ...latest, choices }).catch(fail)),
+    chooseEncoding: (encoding) => void (latest && readAgain(latest, encoding).catch(fail)),
+    previewAgain: (problems) => void (latest && preview({ ...latest }, problems).catch(fail)),
   };
+}
+
+export function useImport(): Importer {
+  const register = useRegister();
+  const command = useCommand({ inline: true });
+  const [state, setState] = useState<ImportState>({});
+  const actions = useMemo(() => importActions(register, setState), [register]);
+  const update = (changes: ImportState): void => setState((before) => ({ ...before, ...changes }));
+
+  async function load(): Promise<void> {
+    const { plan } = state;
+    if (!plan) return;
+    const onProgress = (done: number): void => update({ work: { step: 'loading', done }, problems: undefined });
+    const outcome = await command.run((_, options) => {
+      onProgress(0);
+      return runImport(register, plan, { ...options, onProgress });
+    });
+    update({ work: undefined, isLoaded: outcome.ok });
+    if (!outcome.ok && outcome.problems.length > 0) actions.previewAgain(outcome.problems);
+  }
+
+  return { ...state, actions, load };
 }
