@@ -1,21 +1,9 @@
-import {
-  can,
-  Refusal,
-  refusedAction,
-  whyNot,
-  hasRole,
-  type Action,
-  type Envelope,
-  type Person,
-  type Role,
-} from '@hei/shared';
+import { can, hasRole, type Action, type Person } from '@hei/shared';
 import type { Database } from '../database/database.types';
-import { AUTHOR_SETTING, readSetting, writeSetting } from '../database/settings';
+import { AUTHOR_SETTING, PERSON_SETTING, readSetting, writeSetting } from '../database/settings';
 import type { Register } from '../register';
-import type { Edit } from '../store/edits';
+import { notAllowed } from '../store/require-role';
 import { retryRejected } from '../sync/retry-rejected';
-
-const PERSON_SETTING = 'person';
 
 /** Who is signed in. Only Synchronised mode has anyone, and the other modes allow everything. */
 export function readPerson(db: Database): Promise<Person | undefined> {
@@ -50,27 +38,8 @@ export async function followRole(db: Database, { id, role }: Person): Promise<vo
   if (hasRole(role, person.role)) await retryRejected(db);
 }
 
-const notAllowed = (role: Role, action: Action): Refusal =>
-  new Refusal([{ code: 'not-allowed', message: whyNot(role, action) }]);
-
 /** For an action that its edits do not show, such as an import. */
 export async function requireAction(db: Database, action: Action): Promise<void> {
   const person = await readPerson(db);
   if (person && !can(person.role, action)) throw notAllowed(person.role, action);
-}
-
-/** Refuses what the backend would reject. Each list of edits is one entry. */
-export async function requireRoleFor(db: Database, entries: readonly (readonly Edit[])[]): Promise<void> {
-  const person = await readPerson(db);
-  if (!person || hasRole(person.role, 'Engineer')) return;
-  const { name, role } = person;
-  for (const edits of entries) {
-    const changes = edits.map(({ entity, id, previous, fields }) => ({
-      entity,
-      before: previous,
-      after: { id, createdBy: name, deleted: false, ...previous, ...fields } as Envelope,
-    }));
-    const action = refusedAction(role, changes);
-    if (action) throw notAllowed(role, action);
-  }
 }

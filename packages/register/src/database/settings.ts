@@ -12,5 +12,7 @@ export async function writeSetting(db: Database, name: string, value: unknown): 
 
 /** The name that goes on inspections and edits. */
 export const AUTHOR_SETTING = 'author';
+/** Who is signed in, with their role. */
+export const PERSON_SETTING = 'person';
 /** Milliseconds to add to this device's clock to get the server's. */
 export const CLOCK_OFFSET_SETTING = 'clockOffset';

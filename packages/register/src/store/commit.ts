@@ -16,7 +16,6 @@ import {
   type Revision,
   type WrittenRecord,
 } from '@hei/shared';
-import { requireRoleFor } from '../commands/person';
 import { FaultQuestions, type FaultOutcome } from '../faults/fault-questions';
 import { keepPhotos } from '../photos/loose-photos';
 import type { Transaction } from '../register';
@@ -25,6 +24,7 @@ import { appendToChangeLog } from '../sync/change-log';
 import { withKnownWork } from '../sync/crossed-deletions';
 import type { Edit } from './edits';
 import { reasonNeeded, unexplained } from './relaxations';
+import { requireRoleFor } from './require-role';
 import { storeRecords } from './store-records';
 
 type Actions = readonly Edit[][];

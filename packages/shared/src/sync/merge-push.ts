@@ -93,7 +93,6 @@ function noteUnlessAsSent({ stored, replyKeys }: Working, key: string, sent: Typ
 function storePlan(working: Working, entry: ChangeEntry, plan: RecordPlan): void {
   const { key, sent, merge } = plan;
   const next = merge.next && withSender(merge.next, plan, entry, working.sender);
-  if (next !== merge.next) working.replyKeys.add(key);
   if (next) store(working, key, { entity: sent.entity, payload: next } as TypedRecord);
   for (const payload of merge.conflicts ?? []) {
     const conflictKey = recordKey('conflict', payload.id);
