@@ -22,7 +22,7 @@ import type { Register, Transaction } from '../register';
 import { loadItemFacts, type ItemFacts } from '../schedule/load-facts';
 import { requireInspection } from '../schedule/load-histories';
 import { commit, type CommitOptions } from '../store/commit';
-import { created, edited, type Edit, type Fields } from '../store/edits';
+import { created, type Edit, type Fields } from '../store/edits';
 import { findRecord, requireLive } from '../store/read-records';
 import { circumstancesOf } from './inspection-stamp';
 import { voidEdit } from './voids';

@@ -1,6 +1,5 @@
 import {
   compareText,
-  failuresOf,
   installationMoment,
   profileOf,
   speaksFor,

@@ -34,7 +34,7 @@ export interface ItemFacts extends ScheduleFacts {
 type Records = Omit<ItemFacts, 'inspections' | 'factors' | 'surroundings' | 'hasHighFault'>;
 
 /** Works out an item's facts from its records. To try another version of one, pass `{ ...facts, equipment }`. */
-export function factsOf(records: Records): ItemFacts {
+function factsOf(records: Records): ItemFacts {
   const { equipment, area, site, lot, recorded, worstFault, highFaults, rounds, returns, disputed } = records;
   const applying = asScheduled(records);
   const { inspections, installations } = judgeHistory(applying.equipment, recorded, records.installations);

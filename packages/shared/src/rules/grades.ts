@@ -1,5 +1,6 @@
+import { worstSeverity } from '../faults/track-fault';
 import type { Inspection } from '../records';
-import { GRADES, SEVERITIES, type Grade, type Severity } from '../types/vocabulary.types';
+import { GRADES, type Grade, type Severity } from '../types/vocabulary.types';
 
 export function isAtLeast(grade: Grade, required: Grade): boolean {
   return GRADES.indexOf(grade) >= GRADES.indexOf(required);
@@ -15,5 +16,5 @@ export function counts(inspection: Pick<Inspection, 'grade' | 'dueGrade' | 'void
 }
 
 export function worstSeverityOf(defects: readonly { severity: Severity }[]): Severity | undefined {
-  return SEVERITIES.findLast((worst) => defects.some(({ severity }) => severity === worst));
+  return worstSeverity(defects.map(({ severity }) => severity));
 }

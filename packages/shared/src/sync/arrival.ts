@@ -7,11 +7,17 @@ const DAY_FIELDS = ['performedOn', 'openedOn', 'installedOn', 'createdOn'] as co
 
 type Dated = Partial<Record<(typeof TIME_FIELDS | typeof DAY_FIELDS)[number], string>>;
 
+function hasLaterDay(record: Dated, now: Instant): boolean {
+  return DAY_FIELDS.some((field) => record[field] !== undefined && dayNotAfter(record[field], now) !== record[field]);
+}
+
 function isAhead(record: Dated, now: Instant): boolean {
-  return (
-    TIME_FIELDS.some((field) => (record[field] ?? now) > now) ||
-    DAY_FIELDS.some((field) => record[field] !== undefined && dayNotAfter(record[field], now) !== record[field])
-  );
+  return TIME_FIELDS.some((field) => (record[field] ?? now) > now) || hasLaterDay(record, now);
+}
+
+/** Format 1 showed an arrival only by pulling `updatedAt` back, which the next edit would overwrite. */
+function arrivalOf({ payload }: TypedRecord): Instant | undefined {
+  return payload.receivedAt ?? (hasLaterDay(payload as Dated, payload.updatedAt) ? payload.updatedAt : undefined);
 }
 
 /** Notes the time of arrival on a record that claims to be from after it. No later version can move that note. */
@@ -23,7 +29,7 @@ export function withArrival<Written extends TypedRecord>(
   const { payload } = record;
   const claimed = payload.receivedAt && payload.receivedAt <= now ? payload.receivedAt : undefined;
   const receivedAt = stored
-    ? stored.payload.receivedAt
+    ? arrivalOf(stored)
     : (claimed ?? (payload.receivedAt || isAhead(payload as Dated, now) ? now : undefined));
   return receivedAt === payload.receivedAt ? record : { ...record, payload: { ...payload, receivedAt } };
 }
