@@ -84,7 +84,7 @@ export async function checkEquipmentChange(
 }
 
 /** The edits that add an item, the item's own first. With the tag of a deleted one on its site, they bring that back. */
-export async function planNewEquipment(tx: Transaction, input: EquipmentInput): Promise<[Edit, ...Edit[]]> {
+async function planNewEquipment(tx: Transaction, input: EquipmentInput): Promise<[Edit, ...Edit[]]> {
   const fields = parseOrRefuse(equipmentValuesSchema, input);
   const area = await requireLive(tx.db, 'area', fields.areaId, 'areaId');
   const site = await findRecord(tx.db, 'site', area.siteId);

@@ -86,6 +86,8 @@ function equipmentText(name: string, value: unknown): string | undefined {
       grade: t(`terms.grade.${imported.grade}`),
       day: formatDay(imported.day),
     });
+  // The start of its hash tells one photo from the next.
+  if (name === 'photo' && typeof value === 'string') return t('equipment.edits.photo', { hash: value.slice(0, 6) });
   const field = EQUIPMENT_FIELDS.find((candidate) => candidate.name === name);
   if (!field || !(field.options ?? field.unit)) return undefined;
   return typeof value === 'string' || typeof value === 'number' ? formatFieldValue(field, value) : undefined;
