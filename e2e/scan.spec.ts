@@ -25,7 +25,10 @@ test('Acceptance check 5: an assigned tag is stored, and opens its item', async 
   await sendFromReader(page, 'ad3c117e000104e0');
   await expect(shown(page, 'tag-unknown')).toBeVisible();
   await auditScreen(page, 'scan');
-  await tap(page, 'assign-tag');
+  await sendFromReader(page, '0451AAC3790000');
+  await expect(shown(page, 'assign-tag')).toBeHidden();
+  await sendFromReader(page, 'ad3c117e000104e0');
+  await shown(page, 'assign-tag').dblclick({ delay: 80 });
   await expect(shown(page, 'tag-candidate').first()).toContainText('No tag');
   await auditScreen(page, 'assign-tag');
   await shown(page, 'tag-candidate').first().click();
@@ -52,6 +55,8 @@ test('Acceptance check 6: a linked tag is refused for other equipment, and its h
   await expect(page.getByTestId('confirm-dialog')).toContainText('Replace the tag?');
   await tap(page, 'confirm-accept');
   await expect(shown(page, 'rfid-uid')).toHaveText('E0 04 03 50 1B 32 49 E0');
+  await tap(page, 'toast-action');
+  await expect(shown(page, 'rfid-uid')).toHaveText('E0 04 01 50 00 00 11 10');
   await tap(page, 'unlink-rfid', 'confirm-accept');
   await expect(shown(page, 'rfid-uid')).toHaveText('No tag is linked.');
 });
@@ -79,7 +84,7 @@ test('a tagging round links one item a scan, and skips and undoes', async ({ pag
   await shown(page, 'round-area').first().click();
   const next = shown(page, 'round-next');
   const first = await next.innerText();
-  await tap(page, 'round-skip');
+  await shown(page, 'round-skip').dblclick({ delay: 80 });
   await expect(next).not.toHaveText(first);
   const second = await next.innerText();
   await sendFromReader(page, 'E00401007E113CAD');
@@ -89,7 +94,7 @@ test('a tagging round links one item a scan, and skips and undoes', async ({ pag
   await expect(page.getByText(`Tag linked to ${second}`)).toBeHidden();
   await auditScreen(page, 'tagging-round');
 
-  await tap(page, 'round-undo');
+  await shown(page, 'round-undo').dblclick({ delay: 80 });
   await expect(next).toHaveText(second);
   await tap(page, 'round-undo');
   await expect(next).toHaveText(first);

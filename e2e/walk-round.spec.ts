@@ -35,21 +35,25 @@ test('a round is walked offline within the tap counts, follows a USB reader and 
   await expect(title).toHaveText('M-1111');
 
   await tap(page, 'back', 'count-overdue', 'start-round', 'check-suits-zone-add-note');
-  const first = await title.innerText();
+  const first = (await title.innerText()).replace('Inspect ', '');
   await shown(page, 'check-suits-zone-note').fill('Plate faded');
-  await page.keyboard.type('E004015000001110\n');
-  await expect(title).toHaveText('Inspect M-1110');
-  await expect(shown(page, 'grade-close')).toBeChecked();
-  expect(await tapsToPass(page)).toBeLessThanOrEqual(9);
-  await expect(shown(page, 'last-stop')).toHaveText('M-1110: Passed');
+  await page.keyboard.type('E004015000001111\n');
+  await expect(title).toHaveText('Inspect M-1111');
 
-  await tap(page, 'grade-detailed');
-  expect(await tapsToPass(page)).toBeLessThanOrEqual(16);
-  await expect(shown(page, 'last-stop')).toContainText('Passed');
+  // Ex m has the most core checks at Close, and Ex e at Detailed.
+  for (const [tagNo, grade, most] of [
+    ['JB-3105', 'detailed', 16],
+    ['XV-3103', 'close', 9],
+  ] as const) {
+    await tap(page, 'round-bar', `stop-${tagNo}`);
+    await expect(shown(page, `grade-${grade}`)).toBeChecked();
+    expect(await tapsToPass(page)).toBeLessThanOrEqual(most);
+    await expect(shown(page, 'last-stop')).toHaveText(`${tagNo}: Passed`);
+  }
 
   await context.setOffline(false);
   await page.goto('/');
-  await tap(page, 'continue-round', 'round-bar', `stop-${first.replace('Inspect ', '')}`);
+  await tap(page, 'continue-round', 'round-bar', `stop-${first}`);
   await expect(shown(page, 'check-suits-zone-note')).toHaveValue('Plate faded');
   await shown(page, 'skip-item').dblclick({ delay: 50 });
   await expect(shown(page, 'last-stop')).toContainText('Skipped');

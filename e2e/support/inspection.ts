@@ -13,6 +13,12 @@ export async function answerTheRest(page: Page): Promise<void> {
       group.querySelector<HTMLElement>('[role="radio"]')!.click();
     }
   });
+  // Open faults stay open.
+  await page.getByTestId(/^check-.*-repaired$/).evaluateAll((all) => {
+    for (const group of all) {
+      if (!group.querySelector('[aria-checked="true"]')) (group.lastElementChild as HTMLElement).click();
+    }
+  });
   await expect(progress).toContainText(`${total} of ${total}`);
 }
 

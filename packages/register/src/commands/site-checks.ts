@@ -1,7 +1,7 @@
 import {
   compareText,
   parseOrRefuse,
-  Refusal,
+  refuse,
   SITE_CHECK_PREFIX,
   siteCheckInputSchema,
   t,
@@ -34,7 +34,7 @@ export function createSiteCheck(register: Register, input: SiteCheckInput): Prom
     const fields = parseOrRefuse(siteCheckInputSchema, input);
     if (fields.siteId) await requireLive(tx.db, 'site', fields.siteId, 'siteId');
     if ((await liveRecords(tx.db, 'siteCheck')).length >= MAX_SITE_CHECKS)
-      throw new Refusal([{ code: 'too-many', message: t('inspection.siteChecks.tooMany', { max: MAX_SITE_CHECKS }) }]);
+      refuse('too-many', t('inspection.siteChecks.tooMany', { max: MAX_SITE_CHECKS }));
     const id = SITE_CHECK_PREFIX + tx.newId();
     await commit(tx, [[created('siteCheck', id, fields)]]);
     return id;

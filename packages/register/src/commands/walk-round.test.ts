@@ -17,6 +17,7 @@ it('steps through what is due, goes on from a scanned item, and sums up', async 
   await api.startWalkRound(register, 'Tank farm', await api.listDueIds(register, { areaId: plant.areaId }));
   expect(await round()).toMatchObject({ total: 5, next: { tagNo: 'E00' } });
 
+  register.setToday('2027-01-07');
   await api.passOverStop(register, items[0], 'skipped');
   await inspect(register, items[2], 'close', 'high');
   expect(await next()).toBe('E03');
@@ -25,6 +26,7 @@ it('steps through what is due, goes on from a scanned item, and sums up', async 
   expect(await next()).toBe('E03');
   await inspect(register, items[3], 'visual');
   await api.passOverStop(register, items[4], 'missed');
+  await api.replaceUnit(register, items[1], { protection: ['d'], epl: 'Gb' }, AGREED);
   expect(await next()).toBe('E01');
   await api.updateEquipment(register, items[1], { status: 'removed' }, AGREED);
 

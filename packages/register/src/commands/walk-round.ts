@@ -1,5 +1,5 @@
 /** A walk-round is one person's list of items to inspect in turn. It stays on the device, and is no record. */
-import { Refusal, t } from '@hei/shared';
+import { dueSoonHorizon, refuse, t } from '@hei/shared';
 import type { Database } from '../database/database.types';
 import { MAX_WALK_STOPS, readWalkRound, type StopOutcome } from '../queries/walk-round';
 import type { Register } from '../register';
@@ -23,13 +23,12 @@ export function startWalkRound(register: Register, name: string, equipmentIds: r
       Number(ids.length > MAX_WALK_STOPS),
     ]);
     await db.query(
-      `INSERT INTO walk_stop (owner, equipmentId, position, dueAtStart)
-       SELECT ?, schedule.id, listed.key, dueOn FROM json_each(?) listed
+      `INSERT INTO walk_stop (owner, equipmentId, position, dueBy)
+       SELECT ?, schedule.id, listed.key, max(dueOn, ?) FROM json_each(?) listed
        CROSS JOIN schedule ON schedule.id = listed.value WHERE dueOn IS NOT NULL`,
-      [owner, JSON.stringify(ids.slice(0, MAX_WALK_STOPS))],
+      [owner, dueSoonHorizon(today), JSON.stringify(ids.slice(0, MAX_WALK_STOPS))],
     );
-    if (!(await readWalkRound(db))?.next)
-      throw new Refusal([{ code: 'empty-round', message: t('walkRound.nothingDue') }]);
+    if (!(await readWalkRound(db))?.next) refuse('empty-round', t('walkRound.nothingDue'));
   }, 'draft');
 }
 
@@ -54,7 +53,7 @@ export async function noteStop(
     // It takes the place of the last stop, so the round carries on from there.
     await db.query(
       `INSERT INTO walk_stop (outcome, inspectionId, equipmentId, owner, position)
-       SELECT ?, ?, ?, round.owner, coalesce(position, 0) FROM walk_round round
+       SELECT ?, ?, ?, round.owner, coalesce(position, -1) FROM walk_round round
        LEFT JOIN walk_stop stop ON stop.owner = round.owner AND equipmentId = lastId WHERE round.owner = ?`,
       values,
     );

@@ -36,9 +36,9 @@ export interface WalkRound {
 
 /** One owner's stops. A voided inspection puts its item back in the round. */
 const STOPS = `(
-  SELECT stop.equipmentId, position, inspection.id AS inspectionId,
+  SELECT stop.equipmentId, position, dueBy, inspection.id AS inspectionId,
     CASE WHEN inspection.id IS NOT NULL OR outcome = 'missed' THEN outcome
-         WHEN dueOn IS NULL OR dueOn > dueAtStart THEN 'not-due'
+         WHEN dueOn IS NULL OR dueOn > dueBy AND NOT hasHighFault THEN 'not-due'
          WHEN outcome = 'skipped' THEN outcome
          ELSE 'waiting' END AS state
   FROM walk_stop stop LEFT JOIN schedule ON schedule.id = stop.equipmentId
@@ -85,7 +85,7 @@ export function getWalkRound(register: Register): Promise<WalkRound | null> {
 export function listWalkStops(register: Register, state: StopState | null, offset = 0): Promise<Page<WalkStop>> {
   return register.read(async ({ db }) => {
     const stops = await db.query<WalkStop>(
-      `${NAMED_STOPS} WHERE state = coalesce(?, state) ORDER BY position LIMIT ? OFFSET ?`,
+      `${NAMED_STOPS} WHERE state = coalesce(?, state) ORDER BY position, dueBy IS NULL LIMIT ? OFFSET ?`,
       [await currentOwner(db), state, PAGE_SIZE + 1, offset],
     );
     return pageOf(stops, offset);
@@ -104,7 +104,8 @@ export function listDueIds(register: Register, filter: EquipmentFilter): Promise
       `SELECT due.id FROM (
          SELECT * FROM (SELECT id, areaId, tagKey, dueOn, hasHighFault FROM schedule ${index} WHERE ${sql})
          WHERE (dueOn <= ? OR hasHighFault OR ?) AND dueOn IS NOT NULL ORDER BY areaId, tagKey LIMIT ?
-       ) due LEFT JOIN area ON area.id = due.areaId ORDER BY area.doc->>'siteId', area.doc->>'name', tagKey`,
+       ) due LEFT JOIN area ON area.id = due.areaId LEFT JOIN site ON site.id = area.doc->>'siteId'
+       ORDER BY site.doc->>'name', area.doc->>'name', due.areaId, tagKey`,
       [...params, dueSoonHorizon(today), Number(filter.ids !== undefined), MAX_WALK_STOPS + 1],
     );
   });

@@ -11,6 +11,7 @@ import {
   EmptyState,
   LinkRow,
   QueryView,
+  Row,
   RowsCard,
   Screen,
   SectionTitle,
@@ -20,11 +21,11 @@ import type { RouteProps } from '../../navigation/routes.types';
 
 function CheckBadges({ check: { grade, isCore, unit } }: { check: Check }): ReactElement {
   return (
-    <>
+    <Row gap="xs">
       {isCore && <Badge tone="primary" label={t('inspection.siteChecks.core')} />}
       {!!unit && <Badge label={unit} />}
       <Badge label={t(`terms.grade.${grade}`)} />
-    </>
+    </Row>
   );
 }
 

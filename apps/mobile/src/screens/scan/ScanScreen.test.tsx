@@ -1,6 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
 import { updateEquipment } from '@hei/register';
-import { addPlant } from '@hei/register/testing';
+import { addPlant, AGREED } from '@hei/register/testing';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { announceAppState, stayAway } from '../../testing/app-state';
@@ -87,7 +87,7 @@ test('a tag on two items shows both, and one on removed equipment moves after a 
   const shared = 'E00401007E113CAD';
   await launchAppIn('single', async (register) => {
     const { items } = await addPlant(register, 3);
-    await updateEquipment(register, items[0]!, { rfidUid: UID, status: 'removed' });
+    await updateEquipment(register, items[0]!, { rfidUid: UID, status: 'removed' }, AGREED);
     // As a sync leaves it: no command would.
     await register.write(({ db }) => db.query("UPDATE schedule SET rfidUid = ? WHERE tagNo != 'E00'", [shared]));
   });

@@ -8,10 +8,13 @@ import type { FoundTag } from './useTagReader';
 /** One item's screen gives way to the next item's, so that a day of reads does not pile up behind Back. */
 function showItem(name: 'InspectionForm' | 'EquipmentDetail', params: { equipmentId: string }): void {
   const routes = navigationRef.getRootState()?.routes ?? [];
-  const isUnderScan = routes.at(-1)?.name === 'Scan' && routes.at(-2)?.name === name;
-  if (isUnderScan) navigationRef.dispatch(StackActions.pop());
-  const top = routes.at(isUnderScan ? -2 : -1);
-  if (top?.name !== name) return navigationRef.dispatch(StackActions.push(name, params));
+  const top = routes.at(-1);
+  if (top?.name !== name) {
+    // A second form for one item would overwrite the first one's draft.
+    const beneath = name === 'InspectionForm' ? routes : top?.name === 'Scan' ? routes.slice(-2) : [];
+    const goesBack = beneath.some((route) => route.name === name);
+    return navigationRef.dispatch(goesBack ? StackActions.popTo(name, params) : StackActions.push(name, params));
+  }
   const isShown = (top.params as typeof params).equipmentId === params.equipmentId;
   navigationRef.dispatch(isShown ? CommonActions.setParams(params) : StackActions.replace(name, params));
 }

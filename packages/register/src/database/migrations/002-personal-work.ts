@@ -16,7 +16,7 @@ export const PERSONAL_WORK = `
     owner TEXT,
     equipmentId TEXT,
     position INTEGER NOT NULL,
-    dueAtStart TEXT,
+    dueBy TEXT, -- the item drops out if its due date moves past this
     outcome TEXT,
     inspectionId TEXT,
     PRIMARY KEY (owner, equipmentId)

@@ -1,7 +1,8 @@
 import { discardDraft, saveDraft, type InspectionFormData } from '@hei/register';
 import type { AnswerInput, Grade, InspectionInput } from '@hei/shared';
+import { useQueryClient } from '@tanstack/react-query';
 import { useFormik } from 'formik';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useCommand } from '../../../hooks/useCommand';
 import { useRegister } from '../../../hooks/useRegister';
 
@@ -46,6 +47,16 @@ export function useInspectionDraft({ data, dueGrade, scanned, onSubmit }: Option
   const { values, setValues } = useFormik({ initialValues, validateOnChange: false, onSubmit });
   // Formik's values lag by a render, and two changes can come within one.
   const latest = useRef<InspectionInput>(initialValues);
+
+  // Back can come before the last write ends. This read waits for that write, and the screen beneath then shows the draft.
+  const client = useQueryClient();
+  useEffect(
+    () => () => {
+      const refresh = (): unknown => client.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+      register.read(() => Promise.resolve()).then(refresh, () => undefined);
+    },
+    [register, client],
+  );
 
   const change = useCallback(
     (changed: Partial<InspectionInput>) => {
