@@ -7,15 +7,8 @@ import { PAGE_SIZE, pageOf, type Page } from './paging';
 
 export type MissedItem = EquipmentSummary & { visit: MissedVisit };
 
-const noLater = (table: string): string =>
-  `NOT EXISTS (SELECT 1 FROM ${table} later WHERE later.equipmentId = visit.equipmentId
-     AND later.doc->>'orderAt' > visit.doc->>'orderAt' AND later.doc->'voided' IS NULL)`;
-
-/** Each item's latest "Could not inspect", until a counting inspection, a replacement or its removal settles it. */
-const UNSETTLED = `missedVisit visit CROSS JOIN schedule ON schedule.id = visit.equipmentId
-  WHERE dueOn IS NOT NULL AND ifnull(lastCountedOn, '') <= visit.doc->>'on'
-    AND (lastCountedOn IS NOT visit.doc->>'on' OR ${noLater('inspection')})
-    AND ${noLater('missedVisit')} AND ${noLater('installation')}`;
+const UNSETTLED = `unsettled_visit unsettled CROSS JOIN missedVisit visit ON visit.id = visitId
+  CROSS JOIN schedule ON schedule.id = unsettled.equipmentId`;
 
 /** The earliest due first. */
 export function listMissedItems(
@@ -25,7 +18,7 @@ export function listMissedItems(
 ): Promise<Page<MissedItem>> {
   return register.read(async (reader) => {
     const rows = await reader.db.query<ScheduleRow & { visit: string }>(
-      `SELECT schedule.*, visit.doc AS visit FROM ${UNSETTLED} AND ifnull(visit.doc->>'reason' = ?, true)
+      `SELECT schedule.*, visit.doc AS visit FROM ${UNSETTLED} WHERE ifnull(visit.doc->>'reason' = ?, true)
        ORDER BY dueOn, tagKey LIMIT ? OFFSET ?`,
       [reason, PAGE_SIZE + 1, offset],
     );
@@ -39,12 +32,12 @@ export function listMissedItems(
 }
 
 export function countMissedItems(register: Register): Promise<number> {
-  return register.read(({ db }) => selectCount(db, UNSETTLED));
+  return register.read(({ db }) => selectCount(db, 'unsettled_visit'));
 }
 
 export function getMissedVisit(register: Register, equipmentId: string): Promise<MissedVisit | null> {
   return register.read(async ({ db }) => {
-    const sql = `SELECT visit.doc AS doc FROM ${UNSETTLED} AND visit.equipmentId = ?`;
+    const sql = `SELECT visit.doc AS doc FROM ${UNSETTLED} WHERE unsettled.equipmentId = ?`;
     return (await selectDocs<MissedVisit>(db, sql, [equipmentId]))[0] ?? null;
   });
 }

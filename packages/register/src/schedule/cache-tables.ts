@@ -1,6 +1,7 @@
 import type { Entity } from '@hei/shared';
 import { FAULT_STATE_SQL } from '../faults/fault-cache';
 import { DISPUTED_DELETION_SQL, RIVAL_PLACE_SQL } from './dispute-cache';
+import { UNSETTLED_VISIT_SQL } from './missed-visit-cache';
 import { SEARCH_INDEX_SQL } from './search-index';
 import { CYCLE_MEMBER_SQL, LOT_ROUND_SQL, LOT_STATE_SQL, LOT_VISIT_SQL } from './lot-tables';
 
@@ -77,5 +78,6 @@ export const CACHE_TABLES: Record<string, CacheTable> = {
   },
   search_index: { builtFrom: 'equipment', sql: SEARCH_INDEX_SQL },
   disputed_deletion: { builtFrom: 'equipment', sql: DISPUTED_DELETION_SQL },
+  unsettled_visit: { builtFrom: 'equipment', sql: UNSETTLED_VISIT_SQL },
   rival_place: { builtFrom: 'conflict', sql: RIVAL_PLACE_SQL },
 };

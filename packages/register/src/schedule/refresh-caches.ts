@@ -7,6 +7,7 @@ import type { Reader } from '../register';
 import { findRecords } from '../store/read-records';
 import { itemsDisputedIn, noteRivalPlaces, refreshDeletedItems, refreshDeletedLots } from './dispute-cache';
 import { loadFacts } from './load-facts';
+import { refreshMissedVisits } from './missed-visit-cache';
 import { refreshLots } from './refresh-lots';
 import { refreshRounds } from './refresh-rounds';
 import { scheduleRowOf } from './schedule-rows';
@@ -102,8 +103,10 @@ export async function refreshCaches(reader: Reader, records: readonly TypedRecor
     await indexForSearch(db, facts, records);
   }
 
-  for (const ids of chunks([...(await affectedItems(db, touched))], ITEMS_AT_ONCE)) await refreshItems(ids);
+  const itemIds = [...(await affectedItems(db, touched))];
+  for (const ids of chunks(itemIds, ITEMS_AT_ONCE)) await refreshItems(ids);
   for (const ids of chunks(await refreshDeletedLots(db, lotIds), ITEMS_AT_ONCE)) await refreshItems(ids);
+  await refreshMissedVisits(db, itemIds, records);
   await refreshLots(db, lotIds);
   return effects;
 }

@@ -64,6 +64,7 @@ it('goes from an empty register to a closed fault with a photo, through two kill
 
   await press('raised-fault');
   await type('field-note', 'Coil replaced');
+  await press('field-recheck-pass');
   await press('save-note');
   await screen.findByTestId('rectification');
 
