@@ -1,5 +1,12 @@
 import { addingEntry, createMemoryBackend, editingEntry } from '@hei/register/testing';
-import { createSyncApi, provisionBackend, sha256Hex, type ChangeEntry, type SyncBackend } from '@hei/shared';
+import {
+  createSyncApi,
+  provisionBackend,
+  revisionId,
+  sha256Hex,
+  type ChangeEntry,
+  type SyncBackend,
+} from '@hei/shared';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { signIn, skipPostgres, startIdentityProvider, startPostgres, startTestServer } from '../testing';
 
@@ -95,6 +102,27 @@ for (const engine of ['the stand-in', 'PGlite', 'PostgreSQL']) {
       expect(await pulled()).toEqual([later!.payload]);
       expect(await pulled('conflict')).toMatchObject([
         { entityId: added.entityId, status: 'open', loser: earlier!.payload },
+      ]);
+    });
+
+    it.each(['this release', 'the first release'])('merges by field with the revisions of %s', async (release) => {
+      function revising(base: ChangeEntry, fields: object, minute: number) {
+        const entry = editingEntry(base, { ...fields, ...at(minute) });
+        const { id: version, entity, entityId } = entry;
+        const changes = Object.entries(fields).map(([field, to]) => ({ field, from: base.payload[field], to }));
+        const id = release === 'this release' ? revisionId(version, entity, entityId) : `random-${version}`;
+        return {
+          ...entry,
+          carried: [addingEntry('revision', { id, version, entity, entityId, changes, ...at(minute) })],
+        };
+      }
+      const added = addingEntry('area', { siteId: 'any', name: 'Jetty', zone: 1, environment: 'benign' });
+      await push(added, revising(added, { name: 'Later', zone: 0 }, 2));
+      const earlier = revising(added, { name: 'Earlier', environment: 'harsh' }, 1);
+      expect(await statuses(earlier, revising(earlier, { tempClass: 'T4' }, 3))).toEqual(['superseded', 'applied']);
+      expect(await pulled('area')).toMatchObject([{ name: 'Later', zone: 0, environment: 'harsh', tempClass: 'T4' }]);
+      expect(await pulled('conflict')).toMatchObject([
+        { status: 'open', fields: ['name'], loser: { name: 'Earlier' } },
       ]);
     });
 

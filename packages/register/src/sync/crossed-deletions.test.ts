@@ -122,3 +122,14 @@ it('saving a lot keeps a member that was added while its editor was open', async
   await app.updateLot(a, lotId, { memberIds: [staying, takenOut, addedByA], shownMemberIds }, AGREED);
   expect(await membersOf(a, lotId)).toEqual([staying, addedByA, addedByB].toSorted());
 });
+
+it('reopens a fault that was closed with its item, when the item is kept after all', async () => {
+  const { a, b, item } = await twoDevices();
+  await inspect(a, item, 'close', 'high');
+  await syncInTurn(a, b);
+  await app.updateEquipment(b, item, { description: 'Pump' });
+  await app.deleteEquipment(a, item, { ...AGREED, openFaults: 'close' });
+  await syncInTurn(a, b);
+  await settle(b, 'keep');
+  expect((await app.getEquipmentDetail(b, item)).openFaults).toMatchObject([{ severity: 'high' }]);
+});

@@ -1,7 +1,7 @@
 // The edits that carry out a person's choice in a conflict. Each goes through the checks of the command that would make
 // the same change.
 
-import { recordType, Refusal, t } from '@hei/shared';
+import { isDeletion, recordType, Refusal, t } from '@hei/shared';
 import type { Area, Entity, Envelope, Equipment, Lot, Site, TypedRecord } from '@hei/shared';
 import { planCancel } from '../commands/cycles';
 import { checkEquipmentChange, planEquipmentUpdate } from '../commands/equipment';
@@ -9,6 +9,8 @@ import { planLotDeletion, planLotRestore } from '../commands/lots';
 import { planAreaDeletion, planAreaUpdate, planSiteDeletion, planSiteUpdate } from '../commands/places';
 import type { Database } from '../database/database.types';
 import { selectIds } from '../database/sql';
+import { faultEvents } from '../faults/fault-edits';
+import { loadFaults } from '../faults/load-faults';
 import type { Transaction } from '../register';
 import { edited, editedAs, type Edit } from '../store/edits';
 import { findRecord, findRecords } from '../store/read-records';
@@ -105,6 +107,14 @@ async function returningDependants(db: Database, entity: Entity, record: Envelop
   return edits;
 }
 
+/** Reopens the faults that were closed only because their item was being deleted. */
+async function returningFaults(tx: Transaction, { id }: Envelope): Promise<Edit[]> {
+  const deletions = (await findRecords(tx.db, 'revision', 'entityId', [id])).filter(isDeletion);
+  return (await loadFaults(tx.db, 'equipmentId', [id]))
+    .filter(({ ending }) => ending?.kind === 'retired' && deletions.some(({ version }) => version === ending.version))
+    .flatMap((fault) => faultEvents(tx, fault, [{ kind: 'reopened', note: t('conflicts.deletion.undone') }]));
+}
+
 /** Undoes a deletion and all that it took along, whether or not the deletion had won. */
 export async function planReturn(tx: Transaction, entity: Entity, record: Envelope, values: object): Promise<Edit[]> {
   if (await successorOf(tx.db, entity, record)) {
@@ -122,5 +132,6 @@ export async function planReturn(tx: Transaction, entity: Entity, record: Envelo
     ...others,
     ...(await returningPlaces(tx.db, entity, next)),
     ...(await returningDependants(tx.db, entity, record)),
+    ...(entity === 'equipment' ? await returningFaults(tx, record) : []),
   ];
 }

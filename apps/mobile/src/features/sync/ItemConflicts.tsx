@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listItemConflicts } from '@hei/register';
-import { Callout } from '../../components';
+import { Button, Callout, Row } from '../../components';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import { ConflictCard } from './ConflictCard';
 
@@ -9,6 +9,8 @@ import { ConflictCard } from './ConflictCard';
 export function ItemConflicts({ equipmentId }: { equipmentId: string }): ReactElement | null {
   const { t } = useTranslation();
   const { data: conflicts = [] } = useRegisterQuery(listItemConflicts, equipmentId);
+  // Folded at first, so that the due date stays in view on a phone.
+  const [isShown, setIsShown] = useState(false);
   if (conflicts.length === 0) return null;
   return (
     <>
@@ -17,10 +19,18 @@ export function ItemConflicts({ equipmentId }: { equipmentId: string }): ReactEl
         title={t('conflicts.onItem.title', { count: conflicts.length })}
         message={t('conflicts.onItem.message')}
         testID="open-conflicts"
-      />
-      {conflicts.map((conflict) => (
-        <ConflictCard key={conflict.id} conflict={conflict} />
-      ))}
+      >
+        <Row>
+          <Button
+            variant="outlined"
+            aria-expanded={isShown}
+            label={t(isShown ? 'conflicts.onItem.hide' : 'conflicts.onItem.show')}
+            testID="compare-conflicts"
+            onPress={() => setIsShown(!isShown)}
+          />
+        </Row>
+      </Callout>
+      {isShown && conflicts.map((conflict) => <ConflictCard key={conflict.id} conflict={conflict} />)}
     </>
   );
 }
