@@ -44,7 +44,7 @@ test('Acceptance check 8: a Fail in the sample raises a fault, makes all 10 due 
   await page.getByTestId('pick').first().click();
   await page.getByTestId('check-dirt-answer-fail').click();
   await finishInspection(page, 'Day shift inspector');
-  await expect(page.getByTestId('raised-fault')).toHaveText([/built-up dirt.*Low severity/]);
+  await expect(page.getByTestId('raised-fault')).toHaveText([/Build-up of dirt.*Low severity/]);
   const result = page.url();
 
   await page.getByTestId('leave-inspection').click();
@@ -57,6 +57,8 @@ test('Acceptance check 8: a Fail in the sample raises a fault, makes all 10 due 
   await page.getByTestId('cancel-cycle').click();
   await page.getByTestId('confirm-accept').click();
   await expect(page.getByTestId('past-cycle')).toHaveText([/Cancelled/, /Failed/]);
+  await page.getByTestId('past-cycle').last().click();
+  await expect(page.getByTestId('past-cycle').last()).toContainText(/LF-1301.*Fail.*LF-1302.*Not inspected/);
 });
 
 test('Acceptance check 9: a Zone 0 and a Zone 2 item cannot be saved as one lot', async ({ page }) => {
@@ -92,6 +94,8 @@ test('a lot says what stops its cycle, and is deleted once that is cancelled', a
 
   await shown(page, 'member').nth(1).click();
   await tap(page, 'edit-equipment', 'field-status-removed', 'save');
+  await page.getByTestId('confirm-answer').fill('Belt dismantled');
+  await tap(page, 'confirm-accept');
   await expect(shown(page, 'next-inspection')).toContainText('removed from service');
   await tap(page, 'back');
   await expect(shown(page, 'stranded')).toContainText('1 pick was removed');
