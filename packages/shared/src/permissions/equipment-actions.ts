@@ -31,7 +31,7 @@ const RATING_FIELDS: string[] = EQUIPMENT_FIELDS.flatMap(({ name, mergeGroup }) 
 /** Whoever finds an item gives these. Afterwards they are an engineer's. */
 const GIVEN_WHEN_FOUND: string[] = ['areaId', 'tagNo', 'createdOn', 'type', 'movable'] satisfies (keyof Equipment)[];
 
-export function actionOfEquipmentField(field: string): RecordAction {
+function actionOfEquipmentField(field: string): RecordAction {
   return ACTION_BY_FIELD.get(field) ?? 'edit-equipment';
 }
 
