@@ -17,7 +17,7 @@ import {
   updateEquipment,
   updateSite,
 } from '..';
-import { AGREED, allRecords, openTestRegister } from '../testing';
+import { AGREED, allRecords, createMemoryBackend, openTestDevice, openTestRegister, syncInTurn } from '../testing';
 import { importFile, previewFile, textOf } from '../testing/test-import';
 
 const BASE = {
@@ -199,6 +199,28 @@ test('an installation date far ahead is refused', async () => {
   expect((await previewFile(register, csv({ Installed: '2072-01-01' }))).problems).toMatchObject([
     { code: 'implausible-date' },
   ]);
+});
+
+test('a mistyped next due date refuses its row', async () => {
+  expect((await previewFile(register, csv({ 'Next Due': '31/02/2027' }))).problems).toMatchObject([
+    { field: 'nextDueAt' },
+  ]);
+});
+
+test('an imported history, and its correction, reach another device', async () => {
+  const backend = createMemoryBackend(register.clock);
+  const [desk, phone] = [
+    await openTestDevice(backend, 'Desk', register.clock),
+    await openTestDevice(backend, 'Phone', register.clock),
+  ];
+  await importFile(
+    desk,
+    csv({ 'Last Detailed': '2026-05-01', Defects: 'Cracked', Priority: 'Low', Loop: 'L1', 'Next Due': '2028-01-01' }),
+  );
+  await importFile(desk, csv({ 'Last Detailed': '2022-05-01' }), { answers: { correctDates: 'yes' } });
+  await syncInTurn(desk, phone);
+  register = phone;
+  expect(await find('L1')).toMatchObject({ due: { nextDueAt: '2025-05-01' }, openFaults: [{ title: 'Cracked' }] });
 });
 
 test('a rehearsal gives the counts before and after, also of items that the file lacks, and saves nothing', async () => {

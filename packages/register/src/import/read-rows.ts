@@ -121,7 +121,9 @@ class RowReader {
 
     const cell = column.cellOf(cells);
     const about = `${heading} ${quoted(cell)}:`;
-    if (cause && ESSENTIAL.has(field) && !isIdle) {
+    // A mistyped next due date would let the item fall due later than the file says. A word there sets no date.
+    const isEssential = ESSENTIAL.has(field) || (field === 'nextDueAt' && /\d/.test(cell));
+    if (cause && isEssential && !isIdle) {
       read.problems.push({ code: 'invalid', field, message: `${about} ${cause}` });
     } else if (note || isErrorCell(cell.trim())) {
       this.note(read, `${about} ${note ?? cause}`);

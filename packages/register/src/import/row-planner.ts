@@ -16,7 +16,7 @@ import { describeEdit, describePlace } from './describe-row';
 import type { Holder, Holders } from './find-holders';
 import { isExport } from './find-layout';
 import { ofRow, type ItemRows } from './group-rows';
-import type { Question, Reading, ReadRow, RowProblem, RowValues } from './import.types';
+import type { Question, Reading, RowProblem, RowValues } from './import.types';
 import { planHistory, type PlannedHistory } from './plan-history';
 import { itemFields, type ItemFields } from './plan-item';
 import { demandsOf, type Place, type PlacePlanner } from './plan-places';
@@ -172,7 +172,7 @@ export class RowPlanner {
     for (const field of undoneFields(changes, holder, values.lastEditedAt)) {
       if (field === 'areaId' || !this.keepsEdit(row)) continue;
       note(t('importing.note.keptEdit', { edit: describeEdit(field, equipment, changes, this.reading) }));
-      delete changes[field];
+      Reflect.deleteProperty(changes, field);
     }
 
     const correctedDays = valuesEditedAway(revisions, 'enteredDetailedAt', values.lastEditedAt);

@@ -44,7 +44,7 @@ function kindOfRow(cells: string[], headerCells: string[], { columns }: Layout):
       use !== 'site' &&
       use !== 'area' &&
       !TOTAL.test(cell) &&
-      (use === 'zone' ? says(tagColumn) : /[^\d\s.,]/.test(cell));
+      (/[^\d\s.,-]/.test(cell) || (use === 'zone' && /\d/.test(cells[tagColumn] ?? '')));
     return saysAny(describes) ? 'item' : 'remark';
   }
   if (says(tagColumn) || saysAny((use) => tagColumn < 0 || isField(use))) return 'item';

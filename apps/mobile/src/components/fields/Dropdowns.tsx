@@ -19,6 +19,8 @@ interface Choosing<Value> extends Pick<FieldProps, 'label' | 'disabled' | 'testI
 interface ControlProps<Value> extends Choosing<Value> {
   /** Heads the list, as the way to choose nothing. */
   noneLabel: string | undefined;
+  /** What the control shows when nothing is chosen and there is no `noneLabel`. */
+  prompt?: string;
   style: StyleProp<ViewStyle>;
   children(chosenLabel: string | undefined): ReactNode;
 }
@@ -29,6 +31,7 @@ function Control<Value>({
   value,
   onChange,
   noneLabel,
+  prompt,
   disabled,
   testID,
   style,
@@ -61,7 +64,7 @@ function Control<Value>({
       )}
       <Tappable
         ref={control}
-        aria-label={[label, chosenLabel ?? noneLabel].filter(Boolean).join(': ')}
+        aria-label={[label, chosenLabel ?? noneLabel ?? prompt].filter(Boolean).join(': ')}
         aria-expanded={isOpen}
         disabled={disabled}
         testID={testID}
@@ -85,7 +88,7 @@ export function DropdownField<Value>({
   const none = noneLabel ?? (props.optional ? t('common.notRecorded') : undefined);
   return (
     <Field {...props}>
-      <Control {...props} noneLabel={none} style={box}>
+      <Control {...props} noneLabel={none} prompt={t('common.choose')} style={box}>
         {(chosenLabel) => (
           <Text tone={chosenLabel === undefined ? 'secondary' : undefined} style={styles.value}>
             {chosenLabel ?? none ?? t('common.choose')}

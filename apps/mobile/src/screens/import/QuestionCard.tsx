@@ -32,7 +32,7 @@ interface Props extends AnswerProps {
 
 /** Wide enough for the longest option to stay on a line or two. */
 const buttonWidth = (options: { label: string }[]): number =>
-  Math.min(240, 40 + 9 * Math.max(...options.map(({ label }) => label.length)));
+  Math.min(240, 32 + 9 * Math.max(...options.map(({ label }) => label.length)));
 
 function TypedAnswer({
   question: { id, suggestions = [] },
@@ -128,7 +128,10 @@ function Answer(props: AnswerProps): ReactElement | null {
 export function QuestionCard({ layout, onChooseColumn, ...props }: Props): ReactElement {
   const { t } = useTranslation();
   const { id, title, message, isAnswered, isOptional, missingColumn, grouping } = props.question;
-  const badge = isAnswered ? (
+  const isAssumed = isAnswered && props.question.parts?.some((part) => !props.answers[part.id]);
+  const badge = isAssumed ? (
+    <Badge tone="warning" icon="eye-outline" label={t('importScreen.assumed')} />
+  ) : isAnswered ? (
     <Badge tone="pass" icon="checkmark" label={t('importScreen.answered')} />
   ) : (
     <Badge

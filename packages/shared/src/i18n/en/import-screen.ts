@@ -38,6 +38,7 @@ export const importScreen = {
   orGiveValues: 'Or give a value',
   rowCount_one: '{{count}} row',
   rowCount_other: '{{count}} rows',
+  assumed: 'Assumed',
   answered: 'Answered',
   itsColumn: 'Its column in the file',
   orOneValue: 'Or one value for every row that needs it',
