@@ -22,6 +22,8 @@ export interface Colors extends Record<Tone, ToneColors> {
   sheen: string;
   backdrop: string;
   shadow: string;
+  /** For the parts of a chart that are neither good nor bad, from the faintest to the strongest. */
+  series: readonly [string, string, string];
 }
 
 const WHITE = '#FFFFFF';
@@ -38,6 +40,7 @@ export const LIGHT: Colors = {
   sheen: 'rgba(255, 255, 255, 0.18)',
   backdrop: 'rgba(0, 0, 0, 0.45)',
   shadow: 'rgba(0, 0, 0, 0.08)',
+  series: ['#90CAF9', '#2F8AE0', '#0D3F85'],
   neutral: { text: '#595959', tint: '#EDEDED', fill: '#595959', onFill: WHITE },
   primary: { text: '#1565C0', tint: '#E3F2FD', fill: '#1976D2', onFill: WHITE },
   pass: { text: '#2E7D32', tint: '#E8F5E9', fill: '#2E7D32', onFill: WHITE },
@@ -56,6 +59,7 @@ export const DARK: Colors = {
   sheen: 'rgba(255, 255, 255, 0.18)',
   backdrop: 'rgba(0, 0, 0, 0.65)',
   shadow: 'rgba(0, 0, 0, 0.4)',
+  series: ['#1D5490', '#3C9AE8', '#B7DCFA'],
   neutral: { text: '#BFBFBF', tint: '#303030', fill: '#A6A6A6', onFill: INK },
   primary: { text: '#3C9AE8', tint: '#111D2C', fill: '#1570C8', onFill: WHITE },
   pass: { text: '#49AA19', tint: '#162312', fill: '#49AA19', onFill: INK },

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../theme';
+import { Row } from '../Layout';
+import { Text } from '../Text';
+
+export interface Series {
+  label: string;
+  color: string;
+}
+
+export function Legend({ entries }: { entries: readonly (Series & { isLine?: boolean })[] }): ReactElement {
+  return (
+    <Row style={styles.legend}>
+      {entries.map(({ label, color, isLine }) => (
+        <View key={label} style={styles.entry}>
+          <View style={[isLine ? styles.line : styles.swatch, { backgroundColor: color }]} />
+          <Text variant="caption" tone="secondary">
+            {label}
+          </Text>
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { columnGap: SPACE.lg, rowGap: SPACE.xs },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: 6, flexShrink: 1 },
+  swatch: { width: 12, height: 12, borderRadius: 3 },
+  line: { width: 16, height: 2 },
+});
