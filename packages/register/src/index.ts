@@ -37,6 +37,7 @@ export {
   type EquipmentSummary,
 } from './queries/equipment-list';
 export * from './faults';
+export { prepareSearch } from './queries/equipment-search';
 export * from './queries/holdings';
 export * from './queries/inspections';
 export { getCyclePicks, type CyclePicks, type CycleSummary, type OpenCycle } from './queries/lot-cycles';

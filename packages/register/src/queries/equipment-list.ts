@@ -1,6 +1,6 @@
 import { byId, searchKey, type Area, type Band, type Day, type Due, type Equipment, type Severity } from '@hei/shared';
 import type { SqlValue } from '../database/database.types';
-import { selectCount, selectDocs, selectValue } from '../database/sql';
+import { selectCount, selectValue } from '../database/sql';
 import type { Reader, Register } from '../register';
 import { dueOfRow, type ScheduleRow } from '../schedule/schedule-rows';
 import { holdsAll } from '../schedule/search-index';

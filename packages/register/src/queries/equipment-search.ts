@@ -1,6 +1,7 @@
 import { searchKey } from '@hei/shared';
 import type { Database } from '../database/database.types';
-import { selectDocs } from '../database/sql';
+import { selectCount, selectDocs } from '../database/sql';
+import type { Register } from '../register';
 import { holdsAll } from '../schedule/search-index';
 
 /** Up to this many matches are quicker to fetch and sort. With more, a walk in tag order soon fills a page. */
@@ -12,6 +13,11 @@ export interface Search {
   keys: string[];
   /** The schedule rows that hold them, unless they are many. */
   rowids?: number[];
+}
+
+/** Reads the search index into SQLite's cache, so that the first keystroke does not wait for the disk. */
+export function prepareSearch(register: Register): Promise<number> {
+  return register.read(({ db }) => selectCount(db, 'search_index NOT INDEXED'));
 }
 
 async function lookUp(db: Database, keys: string[]): Promise<Search> {

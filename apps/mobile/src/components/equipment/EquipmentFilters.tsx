@@ -1,7 +1,7 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import type { EquipmentFilter } from '@hei/register';
+import { prepareSearch, type EquipmentFilter } from '@hei/register';
 import {
   describeCustomField,
   formatFieldValue,
@@ -11,6 +11,7 @@ import {
   type CustomField,
 } from '@hei/shared';
 import { useIsWide } from '../../hooks/useIsWide';
+import { useRegister } from '../../hooks/useRegister';
 import { SPACE } from '../../theme';
 import { Button, IconButton } from '../Button';
 import { ChipRow } from '../ChipRow';
@@ -66,6 +67,9 @@ interface Props {
 /** The search and the filters, less any that the scope has settled. On a phone they take two lines at most. */
 export function EquipmentFilters({ scope, filter, customFields, columns, onChange }: Props): ReactElement {
   const isWide = useIsWide();
+  const register = useRegister();
+  // If this fails, so will the search, which shows why.
+  const prepare = (): void => void prepareSearch(register).catch(() => undefined);
   const [isOpen, setIsOpen] = useState(false);
   const options = useFilterOptions(scope.siteId ?? filter.siteId);
   const change = useLatestCallback((name: keyof EquipmentFilter, value: unknown) => {
@@ -102,6 +106,7 @@ export function EquipmentFilters({ scope, filter, customFields, columns, onChang
           <SearchField
             label={t('equipmentList.search')}
             value={filter.search ?? ''}
+            onFocus={prepare}
             onChange={(search) => change('search', search)}
           />
         </View>

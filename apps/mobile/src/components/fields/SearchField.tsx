@@ -12,11 +12,12 @@ interface Props {
   label: string;
   value: string;
   onChange(text: string): void;
+  onFocus?(): void;
   autoFocus?: boolean;
   testID?: string;
 }
 
-export function SearchField({ label, value, onChange, autoFocus, testID = 'search' }: Props): ReactElement {
+export function SearchField({ label, value, onChange, onFocus, autoFocus, testID = 'search' }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { paddingHorizontal, ...box } = useControlStyle({});
@@ -29,6 +30,7 @@ export function SearchField({ label, value, onChange, autoFocus, testID = 'searc
         placeholderTextColor={colors.secondary}
         value={value}
         onChangeText={onChange}
+        onFocus={onFocus}
         maxLength={MAX_NAME_LENGTH}
         autoFocus={autoFocus}
         autoCapitalize="none"
