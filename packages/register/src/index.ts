@@ -37,6 +37,7 @@ export {
   type EquipmentSummary,
 } from './queries/equipment-list';
 export * from './faults';
+export * from './planning';
 export { prepareSearch } from './queries/equipment-search';
 export * from './queries/holdings';
 export * from './queries/inspections';

@@ -12,6 +12,7 @@ export * from './checklists';
 export * from './faults';
 export * from './i18n';
 export * from './permissions';
+export * from './planning';
 export * from './rules/answers';
 export * from './rules/cover';
 export * from './rules/disputed';

@@ -1,6 +1,17 @@
-import { byId, searchKey, type Area, type Band, type Day, type Due, type Equipment, type Severity } from '@hei/shared';
+import {
+  byId,
+  searchKey,
+  type Area,
+  type Band,
+  type Day,
+  type Deferral,
+  type Due,
+  type Equipment,
+  type Severity,
+} from '@hei/shared';
 import type { SqlValue } from '../database/database.types';
 import { selectCount, selectValue } from '../database/sql';
+import { currentDeferrals } from '../planning/deferrals';
 import type { Reader, Register } from '../register';
 import { dueOfRow, type ScheduleRow } from '../schedule/schedule-rows';
 import { holdsAll } from '../schedule/search-index';
@@ -24,6 +35,8 @@ export interface EquipmentSummary {
   isNotYetInstalled: boolean;
   /** Removed equipment has none. */
   due: Due | undefined;
+  /** The one that applies today. */
+  deferral: Deferral | undefined;
 }
 
 export async function summarise({ db, today }: Reader, rows: readonly ScheduleRow[]): Promise<EquipmentSummary[]> {
@@ -32,6 +45,7 @@ export async function summarise({ db, today }: Reader, rows: readonly ScheduleRo
   const areas = byId(await findRecords(db, 'area', 'id', column('areaId')));
   const sites = byId(await findRecords(db, 'site', 'id', column('siteId')));
   const lots = byId((await findRecords(db, 'lot', 'id', column('lotId'))).filter((lot) => !lot.deleted));
+  const deferrals = await currentDeferrals({ db, today }, column('id'));
   return rows.map((row) => ({
     equipment: items.get(row.id) as Equipment,
     area: areas.get(row.areaId),
@@ -45,6 +59,7 @@ export async function summarise({ db, today }: Reader, rows: readonly ScheduleRo
     lastCountedOn: row.lastCountedOn ?? undefined,
     isNotYetInstalled: row.installsOn !== null && row.installsOn > today,
     due: dueOfRow(row, today),
+    deferral: deferrals.get(row.id),
   }));
 }
 

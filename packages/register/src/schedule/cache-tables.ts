@@ -1,5 +1,6 @@
 import type { Entity } from '@hei/shared';
 import { FAULT_STATE_SQL } from '../faults/fault-cache';
+import { DEFERRED_ITEM_SQL, PACK_ITEM_SQL, PACK_STATE_SQL } from '../planning/planning-cache';
 import { DISPUTED_DELETION_SQL, RIVAL_PLACE_SQL } from './dispute-cache';
 import { UNSETTLED_VISIT_SQL } from './missed-visit-cache';
 import { SEARCH_INDEX_SQL } from './search-index';
@@ -61,7 +62,8 @@ export const CACHE_TABLES: Record<string, CacheTable> = {
     coveredOn TEXT,
     lotBar TEXT,
     savedIn TEXT,
-    suitability TEXT NOT NULL
+    suitability TEXT NOT NULL,
+    outlook TEXT NOT NULL
   );
   CREATE UNIQUE INDEX schedule_by_id ON schedule (id);
   -- The trailing columns let the commonest filters and counts be answered without visiting the table.
@@ -79,5 +81,8 @@ export const CACHE_TABLES: Record<string, CacheTable> = {
   search_index: { builtFrom: 'equipment', sql: SEARCH_INDEX_SQL },
   disputed_deletion: { builtFrom: 'equipment', sql: DISPUTED_DELETION_SQL },
   unsettled_visit: { builtFrom: 'equipment', sql: UNSETTLED_VISIT_SQL },
+  deferred_item: { builtFrom: 'equipment', sql: DEFERRED_ITEM_SQL },
+  pack_state: { builtFrom: 'workPack', sql: PACK_STATE_SQL },
+  pack_item: { builtFrom: 'workPack', sql: PACK_ITEM_SQL },
   rival_place: { builtFrom: 'conflict', sql: RIVAL_PLACE_SQL },
 };

@@ -3,6 +3,7 @@ import type { Database } from '../database/database.types';
 import { JSON_LIST, selectIds } from '../database/sql';
 import { noteOrderOf } from '../device-time';
 import { refreshFaults, refreshSetAside } from '../faults/fault-cache';
+import { notePacks, refreshPlannedWork } from '../planning/planning-cache';
 import type { Reader } from '../register';
 import { findRecords } from '../store/read-records';
 import { itemsDisputedIn, noteRivalPlaces, refreshDeletedItems, refreshDeletedLots } from './dispute-cache';
@@ -71,6 +72,7 @@ export async function refreshCaches(reader: Reader, records: readonly TypedRecor
   await refreshFaults(db, records);
   await noteOrderOf(db, records);
   await noteRivalPlaces(db, records);
+  await notePacks(db, records);
   const rounds = await refreshRounds(db, touched.cycles, [...touched['sampled-item'], ...touched.written.keys()]);
   for (const id of rounds.decided) touched.lot.add(id);
   for (const id of rounds.itemIds) touched.item.add(id);
@@ -101,6 +103,7 @@ export async function refreshCaches(reader: Reader, records: readonly TypedRecor
     const facts = await loadFacts(db, live);
     await writeSchedules(reader, facts.map(scheduleRowOf), effects);
     await indexForSearch(db, facts, records);
+    await refreshPlannedWork(db, facts, deleted);
   }
 
   const itemIds = [...(await affectedItems(db, touched))];

@@ -10,6 +10,7 @@ import {
   type LotBar,
   type Round,
   suitabilityOf,
+  writeOutlook,
   type Band,
   type Day,
   type Due,
@@ -57,6 +58,8 @@ export interface ScheduleRow {
   /** As JSON, by lot id: the numbers of the rounds that saved it an inspection. */
   savedIn: string | null;
   suitability: Suitability['status'];
+  /** What a forecast starts from: see `readOutlook`. */
+  outlook: string;
 }
 
 export const SCHEDULE_COLUMNS = Object.keys({
@@ -89,6 +92,7 @@ export const SCHEDULE_COLUMNS = Object.keys({
   lotBar: true,
   savedIn: true,
   suitability: true,
+  outlook: true,
 } satisfies Record<keyof ScheduleRow, true>) as (keyof ScheduleRow)[];
 
 function numbersByLot(rounds: Round[]): string | null {
@@ -133,6 +137,7 @@ export function scheduleRowOf(facts: ItemFacts): ScheduleRow {
     lotBar: lotBarOf(applying),
     savedIn: numbersByLot(roundsThatSaved(facts, schedule)),
     suitability: suitability.status,
+    outlook: writeOutlook(facts, schedule),
   };
 }
 

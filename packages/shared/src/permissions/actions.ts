@@ -24,6 +24,8 @@ export const LEAST_ROLE = {
   'set-risk': 'Engineer',
   'edit-places': 'Engineer',
   'manage-lots': 'Engineer',
+  'plan-work': 'Engineer',
+  'defer-inspection': 'Engineer',
   import: 'Engineer',
   'enter-past-inspection': 'Engineer',
   'give-verdict': 'Engineer',

@@ -18,6 +18,8 @@ const RECORD_ACTIONS: { [E in Entity]: ActionsOf<RecordOf<E>> } = {
   siteCheck: always('customise-register'),
   lot: always('manage-lots'),
   cycle: always('manage-lots'),
+  workPack: always('plan-work'),
+  deferral: always('defer-inspection'),
   checklist: always('inspect'),
   inspection: inspectionActions,
   fault: faultActions,

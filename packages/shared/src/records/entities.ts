@@ -15,5 +15,7 @@ export const ENTITIES = [
   'installation',
   'missedVisit',
   'siteCheck',
+  'workPack',
+  'deferral',
 ] as const;
 export type Entity = (typeof ENTITIES)[number];

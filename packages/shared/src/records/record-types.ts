@@ -4,6 +4,7 @@ import { checklistType } from './checklist';
 import { conflictType } from './conflict';
 import { customFieldType } from './custom-field';
 import { cycleType } from './cycle';
+import { deferralType } from './deferral';
 import { equipmentType } from './equipment';
 import { faultType } from './fault';
 import { faultEventType } from './fault-event';
@@ -14,6 +15,7 @@ import { missedVisitType } from './missed-visit';
 import { revisionType } from './revision';
 import { siteType } from './site';
 import { siteCheckType } from './site-check';
+import { workPackType } from './work-pack';
 import type { Entity } from './entities';
 import type { Envelope } from './envelope';
 import type { Affected, RecordType } from './record-type';
@@ -33,6 +35,8 @@ const RECORD_TYPES = {
   customField: customFieldType,
   installation: installationType,
   missedVisit: missedVisitType,
+  workPack: workPackType,
+  deferral: deferralType,
   siteCheck: siteCheckType,
 };
 

@@ -6,12 +6,19 @@ import type { RecordType } from './record-type';
 
 /** The days allowed to fix a fault of one severity. Left out, `DEFAULT_FIX_DAYS` applies. */
 const fixDays = wholeNumber(0, 1825).optional();
+/** How long one inspection of a grade takes. Left out, `DEFAULT_MINUTES` applies. */
+const minutes = wholeNumber(1, 1440).optional();
 
 export const siteSchema = envelopeSchema.extend({
   name: requiredText(MAX_NAME_LENGTH),
   highFixDays: fixDays,
   mediumFixDays: fixDays,
   lowFixDays: fixDays,
+  visualMinutes: minutes,
+  closeMinutes: minutes,
+  detailedMinutes: minutes,
+  /** The hours that its crew has for inspections in a month. */
+  crewHours: wholeNumber(0, 100_000).optional(),
 });
 export type Site = z.infer<typeof siteSchema>;
 

@@ -55,6 +55,11 @@ export function openPickOf(facts: ScheduleFacts): CycleHead | undefined {
   return membership && pickingCycle(membership);
 }
 
+/** The deadline of a pick in a cycle that opened on this day. */
+export function pickLimit(since: Day): Limit {
+  return { kind: 'pick', dueOn: addDays(since, DAYS_TO_INSPECT_A_PICK), since };
+}
+
 function lotLimits(facts: ScheduleFacts, at: Moment | undefined): Limits {
   if (facts.rounds.length === 0) return { limits: [], recallIds: [] };
   const isEarlier = (moment: Moment): boolean => !at || isAfter(at, moment);
@@ -69,9 +74,7 @@ function lotLimits(facts: ScheduleFacts, at: Moment | undefined): Limits {
     return { kind: 'recall', dueOn, since: dueOn, grade, failureId: isOnlyFailure ? lastFailureId : undefined };
   });
   for (const membership of openPicks(facts)) {
-    const since = membership.round.openedOn;
-    if (!doneBy(visits, membership))
-      limits.push({ kind: 'pick', dueOn: addDays(since, DAYS_TO_INSPECT_A_PICK), since });
+    if (!doneBy(visits, membership)) limits.push(pickLimit(membership.round.openedOn));
   }
   return {
     limits: limits.filter(({ since }) => !at || since <= at.day),

@@ -23,6 +23,7 @@ export { people } from './people';
 export { photos } from './photos';
 export { pin } from './pin';
 export { places } from './places';
+export { deferrals, packs, plan } from './planning';
 export { reasons } from './reasons';
 export { records } from './records';
 export { refusals } from './refusals';

@@ -35,6 +35,8 @@ export const roles = {
     'set-risk': 'set risk scores',
     'edit-places': 'add or change sites and areas',
     'manage-lots': 'change lots and their samples',
+    'plan-work': 'make or change a work pack',
+    'defer-inspection': 'defer an inspection, or end a deferral',
     import: 'import a file',
     'enter-past-inspection': 'enter or correct a past inspection',
     'give-verdict': 'give a verdict on suitability',

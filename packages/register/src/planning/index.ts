@@ -1,0 +1,1 @@
+export { deferInspections, endDeferral, getDeferrals } from './deferrals';

@@ -1,0 +1,4 @@
+export * from './minutes';
+export * from './outlook';
+export * from './progress';
+export * from './run-forward';
