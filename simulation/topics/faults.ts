@@ -5,10 +5,10 @@ import { AGREED } from '../agreed';
 import { checkDueBy } from '../check-due';
 import type { Person, Topic } from '../topic.types';
 
-/** Devices mostly choose the same fault, so that their events cross. */
+/** Devices mostly choose the oldest fault, which others are likeliest to hold too, so that their events cross. */
 function chooseFault(person: Person): Fault {
   const fault = person.any('fault');
-  return person.dice.chance(30) ? fault : person.all('fault').reduce((a, b) => (a.id < b.id ? a : b));
+  return person.dice.chance(30) ? fault : person.all('fault').reduce((a, b) => (a.createdAt < b.createdAt ? a : b));
 }
 
 function anyAction({ dice, register }: Person): FaultAction {
@@ -21,7 +21,7 @@ function anyAction({ dice, register }: Person): FaultAction {
     { does: 'regrade', note, severity: 'high' },
     { does: 'regrade', note, severity: dice.pick(SEVERITIES) },
     { does: 'repair', note },
-    { does: 'reopen', note },
+    { does: 'close', note, recheck: 'fail' },
     { does: 'withdraw', note },
     { does: 'extend', note, fixBy: addDays(localDay(register.now()), 400) },
     { does: 'make-safe', note, safeguard: 'isolated' },
@@ -67,7 +67,17 @@ export const faults: Topic = {
         return commands.raiseFault(p.register, { ...found, equipmentId: p.any('equipment').id });
       },
     ],
-    'act on fault': [8, (p) => commands.actOnFault(p.register, chooseFault(p).id, anyAction(p))],
+    'act on fault': [
+      10,
+      async (p) => {
+        const { fault } = await commands.getFault(p.register, chooseFault(p).id);
+        await commands.actOnFault(
+          p.register,
+          fault.id,
+          fault.ending ? { does: 'reopen', note: 'Seen again' } : anyAction(p),
+        );
+      },
+    ],
     'delete faulty item': [
       1,
       (p) => {

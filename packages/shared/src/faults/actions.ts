@@ -1,7 +1,8 @@
 /** What a person can do to a fault: the input of each action, when it applies, and the events that it adds. */
 import { z } from 'zod';
+import { photoList } from '../checklists/findings';
 import { t } from '../i18n';
-import { faultPhotosSchema, SAFEGUARDS, type FaultStep } from '../records';
+import { SAFEGUARDS, type FaultStep } from '../records';
 import {
   daySchema,
   idSchema,
@@ -23,7 +24,7 @@ const MAX_EXTENSION_YEARS = 5;
 
 const note = noteText.optional();
 const reason = requiredText(MAX_NOTE_LENGTH);
-const photos = faultPhotosSchema.optional();
+const photos = photoList.optional();
 const recheck = oneOf(['pass', 'fail']);
 
 export const faultInputSchema = z.object({
@@ -46,7 +47,7 @@ export const faultActionSchema = z.discriminatedUnion('does', [
   z.object({ does: z.literal('make-safe'), safeguard: oneOf(SAFEGUARDS), note: reason, photos }),
   z.object({ does: z.literal('lift-safeguard'), note: reason }),
   z.object({ does: z.literal('regrade'), severity: oneOf(SEVERITIES), note: reason }),
-  z.object({ does: z.literal('extend'), fixBy: daySchema, note: reason }),
+  z.object({ does: z.literal('extend'), fixBy: z.string(t('validation.required')).pipe(daySchema), note: reason }),
   z.object({ does: z.literal('repair'), note: reason, photos, on: daySchema.optional() }),
   z.object({ does: z.literal('close'), note, photos, recheck: recheck.optional() }),
   z.object({ does: z.literal('reopen'), note: reason, photos }),

@@ -3,8 +3,10 @@
  * relaxes the fault overrides only what its author knew of. So when two devices disagree, in whatever order their
  * events arrive, the fault stays open, at the higher severity and with the earlier deadline.
  */
+import { photosIn } from '../checklists/findings';
 import { authorAndSender } from '../permissions/actions';
-import { faultType, type Fault, type FaultEvent, type FaultEventKind } from '../records';
+import type { Fault, FaultEvent, FaultEventKind } from '../records';
+import { worstSeverityOf } from '../rules/grades';
 import { SEVERITIES, type Day, type Severity } from '../types/vocabulary.types';
 import { addDays } from '../utils/days';
 import { DEFAULT_FIX_DAYS, type FixDays } from './deadlines';
@@ -66,10 +68,6 @@ export function severityRank(severity: Severity): number {
   return SEVERITIES.indexOf(severity);
 }
 
-export function worstSeverity(severities: readonly Severity[]): Severity | undefined {
-  return SEVERITIES.findLast((severity) => severities.includes(severity));
-}
-
 const closureId = (fault: Fault): string => `${fault.id}:closure`;
 
 /** Format 1 closed a fault by editing it. */
@@ -115,8 +113,8 @@ function madeAfterAll(order: EventOrder, kinds: FaultEventKind[], opposingKinds:
 function severityOf(fault: Fault, order: EventOrder): Severity {
   const gradings = notOverridden(order, ofKind(order, 'confirmed', 'upgraded', 'downgraded'), 'downgraded');
   const isDowngraded = gradings.some(({ kind, severity }) => kind === 'downgraded' && severity);
-  const severities = gradings.flatMap(({ severity }) => severity ?? []);
-  return worstSeverity(isDowngraded ? severities : [fault.severity, ...severities]) ?? fault.severity;
+  const severities = gradings.flatMap(({ severity }) => (severity ? { severity } : []));
+  return worstSeverityOf(isDowngraded ? severities : [fault, ...severities]) ?? fault.severity;
 }
 
 /** A closure is judged on what its author knew: if the fault was high then, a re-check must have passed. */
@@ -175,7 +173,7 @@ export function trackFault(fault: Fault, events: readonly FaultEvent[], context:
     description: fault.description,
     title: fault.defect ?? defectOf({ id: checkId, text: fault.description }),
     note: fault.note,
-    photos: faultType.photos(fault),
+    photos: photosIn(fault),
     raisedAt: fault.raisedAt,
     raisedOn: fault.raisedOn,
     raisedBy: authorAndSender(fault.createdBy, fault.sentBy),

@@ -1,9 +1,9 @@
 import { z } from 'zod';
+import { photoList } from '../checklists/findings';
 import { t } from '../i18n';
 import { daySchema, idSchema, MAX_NAME_LENGTH, noteText, oneOf, personText, text } from '../types/fields';
 import { SEVERITIES } from '../types/vocabulary.types';
 import { envelopeSchema } from './envelope';
-import { faultPhotosSchema } from './fault';
 import type { RecordType } from './record-type';
 
 const KINDS = [
@@ -36,7 +36,7 @@ const faultStepSchema = z.object({
   kind: oneOf(KINDS),
   /** Why, or what was done. */
   note: noteText.optional(),
-  photos: faultPhotosSchema.optional(),
+  photos: photoList.optional(),
   /** For `confirmed`, `upgraded` and `downgraded`. For `extended`, the severity that the engineer had in mind. */
   severity: oneOf(SEVERITIES).optional(),
   /** For `assigned`. Left out, it clears the owner. */

@@ -1,11 +1,10 @@
-import { z } from 'zod';
+import type { z } from 'zod';
+import { photoList, photosIn } from '../checklists/findings';
 import { t } from '../i18n';
 import { daySchema, idSchema, instantSchema, noteText, oneOf, personText, sha256Schema } from '../types/fields';
 import { SEVERITIES } from '../types/vocabulary.types';
 import { envelopeSchema } from './envelope';
 import type { RecordType } from './record-type';
-
-export const faultPhotosSchema = z.array(sha256Schema).max(50);
 
 /** What was found. All that happens to it afterwards is a `FaultEvent`, so read its state with `trackFault`. */
 export const faultSchema = envelopeSchema.extend({
@@ -17,7 +16,7 @@ export const faultSchema = envelopeSchema.extend({
   /** What is wrong. Only a fault of format 1 lacks it. */
   defect: noteText.optional(),
   note: noteText.optional(),
-  photos: faultPhotosSchema.optional(),
+  photos: photoList.optional(),
   /** As it was raised. */
   severity: oneOf(SEVERITIES),
   raisedAt: instantSchema,
@@ -54,5 +53,5 @@ export const faultType: RecordType<Fault> = {
   refersTo: { equipmentId: 'equipment', inspectionId: 'inspection' },
   foundBy: ['equipmentId'],
   affects: ({ equipmentId }) => [{ scope: 'sampled-item', id: equipmentId }],
-  photos: ({ photo, photos = [] }) => (photo ? [photo, ...photos] : photos),
+  photos: photosIn,
 };

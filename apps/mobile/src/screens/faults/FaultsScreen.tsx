@@ -121,6 +121,7 @@ export function FaultsScreen(): ReactElement {
     >
       <DataTable
         query={query}
+        testID="fault-list"
         columns={columns.shown}
         Card={FaultCard}
         keyOf={({ fault }) => fault.id}
