@@ -6,7 +6,6 @@
 import { photosIn } from '../checklists/findings';
 import { authorAndSender } from '../permissions/actions';
 import type { Fault, FaultEvent, FaultEventKind } from '../records';
-import { worstSeverityOf } from '../rules/grades';
 import { SEVERITIES, type Day, type Severity } from '../types/vocabulary.types';
 import { addDays } from '../utils/days';
 import { DEFAULT_FIX_DAYS, type FixDays } from './deadlines';
@@ -68,6 +67,10 @@ export function severityRank(severity: Severity): number {
   return SEVERITIES.indexOf(severity);
 }
 
+export function worstSeverity(severities: readonly Severity[]): Severity | undefined {
+  return SEVERITIES.findLast((severity) => severities.includes(severity));
+}
+
 const closureId = (fault: Fault): string => `${fault.id}:closure`;
 
 /** Format 1 closed a fault by editing it. */
@@ -113,8 +116,8 @@ function madeAfterAll(order: EventOrder, kinds: FaultEventKind[], opposingKinds:
 function severityOf(fault: Fault, order: EventOrder): Severity {
   const gradings = notOverridden(order, ofKind(order, 'confirmed', 'upgraded', 'downgraded'), 'downgraded');
   const isDowngraded = gradings.some(({ kind, severity }) => kind === 'downgraded' && severity);
-  const severities = gradings.flatMap(({ severity }) => (severity ? { severity } : []));
-  return worstSeverityOf(isDowngraded ? severities : [fault, ...severities]) ?? fault.severity;
+  const severities = gradings.flatMap(({ severity }) => severity ?? []);
+  return worstSeverity(isDowngraded ? severities : [fault.severity, ...severities]) ?? fault.severity;
 }
 
 /** A closure is judged on what its author knew: if the fault was high then, a re-check must have passed. */
