@@ -70,7 +70,10 @@ export class Device {
     const written = (await this.entriesAfter(0)).flatMap(({ entry }) => recordsOf(entry));
     for (const [key, { entity, payload }] of new Map(written.map((record) => [keyOf(record), record]))) {
       const [row] = await this.disk.query<{ doc: string }>(`SELECT doc FROM ${entity} WHERE id = ?`, [payload.id]);
-      if (entity !== 'checklist' && row?.doc !== JSON.stringify(payload)) {
+      // A rejected edit stays unsent even when a later one, made on top of it, has been accepted.
+      const wasEditedFurther =
+        this.world.ledger.hasRejected && row && JSON.parse(row.doc).lineage?.includes(payload.version);
+      if (entity !== 'checklist' && !wasEditedFurther && row?.doc !== JSON.stringify(payload)) {
         this.world.ledger.violations.push(`${this.name} lost sight of its pending edit of ${key}.`);
       }
     }

@@ -2,7 +2,7 @@ import { ApiError, checklistFor, REQUEST_TIMEOUT_MS, sha256Hex, type SyncBackend
 import { describe, expect, it, vi } from 'vitest';
 import * as app from '..';
 import { storeRecords } from '../store/store-records';
-import { addingEntry, addLot, addPlant, allRecords, createMemoryBackend, inspect } from '../testing';
+import { addingEntry, addLot, addPlant, AGREED, allRecords, createMemoryBackend, inspect } from '../testing';
 import { openTestDevice, syncInTurn, type TestDevice } from '../testing';
 
 const YEAR = 365 * 86_400_000;
@@ -80,7 +80,7 @@ describe('a device', () => {
     const { items } = await addPlant(ahead, 1);
     expect((await ahead.syncNow()).clockErrorMs! / YEAR).toBeCloseTo(1, 3);
     expect(Date.parse((await equipmentOf(ahead, items[0]!)).updatedAt)).toBeLessThanOrEqual(Date.now());
-    await app.updateEquipment(ahead, items[0]!, { likelihood: 1 });
+    await app.updateEquipment(ahead, items[0]!, { likelihood: 1 }, AGREED);
     expect(Date.parse((await equipmentOf(ahead, items[0]!)).updatedAt)).toBeLessThan(Date.now() + 1000);
   });
 
@@ -88,7 +88,7 @@ describe('a device', () => {
     const { backend, a, item } = await twoDevices();
     const other = createMemoryBackend();
     Object.assign(backend, other);
-    await app.deleteEquipment(a, item);
+    await app.deleteEquipment(a, item, AGREED);
     expect((await a.syncNow()).problem?.kind).toBe('different-register');
     expect((await other.pull({})).records).toEqual([]);
     expect((await app.countUnsent(a)).pending).toBe(1);
@@ -97,7 +97,7 @@ describe('a device', () => {
   it('sends a backup with its own stamps, and a second time changes nothing', async () => {
     const source = await openTestDevice(createMemoryBackend(), 'Day shift');
     const { items } = await addPlant(source, 2);
-    await app.updateEquipment(source, items[0]!, { likelihood: 1 });
+    await app.updateEquipment(source, items[0]!, { likelihood: 1 }, AGREED);
     const backup = await allRecords(source);
     const backend = createMemoryBackend();
     const restore = async () => {
