@@ -39,7 +39,7 @@ test('a draft survives a reload, shows its age, and its note and photo reach the
 
   // Back is pressed while the photo is still being decoded.
   const finishDecoding = await page.evaluateHandle(() => {
-    const { promise, resolve } = Promise.withResolvers<void>();
+    const { promise, resolve } = Promise.withResolvers<null>();
     const decode = window.createImageBitmap.bind(window);
     window.createImageBitmap = (image: ImageBitmapSource) => promise.then(() => decode(image));
     return resolve;
@@ -47,7 +47,7 @@ test('a draft survives a reload, shows its age, and its note and photo reach the
   await attachPhoto(page, 'case-sound');
   await expect(page.getByTestId('adding-photo')).toBeVisible();
   await tap(page, 'back');
-  await finishDecoding.evaluate((finish) => finish());
+  await finishDecoding.evaluate((finish) => finish(null));
   await page.getByRole('button', { name: 'Resume inspection' }).click();
   await expect(page.getByTestId('draft-restored')).toContainText('as you left it');
   await page.clock.setSystemTime(new Date('2027-04-20T10:00:00'));

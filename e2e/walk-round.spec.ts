@@ -58,10 +58,9 @@ test('a round is walked offline within the tap counts, follows a USB reader and 
   await shown(page, 'skip-item').dblclick({ delay: 50 });
   await expect(shown(page, 'last-stop')).toContainText('Skipped');
   await tap(page, 'not-as-expected', 'could-not-inspect', 'field-reason-cannot-isolate', 'save-note');
-  await expect(shown(page, 'round-bar')).toContainText(/4 of .*Could not inspect/);
-  await tap(page, 'round-bar');
+  await expect(shown(page, 'round-summary')).toContainText('2 of 4 inspected. 2 items are still due.');
   await expect(shown(page, 'stops-pass')).toHaveText('Passed (2)');
   await expectAccessible(page);
-  await tap(page, 'end-round', 'confirm-accept', 'home-missed');
+  await tap(page, 'end-round', 'home-missed');
   await expect(shown(page, 'missed-items').getByTestId(/^missed-/)).toContainText(['Cannot isolate']);
 });

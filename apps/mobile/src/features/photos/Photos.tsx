@@ -1,5 +1,5 @@
 import { MAX_PHOTOS } from '@hei/shared';
-import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Callout, IconButton, Row, Stack } from '../../components';

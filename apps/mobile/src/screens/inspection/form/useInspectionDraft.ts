@@ -48,21 +48,23 @@ export function useInspectionDraft({ data, dueGrade, scanned, onSubmit }: Option
   // Formik's values lag by a render, and two changes can come within one.
   const latest = useRef<InspectionInput>(initialValues);
 
-  // Back can come before the last write ends. This read waits for that write, and the screen beneath then shows the draft.
+  // Back can come before the last write ends, and the screen beneath must still show the draft.
   const client = useQueryClient();
+  const lastSave = useRef<Promise<void>>(undefined);
   useEffect(
     () => () => {
-      const refresh = (): unknown => client.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
-      register.read(() => Promise.resolve()).then(refresh, () => undefined);
+      void lastSave.current?.then(() =>
+        client.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false }),
+      );
     },
-    [register, client],
+    [client],
   );
 
   const change = useCallback(
     (changed: Partial<InspectionInput>) => {
       latest.current = { ...latest.current, ...changed };
       void setValues(latest.current);
-      saveDraft(register, latest.current).then(
+      lastSave.current = saveDraft(register, latest.current).then(
         () => setIsUnsaved(false),
         () => setIsUnsaved(true),
       );
