@@ -56,3 +56,4 @@ export * from './utils/message-of';
 export * from './utils/refusal';
 export * from './utils/hash';
 export * from './utils/text-keys';
+export * from './wording';

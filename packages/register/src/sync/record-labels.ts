@@ -86,8 +86,6 @@ function equipmentText(name: string, value: unknown): string | undefined {
       grade: t(`terms.grade.${imported.grade}`),
       day: formatDay(imported.day),
     });
-  // The start of its hash tells one photo from the next.
-  if (name === 'photo' && typeof value === 'string') return t('equipment.edits.photo', { hash: value.slice(0, 6) });
   const field = EQUIPMENT_FIELDS.find((candidate) => candidate.name === name);
   if (!field || !(field.options ?? field.unit)) return undefined;
   return typeof value === 'string' || typeof value === 'number' ? formatFieldValue(field, value) : undefined;
@@ -105,6 +103,8 @@ export async function fieldText(
   if (described) return described;
   if (ID_LISTS.includes(field) && Array.isArray(value)) return String(value.length);
   if (typeof value !== 'string') return plainText(value);
+  // The start of its hash tells one photo from the next.
+  if (field === 'photo' || field === 'logo') return t('equipment.edits.photo', { hash: value.slice(0, 6) });
   const referred = field === 'mergedInto' ? entity : recordType(entity).refersTo[field];
   if (referred) return referenceText(db, referred, value, at);
   return VOCABULARIES[field] ? wording(VOCABULARIES[field], value) : plainText(value);

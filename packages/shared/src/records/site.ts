@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { t } from '../i18n';
-import { MAX_NAME_LENGTH, requiredText, wholeNumber } from '../types/fields';
+import { MAX_NAME_LENGTH, requiredText, sha256Schema, wholeNumber } from '../types/fields';
 import { envelopeSchema } from './envelope';
 import type { RecordType } from './record-type';
 
@@ -14,6 +14,8 @@ export const siteSchema = envelopeSchema.extend({
   highFixDays: fixDays,
   mediumFixDays: fixDays,
   lowFixDays: fixDays,
+  /** A JPEG, for the head of its documents. */
+  logo: sha256Schema.optional(),
   visualMinutes: minutes,
   closeMinutes: minutes,
   detailedMinutes: minutes,
@@ -32,5 +34,5 @@ export const siteType: RecordType<Site> = {
   refersTo: {},
   foundBy: [],
   affects: ({ id }) => [{ scope: 'site', id }],
-  photos: () => [],
+  photos: ({ logo }) => (logo ? [logo] : []),
 };

@@ -1,12 +1,10 @@
-import { CONCEPTS, t, type Area, type Equipment } from '@hei/shared';
+import { t, type Area, type Equipment } from '@hei/shared';
 import type { Option } from '../fields/Choices';
+
+export { CONCEPT_OPTIONS, dotted } from '@hei/shared';
 
 function unbroken(text: string): string {
   return text.replaceAll(' ', '\u00A0');
-}
-
-export function dotted(...parts: (string | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }
 
 export function zoneName(area: Pick<Area, 'zone'> | undefined): string | undefined {
@@ -27,11 +25,6 @@ export function itemCount({ equipment, removed }: { equipment: number; removed: 
     ? t('equipmentList.andRemoved', { items, removed })
     : t('equipmentList.onlyRemoved', { count: removed });
 }
-
-export const CONCEPT_OPTIONS = CONCEPTS.map((code) => ({
-  value: code,
-  label: t('equipment.concept', { code, name: t(`terms.concept.${code}`) }),
-}));
 
 /** For values that are their own names, such as T4. */
 export function plainOptions<Value extends string | number>(values: readonly Value[]): Option<Value>[] {

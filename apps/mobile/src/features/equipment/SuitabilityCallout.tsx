@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   assessSuitability,
-  formatDay,
-  localDay,
+  describeSuitability,
   type Area,
   type Equipment,
   type Rating,
@@ -26,26 +25,11 @@ interface Props {
 
 export function SuitabilityCallout({ item, area, suitability, onAssess, testID }: Props): ReactElement {
   const { t } = useTranslation();
-  const { status, needsAssessment, verdict, reasons } = suitability ?? assessSuitability(item, area);
-  const sentences = [
-    ...reasons,
-    area && status === 'suitable' && !verdict && t('suitability.meets', { zone: area.zone }),
-    item.eplInferred && t('suitability.inferred'),
-    verdict &&
-      t('suitability.verdict.given', {
-        day: formatDay(localDay(verdict.at)),
-        by: verdict.by || t('equipment.edits.unnamed'),
-        reference: verdict.reference,
-      }),
-  ];
+  const assessed = suitability ?? assessSuitability(item, area);
+  const { status, verdict } = assessed;
   const isOpenToVerdict = status === 'unknown' || (verdict ?? item.toAssess) !== undefined;
   return (
-    <Callout
-      tone={TONES[status]}
-      title={t(needsAssessment ? 'suitability.needsAssessment' : `suitability.title.${status}`)}
-      message={sentences.filter(Boolean).join(' ')}
-      testID={testID}
-    >
+    <Callout tone={TONES[status]} {...describeSuitability(assessed, item, area)} testID={testID}>
       {onAssess && area && isOpenToVerdict && (
         <Row>
           <Button

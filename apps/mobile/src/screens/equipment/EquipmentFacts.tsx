@@ -1,41 +1,14 @@
 import type { ReactElement } from 'react';
 import type { EquipmentDetail } from '@hei/register';
-import {
-  describeCustomField,
-  EQUIPMENT_FIELDS,
-  formatDay,
-  formatFieldValue,
-  t,
-  type Equipment,
-  type Field,
-  type FieldSection,
-} from '@hei/shared';
-import { CONCEPT_OPTIONS, FactRow, LinkRow, Row, RowsCard, ShortList, Text } from '../../components';
+import { itemFacts, t, type ItemFact } from '@hei/shared';
+import { FactRow, LinkRow, Row, RowsCard, ShortList, Text } from '../../components';
 import { AreaBadges } from '../../features/equipment/AreaBadges';
 import { Photo } from '../../features/photos/Photo';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 
-const SHOWN_ELSEWHERE = ['tagNo', 'description', 'likelihood', 'consequence'];
 const CUSTOM_SHOWN_AT_FIRST = 8;
 
-interface Fact {
-  name: string;
-  label: string;
-  text: string | undefined;
-}
-
-function factText(field: Field, { equipment, schedule }: EquipmentDetail): string | undefined {
-  const { protection, epl, eplInferred } = equipment;
-  if (field.name === 'enteredDetailedAt') return schedule.lastDetailedAt ? formatDay(schedule.lastDetailedAt) : '';
-  if (field.name === 'epl' && epl && eplInferred) return t('equipment.detail.inferred', { epl });
-  if (field.name === 'protection')
-    return CONCEPT_OPTIONS.flatMap(({ value, label }) => (protection.includes(value) ? label : [])).join('\n');
-  if (field.kind === 'special' || SHOWN_ELSEWHERE.includes(field.name)) return undefined;
-  const value = equipment[field.name as keyof Equipment] as string | number | undefined;
-  return value === undefined ? (field.blankLabel ?? '') : formatFieldValue(field, value);
-}
-
-function recordedRows(facts: Fact[]): ReactElement[] {
+function recordedRows(facts: ItemFact[]): ReactElement[] {
   return facts.flatMap(({ name, label, text }) => (text ? <FactRow key={name} label={label} value={text} /> : []));
 }
 
@@ -43,14 +16,9 @@ function recordedRows(facts: Fact[]): ReactElement[] {
 export function EquipmentFacts({ detail }: { detail: EquipmentDetail }): ReactElement {
   const navigation = useAppNavigation();
   const { equipment, area, site, lot } = detail;
-  const fields: Field[] = [...EQUIPMENT_FIELDS, ...detail.customFields.map(describeCustomField)];
-  const factsOf = (...sections: FieldSection[]): Fact[] =>
-    fields
-      .filter(({ section }) => sections.includes(section))
-      .map((field) => ({ name: field.name, label: field.label, text: factText(field, detail) }));
-  const nameplate = factsOf('protection', 'maker');
+  const nameplate = itemFacts(detail, 'protection', 'maker');
   const gaps = nameplate.flatMap(({ label, text }) => (text === '' ? label : []));
-  const custom = recordedRows(factsOf('custom'));
+  const custom = recordedRows(itemFacts(detail, 'custom'));
   return (
     <>
       <RowsCard title={t('equipment.section.service')} testID="service-facts">
@@ -81,7 +49,7 @@ export function EquipmentFacts({ detail }: { detail: EquipmentDetail }): ReactEl
             <Photo hash={equipment.photo} />
           </FactRow>
         )}
-        {recordedRows(factsOf('identity', 'risk', 'service'))}
+        {recordedRows(itemFacts(detail, 'identity', 'risk', 'service'))}
       </RowsCard>
       <RowsCard title={t('equipment.section.nameplate')} testID="nameplate">
         {recordedRows(nameplate)}

@@ -6,8 +6,8 @@ import {
   authorAndSender,
   compareText,
   counts,
-  enteredInspectionSource,
   formatDay,
+  isBareDate,
   t as translate,
   type Day,
   type Equipment,
@@ -21,17 +21,6 @@ import { SPACE } from '../../theme';
 
 function visitTitle(grade: Grade, day: Day): string {
   return translate('equipment.history.inspection', { grade: translate(`terms.grade.${grade}`), day: formatDay(day) });
-}
-
-/** A date typed on the item says nothing of the result, and nor does a correction of one. */
-function isBareDate(id: string, all: readonly JudgedInspection[]): boolean {
-  const corrected = all.find((inspection) => inspection.id === id)?.past?.corrects;
-  return corrected
-    ? isBareDate(
-        corrected,
-        all.filter((other) => other.id !== id),
-      )
-    : enteredInspectionSource(id) !== undefined;
 }
 
 function InspectionRow({ inspection, all }: { inspection: JudgedInspection; all: JudgedInspection[] }): ReactElement {

@@ -1,10 +1,9 @@
-import { t, type TrackedFault } from '@hei/shared';
+import { happeningsOf, t, whatHappened, whoAndWhen, type Happening, type TrackedFault } from '@hei/shared';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, IconCircle, Text, type IconName } from '../../components';
 import { Photos } from '../../features/photos/Photos';
 import { SPACE, useTheme, type Tone } from '../../theme';
-import { whatHappened, whoAndWhen, type Happening } from './fault-wording';
 
 const LOOKS: Record<Happening['kind'], [IconName, Tone]> = {
   raised: ['warning', 'fail'],
@@ -52,14 +51,14 @@ function Entry({ happening, isLast }: { happening: Happening; isLast: boolean })
 
 /** Newest first. */
 export function FaultHistory({ fault, action }: { fault: TrackedFault; action: ReactNode }): ReactElement {
-  const { id, raisedOn: on, raisedAt: createdAt, raisedBy: createdBy, raisedSeverity: severity } = fault;
-  const raised: Happening = { id, kind: 'raised', on, createdAt, createdBy, severity };
   return (
     <Card title={t('faults.detail.history')} action={action} testID="fault-history">
       <View role="list">
-        {[raised, ...fault.events].reverse().map((happening) => (
-          <Entry key={happening.id} happening={happening} isLast={happening === raised} />
-        ))}
+        {happeningsOf(fault)
+          .reverse()
+          .map((happening) => (
+            <Entry key={happening.id} happening={happening} isLast={happening.kind === 'raised'} />
+          ))}
       </View>
     </Card>
   );

@@ -1,10 +1,9 @@
 import type { FaultDetail } from '@hei/register';
-import { t } from '@hei/shared';
+import { t, whatHappened, whoAndWhen } from '@hei/shared';
 import type { ReactElement, ReactNode } from 'react';
 import { Callout, Card, Heading, Text } from '../../components';
 import { FaultBadges } from '../../features/faults/FaultBadges';
 import { Photos } from '../../features/photos/Photos';
-import { whatHappened, whoAndWhen } from './fault-wording';
 
 /** What is wrong, and where the fault stands. */
 export function FaultSummaryCard({ detail, children }: { detail: FaultDetail; children: ReactNode }): ReactElement {

@@ -1,5 +1,5 @@
 import { actOnFault } from '@hei/register';
-import { t, type FaultAction, type TrackedFault } from '@hei/shared';
+import { t, whatHappened, whoAndWhen, type FaultAction, type TrackedFault } from '@hei/shared';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { Button, Callout, Card, ChoiceField, ProblemsCallout, Text, TextField, type Option } from '../../components';
@@ -9,7 +9,6 @@ import { CameraAccess, PhotosField } from '../../features/photos/Photos';
 import { usePhotoSource } from '../../features/photos/usePhotoSource';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { showToast } from '../../platform/toast';
-import { whatHappened, whoAndWhen } from './fault-wording';
 
 type Recheck = 'pass' | 'fail' | 'later';
 

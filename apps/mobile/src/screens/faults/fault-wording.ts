@@ -1,14 +1,5 @@
-import {
-  authorAndSender,
-  formatDay,
-  formatInstant,
-  localDay,
-  SEVERITIES,
-  t,
-  type FaultEvent,
-  type Severity,
-} from '@hei/shared';
-import { dotted, type Option } from '../../components';
+import { SEVERITIES, t, type Severity } from '@hei/shared';
+import type { Option } from '../../components';
 
 const SEVERITY_TONES = { low: 'neutral', medium: 'warning', high: 'fail' } as const;
 
@@ -17,35 +8,3 @@ export const SEVERITY_OPTIONS: Option<Severity>[] = SEVERITIES.map((value) => ({
   label: t(`terms.severity.${value}`),
   tone: SEVERITY_TONES[value],
 }));
-
-/** A line of a fault's history: an event, or the raising that comes before them all. */
-export type Happening = Partial<Omit<FaultEvent, 'kind'>> &
-  Pick<FaultEvent, 'id' | 'on' | 'createdAt' | 'createdBy'> & { kind: FaultEvent['kind'] | 'raised' };
-
-/** It names the day only if that is not the day on which it was recorded. */
-export function whatHappened({
-  kind,
-  severity,
-  safeguard,
-  fixBy,
-  owner = '',
-  workOrder = '',
-  on,
-  createdAt,
-}: Happening): string {
-  const isCleared = (kind === 'assigned' || kind === 'work-order') && !owner && !workOrder;
-  const event = isCleared
-    ? t(`faults.cleared.${kind}`)
-    : t(`faults.event.${kind}`, {
-        owner,
-        workOrder,
-        severity: severity ? t(`terms.severity.${severity}`).toLowerCase() : '',
-        safeguard: safeguard ? t(`faults.safeguard.${safeguard}`).toLowerCase() : '',
-        fixBy: fixBy ? formatDay(fixBy) : '',
-      });
-  return on === localDay(createdAt) ? event : t('faults.happenedOn', { event, day: formatDay(on) });
-}
-
-export function whoAndWhen({ createdBy, sentBy, createdAt }: Happening): string {
-  return dotted(authorAndSender(createdBy, sentBy), formatInstant(createdAt));
-}

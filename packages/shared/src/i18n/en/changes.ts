@@ -31,6 +31,7 @@ export const changes = {
   },
   status: { active: 'Active', removed: 'Removed', open: 'Open', closed: 'Closed' },
   field: {
+    logo: 'Logo',
     ...fields.label,
     deleted: 'Deleted',
     knownWork: 'Records seen before deleting',

@@ -1,5 +1,5 @@
 import type { AnsweredCheck } from '@hei/register';
-import { photosIn } from '@hei/shared';
+import { answerAside, photosIn } from '@hei/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,11 +9,9 @@ import { SPACE } from '../../../theme';
 
 function AnswerRow({ answered }: { answered: AnsweredCheck }): ReactElement {
   const { t } = useTranslation();
-  const { checkId, text, answer, withTheRest, reading, note, severityReason, notApplicable } = answered;
+  const { checkId, text, answer, reading, note } = answered;
   const findings = [reading && t('inspection.record.reading', reading), note].filter(Boolean).join('\n');
-  const aside = withTheRest
-    ? t('inspection.record.withTheRest')
-    : (notApplicable ?? (severityReason && t('inspection.record.severityReason', { severityReason })));
+  const aside = answerAside(answered);
   return (
     <Stack gap="xs" testID={`answer-${checkId}`} style={styles.answer}>
       <View style={styles.line}>

@@ -1,0 +1,3 @@
+export function dotted(...parts: (string | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,5 @@
+// Wording that screens and documents share.
+export * from './dotted';
+export * from './fault-history';
+export * from './inspection-facts';
+export * from './item-facts';

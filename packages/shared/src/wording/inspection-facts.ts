@@ -1,0 +1,26 @@
+import type { Remark } from '../checklists';
+import { t } from '../i18n';
+import { enteredInspectionSource } from '../rules/entered-dates';
+import type { JudgedInspection } from '../rules/judging';
+
+/** A date typed on the item says nothing of the result, and nor does a correction of one. */
+export function isBareDate(id: string, all: readonly JudgedInspection[]): boolean {
+  const corrected = all.find((inspection) => inspection.id === id)?.past?.corrects;
+  return corrected
+    ? isBareDate(
+        corrected,
+        all.filter((other) => other.id !== id),
+      )
+    : enteredInspectionSource(id) !== undefined;
+}
+
+/** How a check came by its answer, where that is worth saying. */
+export function answerAside({
+  withTheRest,
+  notApplicable,
+  severityReason,
+}: Remark & { withTheRest?: boolean }): string | undefined {
+  return withTheRest
+    ? t('inspection.record.withTheRest')
+    : (notApplicable ?? (severityReason && t('inspection.record.severityReason', { severityReason })));
+}
