@@ -43,6 +43,7 @@ export class Device {
     const database: Database = {
       exec: async (sql) => alive().exec(sql),
       query: async (sql, params) => alive().query(sql, params),
+      openScratch: () => alive().openScratch(),
       close: async () => undefined,
     };
     const clock = (): number => Date.now() + this.clockError;

@@ -84,3 +84,8 @@ export * from './backup/check-backup';
 export { getRestoreObstacle, restoreBackup, type RestoredBackup } from './backup/restore-backup';
 export { saveBackup, type SavedBackup } from './backup/save-backup';
 export { undoUnfinishedRestore } from './backup/unfinished-restore';
+export type { PastCounts } from './as-at/past-counts';
+export * from './as-at/register-as-at';
+export * from './dashboard/compliance';
+export * from './dashboard/trend';
+export { OVERDUE_AGES } from './queries/equipment-filter';

@@ -7,8 +7,8 @@ const LONGEST_PARAMETER_KEPT = 100_000;
 
 const isLong = (value: SqlValue): boolean => typeof value === 'string' && value.length > LONGEST_PARAMETER_KEPT;
 
-export async function connect(): Promise<Database> {
-  const connection = await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true });
+export async function connect(name = DATABASE_NAME): Promise<Database> {
+  const connection = await openDatabaseAsync(name, { useNewConnection: true });
   // Preparing and finalising each take a trip to SQLite's thread. Values are never part of the SQL, so these are few.
   const prepared = new Map<string, SQLiteStatement>();
   return {
@@ -25,6 +25,7 @@ export async function connect(): Promise<Database> {
         if (prepared.get(sql) !== statement) await statement.finalizeAsync().catch(() => undefined);
       }
     },
+    openScratch: () => connect(':memory:'),
     async close() {
       for (const statement of prepared.values()) await statement.finalizeAsync();
       prepared.clear();

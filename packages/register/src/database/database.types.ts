@@ -6,5 +6,7 @@ export interface Database {
   exec(sql: string): Promise<void>;
   /** Runs one statement with positional parameters, and gives its rows, if any. */
   query<Row>(sql: string, params?: SqlValue[]): Promise<Row[]>;
+  /** An empty database in memory, on a connection of its own. */
+  openScratch(): Promise<Database>;
   close(): Promise<void>;
 }

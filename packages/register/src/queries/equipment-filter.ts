@@ -1,4 +1,5 @@
 import {
+  addDays,
   dueSoonHorizon,
   detailedHorizon,
   isCustomFieldId,
@@ -21,6 +22,10 @@ import type { Reader } from '../register';
 import { holdsAll } from '../schedule/search-index';
 import { findMatches, type Search } from './equipment-search';
 
+/** Ranges of days overdue. */
+export const OVERDUE_AGES = ['1-30', '31-90', '91-365', '366-'] as const;
+export type OverdueAge = (typeof OVERDUE_AGES)[number];
+
 /** A custom field is filtered under its id, by what `writeCustomFilter` gives. */
 export interface EquipmentFilter extends CustomValues {
   siteId?: string;
@@ -30,6 +35,7 @@ export interface EquipmentFilter extends CustomValues {
   /** A lot's id, or `none` for equipment in no lot. */
   lotId?: string;
   due?: DueStatus | 'not-installed' | 'removed';
+  overdueBy?: OverdueAge;
   band?: Band;
   /** Of the next inspection. */
   grade?: Grade;
@@ -74,6 +80,11 @@ export function dueCondition(due: NonNullable<EquipmentFilter['due']>, today: Da
     case 'removed':
       return where('hasHighFault IN (1, 0) AND dueOn IS NULL');
   }
+}
+
+export function overdueCondition(age: OverdueAge, today: Day): Condition {
+  const [latest = '', earliest = ''] = age.split('-').map((days) => days && addDays(today, -Number(days)));
+  return where('hasHighFault IN (1, 0) AND dueOn BETWEEN ? AND ?', earliest, latest);
 }
 
 /** The grade that `dueAsOf` gives, as an expression. It is null for removed equipment. */
@@ -167,6 +178,7 @@ export async function matching({ db, today }: Reader, filter: EquipmentFilter): 
     concept && where('instr(protection, ?)', concept),
     lotId && (lotId === 'none' ? where('lotId IS NULL') : where('lotId = ?', lotId)),
     due && due !== 'not-installed' && dueCondition(due, today),
+    filter.overdueBy && overdueCondition(filter.overdueBy, today),
     tagged !== undefined && where(tagged ? '+rfidUid IS NOT NULL' : 'rfidUid IS NULL'),
     ids && where(`id IN ${JSON_LIST}`, JSON.stringify(ids)),
   ]);

@@ -1,4 +1,5 @@
 import type { Entity } from '@hei/shared';
+import { PAST_COUNTS_SQL } from '../dashboard/trend-cache';
 import { FAULT_STATE_SQL } from '../faults/fault-cache';
 import { DEFERRED_ITEM_SQL, PACK_ITEM_SQL, PACK_STATE_SQL } from '../planning/planning-cache';
 import { DISPUTED_DELETION_SQL, RIVAL_PLACE_SQL } from './dispute-cache';
@@ -7,8 +8,8 @@ import { SEARCH_INDEX_SQL } from './search-index';
 import { CYCLE_MEMBER_SQL, LOT_ROUND_SQL, LOT_STATE_SQL, LOT_VISIT_SQL } from './lot-tables';
 
 interface CacheTable {
-  /** Passing all records of this type to `refreshCaches` fills the table. */
-  builtFrom: Entity;
+  /** Passing all records of this type to `refreshCaches` fills the table. Without one, it fills on demand. */
+  builtFrom?: Entity;
   sql: string;
 }
 
@@ -74,8 +75,8 @@ export const CACHE_TABLES: Record<string, CacheTable> = {
   CREATE INDEX schedule_by_uid ON schedule (rfidUid) WHERE rfidUid IS NOT NULL;
   -- For the counts on Home.
   CREATE INDEX schedule_removed ON schedule (areaId) WHERE dueOn IS NULL;
-  CREATE INDEX schedule_unsuitable ON schedule (suitability) WHERE suitability = 'unsuitable' AND dueOn IS NOT NULL;
-  CREATE INDEX schedule_to_assess ON schedule (needsAssessment) WHERE needsAssessment AND dueOn IS NOT NULL;
+  CREATE INDEX schedule_unsuitable ON schedule (areaId) WHERE suitability = 'unsuitable' AND dueOn IS NOT NULL;
+  CREATE INDEX schedule_to_assess ON schedule (areaId) WHERE needsAssessment AND dueOn IS NOT NULL;
   CREATE INDEX schedule_to_install ON schedule (installsOn) WHERE installsOn IS NOT NULL;`,
   },
   search_index: { builtFrom: 'equipment', sql: SEARCH_INDEX_SQL },
@@ -84,5 +85,6 @@ export const CACHE_TABLES: Record<string, CacheTable> = {
   deferred_item: { builtFrom: 'equipment', sql: DEFERRED_ITEM_SQL },
   pack_state: { builtFrom: 'workPack', sql: PACK_STATE_SQL },
   pack_item: { builtFrom: 'workPack', sql: PACK_ITEM_SQL },
+  past_counts: { sql: PAST_COUNTS_SQL },
   rival_place: { builtFrom: 'conflict', sql: RIVAL_PLACE_SQL },
 };

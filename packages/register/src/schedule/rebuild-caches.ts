@@ -28,7 +28,7 @@ export async function rebuildCaches(reader: Reader, onProgress?: (fraction: numb
   const { db } = reader;
   const batches: { entity: Entity; ids: string[] }[] = [];
   for (const [table, { sql }] of Object.entries(CACHE_TABLES)) await db.exec(`DROP TABLE IF EXISTS ${table}; ${sql}`);
-  for (const entity of new Set(Object.values(CACHE_TABLES).map(({ builtFrom }) => builtFrom))) {
+  for (const entity of new Set(Object.values(CACHE_TABLES).flatMap(({ builtFrom }) => builtFrom ?? []))) {
     for (const ids of chunks(await allIds(db, entity), RECORDS_AT_ONCE)) batches.push({ entity, ids });
   }
 

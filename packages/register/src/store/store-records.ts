@@ -1,4 +1,5 @@
 import { groupBy, type TypedRecord } from '@hei/shared';
+import { forgetPastCounts } from '../dashboard/trend-cache';
 import type { Reader } from '../register';
 import { refreshCaches } from '../schedule/refresh-caches';
 import type { ScheduleEffects } from '../schedule/schedule-effects';
@@ -8,6 +9,7 @@ import type { ScheduleEffects } from '../schedule/schedule-effects';
  * schedules that they touch. It stamps nothing and logs nothing. Of two versions of a record, the later in the list stays.
  */
 export async function storeRecords(tx: Reader, records: readonly TypedRecord[]): Promise<ScheduleEffects> {
+  await forgetPastCounts(tx.db, records);
   for (const [entity, group] of groupBy(records, (record) => record.entity)) {
     const docs = group.map(({ payload }) => payload);
     await tx.db.query(

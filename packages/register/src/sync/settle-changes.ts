@@ -8,6 +8,7 @@ import {
   type WrittenRecord,
 } from '@hei/shared';
 import { requireAction } from '../commands/person';
+import { forgetPastCounts } from '../dashboard/trend-cache';
 import type { Database } from '../database/database.types';
 import { JSON_LIST, selectValue } from '../database/sql';
 import type { Register, Transaction } from '../register';
@@ -45,6 +46,7 @@ async function forget(tx: Transaction, records: readonly TypedRecord[]): Promise
     await tx.db.query(`DELETE FROM ${entity} WHERE id = ?`, [payload.id]);
     await tx.db.query('DELETE FROM photo_queue WHERE owner = ?', [recordKey(entity, payload.id)]);
   }
+  await forgetPastCounts(tx.db, records);
   await refreshCaches(
     tx,
     records.map(({ entity, payload }) => ({ entity, payload: { ...payload, deleted: true } }) as TypedRecord),

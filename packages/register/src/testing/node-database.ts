@@ -16,6 +16,7 @@ export function openNodeDatabase(path = ':memory:'): Database {
       statement.run(...params);
       return [];
     },
+    openScratch: async () => openNodeDatabase(),
     async close() {
       connection.close();
     },

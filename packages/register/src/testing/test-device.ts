@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { SyncBackend } from '@hei/shared';
 import { setAuthor } from '../commands/author';
 import type { PhotoStore } from '../photos/photo-store.types';
@@ -9,8 +10,13 @@ import { openTestRegister, type TestRegister } from './test-register';
 export type TestDevice = TestRegister & SyncLoop & { photos: PhotoStore };
 
 /** A register in Synchronised mode that syncs only when told to. Its `subscribe` is the register's. */
-export async function openTestDevice(backend: SyncBackend, author: string, clock = Date.now): Promise<TestDevice> {
-  const register = await openTestRegister({ keepsChangeLog: true, clock });
+export async function openTestDevice(
+  backend: SyncBackend,
+  author: string,
+  clock = Date.now,
+  newId: () => string = randomUUID,
+): Promise<TestDevice> {
+  const register = await openTestRegister({ keepsChangeLog: true, clock, newId });
   await setAuthor(register, author);
   const photos = createMemoryPhotoStore();
   return { ...createSyncer({ register, backend, photos }), ...register, photos } as TestDevice;

@@ -6,12 +6,13 @@ import { device, write } from '../device';
 /** The part of expo-sqlite that the app calls, on a real file in the folder where phones keep it. */
 export async function openDatabaseAsync(name: string) {
   const folder = join(device.root, 'document/SQLite');
-  write('open database', () => mkdirSync(folder, { recursive: true }));
-  const database = openNodeDatabase(join(folder, name));
-  device.connections.add(database);
+  const isFile = name !== ':memory:';
+  if (isFile) write('open database', () => mkdirSync(folder, { recursive: true }));
+  const database = openNodeDatabase(isFile ? join(folder, name) : name);
+  if (isFile) device.connections.add(database);
   return {
     async execAsync(sql: string) {
-      device.beforeWrite?.(`sql ${sql.trim().split(/\s/)[0]}`);
+      if (isFile) device.beforeWrite?.(`sql ${sql.trim().split(/\s/)[0]}`);
       await database.exec(sql);
     },
     prepareAsync: async (sql: string) => ({
@@ -22,7 +23,7 @@ export async function openDatabaseAsync(name: string) {
       finalizeAsync: async () => undefined,
     }),
     async closeAsync() {
-      device.beforeWrite?.('close database');
+      if (isFile) device.beforeWrite?.('close database');
       device.connections.delete(database);
       await database.close();
     },

@@ -4,6 +4,7 @@ export { changes } from './changes';
 export { common } from './common';
 export { conflicts } from './conflicts';
 export { customFields } from './custom-fields';
+export { asAt, dashboard } from './dashboard';
 export { equipment } from './equipment';
 export { bulkChange, equipmentList } from './equipment-list';
 export { faults } from './faults';

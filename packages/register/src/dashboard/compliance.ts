@@ -1,0 +1,85 @@
+import { byId, groupBy, type Area, type Site } from '@hei/shared';
+import { selectCount, selectDocs } from '../database/sql';
+import { OVERDUE_AGES, overdueCondition, type OverdueAge } from '../queries/equipment-filter';
+import { byName } from '../queries/overview';
+import type { Register } from '../register';
+
+export interface PlaceCompliance {
+  id: string;
+  name: string;
+  /** In service. */
+  equipment: number;
+  overdue: number;
+}
+
+export interface AreaCompliance extends PlaceCompliance, Pick<Area, 'siteId' | 'zone'> {
+  openFaults: number;
+  unsuitable: number;
+  needsAssessment: number;
+}
+
+export interface Compliance {
+  overdueByAge: { age: OverdueAge; count: number }[];
+  /** Those with equipment in service. Each site's areas are in order of concern. */
+  sites: (PlaceCompliance & { areas: AreaCompliance[] })[];
+}
+
+/** A whole percentage, rounded down, so that 100 means that nothing is overdue. An empty place has none. */
+export function percentInDate({ equipment, overdue }: { equipment: number; overdue: number }): number | undefined {
+  return equipment > 0 ? Math.floor((100 * (equipment - overdue)) / equipment) : undefined;
+}
+
+export const HEAT_LEVELS = ['clear', 'open', 'some-overdue', 'many-overdue'] as const;
+export type HeatLevel = (typeof HEAT_LEVELS)[number];
+const MANY_OVERDUE = 0.1;
+
+/** An area is clear only if all is in date and nothing is open. */
+export function heatLevelOf(area: AreaCompliance): HeatLevel {
+  if (area.overdue > 0) return area.overdue / area.equipment > MANY_OVERDUE ? 'many-overdue' : 'some-overdue';
+  return area.openFaults + area.unsuitable + area.needsAssessment > 0 ? 'open' : 'clear';
+}
+
+const byConcern = (a: AreaCompliance, b: AreaCompliance): number =>
+  b.overdue / b.equipment - a.overdue / a.equipment ||
+  HEAT_LEVELS.indexOf(heatLevelOf(b)) - HEAT_LEVELS.indexOf(heatLevelOf(a)) ||
+  byName(a, b);
+
+const inArea = (from: string, test: string): string =>
+  `(SELECT count(*) FROM ${from} WHERE areaId = area.id AND ${test})`;
+
+// Each count of items is answered from an index, without visiting the table.
+const AREAS_SQL = `SELECT json_object('id', id, 'siteId', siteId, 'name', area.doc->>'name', 'zone', area.doc->>'zone',
+  'equipment', ${inArea('schedule INDEXED BY schedule_by_area', 'dueOn IS NOT NULL')},
+  'overdue', ${inArea('schedule INDEXED BY schedule_by_area', 'dueOn < ?')},
+  'unsuitable', ${inArea('schedule INDEXED BY schedule_unsuitable', `suitability = 'unsuitable' AND dueOn IS NOT NULL`)},
+  'needsAssessment', ${inArea('schedule INDEXED BY schedule_to_assess', 'needsAssessment AND dueOn IS NOT NULL')}
+  ) AS doc FROM area`;
+
+/** The dashboard's present figures, from the caches. */
+export function getCompliance(register: Register): Promise<Compliance> {
+  return register.read(async ({ db, today }) => {
+    const overdueByAge: Compliance['overdueByAge'] = [];
+    for (const age of OVERDUE_AGES) {
+      const { sql, params } = overdueCondition(age, today);
+      overdueByAge.push({ age, count: await selectCount(db, `schedule WHERE ${sql}`, params) });
+    }
+    const faults = byId(
+      await selectDocs<{ id: string; count: number }>(
+        db,
+        `SELECT json_object('id', areaId, 'count', count(*)) AS doc
+         FROM fault_state INDEXED BY fault_state_by_ending WHERE isOpen = 1 GROUP BY areaId`,
+      ),
+    );
+    const inUse = (await selectDocs<Omit<AreaCompliance, 'openFaults'>>(db, AREAS_SQL, [today]))
+      .filter(({ equipment }) => equipment > 0)
+      .map((area) => ({ ...area, openFaults: faults.get(area.id)?.count ?? 0 }));
+    const areasOfSite = groupBy(inUse.sort(byConcern), ({ siteId }) => siteId);
+    const sites = (await selectDocs<Site>(db, 'SELECT doc FROM site')).sort(byName).flatMap(({ id, name }) => {
+      const areas = areasOfSite.get(id);
+      if (!areas) return [];
+      const total = (count: 'equipment' | 'overdue'): number => areas.reduce((sum, area) => sum + area[count], 0);
+      return { id, name, equipment: total('equipment'), overdue: total('overdue'), areas };
+    });
+    return { overdueByAge, sites };
+  });
+}
