@@ -40,6 +40,17 @@ const SITE_CHECK = {
   types: [],
   isCore: false,
 };
+const PACK = { name: 'March', finishBy: ON, inspector: 'Sam', countsFrom: ON, orderAt: AT, equipmentIds: ['item'] };
+const DEFERRAL = {
+  equipmentId: 'item',
+  reason: 'Running',
+  precautions: 'Gas tests',
+  until: ON,
+  deferredOn: ON,
+  orderAt: AT,
+  dueOn: ON,
+  dueGrade: 'close',
+};
 const VERDICT = { status: 'suitable', reference: 'Report 1', by: 'Engineer', at: AT, basis: 'basis' };
 const VOIDED = { at: AT, by: 'Engineer', reason: 'Wrong item' };
 const CONFLICT = { entity: 'site', entityId: 'site', loser: addingEntry('site', SITE).payload, status: 'open' };
@@ -103,6 +114,8 @@ const ENGINEER_MAY = {
   ],
   'edit-places': [adds('site', SITE), edits('area', AREA, { zone: 2 })],
   'manage-lots': [adds('lot', LOT), edits('cycle', CYCLE, { cancelledAt: AT }), item({ lotId: 'lot' })],
+  'plan-work': [adds('workPack', PACK), edits('workPack', PACK, { inspector: 'Kim' })],
+  'defer-inspection': [adds('deferral', DEFERRAL), edits('deferral', DEFERRAL, { endedOn: ON })],
   import: [item({ importedDueOn: ON })],
   'enter-past-inspection': [
     adds('inspection', (name) => ({ ...inspectionBy(name), past: { source: 'typed' } })),

@@ -1,4 +1,4 @@
-import { packInspection, standingDeferral, type ItemHistory, type PackTerms, type TypedRecord } from '@hei/shared';
+import { packResult, standingDeferral, type ScheduleFacts, type PackTerms, type TypedRecord } from '@hei/shared';
 import type { Database } from '../database/database.types';
 import { JSON_LIST, listedIn, replaceRows, selectDocs } from '../database/sql';
 import { byItem } from '../schedule/load-histories';
@@ -21,7 +21,7 @@ export const DEFERRED_ITEM_SQL = `
 
 const PACK_ITEM_COLUMNS = ['equipmentId', 'packId', 'result'];
 
-type Histories = Map<string, ItemHistory>;
+type FactsById = Map<string, ScheduleFacts>;
 
 /** Lists the items of any work packs among the records. `refreshPlannedWork` then fills in their results. */
 export async function notePacks(db: Database, records: readonly TypedRecord[]): Promise<void> {
@@ -37,11 +37,11 @@ export async function notePacks(db: Database, records: readonly TypedRecord[]): 
   }
 }
 
-async function refreshPackItems(db: Database, histories: Histories): Promise<void> {
+async function refreshPackItems(db: Database, facts: FactsById): Promise<void> {
   const rows = await selectDocs<[equipmentId: string, packId: string, result: string]>(
     db,
     `SELECT json_array(equipmentId, packId, result) AS doc FROM ${listedIn('pack_item', 'equipmentId')}`,
-    [JSON.stringify([...histories.keys()])],
+    [JSON.stringify([...facts.keys()])],
   );
   if (rows.length === 0) return;
   const packs = new Map(
@@ -52,20 +52,20 @@ async function refreshPackItems(db: Database, histories: Histories): Promise<voi
     ),
   );
   const changed = rows.flatMap(([id, packId, before]) => {
-    const result = packInspection(packs.get(packId) as PackTerms, histories.get(id) as ItemHistory)?.result ?? '';
+    const result = packResult(packs.get(packId) as PackTerms, facts.get(id) as ScheduleFacts) ?? '';
     return result === before ? [] : [[id, packId, result]];
   });
   await replaceRows(db, 'pack_item', PACK_ITEM_COLUMNS, changed);
 }
 
-async function refreshDeferrals(db: Database, histories: Histories): Promise<void> {
-  const deferrals = byItem(await findRecords(db, 'deferral', 'equipmentId', histories.keys()));
+async function refreshDeferrals(db: Database, facts: FactsById): Promise<void> {
+  const deferrals = byItem(await findRecords(db, 'deferral', 'equipmentId', facts.keys()));
   if (deferrals.size === 0) return;
   await db.query(`DELETE FROM deferred_item WHERE equipmentId IN ${JSON_LIST}`, [
     JSON.stringify([...deferrals.keys()]),
   ]);
   const rows = [...deferrals].flatMap(([id, own]) => {
-    const standing = standingDeferral(own, histories.get(id) as ItemHistory);
+    const standing = standingDeferral(own, facts.get(id) as ScheduleFacts);
     return standing ? [[id, standing.id, standing.until]] : [];
   });
   await replaceRows(db, 'deferred_item', ['equipmentId', 'deferralId', 'until'], rows);
@@ -74,7 +74,7 @@ async function refreshDeferrals(db: Database, histories: Histories): Promise<voi
 /** Works out what has become of these items' work packs and deferrals. A deleted item keeps neither outcome. */
 export async function refreshPlannedWork(
   db: Database,
-  live: readonly ItemHistory[],
+  live: readonly ScheduleFacts[],
   deleted: Iterable<{ id: string }>,
 ): Promise<void> {
   const gone = JSON.stringify([...deleted].map(({ id }) => id));
@@ -82,7 +82,7 @@ export async function refreshPlannedWork(
     await db.query(`UPDATE pack_item SET result = '' WHERE equipmentId IN ${JSON_LIST}`, [gone]);
     await db.query(`DELETE FROM deferred_item WHERE equipmentId IN ${JSON_LIST}`, [gone]);
   }
-  const histories = new Map(live.map((history) => [history.equipment.id, history]));
-  await refreshPackItems(db, histories);
-  await refreshDeferrals(db, histories);
+  const facts = new Map(live.map((item) => [item.equipment.id, item]));
+  await refreshPackItems(db, facts);
+  await refreshDeferrals(db, facts);
 }

@@ -26,6 +26,8 @@ import { findMatches, type Search } from './equipment-search';
 export const OVERDUE_AGES = ['1-30', '31-90', '91-365', '366-'] as const;
 export type OverdueAge = (typeof OVERDUE_AGES)[number];
 
+const PACK_RESULTS = { waiting: [''], done: ['pass', 'fail'], failed: ['fail'] };
+
 /** A custom field is filtered under its id, by what `writeCustomFilter` gives. */
 export interface EquipmentFilter extends CustomValues {
   siteId?: string;
@@ -46,6 +48,11 @@ export interface EquipmentFilter extends CustomValues {
   faults?: 'open' | Severity | 'none';
   /** Whether an RFID tag is linked. */
   tagged?: boolean;
+  /** Whether a deferral applies today. */
+  deferred?: boolean;
+  /** A work pack's items, or with `packPart`, some of them. */
+  packId?: string;
+  packPart?: keyof typeof PACK_RESULTS;
   /** Any part of any field, whatever its case and separators. */
   search?: string;
   ids?: readonly string[];
@@ -149,6 +156,22 @@ function suitabilityCondition(suitability: NonNullable<EquipmentFilter['suitabil
     : where('suitability = ? AND dueOn IS NOT NULL', suitability);
 }
 
+function deferralCondition(deferred: boolean, today: Day): Condition {
+  const test = 'dueOn IS NOT NULL AND schedule.id IN (SELECT equipmentId FROM deferred_item WHERE until >= ?)';
+  return where(deferred ? test : `NOT (${test})`, today);
+}
+
+function packCondition(packId: string, part: EquipmentFilter['packPart']): Condition {
+  const items = 'SELECT equipmentId FROM pack_item WHERE packId = ?';
+  if (!part) return where(`schedule.id IN (${items})`, packId);
+  const inService = part === 'waiting' ? ' AND dueOn IS NOT NULL' : '';
+  return where(
+    `schedule.id IN (${items} AND result IN ${JSON_LIST})${inService}`,
+    packId,
+    JSON.stringify(PACK_RESULTS[part]),
+  );
+}
+
 const present = (conditions: (Condition | false | '' | undefined)[]): Condition[] =>
   conditions.filter((condition) => typeof condition === 'object');
 
@@ -164,6 +187,7 @@ export interface Matching extends Condition {
 
 export async function matching({ db, today }: Reader, filter: EquipmentFilter): Promise<Matching> {
   const { siteId, areaId, zone, concept, lotId, due, band, grade, type, suitability, faults, tagged, ids } = filter;
+  const { deferred, packId, packPart } = filter;
   const custom = customFilters(filter);
   // The search index rules out most items before their custom values need reading.
   const wanted = custom.flatMap(([, asked]) => (asked.test === 'in' ? [] : asked.text));
@@ -184,6 +208,8 @@ export async function matching({ db, today }: Reader, filter: EquipmentFilter): 
   ]);
   const uncovered = present([
     due === 'not-installed' && dueCondition(due, today),
+    deferred !== undefined && deferralCondition(deferred, today),
+    packId && packCondition(packId, packPart),
     band && where('band = ?', band),
     type && where('type = ?', type),
     suitability && suitabilityCondition(suitability),
@@ -191,7 +217,7 @@ export async function matching({ db, today }: Reader, filter: EquipmentFilter): 
     grade && where(`${gradeDue.sql} = ?`, ...gradeDue.params, grade),
   ]);
   const all = present([...covered, ...uncovered, searchCondition(search), ...custom.map(customCondition)]);
-  const narrowest = ids ? 'id' : lotId && lotId !== 'none' ? 'lot' : areaId && 'area';
+  const narrowest = ids || packId || deferred ? 'id' : lotId && lotId !== 'none' ? 'lot' : areaId && 'area';
   return {
     sql: all.map(({ sql }) => sql).join(' AND ') || 'true',
     params: all.flatMap(({ params }) => params),

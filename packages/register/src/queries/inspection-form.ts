@@ -1,8 +1,9 @@
-import type { Day, Inspected, Inspection, Remark } from '@hei/shared';
+import type { Day, Grade, Inspected, Inspection, Remark } from '@hei/shared';
 import { getAuthor } from '../commands/author';
 import { currentOwner } from '../commands/person';
 import { readSiteChecks } from '../commands/site-checks';
 import type { Database } from '../database/database.types';
+import { findPackGrade } from '../planning/pack-progress';
 import type { Register } from '../register';
 import { getEquipmentDetail, type EquipmentDetail } from './equipment-detail';
 
@@ -16,6 +17,8 @@ export interface InspectionFormData {
   /** The account that the form is for. */
   owner: string;
   installationId: string | undefined;
+  /** A work pack that has begun, and asks for a grade of its own. */
+  pack: { name: string; grade: Grade } | undefined;
   /** By check id, the latest of this unit. */
   readings: Record<string, PreviousReading>;
   /** This unit's latest inspection on which something was written. */
@@ -40,7 +43,7 @@ function latestReadings(newestFirst: readonly Inspection[]): Record<string, Prev
 
 export async function getInspectionForm(register: Register, equipmentId: string): Promise<InspectionFormData> {
   const [detail, author] = await Promise.all([getEquipmentDetail(register, equipmentId), getAuthor(register)]);
-  return register.read(async ({ db }) => {
+  return register.read(async ({ db, today }) => {
     const { installations, inspections } = detail;
     const unitBegins = [...installations].reverse().findLastIndex(({ kind }) => kind === 'replacement') + 1;
     const ofUnit = inspections.filter(({ voided, installation }) => !voided && installation >= unitBegins);
@@ -50,6 +53,7 @@ export async function getInspectionForm(register: Register, equipmentId: string)
       author,
       owner: await currentOwner(db),
       installationId: installations[0]?.id,
+      pack: await findPackGrade({ db, today }, equipmentId),
       readings: latestReadings(ofUnit),
       lastRemarked: ofUnit.find(({ notes, remarks }) => notes || remarks.some(({ note }) => note)),
     };

@@ -94,7 +94,7 @@ export function listWalkStops(register: Register, state: StopState | null, offse
 
 /**
  * What is overdue or due soon, area by area and then by tag number. Items named in `filter.ids`, such as a lot's picks,
- * count as due. It stops once a round would be over its limit.
+ * count as due, and so do a work pack's. It stops once a round would be over its limit.
  */
 export function listDueIds(register: Register, filter: EquipmentFilter): Promise<string[]> {
   return register.read(async ({ db, today }) => {
@@ -106,7 +106,7 @@ export function listDueIds(register: Register, filter: EquipmentFilter): Promise
          WHERE (dueOn <= ? OR hasHighFault OR ?) AND dueOn IS NOT NULL ORDER BY areaId, tagKey LIMIT ?
        ) due LEFT JOIN area ON area.id = due.areaId LEFT JOIN site ON site.id = area.doc->>'siteId'
        ORDER BY site.doc->>'name', area.doc->>'name', due.areaId, tagKey`,
-      [...params, dueSoonHorizon(today), Number(filter.ids !== undefined), MAX_WALK_STOPS + 1],
+      [...params, dueSoonHorizon(today), Number((filter.ids ?? filter.packId) !== undefined), MAX_WALK_STOPS + 1],
     );
   });
 }

@@ -2,6 +2,7 @@ import { ENTITIES, groupBy, recordType, t, type Entity, type Fault, type Inspect
 import type { Database } from '../database/database.types';
 import { listedIn, selectIds } from '../database/sql';
 import { planFaultsOfVoid } from '../faults/fault-edits';
+import { planPackMerge } from '../planning/work-packs';
 import type { Transaction } from '../register';
 import { edited, editedAs, type Edit } from '../store/edits';
 import { findRecords } from '../store/read-records';
@@ -63,7 +64,7 @@ async function findRepeats(db: Database, keptIds: KeptIds): Promise<{ inspection
 
 /** Gives the kept items all that was recorded of the spares. A repeat stays behind, voided, so it is not counted twice. */
 export async function planHistoryMove(tx: Transaction, keptIds: KeptIds): Promise<Edit[]> {
-  const edits = await cycleEdits(tx.db, keptIds);
+  const edits = [...(await cycleEdits(tx.db, keptIds)), ...(await planPackMerge(tx.db, keptIds))];
   const staying = new Set<string>();
   const reason = t('conflicts.merge.repeat');
   const voided = { at: new Date(tx.now).toISOString(), by: tx.author, reason };

@@ -2,3 +2,4 @@ export * from './minutes';
 export * from './outlook';
 export * from './progress';
 export * from './run-forward';
+export * from './shutdown';

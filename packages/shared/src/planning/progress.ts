@@ -1,22 +1,31 @@
 // What became of planned or deferred work is read from the inspections. Neither a pack nor a deferral moves a date.
 
 import type { Deferral, WorkPack } from '../records';
+import { roundsSpeakingFor } from '../rules/cover';
 import { counts, isAtLeast } from '../rules/grades';
 import { compareText } from '../rules/inspection-order';
-import type { ItemHistory, JudgedInspection } from '../rules/judging';
+import type { ItemHistory } from '../rules/judging';
 import { installationMoment, isAfter, orderOf, type Moment } from '../rules/moments';
+import { computeSchedule, type ScheduleFacts } from '../rules/schedule';
 
-export type PackTerms = Pick<WorkPack, 'countsFrom' | 'grade' | 'orderAt' | 'receivedAt'>;
+export type PackTerms = Pick<WorkPack, 'countsFrom' | 'finishBy' | 'grade' | 'orderAt' | 'receivedAt'>;
 
-/** The inspection that did this item's part of a work pack. */
-export function packInspection(pack: PackTerms, { inspections }: ItemHistory): JudgedInspection | undefined {
+/**
+ * The result of the inspection that did an item's part of a work pack. It is `covered` if a sample that has ended clean
+ * since leaves nothing due by the pack's date.
+ */
+export function packResult(pack: PackTerms, facts: ScheduleFacts): 'pass' | 'fail' | 'covered' | undefined {
   const madeAt = orderOf(pack.orderAt, pack.receivedAt);
-  return inspections.find(
-    (made) =>
-      counts(made) &&
-      isAtLeast(made.grade, pack.grade ?? made.grade) &&
-      (made.performedOn === pack.countsFrom ? made.moment.order > madeAt : made.performedOn > pack.countsFrom),
+  const isInTime = ({ day, order }: Moment): boolean =>
+    day === pack.countsFrom ? order > madeAt : day > pack.countsFrom;
+  const done = facts.inspections.find(
+    (made) => counts(made) && isAtLeast(made.grade, pack.grade ?? made.grade) && isInTime(made.moment),
   );
+  if (done || pack.grade || facts.hasHighFault) return done?.result;
+  const isSampled = roundsSpeakingFor(facts).some(
+    ({ status, finished }) => status === 'clean' && finished && isInTime(finished),
+  );
+  return isSampled && computeSchedule(facts).dueOn > pack.finishBy ? 'covered' : undefined;
 }
 
 const momentOf = ({ deferredOn, orderAt, receivedAt }: Deferral): Moment => ({

@@ -45,6 +45,11 @@ export function formatDay(day: Day): string {
   return dayjs.utc(day).format('D MMM YYYY');
 }
 
+/** Takes a month such as `2027-03`, and gives "March 2027", or briefly "Mar". */
+export function formatMonth(month: string, length: 'full' | 'brief' = 'full'): string {
+  return dayjs.utc(`${month}-01`).format(length === 'full' ? 'MMMM YYYY' : 'MMM');
+}
+
 export function formatInstant(instant: Instant): string {
   return dayjs(instant).format('D MMM YYYY, HH:mm');
 }

@@ -29,6 +29,7 @@ export const plan = {
   assignMonth: 'Assign this month',
   withBacklog: '{{month}} and backlog',
   by: { label: 'Figures by', month: 'Month', site: 'Site', area: 'Area' },
+  areaName: '{{site}} · {{area}} (Zone {{zone}})',
   unknownPlace: 'Not yet synced',
   listNote: 'These are forecast for {{month}}. Each row shows the item’s next inspection, which may be an earlier one.',
   shutdown: {
