@@ -156,7 +156,7 @@ export async function getPlan(register: Register, filter: PlanFilter): Promise<P
           placeRow(
             areas,
             areaId,
-            () => area && t('plan.areaName', { site: site?.name, area: area.name, zone: area.zone }),
+            () => area && site && t('plan.areaName', { site: site.name, area: area.name, zone: area.zone }),
           ),
         ];
         addWork(period, grade, count, minutes);

@@ -60,7 +60,6 @@ async function refreshPackItems(db: Database, facts: FactsById): Promise<void> {
 
 async function refreshDeferrals(db: Database, facts: FactsById): Promise<void> {
   const deferrals = byItem(await findRecords(db, 'deferral', 'equipmentId', facts.keys()));
-  if (deferrals.size === 0) return;
   await db.query(`DELETE FROM deferred_item WHERE equipmentId IN ${JSON_LIST}`, [
     JSON.stringify([...deferrals.keys()]),
   ]);
