@@ -8,7 +8,13 @@ import { TAB_ICONS, TAB_NAMES } from './destinations';
 import { navigationRef, openTab } from './navigation-ref';
 import type { TabName } from './routes.types';
 
-const TOOL_ICONS = { Scan: 'scan', Reports: 'document-text', Import: 'cloud-upload' } as const;
+const TOOL_ICONS = {
+  Scan: 'scan',
+  Plan: 'calendar',
+  WorkPacks: 'briefcase',
+  Reports: 'document-text',
+  Import: 'cloud-upload',
+} as const;
 type ToolName = keyof typeof TOOL_ICONS;
 const TOOL_NAMES = Object.keys(TOOL_ICONS) as ToolName[];
 

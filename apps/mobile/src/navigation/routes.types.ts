@@ -7,6 +7,7 @@ import type { ImportParams } from './routes/import.routes';
 import type { InspectionParams } from './routes/inspection.routes';
 import type { LotParams } from './routes/lot.routes';
 import type { PeopleParams } from './routes/people.routes';
+import type { PlanningParams } from './routes/planning.routes';
 import type { ReportParams } from './routes/report.routes';
 import type { SettingsParams } from './routes/settings.routes';
 import type { SyncParams } from './routes/sync.routes';
@@ -26,6 +27,7 @@ export type StackParams = {
   InspectionParams &
   LotParams &
   PeopleParams &
+  PlanningParams &
   ReportParams &
   SettingsParams &
   SyncParams &

@@ -13,6 +13,7 @@ import { IMPORT_ROUTES } from './routes/import.routes';
 import { INSPECTION_ROUTES } from './routes/inspection.routes';
 import { LOT_ROUTES } from './routes/lot.routes';
 import { PEOPLE_ROUTES } from './routes/people.routes';
+import { PLANNING_ROUTES } from './routes/planning.routes';
 import { REPORT_ROUTES } from './routes/report.routes';
 import { SETTINGS_ROUTES } from './routes/settings.routes';
 import { SYNC_ROUTES } from './routes/sync.routes';
@@ -35,6 +36,7 @@ export const STACK_ROUTES: Routes<StackParams> = {
   ...INSPECTION_ROUTES,
   ...LOT_ROUTES,
   ...PEOPLE_ROUTES,
+  ...PLANNING_ROUTES,
   ...REPORT_ROUTES,
   ...SETTINGS_ROUTES,
   ...SYNC_ROUTES,

@@ -178,7 +178,7 @@ it('lists for a shutdown the Detailed inspections that cannot wait for the next'
   const register = await openTestRegister();
   // Its Detailed deadline is 6 Jan 2031.
   const { items } = await addPlant(register, 1);
-  const work = (from, next) => getShutdownWork(register, {}, { from, to: addMonths(from, 1), next });
+  const work = (from, next) => getShutdownWork(register, { from, to: addMonths(from, 1), next });
   expect(await work('2028-05-01', '2031-01-06')).toEqual({ during: [], before: [] });
   expect(await work('2028-05-01', '2031-01-07')).toEqual({ during: items, before: [] });
   expect(await work('2031-02-01', '2033-01-01')).toEqual({ during: [], before: items });

@@ -1,4 +1,4 @@
 export { deferInspections, endDeferral, getDeferrals } from './deferrals';
 export * from './pack-progress';
 export * from './plan';
-export { createWorkPack, deleteWorkPack, updateWorkPack } from './work-packs';
+export { createWorkPack, deleteWorkPack, previewWorkPack, updateWorkPack } from './work-packs';

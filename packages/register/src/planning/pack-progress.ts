@@ -1,6 +1,6 @@
 import { compareText, nameKey, GRADES, type Grade, type WorkPack } from '@hei/shared';
 import { AUTHOR_SETTING, readSetting } from '../database/settings';
-import { listedIn, selectCount, selectDocs, selectIds } from '../database/sql';
+import { selectDocs, selectIds } from '../database/sql';
 import { PAGE_SIZE, pageOf, type Page } from '../queries/paging';
 import type { Reader, Register } from '../register';
 
@@ -92,20 +92,5 @@ export function listInspectorNames(register: Register): Promise<string[]> {
     names.push((await readSetting<string>(db, AUTHOR_SETTING)) ?? '');
     const distinct = new Map(names.filter(Boolean).map((name) => [nameKey(name), name]));
     return [...distinct].sort(([a], [b]) => compareText(a, b)).map(([, name]) => name);
-  });
-}
-
-/** What an engineer should know before making a pack of these items. */
-export function previewWorkPack(
-  register: Register,
-  ids: readonly string[],
-): Promise<{ alreadyPacked: number; unsampled: number }> {
-  return register.read(async ({ db }) => {
-    const count = (test: string): Promise<number> =>
-      selectCount(db, `${listedIn('schedule', 'id')} WHERE dueOn IS NOT NULL AND ${test}`, [JSON.stringify(ids)]);
-    return {
-      alreadyPacked: await count(`EXISTS (SELECT 1 FROM pack_item WHERE equipmentId = listed AND result = '')`),
-      unsampled: await count('lotId IN (SELECT id FROM lot_state WHERE openPicks IS NULL)'),
-    };
   });
 }

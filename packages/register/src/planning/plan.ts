@@ -41,6 +41,8 @@ export interface Workload {
 export interface PlanRow extends Workload {
   key: string;
   grades: Record<Grade, Workload>;
+  /** A month that needs more hours than the crew has. */
+  isOverCapacity?: boolean;
 }
 
 export interface PlaceRow extends PlanRow {
@@ -169,13 +171,16 @@ export async function getPlan(register: Register, filter: PlanFilter): Promise<P
   const siteRows = byName(sites);
   const hoursOf = ({ key }: PlaceRow): number | undefined => scope.sites.get(key)?.crewHours;
   const sitesWithoutCrew = siteRows.filter((row) => scope.sites.has(row.key) && hoursOf(row) === undefined);
+  const crewHours =
+    sitesWithoutCrew.length > 0 ? undefined : siteRows.reduce((sum, row) => sum + (hoursOf(row) ?? 0), 0);
+  for (const month of months) month.isOverCapacity = month.minutes > (crewHours ?? Infinity) * 60;
   return {
     backlog,
     months: months as Plan['months'],
     total,
     sites: siteRows,
     areas: byName(areas),
-    crewHours: sitesWithoutCrew.length > 0 ? undefined : siteRows.reduce((sum, row) => sum + (hoursOf(row) ?? 0), 0),
+    crewHours,
     sitesWithoutCrew,
     unsampledLots: forecast.unsampled.filter(({ areaId }) => scope.holds(areaId)).length,
   };
@@ -204,12 +209,8 @@ export interface ShutdownWork {
   before: string[];
 }
 
-export async function getShutdownWork(
-  register: Register,
-  filter: PlanFilter,
-  shutdown: Shutdown,
-): Promise<ShutdownWork> {
-  const scope = await readScope(register, filter);
+export async function getShutdownWork(register: Register, shutdown: Shutdown): Promise<ShutdownWork> {
+  const scope = await readScope(register, {});
   refuseIfAny(shutdownProblems(shutdown, scope.today));
   const { visits } = await getForecast(register, true, scope.today, shutdown.next);
   const sql = 'SELECT equipmentId AS id FROM deferred_item WHERE until >= ?';

@@ -9,7 +9,7 @@ import {
 } from '@hei/shared';
 import { patched } from '../commands/patch';
 import type { Database } from '../database/database.types';
-import { listedIn, selectIds } from '../database/sql';
+import { listedIn, selectCount, selectIds } from '../database/sql';
 import type { Register } from '../register';
 import { commit } from '../store/commit';
 import { created, deleted, edited, type Edit } from '../store/edits';
@@ -23,6 +23,31 @@ function refuseIfNothingCounts({ countsFrom, finishBy }: WorkPackInput): void {
   if (countsFrom && countsFrom > finishBy) refuse('counts-too-late', t('packs.countsTooLate'), 'countsFrom');
 }
 
+async function packableIds(db: Database, itemIds: readonly string[]): Promise<string[]> {
+  const sql = `SELECT id FROM ${listedIn('schedule', 'id')} WHERE dueOn IS NOT NULL`;
+  const ids = await selectIds(db, sql, [JSON.stringify([...new Set(itemIds)])]);
+  if (ids.length === 0) refuse('empty-pack', t('packs.nothingInService'));
+  if (ids.length > MAX_PACK_ITEMS) refuse('too-many', t('packs.tooMany', { max: MAX_PACK_ITEMS, count: ids.length }));
+  return ids;
+}
+
+/** The items that a pack would take, and what an engineer should know of them first. */
+export function previewWorkPack(
+  register: Register,
+  itemIds: readonly string[],
+): Promise<{ ids: string[]; alreadyPacked: number; unsampled: number }> {
+  return register.read(async ({ db }) => {
+    const ids = await packableIds(db, itemIds);
+    const count = (test: string): Promise<number> =>
+      selectCount(db, `${listedIn('schedule', 'id')} WHERE ${test}`, [JSON.stringify(ids)]);
+    return {
+      ids,
+      alreadyPacked: await count(`EXISTS (SELECT 1 FROM pack_item WHERE equipmentId = listed AND result = '')`),
+      unsampled: await count('lotId IN (SELECT id FROM lot_state WHERE openPicks IS NULL)'),
+    };
+  });
+}
+
 /** Takes those of the items that are in service, and gives the pack's id. */
 export function createWorkPack(register: Register, input: WorkPackInput, itemIds: readonly string[]): Promise<string> {
   return register.write(async (tx) => {
@@ -30,11 +55,7 @@ export function createWorkPack(register: Register, input: WorkPackInput, itemIds
     const fields = parseOrRefuse(workPackInputSchema, input);
     refuseIfPast(fields.finishBy, today);
     refuseIfNothingCounts(fields);
-    const sql = `SELECT id FROM ${listedIn('schedule', 'id')} WHERE dueOn IS NOT NULL`;
-    const equipmentIds = await selectIds(db, sql, [JSON.stringify([...new Set(itemIds)])]);
-    if (equipmentIds.length === 0) refuse('empty-pack', t('packs.nothingInService'));
-    if (equipmentIds.length > MAX_PACK_ITEMS)
-      refuse('too-many', t('packs.tooMany', { max: MAX_PACK_ITEMS, count: equipmentIds.length }));
+    const equipmentIds = await packableIds(db, itemIds);
     const pack = created('workPack', tx.newId(), {
       ...fields,
       countsFrom: fields.countsFrom ?? today,

@@ -43,6 +43,8 @@ interface Props {
   header?: ReactNode;
   /** Buttons for when the scope holds nothing. */
   emptyActions?: ReactNode;
+  /** In place of the advice to add equipment. */
+  empty?: ReactElement;
   onPress?(summary: EquipmentSummary): void;
   /** Buttons for the list, and for a selection from it. */
   Actions?: ComponentType<ListActionsProps>;
@@ -59,6 +61,7 @@ export function EquipmentBrowser({
   filterState,
   header,
   emptyActions,
+  empty,
   onPress,
   Actions,
   selection: picked,
@@ -151,9 +154,11 @@ export function EquipmentBrowser({
               <Button variant="outlined" label={t('equipmentList.filters.clear')} onPress={() => choose({})} />
             </EmptyState>
           ) : (
-            <EmptyState icon="cube-outline" title={t('equipment.empty.title')} message={t('equipment.empty.message')}>
-              {emptyActions}
-            </EmptyState>
+            (empty ?? (
+              <EmptyState icon="cube-outline" title={t('equipment.empty.title')} message={t('equipment.empty.message')}>
+                {emptyActions}
+              </EmptyState>
+            ))
           )
         }
       />

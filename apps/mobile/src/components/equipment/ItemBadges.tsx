@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { EquipmentSummary } from '@hei/register';
-import { t } from '@hei/shared';
+import { formatDay, t } from '@hei/shared';
 import { Badge } from '../Badge';
 import { DueBadge } from '../StatusBadges';
 
@@ -14,11 +14,18 @@ export function ItemDueBadge({ summary: { due, worstFault, suitability, isNotYet
   return <DueBadge due={due} isClear={!worstFault && suitability === 'suitable'} />;
 }
 
-/** What is open on an item: its worst fault, and any doubt that it suits its area. Every list of equipment shows it. */
-export function OpenIssueBadges({ summary: { due, worstFault, suitability } }: Props): ReactElement {
+/** What is open on an item: a deferral, its worst fault, and any doubt that it suits its area. Every list shows it. */
+export function OpenIssueBadges({ summary: { due, deferral, worstFault, suitability } }: Props): ReactElement {
   const isUnsuitable = suitability === 'unsuitable';
   return (
     <>
+      {deferral && (
+        <Badge
+          icon="hourglass"
+          label={t('deferrals.badge', { day: formatDay(deferral.until) })}
+          testID="deferred-badge"
+        />
+      )}
       {worstFault && (
         <Badge
           tone={worstFault === 'high' ? 'fail' : 'warning'}

@@ -35,6 +35,7 @@ const FIXED_OPTIONS = {
     ),
     { value: 'none', label: t('equipmentList.filters.noFault') },
   ],
+  deferred: labelled([true, false], (deferred) => t(`deferrals.filter.${deferred ? 'yes' : 'no'}`)),
   tagged: labelled([false, true], (tagged) => t(`equipmentList.filters.${tagged ? 'tagged' : 'untagged'}`)),
 };
 const RECORD_FILTERS = ['siteId', 'areaId', 'lotId'] as const;

@@ -3,6 +3,8 @@ import { listEquipmentIds, registerTable } from '@hei/register';
 import { t } from '@hei/shared';
 import { Button, Dialog, SaveTableButtons, Text, type ListActionsProps } from '../../components';
 import { useToday } from '../../hooks/useToday';
+import { DeferButton } from '../planning/DeferButton';
+import { MakePackButton } from '../planning/MakePackButton';
 import { BulkChangeDialog } from './bulk/BulkChangeDialog';
 
 function ExportButton({ filter }: ListActionsProps): ReactElement {
@@ -59,10 +61,23 @@ function ChangeButton({ ids, onDone }: { ids: readonly string[]; onDone(): void 
  * `listEquipmentIds(register, filter)` gives its items in either case.
  */
 export function ListActions({ filter, onDone }: ListActionsProps): ReactElement {
+  const { ids } = filter;
   return (
     <>
       <ExportButton filter={filter} />
-      {filter.ids && onDone && <ChangeButton ids={filter.ids} onDone={onDone} />}
+      {ids && onDone && (
+        <>
+          <DeferButton ids={ids} onDone={onDone} />
+          <MakePackButton
+            variant="outlined"
+            label={t('packs.columns.name')}
+            testID="pack-selection"
+            items={() => ids}
+            onDone={onDone}
+          />
+          <ChangeButton ids={ids} onDone={onDone} />
+        </>
+      )}
     </>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { EquipmentDetail } from '@hei/register';
 import { formatDay } from '@hei/shared';
 import { Badge, Button, Callout, Card, dotted, DueBadge, Row, Stack, Text } from '../../components';
+import { ItemDeferrals } from '../../features/planning/ItemDeferrals';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useToday';
 import { RiskSummary } from './RiskSummary';
@@ -39,6 +40,7 @@ export function NextInspectionCard({ detail }: { detail: EquipmentDetail }): Rea
           message={t(equipment.deleted ? 'equipment.detail.deleted' : 'equipment.detail.removed')}
         />
       )}
+      <ItemDeferrals equipmentId={equipment.id} due={due} />
       {due && draft && (
         <Callout
           message={t('equipment.detail.draft', {

@@ -46,6 +46,7 @@ export const equipmentList = {
     suitability: 'Suitability',
     faults: 'Faults',
     tagged: 'RFID tag',
+    deferred: 'Deferral',
   },
   filters: {
     title: 'Filters',

@@ -7,6 +7,8 @@ export const navigation = {
   Faults: 'Faults',
   Settings: 'Settings',
   Scan: 'Scan Tag',
+  Plan: 'Plan',
+  WorkPacks: 'Work packs',
   Reports: 'Reports',
   Import: 'Import',
   notFound: {

@@ -1,3 +1,4 @@
+import type { InspectionFormData } from '@hei/register';
 import { isAtLeast, type Grade } from '@hei/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,10 +9,11 @@ interface Props {
   grade: Grade;
   dueGrade: Grade;
   isPick: boolean;
+  pack: InspectionFormData['pack'];
   onChange(grade: Grade): void;
 }
 
-export function GradeCard({ grade, dueGrade, isPick, onChange }: Props): ReactElement {
+export function GradeCard({ grade, dueGrade, isPick, pack, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const due = t(`terms.grade.${dueGrade}`);
   const counts = isAtLeast(grade, dueGrade);
@@ -26,6 +28,7 @@ export function GradeCard({ grade, dueGrade, isPick, onChange }: Props): ReactEl
         testID="grade"
         onChange={onChange}
       />
+      {pack && <Callout message={t('packs.asksGrade', { name: pack.name, grade: t(`terms.grade.${pack.grade}`) })} />}
       {!counts && (
         <Callout
           alert

@@ -131,6 +131,7 @@ export function InspectionForm({
         <GradeCard
           grade={values.grade}
           dueGrade={dueGrade}
+          pack={data.pack}
           isPick={detail.isPick}
           onChange={(grade) => draft.change({ grade })}
         />

@@ -1,5 +1,5 @@
 import { discardDraft, saveDraft, type InspectionFormData } from '@hei/register';
-import type { AnswerInput, Grade, InspectionInput } from '@hei/shared';
+import { deeperGrade, type AnswerInput, type Grade, type InspectionInput } from '@hei/shared';
 import { useQueryClient } from '@tanstack/react-query';
 import { useFormik } from 'formik';
 import { useCallback, useEffect, useRef, useState } from 'react';
@@ -37,7 +37,7 @@ export function useInspectionDraft({ data, dueGrade, scanned, onSubmit }: Option
     id: register.newId(),
     equipmentId: equipment.id,
     installationId: data.installationId,
-    grade: dueGrade,
+    grade: deeperGrade(dueGrade, data.pack?.grade ?? dueGrade),
     answers: {},
     fromScan: scanned,
   });
