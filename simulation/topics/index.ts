@@ -6,6 +6,7 @@ import { faults } from './faults';
 import { inspections } from './inspections';
 import { lots } from './lots';
 import { places } from './places';
+import { planning } from './planning';
 import { time } from './time';
 
-export const TOPICS: Topic[] = [equipment, places, lots, inspections, faults, bulkEdits, conflicts, time];
+export const TOPICS: Topic[] = [equipment, places, lots, inspections, faults, bulkEdits, planning, conflicts, time];

@@ -1,4 +1,4 @@
-import { DEFAULT_FIX_DAYS, t, type Severity, type Site } from '@hei/shared';
+import { DEFAULT_FIX_DAYS, t, type Severity } from '@hei/shared';
 import type { ReactElement } from 'react';
 import { Card, Columns, Text, TextField } from '../../components';
 import type { FieldBinding } from '../../hooks/useForm';
@@ -7,19 +7,7 @@ type Name = `${Severity}FixDays`;
 
 const WORST_FIRST = ['high', 'medium', 'low'] as const;
 
-function eachPeriod<Value>(valueOf: (name: Name) => Value): Record<Name, Value> {
-  return {
-    highFixDays: valueOf('highFixDays'),
-    mediumFixDays: valueOf('mediumFixDays'),
-    lowFixDays: valueOf('lowFixDays'),
-  };
-}
-
-export const fixDaysValues = (site: Site | undefined): Record<Name, string> =>
-  eachPeriod((name) => String(site?.[name] ?? ''));
-
-export const fixDaysInput = (values: Record<Name, string>): Pick<Site, Name> =>
-  eachPeriod((name) => (values[name].trim() ? Number(values[name]) : undefined));
+export const FIX_DAYS_FIELDS = WORST_FIRST.map((severity): Name => `${severity}FixDays`);
 
 /** A site's own periods, on its form. */
 export function FixDaysCard({ field }: { field(name: Name): FieldBinding<string> }): ReactElement {

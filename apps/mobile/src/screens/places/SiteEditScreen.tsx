@@ -3,18 +3,29 @@ import { useTranslation } from 'react-i18next';
 import { createSite, getSite, updateSite } from '@hei/register';
 import { changedFields, siteInputSchema, type Site, type SiteInput } from '@hei/shared';
 import { Card, FormScreen, QueryScreen, TextField } from '../../components';
-import { FixDaysCard, fixDaysInput, fixDaysValues } from '../../features/faults/FixDaysCard';
+import { FIX_DAYS_FIELDS, FixDaysCard } from '../../features/faults/FixDaysCard';
+import { PLANNING_FIELDS, SitePlanningCard } from '../../features/planning/SitePlanningCard';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useForm } from '../../hooks/useForm';
 import { SKIP, useRegisterQuery } from '../../hooks/useRegisterQuery';
 import type { RouteProps } from '../../navigation/routes.types';
 import { showToast } from '../../platform/toast';
 
+const NUMBER_FIELDS = [...FIX_DAYS_FIELDS, ...PLANNING_FIELDS];
+type NumberField = (typeof NUMBER_FIELDS)[number];
+
+function eachNumber<Value>(valueOf: (name: NumberField) => Value): Record<NumberField, Value> {
+  return Object.fromEntries(NUMBER_FIELDS.map((name) => [name, valueOf(name)])) as Record<NumberField, Value>;
+}
+
 function SiteForm({ site }: { site?: Site }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [initialValues] = useState({ name: site?.name ?? '', ...fixDaysValues(site) });
-  const toInput = (values: typeof initialValues): SiteInput => ({ name: values.name, ...fixDaysInput(values) });
+  const [initialValues] = useState({ name: site?.name ?? '', ...eachNumber((name) => String(site?.[name] ?? '')) });
+  const toInput = (values: typeof initialValues): SiteInput => ({
+    name: values.name,
+    ...eachNumber((name) => (values[name].trim() ? Number(values[name]) : undefined)),
+  });
   const form = useForm({
     initialValues,
     schema: siteInputSchema,
@@ -41,6 +52,7 @@ function SiteForm({ site }: { site?: Site }): ReactElement {
         />
       </Card>
       <FixDaysCard field={form.field} />
+      <SitePlanningCard field={form.field} />
     </FormScreen>
   );
 }

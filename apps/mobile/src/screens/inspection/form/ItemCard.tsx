@@ -20,6 +20,7 @@ import {
 import { SuitabilityCallout } from '../../../features/equipment/SuitabilityCallout';
 import { IdentifyingPhoto } from '../../../features/photos/IdentifyingPhoto';
 import type { PhotoSource } from '../../../features/photos/photo-source.types';
+import { DeferralNotice } from '../../../features/planning/ItemDeferrals';
 import { RADIUS, SPACE, useTheme, type Tone } from '../../../theme';
 
 const listed = (parts: (string | undefined)[], separator: string): string => parts.filter(Boolean).join(separator);
@@ -101,6 +102,7 @@ export const ItemCard = memo(function ItemCard({ data, capture }: Props): ReactE
       {inspected.isUnsuitable && (
         <SuitabilityCallout item={equipment} area={area} suitability={data.detail.suitability} testID="unsuitable" />
       )}
+      <DeferralNotice equipmentId={equipment.id} />
       {isPick && <Callout message={t('inspection.form.pick')} />}
       {hasSpecialConditions(equipment) && (
         <Folded
