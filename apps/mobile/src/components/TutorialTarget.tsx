@@ -1,8 +1,8 @@
 import { useCallback, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { StyleSheet, View, type LayoutRectangle, type ScrollView } from 'react-native';
 import type { TabName } from '../navigation/routes.types';
 
-export type TargetName = 'counts' | 'scan' | 'search' | 'schedule' | 'inspect' | TabName;
+export type TargetName = 'counts' | 'scan' | 'search' | 'schedule' | 'inspect' | 'dashboard' | TabName;
 
 interface Props {
   name: TargetName;
@@ -29,6 +29,18 @@ export function TutorialTarget({ name, children, fills }: Props): ReactElement {
       {children}
     </View>
   );
+}
+
+const scrollers = new Set<ScrollView | null>();
+
+/** The `ref` of a scroll view that has targets at its top, and stays mounted between runs of the tutorial. */
+export function holdsTutorialTargets(scroller: ScrollView | null): () => void {
+  scrollers.add(scroller);
+  return () => void scrollers.delete(scroller);
+}
+
+export function scrollTargetsIntoView(): void {
+  for (const scroller of scrollers) scroller?.scrollTo({ y: 0, animated: false });
 }
 
 /** The latest one of that name is on the topmost screen. */

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { DashboardParams } from './routes/dashboard.routes';
 import type { EquipmentParams } from './routes/equipment.routes';
 import type { EquipmentListParams } from './routes/equipment-list.routes';
 import type { FaultParams } from './routes/fault.routes';
@@ -21,6 +22,7 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   NotFound: undefined;
 } & EquipmentParams &
+  DashboardParams &
   EquipmentListParams &
   FaultParams &
   ImportParams &

@@ -1,6 +1,7 @@
 /** Splits the register into batches that can be replayed apart, and reads all that a batch has ever depended on. */
 import { chunks, groupBy, type Entity, type Instant, type RecordOf, type TypedRecord } from '@hei/shared';
-import { listedIn, selectDocs, selectIds, selectValue } from '../database/sql';
+import type { Database } from '../database/database.types';
+import { selectDocs, selectIds, selectValue } from '../database/sql';
 import type { Register } from '../register';
 import { findCycleMembers } from '../schedule/load-rounds';
 import { findRecords } from '../store/read-records';
@@ -29,6 +30,15 @@ export async function planBatches(register: Register, end: Instant): Promise<str
     else batches.push(ids);
   }
   return batches;
+}
+
+/** Those who were ever in the lot, less those whom each of its deletions knew of. */
+async function membersUnknownToDeletion(db: Database, lotId: string): Promise<string[]> {
+  const known = (await findRecords(db, 'revision', 'entityId', [lotId]))
+    .flatMap(({ changes }) => changes.filter(({ field, to }) => field === 'knownWork' && to))
+    .map(({ to }) => new Set(to as string[]));
+  const sql = 'SELECT id FROM schedule WHERE lotId = ? UNION ALL SELECT equipmentId FROM former_member WHERE lotId = ?';
+  return (await selectIds(db, sql, [lotId, lotId])).filter((id) => !known.every((ids) => ids.has(id)));
 }
 
 /** The records that these items' schedules and faults rest on, now or on any past day, with their edits. */
@@ -82,9 +92,8 @@ export async function gatherRecords(register: Register, itemIds: readonly string
   const lots = await gatherWithPast('lot', [...places.lotId, ...sampledIn]);
   // Another device's cycle or new member puts a lot's deletion in dispute, which reaches all of its members.
   const onceDeleted = lots.filter(({ deleted, knownWork }) => deleted || knownWork).map(({ id }) => id);
-  const joined = await register.read(({ db }) =>
-    selectIds(db, `SELECT id FROM ${listedIn('schedule', 'lotId')}`, [JSON.stringify(onceDeleted)]),
-  );
+  const joined: string[] = [];
+  for (const id of onceDeleted) joined.push(...(await register.read(({ db }) => membersUnknownToDeletion(db, id))));
   const cycles = await gather('cycle', 'lotId', [...sampledIn, ...onceDeleted]);
   const fellows = cycles.flatMap(({ memberIds, outOfServiceIds = [] }) => [...memberIds, ...outOfServiceIds]);
   const allIds = [...ownIds, ...(await gatherItems([...fellows, ...joined]))];

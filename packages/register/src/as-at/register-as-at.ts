@@ -2,8 +2,8 @@ import {
   compareText,
   daySchema,
   daysBetween,
+  GRADES,
   localDay,
-  nameKey,
   parseOrRefuse,
   Refusal,
   searchKey,
@@ -33,6 +33,7 @@ export interface PastItem extends Pick<EquipmentSummary, 'siteName' | 'lotName' 
   tagKey: string;
   description: string;
   areaName: string | undefined;
+  areaKey: string;
   zone: Zone | undefined;
   due: Due;
   daysOverdue: number;
@@ -60,14 +61,16 @@ async function readItems(reader: Reader, ids: readonly string[], siteId?: string
     `SELECT ${docOfColumns(SCHEDULE_COLUMNS)} FROM ${listedIn('schedule', 'id')} WHERE siteId IS ifnull(?, siteId)`,
     [JSON.stringify(ids), siteId ?? null],
   );
-  return (await summarise(reader, rows)).flatMap((summary) => {
+  return (await summarise(reader, rows)).flatMap((summary, index) => {
+    const { tagKey, areaKey } = rows[index] as ScheduleRow;
     const { equipment, area, due, siteName, lotName, band, suitability, worstFault } = summary;
     if (!due) return [];
     const { id, tagNo, description } = equipment;
     return {
       id,
       tagNo,
-      tagKey: nameKey(tagNo),
+      tagKey,
+      areaKey: areaKey ?? '',
       description,
       siteName,
       areaName: area?.name,
@@ -131,6 +134,20 @@ function isOn(list: PastList, { due, worstFault, suitability }: PastItem): boole
 export function filterPastItems(items: readonly PastItem[], list?: PastList, search = ''): PastItem[] {
   const keys = search.split(/\s+/).map(searchKey);
   return items.filter((item) => (!list || isOn(list, item)) && keys.every((key) => item.searchText.includes(key)));
+}
+
+const ORDERS: Record<string, typeof byUrgency> = {
+  tagNo: (a, b) => compareText(a.tagKey, b.tagKey),
+  area: (a, b) => compareText(a.areaKey, b.areaKey),
+  due: (a, b) => compareText(a.due.nextDueAt, b.due.nextDueAt),
+  grade: (a, b) => GRADES.indexOf(a.due.nextGrade) - GRADES.indexOf(b.due.nextGrade),
+};
+
+/** `sort` is a column's name, after a minus sign if descending. Any other leaves the order as it is. */
+export function sortPastItems(items: readonly PastItem[], sort = ''): readonly PastItem[] {
+  const [, order] = Object.entries(ORDERS).find(([name]) => name === sort.replace(/^-/, '')) ?? [];
+  if (!order) return items;
+  return [...items].sort(sort.startsWith('-') ? (a, b) => order(b, a) : order);
 }
 
 export function pastItemsTable(day: Day, items: readonly PastItem[], onProgress?: OnProgress): ExportTable<PastItem> {

@@ -24,6 +24,8 @@ export async function replay<Result>(
   records.sort((a, b) => STORED_LAST.indexOf(a.entity) - STORED_LAST.indexOf(b.entity));
   const revisions = records.flatMap(({ entity, payload }) => (entity === 'revision' ? payload : []));
   const editsOf = groupBy(revisions, ({ entityId }) => entityId);
+  const conflicts = records.flatMap(({ entity, payload }) => (entity === 'conflict' ? payload : []));
+  const conflictsOver = groupBy(conflicts, ({ entityId }) => entityId);
 
   const database = await register.read(({ db }) => db.openScratch());
   try {
@@ -36,7 +38,7 @@ export async function replay<Result>(
       const changed = records.flatMap(({ entity, payload: latest }) => {
         const edits = editsOf.get(latest.id) ?? [];
         const hasChanged = [latest, ...edits].map(recordedAt).some((at) => at >= start && at < end);
-        const payload = hasChanged && rewind(latest, edits, end);
+        const payload = hasChanged && rewind(latest, edits, conflictsOver.get(latest.id) ?? [], end);
         return payload ? ({ entity, payload } as TypedRecord) : [];
       });
       for (const some of chunks(changed, RECORDS_AT_ONCE)) await past.read((reader) => storeRecords(reader, some));

@@ -1,4 +1,14 @@
-import { addDays, compareText, type Day, type Envelope, type Instant, type Revision } from '@hei/shared';
+import {
+  addDays,
+  compareText,
+  recordBefore,
+  valuesOfEdit,
+  type Conflict,
+  type Day,
+  type Envelope,
+  type Instant,
+  type Revision,
+} from '@hei/shared';
 
 /** The first instant after this day, in the device's time zone. */
 export function endOf(day: Day): Instant {
@@ -10,27 +20,28 @@ export function recordedAt({ createdAt, receivedAt }: Envelope): Instant {
   return receivedAt && receivedAt < createdAt ? receivedAt : createdAt;
 }
 
-const isSame = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
-
-/** The record as it stood just before `end`, or nothing if it had yet to be made. `edits` are its own. */
+/** The record as it stood just before `end`, or nothing if it had yet to be made. The edits and conflicts are its own. */
 export function rewind<Stored extends Envelope>(
   record: Stored,
   edits: readonly Revision[],
+  conflicts: readonly Conflict[],
   end: Instant,
 ): Stored | undefined {
   if (recordedAt(record) >= end) return undefined;
-  const isLater = (edit: Revision): boolean => recordedAt(edit) >= end;
-  if (!edits.some(isLater)) return record;
+  const dated = edits.map((edit) => ({ ...edit, createdAt: recordedAt(edit) }));
+  const earlier = dated
+    .filter(({ createdAt }) => createdAt < end)
+    .sort((a, b) => compareText(a.updatedAt, b.updatedAt));
+  if (earlier.length === edits.length) return record;
 
-  const inOrder = [...edits].sort((a, b) => compareText(a.updatedAt, b.updatedAt));
-  const earlier = inOrder.filter((edit) => !isLater(edit));
-  const made = earlier.flatMap(({ changes }) => changes);
-  const undone = inOrder.filter(isLater).flatMap(({ changes }) => changes);
-  const values: Record<string, unknown> = { updatedAt: earlier.at(-1)?.updatedAt ?? record.createdAt };
-  for (const { field, from } of undone.reverse()) {
-    // An edit made offline can start from a value that another device had already replaced.
-    const ofField = made.filter((change) => change.field === field);
-    values[field] = ofField.some((change) => isSame(change.from, from)) ? ofField.at(-1)?.to : from;
-  }
-  return { ...record, ...values };
+  // A later edit that was made unaware of an earlier one started from an older value, so undoing it goes back too far.
+  const written = Object.assign({}, ...earlier.map((edit) => valuesOfEdit(edit, 'to'))) as Record<string, unknown>;
+  const yetToLose = conflicts
+    .filter(({ createdAt, loser }) => createdAt >= end && (loser as Envelope).updatedAt < end)
+    .flatMap(({ fields = Object.keys(written) }) => fields.filter((field) => field in written));
+  return {
+    ...recordBefore(record, dated, end),
+    ...Object.fromEntries(yetToLose.map((field) => [field, written[field]])),
+    updatedAt: earlier.at(-1)?.updatedAt ?? record.createdAt,
+  };
 }

@@ -1,4 +1,5 @@
 import type { Entity } from '@hei/shared';
+import { FORMER_MEMBER_SQL } from '../as-at/former-members';
 import { PAST_COUNTS_SQL } from '../dashboard/trend-cache';
 import { FAULT_STATE_SQL } from '../faults/fault-cache';
 import { DEFERRED_ITEM_SQL, PACK_ITEM_SQL, PACK_STATE_SQL } from '../planning/planning-cache';
@@ -8,7 +9,7 @@ import { SEARCH_INDEX_SQL } from './search-index';
 import { CYCLE_MEMBER_SQL, LOT_ROUND_SQL, LOT_STATE_SQL, LOT_VISIT_SQL } from './lot-tables';
 
 interface CacheTable {
-  /** Passing all records of this type to `refreshCaches` fills the table. Without one, it fills on demand. */
+  /** Passing all records of this type to `refreshCaches` fills the table. Without one, it fills itself or on demand. */
   builtFrom?: Entity;
   sql: string;
 }
@@ -85,6 +86,7 @@ export const CACHE_TABLES: Record<string, CacheTable> = {
   deferred_item: { builtFrom: 'equipment', sql: DEFERRED_ITEM_SQL },
   pack_state: { builtFrom: 'workPack', sql: PACK_STATE_SQL },
   pack_item: { builtFrom: 'workPack', sql: PACK_ITEM_SQL },
+  former_member: { sql: FORMER_MEMBER_SQL },
   past_counts: { sql: PAST_COUNTS_SQL },
   rival_place: { builtFrom: 'conflict', sql: RIVAL_PLACE_SQL },
 };

@@ -1,5 +1,5 @@
 import { useDeferredValue, useMemo } from 'react';
-import { listAreaChoices, listLotChoices, type EquipmentFilter } from '@hei/register';
+import { listAreaChoices, listLotChoices, OVERDUE_AGES, type EquipmentFilter } from '@hei/register';
 import {
   DUE_STATUSES,
   EQUIPMENT_FIELD,
@@ -20,6 +20,7 @@ function labelled<const Value>(values: readonly Value[], labelOf: (value: Value)
 
 const FIXED_OPTIONS = {
   due: labelled([...DUE_STATUSES, 'not-installed', 'removed'], (due) => t(`equipmentList.due.${due}`)),
+  overdueBy: labelled(OVERDUE_AGES, (age) => t('dashboard.ageFilter', { age: t(`dashboard.age.${age}`) })),
   grade: labelled(GRADES, (grade) => t('equipmentList.filters.gradeDue', { grade: t(`terms.grade.${grade}`) })),
   zone: labelled(ZONES, (zone) => t('terms.zone', { zone })),
   concept: CONCEPT_OPTIONS,

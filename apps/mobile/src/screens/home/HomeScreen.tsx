@@ -1,14 +1,19 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { getHomeCounts, listSites } from '@hei/register';
-import { Columns, QueryView, Stack, TutorialTarget } from '../../components';
+import { Columns, Deferred, QueryView, Stack, TutorialTarget } from '../../components';
+import { holdsTutorialTargets } from '../../components/TutorialTarget';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import { MAX_WIDTH, SPACE } from '../../theme';
 import { HomeSyncNotices } from '../../features/sync/HomeSyncNotices';
 import { MissedItemsLink } from '../../features/inspection/MissedVisits';
+import { MyWorkCard, PlanLinksCard } from '../../features/planning/HomeCards';
 import { ContinueRoundCard } from '../../features/walk-round/RoundBar';
 import { AttentionCard } from './AttentionCard';
+import { ComplianceCards } from './dashboard/ComplianceCards';
+import { HeatMapCard } from './dashboard/HeatMapCard';
+import { TrendCard } from './dashboard/TrendCard';
 import { DraftsCard } from './DraftsCard';
 import { DueCounts } from './DueCounts';
 import { HomeHeader } from './HomeHeader';
@@ -24,12 +29,14 @@ export function HomeScreen(): ReactElement {
   const counts = useRegisterQuery(getHomeCounts);
   const sites = useRegisterQuery(listSites);
   const urgent = counts.data?.overdue ? 'overdue' : counts.data?.dueSoon ? 'due-soon' : undefined;
+  const charted = isWide && counts.data?.equipment ? counts.data : undefined;
   return (
     <View role="main" testID="home-screen" style={styles.fill}>
-      <ScrollView>
+      <ScrollView ref={holdsTutorialTargets}>
         <HomeHeader equipmentCount={counts.data?.equipment} />
         <Stack style={styles.content}>
           <HomeSyncNotices />
+          {charted && <ComplianceCards counts={charted} />}
           <Columns minWidth={COLUMN_WIDTH}>
             <TutorialTarget name="scan" fills>
               <ScanCard />
@@ -39,12 +46,20 @@ export function HomeScreen(): ReactElement {
             </TutorialTarget>
           </Columns>
           <ContinueRoundCard />
+          <MyWorkCard />
           <DraftsCard />
+          {charted && (
+            <Deferred>
+              <HeatMapCard />
+              <TrendCard counts={charted} />
+            </Deferred>
+          )}
           <Columns minWidth={COLUMN_WIDTH}>
             <Stack>
               <QueryView query={sites}>{(data) => <SitesCard sites={data} />}</QueryView>
               {counts.data && <AttentionCard counts={counts.data} />}
               <MissedItemsLink />
+              {!!counts.data?.equipment && <PlanLinksCard />}
             </Stack>
             {urgent && <UpNextCard due={urgent} />}
           </Columns>

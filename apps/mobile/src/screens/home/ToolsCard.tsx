@@ -18,6 +18,13 @@ export const ToolsCard = memo(function ToolsCard(): ReactElement {
         onPress={() => openTab('Equipment')}
       />
       <LinkRow
+        icon="stats-chart-outline"
+        title={t('dashboard.title')}
+        subtitle={t('dashboard.hint')}
+        testID="home-dashboard"
+        onPress={() => navigation.navigate('Dashboard')}
+      />
+      <LinkRow
         icon="document-text-outline"
         title={t('navigation.Reports')}
         subtitle={t('home.reportsHint')}

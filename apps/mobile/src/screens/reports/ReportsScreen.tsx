@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { Period } from '@hei/register';
 import { addMonths, daySchema } from '@hei/shared';
-import { Choices, Screen } from '../../components';
+import { Button, Choices, Screen } from '../../components';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useToday';
 import { useUrlFilter } from '../../hooks/useUrlFilter';
 import { InspectionReport } from './InspectionReport';
@@ -20,6 +21,7 @@ const addressSchema = z.object({
 
 export function ReportsScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const today = useToday();
   const [address, setAddress] = useUrlFilter(addressSchema.parse);
   const { report = 'overdue', sort, from = addMonths(today, -1), to = today } = address;
@@ -33,7 +35,20 @@ export function ReportsScreen(): ReactElement {
   }
 
   return (
-    <Screen title={t('reports.title')} scroll={false} testID="reports-screen">
+    <Screen
+      title={t('reports.title')}
+      scroll={false}
+      testID="reports-screen"
+      actions={
+        <Button
+          variant="outlined"
+          icon="time-outline"
+          label={t('asAt.open')}
+          testID="open-as-at"
+          onPress={() => navigation.navigate('AsAt')}
+        />
+      }
+    >
       <Choices
         label={t('reports.choose')}
         options={REPORTS.map((value) => ({ value, label: t(`reports.name.${value}`) }))}

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { LayoutRectangle } from 'react-native';
-import { measureTarget, type TargetName } from '../../components/TutorialTarget';
+import { measureTarget, scrollTargetsIntoView, type TargetName } from '../../components/TutorialTarget';
 
 const MEASURE_EVERY_MS = 120;
 
@@ -10,7 +10,10 @@ export function useTargetBox(name: TargetName): LayoutRectangle | undefined {
   useEffect(() => {
     const keepIfMoved = (next: LayoutRectangle | undefined): void =>
       setBox((last) => (JSON.stringify(last) === JSON.stringify(next) ? last : next));
-    const timer = setInterval(() => measureTarget(name, keepIfMoved), MEASURE_EVERY_MS);
+    const timer = setInterval(() => {
+      scrollTargetsIntoView();
+      measureTarget(name, keepIfMoved);
+    }, MEASURE_EVERY_MS);
     return () => clearInterval(timer);
   }, [name]);
   return box;

@@ -40,6 +40,7 @@ export const equipmentList = {
     concept: 'Protection',
     lotId: 'Lot',
     due: 'Due',
+    overdueBy: 'Overdue by',
     band: 'Risk band',
     grade: 'Grade due',
     type: 'Type',

@@ -43,6 +43,11 @@ export const tutorial = {
       title: 'Close the faults',
       message: 'A fault stays open until its repair is recorded. A high-severity one keeps its equipment due today.',
     },
+    dashboard: {
+      title: 'Compliance at a glance',
+      message:
+        'The dashboard shows the share in date, the worst areas and a year’s trend. Each figure opens its list, and each month opens the register as it stood then.',
+    },
     Settings: {
       title: 'Choose how you work',
       message:

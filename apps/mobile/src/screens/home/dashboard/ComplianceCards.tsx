@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getCompliance, type HomeCounts } from '@hei/register';
+import { t } from '@hei/shared';
+import { Card, Columns, Divided, QueryView, TutorialTarget } from '../../../components';
+import { BarList } from '../../../components/charts/BarList';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useRegisterQuery } from '../../../hooks/useRegisterQuery';
+import { TARGET, useTheme } from '../../../theme';
+import { AttentionRow } from '../AttentionCard';
+import { InDateCard } from './InDateCard';
+
+const CARD_WIDTH = 280;
+
+/** The figures that the dashboard leads with. */
+export function ComplianceCards({ counts }: { counts: HomeCounts }): ReactElement {
+  const { colors } = useTheme();
+  const navigation = useAppNavigation();
+  const compliance = useRegisterQuery(getCompliance);
+  return (
+    <Columns minWidth={CARD_WIDTH}>
+      <TutorialTarget name="dashboard" fills>
+        <InDateCard counts={counts} />
+      </TutorialTarget>
+      <Card title={t('dashboard.byAge')} style={styles.card}>
+        <View style={styles.ages}>
+          <QueryView query={compliance}>
+            {({ overdueByAge }) => (
+              <BarList
+                testID="overdue-age"
+                color={colors.fail.fill}
+                bars={overdueByAge.map(({ age, count }) => ({
+                  key: age,
+                  label: t(`dashboard.age.${age}`),
+                  value: count,
+                  onPress: () => navigation.navigate('EquipmentList', { due: 'overdue', overdueBy: age }),
+                }))}
+              />
+            )}
+          </QueryView>
+        </View>
+      </Card>
+      <Card title={t('dashboard.attention')} style={styles.card}>
+        <Divided>
+          {(['lateFaults', 'unsuitable', 'needsAssessment'] as const).map((name) => (
+            <AttentionRow key={name} name={name} count={counts[name]} />
+          ))}
+        </Divided>
+      </Card>
+    </Columns>
+  );
+}
+
+const styles = StyleSheet.create({ card: { flexGrow: 1 }, ages: { minHeight: 4 * TARGET } });

@@ -1,0 +1,48 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useContext, useEffect, useState } from 'react';
+import { advanceTrend, getTrend, type TrendPoint } from '@hei/register';
+import type { Loadable } from '../../../components/States';
+import { useRegister } from '../../../hooks/useRegister';
+import { useRegisterQuery } from '../../../hooks/useRegisterQuery';
+import { SyncContext } from '../../../providers/SyncProvider';
+
+/** Lets the present figures paint first. */
+const START_AFTER_MS = 300;
+
+/** The kept trend. While the screen is in view, it works out any missing months a step at a time. */
+export function useTrend(): Loadable<TrendPoint[]> & { progress: number | undefined } {
+  const register = useRegister();
+  const loop = useContext(SyncContext)?.loop;
+  const isFocused = useIsFocused();
+  const { data, error, refetch, dataUpdatedAt } = useRegisterQuery(getTrend);
+  const [progress, setProgress] = useState(0);
+  const [failure, setFailure] = useState<Error | null>(null);
+  const isWorking = !failure && !!data?.some(({ counts }) => !counts);
+
+  useEffect(() => {
+    if (!isWorking || !isFocused) return;
+    let isStopped = false;
+    const later = (delay: number): void => void setTimeout(() => void step().catch(setFailure), delay);
+    async function step(): Promise<void> {
+      if (isStopped) return;
+      // Each page of a long sync would outdate the work.
+      if (loop?.getStatus().catchingUp) return later(START_AFTER_MS);
+      const done = await advanceTrend(register);
+      setProgress(done ?? 1);
+      if (done === undefined) await refetch();
+      else later(0);
+    }
+    later(START_AFTER_MS);
+    return () => void (isStopped = true);
+  }, [register, loop, refetch, isWorking, isFocused, dataUpdatedAt]);
+
+  return {
+    data,
+    error: error ?? failure,
+    progress: isWorking ? progress : undefined,
+    refetch() {
+      setFailure(null);
+      return refetch();
+    },
+  };
+}
