@@ -22,7 +22,7 @@ export function PastItemDialog({ item, day, onClose }: { item: PastItem; day: Da
       actions={
         <>
           <Button variant="plain" label={t('asAt.openToday')} onPress={openToday} />
-          <Button label={t('common.close')} testID="past-item-close" onPress={onClose} />
+          <Button label={t('asAt.close')} testID="past-item-close" onPress={onClose} />
         </>
       }
     >

@@ -67,6 +67,7 @@ export const asAt = {
   interval: 'Interval',
   openFault: 'Open fault',
   none: 'None',
+  close: 'Close',
   openToday: 'Open today’s record',
   noMatch: { title: 'Nothing matched on that day', message: 'Clear the search or the status, or choose another day.' },
   noEquipment: {

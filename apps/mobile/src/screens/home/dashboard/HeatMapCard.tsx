@@ -53,7 +53,7 @@ function AreaCell({ area }: { area: AreaCompliance }): ReactElement {
         {area.name}
       </Text>
       <Text variant="heading" style={{ color: figure }}>
-        {t('dashboard.percent', { percent: percentInDate(area) })}
+        {t('dashboard.percent', { percent: percentInDate(area) ?? 0 })}
       </Text>
       <Text variant="caption" style={{ color: ink }}>
         {concernOf(area)}
@@ -79,7 +79,7 @@ function SiteRow({ site }: { site: Compliance['sites'][number] }): ReactElement 
         </Text>
         <Text variant="caption" tone="secondary">
           {dotted(
-            t('dashboard.percentInDate', { percent: percentInDate(site) }),
+            t('dashboard.percentInDate', { percent: percentInDate(site) ?? 0 }),
             t('asAt.listed', { count: site.equipment }),
           )}
         </Text>
