@@ -51,7 +51,7 @@ export function checklistFor(equipment: CheckedItem, grade: Grade, siteChecks: r
     .sort((a, b) => GRADES.indexOf(a.grade) - GRADES.indexOf(b.grade));
 }
 
-export const BUILT_IN_CHECKS = [
+const BUILT_IN_CHECKS = [
   ...new Set([...COMMON_CHECKS, SPECIAL_CONDITIONS_CHECK, ...Object.values(CONCEPT_CHECKS).flat()]),
 ];
 
