@@ -1,7 +1,19 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support';
 
-const TARGETS = ['home-counts', 'scan-tag', 'search', 'next-due', 'inspect', 'nav-lots', 'nav-faults', 'nav-settings'];
+const TARGETS = [
+  'home-counts',
+  'scan-tag',
+  'search',
+  'next-due',
+  'inspect',
+  'nav-lots',
+  'nav-faults',
+  'in-date',
+  'plan-backlog',
+  'pack-row',
+  'nav-settings',
+];
 
 /** The spotlight holds the real control, and the step's card leaves it in view. */
 async function expectLit(page: Page, testId: string): Promise<void> {
@@ -33,6 +45,8 @@ test('Acceptance check 2: Evaluation lists the sample sites and the tutorial off
 
   await page.setViewportSize({ width: 1280, height: 800 });
   await page.reload();
+  await page.getByTestId('heat-map').waitFor();
+  await page.getByTestId('home-packs').scrollIntoViewIfNeeded();
   await page.getByTestId('nav-settings').click();
   await expect(page.getByTestId('tutorial-offer')).toBeHidden();
   await page.getByTestId('settings-tutorial').click();
@@ -40,6 +54,20 @@ test('Acceptance check 2: Evaluation lists the sample sites and the tutorial off
   await expectLit(page, 'scan-tag');
   await page.getByTestId('tutorial-back').click();
   await expectLit(page, 'home-counts');
+  for (const target of TARGETS.slice(1, 6)) {
+    await page.getByTestId('tutorial-next').click();
+    await expectLit(page, target);
+  }
+  await page.getByTestId('tutorial-back').click();
+  await expectLit(page, 'inspect');
+  const address = page.url();
+  await page.goBack();
+  await expect(page).toHaveURL(address);
+  await expectLit(page, 'inspect');
+  for (const target of TARGETS.slice(1, 4).reverse()) {
+    await page.getByTestId('tutorial-back').click();
+    await expectLit(page, target);
+  }
   await page.getByTestId('tutorial-skip').click();
   await page.getByTestId('count-overdue').click();
   await expect(page.getByRole('button', { name: 'M-1110' })).toBeVisible();

@@ -5,6 +5,7 @@ import type { PagedQuery } from '../hooks/usePagedQuery';
 import { SPACE } from '../theme';
 import { Stack } from './Layout';
 import { QueryFallback } from './States';
+import { holdsTutorialTargets } from './TutorialTarget';
 
 interface Props<Item> {
   /** From `usePagedQuery`, or from `useRegisterQuery` where that gives a whole array. */
@@ -66,6 +67,7 @@ export function PagedList<Item>({
   return (
     <View style={[styles.list, sideways && webStyles.list]} testID={testID}>
       <FlashList
+        ref={holdsTutorialTargets}
         data={query.error ? [] : query.data}
         keyExtractor={keyOf}
         renderItem={({ item, index }) => renderItem(item, index)}

@@ -2,7 +2,8 @@ import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutRectangle, type ScrollView } from 'react-native';
 import type { TabName } from '../navigation/routes.types';
 
-export type TargetName = 'counts' | 'scan' | 'search' | 'schedule' | 'inspect' | 'dashboard' | TabName;
+export type TargetName =
+  'counts' | 'scan' | 'search' | 'schedule' | 'inspect' | 'dashboard' | 'plan' | 'packs' | TabName;
 
 interface Props {
   name: TargetName;
@@ -31,16 +32,20 @@ export function TutorialTarget({ name, children, fills }: Props): ReactElement {
   );
 }
 
-const scrollers = new Set<ScrollView | null>();
+type Scroller = ScrollView | { scrollToTop(): void };
+const scrollers = new Set<Scroller | null>();
 
-/** The `ref` of a scroll view that has targets at its top, and stays mounted between runs of the tutorial. */
-export function holdsTutorialTargets(scroller: ScrollView | null): () => void {
+/** The `ref` of a scroll view or list that can have targets at its top. */
+export function holdsTutorialTargets(scroller: Scroller | null): () => void {
   scrollers.add(scroller);
   return () => void scrollers.delete(scroller);
 }
 
 export function scrollTargetsIntoView(): void {
-  for (const scroller of scrollers) scroller?.scrollTo({ y: 0, animated: false });
+  for (const scroller of scrollers) {
+    if (scroller && 'scrollToTop' in scroller) scroller.scrollToTop();
+    else scroller?.scrollTo({ y: 0, animated: false });
+  }
 }
 
 /** The latest one of that name is on the topmost screen. */

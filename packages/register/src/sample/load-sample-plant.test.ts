@@ -1,15 +1,19 @@
 import { counts, recordType, ENTITIES, FAULT_STATES } from '@hei/shared';
 import { describe, expect, it } from 'vitest';
 import {
+  advanceTrend,
+  countEquipment,
   createSite,
   generateSample,
   getAuthor,
   getHomeCounts,
   getLotDetail,
+  getTrend,
   holdsSampleData,
   listFaults,
   listLots,
   listSites,
+  listWorkPacks,
   loadSamplePlant,
   openRegister,
 } from '..';
@@ -33,7 +37,7 @@ describe('the sample plant', () => {
       await loadSamplePlant(register);
 
       expect(await getHomeCounts(register)).toMatchObject({
-        equipment: 43,
+        equipment: 53,
         overdue: 4,
         dueSoon: 20,
         openFaults: 5,
@@ -61,8 +65,19 @@ describe('the sample plant', () => {
     for (const entity of ENTITIES) {
       for (const doc of await docsOf(entity)) expect(recordType(entity).schema.safeParse(doc).error).toBeUndefined();
     }
-    expect((await docsOf('inspection')).map(counts)).toEqual(Array(13).fill(true));
+    expect((await docsOf('inspection')).map(counts)).toEqual(Array(23).fill(true));
     expect(await getAuthor(register)).toBe('');
+  });
+
+  it('has a year of trend that dips and recovers, a work pack under way and a deferral', async () => {
+    const register = await emptyRegister('2027-01-06');
+    await loadSamplePlant(register);
+    while ((await advanceTrend(register)) !== undefined);
+    expect((await getTrend(register)).map(({ counts }) => counts?.overdue)).toEqual([
+      0, 0, 4, 10, 7, 3, 0, 0, 0, 1, 3, 4,
+    ]);
+    expect((await listWorkPacks(register, 'open', 0)).items).toMatchObject([{ name: 'Mill switches', waiting: 3 }]);
+    expect(await countEquipment(register, { deferred: true, due: 'overdue' })).toBe(1);
   });
 
   it('loads once, and never into a register that has its own data', async () => {

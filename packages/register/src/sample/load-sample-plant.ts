@@ -4,6 +4,7 @@ import { submitInspection } from '../commands/inspections';
 import { createLot } from '../commands/lots';
 import { readSetting, writeSetting } from '../database/settings';
 import { selectCount } from '../database/sql';
+import { createWorkPack, deferInspections } from '../planning';
 import type { Register, Transaction } from '../register';
 import { commit } from '../store/commit';
 import { created, type Edit } from '../store/edits';
@@ -58,7 +59,7 @@ function planSite(tx: Transaction, site: SampleSite, ids: Ids): Edit[] {
       ...extra,
     });
   return [
-    created('site', siteId, { name: site.name }),
+    created('site', siteId, { name: site.name, crewHours: site.crewHours }),
     ...site.areas.flatMap(({ items, ...area }) => {
       const areaId = tx.newId();
       return [created('area', areaId, { ...area, siteId }), ...items.map((item) => planItem(areaId, item))];
@@ -100,6 +101,14 @@ async function replay(register: Register, tx: Transaction, event: SampleEvent, i
         const answers = answersFor(tag, grade, finding);
         await submitInspection(past, { id: tx.newId(), equipmentId: idOf(tag), grade, answers, fromScan: false });
       }
+      break;
+    case 'pack': {
+      const pack = { name: event.name, inspector: INSPECTOR, finishBy: addDays(then.today, event.days) };
+      await createWorkPack(past, pack, event.tags.map(idOf));
+      break;
+    }
+    case 'defer':
+      await deferInspections(past, [idOf(event.tag)], { ...event, until: addDays(then.today, event.days) });
       break;
     case 'fault':
       await takeFaultStep(past, then, idOf(event.tag), event.step);

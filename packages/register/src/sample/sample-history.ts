@@ -1,4 +1,4 @@
-import { BELT_SWITCH_TAGS, FLOODLIGHT_TAGS, JUNCTION_BOX_TAGS, MILL, TERMINAL } from './sample-sites';
+import { BELT_SWITCH_TAGS, FLOODLIGHT_TAGS, JUNCTION_BOX_TAGS, METER_TAGS, MILL, TERMINAL } from './sample-sites';
 import type { SampleEvent } from './sample.types';
 
 const BOXES = 'Tank farm junction boxes';
@@ -17,6 +17,9 @@ export const SAMPLE_HISTORY: SampleEvent[] = [
   },
   { daysAgo: 450, does: 'sample', lot: BOXES },
   { daysAgo: 448, does: 'inspect', tags: [...JUNCTION_BOX_TAGS.slice(0, 3), 'LT-1201'], grade: 'close' },
+  { daysAgo: 240, does: 'inspect', tags: METER_TAGS.slice(0, 3), grade: 'close' },
+  { daysAgo: 200, does: 'inspect', tags: METER_TAGS.slice(3, 7), grade: 'close' },
+  { daysAgo: 165, does: 'inspect', tags: METER_TAGS.slice(7), grade: 'close' },
   { daysAgo: 90, does: 'sample', lot: BOXES },
   { daysAgo: 88, does: 'inspect', tags: JUNCTION_BOX_TAGS.slice(3), grade: 'close' },
   {
@@ -65,7 +68,16 @@ export const SAMPLE_HISTORY: SampleEvent[] = [
     grade: 'close',
     finding: { checkId: 'circuit-label', note: 'The label has faded and cannot be read.' },
   },
+  {
+    daysAgo: 10,
+    does: 'defer',
+    tag: 'XV-3103',
+    days: 45,
+    reason: 'The valve can only be reached once the compressor is shut down.',
+    precautions: 'A gas test at the valve on each shift.',
+  },
   { daysAgo: 5, does: 'sample', lot: SWITCHES },
+  { daysAgo: 5, does: 'pack', name: 'Mill switches', tags: [...BELT_SWITCH_TAGS.slice(0, 3), 'LS-2102'], days: 14 },
   { daysAgo: 4, does: 'inspect', tags: BELT_SWITCH_TAGS.slice(0, 1), grade: 'close' },
   {
     daysAgo: 3,

@@ -18,11 +18,13 @@ function numbered(prefix: string, first: number, count: number): string[] {
 
 export const JUNCTION_BOX_TAGS = numbered('JB', 1101, 6);
 export const FLOODLIGHT_TAGS = numbered('LF', 1301, 10);
+export const METER_TAGS = numbered('FT', 1401, 10);
 export const BELT_SWITCH_TAGS = numbered('ZS', 2201, 8);
 
 export const TERMINAL: SampleSite = {
   name: 'Harbour Fuel Terminal',
   enteredDaysAgo: 800,
+  crewHours: 3,
   areas: [
     {
       name: 'Tank Farm',
@@ -63,12 +65,24 @@ export const TERMINAL: SampleSite = {
         item('HS-1321', 'Emergency stop', plates.CONTROL_STATION, [1, 5], 1110),
       ],
     },
+    {
+      name: 'Transfer Metering Skid',
+      zone: 1,
+      environment: 'moderate',
+      gasGroup: 'IIA',
+      tempClass: 'T3',
+      // Alike and in no lot, so one is suggested. They were inspected late, which gives the trend a dip.
+      items: METER_TAGS.map((tag, n) =>
+        item(tag, `Flow meter, stream ${n + 1}`, plates.TRANSMITTER, [3, 3], n < 4 ? 1040 : 985),
+      ),
+    },
   ],
 };
 
 export const MILL: SampleSite = {
   name: 'Riverside Flour Mill',
   enteredDaysAgo: 150,
+  crewHours: 2,
   areas: [
     {
       name: 'Silo Interiors',
@@ -110,6 +124,7 @@ export const MILL: SampleSite = {
 const COMPRESSOR_STATION: SampleSite = {
   name: 'Upland Compressor Station',
   enteredDaysAgo: 60,
+  crewHours: 1,
   areas: [
     {
       name: 'Compressor House',

@@ -20,6 +20,7 @@ export interface SampleItem {
 export interface SampleSite {
   name: string;
   enteredDaysAgo: number;
+  crewHours: number;
   areas: (Omit<AreaInput, 'siteId'> & { items: SampleItem[] })[];
 }
 
@@ -39,5 +40,7 @@ export type SampleEvent = { daysAgo: number } & (
   | { does: 'make-lot'; lot: string; site: string; tags: string[]; samplePercent: number; intervalMonths: number }
   | { does: 'sample'; lot: string }
   | { does: 'inspect'; tags: string[]; grade: Grade; finding?: Finding }
+  | { does: 'pack'; name: string; tags: string[]; days: number }
+  | { does: 'defer'; tag: string; days: number; reason: string; precautions: string }
   | { does: 'fault'; tag: string; step: SampleFaultStep }
 );

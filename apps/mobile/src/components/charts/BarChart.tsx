@@ -62,12 +62,13 @@ export function BarChart(props: Props): ReactElement {
             .map((each, at) => ({ ...each, value: values[at] ?? 0 }))
             .filter(({ value }) => value > 0);
           const ground = { backgroundColor: key === selected ? colors.primary.tint : colors.card };
+          const heading = group === bars[index - 1]?.group ? '' : (group ?? '');
+          // Voice control needs the name to hold the words that show.
+          const shownWords = `${figure} ${label} ${heading}`.trim();
           return (
             <Tappable
               key={key}
-              aria-label={[`${name}: ${figure}`, ...parts.map((part) => `${part.label} ${format(part.value)}`)].join(
-                ', ',
-              )}
+              aria-label={[shownWords, name, ...parts.map((part) => `${part.label} ${format(part.value)}`)].join(', ')}
               testID={testID && `${testID}-${key}`}
               onPress={onPress}
               style={[styles.bar, ground]}
@@ -91,9 +92,9 @@ export function BarChart(props: Props): ReactElement {
               <Text centred variant="caption" tone="secondary">
                 {label}
               </Text>
-              {group !== bars[index - 1]?.group && (
+              {!!heading && (
                 <Text centred variant="badge">
-                  {group}
+                  {heading}
                 </Text>
               )}
             </Tappable>

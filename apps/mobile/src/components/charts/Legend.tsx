@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../theme';
-import { Row } from '../Layout';
 import { Text } from '../Text';
 
 export interface Series {
@@ -11,7 +10,7 @@ export interface Series {
 
 export function Legend({ entries }: { entries: readonly (Series & { isLine?: boolean })[] }): ReactElement {
   return (
-    <Row style={styles.legend}>
+    <View style={styles.legend}>
       {entries.map(({ label, color, isLine }) => (
         <View key={label} style={styles.entry}>
           <View style={[isLine ? styles.line : styles.swatch, { backgroundColor: color }]} />
@@ -20,12 +19,12 @@ export function Legend({ entries }: { entries: readonly (Series & { isLine?: boo
           </Text>
         </View>
       ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: SPACE.lg, rowGap: SPACE.xs },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', columnGap: SPACE.lg, rowGap: SPACE.xs },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 6, flexShrink: 1 },
   swatch: { width: 12, height: 12, borderRadius: 3 },
   line: { width: 16, height: 2 },

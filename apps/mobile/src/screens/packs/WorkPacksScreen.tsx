@@ -14,6 +14,7 @@ import {
   Text,
 } from '../../components';
 import { PackBadge, PackProgress } from '../../features/planning/PackProgress';
+import { TutorialTarget } from '../../components/TutorialTarget';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsWide } from '../../hooks/useIsWide';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
@@ -60,7 +61,15 @@ export function WorkPacksScreen(): ReactElement {
         query={query}
         joined={isWide}
         keyOf={({ id }) => id}
-        renderItem={(pack) => <PackItem pack={pack} />}
+        renderItem={(pack, index) =>
+          index === 0 ? (
+            <TutorialTarget name="packs">
+              <PackItem pack={pack} />
+            </TutorialTarget>
+          ) : (
+            <PackItem pack={pack} />
+          )
+        }
         header={
           <Choices
             label={t('packs.title')}

@@ -4,6 +4,7 @@ import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Card, Heading, Row, Stack, Text } from '../../components';
 import { useCovered } from '../../hooks/useCovered';
+import { navigationRef } from '../../navigation/navigation-ref';
 import { SPACE, useTheme } from '../../theme';
 import { Spotlight } from './Spotlight';
 import { cardArea, spotlightOn } from './tutorial-layout';
@@ -21,7 +22,11 @@ export function TutorialOverlay({ steps, onEnd }: { steps: TutorialStep[]; onEnd
   const isLast = index === steps.length - 1;
   const spot = spotlightOn(useTargetBox(step.name), window);
   const title = t(`tutorial.steps.${step.name}.title`);
-  useEffect(() => step.open(), [step]);
+  useEffect(() => {
+    step.open();
+    // A browser's Back changes the screen beneath the tour.
+    return navigationRef.addListener('state', () => step.open());
+  }, [step]);
 
   return (
     <Modal

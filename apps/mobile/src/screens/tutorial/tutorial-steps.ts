@@ -1,7 +1,7 @@
 import { StackActions } from '@react-navigation/native';
 import type { TargetName } from '../../components/TutorialTarget';
 import { navigationRef, openTab } from '../../navigation/navigation-ref';
-import type { TabName } from '../../navigation/routes.types';
+import type { StackName, TabName } from '../../navigation/routes.types';
 
 type StepName = Exclude<TargetName, 'Home' | 'Equipment'>;
 
@@ -11,27 +11,38 @@ export interface TutorialStep {
   open(): void;
 }
 
-const onTab = (name: StepName, tab: TabName): TutorialStep => ({ name, open: () => openTab(tab) });
+const isOn = (screen: string): boolean => navigationRef.getCurrentRoute()?.name === screen;
 
-function onEquipment(name: StepName, equipmentId: string): TutorialStep {
+function onTab(name: StepName, tab: TabName): TutorialStep {
+  return { name, open: () => void (isOn(tab) || openTab(tab)) };
+}
+
+function onScreen(name: StepName, screen: StackName, params?: object): TutorialStep {
   return {
     name,
     open() {
-      if (navigationRef.getCurrentRoute()?.name === 'EquipmentDetail') return;
-      navigationRef.dispatch(StackActions.push('EquipmentDetail', { equipmentId }));
+      if (isOn(screen)) return;
+      // One screen at a time lies over the tabs, so no target has a hidden twin.
+      const action = navigationRef.getRootState()?.index ? 'replace' : 'push';
+      navigationRef.dispatch(StackActions[action](screen, params));
     },
   };
 }
 
-/** An empty register has no item to show, so its tour is shorter. */
+/** An empty register has nothing to show or plan, so its tour is shorter. */
 export function tutorialSteps(equipmentId: string | undefined): TutorialStep[] {
+  const withEquipment = (...steps: TutorialStep[]): TutorialStep[] => (equipmentId ? steps : []);
   return [
     onTab('counts', 'Home'),
     onTab('scan', 'Home'),
     onTab('search', 'Equipment'),
-    ...(equipmentId ? [onEquipment('schedule', equipmentId), onEquipment('inspect', equipmentId)] : []),
+    ...withEquipment(
+      onScreen('schedule', 'EquipmentDetail', { equipmentId }),
+      onScreen('inspect', 'EquipmentDetail', { equipmentId }),
+    ),
     onTab('Lots', 'Lots'),
     onTab('Faults', 'Faults'),
+    ...withEquipment(onScreen('dashboard', 'Dashboard'), onScreen('plan', 'Plan'), onScreen('packs', 'WorkPacks')),
     onTab('Settings', 'Settings'),
   ];
 }

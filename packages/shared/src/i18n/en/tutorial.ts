@@ -37,7 +37,7 @@ export const tutorial = {
     Lots: {
       title: 'Sample with lots',
       message:
-        'Group like equipment and inspect a sample of it, for up to 80% fewer inspections. One failure makes the whole lot due.',
+        'Group like equipment and inspect a sample of it, for up to 80% fewer inspections. One failure makes the whole lot due. Suggest lots finds the groups for you.',
     },
     Faults: {
       title: 'Close the faults',
@@ -47,6 +47,16 @@ export const tutorial = {
       title: 'Compliance at a glance',
       message:
         'The dashboard shows the share in date, the worst areas and a year’s trend. Each figure opens its list, and each month opens the register as it stood then.',
+    },
+    plan: {
+      title: 'Plan the year',
+      message:
+        'The plan runs the rules forward for three years, and sets each month’s hours against your crew’s. The backlog is shown apart.',
+    },
+    packs: {
+      title: 'Hand out the work',
+      message:
+        'A work pack gives items to one inspector, who finds it under My work. Where an inspection must wait, defer it with its precautions: the item stays overdue.',
     },
     Settings: {
       title: 'Choose how you work',

@@ -62,12 +62,12 @@ function AreaCell({ area }: { area: AreaCompliance }): ReactElement {
   );
 }
 
-function SiteRow({ site }: { site: Compliance['sites'][number] }): ReactElement {
+function SiteRow({ site, columns }: { site: Compliance['sites'][number]; columns: number }): ReactElement {
   const navigation = useAppNavigation();
   const isWide = useIsWide();
   const [limit, setLimit] = useState(AREAS_AT_FIRST);
   const shown = site.areas.length > limit + 1 ? site.areas.slice(0, limit) : site.areas;
-  const slot = [styles.slot, isWide && styles.wideSlot];
+  const slot = [styles.slot, isWide && { width: `${100 / columns}%` as const }];
   return (
     <View style={[styles.row, isWide && styles.wideRow]}>
       <Tappable
@@ -103,6 +103,10 @@ function SiteRow({ site }: { site: Compliance['sites'][number] }): ReactElement 
   );
 }
 
+/** The same for every site, so that the cells line up. */
+const columnsFor = (sites: Compliance['sites']): number =>
+  [5, 4].find((count) => sites.some(({ areas }) => areas.length >= count)) ?? 3;
+
 export const HeatMapCard = memo(function HeatMapCard(): ReactElement {
   const heat = useHeatColors();
   const compliance = useRegisterQuery(getCompliance);
@@ -113,7 +117,7 @@ export const HeatMapCard = memo(function HeatMapCard(): ReactElement {
         {({ sites }) => (
           <ShortList>
             {sites.map((site) => (
-              <SiteRow key={site.id} site={site} />
+              <SiteRow key={site.id} site={site} columns={columnsFor(sites)} />
             ))}
           </ShortList>
         )}
@@ -129,7 +133,6 @@ const styles = StyleSheet.create({
   wideSite: { width: scalable(210) },
   cells: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap' },
   slot: { width: '50%', minWidth: scalable(128), padding: 2 },
-  wideSlot: { width: '20%' },
   cell: { flexGrow: 1, borderRadius: RADIUS.control, paddingVertical: SPACE.sm, paddingHorizontal: 10 },
   name: { flexGrow: 1 },
 });

@@ -75,7 +75,7 @@ export function InDateCard({ counts }: { counts: HomeCounts }): ReactElement {
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: SPACE.xs, justifyContent: 'space-between' },
   percent: { fontSize: scalable(52), lineHeight: scalable(58) },
-  change: { minHeight: 36 },
+  change: { minHeight: 36, alignContent: 'center' },
   bar: { flexDirection: 'row', gap: 2, height: 16, borderRadius: 4, overflow: 'hidden' },
   segment: { minWidth: 4 },
   parts: { justifyContent: 'space-between' },
