@@ -1,3 +1,5 @@
+const LEFT_OUT = require('./left-out-modules');
+
 /** Packages that ship only ES modules or uncompiled React Native source. */
 const COMPILED = [
   'react-native',
@@ -11,6 +13,7 @@ const COMPILED = [
   '@noble',
   '@exodus',
   'hucre',
+  'jspdf',
 ];
 
 function project(platform) {
@@ -30,6 +33,12 @@ function project(platform) {
     rootDir: __dirname,
     roots: ['<rootDir>/src'],
     transform: { ...preset.transform, '\\.[jt]sx?$': babel, '\\.mjs$': babel },
+    // As Metro resolves them for a phone.
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^jspdf$': 'jspdf/dist/jspdf.es.min.js',
+      [LEFT_OUT.source]: '<rootDir>/src/testing/doubles/empty.ts',
+    },
     transformIgnorePatterns: [`/node_modules/(?!${COMPILED.join('|')})`],
     setupFilesAfterEnv: ['<rootDir>/src/testing/set-up.ts'],
   };

@@ -65,7 +65,16 @@ export * from './import/import-register';
 export type { ColumnUse, ImportChoices, ImportField, Layout, OnProgress, Question, Sheet } from './import/import.types';
 export type { ImportPlan } from './import/plan-import';
 export type { PlannedRow } from './import/row-planner';
-export * from './reports/inspection-report';
+export * from './documents';
+export * from './reports/answers-report';
+export {
+  countInspectionReport,
+  inspectionReportCsv,
+  listInspectionReport,
+  periodSchema,
+  type Period,
+  type ReportedInspection,
+} from './reports/inspection-report';
 export * from './reports/overdue-report';
 export { listConflictIds, listConflicts, listItemConflicts, type ConflictSummary } from './sync/conflicts';
 export { mergeDuplicates, type Mergeable } from './sync/merge-duplicates';

@@ -64,9 +64,13 @@ export function SaveCsvButton({
 /** One button for each format. The CSV's has the `testID`, and the workbook's adds `-xlsx` to it. */
 export function SaveTableButtons<Item>({
   table,
+  labels,
   testID,
   ...props
-}: Props & { table: Source<ExportTable<Item> | Promise<ExportTable<Item>>> }): ReactElement {
+}: Props & {
+  table: Source<ExportTable<Item> | Promise<ExportTable<Item>>>;
+  labels?: Record<TableFormat, string>;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <Row>
@@ -75,7 +79,7 @@ export function SaveTableButtons<Item>({
           {...props}
           key={format}
           format={format}
-          label={t(`reports.exportAs.${format}`)}
+          label={labels?.[format] ?? t(`reports.exportAs.${format}`)}
           testID={format === 'csv' ? testID : `${testID}-${format}`}
           chunks={async function* (register, onProgress) {
             yield* tableFile(await table(register, onProgress), format);

@@ -51,8 +51,7 @@ async function shrink(uri: string, size: Size): Promise<File> {
 }
 
 /** Gives a shrunk JPEG, and leaves nothing in the cache, which the system may empty at any time. */
-export async function takePhoto(camera: CameraView): Promise<Uint8Array> {
-  const picture = await camera.takePictureAsync({ quality: 0.9 });
+export async function shrinkAndDelete(picture: Size & { uri: string }): Promise<Uint8Array> {
   const copies = [new File(picture.uri)];
   try {
     const shrunk = await shrink(picture.uri, picture);
@@ -61,4 +60,8 @@ export async function takePhoto(camera: CameraView): Promise<Uint8Array> {
   } finally {
     for (const copy of copies) copy.delete();
   }
+}
+
+export async function takePhoto(camera: CameraView): Promise<Uint8Array> {
+  return shrinkAndDelete(await camera.takePictureAsync({ quality: 0.9 }));
 }

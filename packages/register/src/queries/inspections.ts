@@ -68,7 +68,7 @@ async function sampleOf(db: Database, { cycleId, result }: Inspection): Promise<
   };
 }
 
-function answersOf(
+export function answersOf(
   { answers, remarks, passedWithTheRest = [] }: Inspection,
   checklist: Checklist | undefined,
 ): AnsweredCheck[] {

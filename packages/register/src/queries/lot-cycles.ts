@@ -3,11 +3,14 @@ import {
   installationMoment,
   profileOf,
   speaksFor,
+  type Cycle,
   type CycleHead,
   type Day,
   type Lot,
+  type ReplayedRound,
   type Round,
   type RoundStatus,
+  type Visit,
 } from '@hei/shared';
 import type { Database } from '../database/database.types';
 import { selectDocs } from '../database/sql';
@@ -69,6 +72,35 @@ export async function summariseCycles(db: Database, lotId: string, rounds: reado
   return summaries.sort((a, b) => b.isOpen - a.isOpen || compareText(b.order, a.order)).map(({ summary }) => summary);
 }
 
+interface CycleWork extends CyclePicks {
+  unpickedIds: string[];
+  /** The inspections that completed a pick or failed the cycle. */
+  visits: Visit[];
+}
+
+function workOfCycle(
+  round: Round,
+  replay: ReplayedRound | undefined,
+  cycles: readonly Cycle[],
+  cycleId: string,
+): CycleWork {
+  const isCancelled = round.cycles.some(({ id, cancelled }) => id === cycleId && cancelled);
+  const shown = round.cycles
+    .filter(({ id, cancelled }) => (isCancelled ? id === cycleId : !cancelled))
+    .map(({ id }) => id);
+  const visits = (replay?.visits ?? []).filter(({ cycle }) => shown.includes(cycle.id));
+  const itemsOf = (found: typeof visits): string[] => [...new Set(found.map(({ visit }) => visit.equipmentId))];
+  const own = cycles.filter(({ id }) => shown.includes(id));
+  const picks = new Set(own.flatMap(({ pickIds }) => pickIds));
+  return {
+    pickIds: [...picks],
+    unpickedIds: [...new Set(own.flatMap(({ memberIds }) => memberIds))].filter((id) => !picks.has(id)),
+    visits: visits.filter(({ visit, completesPick }) => completesPick || visit.failure).map(({ visit }) => visit),
+    doneIds: isCancelled ? itemsOf(visits.filter(({ completesPick }) => completesPick)) : [...(replay?.doneIds ?? [])],
+    failedIds: itemsOf(visits.filter(({ visit }) => visit.failure)),
+  };
+}
+
 export async function loadCyclePicks(db: Database, rounds: readonly Round[], cycleId: string): Promise<CyclePicks> {
   const index = rounds.findIndex(({ cycles }) => cycles.some(({ id }) => id === cycleId));
   const round = rounds[index];
@@ -78,17 +110,42 @@ export async function loadCyclePicks(db: Database, rounds: readonly Round[], cyc
   const { lotId } = round;
   const [replay] = (await replaySpans(db, [{ lotId, earlier: rounds.slice(0, index), cycles }])).get(lotId) ?? [];
 
-  const isCancelled = round.cycles.some(({ id, cancelled }) => id === cycleId && cancelled);
-  const shown = round.cycles
-    .filter(({ id, cancelled }) => (isCancelled ? id === cycleId : !cancelled))
-    .map(({ id }) => id);
-  const visits = (replay?.visits ?? []).filter(({ cycle }) => shown.includes(cycle.id));
-  const itemsOf = (found: typeof visits): string[] => [...new Set(found.map(({ visit }) => visit.equipmentId))];
-  return {
-    pickIds: [...new Set(cycles.flatMap(({ id, pickIds }) => (shown.includes(id) ? pickIds : [])))],
-    doneIds: isCancelled ? itemsOf(visits.filter(({ completesPick }) => completesPick)) : [...(replay?.doneIds ?? [])],
-    failedIds: itemsOf(visits.filter(({ visit }) => visit.failure)),
-  };
+  const { pickIds, doneIds, failedIds } = workOfCycle(round, replay, cycles, cycleId);
+  return { pickIds, doneIds, failedIds };
+}
+
+export interface CycleEvidence extends CycleSummary, CycleWork {
+  /** The members whose due date a clean cycle really moved. */
+  coveredIds: string[];
+}
+
+/** All of a lot's cycles, in the order of `summariseCycles`, from one replay. */
+export async function loadCycleEvidence(db: Database, lotId: string): Promise<CycleEvidence[]> {
+  const rounds = await roundsOf(db, lotId);
+  const cycles = await findRecords(
+    db,
+    'cycle',
+    'id',
+    rounds.flatMap((round) => round.cycles.map(({ id }) => id)),
+  );
+  if (cycles.length === 0) return [];
+  const replays = (await replaySpans(db, [{ lotId, earlier: [], cycles }])).get(lotId) ?? [];
+  const saved = await selectDocs<[round: number, id: string]>(
+    db,
+    `SELECT json_array(value, equipmentId) AS doc FROM cycle_member CROSS JOIN schedule ON schedule.id = equipmentId,
+       json_each(savedIn, ?) WHERE cycle_member.lotId = ?`,
+    [`$."${lotId}"`, lotId],
+  );
+  return (await summariseCycles(db, lotId, rounds)).map((summary) => {
+    const index = rounds.findIndex((each) => each.cycles.some(({ id }) => id === summary.id));
+    const round = rounds[index] as Round;
+    const covered = summary.status === 'clean' ? saved.filter(([number]) => number === round.number) : [];
+    return {
+      ...summary,
+      ...workOfCycle(round, replays[index], cycles, summary.id),
+      coveredIds: covered.map(([, id]) => id),
+    };
+  });
 }
 
 /** What became of each pick of one of a lot's cycles. */

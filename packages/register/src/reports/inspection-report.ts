@@ -34,7 +34,7 @@ const SORT_VALUES = new Map([
   ['inspector', `lower(doc->>'inspector')`],
 ]);
 
-function selectPeriod(period: Period, sort = '-date'): Selection {
+export function selectPeriod(period: Period, sort = '-date'): Selection {
   const value = SORT_VALUES.get(sort.replace(/^-/, '')) ?? 'performedOn';
   const direction = sort.startsWith('-') ? 'DESC' : 'ASC';
   const { from, to } = parseOrRefuse(periodSchema, period);
@@ -44,7 +44,7 @@ function selectPeriod(period: Period, sort = '-date'): Selection {
   };
 }
 
-async function loadInspections({ db }: Reader, ids: string[]): Promise<ReportedInspection[]> {
+export async function loadInspections({ db }: Reader, ids: string[]): Promise<ReportedInspection[]> {
   const inspections = inOrderOf(ids, await findRecords(db, 'inspection', 'id', ids), ({ id }) => id);
   const itemIds = [...new Set(inspections.map(({ equipmentId }) => equipmentId))];
   const items = byId(await findRecords(db, 'equipment', 'id', itemIds));
@@ -74,9 +74,10 @@ export function countInspectionReport(register: Register, period: Period): Promi
   });
 }
 
-const yesOrNo = (value: unknown): string => t(value ? 'reports.yes' : 'reports.no');
+const [YES, NO] = [t('reports.yes'), t('reports.no')];
+const yesOrNo = (value: unknown): string => (value ? YES : NO);
 
-const COLUMNS: ReportColumn<ReportedInspection>[] = [
+export const INSPECTION_COLUMNS: ReportColumn<ReportedInspection>[] = [
   [t('reports.column.date'), ({ inspection }) => inspection.performedOn],
   [t('reports.column.site'), ({ siteName }) => siteName],
   [t('reports.column.area'), ({ area }) => area?.name],
@@ -105,7 +106,7 @@ export function inspectionReportCsv(
   onProgress?: OnProgress,
 ): AsyncIterable<string> {
   return reportCsv(
-    COLUMNS,
+    INSPECTION_COLUMNS,
     readInBatches(register, () => selectPeriod(period), loadInspections, onProgress),
   );
 }

@@ -1,15 +1,15 @@
 import { daysBetween, groupBy, t, type Day } from '@hei/shared';
-import { JSON_LIST, selectCount } from '../database/sql';
-import { inOrderOf, readInBatches, readPage, type Selection } from '../export/read-in-batches';
+import { selectCount } from '../database/sql';
+import { readInBatches, readPage, type Selection } from '../export/read-in-batches';
 import { loadOpenFaults } from '../faults/load-faults';
 import type { OnProgress } from '../import/import.types';
 import { dueCondition, where } from '../queries/equipment-filter';
-import { summarise, type EquipmentSummary } from '../queries/equipment-list';
+import type { EquipmentSummary } from '../queries/equipment-list';
 import { sortOrder } from '../queries/equipment-sort';
 import type { Page } from '../queries/paging';
 import type { Reader, Register } from '../register';
-import type { ScheduleRow } from '../schedule/schedule-rows';
 import { reportCsv, type ReportColumn } from './report-csv';
+import { summariseIds } from '../queries/summarise-ids';
 
 export interface OverdueItem extends EquipmentSummary {
   /** Zero for an item that is listed only for its high fault. */
@@ -30,12 +30,11 @@ const daysSince = (day: Day, today: Day): number => Math.max(0, daysBetween(day,
 
 async function loadOverdue(reader: Reader, ids: string[]): Promise<OverdueItem[]> {
   const { db, today } = reader;
-  const found = await db.query<ScheduleRow>(`SELECT * FROM schedule WHERE id IN ${JSON_LIST}`, [JSON.stringify(ids)]);
-  const rows = inOrderOf(ids, found, ({ id }) => id);
-  const faulty = rows.filter((row) => row.hasHighFault).map(({ id }) => id);
+  const summaries = await summariseIds(reader, ids);
+  const faulty = summaries.filter(({ hasHighFault }) => hasHighFault).map(({ equipment }) => equipment.id);
   const faults = (await loadOpenFaults(db, faulty)).filter(({ severity }) => severity === 'high');
   const faultsByItem = groupBy(faults, ({ equipmentId }) => equipmentId);
-  return (await summarise(reader, rows)).map((summary) => ({
+  return summaries.map((summary) => ({
     ...summary,
     daysOverdue: daysSince(summary.due?.nextDueAt ?? today, today),
     highFaults: (faultsByItem.get(summary.equipment.id) ?? []).map(({ title, raisedOn }) => ({
@@ -83,6 +82,9 @@ const COLUMNS: ReportColumn<OverdueItem>[] = [
     ({ highFaults }) =>
       highFaults.map(({ description, daysOpen }) => t('reports.faultAge', { description, count: daysOpen })).join('\n'),
   ],
+  [t('documents.label.deferredUntil'), ({ deferral }) => deferral?.until],
+  [t('documents.label.deferral'), ({ deferral }) => deferral?.reason],
+  [t('documents.label.precautions'), ({ deferral }) => deferral?.precautions],
 ];
 
 export function overdueReportCsv(register: Register, onProgress?: OnProgress): AsyncIterable<string> {

@@ -3,6 +3,7 @@ import type { Database } from '../database/database.types';
 import { findRecords } from '../store/read-records';
 
 export interface ReportedPlace {
+  siteId?: string;
   siteName?: string;
   area?: Pick<Area, 'name' | 'zone'>;
 }
@@ -47,10 +48,18 @@ export async function placesOf(db: Database, inspections: readonly Inspection[])
   );
 
   const places = new Map<string, ReportedPlace>(
-    unplaced.map(({ id }, index) => [id, { siteName: sites[index]?.name, area: areas[index] }]),
+    unplaced.map(({ id }, index) => [
+      id,
+      { siteId: areas[index]?.siteId, siteName: sites[index]?.name, area: areas[index] },
+    ]),
   );
   for (const { id, place } of inspections) {
-    if (place) places.set(id, { siteName: place.siteName, area: { name: place.areaName, zone: place.zone } });
+    if (place)
+      places.set(id, {
+        siteId: place.siteId,
+        siteName: place.siteName,
+        area: { name: place.areaName, zone: place.zone },
+      });
   }
   return places;
 }

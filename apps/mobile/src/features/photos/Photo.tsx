@@ -9,7 +9,7 @@ import { RADIUS, useTheme } from '../../theme';
 import { FullScreen } from './FullScreen';
 
 /** A thumbnail that opens large. One taken on another device is downloaded when it is first shown. */
-export function Photo({ hash }: { hash: string }): ReactElement {
+export function Photo({ hash, whole }: { hash: string; whole?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const download = usePhotoDownload();
@@ -47,7 +47,13 @@ export function Photo({ hash }: { hash: string }): ReactElement {
   return (
     <>
       <Tappable aria-label={t('photos.enlarge')} testID="photo" style={frame} onPress={() => setIsLarge(true)}>
-        <Image aria-hidden source={{ uri }} resizeMethod="resize" style={styles.image} />
+        <Image
+          aria-hidden
+          source={{ uri }}
+          resizeMethod="resize"
+          resizeMode={whole ? 'contain' : 'cover'}
+          style={styles.image}
+        />
       </Tappable>
       {isLarge && (
         <FullScreen

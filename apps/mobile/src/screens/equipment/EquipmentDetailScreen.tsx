@@ -14,6 +14,7 @@ import { ItemActions } from './ItemActions';
 import { NextInspectionCard } from './NextInspectionCard';
 import { OpenFaultsCard } from './OpenFaultsCard';
 import { SuitabilityCallout } from '../../features/equipment/SuitabilityCallout';
+import { SavePdfButton } from '../../features/documents/SavePdfButton';
 
 export function EquipmentDetailScreen({ navigation, route }: RouteProps<'EquipmentDetail'>): ReactElement {
   const { t } = useTranslation();
@@ -55,6 +56,7 @@ export function EquipmentDetailScreen({ navigation, route }: RouteProps<'Equipme
                     onPress={() => navigation.navigate('EquipmentEdit', { equipmentId })}
                   />
                 )}
+                <SavePdfButton kind="dossier" id={equipmentId} />
                 {isWide && inspect}
               </>
             }

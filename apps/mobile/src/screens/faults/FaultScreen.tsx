@@ -23,6 +23,7 @@ import { FaultActionDialog, type DialogAction } from './FaultActionDialog';
 import { FaultHistory } from './FaultHistory';
 import { FaultSummaryCard } from './FaultSummaryCard';
 import { RepairCard } from './RepairCard';
+import { SavePdfButton } from '../../features/documents/SavePdfButton';
 
 const CONTROLS: Record<DialogAction, { icon: IconName; needs: Action }> = {
   comment: { icon: 'chatbubble-outline', needs: 'raise-fault' },
@@ -72,6 +73,7 @@ function FaultView({ detail }: { detail: FaultDetail }): ReactElement {
       title={t('faults.detail.titleOf', { tagNo: equipmentName(equipment) })}
       subtitle={dotted(site?.name, area?.name, equipment?.location)}
       width="table"
+      actions={<SavePdfButton kind="fault" id={fault.id} />}
       testID="fault-detail"
     >
       <Columns minWidth={400}>

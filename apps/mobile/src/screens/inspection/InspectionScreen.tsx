@@ -13,6 +13,7 @@ import { AnswersCard } from './record/AnswersCard';
 import { FactsCard } from './record/FactsCard';
 import { OutcomeCard } from './record/OutcomeCard';
 import { VoidButton } from './record/VoidButton';
+import { SavePdfButton } from '../../features/documents/SavePdfButton';
 
 function NotCounted({ detail: { inspection, faults, due } }: { detail: InspectionDetail }): ReactElement {
   const { t } = useTranslation();
@@ -51,6 +52,7 @@ export function InspectionScreen({ route }: RouteProps<'Inspection'>): ReactElem
               t('inspection.record.grade', { grade: t(`terms.grade.${inspection.grade}`) }),
               formatDay(inspection.performedOn),
             )}
+            actions={<SavePdfButton kind="inspection" id={inspection.id} />}
             testID="inspection-record"
           >
             {voided && (

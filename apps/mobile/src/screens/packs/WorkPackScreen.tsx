@@ -23,6 +23,7 @@ import { useCommand } from '../../hooks/useCommand';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import type { RouteProps } from '../../navigation/routes.types';
+import { SavePdfButton } from '../../features/documents/SavePdfButton';
 
 const PARTS = ['waiting', 'done', 'failed', 'all'] as const;
 
@@ -71,6 +72,7 @@ function PackActions({ pack }: { pack: PackSummary }): ReactElement {
           onDismiss={close}
         />
       )}
+      <SavePdfButton kind="work-pack" id={pack.id} />
     </Row>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  answersTable,
   countInspectionReport,
   inspectionReportCsv,
   listInspectionReport,
@@ -12,13 +13,12 @@ import {
 } from '@hei/register';
 import {
   Card,
-  Columns,
   ColumnsButton,
   DataTable,
-  DateField,
   EmptyState,
   Row,
   SaveCsvButton,
+  SaveTableButtons,
   Text,
   useColumnChoice,
 } from '../../components';
@@ -27,6 +27,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { SKIP, useSteadyQuery } from '../../hooks/useRegisterQuery';
 import { INSPECTION_COLUMNS, InspectionCard } from './InspectionColumns';
+import { PeriodFields, type PeriodProps } from './PeriodFields';
 
 /** While a date is half typed there is no period, and nothing to list. */
 async function listPage(
@@ -37,33 +38,17 @@ async function listPage(
   return period ? listInspectionReport(register, period, offset, sort) : { items: [], nextOffset: null };
 }
 
-interface Props extends Sorting {
-  period: Partial<Period>;
-  onChange(period: Partial<Period>): void;
-}
-
-export function InspectionReport({ period, onChange, ...sorting }: Props): ReactElement {
+export function InspectionReport({ period, onChange, ...sorting }: Sorting & PeriodProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { data: valid, error } = periodSchema.safeParse(period);
+  const { data: valid } = periodSchema.safeParse(period);
   const { data: count } = useSteadyQuery(countInspectionReport, valid ?? SKIP);
   const columns = useColumnChoice('inspections', INSPECTION_COLUMNS);
   const query = usePagedQuery(listPage, { period: valid, sort: sorting.sort });
   const header = (
     <>
       <Card>
-        <Columns minWidth={180}>
-          {(['from', 'to'] as const).map((end) => (
-            <DateField
-              key={end}
-              label={t(`reports.${end}`)}
-              value={period[end]}
-              error={error?.issues.find(({ path }) => path[0] === end)?.message}
-              onChange={(day) => onChange({ ...period, [end]: day })}
-              testID={`report-${end}`}
-            />
-          ))}
-        </Columns>
+        <PeriodFields period={period} onChange={onChange} />
         {valid && count !== undefined && (
           <Text variant="strong" testID="report-count">
             {t('reports.inspectionCount', { count })}
@@ -78,6 +63,12 @@ export function InspectionReport({ period, onChange, ...sorting }: Props): React
             fileName={`inspections-${valid.from}-to-${valid.to}`}
             csv={(register, onProgress) => inspectionReportCsv(register, valid, onProgress)}
             testID="report-export"
+          />
+          <SaveTableButtons
+            labels={{ csv: t('reports.answersAs.csv'), xlsx: t('reports.answersAs.xlsx') }}
+            fileName={`answers-${valid.from}-to-${valid.to}`}
+            table={(register, onProgress) => answersTable(register, valid, onProgress)}
+            testID="answers-export"
           />
           <ColumnsButton choice={columns} />
         </Row>

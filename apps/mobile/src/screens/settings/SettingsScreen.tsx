@@ -1,13 +1,14 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LinkRow, RowsCard, Screen, Text, type IconName } from '../../components';
+import { Card, LinkRow, RowsCard, Screen, Text, type IconName } from '../../components';
 import { AccountRows } from '../../features/people/AccountRows';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMode } from '../../hooks/useMode';
 import { useTutorial } from '../../hooks/useTutorial';
 import { ModeCard } from './ModeCard';
 import { NameRow } from './NameRow';
+import { PaperSizeField } from '../../features/documents/PaperSizeField';
 
 const LINKS = {
   Sync: { icon: 'cloud-outline', testID: 'settings-sync' },
@@ -59,6 +60,9 @@ export function SettingsScreen(): ReactElement {
         <Link to="Checks" />
         {mode !== 'evaluation' && <Link to="Backup" />}
       </RowsCard>
+      <Card>
+        <PaperSizeField />
+      </Card>
       {mode === 'sync' && <AccountRows />}
       <RowsCard>
         <Link to="AppReset" />

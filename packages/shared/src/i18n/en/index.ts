@@ -1,10 +1,12 @@
 export { access } from './access';
+export { auditPack } from './audit-pack';
 export { backup } from './backup';
 export { changes } from './changes';
 export { common } from './common';
 export { conflicts } from './conflicts';
 export { customFields } from './custom-fields';
 export { asAt, dashboard } from './dashboard';
+export { documents } from './documents';
 export { equipment } from './equipment';
 export { bulkChange, equipmentList } from './equipment-list';
 export { faults } from './faults';

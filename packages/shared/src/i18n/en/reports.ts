@@ -4,6 +4,7 @@ export const reports = {
   name: { overdue: 'Overdue', inspections: 'Inspections', register: 'Register' },
   export: 'Export as CSV',
   exportAs: { csv: 'Export CSV', xlsx: 'Export Excel' },
+  answersAs: { csv: 'Answers as CSV', xlsx: 'Answers as Excel' },
   writing: 'Writing the file',
   count: { overdue: 'Overdue', withHighFault: 'With an open high fault' },
   highFault_zero: 'High fault, raised today. Failed check: “{{description}}”',

@@ -22,6 +22,7 @@ import { NextCycleCard } from './NextCycleCard';
 import { OpenCycleCard } from './OpenCycleCard';
 import { PastCyclesCard } from './PastCyclesCard';
 import { WatchLists } from './WatchLists';
+import { SavePdfButton } from '../../../features/documents/SavePdfButton';
 
 export function LotOverview({ detail }: { detail: LotDetail }): ReactElement {
   const { t } = useTranslation();
@@ -99,6 +100,7 @@ export function LotOverview({ detail }: { detail: LotDetail }): ReactElement {
                 <ItemRows filter={{ lotId: lot.id }} testID="member" />
               </RowsCard>
             )}
+            <SavePdfButton kind="lot" id={lot.id} />
             <DeleteLotButton lot={lot} hasOpenCycle={open !== undefined} />
           </Stack>
         </Deferred>

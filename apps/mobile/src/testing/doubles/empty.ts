@@ -1,0 +1,2 @@
+// Stands for a module that Metro leaves out of the bundles.
+export {};

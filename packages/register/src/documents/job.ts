@@ -1,0 +1,34 @@
+import { refuse, t } from '@hei/shared';
+import { between } from '../import/steps';
+import type { DocumentJob } from './document.types';
+import type { Reader, Register } from '../register';
+import { readInBatches, type Selection } from '../export/read-in-batches';
+
+export function stopIfCancelled({ signal }: DocumentJob): void {
+  if (signal?.aborted) refuse('cancelled', t('documents.cancelled'));
+}
+
+/** Reports the share done, lets the screen draw and answer, and stops if Cancel was pressed. */
+export async function pause(job: DocumentJob, done: number): Promise<void> {
+  job.onProgress?.(done);
+  await new Promise((resume) => setTimeout(resume));
+  stopIfCancelled(job);
+}
+
+export function partOf({ signal, onProgress }: DocumentJob, from: number, to: number): DocumentJob {
+  return { signal, onProgress: between(from, to, onProgress) };
+}
+
+export async function readAll<Item>(
+  register: Register,
+  select: (reader: Reader) => Selection,
+  load: (reader: Reader, ids: string[]) => Promise<Item[]>,
+  job: DocumentJob,
+): Promise<Item[]> {
+  const items: Item[] = [];
+  for await (const batch of readInBatches(register, select, load, job.onProgress)) {
+    stopIfCancelled(job);
+    items.push(...batch);
+  }
+  return items;
+}

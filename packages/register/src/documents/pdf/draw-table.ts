@@ -1,0 +1,79 @@
+import { chunks, formatDay } from '@hei/shared';
+import { autoTable, type CellHookData, type CellInput, type Styles } from 'jspdf-autotable';
+import type { Column, Row, Table } from '../document.types';
+import { BODY, FONT, heightOf, INK, MARGIN, SUBHEADING, TONES, type Pages, type TextStyle } from './pages';
+
+const ROWS_AT_ONCE = 150;
+const PADDING = 4;
+const TICK_BOX = 9;
+const HEADING: TextStyle = { size: 7, bold: true, ink: INK.heading };
+
+const alignmentOf = ({ isNumber, isTickBox }: Column): TextStyle['align'] =>
+  isNumber ? 'right' : isTickBox ? 'center' : undefined;
+
+function cellsOf(pages: Pages, columns: Column[], { cells, tones }: Row): CellInput[] {
+  return cells.map((cell = '', index) => {
+    const content = cell && columns[index]?.isDate ? formatDay(String(cell)) : pages.printable(String(cell));
+    const tone = tones[index];
+    return tone ? { content, styles: { textColor: TONES[tone].ink, fontStyle: 'bold' } } : content;
+  });
+}
+
+/** A long table is set in pieces, so that Cancel works. Its headings are drawn here, or each piece would repeat them. */
+export async function drawTable(pages: Pages, table: Table, advance: (rows: number) => Promise<void>): Promise<void> {
+  const { columns, rows, title, empty = '' } = table;
+  if (title) {
+    pages.need(rows.length > 0 ? 90 : 30);
+    pages.flow(title, SUBHEADING);
+    pages.y += PADDING;
+  }
+  if (rows.length === 0) return pages.flow(empty, { ...BODY, ink: INK.soft });
+
+  const scale = pages.width / columns.reduce((sum, { width }) => sum + width, 0);
+  const headings = columns.map(({ heading, width }) => pages.wrap(heading, width * scale - PADDING * 1.5, HEADING));
+  const headHeight = heightOf(Math.max(...headings.map(({ length }) => length)), HEADING) + 2 * PADDING;
+  const styles = columns.map((column): Partial<Styles> => ({
+    cellWidth: column.width * scale,
+    halign: alignmentOf(column) ?? 'left',
+    fontStyle: column.isStrong ? 'bold' : 'normal',
+  }));
+
+  const headedOn: number[] = [];
+  function decorate({ cell: { x, y, width, raw }, column: { index } }: CellHookData): void {
+    const column = columns[index] as Column;
+    if (column.isTickBox && !raw) pages.frame(x + (width - TICK_BOX) / 2, y + PADDING, TICK_BOX, TICK_BOX, INK.soft);
+    if (headedOn[index] === pages.number) return;
+    headedOn[index] = pages.number;
+    const align = alignmentOf(column);
+    const offset = { left: PADDING, center: width / 2, right: width - PADDING }[align ?? 'left'];
+    pages.fill(x, y - headHeight, pages.right - x, headHeight, INK.wash);
+    pages.write(headings[index] ?? [], x + offset, y - headHeight + PADDING, { ...HEADING, align });
+  }
+
+  pages.need(headHeight + 30);
+  pages.y += headHeight;
+  for (const piece of chunks(rows, ROWS_AT_ONCE)) {
+    autoTable(pages.pdf, {
+      body: piece.map((row) => cellsOf(pages, columns, row)),
+      theme: 'plain',
+      startY: pages.y,
+      margin: { top: MARGIN.top + headHeight, bottom: MARGIN.bottom, horizontal: MARGIN.side },
+      tableWidth: 'wrap',
+      rowPageBreak: 'avoid',
+      styles: {
+        font: FONT,
+        fontSize: 7.5,
+        textColor: INK.text,
+        cellPadding: PADDING,
+        lineColor: INK.rule,
+        lineWidth: { bottom: 0.4 },
+      },
+      columnStyles: Object.fromEntries(styles.entries()),
+      didDrawCell: decorate,
+      didDrawPage: ({ cursor }) => {
+        pages.y = cursor?.y ?? pages.y;
+      },
+    });
+    await advance(piece.length);
+  }
+}
