@@ -8,6 +8,7 @@ export * from './api/provision.types';
 export * from './api/secure-url';
 export * from './api/sync.api';
 export * from './api/sync.types';
+export * from './audit';
 export * from './checklists';
 export * from './faults';
 export * from './i18n';

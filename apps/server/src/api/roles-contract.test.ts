@@ -115,6 +115,20 @@ const ENGINEER_MAY = {
   'edit-places': [adds('site', SITE), edits('area', AREA, { zone: 2 })],
   'manage-lots': [adds('lot', LOT), edits('cycle', CYCLE, { cancelledAt: AT }), item({ lotId: 'lot' })],
   'plan-work': [adds('workPack', PACK), edits('workPack', PACK, { inspector: 'Kim' })],
+  'review-inspection': [adds('review', { inspectionId: 'inspection', outcome: 'signed-off', after: [] })],
+  'record-competence': [
+    adds('qualification', {
+      person: 'Ana',
+      qualification: 'Ex01',
+      highestGrade: 'close',
+      validFrom: '2025-01-01',
+      expiresOn: '2030-01-01',
+    }),
+  ],
+  'edit-certificates': [
+    adds('certificate', { number: '1X' }),
+    edits('certificate', { number: '1X' }, { specialConditions: 'None' }),
+  ],
   'defer-inspection': [adds('deferral', DEFERRAL), edits('deferral', DEFERRAL, { endedOn: ON })],
   import: [item({ importedDueOn: ON })],
   'enter-past-inspection': [

@@ -40,6 +40,9 @@ export const LEAST_ROLE = {
   'settle-conflict': 'Engineer',
   'approve-work': 'Engineer',
   'customise-register': 'Engineer',
+  'review-inspection': 'Engineer',
+  'record-competence': 'Engineer',
+  'edit-certificates': 'Engineer',
 
   'set-up-backend': 'Admin',
   'manage-people': 'Admin',

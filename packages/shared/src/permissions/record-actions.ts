@@ -26,6 +26,11 @@ const RECORD_ACTIONS: { [E in Entity]: ActionsOf<RecordOf<E>> } = {
   faultEvent: faultEventActions,
   installation: installationActions,
   missedVisit: always('inspect'),
+  qualification: always('record-competence'),
+  review: ({ after }) => [after.outcome === 'answered' ? 'inspect' : 'review-inspection'],
+  certificate: always('edit-certificates'),
+  // Only merging duplicates moves one.
+  attachment: ({ before }) => [before ? 'settle-conflict' : 'attach-file'],
   // The edit that a revision describes is judged in its place.
   revision: () => [],
   conflict: always('settle-conflict'),

@@ -17,5 +17,9 @@ export const ENTITIES = [
   'siteCheck',
   'workPack',
   'deferral',
+  'qualification',
+  'review',
+  'certificate',
+  'attachment',
 ] as const;
 export type Entity = (typeof ENTITIES)[number];

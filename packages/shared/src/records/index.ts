@@ -1,4 +1,6 @@
 export * from './area';
+export type { Attachment } from './attachment';
+export { certificateInputSchema, type Certificate, type CertificateInput } from './certificate';
 export * from './checklist';
 export * from './conflict';
 export * from './custom-field';
@@ -15,8 +17,10 @@ export * from './inspection';
 export * from './installation';
 export * from './lot';
 export * from './missed-visit';
+export { qualificationInputSchema, type Qualification, type QualificationInput } from './qualification';
 export * from './record-type';
 export * from './record-types';
+export type { Review } from './review';
 export * from './revision';
 export * from './site';
 export { MAX_PACK_ITEMS, workPackInputSchema, type WorkPack, type WorkPackInput } from './work-pack';

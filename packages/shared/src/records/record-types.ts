@@ -1,5 +1,7 @@
 import type { z } from 'zod';
 import { areaType } from './area';
+import { attachmentType } from './attachment';
+import { certificateType } from './certificate';
 import { checklistType } from './checklist';
 import { conflictType } from './conflict';
 import { customFieldType } from './custom-field';
@@ -12,6 +14,8 @@ import { inspectionType } from './inspection';
 import { installationType } from './installation';
 import { lotType } from './lot';
 import { missedVisitType } from './missed-visit';
+import { qualificationType } from './qualification';
+import { reviewType } from './review';
 import { revisionType } from './revision';
 import { siteType } from './site';
 import { siteCheckType } from './site-check';
@@ -38,6 +42,10 @@ const RECORD_TYPES = {
   workPack: workPackType,
   deferral: deferralType,
   siteCheck: siteCheckType,
+  qualification: qualificationType,
+  review: reviewType,
+  certificate: certificateType,
+  attachment: attachmentType,
 };
 
 // An entity with no description above fails to compile here.

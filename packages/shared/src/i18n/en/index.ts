@@ -1,5 +1,6 @@
 export { access } from './access';
 export { auditPack } from './audit-pack';
+export { activity, attachments, certificates, competence, review } from './audit';
 export { backup } from './backup';
 export { changes } from './changes';
 export { common } from './common';
