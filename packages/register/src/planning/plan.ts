@@ -92,22 +92,26 @@ function threeYears(register: Register, { withoutLots }: PlanFilter, today: Day)
   return getForecast(register, !withoutLots, today, monthStart(today, MONTHS_AHEAD));
 }
 
-/** For each period and grade, the inspections in each area. */
-type Tally = Map<string, Record<Grade, Map<string, number>>>;
+/** By area, the inspections of each grade in turn, for the backlog and then for each month. */
+type Tally = Map<string, Int32Array>;
 const tallies = new WeakMap<Forecast, Promise<Tally>>();
 
-async function tally({ visits }: Forecast): Promise<Tally> {
-  const periods: Tally = new Map();
+const slotOf = (period: number, grade: Grade): number => period * GRADES.length + GRADES.indexOf(grade);
+
+async function tally({ visits }: Forecast, periods: PlanRow[]): Promise<Tally> {
+  const positions = new Map(periods.map(({ key }, index) => [key, index]));
+  const areas: Tally = new Map();
   for await (const step of inSteps(visits, undefined, VISITS_AT_ONCE)) {
     for (const visit of step) {
-      const period = periodOf(visit);
-      const grades = periods.get(period) ?? { visual: new Map(), close: new Map(), detailed: new Map() };
-      periods.set(period, grades);
-      const counts: Map<string, number> = grades[visit.grade];
-      for (const { areaId } of visit.items) counts.set(areaId, (counts.get(areaId) ?? 0) + 1);
+      const slot = slotOf(positions.get(periodOf(visit)) as number, visit.grade);
+      for (const { areaId } of visit.items) {
+        let counts = areas.get(areaId);
+        if (!counts) areas.set(areaId, (counts = new Int32Array(periods.length * GRADES.length)));
+        counts[slot] = (counts[slot] ?? 0) + 1;
+      }
     }
   }
-  return periods;
+  return areas;
 }
 
 function emptyRow(key: string): PlanRow {
@@ -115,13 +119,14 @@ function emptyRow(key: string): PlanRow {
   return { key, ...none(), grades: { visual: none(), close: none(), detailed: none() } };
 }
 
-function placeRow(rows: Map<string, PlaceRow>, key: string, nameOf: () => string | undefined): PlaceRow {
-  const row = rows.get(key) ?? { ...emptyRow(key), name: nameOf() ?? t('plan.unknownPlace'), backlog: 0 };
+function placeRow(rows: Map<string, PlaceRow>, key: string, name: string | undefined): PlaceRow {
+  const row = rows.get(key) ?? { ...emptyRow(key), name: name ?? t('plan.unknownPlace'), backlog: 0 };
   rows.set(key, row);
   return row;
 }
 
-function addWork(row: PlanRow, grade: Grade, inspections: number, minutes: number): void {
+function addWork(row: PlanRow, grade: Grade, inspections: number, minutesEach: number): void {
+  const minutes = inspections * minutesEach;
   row.inspections += inspections;
   row.minutes += minutes;
   row.grades[grade].inspections += inspections;
@@ -137,34 +142,29 @@ function byName(rows: Map<string, PlaceRow>): PlaceRow[] {
 export async function getPlan(register: Register, filter: PlanFilter): Promise<Plan> {
   const scope = await readScope(register, filter);
   const forecast = await threeYears(register, filter, scope.today);
-  const counted = tallies.get(forecast) ?? tally(forecast);
-  tallies.set(forecast, counted);
-  const periods = await counted;
 
   const [backlog, total] = [emptyRow(BACKLOG), emptyRow('')];
   const months = Array.from({ length: MONTHS_AHEAD }, (_, ahead) =>
     emptyRow(monthStart(scope.today, ahead).slice(0, 7)),
   );
   const [sites, areas] = [new Map<string, PlaceRow>(), new Map<string, PlaceRow>()];
-  for (const period of [backlog, ...months]) {
+  const periods = [backlog, ...months];
+  const counted = tallies.get(forecast) ?? tally(forecast, periods);
+  tallies.set(forecast, counted);
+
+  for (const [areaId, counts] of await counted) {
+    if (!scope.holds(areaId)) continue;
+    const area = scope.areas.get(areaId);
+    const site = scope.sites.get(area?.siteId ?? '');
+    const areaName = area && site && t('plan.areaName', { site: site.name, area: area.name, zone: area.zone });
+    const places = [placeRow(sites, area?.siteId ?? '', site?.name), placeRow(areas, areaId, areaName)];
     for (const grade of filter.grade ? [filter.grade] : GRADES) {
-      for (const [areaId, count] of periods.get(period.key)?.[grade] ?? []) {
-        if (!scope.holds(areaId)) continue;
-        const area = scope.areas.get(areaId);
-        const site = scope.sites.get(area?.siteId ?? '');
-        const minutes = count * minutesFor(site, grade);
-        const places = [
-          placeRow(sites, area?.siteId ?? '', () => site?.name),
-          placeRow(
-            areas,
-            areaId,
-            () => area && site && t('plan.areaName', { site: site.name, area: area.name, zone: area.zone }),
-          ),
-        ];
-        addWork(period, grade, count, minutes);
-        if (period === backlog) for (const place of places) place.backlog += count;
-        else for (const row of [total, ...places]) addWork(row, grade, count, minutes);
-      }
+      const minutes = minutesFor(site, grade);
+      const countIn = (period: number): number => counts[slotOf(period, grade)] ?? 0;
+      periods.forEach((period, index) => addWork(period, grade, countIn(index), minutes));
+      const ahead = months.reduce((sum, _, index) => sum + countIn(index + 1), 0);
+      for (const row of [total, ...places]) addWork(row, grade, ahead, minutes);
+      for (const place of places) place.backlog += countIn(0);
     }
   }
 

@@ -38,7 +38,7 @@ function PackActions({ pack }: { pack: PackSummary }): ReactElement {
   async function remove(): Promise<void> {
     const question = { title: t('packs.delete.title', { name: pack.name }), message: t('packs.delete.message') };
     if (!(await confirm({ ...question, confirmLabel: t('packs.delete.action') }))) return;
-    if ((await run((register) => deleteWorkPack(register, pack.id))).ok) navigation.goBack();
+    if ((await run((register) => deleteWorkPack(register, pack.id))).ok && navigation.isFocused()) navigation.goBack();
   }
 
   return (

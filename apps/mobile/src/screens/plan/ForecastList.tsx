@@ -5,7 +5,6 @@ import { EquipmentBrowser, parseEquipmentFilter, Row, Screen } from '../../compo
 import { ListActions } from '../../features/equipment/ListActions';
 import { MakePackButton, SuggestedPack } from '../../features/planning/MakePackButton';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useIsWide } from '../../hooks/useIsWide';
 import { useUrlFilter } from '../../hooks/useUrlFilter';
 
 interface Props {
@@ -22,7 +21,6 @@ interface Props {
 /** Items that the forecast names. All that the filters leave, or a selection, can become a work pack. */
 export function ForecastList({ ids, pack, empty, children, ...screen }: Props): ReactElement {
   const navigation = useAppNavigation();
-  const isWide = useIsWide();
   const filterState = useUrlFilter(parseEquipmentFilter);
   const makePack = ids.length > 0 && (
     <Row>
@@ -31,14 +29,14 @@ export function ForecastList({ ids, pack, empty, children, ...screen }: Props): 
   );
   return (
     <SuggestedPack value={pack}>
-      <Screen {...screen} scroll={false} width="sheet" actions={isWide && makePack}>
+      <Screen {...screen} scroll={false} width="sheet">
         <EquipmentBrowser
           scope={{ ids }}
           filterState={filterState}
           header={
             <>
               {children}
-              {!isWide && makePack}
+              {makePack}
             </>
           }
           empty={empty}

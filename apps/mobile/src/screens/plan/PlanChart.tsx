@@ -15,8 +15,10 @@ interface Props {
   onOpen(period: string): void;
 }
 
-function allWork({ total, backlog }: Plan): string {
-  const [count, minutes] = [total.inspections + backlog.inspections, total.minutes + backlog.minutes];
+const allMinutes = ({ total, backlog }: Plan): number => total.minutes + backlog.minutes;
+
+function allWork(plan: Plan): string {
+  const [count, minutes] = [plan.total.inspections + plan.backlog.inspections, allMinutes(plan)];
   return t('plan.work', { count, figure: figureOf(count), hours: hoursOf({ inspections: count, minutes }) });
 }
 
@@ -28,6 +30,7 @@ function LotComparison({ view: { siteId, areaId, grade } }: Pick<Props, 'view'>)
       {withLots && without
         ? t('plan.comparison', { with: allWork(withLots), without: allWork(without) })
         : t('plan.working')}
+      {withLots && without && allMinutes(withLots) > allMinutes(without) && ` ${t('plan.lotsCostMore')}`}
     </Text>
   );
 }

@@ -14,6 +14,7 @@ import {
   Screen,
   Text,
   Tiles,
+  TutorialTarget,
 } from '../../components';
 import { useFilterOptions } from '../../components/equipment/filter-options';
 import { GRADE_OPTIONS } from '../../features/inspection/options';
@@ -129,13 +130,7 @@ export function PlanScreen(): ReactElement {
   }
 
   return (
-    <Screen
-      title={t('plan.title')}
-      subtitle={t('plan.subtitle')}
-      scroll={false}
-      testID="plan"
-      actions={isWide && hasWork && <PlanActions plan={plan} view={view} />}
-    >
+    <Screen title={t('plan.title')} subtitle={t('plan.subtitle')} scroll={false} testID="plan">
       <PagedList
         query={{ data: rows, error, refetch }}
         joined={isWide}
@@ -146,8 +141,10 @@ export function PlanScreen(): ReactElement {
             <PlanFilters view={view} onChange={setView} />
             {hasWork && (
               <>
-                <PlanTiles plan={plan} onOpen={openPeriod} />
-                {!isWide && <PlanActions plan={plan} view={view} />}
+                <TutorialTarget name="plan">
+                  <PlanTiles plan={plan} onOpen={openPeriod} />
+                </TutorialTarget>
+                <PlanActions plan={plan} view={view} />
                 <PlanChart plan={plan} view={view} onChange={setView} onOpen={openPeriod} />
                 <Text tone="secondary" testID="plan-assumes">
                   {t('plan.assumes')}

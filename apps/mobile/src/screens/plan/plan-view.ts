@@ -17,9 +17,11 @@ export function parsePlanView({ siteId, areaId, grade, withoutLots, showsCounts 
   };
 }
 
+const WHOLE = new Intl.NumberFormat('en', { maximumFractionDigits: 0 });
+const TENTHS = new Intl.NumberFormat('en', { maximumFractionDigits: 1 });
+
 /** Small figures keep a decimal, so that a few minutes of work do not show as none. */
-export const figureOf = (value: number): string =>
-  value.toLocaleString('en', { maximumFractionDigits: value < 10 ? 1 : 0 });
+export const figureOf = (value: number): string => (value < 10 ? TENTHS : WHOLE).format(value);
 
 export const hoursOf = ({ minutes }: Workload): string => t('plan.hours', { hours: figureOf(minutes / 60) });
 
