@@ -6,7 +6,10 @@ import type { Describe } from './make-pdf';
 import { describeWorkPack } from './work-pack-sheets';
 
 export { PAPER_SIZES, type DocumentJob, type PdfSources } from './document.types';
-export * from './make-pdf';
+export * from './audit-pack/audit-pack';
+export * from './audit-pack/device-warnings';
+export { getPaperSize, makePdf, setPaperSize, type Describe, type MadeFile } from './make-pdf';
+export * from './make-workbook';
 
 const DOCUMENTS = {
   inspection: describeInspection,

@@ -30,8 +30,17 @@ export function getPaperSize(register: Register): Promise<PaperSize> {
 }
 
 /** A tag can hold a slash, or anything else that a path cannot. */
-function safeFileName(name: string): string {
+export function safeFileName(name: string): string {
   return [...name.replace(/[^\p{L}\p{M}\p{N}]+/gu, '-')].slice(0, LONGEST_FILE_NAME).join('');
+}
+
+export async function madeByLine(register: Register): Promise<string> {
+  const name = await getAuthor(register);
+  const at = formatInstant(new Date(register.now()).toISOString());
+  return dotted(
+    name ? t('documents.madeBy', { name, at }) : t('documents.madeOn', { at }),
+    (await holdsSampleData(register)) ? t('documents.sampleData') : undefined,
+  );
 }
 
 export async function makePdf(
@@ -41,15 +50,9 @@ export async function makePdf(
   job: DocumentJob = {},
 ): Promise<MadeFile> {
   const document = await describe(register, partOf(job, 0, READING_SHARE));
-  const name = await getAuthor(register);
-  const at = formatInstant(new Date(register.now()).toISOString());
-  const madeBy = dotted(
-    name ? t('documents.madeBy', { name, at }) : t('documents.madeOn', { at }),
-    (await holdsSampleData(register)) ? t('documents.sampleData') : undefined,
-  );
   // The writer is large, so it loads on first use.
   const { writePdf } = await import('./pdf/write-pdf');
-  const printing = { ...sources, madeBy, paper: await getPaperSize(register) };
+  const printing = { ...sources, madeBy: await madeByLine(register), paper: await getPaperSize(register) };
   const bytes = await writePdf(document, printing, partOf(job, READING_SHARE, 1));
   await pause(job, 1);
   return { name: `${safeFileName(document.fileName)}.pdf`, mimeType: 'application/pdf', bytes };

@@ -1,24 +1,53 @@
-import { XlsxStreamWriter, type CellValue } from 'hucre/xlsx';
+import { writeXlsx, XlsxStreamWriter, type CellValue, type StreamWriterOptions } from 'hucre/xlsx';
 import type { CsvCell } from './csv';
 
 const DAY = /^\d{4}-\d\d-\d\d$/;
 const NARROWEST_COLUMN = 12;
+const LONGEST_SHEET_NAME = 31;
+
+interface SheetColumn {
+  heading: string;
+  isDate?: boolean;
+  /** In characters. */
+  width?: number;
+}
+
+function layoutOf(name: string, columns: readonly SheetColumn[]): StreamWriterOptions {
+  return {
+    name: name.length > LONGEST_SHEET_NAME ? name.slice(0, name.lastIndexOf(' ', LONGEST_SHEET_NAME)) : name,
+    freezePane: { rows: 1 },
+    columns: columns.map(({ heading, width = 0 }) => ({
+      header: heading,
+      width: Math.max(NARROWEST_COLUMN, width, heading.length + 2),
+    })),
+  };
+}
 
 /** Text is stored as text, so a tag such as 007 keeps its zeros and nothing runs as a formula. */
+function valuesOf(columns: readonly SheetColumn[], cells: CsvCell[]): CellValue[] {
+  return cells.map((cell, index) => {
+    if (cell === undefined || cell === '') return null;
+    return columns[index]?.isDate && DAY.test(String(cell)) ? new Date(cell) : cell;
+  });
+}
+
 export async function xlsxFile<Item>(
-  columns: readonly { heading: string; isDate?: boolean }[],
+  columns: readonly SheetColumn[],
   batches: AsyncIterable<Item[]> | Iterable<Item[]>,
   cellsOf: (item: Item) => CsvCell[],
 ): Promise<Uint8Array> {
-  const writer = new XlsxStreamWriter({
-    name: 'Sheet1',
-    freezePane: { rows: 1 },
-    columns: columns.map(({ heading }) => ({ header: heading, width: Math.max(NARROWEST_COLUMN, heading.length + 2) })),
-  });
-  const toValue = (cell: CsvCell, index: number): CellValue => {
-    if (cell === undefined || cell === '') return null;
-    return columns[index]?.isDate && DAY.test(String(cell)) ? new Date(cell) : cell;
-  };
-  for await (const batch of batches) for (const item of batch) writer.addRow(cellsOf(item).map(toValue));
+  const writer = new XlsxStreamWriter(layoutOf('Sheet1', columns));
+  for await (const batch of batches) for (const item of batch) writer.addRow(valuesOf(columns, cellsOf(item)));
   return writer.finish();
+}
+
+export function xlsxWorkbook(
+  sheets: { name: string; columns: SheetColumn[]; rows: CsvCell[][] }[],
+): Promise<Uint8Array> {
+  return writeXlsx({
+    sheets: sheets.map(({ name, columns, rows }) => ({
+      ...layoutOf(name, columns),
+      rows: [columns.map(({ heading }) => heading), ...rows.map((cells) => valuesOf(columns, cells))],
+    })),
+  });
 }

@@ -10,8 +10,9 @@ import { useUrlFilter } from '../../hooks/useUrlFilter';
 import { InspectionReport } from './InspectionReport';
 import { OverdueReport } from './OverdueReport';
 import { RegisterExport } from './RegisterExport';
+import { AuditPack } from './AuditPack';
 
-const REPORTS = ['overdue', 'inspections', 'register'] as const;
+const REPORTS = ['overdue', 'inspections', 'register', 'audit'] as const;
 const addressSchema = z.object({
   report: z.enum(REPORTS).optional().catch(undefined),
   from: daySchema.optional().catch(undefined),
@@ -62,6 +63,7 @@ export function ReportsScreen(): ReactElement {
         <InspectionReport {...sorting} sort={sort ?? '-date'} period={period} onChange={changePeriod} />
       )}
       {report === 'register' && <RegisterExport />}
+      {report === 'audit' && <AuditPack />}
     </Screen>
   );
 }

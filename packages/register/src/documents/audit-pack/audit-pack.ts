@@ -1,0 +1,131 @@
+import {
+  addDays,
+  addMonths,
+  formatDay,
+  localDay,
+  parseOrRefuse,
+  refuse,
+  t,
+  type Day,
+  type Inspection,
+} from '@hei/shared';
+import { countEquipment } from '../../queries/equipment-list';
+import { selectFaults, summariseFaults } from '../../queries/faults';
+import { getHomeCounts, listSites } from '../../queries/overview';
+import type { Reader, Register } from '../../register';
+import { periodSchema, selectPeriod, type Period } from '../../reports/inspection-report';
+import { placesOf } from '../../reports/place-of-inspection';
+import { findRecords } from '../../store/read-records';
+import { notice, section } from '../blocks';
+import type { DocumentJob, PrintedDocument, Section } from '../document.types';
+import { partOf, readAll } from '../job';
+import { listPackWarnings } from './device-warnings';
+import { readGaps, readOverdue } from './item-tables';
+import { areasTable, lotTables, openFaultsTable, periodEndSection } from './plant-tables';
+import type { PackScope } from './scope';
+import { chartsOf, figuresOf, METHOD } from './summary';
+
+/** The twelve months that end today. */
+export function usualPackPeriod(today: Day): Period {
+  return { from: addDays(addMonths(today, -12), 1), to: today };
+}
+
+type Visit = Pick<Inspection, 'id' | 'equipmentId' | 'inspector' | 'performedOn' | 'grade' | 'result' | 'voided'>;
+
+/** By where each was made, and not by where its item is now. */
+function readVisits(register: Register, scope: PackScope, job: DocumentJob): Promise<Visit[]> {
+  async function load({ db }: Reader, ids: string[]): Promise<Visit[]> {
+    const inspections = await findRecords(db, 'inspection', 'id', ids);
+    const places = scope.siteId ? await placesOf(db, inspections) : undefined;
+    return inspections
+      .filter(({ id }) => places?.get(id)?.siteId === scope.siteId)
+      .map(({ id, equipmentId, inspector, performedOn, grade, result, voided }) => ({
+        id,
+        equipmentId,
+        inspector,
+        performedOn,
+        grade,
+        result,
+        voided,
+      }));
+  }
+  return readAll(register, () => selectPeriod(scope), load, job);
+}
+
+export async function describeAuditPack(
+  register: Register,
+  scope: PackScope,
+  job: DocumentJob,
+): Promise<PrintedDocument> {
+  const { from, to } = parseOrRefuse(periodSchema, scope);
+  const { siteId } = scope;
+  const today = localDay(register.now());
+  const sites = (await listSites(register)).filter(({ id }) => !siteId || id === siteId);
+  if (siteId && sites.length === 0) refuse('gone', t('refusals.gone'));
+  const onlySite = sites.length === 1 ? sites[0] : undefined;
+
+  // Replaying a past day takes longer than all the rest.
+  const presentShare = to < today ? 0.3 : 1;
+  const step = (index: number): DocumentJob =>
+    partOf(job, (presentShare * index) / 6, (presentShare * (index + 1)) / 6);
+  const warnings = await listPackWarnings(register);
+  const { equipment } = siteId && onlySite ? onlySite : await getHomeCounts(register);
+  const dueSoon = await countEquipment(register, { siteId, due: 'due-soon' });
+  const overdue = await readOverdue(register, scope, step(0));
+  const faults = await readAll(register, selectFaults({ siteId, sort: 'fixBy' }), summariseFaults, step(1));
+  const gaps = await readGaps(register, scope, step(2));
+  const visits = await readVisits(register, scope, step(3));
+  const severities = faults.map(({ fault }) => fault.severity);
+
+  const summary = section(
+    undefined,
+    warnings.length > 0 && notice('warning', t('auditPack.incomplete.title'), warnings.join(' ')),
+    figuresOf({
+      equipment,
+      overdue: overdue.ages.length,
+      unsuitable: gaps.unsuitable.rows.length,
+      needsAssessment: gaps.unassessed.rows.length,
+      inspections: visits.length,
+      openFaults: faults.length,
+      highFaults: severities.filter((severity) => severity === 'high').length,
+      lateFaults: faults.filter(({ daysLate }) => daysLate > 0).length,
+    }),
+    chartsOf({
+      equipment,
+      dueSoon,
+      ages: overdue.ages,
+      severities,
+      results: visits.map(({ voided, result }) => (voided ? 'voided' : result)),
+    }),
+    { kind: 'contents' },
+  );
+  const chapters: Section[] = [
+    { ...section(t('auditPack.section.method'), ...METHOD), startsPage: true },
+    section(t('auditPack.section.areas'), await areasTable(register, sites)),
+    section(t('auditPack.section.overdue'), overdue.table),
+    section(t('auditPack.section.faults'), openFaultsTable(faults, scope)),
+    section(t('auditPack.section.gaps'), ...Object.values(gaps)),
+    section(
+      t('auditPack.section.lots'),
+      { kind: 'text', text: t('auditPack.lotsIntro') },
+      ...(await lotTables(register, scope, step(4))),
+    ),
+  ];
+  if (to < today) chapters.push(await periodEndSection(register, scope, partOf(job, presentShare, 1)));
+
+  const site = onlySite ?? { name: t('auditPack.allSites') };
+  return {
+    kindName: t('auditPack.title'),
+    title: site.name,
+    subtitle: t('auditPack.subtitle', { from: formatDay(from), to: formatDay(to), today: formatDay(today) }),
+    site,
+    fileName: `audit-pack-${to}-${site.name}`,
+    sections: [
+      summary,
+      ...chapters.map((chapter, index) => ({
+        ...chapter,
+        title: t('auditPack.numbered', { number: index + 1, title: chapter.title ?? '' }),
+      })),
+    ],
+  };
+}
