@@ -57,7 +57,12 @@ type Kind = Pick<
   'areaId' | 'lotId' | 'siteId' | 'zone' | 'environment' | 'protection' | 'band' | 'lotBar'
 >;
 
-function readBatch(db: Database, after: number): Promise<(Kind & { items: [string, string, string][] })[]> {
+type Batch = (Kind & { items: [id: string, outlook: string, tagKey: string][] })[];
+
+/** Lets the screen draw and answer. */
+const pause = (): Promise<unknown> => new Promise((resume) => setTimeout(resume));
+
+function readBatch(db: Database, after: number): Promise<Batch> {
   return selectDocs(
     db,
     `SELECT json_object('areaId', areaId, 'lotId', lotId, 'siteId', siteId, 'zone', zone, 'environment', environment,
@@ -80,8 +85,8 @@ async function readInputs(register: Register): Promise<Inputs> {
     stored.map((lot) => [lot.id, { ...lot, members: new Map(), kinds: [] }]),
   );
   const alone: ByOutlook = new Map();
-  for (let after = 0; after < lastRow; after += ITEMS_AT_ONCE) {
-    for (const { items, areaId, lotId, ...kind } of await register.read(({ db }) => readBatch(db, after))) {
+  function sort(batch: Batch): void {
+    for (const { items, areaId, lotId, ...kind } of batch) {
       const lot = lots.get(lotId);
       lot?.kinds.push({
         ...kind,
@@ -96,6 +101,15 @@ async function readInputs(register: Register): Promise<Inputs> {
       }
     }
   }
+
+  const ask = (after: number): Promise<Batch> => register.read(({ db }) => readBatch(db, after));
+  let batch = await ask(0);
+  // The database reads each batch while this thread sorts the one before.
+  for (let after = ITEMS_AT_ONCE; after < lastRow; after += ITEMS_AT_ONCE) {
+    const read = batch;
+    [batch] = await Promise.all([ask(after), pause().then(() => sort(read))]);
+  }
+  sort(batch);
   return { alone, lots: [...lots.values()] };
 }
 
@@ -126,7 +140,7 @@ async function runForward({ alone, lots }: Inputs, withLots: boolean, today: Day
     sincePause += countItems(groups);
     if (sincePause < ITEMS_AT_ONCE) continue;
     sincePause = 0;
-    await new Promise((resume) => setTimeout(resume));
+    await pause();
   }
   return forecast;
 }

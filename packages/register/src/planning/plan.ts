@@ -8,6 +8,7 @@ import {
   refuseIfAny,
   shutdownProblems,
   t,
+  ZONES,
   type Area,
   type Day,
   type Grade,
@@ -21,6 +22,7 @@ import { getForecast, type Forecast } from './forecast';
 
 const MONTHS_AHEAD = 36;
 const VISITS_AT_ONCE = 20_000;
+const ZONE_NAMES = new Map(ZONES.map((zone) => [zone, t('terms.zone', { zone })]));
 /** The period of the inspections that are overdue already. Any other is a month, such as `2027-03`. */
 export const BACKLOG = 'backlog';
 
@@ -156,7 +158,7 @@ export async function getPlan(register: Register, filter: PlanFilter): Promise<P
     if (!scope.holds(areaId)) continue;
     const area = scope.areas.get(areaId);
     const site = scope.sites.get(area?.siteId ?? '');
-    const areaName = area && site && t('plan.areaName', { site: site.name, area: area.name, zone: area.zone });
+    const areaName = area && site && [site.name, area.name, ZONE_NAMES.get(area.zone)].join(' · ');
     const places = [placeRow(sites, area?.siteId ?? '', site?.name), placeRow(areas, areaId, areaName)];
     for (const grade of filter.grade ? [filter.grade] : GRADES) {
       const minutes = minutesFor(site, grade);

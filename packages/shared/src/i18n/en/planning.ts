@@ -30,7 +30,6 @@ export const plan = {
   assignMonth: 'Assign this month',
   withBacklog: '{{month}} and backlog',
   by: { label: 'Figures by', month: 'Month', site: 'Site', area: 'Area' },
-  areaName: '{{site}} · {{area}} (Zone {{zone}})',
   unknownPlace: 'Not yet synced',
   listNote: 'Each row shows the item’s next due date. A later visit, or a sample’s pick, can put it in this month.',
   backlogNote: 'These clear what is overdue. Members of a lot that a clean sample would cover are left out.',
