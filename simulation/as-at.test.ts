@@ -35,8 +35,21 @@ async function shownBy(register: Register) {
   const { items, nextOffset } = await listEquipment(register, {});
   expect(nextOffset).toBeNull();
   const list = items.flatMap(
-    ({ equipment: { id, tagNo }, area, due, siteName, lotName, band, suitability, worstFault }) =>
-      due ? { id, tagNo, areaName: area?.name, due, siteName, lotName, band, suitability, worstFault } : [],
+    ({ equipment: { id, tagNo }, area, due, siteName, lotName, band, suitability, worstFault, deferral }) =>
+      due
+        ? {
+            id,
+            tagNo,
+            areaName: area?.name,
+            due,
+            siteName,
+            lotName,
+            band,
+            suitability,
+            worstFault,
+            deferral: deferral && { id: deferral.id },
+          }
+        : [],
   );
   const details = new Map<string, unknown>();
   for (const { id } of list) details.set(id, essentials(await getEquipmentDetail(register, id)));

@@ -27,7 +27,7 @@ import { replay } from './replay';
 import { endOf } from './rewind';
 
 /** An item that was in service, under the names of that day. It is small, since a whole register is held at once. */
-export interface PastItem extends Pick<EquipmentSummary, 'siteName' | 'lotName' | 'band' | 'suitability'> {
+export interface PastItem extends Pick<EquipmentSummary, 'siteName' | 'lotName' | 'band' | 'suitability' | 'deferral'> {
   id: string;
   tagNo: string;
   tagKey: string;
@@ -63,7 +63,7 @@ async function readItems(reader: Reader, ids: readonly string[], siteId?: string
   );
   return (await summarise(reader, rows)).flatMap((summary, index) => {
     const { tagKey, areaKey } = rows[index] as ScheduleRow;
-    const { equipment, area, due, siteName, lotName, band, suitability, worstFault } = summary;
+    const { equipment, area, due, siteName, lotName, band, suitability, worstFault, deferral } = summary;
     if (!due) return [];
     const { id, tagNo, description } = equipment;
     return {
@@ -81,6 +81,7 @@ async function readItems(reader: Reader, ids: readonly string[], siteId?: string
       due,
       daysOverdue: due.status === 'overdue' ? daysBetween(due.nextDueAt, reader.today) : 0,
       worstFault,
+      deferral,
       searchText: [tagNo, description, area?.name, lotName].map((text) => searchKey(text ?? '')).join(' '),
     };
   });
@@ -165,6 +166,7 @@ export function pastItemsTable(day: Day, items: readonly PastItem[], onProgress?
       { heading: t('reports.column.due'), cellOf: ({ due }) => due.nextDueAt, isDate: true },
       { heading: t('reports.column.gradeDue'), cellOf: ({ due }) => t(`terms.grade.${due.nextGrade}`) },
       { heading: t('reports.column.daysOverdue'), cellOf: (item) => item.daysOverdue },
+      { heading: t('deferrals.until'), cellOf: ({ deferral }) => deferral?.until, isDate: true },
       { heading: t('asAt.worstFault'), cellOf: ({ worstFault }) => worstFault && t(`terms.severity.${worstFault}`) },
       { heading: t('asAt.suitability'), cellOf: ({ suitability }) => t(`equipmentList.suitability.${suitability}`) },
     ],

@@ -37,8 +37,9 @@ export async function replay<Result>(
       now = Date.parse(end) - 1;
       const changed = records.flatMap(({ entity, payload: latest }) => {
         const edits = editsOf.get(latest.id) ?? [];
-        const hasChanged = [latest, ...edits].map(recordedAt).some((at) => at >= start && at < end);
-        const payload = hasChanged && rewind(latest, edits, conflictsOver.get(latest.id) ?? [], end);
+        const disputes = conflictsOver.get(latest.id) ?? [];
+        const hasChanged = [latest, ...edits, ...disputes].map(recordedAt).some((at) => at >= start && at < end);
+        const payload = hasChanged && rewind(latest, edits, disputes, end);
         return payload ? ({ entity, payload } as TypedRecord) : [];
       });
       for (const some of chunks(changed, RECORDS_AT_ONCE)) await past.read((reader) => storeRecords(reader, some));

@@ -20,6 +20,8 @@ export interface AreaCompliance extends PlaceCompliance, Pick<Area, 'siteId' | '
 
 export interface Compliance {
   overdueByAge: { age: OverdueAge; count: number }[];
+  /** Of those that are overdue. */
+  deferred: number;
   /** Those with equipment in service. Each site's areas are in order of concern. */
   sites: (PlaceCompliance & { areas: AreaCompliance[] })[];
 }
@@ -80,6 +82,11 @@ export function getCompliance(register: Register): Promise<Compliance> {
       const total = (count: 'equipment' | 'overdue'): number => areas.reduce((sum, area) => sum + area[count], 0);
       return { id, name, equipment: total('equipment'), overdue: total('overdue'), areas };
     });
-    return { overdueByAge, sites };
+    const deferred = await selectCount(
+      db,
+      'deferred_item CROSS JOIN schedule ON id = equipmentId WHERE until >= ? AND schedule.dueOn < ?',
+      [today, today],
+    );
+    return { overdueByAge, deferred, sites };
   });
 }

@@ -24,3 +24,8 @@ export async function forgetPastCounts(db: Database, records: readonly TypedReco
     );
   }
 }
+
+/** Between the pages of a sync a record can be here without its edit, and a replay would then fail to undo it. */
+export async function forgetUnfinishedCounts(db: Database): Promise<void> {
+  await db.query('DELETE FROM past_counts WHERE counts IS NULL');
+}

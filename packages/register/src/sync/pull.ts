@@ -1,4 +1,5 @@
 import type { Instant, Checkpoint, PullReply } from '@hei/shared';
+import { forgetUnfinishedCounts } from '../dashboard/trend-cache';
 import type { Transaction } from '../register';
 import { acceptRecords } from './held-back';
 import { startedEarly, call, slowDownIfUnanswered, type SyncContext, type Timed } from './sync-context';
@@ -28,6 +29,7 @@ async function keepPage(tx: Transaction, since: Instant, page: Answered<PullRepl
   if ((await readSyncState(tx.db)).cursor !== since) return false;
   await acceptRecords(tx, page.records);
   await retryRejectedOver(tx.db, page.records);
+  if (page.more) await forgetUnfinishedCounts(tx.db);
   await keepReceipt(tx.db, page, page.more ? { cursor: page.cursor, catchingUp: true } : caughtUp(page));
   return true;
 }

@@ -14,8 +14,11 @@ export function ItemDueBadge({ summary: { due, worstFault, suitability, isNotYet
   return <DueBadge due={due} isClear={!worstFault && suitability === 'suitable'} />;
 }
 
+type OpenIssues = Pick<EquipmentSummary, 'due' | 'deferral' | 'worstFault' | 'suitability'>;
+
 /** What is open on an item: a deferral, its worst fault, and any doubt that it suits its area. Every list shows it. */
-export function OpenIssueBadges({ summary: { due, deferral, worstFault, suitability } }: Props): ReactElement {
+export function OpenIssueBadges({ summary }: { summary: OpenIssues }): ReactElement {
+  const { due, deferral, worstFault, suitability } = summary;
   const isUnsuitable = suitability === 'unsuitable';
   return (
     <>

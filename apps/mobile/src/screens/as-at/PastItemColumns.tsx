@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import type { PastItem } from '@hei/register';
 import { formatDay, t } from '@hei/shared';
-import { Badge, dotted, Row, SeverityBadge, Stack, Text, type TableColumn } from '../../components';
+import { Badge, dotted, OpenIssueBadges, Row, Stack, Text, type TableColumn } from '../../components';
 import { Caption } from '../../components/Text';
 
 /** Not `DueBadge`, which counts its days from today. */
-function StatusOnTheDay({ item: { due, daysOverdue, worstFault, suitability } }: { item: PastItem }): ReactElement {
+function StatusOnTheDay({ item }: { item: PastItem }): ReactElement {
+  const { due, daysOverdue } = item;
   return (
     <Row gap="xs">
       {due.status === 'overdue' && (
@@ -13,11 +14,7 @@ function StatusOnTheDay({ item: { due, daysOverdue, worstFault, suitability } }:
       )}
       {due.status === 'due-soon' && <Badge tone="warning" icon="time" label={t('dashboard.part.due-soon')} />}
       {due.status === 'later' && <Badge label={t('dashboard.part.later')} />}
-      {worstFault && <SeverityBadge severity={worstFault} />}
-      {suitability === 'unsuitable' && <Badge tone="fail" label={t('equipmentList.suitability.unsuitable')} />}
-      {suitability === 'needs-assessment' && (
-        <Badge tone="warning" label={t('equipmentList.suitability.needs-assessment')} />
-      )}
+      <OpenIssueBadges summary={item} />
     </Row>
   );
 }

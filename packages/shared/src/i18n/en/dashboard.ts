@@ -16,6 +16,7 @@ export const dashboard = {
   byAge: 'Overdue by age',
   age: { '1-30': '1 to 30 days', '31-90': '31 to 90 days', '91-365': '91 to 365 days', '366-': 'Over a year' },
   ageFilter: 'Overdue: {{age}}',
+  deferred: '{{count}} deferred',
   attention: 'Needs attention',
   lateFaults: 'Late faults',
   heatMap: 'In date by site and area',
@@ -67,7 +68,7 @@ export const asAt = {
   interval: 'Interval',
   openFault: 'Open fault',
   none: 'None',
-  close: 'Close',
+  close: 'Done',
   openToday: 'Open today’s record',
   noMatch: { title: 'Nothing matched on that day', message: 'Clear the search or the status, or choose another day.' },
   noEquipment: {

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getCompliance, type HomeCounts } from '@hei/register';
 import { t } from '@hei/shared';
-import { Card, Columns, Divided, QueryView, TutorialTarget } from '../../../components';
+import { Button, Card, Columns, Divided, QueryView, TutorialTarget } from '../../../components';
 import { BarList } from '../../../components/charts/BarList';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useRegisterQuery } from '../../../hooks/useRegisterQuery';
-import { TARGET, useTheme } from '../../../theme';
+import { SPACE, TARGET, useTheme } from '../../../theme';
 import { AttentionRow } from '../AttentionCard';
 import { InDateCard } from './InDateCard';
 
@@ -17,12 +17,27 @@ export function ComplianceCards({ counts }: { counts: HomeCounts }): ReactElemen
   const { colors } = useTheme();
   const navigation = useAppNavigation();
   const compliance = useRegisterQuery(getCompliance);
+  const deferred = compliance.data?.deferred;
   return (
     <Columns minWidth={CARD_WIDTH}>
       <TutorialTarget name="dashboard" fills>
         <InDateCard counts={counts} />
       </TutorialTarget>
-      <Card title={t('dashboard.byAge')} style={styles.card}>
+      <Card
+        title={t('dashboard.byAge')}
+        action={
+          !!deferred && (
+            <Button
+              variant="plain"
+              label={t('dashboard.deferred', { count: deferred })}
+              testID="count-deferred"
+              style={styles.deferred}
+              onPress={() => navigation.navigate('EquipmentList', { due: 'overdue', deferred: true })}
+            />
+          )
+        }
+        style={styles.card}
+      >
         <View style={styles.ages}>
           <QueryView query={compliance}>
             {({ overdueByAge }) => (
@@ -51,4 +66,9 @@ export function ComplianceCards({ counts }: { counts: HomeCounts }): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1 }, ages: { minHeight: 4 * TARGET } });
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  // It reaches into the padding, so that the three titles stay level.
+  deferred: { margin: -SPACE.md },
+  ages: { minHeight: 4 * TARGET },
+});

@@ -110,7 +110,11 @@ const columnsFor = (sites: Compliance['sites']): number =>
 export const HeatMapCard = memo(function HeatMapCard(): ReactElement {
   const heat = useHeatColors();
   const compliance = useRegisterQuery(getCompliance);
-  const legend = HEAT_LEVELS.map((level) => ({ label: t(`dashboard.heat.${level}`), color: heat[level].ground }));
+  const legend = HEAT_LEVELS.map((level) => ({
+    label: t(`dashboard.heat.${level}`),
+    color: heat[level].ground,
+    edge: heat[level].figure,
+  }));
   return (
     <Card title={t('dashboard.heatMap')} action={<Legend entries={legend} />} testID="heat-map">
       <QueryView query={compliance}>
