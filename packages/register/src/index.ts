@@ -44,6 +44,7 @@ export * from './queries/inspections';
 export { getCyclePicks, type CyclePicks, type CycleSummary, type OpenCycle } from './queries/lot-cycles';
 export * from './queries/lot-list';
 export * from './queries/lots';
+export * from './lots';
 export * from './queries/next-equipment';
 export * from './queries/overview';
 export type { Page } from './queries/paging';

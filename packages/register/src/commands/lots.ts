@@ -9,6 +9,7 @@ import {
   percentProblems,
   problemsOf,
   Refusal,
+  refuse,
   refuseIfAny,
   t,
   type Lot,
@@ -17,6 +18,7 @@ import {
   type PercentFields,
   type Problem,
 } from '@hei/shared';
+import type { OnProgress } from '../import/import.types';
 import type { Reader, Register, Transaction } from '../register';
 import { loadLotHistory } from '../schedule/load-rounds';
 import { activeMembers, memberRows, scheduleRows } from '../schedule/lot-members';
@@ -37,6 +39,8 @@ export interface LotReview {
   warnings: string[];
   /** The percentage that the lot will have. */
   samplePercent: number;
+  /** A joining member brings a hold at 100%. */
+  inheritsHold: boolean;
   lowering: Lowering;
   activeMembers: number;
   /** How many of the members would be taken from other lots. */
@@ -85,7 +89,7 @@ async function planLot(reader: Reader, lot: Lot | undefined, patch: LotPatch): P
   const staying = new Set(rows.map((row) => row.id));
   const joining = rows.filter((row) => !lot || row.lotId !== lot.id);
   const leaving = before.filter((row) => !staying.has(row.id));
-  const sourceLotIds = joining.flatMap((row) => row.lotId ?? []);
+  const fromOtherLots = joining.filter((row) => row.lotKey !== null);
 
   const { chosenPercent, settledFailureIds, inheritedHold, heldAfterRound } = lot ?? UNSAMPLED;
   let percent: PercentFields = { chosenPercent, settledFailureIds, inheritedHold, heldAfterRound };
@@ -93,12 +97,14 @@ async function planLot(reader: Reader, lot: Lot | undefined, patch: LotPatch): P
   const parsed = lotInputSchema.safeParse(input);
   const problems = parsed.success ? await nameProblems(reader, lot, parsed.data) : problemsOf(parsed.error);
   const warnings: string[] = [];
+  let inheritsHold = false;
 
   if (joining.length > 0 || leaving.length > 0) {
     const change = await checkMembershipChange(reader, lot, joining);
     problems.push(...change.problems, ...eligibilityProblems(input.siteId, members));
     percent = { ...percent, ...change.hold };
-    if (change.hold) warnings.push(t('lotRules.warnings.inherits-hold'));
+    inheritsHold = change.hold !== undefined;
+    if (inheritsHold) warnings.push(t('lotRules.warnings.inherits-hold'));
   }
 
   const current = currentPercent(percent, history);
@@ -120,11 +126,12 @@ async function planLot(reader: Reader, lot: Lot | undefined, patch: LotPatch): P
   return {
     problems,
     warnings,
+    inheritsHold,
     samplePercent: wanted < current && !lowering.allowed ? current : wanted,
     inDate: members.filter(({ due }) => due.status !== 'overdue').map(({ id }) => id),
     lowering,
     activeMembers: members.length,
-    takenFromOtherLots: sourceLotIds.length,
+    takenFromOtherLots: fromOtherLots.length,
     fields: { siteId, name, intervalMonths, ...percent },
     joining: joining.map((row) => row.id),
     leaving: leaving.map((row) => row.id),
@@ -160,14 +167,34 @@ export function reviewLot(register: Register, id: string | undefined, patch: Lot
   });
 }
 
+async function saveNewLot(tx: Transaction, plan: LotPlan, options?: CommitOptions): Promise<string> {
+  const id = tx.newId();
+  refuseIfAny(plan.problems);
+  await requireLive(tx.db, 'site', plan.fields.siteId, 'siteId');
+  await saveLot(tx, created('lot', id, plan.fields), plan, options);
+  return id;
+}
+
 export function createLot(register: Register, input: LotInput, options?: CommitOptions): Promise<string> {
+  return register.write(async (tx) => saveNewLot(tx, await planLot(tx, undefined, input), options));
+}
+
+/** Makes all of these suggested lots, or none. */
+export function acceptLots(
+  register: Register,
+  lots: readonly LotInput[],
+  options?: CommitOptions,
+  onProgress?: OnProgress,
+): Promise<void> {
   return register.write(async (tx) => {
-    const id = tx.newId();
-    const plan = await planLot(tx, undefined, input);
-    refuseIfAny(plan.problems);
-    await requireLive(tx.db, 'site', input.siteId, 'siteId');
-    await saveLot(tx, created('lot', id, plan.fields), plan, options);
-    return id;
+    for (const [index, lot] of lots.entries()) {
+      const plan = await planLot(tx, undefined, lot);
+      if (plan.takenFromOtherLots > 0 || plan.inheritsHold) {
+        refuse('suggestion-outdated', t('lots.suggest.outdated', { name: lot.name }));
+      }
+      await saveNewLot(tx, plan, options);
+      onProgress?.((index + 1) / lots.length);
+    }
   });
 }
 

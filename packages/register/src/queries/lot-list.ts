@@ -1,7 +1,6 @@
-import { compareText, type Day } from '@hei/shared';
+import { compareText, nameKey, type Day } from '@hei/shared';
 import { JSON_LIST, selectDocs } from '../database/sql';
-import type { Register } from '../register';
-import { byName } from './overview';
+import type { Reader, Register } from '../register';
 import { PAGE_SIZE, pageOf, type Page } from './paging';
 
 export interface LotSummary {
@@ -21,34 +20,53 @@ export interface LotSummary {
   openPicksDone: number | null;
 }
 
-type Named = Pick<LotSummary, 'id' | 'name'>;
+/** `eligibilityProblems` as an aggregate over a `lot` joined to the `schedule` rows of its members in service. */
+export const IS_INELIGIBLE = `count(DISTINCT zone || environment || protection) > 1 OR
+  count(*) FILTER (WHERE dueOn NOTNULL AND (band = 'high' OR lotBar NOTNULL OR schedule.siteId IS NOT lot.siteId))`;
 
-/** Two lots can share a name, and must still fall on the same page each time. */
-const inOrder = (a: Named, b: Named): number => byName(a, b) || compareText(a.id, b.id);
+const NEXT_DUE = 'min(iif(hasHighFault, min(dueOn, today), dueOn))';
+const MEMBERS = 'schedule.lotId = lot.id AND dueOn NOTNULL';
+const LOTS = '(SELECT ? AS today), lot JOIN lot_state USING (id) LEFT JOIN site ON site.id = lot.siteId';
 
-/** By name. Only the lots on the page have their members counted. */
-export function listLots(register: Register, siteId?: string, offset = 0): Promise<Page<LotSummary>> {
-  return register.read(async ({ db, today }) => {
-    const names = await selectDocs<Named>(
-      db,
-      `SELECT json_object('id', id, 'name', doc->>'name') AS doc FROM lot
-       WHERE NOT lot.doc->>'deleted' AND siteId = coalesce(?, siteId)`,
-      [siteId ?? null],
-    );
-    const ids = names.sort(inOrder).map(({ id }) => id);
-    const lots = await db.query<LotSummary>(
+/** Each is compared by its `nameKey`, which puts numbers and days in order too. */
+const SORT_VALUES = {
+  lot: `lot.doc->>'name'`,
+  site: `ifnull(site.doc->>'name', '')`,
+  members: `(SELECT count(*) FROM schedule WHERE ${MEMBERS})`,
+  sample: 'samplePercent',
+  interval: `lot.doc->>'intervalMonths'`,
+  status: `(SELECT ifnull(${NEXT_DUE}, '9999') FROM schedule WHERE ${MEMBERS})`,
+};
+export type LotColumn = keyof typeof SORT_VALUES;
+
+async function idsInOrder({ db, today }: Reader, sort: string): Promise<string[]> {
+  const direction = sort.startsWith('-') ? -1 : 1;
+  const sql = new Map(Object.entries(SORT_VALUES)).get(sort.replace(/^-/, '')) ?? SORT_VALUES.lot;
+  const lots = await selectDocs<[id: string, name: string, value: string | number]>(
+    db,
+    `SELECT json_array(lot.id, lot.doc->>'name', ${sql}) AS doc FROM ${LOTS} WHERE NOT lot.doc->>'deleted'`,
+    [today],
+  );
+  return lots
+    .map(([id, name, value]) => ({ id, name: nameKey(name), value: nameKey(String(value)) }))
+    .sort((a, b) => direction * compareText(a.value, b.value) || compareText(a.name, b.name) || compareText(a.id, b.id))
+    .map(({ id }) => id);
+}
+
+/** `sort` is a column, after a minus sign if descending. Unless it needs them, only the page's members are read. */
+export function listLots(register: Register, sort = 'lot', offset = 0): Promise<Page<LotSummary>> {
+  return register.read(async (reader) => {
+    const ids = (await idsInOrder(reader, sort)).slice(offset, offset + PAGE_SIZE + 1);
+    const lots = await reader.db.query<LotSummary>(
       `SELECT lot.id, lot.doc->>'name' AS name, lot.siteId, site.doc->>'name' AS siteName,
               lot.doc->>'intervalMonths' AS intervalMonths, samplePercent, openPicks, openPicksDone,
-              count(DISTINCT zone || environment || protection) > 1 OR
-                count(*) FILTER (WHERE dueOn NOTNULL AND (band = 'high' OR lotBar NOTNULL OR schedule.siteId IS NOT lot.siteId)) AS isIneligible,
-              count(dueOn) AS members, min(iif(hasHighFault, min(dueOn, ?), dueOn)) AS nextDueAt
-       FROM lot JOIN lot_state USING (id)
-       LEFT JOIN site ON site.id = lot.siteId
-       LEFT JOIN schedule ON schedule.lotId = lot.id AND dueOn NOTNULL
+              ${IS_INELIGIBLE} AS isIneligible, count(dueOn) AS members, ${NEXT_DUE} AS nextDueAt
+       FROM ${LOTS} LEFT JOIN schedule ON ${MEMBERS}
        WHERE lot.id IN ${JSON_LIST} GROUP BY lot.id`,
-      [today, JSON.stringify(ids.slice(offset, offset + PAGE_SIZE + 1))],
+      [reader.today, JSON.stringify(ids)],
     );
     for (const lot of lots) lot.isIneligible = Boolean(lot.isIneligible);
-    return pageOf(lots.sort(inOrder), offset);
+    lots.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+    return pageOf(lots, offset);
   });
 }

@@ -45,6 +45,7 @@ export const CACHE_TABLES: Record<string, CacheTable> = {
     areaKey TEXT,
     lotKey TEXT,
     type TEXT,
+    maker TEXT,
     needsAssessment INTEGER NOT NULL,
     installsOn TEXT,
     gradeOnTime TEXT NOT NULL,

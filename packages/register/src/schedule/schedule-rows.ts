@@ -34,6 +34,7 @@ export interface ScheduleRow {
   areaKey: string | null;
   lotKey: string | null;
   type: string | null;
+  maker: string | null;
   needsAssessment: 0 | 1;
   /** Set where an item in service was entered ahead of its installation. */
   installsOn: Day | null;
@@ -72,6 +73,7 @@ export const SCHEDULE_COLUMNS = Object.keys({
   areaKey: true,
   lotKey: true,
   type: true,
+  maker: true,
   needsAssessment: true,
   installsOn: true,
   gradeOnTime: true,
@@ -117,6 +119,7 @@ export function scheduleRowOf(facts: ItemFacts): ScheduleRow {
     areaKey: facts.area ? nameKey(facts.area.name) : null,
     lotKey: facts.lot ? nameKey(facts.lot.name) : null,
     type: equipment.type ?? null,
+    maker: equipment.manufacturer ?? null,
     needsAssessment: suitability.needsAssessment ? 1 : 0,
     installsOn: applying.status === 'active' && installedOn > equipment.createdOn ? installedOn : null,
     gradeOnTime: dueAsOf(schedule, schedule.dueOn).nextGrade,

@@ -1,3 +1,4 @@
+export * from './lot-savings';
 export * from './minutes';
 export * from './outlook';
 export * from './progress';

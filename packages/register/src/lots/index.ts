@@ -1,0 +1,2 @@
+export * from './due-samples';
+export * from './suggest-lots';
