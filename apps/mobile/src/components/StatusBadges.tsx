@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { daysBetween, formatDay, t, type Band, type Due, type Severity } from '@hei/shared';
+import { daysBetween, formatDay, t, type Band, type Day, type Due, type Severity } from '@hei/shared';
 import { useToday } from '../hooks/useToday';
 import type { Tone } from '../theme';
 import { Badge } from './Badge';
@@ -25,6 +25,10 @@ export function DueBadge({ due, isClear }: DueProps): ReactElement {
     return <Badge tone="warning" icon="time" label={t('common.due.soon', { count: days })} />;
   }
   return <Badge tone={isClear ? 'pass' : 'neutral'} label={t('common.due.later', { day: formatDay(due.nextDueAt) })} />;
+}
+
+export function DeferredBadge({ until }: { until: Day }): ReactElement {
+  return <Badge icon="hourglass" label={t('deferrals.badge', { day: formatDay(until) })} testID="deferred-badge" />;
 }
 
 export function BandBadge({ band }: { band: Band }): ReactElement {

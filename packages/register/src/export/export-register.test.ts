@@ -29,7 +29,16 @@ async function expectRoundTrip(register, answers = {}) {
   const empty = await openTestRegister();
   await importFile(empty, text, { answers });
   const imported = parse(await exportOf(empty));
-  const ownColumns = ({ lot, intervalMonths, nextDueAt, nextGrade, dueStatus, lastEditedAt, ...columns }) => columns;
+  const ownColumns = ({
+    lot,
+    intervalMonths,
+    nextDueAt,
+    nextGrade,
+    dueStatus,
+    deferredUntil,
+    lastEditedAt,
+    ...columns
+  }) => columns;
   expect(imported.map(ownColumns)).toEqual(parse(text).map(ownColumns));
   const later = parse(text).filter(({ nextDueAt }, index) => imported[index].nextDueAt > nextDueAt);
   expect(later).toEqual([]);
@@ -46,6 +55,7 @@ test('the sample plant exports with its schedule and suitability, and imports ba
   const rows = parse(text);
   expect(rows.find(({ tagNo }) => tagNo === 'LF-3104')).toMatchObject({ suitability: 'unsuitable' });
   expect(rows.filter(({ dueStatus }) => dueStatus === 'overdue')).toHaveLength(4);
+  expect(rows.filter(({ deferredUntil }) => deferredUntil)).toMatchObject([{ dueStatus: 'overdue' }]);
 });
 
 test('any text imports back unchanged, and no cell can run as a formula', async () => {

@@ -16,6 +16,7 @@ import { columnName, GRADE_FIELDS, TEMPLATE_FIELDS, WORKED_OUT_COLUMNS } from '.
 import type { ImportField, OnProgress } from '../import/import.types';
 import { defectText, isDateField } from '../import/read-cells';
 import { inSteps } from '../import/steps';
+import { currentDeferrals } from '../planning/deferrals';
 import type { Reader, Register } from '../register';
 import { loadFacts, type ItemFacts } from '../schedule/load-facts';
 import { findRecords } from '../store/read-records';
@@ -81,7 +82,11 @@ async function loadRows({ db, today }: Reader, ids: string[]): Promise<ExportRow
   // An item whose deletion is disputed is still scheduled.
   const facts = (await loadFacts(db, items)).filter((item) => !item.equipment.deleted || isScheduled(item));
   const faults = groupBy(await loadOpenFaults(db, ids), ({ equipmentId }) => equipmentId);
-  return facts.map((item) => rowOf(item, faults.get(item.equipment.id) ?? [], today));
+  const deferrals = await currentDeferrals({ db, today }, ids);
+  return facts.map((item) => {
+    const { id } = item.equipment;
+    return Object.assign(rowOf(item, faults.get(id) ?? [], today), { deferredUntil: deferrals.get(id)?.until });
+  });
 }
 
 async function* readRows(

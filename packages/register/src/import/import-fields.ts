@@ -86,6 +86,7 @@ export const WORKED_OUT_COLUMNS = [
   'dueStatus',
   'suitability',
   'suitabilityReason',
+  'deferredUntil',
 ] as const;
 
 /** Its heading in the template and in exports. Most registers use a plain "Location" for the area. */

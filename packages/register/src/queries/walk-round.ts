@@ -19,6 +19,8 @@ export interface WalkStop {
   description: string;
   state: StopState;
   inspectionId: string | null;
+  /** The last day of its deferral, which may have passed. */
+  deferredUntil: Day | null;
 }
 
 export interface WalkRound {
@@ -44,7 +46,8 @@ const STOPS = `(
   FROM walk_stop stop LEFT JOIN schedule ON schedule.id = stop.equipmentId
     LEFT JOIN inspection ON inspection.id = stop.inspectionId AND inspection.doc->'voided' IS NULL
   WHERE stop.owner = ?)`;
-const NAMED_STOPS = `SELECT equipmentId, state, inspectionId, doc->>'tagNo' AS tagNo, doc->>'description' AS description
+const NAMED_STOPS = `SELECT equipmentId, state, inspectionId, doc->>'tagNo' AS tagNo, doc->>'description' AS description,
+    (SELECT until FROM deferred_item WHERE deferred_item.equipmentId = equipment.id) AS deferredUntil
   FROM ${STOPS} CROSS JOIN equipment ON equipment.id = equipmentId`;
 
 export async function readWalkRound(db: Database): Promise<WalkRound | null> {

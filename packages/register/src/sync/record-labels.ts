@@ -21,7 +21,7 @@ import type { Database } from '../database/database.types';
 import { findRecord, findRecords } from '../store/read-records';
 
 /** These are shown as counts. */
-const ID_LISTS = ['settledFailureIds', 'knownWork', 'mergedFrom', 'memberIds', 'pickIds'];
+const ID_LISTS = ['settledFailureIds', 'knownWork', 'mergedFrom', 'memberIds', 'pickIds', 'equipmentIds'];
 const VOCABULARIES: Record<string, string> = { environment: 'terms.environment', status: 'changes.status' };
 
 async function nameById(db: Database, entity: Entity, id: string): Promise<string> {

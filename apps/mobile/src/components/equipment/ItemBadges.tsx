@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { EquipmentSummary } from '@hei/register';
-import { formatDay, t } from '@hei/shared';
+import { t } from '@hei/shared';
 import { Badge } from '../Badge';
-import { DueBadge } from '../StatusBadges';
+import { DeferredBadge, DueBadge } from '../StatusBadges';
 
 interface Props {
   summary: EquipmentSummary;
@@ -22,13 +22,7 @@ export function OpenIssueBadges({ summary }: { summary: OpenIssues }): ReactElem
   const isUnsuitable = suitability === 'unsuitable';
   return (
     <>
-      {deferral && (
-        <Badge
-          icon="hourglass"
-          label={t('deferrals.badge', { day: formatDay(deferral.until) })}
-          testID="deferred-badge"
-        />
-      )}
+      {deferral && <DeferredBadge until={deferral.until} />}
       {worstFault && (
         <Badge
           tone={worstFault === 'high' ? 'fail' : 'warning'}

@@ -27,6 +27,7 @@ import {
   Screen,
   Stack,
 } from '../../components';
+import { DeferredBadge } from '../../components/StatusBadges';
 import { progressOf, STOP_LOOKS } from '../../features/walk-round/RoundBar';
 import { nextStopRoute } from '../../features/walk-round/StartRoundButton';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -34,6 +35,7 @@ import { useCommand } from '../../hooks/useCommand';
 import { useConfirm } from '../../hooks/useConfirm';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
+import { useToday } from '../../hooks/useToday';
 import { openTab } from '../../navigation/navigation-ref';
 
 function Summary({ round }: { round: WalkRound }): ReactElement {
@@ -57,7 +59,9 @@ function Summary({ round }: { round: WalkRound }): ReactElement {
   );
 }
 
-function StopRow({ stop: { equipmentId, tagNo, description, state, inspectionId } }: { stop: WalkStop }): ReactElement {
+function StopRow({ stop }: { stop: WalkStop }): ReactElement {
+  const { equipmentId, tagNo, description, state, inspectionId, deferredUntil } = stop;
+  const today = useToday();
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
@@ -73,6 +77,7 @@ function StopRow({ stop: { equipmentId, tagNo, description, state, inspectionId 
         }
       >
         <Badge {...STOP_LOOKS[state]} label={t(`walkRound.state.${state}`)} />
+        {deferredUntil && deferredUntil >= today && <DeferredBadge until={deferredUntil} />}
       </LinkRow>
     </RowsCard>
   );
