@@ -38,16 +38,25 @@ export async function drawTable(pages: Pages, table: Table, advance: (rows: numb
     fontStyle: column.isStrong ? 'bold' : 'normal',
   }));
 
-  const headedOn: number[] = [];
-  function decorate({ cell: { x, y, width, raw }, column: { index } }: CellHookData): void {
-    const column = columns[index] as Column;
-    if (column.isTickBox && !raw) pages.frame(x + (width - TICK_BOX) / 2, y + PADDING, TICK_BOX, TICK_BOX, INK.soft);
-    if (headedOn[index] === pages.number) return;
-    headedOn[index] = pages.number;
-    const align = alignmentOf(column);
-    const offset = { left: PADDING, center: width / 2, right: width - PADDING }[align ?? 'left'];
-    pages.fill(x, y - headHeight, pages.right - x, headHeight, INK.wash);
-    pages.write(headings[index] ?? [], x + offset, y - headHeight + PADDING, { ...HEADING, align });
+  let headedPage = 0;
+  function drawHeadings({ cell, column: { index } }: CellHookData): void {
+    if (index > 0 || headedPage === pages.number) return;
+    headedPage = pages.number;
+    const top = cell.y - headHeight;
+    pages.fill(pages.left, top, pages.width, headHeight, INK.wash);
+    let x = pages.left;
+    columns.forEach((column, place) => {
+      const [width, align] = [column.width * scale, alignmentOf(column)];
+      const offset = { left: PADDING, center: width / 2, right: width - PADDING }[align ?? 'left'];
+      pages.write(headings[place] ?? [], x + offset, top + PADDING, { ...HEADING, align });
+      x += width;
+    });
+    // The library has already chosen the font for this cell.
+    pages.use({ size: cell.styles.fontSize, bold: cell.styles.fontStyle === 'bold' });
+  }
+  function drawTickBox({ cell: { x, y, width, raw }, column: { index } }: CellHookData): void {
+    if (columns[index]?.isTickBox && !raw)
+      pages.frame(x + (width - TICK_BOX) / 2, y + PADDING, TICK_BOX, TICK_BOX, INK.soft);
   }
 
   pages.need(headHeight + 30);
@@ -69,7 +78,8 @@ export async function drawTable(pages: Pages, table: Table, advance: (rows: numb
         lineWidth: { bottom: 0.4 },
       },
       columnStyles: Object.fromEntries(styles.entries()),
-      didDrawCell: decorate,
+      willDrawCell: drawHeadings,
+      didDrawCell: drawTickBox,
       didDrawPage: ({ cursor }) => {
         pages.y = cursor?.y ?? pages.y;
       },

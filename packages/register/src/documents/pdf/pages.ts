@@ -73,7 +73,7 @@ export class Pages {
       });
   }
 
-  private use({ size, bold, ink = INK.text }: TextStyle): jsPDF {
+  use({ size, bold, ink = INK.text }: TextStyle): jsPDF {
     return this.pdf
       .setFont(FONT, bold ? 'bold' : 'normal')
       .setFontSize(size)
