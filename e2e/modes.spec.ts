@@ -93,6 +93,7 @@ test('no address or Back gets round the PIN, wrong tries bring a wait, and a for
   await expectAccessible(page);
 
   await page.getByTestId('forgotten-pin').click();
+  await page.getByTestId('open-reset').click();
   await expect(page.getByRole('button')).toHaveText([/Erase and reset/, 'Keep the register']);
   await auditScreen(page, 'forgotten-pin');
   await confirmReset(page);

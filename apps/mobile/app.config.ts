@@ -32,6 +32,9 @@ const config: ExpoConfig = {
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   plugins: [
+    // Built with the iOS 27 SDK, an app that does not use scenes stops before its first frame.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './plugins/with-release-key',
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 160, backgroundColor: BRAND_BLUE }],
     [
       'react-native-nfc-manager',

@@ -6,6 +6,7 @@ import { databaseFile } from '../platform/database';
 import { filesAreWiped, wipeFiles } from '../platform/files';
 import { flagStore, strayFlags } from '../platform/flags';
 import { photoStore } from '../platform/photos';
+import { recoveryStore } from '../platform/recovery-store';
 import { secretStore } from '../platform/secrets';
 import { slowHash } from '../platform/slow-hash';
 import { readSignIn, revokeSignIn } from '../sign-in/token-store';
@@ -15,10 +16,12 @@ export const devicePlatform: ModePlatform = {
   databaseFile,
   flags: flagStore,
   secrets: secretStore,
+  recoveryStore,
   slowHash,
   stores: {
     [t('reset.stores.photos')]: { erase: () => photoStore.wipe(), exists: async () => (await photoStore.count()) > 0 },
     [t('reset.stores.files')]: { erase: wipeFiles, exists: async () => !(await filesAreWiped()) },
+    [t('reset.stores.recoveryCode')]: recoveryStore,
     [t('reset.stores.caches')]: caches,
     [t('reset.stores.flags')]: strayFlags,
   },

@@ -2,8 +2,9 @@ import { getAuthor, getPerson, openRegister, setAuthor, setPerson, type Register
 import { messageOf, Refusal, t, type Person } from '@hei/shared';
 import type { AppConfig, Mode } from '../platform/flags';
 import type { Account, Blocker, ConfigPatch, ModePlatform, ModeState } from './mode.types';
-import { checkPin, nextTryAt, savePin } from './pin';
+import { changePin, checkPin, nextTryAt, savePin } from './pin';
 import { recoverConfig } from './recover-config';
+import { newRecoveryCode, recoverPin, saveRecoveryCode } from './recovery-code';
 import { beginModeSession, type ModeSession } from './mode-session';
 import { endSignIn, eraseSecrets, wipe } from './wipe';
 
@@ -43,7 +44,7 @@ export class ModeMachine {
   choose = (mode: Mode): Promise<void> =>
     this.move(['choosing'], async () => {
       if (mode === 'evaluation') return this.setUp({ mode }, this.platform.loadSample);
-      if (mode === 'single') return this.enter({ phase: 'creating-pin' });
+      if (mode === 'single') return this.enter({ phase: 'creating-pin', recoveryCode: newRecoveryCode(this.platform) });
       // Stored, because signing in takes a browser away from the page.
       await this.platform.flags.write({ mode }).then(
         () => this.enter({ phase: 'signed-out' }),
@@ -52,9 +53,10 @@ export class ModeMachine {
     });
 
   finishSingleDevice = (pin: string, name: string): Promise<void> =>
-    this.move(['creating-pin'], () =>
+    this.move(['creating-pin'], ({ recoveryCode }) =>
       this.setUp({ mode: 'single' }, async (register) => {
         await savePin(this.platform, pin);
+        await saveRecoveryCode(this.platform, recoveryCode);
         if (name) await setAuthor(register, name);
       }),
     );
@@ -92,8 +94,15 @@ export class ModeMachine {
   unlock = (pin: string): Promise<void> =>
     this.move(['locked', 'open'], async (state) => {
       await checkPin(this.platform, pin);
-      if (state.phase === 'open') this.enter({ ...state, covered: false });
-      else await this.open(state.config).catch((error) => this.blockOpening(error));
+      await this.letIn(state.config);
+    });
+
+  unlockWithCode = (code: string, newPin: string): Promise<void> =>
+    this.move(['locked', 'open', 'blocked'], async () => {
+      const config = await this.platform.flags.read();
+      if (config === 'wipe-pending' || config?.mode !== 'single') return;
+      await recoverPin(this.platform, code, newPin);
+      await this.letIn(config);
     });
 
   /** Skips the queue, so that the lock is up as the app comes back into view. */
@@ -105,9 +114,15 @@ export class ModeMachine {
   nextPinTryAt = (): Promise<number> => nextTryAt(this.platform);
 
   changePin = (current: string, next: string): Promise<void> =>
+    this.move(['open'], () => changePin(this.platform, current, next));
+
+  /** It works only once `replaceRecoveryCode` has stored it. */
+  newRecoveryCode = (): string => newRecoveryCode(this.platform);
+
+  replaceRecoveryCode = (pin: string, code: string): Promise<void> =>
     this.move(['open'], async () => {
-      await checkPin(this.platform, current);
-      await savePin(this.platform, next);
+      await checkPin(this.platform, pin);
+      await saveRecoveryCode(this.platform, code);
     });
 
   /** `session` is the caller's own, so that a late caller cannot change the next mode. */
@@ -147,6 +162,11 @@ export class ModeMachine {
     const code = error instanceof Refusal && error.problems[0]?.code;
     if (code === 'newer-database' || code === 'insecure-address') this.block(code);
     else this.block('cannot-open', error);
+  }
+
+  private async letIn(config: AppConfig): Promise<void> {
+    if (this.state.phase === 'open') this.enter({ ...this.state, covered: false });
+    else await this.open(config).catch((error) => this.blockOpening(error));
   }
 
   private async claim(): Promise<void> {

@@ -3,6 +3,7 @@ import type { Role } from '@hei/shared';
 import type { DatabaseFile } from '../platform/database.types';
 import type { Erasable } from '../platform/erasable.types';
 import type { AppConfig, FlagStore, Mode } from '../platform/flags';
+import type { RecoveryStore } from '../platform/recovery-store.types';
 import type { SecretStore } from '../platform/secrets.types';
 import type { SlowHash } from '../platform/slow-hash.types';
 
@@ -20,7 +21,7 @@ export type ModeState =
   | { phase: 'starting' }
   | { phase: 'in-another-tab' }
   | { phase: 'choosing'; setUpError?: string }
-  | { phase: 'creating-pin' }
+  | { phase: 'creating-pin'; recoveryCode: string }
   /** Synchronised mode has been chosen, and has no register yet. */
   | { phase: 'signed-out' }
   /** After Sign out. The register is kept, and is not opened until someone signs in. */
@@ -48,6 +49,7 @@ export interface ModePlatform {
   databaseFile: DatabaseFile;
   flags: FlagStore;
   secrets: SecretStore;
+  recoveryStore: RecoveryStore;
   slowHash: SlowHash;
   /** Everything else that the wipe clears, by the name shown if it will not go. */
   stores: Record<string, Erasable>;

@@ -1,25 +1,18 @@
-import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
 import { parseOrRefuse, Refusal, t } from '@hei/shared';
 import type { ModePlatform } from './mode.types';
+import { matchesHash, saltedHash } from './salted-hash';
 
 export const PIN_LENGTH = { min: 4, max: 12 };
 const FREE_TRIES = 5;
 const FIRST_WAIT_MS = 30_000;
 const LONGEST_WAIT_MS = 3_600_000;
-const SALT_BYTES = 16;
 
 export const pinSchema = z
   .string()
   .regex(new RegExp(`^\\d{${PIN_LENGTH.min},${PIN_LENGTH.max}}$`), t('pin.badForm', PIN_LENGTH));
 
 type PinPlatform = Pick<ModePlatform, 'secrets' | 'slowHash' | 'clock' | 'randomBytes'>;
-
-interface PinHash {
-  salt: string;
-  rounds: number;
-  hash: string;
-}
 
 interface WrongTries {
   count: number;
@@ -28,10 +21,6 @@ interface WrongTries {
 
 function waitAfter(wrongTries: number): number {
   return wrongTries < FREE_TRIES ? 0 : Math.min(FIRST_WAIT_MS * 2 ** (wrongTries - FREE_TRIES), LONGEST_WAIT_MS);
-}
-
-async function hashPin({ slowHash }: PinPlatform, pin: string, salt: string, rounds: number): Promise<string> {
-  return bytesToHex(await slowHash.derive(pin, new Uint8Array(hexToBytes(salt)), rounds));
 }
 
 async function readTries({ secrets, clock }: PinPlatform): Promise<WrongTries> {
@@ -54,14 +43,11 @@ export async function nextTryAt(platform: PinPlatform): Promise<number> {
 }
 
 export async function savePin(platform: PinPlatform, pin: string): Promise<void> {
-  const salt = bytesToHex(platform.randomBytes(SALT_BYTES));
-  const { rounds } = platform.slowHash;
-  const saved: PinHash = { salt, rounds, hash: await hashPin(platform, parseOrRefuse(pinSchema, pin), salt, rounds) };
-  await platform.secrets.set('pin', JSON.stringify(saved));
+  await platform.secrets.set('pin', await saltedHash(platform, parseOrRefuse(pinSchema, pin)));
 }
 
-function refuse(code: string, message: string): never {
-  throw new Refusal([{ code, message, field: 'pin' }]);
+function refuse(code: string, message: string, field = 'pin'): never {
+  throw new Refusal([{ code, message, field }]);
 }
 
 /** Resolves only for the right PIN, outside a wait. */
@@ -76,8 +62,13 @@ export async function checkPin(platform: PinPlatform, pin: string): Promise<void
   // Counted before the answer is known, so that killing the app at the right moment wins no free try.
   const count = tries.count + 1;
   await secrets.set('pinTries', JSON.stringify({ count, lastAt: clock() } satisfies WrongTries));
-  const { salt, rounds, hash } = JSON.parse(json) as PinHash;
-  if ((await hashPin(platform, pin, salt, rounds)) !== hash)
+  if (!(await matchesHash(platform, pin, json)))
     refuse('wrong-pin', count < FREE_TRIES ? t('pin.wrongWithTries', { count: FREE_TRIES - count }) : t('pin.wrong'));
   await secrets.remove('pinTries');
+}
+
+export async function changePin(platform: PinPlatform, current: string, next: string): Promise<void> {
+  await checkPin(platform, current);
+  if (next === current) refuse('same-pin', t('pin.same'), 'newPin');
+  await savePin(platform, next);
 }

@@ -2,8 +2,8 @@ import { t } from '@hei/shared';
 import type { AppConfig } from '../platform/flags';
 import type { ModePlatform } from './mode.types';
 
-async function configFromSecrets({ secrets, signedInTo }: ModePlatform): Promise<AppConfig> {
-  if (await secrets.get('pin')) return { mode: 'single' };
+async function configFromSecrets({ secrets, recoveryStore, signedInTo }: ModePlatform): Promise<AppConfig> {
+  if ((await secrets.get('pin')) || (await recoveryStore.exists())) return { mode: 'single' };
   const backendUrl = await signedInTo();
   if (!backendUrl) throw new Error(t('modes.flagsLost'));
   return { mode: 'sync', backendUrl };

@@ -10,6 +10,7 @@ import { OtherTabScreen } from '../screens/mode/OtherTabScreen';
 import { UpgradingScreen } from '../screens/mode/UpgradingScreen';
 import { CreatePinScreen } from '../screens/pin/CreatePinScreen';
 import { LockCover } from '../screens/pin/LockCover';
+import { PinLostScreen } from '../screens/pin/PinLostScreen';
 import { UnlockScreen } from '../screens/pin/UnlockScreen';
 import { ResettingScreen } from '../screens/reset/ResettingScreen';
 import { OpenApp } from './OpenApp';
@@ -26,7 +27,7 @@ export function ModeGate(): ReactElement {
     case 'choosing':
       return <ModeSelectScreen setUpError={state.setUpError} />;
     case 'creating-pin':
-      return <CreatePinScreen />;
+      return <CreatePinScreen recoveryCode={state.recoveryCode} />;
     case 'signed-out':
       return <LoginScreen />;
     case 'closed':
@@ -46,6 +47,7 @@ export function ModeGate(): ReactElement {
     case 'resetting':
       return <ResettingScreen progress={state.progress} />;
     case 'blocked':
+      if (state.blocker === 'pin-lost') return <PinLostScreen />;
       return <BlockedScreen blocker={state.blocker} detail={state.detail} />;
   }
 }

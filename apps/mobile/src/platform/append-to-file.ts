@@ -12,3 +12,10 @@ export function appendToFile(file: File, content: Uint8Array | string): void {
     handle.close();
   }
 }
+
+/** The content takes the file's name only once it is whole, so a kill or a full disk never leaves half of it there. */
+export function replaceFile(file: File, partial: File, content: Uint8Array | string): void {
+  partial.create({ intermediates: true, overwrite: true });
+  appendToFile(partial, content);
+  partial.moveSync(file, { overwrite: true });
+}

@@ -14,6 +14,8 @@ export interface FileToSave {
   mimeType: string;
   /** Text is saved as UTF-8. If this throws, no file is offered. */
   chunks: AsyncIterable<Uint8Array | string>;
+  /** Is given the file as it was written. If this throws, the file is removed. */
+  verify?(written: Pick<PickedFile, 'size' | 'chunks'>): Promise<void>;
 }
 
 export const CHUNK_BYTES = 1024 * 1024;

@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import type { SaveOutcome } from '@hei/register';
 import { CHUNK_BYTES, type FileToSave, type PickedFile } from './files.types';
 
 /** Keeps the latest download's data alive, since a page cannot tell when the browser has finished with it. */
@@ -20,14 +21,17 @@ export async function pickFile(): Promise<PickedFile | undefined> {
   return { name: file.name, size: file.size, blob: file, bytes: () => bytesOf(file), chunks: () => readChunks(file) };
 }
 
-export async function saveFile({ name, mimeType, chunks }: FileToSave): Promise<void> {
+export async function saveFile({ name, mimeType, chunks, verify }: FileToSave): Promise<SaveOutcome> {
   // The browser holds a blob outside the JavaScript heap, and pages large ones to disk.
   const parts: Blob[] = [];
   for await (const chunk of chunks) parts.push(new Blob([chunk as BlobPart]));
+  const file = new Blob(parts, { type: mimeType });
+  await verify?.({ size: file.size, chunks: () => readChunks(file) });
 
   await wipeFiles();
-  downloadUrl = URL.createObjectURL(new Blob(parts, { type: mimeType }));
+  downloadUrl = URL.createObjectURL(file);
   Object.assign(document.createElement('a'), { href: downloadUrl, download: name }).click();
+  return 'offered';
 }
 
 /** Files already downloaded are the person's own, and out of a page's reach. */

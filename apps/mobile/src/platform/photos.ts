@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { appendToFile } from './append-to-file';
+import { replaceFile } from './append-to-file';
+import { nativeSha256 } from './digest';
 import type { DevicePhotoStore } from './photos.types';
 
 // iOS moves the app's folder on an update, so a photo's path is worked out from its hash each time.
@@ -8,6 +9,8 @@ const fileOf = (hash: string): File => new File(folder(), `${hash}.jpg`);
 const partialOf = (hash: string): File => new File(folder(), `${hash}.part`);
 
 export const photoStore: DevicePhotoStore = {
+  hashOf: nativeSha256,
+
   has: async (hash) => fileOf(hash).exists,
 
   async read(hash) {
@@ -15,14 +18,7 @@ export const photoStore: DevicePhotoStore = {
     return file.exists ? file.bytes() : undefined;
   },
 
-  async write(hash, bytes) {
-    if (fileOf(hash).exists) return;
-    // Named only once it is whole, so a kill or a full disk never leaves half a photo under its hash.
-    const partial = partialOf(hash);
-    partial.create({ intermediates: true, overwrite: true });
-    appendToFile(partial, bytes);
-    partial.moveSync(fileOf(hash));
-  },
+  write: async (hash, bytes) => replaceFile(fileOf(hash), partialOf(hash), bytes),
 
   async remove(hash) {
     for (const file of [fileOf(hash), partialOf(hash)]) if (file.exists) file.delete();

@@ -1,4 +1,5 @@
 import { clear, createStore, del, get, keys, set } from 'idb-keyval';
+import { nativeSha256 } from './digest';
 import type { DevicePhotoStore } from './photos.types';
 
 const store = createStore('photos', 'photos');
@@ -7,6 +8,8 @@ const objectUrls = new Map<string, string>();
 const blobOf = (hash: string): Promise<Blob | undefined> => get<Blob>(hash, store);
 
 export const photoStore: DevicePhotoStore = {
+  hashOf: nativeSha256,
+
   has: async (hash) => (await blobOf(hash)) !== undefined,
 
   async read(hash) {

@@ -7,6 +7,9 @@ export interface BackupFile {
   chunks(): AsyncIterable<Uint8Array>;
 }
 
+/** `offered` is a download or a share sheet, neither of which says whether the file was kept. */
+export type SaveOutcome = 'kept' | 'offered' | 'cancelled';
+
 export interface BackupProgress {
   step: 'records' | 'photos' | 'checking' | 'restoring';
   /** From 0 to 1 within the step. */

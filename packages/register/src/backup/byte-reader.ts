@@ -1,3 +1,5 @@
+import { refusal } from './refusals';
+
 const NEWLINE = 10;
 
 export interface ByteReader {
@@ -15,7 +17,9 @@ export function byteReader(source: AsyncIterator<Uint8Array>): ByteReader {
 
   async function hasMore(): Promise<boolean> {
     while (unread.length === 0) {
-      const next = await source.next();
+      const next = await source.next().catch(() => {
+        throw refusal('gone');
+      });
       if (next.done) return false;
       unread = next.value;
     }

@@ -1,7 +1,17 @@
 import { Refusal, t } from '@hei/shared';
 import type { BackupJob, BackupProgress } from './backup.types';
 
-type Cause = 'foreign' | 'newer' | 'truncated' | 'damaged' | 'changed' | 'sample' | 'occupied' | 'cancelled';
+type Cause =
+  | 'foreign'
+  | 'newer'
+  | 'truncated'
+  | 'damaged'
+  | 'changed'
+  | 'gone'
+  | 'miswritten'
+  | 'sample'
+  | 'occupied'
+  | 'cancelled';
 
 export function refusal(cause: Cause): Refusal {
   return new Refusal([{ code: cause, message: t(`backup.refusals.${cause}`) }]);

@@ -1,12 +1,14 @@
-import { ENTITIES, sha256Hex } from '@hei/shared';
+import { ENTITIES } from '@hei/shared';
 import { requireAction } from '../commands/person';
 import type { Database } from '../database/database.types';
 import { withLargeCache } from '../database/large-cache';
 import { selectValue } from '../database/sql';
 import type { PhotoStore } from '../photos/photo-store.types';
+import { readSoundPhoto } from '../photos/sound-photo';
 import type { Register, Transaction } from '../register';
 import { holdsSampleData } from '../sample/load-sample-plant';
 import type { BackupJob, CheckedBackup } from './backup.types';
+import { countChanges, noteBackup } from './last-backup';
 import { mergeRecords, queueEditedRecords, type EditedRecords, type Merged } from './merge-records';
 import { readParts } from './read-parts';
 import { refusal } from './refusals';
@@ -42,8 +44,8 @@ async function restoreFrames(tx: Transaction, backup: CheckedBackup, options: Re
       result.restored += restored;
       result.known += known;
       result.disputed += disputed;
-    } else if (!(await options.photos.has(part.hash))) {
-      if (sha256Hex(part.bytes) === part.hash) await options.photos.write(part.hash, part.bytes);
+    } else if (!(await readSoundPhoto(options.photos, part.hash))) {
+      if ((await options.photos.hashOf(part.bytes)) === part.hash) await options.photos.write(part.hash, part.bytes);
       else result.missingPhotos += 1;
     }
   }
@@ -61,6 +63,15 @@ export async function restoreBackup(
   return writeWithPhotos(register, options.photos, backup.photoHashes, async (tx) => {
     await requireAction(tx.db, 'restore-backup');
     if (await isOccupied(tx.db, register)) throw refusal('occupied');
-    return withLargeCache(tx.db, () => restoreFrames(tx, backup, options));
+    const restored = await withLargeCache(tx.db, () => restoreFrames(tx, backup, options));
+    // A Single Device register now holds just what the file does.
+    if (!register.keepsChangeLog) {
+      await noteBackup(tx.db, {
+        savedAt: backup.summary.savedAt,
+        isConfirmed: true,
+        changes: await countChanges(tx.db),
+      });
+    }
+    return restored;
   });
 }

@@ -16,10 +16,10 @@ const MIGRATIONS: readonly string[] = [RECORD_TABLES + DEVICE_TABLES + SYNC_TABL
 export const BROWSER_PAGES = 'PRAGMA page_size = 32768';
 
 // WAL fixes the page size at SQLite's own, so the large pages reach only browsers, which have no WAL.
-// FULL, because a power cut must not take a submitted inspection.
+// FULL, because a power cut must not take a submitted inspection. On Apple devices only fullfsync empties the disk's cache.
 const SETTINGS = `
   PRAGMA journal_mode = WAL; ${BROWSER_PAGES}; PRAGMA wal_autocheckpoint = 4000; PRAGMA synchronous = FULL;
-  PRAGMA cache_size = -65536; PRAGMA temp_store = MEMORY`;
+  PRAGMA fullfsync = ON; PRAGMA cache_size = -65536; PRAGMA temp_store = MEMORY`;
 
 export async function migrate(db: Database): Promise<void> {
   const applied = (await selectValue<number>(db, 'PRAGMA user_version')) ?? 0;

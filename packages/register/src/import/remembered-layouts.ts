@@ -32,3 +32,5 @@ export async function rememberLayout(db: Database, { layout, choices }: Reading)
   const latest: RememberedLayout = { headings, columns, meanings: Object.fromEntries(meanings) };
   await writeSetting(db, SETTING, [latest, ...others].slice(0, MOST_REMEMBERED));
 }
+
+export const countLayouts = async (db: Database): Promise<number> => (await readAll(db)).length;

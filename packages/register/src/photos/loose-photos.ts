@@ -1,9 +1,9 @@
-import { sha256Hex } from '@hei/shared';
 import type { Database } from '../database/database.types';
 import { readSetting, writeSetting } from '../database/settings';
 import { selectValue } from '../database/sql';
 import type { Register } from '../register';
 import type { PhotoStore } from './photo-store.types';
+import { readSoundPhoto } from './sound-photo';
 
 /** The photos that were taken for a form, and that no record names yet. */
 const LOOSE_SETTING = 'loosePhotos';
@@ -12,11 +12,12 @@ const readLoose = async (db: Database): Promise<string[]> => (await readSetting<
 
 /** Stores a photo for a form, and gives its hash. */
 export async function addLoosePhoto(register: Register, photos: PhotoStore, jpeg: Uint8Array): Promise<string> {
-  const hash = sha256Hex(jpeg);
+  const hash = await photos.hashOf(jpeg);
   // The same file can be attached twice, and a record may already depend on it.
-  if (await photos.has(hash)) return hash;
-  await register.write(async ({ db }) => writeSetting(db, LOOSE_SETTING, [...(await readLoose(db)), hash]), 'draft');
-  await photos.write(hash, jpeg);
+  if (!(await photos.has(hash))) {
+    await register.write(async ({ db }) => writeSetting(db, LOOSE_SETTING, [...(await readLoose(db)), hash]), 'draft');
+  }
+  if (!(await readSoundPhoto(photos, hash))) await photos.write(hash, jpeg);
   return hash;
 }
 

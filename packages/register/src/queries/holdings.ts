@@ -1,5 +1,7 @@
 import { ENTITIES, type Entity } from '@hei/shared';
+import { countColumnChoices } from '../commands/column-choice';
 import { selectCount } from '../database/sql';
+import { countLayouts } from '../import/remembered-layouts';
 import type { Register } from '../register';
 
 /** What erasing this register would lose. */
@@ -15,4 +17,13 @@ export function countHoldings(register: Register): Promise<Holdings> {
     for (const entity of ENTITIES) records[entity] = await selectCount(db, entity);
     return { records, drafts: await selectCount(db, 'draft') };
   });
+}
+
+/** Besides drafts, what neither sync nor a backup carries. */
+export function countDeviceOnly(register: Register): Promise<Record<'rounds' | 'mappings' | 'columns', number>> {
+  return register.read(async ({ db }) => ({
+    rounds: await selectCount(db, 'walk_round'),
+    mappings: await countLayouts(db),
+    columns: await countColumnChoices(db),
+  }));
 }

@@ -1,4 +1,5 @@
-import { ApiError, Refusal, sha256Hex, t } from '@hei/shared';
+import { ApiError, Refusal, t } from '@hei/shared';
+import { readSoundPhoto } from '../photos/sound-photo';
 import { call, slowDownIfUnanswered, contentRefusalOf, type SyncContext } from './sync-context';
 import { countPhotos, nextWaitingPhoto, removeFromPhotoQueue, setPhotoRejection } from './photo-queue';
 import { keepReceipt, readSyncState } from './sync-state';
@@ -8,7 +9,10 @@ const DOWNLOAD_TIMEOUT_MS = 120_000;
 
 async function uploadPhoto(context: SyncContext, hash: string): Promise<void> {
   const { register, backend, photos, paces } = context;
-  const bytes = await photos.read(hash);
+  const reject = (reason: string): Promise<void> =>
+    register.write(({ db }) => setPhotoRejection(db, hash, reason), 'sync');
+  const bytes = await readSoundPhoto(photos, hash);
+  if (!bytes && (await photos.has(hash))) return reject(t('photos.spoiled'));
   // A record that is sent again can name a photo that only other devices hold.
   if (!bytes) return register.write(({ db }) => removeFromPhotoQueue(db, hash), 'draft');
 
@@ -24,7 +28,7 @@ async function uploadPhoto(context: SyncContext, hash: string): Promise<void> {
   } catch (error) {
     const reason = contentRefusalOf(error);
     if (!reason) throw error;
-    await register.write(({ db }) => setPhotoRejection(db, hash, reason), 'sync');
+    await reject(reason);
   }
 }
 
@@ -41,10 +45,11 @@ export async function uploadPhotos(context: SyncContext, isWanted: () => boolean
 }
 
 export async function downloadPhoto({ backend, photos, signal }: SyncContext, hash: string): Promise<void> {
-  if (await photos.has(hash)) return;
+  if (await readSoundPhoto(photos, hash)) return;
   const bytes = await backend.getPhoto(hash, { signal, timeout: DOWNLOAD_TIMEOUT_MS }).catch((error: unknown) => {
     throw error instanceof ApiError ? new Refusal([{ code: error.code, message: error.message }]) : error;
   });
-  if (sha256Hex(bytes) !== hash) throw new Refusal([{ code: 'photo-damaged', message: t('changes.photoDamaged') }]);
+  if ((await photos.hashOf(bytes)) !== hash)
+    throw new Refusal([{ code: 'photo-damaged', message: t('changes.photoDamaged') }]);
   await photos.write(hash, bytes);
 }

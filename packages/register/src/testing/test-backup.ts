@@ -68,6 +68,7 @@ export async function backupOf({ register, photos }: Device, options?: Partial<S
   const parts: Uint8Array[] = [];
   const save: SaveBackupOptions['save'] = async ({ chunks }) => {
     for await (const chunk of chunks) parts.push(chunk);
+    return 'offered';
   };
   const saved = await saveBackup(register, { photos, save, ...options });
   return { saved, bytes: Buffer.concat(parts), largestChunk: Math.max(...parts.map((part) => part.length)) };

@@ -58,7 +58,7 @@ export function SaveBackupButton({ job, variant }: Props): ReactElement {
           {missing > 0 && (
             <Text>{t(fetchPhoto ? 'backup.save.notDownloaded' : 'backup.save.lost', { count: missing })}</Text>
           )}
-          <Text>{t('backup.save.check', { name: saved.name })}</Text>
+          <Text>{t(saved.isConfirmed ? 'backup.save.readBack' : 'backup.save.check', { name: saved.name })}</Text>
         </Callout>
       )}
     </Stack>

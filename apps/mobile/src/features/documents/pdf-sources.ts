@@ -1,4 +1,4 @@
-import type { PdfSources } from '@hei/register';
+import { readSoundPhoto, type PdfSources } from '@hei/register';
 import { Refusal } from '@hei/shared';
 import { readAsset } from '../../platform/assets';
 import { photoStore } from '../../platform/photos';
@@ -14,12 +14,12 @@ export async function pdfSources(download: ((hash: string) => Promise<void>) | u
       bold: await readAsset(FONT_FILES.Inter_600SemiBold),
     },
     async readPhoto(hash) {
-      if (isReachable && !(await photoStore.has(hash))) {
-        await download?.(hash).catch((error: unknown) => {
-          isReachable = error instanceof Refusal && error.problems[0]?.code !== 'timeout';
-        });
-      }
-      return photoStore.read(hash);
+      const held = await readSoundPhoto(photoStore, hash);
+      if (held || !isReachable) return held;
+      await download?.(hash).catch((error: unknown) => {
+        isReachable = error instanceof Refusal && error.problems[0]?.code !== 'timeout';
+      });
+      return readSoundPhoto(photoStore, hash);
     },
   };
 }

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
+import { readSoundPhoto } from '@hei/register';
 import { Button, Callout, Tappable } from '../../components';
 import { usePhotoDownload } from '../../hooks/usePhotoDownload';
 import { photoStore } from '../../platform/photos';
@@ -21,7 +22,10 @@ export function Photo({ hash, whole }: { hash: string; whole?: boolean }): React
   } = useQuery({
     queryKey: ['photo', hash],
     async queryFn() {
-      if (!(await photoStore.has(hash))) await download?.(hash);
+      if (!(await readSoundPhoto(photoStore, hash))) {
+        if (download) await download(hash);
+        else if (await photoStore.has(hash)) throw new Error(t('photos.spoiled'));
+      }
       const found = await photoStore.displayUri(hash);
       if (!found) throw new Error(t('photos.notOnDevice'));
       return found;

@@ -6,6 +6,7 @@ import { holdsTutorialTargets } from '../../components/TutorialTarget';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import { MAX_WIDTH, SPACE } from '../../theme';
+import { BackupStatusCard } from '../../features/backup/BackupStatusCard';
 import { HomeSyncNotices } from '../../features/sync/HomeSyncNotices';
 import { MissedItemsLink } from '../../features/inspection/MissedVisits';
 import { MyWorkCard, PlanLinksCard } from '../../features/planning/HomeCards';
@@ -48,6 +49,7 @@ export function HomeScreen(): ReactElement {
           <ContinueRoundCard />
           <MyWorkCard />
           <DraftsCard />
+          <BackupStatusCard />
           {charted && (
             <Deferred>
               <HeatMapCard />

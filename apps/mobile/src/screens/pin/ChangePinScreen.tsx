@@ -7,10 +7,9 @@ import { useMode, useModeMachine } from '../../hooks/useMode';
 import { PIN_LENGTH, pinSchema } from '../../mode/pin';
 import { showToast } from '../../platform/toast';
 import { NotFoundScreen } from '../not-found/NotFoundScreen';
+import { CurrentPinField } from './CurrentPinField';
 import { newPinSchema } from './new-pin';
 import { PinField } from './PinField';
-import { PinWait } from './PinWait';
-import { usePinWait } from './usePinWait';
 
 const schema = newPinSchema.safeExtend({ pin: pinSchema });
 
@@ -31,12 +30,10 @@ function ChangePinForm(): ReactElement {
       navigation.goBack();
     },
   });
-  const wait = usePinWait(form.pending);
   return (
     <FormScreen title={t('pin.change')} submitLabel={t('pin.change')} form={form}>
-      <PinWait time={wait} />
       <Card>
-        <PinField label={t('pin.current')} {...form.field('pin')} />
+        <CurrentPinField form={form} field={form.field('pin')} />
         <PinField label={t('pin.next')} hint={t('pin.hint', PIN_LENGTH)} {...form.field('newPin')} />
         <PinField label={t('pin.repeat')} {...form.field('repeatPin')} onSubmitEditing={form.submit} />
       </Card>

@@ -1,38 +1,27 @@
-import { useFormik } from 'formik';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { personNameSchema, problemsOf } from '@hei/shared';
+import { personNameSchema } from '@hei/shared';
 import { Button, CentredCard, TextField } from '../../components';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useModeMachine } from '../../hooks/useMode';
 import { PIN_LENGTH } from '../../mode/pin';
 import { newPinSchema } from './new-pin';
 import { PinField } from './PinField';
+import { RecoveryCodeNote } from './RecoveryCodeNote';
+import { usePinForm } from './usePinForm';
 
 const EMPTY = { newPin: '', repeatPin: '', name: '' };
 const schema = newPinSchema.safeExtend({ name: personNameSchema.optional() });
 
-function validate(values: typeof EMPTY): Record<string, string> {
-  const { error } = schema.safeParse({ ...values, name: values.name.trim() || undefined });
-  return Object.fromEntries((error ? problemsOf(error) : []).map(({ field, message }) => [field, message]));
-}
-
-export function CreatePinScreen(): ReactElement {
+export function CreatePinScreen({ recoveryCode }: { recoveryCode: string }): ReactElement {
   const { t } = useTranslation();
   const machine = useModeMachine();
   useAndroidBack(machine.backToModeSelect);
-  const form = useFormik({
-    initialValues: EMPTY,
-    validate,
-    onSubmit: ({ newPin, name }) => machine.finishSingleDevice(newPin, name.trim()),
-  });
-  const submit = (): void => void form.submitForm();
-  const field = (name: keyof typeof EMPTY): Omit<ComponentProps<typeof TextField>, 'label'> => ({
-    value: form.values[name],
-    error: form.submitCount > 0 ? form.errors[name] : undefined,
-    onChange: (text) => void form.setFieldValue(name, text),
-    onSubmitEditing: submit,
-  });
+  const { field, submit } = usePinForm(
+    EMPTY,
+    (values) => schema.safeParse({ ...values, name: values.name.trim() || undefined }),
+    ({ newPin, name }) => machine.finishSingleDevice(newPin, name.trim()),
+  );
 
   return (
     <CentredCard icon="keypad-outline" title={t('pin.createTitle')} subtitle={t('pin.createBody')}>
@@ -53,6 +42,7 @@ export function CreatePinScreen(): ReactElement {
         testID="author-name"
         {...field('name')}
       />
+      <RecoveryCodeNote code={recoveryCode} />
       <Button label={t('pin.create')} testID="create-pin" onPress={submit} />
       <Button
         variant="plain"

@@ -5,9 +5,9 @@ import { Button, CentredCard } from '../../components';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useModeMachine } from '../../hooks/useMode';
-import { ClosedResetScreen } from '../../features/reset/ClosedResetScreen';
 import { PinField } from './PinField';
 import { PinWait } from './PinWait';
+import { RecoverScreen } from './RecoverScreen';
 import { usePinWait } from './usePinWait';
 
 export function UnlockScreen(): ReactElement {
@@ -20,7 +20,7 @@ export function UnlockScreen(): ReactElement {
   // Back must not reach the screens that are waiting beneath the lock.
   useAndroidBack(() => BackHandler.exitApp());
 
-  if (isForgotten) return <ClosedResetScreen reason="forgotten-pin" onCancel={() => setForgotten(false)} />;
+  if (isForgotten) return <RecoverScreen reason="forgotten-pin" onCancel={() => setForgotten(false)} />;
 
   const submit = (): void => {
     if (!wait) void run(() => machine.unlock(pin).finally(() => setPin('')));

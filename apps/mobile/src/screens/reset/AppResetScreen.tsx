@@ -4,6 +4,7 @@ import { Callout, Card, Screen, Text } from '../../components';
 import { useMode } from '../../hooks/useMode';
 import { SaveBackupButton } from '../../features/backup/SaveBackupButton';
 import { useBackupJob } from '../../features/backup/useBackupJob';
+import { DeviceOnlyWarning } from './DeviceOnlyWarning';
 import { OnlyCopyWarning } from './OnlyCopyWarning';
 import { ResetConfirmation } from '../../features/reset/ResetConfirmation';
 import { SampleWarning } from './SampleWarning';
@@ -20,6 +21,7 @@ export function AppResetScreen(): ReactElement {
   return (
     <Screen title={t('reset.title')} subtitle={t('reset.subtitle', { mode: t(`modes.names.${mode}`) })}>
       <Warning>
+        <DeviceOnlyWarning />
         {mode !== 'evaluation' && (
           <Card title={t(`reset.backUp.${mode}.title`)}>
             <Text>{t(`reset.backUp.${mode}.body`)}</Text>

@@ -13,6 +13,7 @@ import { PaperSizeField } from '../../features/documents/PaperSizeField';
 const LINKS = {
   Sync: { icon: 'cloud-outline', testID: 'settings-sync' },
   ChangePin: { icon: 'keypad-outline', testID: 'settings-pin' },
+  RecoveryCode: { icon: 'key-outline', testID: 'settings-recovery-code' },
   Reports: { icon: 'document-text-outline', testID: 'settings-reports' },
   Checks: { icon: 'checkbox-outline', testID: 'settings-checks' },
   Import: { icon: 'enter-outline', testID: 'settings-import', needs: 'import' },
@@ -44,6 +45,7 @@ export function SettingsScreen(): ReactElement {
       <RowsCard>
         <NameRow />
         {mode === 'single' && <Link to="ChangePin" />}
+        {mode === 'single' && <Link to="RecoveryCode" />}
         {mode === 'sync' && <Link to="Sync" />}
         <LinkRow
           icon="school-outline"

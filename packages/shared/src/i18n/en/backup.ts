@@ -23,13 +23,31 @@ export const backup = {
     failed: 'No backup was saved',
     done: 'Backup file made',
     check: 'Check that {{name}} is where you saved it.',
+    readBack: 'It is in the folder that you chose, and was read back whole.',
     incomplete: 'Backup file made, with photos missing',
     notDownloaded_one:
       '{{count}} photo is not on this device and could not be downloaded. Save again once the backend has it and can be reached.',
     notDownloaded_other:
       '{{count}} photos are not on this device and could not be downloaded. Save again once the backend has them and can be reached.',
-    lost_one: '{{count}} photo could not be found on this device.',
-    lost_other: '{{count}} photos could not be found on this device.',
+    lost_one: '{{count}} photo is missing or damaged on this device.',
+    lost_other: '{{count}} photos are missing or damaged on this device.',
+  },
+  destination: {
+    title: 'Where should the file go?',
+    folder: 'Save to folder',
+    share: 'Share',
+    saved: 'Saved to the folder',
+  },
+  status: {
+    never: 'No backup yet',
+    last: 'Last backup: {{when}}',
+    unchanged: 'Nothing has changed since.',
+    changes_one: '{{count}} new record or edit is only on this device.',
+    changes_other: '{{count}} new records and edits are only on this device.',
+    unconfirmed: 'Check that you have the file.',
+    atRisk: 'This browser may clear the register',
+    atRiskWhy:
+      'It has refused persistent storage, so it can erase this site’s data when the disk is low. Back up often.',
   },
   restore: {
     title: 'Restore',
@@ -67,6 +85,8 @@ export const backup = {
     damaged: 'This backup is damaged: its contents are not what was saved. Use another copy.',
     invalid: 'This backup holds a record that this app cannot accept ({{entity}}, field {{field}}).',
     changed: 'The file changed after it was checked. Choose it again.',
+    gone: 'The file can no longer be read. It may have been moved, changed or deleted. Choose it again.',
+    miswritten: 'The file did not read back as it was written. Free some space, or save it somewhere else.',
     sample: 'Evaluation holds only sample data, which cannot be backed up or restored over.',
     occupied:
       'In Single Device mode a backup restores only into a register that has never held records. Use App Reset first.',

@@ -39,7 +39,7 @@ export const modes = {
     },
     'pin-lost': {
       title: 'The PIN is missing from this device',
-      body: 'Secure storage no longer holds the PIN, so the register stays closed. If trying again does not help, reset the app and restore a backup.',
+      body: 'The register is still here. This happens when a phone is restored or replaced. Your recovery code lets you set a new PIN.',
     },
     'wipe-failed': {
       title: 'App Reset has not finished',

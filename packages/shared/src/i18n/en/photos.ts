@@ -19,5 +19,6 @@ export const photos = {
   tooLarge: 'That picture is over {{max}} MB. Choose a smaller one.',
   loading: 'Loading the photo',
   unavailable: 'The photo cannot be shown',
+  spoiled: 'Its file on this device is damaged, perhaps by a power cut just after it was saved.',
   notOnDevice: 'It is not on this device.',
 } as const;

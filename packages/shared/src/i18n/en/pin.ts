@@ -1,7 +1,6 @@
 export const pin = {
   createTitle: 'Create a PIN',
-  createBody:
-    'It locks the register on this device. A forgotten PIN cannot be recovered, so save backups from Settings.',
+  createBody: 'It locks the register on this device.',
   label: 'PIN',
   hint: '{{min}} to {{max}} digits',
   repeat: 'Repeat PIN',
@@ -20,5 +19,22 @@ export const pin = {
   change: 'Change PIN',
   current: 'Current PIN',
   next: 'New PIN',
+  same: 'That is the current PIN. Choose another.',
   changed: 'PIN changed',
+  recovery: {
+    label: 'Recovery code',
+    writeDown: 'Write down this recovery code',
+    why: 'It lets you in if you forget the PIN or restore the phone. Keep it away from this device. It is not shown again.',
+    use: 'Use your recovery code',
+    useBody: 'You wrote it down when you created the PIN, or later from Settings. The register stays as it is.',
+    unlock: 'Set PIN and unlock',
+    lost: 'No recovery code?',
+    wrong: 'That is not this register’s recovery code. It has 16 letters and digits.',
+    neverMade: 'No recovery code was made for this register.',
+    replaceBody: 'The code works once you confirm it with your PIN. Any earlier code then stops working.',
+    replace: 'Use this code',
+    replaced: 'Recovery code saved',
+    none: 'Make a recovery code',
+    noneWhy: 'Without one, a forgotten PIN locks you out.',
+  },
 } as const;

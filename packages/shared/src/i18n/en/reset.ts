@@ -10,8 +10,17 @@ export const reset = {
     body: 'Nothing below is kept anywhere else. Without a backup it cannot be brought back.',
     drafts: 'A backup leaves out drafts, so submit those inspections first.',
   },
-  photos_one: 'Photo',
-  photos_other: 'Photos',
+  photos_one: 'Photo or file',
+  photos_other: 'Photos and files',
+  deviceOnly: {
+    title: 'These go too, and no backup or sync keeps them',
+    rounds_one: '{{count}} walk-round',
+    rounds_other: '{{count}} walk-rounds',
+    mappings_one: '{{count}} saved import mapping',
+    mappings_other: '{{count}} saved import mappings',
+    columns_one: 'The columns chosen for {{count}} table',
+    columns_other: 'The columns chosen for {{count}} tables',
+  },
   backUp: {
     single: {
       title: 'Save a backup first',
@@ -53,11 +62,12 @@ export const reset = {
   inCapitals: 'In capital letters. This cannot be undone.',
   confirm: 'Erase and reset',
   closed: {
-    'forgotten-pin': 'A PIN cannot be recovered. The only way on is to erase the register and start again.',
+    'forgotten-pin': 'With neither the PIN nor the recovery code, the only way on is to erase the register.',
     'newer-database':
       'Nothing is wrong with this register: the newer version opens it. Reset only if you no longer need it.',
     'cannot-open': 'Restart the device and try again first. Reset only if there is no other way to open this register.',
-    'pin-lost': 'Restart the device and try again first. Reset only if the PIN is still missing then.',
+    'pin-lost':
+      'Restart the device and try again first. Reset only if the PIN is still missing then, and you have no recovery code.',
     'signed-out': 'This device may hold work that the backend does not have. Reset only if nobody can sign in.',
     keep: 'Keep the register',
     title: 'All of the app’s data here will be erased',
@@ -72,6 +82,7 @@ export const reset = {
     photos: 'photos',
     files: 'exported and imported files',
     secrets: 'the PIN or sign-in',
+    recoveryCode: 'the recovery code',
     caches: 'caches',
     flags: 'settings',
   },

@@ -15,6 +15,7 @@ export const settings = {
   links: {
     Sync: { title: 'Sync', hint: 'Waiting changes, conflicts and duplicates' },
     ChangePin: { title: 'Change PIN', hint: 'Asked for at launch and after time away' },
+    RecoveryCode: { title: 'New recovery code', hint: 'The way back in without the PIN' },
     Reports: { title: 'Reports', hint: 'Overdue equipment and inspections done' },
     CustomFields: { title: 'Custom fields', hint: 'Your own columns, on every item' },
     Checks: { title: 'Checks', hint: 'The built-in checklist, and your site’s own checks' },
