@@ -35,6 +35,8 @@ export interface LotPatch extends Partial<LotInput> {
 export interface LotReview {
   /** Everything that would block the save. */
   problems: Problem[];
+  /** Why these members could not be sampled. It blocks the save only if they were changed. */
+  eligibility: Problem[];
   /** What the save does that cannot simply be undone. It asks before it goes ahead. */
   warnings: string[];
   /** The percentage that the lot will have. */
@@ -96,12 +98,13 @@ async function planLot(reader: Reader, lot: Lot | undefined, patch: LotPatch): P
   const input = { ...lot, samplePercent: FULL_PERCENT, memberIds: [], ...patch } as LotInput;
   const parsed = lotInputSchema.safeParse(input);
   const problems = parsed.success ? await nameProblems(reader, lot, parsed.data) : problemsOf(parsed.error);
+  const eligibility = eligibilityProblems(input.siteId, members);
   const warnings: string[] = [];
   let inheritsHold = false;
 
   if (joining.length > 0 || leaving.length > 0) {
     const change = await checkMembershipChange(reader, lot, joining);
-    problems.push(...change.problems, ...eligibilityProblems(input.siteId, members));
+    problems.push(...change.problems, ...eligibility);
     percent = { ...percent, ...change.hold };
     inheritsHold = change.hold !== undefined;
     if (inheritsHold) warnings.push(t('lotRules.warnings.inherits-hold'));
@@ -125,6 +128,7 @@ async function planLot(reader: Reader, lot: Lot | undefined, patch: LotPatch): P
   const { siteId, name, intervalMonths } = parsed.data ?? input;
   return {
     problems,
+    eligibility,
     warnings,
     inheritsHold,
     samplePercent: wanted < current && !lowering.allowed ? current : wanted,

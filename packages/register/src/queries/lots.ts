@@ -2,6 +2,7 @@ import {
   byId,
   currentPercent,
   eligibilityProblems,
+  failedSampleBefore,
   isHeldAtFull,
   isLongUnseen,
   loweringOf,
@@ -25,6 +26,8 @@ export interface LotDetail {
   samplePercent: number;
   /** A failure holds it at 100%. */
   isHeld: boolean;
+  /** Its last cycle, cancelled ones apart, was a sample that failed. */
+  followsFailedSample: boolean;
   lowering: Lowering;
   /** Removed equipment included. */
   memberIds: string[];
@@ -62,6 +65,7 @@ export function getLotDetail(register: Register, id: string): Promise<LotDetail>
       siteName: (await findRecord(db, 'site', lot.siteId))?.name,
       samplePercent,
       isHeld: isHeldAtFull(lot, history),
+      followsFailedSample: failedSampleBefore(history.rounds) !== undefined,
       lowering: loweringOf(lot, history, hasHighFault),
       memberIds: rows.map((row) => row.id),
       activeMembers: members.length,

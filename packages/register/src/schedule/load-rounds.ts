@@ -1,9 +1,9 @@
 import {
+  belongedToLot,
   byId,
   disputedFields,
   failuresOf,
   groupBy,
-  isMember,
   valuesIn,
   type Failure,
   type Lot,
@@ -75,7 +75,7 @@ export async function failuresBrought(db: Database, itemIds: Iterable<string>, l
     for (const id of lot?.settledFailureIds ?? []) settled.add(id);
     const rows = alike.flat();
     for (const round of failed) {
-      if (!rows.some(({ lotId, parts }) => lotId === round.lotId && isMember({ round, parts }))) continue;
+      if (!rows.some(({ lotId, parts }) => lotId === round.lotId && belongedToLot({ round, parts }))) continue;
       for (const failure of failuresOf(round)) if (!settled.has(failure.id)) brought.set(failure.id, failure);
     }
   }

@@ -88,6 +88,15 @@ describe('a pick', () => {
     expect(await lot()).toMatchObject({ samplePercent: 100, cycles: [{ status: 'failed', saved: 0 }] });
   });
 
+  it('stays in its cycle’s counts when it is deleted, and can no longer be done', async () => {
+    await sample();
+    await api.deleteEquipment(register, items[0], AGREED);
+    expect(await lot()).toMatchObject({
+      activeMembers: 4,
+      openCycle: { members: 5, picks: 1, strandedIds: [items[0]] },
+    });
+  });
+
   it('is chosen by tag number as people count', async () => {
     await edit(items[3], { tagNo: 'A-10' });
     await edit(items[4], { tagNo: 'A-2' });
@@ -130,6 +139,28 @@ describe('a recall', () => {
     expect([await dueOn(items[1]), await dueOn(items[0])]).toEqual(['2029-01-06', '2027-01-06']);
   });
 
+  it('still calls for the full cycle after one is cancelled, and work done since counts in the next', async () => {
+    await failSample();
+    await sample();
+    await inspect(register, items[1], 'close');
+    await api.cancelCycle(register, lotId);
+    expect((await lot()).followsFailedSample).toBe(true);
+    register.setToday('2027-01-10');
+    await past(items[2], '2027-01-08');
+    await sample();
+    expect(new Set((await lot()).openCycle.doneIds)).toEqual(new Set(items.slice(1, 3)));
+  });
+
+  it('stays for a member whose work carries over but was shallower than the failure', async () => {
+    await sample();
+    register.setToday('2027-01-08');
+    await inspect(register, items[1], 'close');
+    await past(items[0], '2027-01-07', CRACK);
+    await sample();
+    expect((await lot()).openCycle.doneIds).toEqual([items[1]]);
+    expect(await listedDue(register, items[1])).toMatchObject({ nextDueAt: '2027-01-07', nextGrade: 'detailed' });
+  });
+
   it('counts towards the full cycle for 30 days, unless the member failed', async () => {
     await failSample();
     await inspect(register, items[1], 'close');
@@ -153,6 +184,26 @@ describe('the hold at 100%', () => {
       warnings: [expect.stringContaining('100%')],
       problems: [{ code: 'needs-clean-cycles' }],
     });
+  });
+
+  it('follows a member that came back during the cycle, whose own high failure fails it', async () => {
+    await edit(items[4], { status: 'removed' });
+    await sample();
+    await edit(items[4], { status: 'active' });
+    await inspect(register, items[4], 'close', 'high');
+    expect(await lot()).toMatchObject({ samplePercent: 100, cycles: [{ status: 'failed' }] });
+    await api.deleteLot(register, lotId, AGREED);
+    await expect(addLot(register, { ...plant, items: [items[4]] })).rejects.toThrow('100%');
+  });
+
+  it('is announced before one held member takes an unsampled lot to 100%', async () => {
+    const unsampled = await addLot(register, { ...plant, items: [items[4]] });
+    await failSample();
+    const patch = { memberIds: items.slice(3) };
+    expect(await api.reviewLot(register, unsampled, patch)).toMatchObject({ samplePercent: 100, inheritsHold: true });
+    await expect(api.updateLot(register, unsampled, patch)).rejects.toThrow('goes to 100%');
+    await api.updateLot(register, unsampled, patch, { tightenLot: true });
+    expect((await lot(unsampled)).samplePercent).toBe(100);
   });
 
   it('follows one into a proven lot, which has to earn its percentage again', async () => {
@@ -203,6 +254,16 @@ it.each([
   expect(await lot()).toEqual(before);
   await api.updateLot(register, lotId, patch, { tightenLot: true });
   expect(await lot()).not.toEqual(before);
+});
+
+it('marks a lot that has become ineligible in its editor, and still lets it be renamed', async () => {
+  await edit(items[0], { movable: 'yes' });
+  const review = await api.reviewLot(register, lotId, { name: 'Renamed' });
+  expect(review).toMatchObject({ eligibility: [{ code: 'movable' }], problems: [] });
+});
+
+it('names the real range of the percentage', async () => {
+  await expect(api.updateLot(register, lotId, { samplePercent: 101 })).rejects.toThrow('20 to 100');
 });
 
 it('refuses a name that another lot of the site has', async () => {

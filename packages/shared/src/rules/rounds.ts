@@ -108,6 +108,14 @@ export function isMember({ round, parts }: Membership): boolean {
   return round.cycles.some((cycle) => isLiveOrFailed(cycle) && isMemberOf(parts, cycle));
 }
 
+/** As `isMember`, but also if it was out of service. A failure casts doubt on a spare as much as on the rest. */
+export function belongedToLot(membership: Membership): boolean {
+  const { round, parts } = membership;
+  return (
+    isMember(membership) || round.cycles.some((cycle) => isLiveOrFailed(cycle) && hasPart(parts, cycle, 'outOfService'))
+  );
+}
+
 /** The cycle that picked the item, unless it was cancelled. */
 export function pickingCycle({ round, parts }: Membership, stands = isLive): CycleHead | undefined {
   return round.cycles.find((cycle) => stands(cycle) && hasPart(parts, cycle, 'pick'));

@@ -20,6 +20,9 @@ import { conceptCodes, dotted, zoneName } from './wording';
 
 export type EquipmentColumn = TableColumn<EquipmentSummary>;
 
+const environmentOf = ({ area }: EquipmentSummary): string | undefined =>
+  area && t(`terms.environment.${area.environment}`);
+
 /** What a phone shows in place of the columns. */
 export function EquipmentCard({ item }: { item: EquipmentSummary }): ReactElement {
   const { equipment, area, siteName, lotName, band } = item;
@@ -28,7 +31,7 @@ export function EquipmentCard({ item }: { item: EquipmentSummary }): ReactElemen
       <Text variant="heading">{equipment.tagNo}</Text>
       {!!equipment.description && <Text numberOfLines={3}>{equipment.description}</Text>}
       <Caption>{dotted(siteName, area?.name, equipment.location)}</Caption>
-      <Caption>{dotted(zoneName(area), conceptCodes(equipment), lotName)}</Caption>
+      <Caption>{dotted(zoneName(area), environmentOf(item), conceptCodes(equipment), lotName)}</Caption>
       <Row gap="xs" style={styles.badges}>
         <ItemBadges summary={item} />
         <BandBadge band={band} />
@@ -47,12 +50,12 @@ const captioned = (main: ReactNode, caption: string | undefined): ReactElement =
 /** The columns that are more than one stored field. */
 const WORKED_OUT = {
   tagNo: {
-    width: 195,
+    width: 185,
     always: true,
     cell: ({ equipment }) => captioned(<Text variant="strong">{equipment.tagNo}</Text>, equipment.description),
   },
-  area: { width: 165, cell: ({ area, siteName }) => captioned(<Text numberOfLines={2}>{area?.name}</Text>, siteName) },
-  zone: { width: 68, cell: ({ area }) => area?.zone },
+  area: { width: 159, cell: ({ area, siteName }) => captioned(<Text numberOfLines={2}>{area?.name}</Text>, siteName) },
+  zone: { width: 84, cell: (item) => captioned(<Text>{item.area?.zone}</Text>, environmentOf(item)) },
   protection: { width: 110, cell: ({ equipment }) => captioned(<Text>{conceptCodes(equipment)}</Text>, equipment.epl) },
   band: { width: 106, cell: ({ band }) => <BandBadge band={band} /> },
   due: {

@@ -1,5 +1,4 @@
 import { generateSample, type LotDetail } from '@hei/register';
-import { FULL_PERCENT } from '@hei/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Text } from '../../../components';
@@ -9,8 +8,7 @@ import { showToast } from '../../../platform/toast';
 export function NextCycleCard({ detail }: { detail: LotDetail }): ReactElement {
   const { t } = useTranslation();
   const command = useCommand();
-  const { lot, nothingDue, eligibility, samplePercent, nextSampleSize: size, activeMembers: members } = detail;
-  const followsFailedSample = detail.cycles[0]?.status === 'failed' && samplePercent === FULL_PERCENT;
+  const { lot, nothingDue, eligibility, followsFailedSample, nextSampleSize: size, activeMembers: members } = detail;
 
   async function generate(): Promise<void> {
     const outcome = await command.run((register) => generateSample(register, lot.id));

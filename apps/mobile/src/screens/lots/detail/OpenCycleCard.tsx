@@ -2,14 +2,12 @@ import { cancelCycle, type OpenCycle } from '@hei/register';
 import { formatDay } from '@hei/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, Callout, Card, Heading, ProgressBar, Text } from '../../../components';
+import { Button, Callout, Card, ProgressBar, Text } from '../../../components';
 import { StartRoundButton } from '../../../features/walk-round/StartRoundButton';
 import { useCommand } from '../../../hooks/useCommand';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { remainingPicks } from '../cycle-picks';
-import { ItemRows } from './ItemRows';
-import { PickResult } from './PickResult';
+import { PickRows } from './PickRows';
 
 interface Props {
   lotId: string;
@@ -51,7 +49,11 @@ export function OpenCycleCard({ lotId, cycle }: Props): ReactElement {
       <ProgressBar label={t('lots.detail.progress', progress)} {...progress} />
       {cycle.failedIds.length > 0 && <Callout tone="warning" message={t('lots.detail.hasFailure')} />}
       {cycle.failedIds.length === 0 && strandedPicks === 0 && (
-        <Text>{t('lots.detail.willSave', { count: cycle.saved, members: cycle.members })}</Text>
+        <Text>
+          {cycle.picks < cycle.members
+            ? t('lots.detail.willSave', { count: cycle.saved, members: cycle.members })
+            : t('lots.detail.savesNone')}
+        </Text>
       )}
       {strandedPicks > 0 && (
         <Callout tone="fail" message={t('lots.detail.stranded', { count: strandedPicks })} testID="stranded">
@@ -65,23 +67,9 @@ export function OpenCycleCard({ lotId, cycle }: Props): ReactElement {
           items={{ ids: remainingPicks(cycle) }}
         />
       )}
-      <View>
-        <Heading level={3} variant="label" tone="secondary">
-          {t('lots.detail.toInspect')}
-        </Heading>
-        <ItemRows filter={{ ids: remainingPicks(cycle) }} opens="InspectionForm" testID="pick" />
-      </View>
-      {progress.done > 0 && (
-        <View>
-          <Heading level={3} variant="label" tone="secondary">
-            {t('lots.detail.inspected')}
-          </Heading>
-          <ItemRows
-            filter={{ ids: cycle.doneIds }}
-            badge={({ equipment }) => <PickResult cycle={cycle} itemId={equipment.id} />}
-          />
-        </View>
-      )}
+      <PickRows title={t('lots.detail.cannotBeDone')} ids={cycle.strandedIds} testID="stranded-pick" />
+      <PickRows title={t('lots.detail.toInspect')} ids={remainingPicks(cycle)} opens="InspectionForm" testID="pick" />
+      <PickRows title={t('lots.detail.inspected')} ids={cycle.doneIds} results={cycle} />
       {strandedPicks === 0 && cancelButton}
     </Card>
   );

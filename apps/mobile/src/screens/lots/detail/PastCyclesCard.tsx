@@ -6,19 +6,23 @@ import { Badge, QueryView, RowsCard } from '../../../components';
 import { useRegisterQuery } from '../../../hooks/useRegisterQuery';
 import type { Tone } from '../../../theme';
 import { Expandable } from './Expandable';
-import { ItemRows } from './ItemRows';
-import { PickResult } from './PickResult';
+import { PickRows } from './PickRows';
 
 const TONES: Record<RoundStatus, Tone> = { open: 'primary', clean: 'pass', failed: 'fail', cancelled: 'neutral' };
 
 function Picks({ cycle }: { cycle: CycleSummary }): ReactElement {
+  const { t } = useTranslation();
   return (
     <QueryView query={useRegisterQuery(getCyclePicks, cycle.lotId, cycle.id)}>
       {(picks) => (
-        <ItemRows
-          filter={{ ids: picks.pickIds }}
-          badge={({ equipment }) => <PickResult cycle={picks} itemId={equipment.id} />}
-        />
+        <>
+          <PickRows
+            title={t('lots.detail.failedUnpicked')}
+            ids={picks.failedIds.filter((id) => !picks.pickIds.includes(id))}
+            results={picks}
+          />
+          <PickRows title={t('lots.detail.picks')} ids={picks.pickIds} results={picks} />
+        </>
       )}
     </QueryView>
   );

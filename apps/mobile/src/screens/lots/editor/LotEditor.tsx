@@ -1,4 +1,4 @@
-import type { LotDetail, SiteSummary } from '@hei/register';
+import type { EquipmentFilter, LotDetail, SiteSummary } from '@hei/register';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -24,10 +24,20 @@ export function LotEditor({ title, detail, sites, siteId: initialSiteId, onSaved
   const ids = useMemo(() => new Set(memberIds), [memberIds]);
   // A snapshot, so that a row unticked by mistake stays in view. It is no site's, so a member that moved is listed too.
   const [listed, setListed] = useState(detail?.memberIds.length ? { siteId, ids: detail.memberIds } : undefined);
-  const chosenOnly = listed?.siteId === siteId ? listed?.ids : undefined;
-  const isLocked = detail?.cycles[0]?.status === 'open';
+  // An area or a lot in the filter belongs to the site that it was chosen on.
+  const [narrowed, setNarrowed] = useState({ siteId, filter: {} as EquipmentFilter });
+  const filter = narrowed.siteId === siteId ? narrowed.filter : {};
+  const setFilter = (next: EquipmentFilter): void => setNarrowed({ siteId, filter: next });
+  // A search looks through the whole site, since it is usually for an item to add.
+  const chosenOnly = listed?.siteId === siteId && !filter.search ? listed?.ids : undefined;
+  const isLocked = detail?.openCycle !== undefined;
   const canChoose = siteId !== undefined && !isLocked;
   useLeaveGuard(form.hasUnsavedChanges);
+
+  function switchList(): void {
+    setListed(chosenOnly ? undefined : { siteId, ids: memberIds });
+    if (!chosenOnly) setFilter({ sort: filter.sort });
+  }
 
   const fields = <LotFields form={form} review={review} sites={sites} />;
   return (
@@ -42,6 +52,7 @@ export function LotEditor({ title, detail, sites, siteId: initialSiteId, onSaved
       {canChoose ? (
         <EquipmentBrowser
           scope={chosenOnly ? { ids: chosenOnly } : { siteId }}
+          filterState={[filter, setFilter]}
           selection={{ ids, onChange: (chosen) => form.setValues({ memberIds: [...chosen] }) }}
           header={
             <>
@@ -55,7 +66,7 @@ export function LotEditor({ title, detail, sites, siteId: initialSiteId, onSaved
                       label={t(chosenOnly ? 'lots.editor.wholeSite' : 'lots.editor.chosen')}
                       disabled={!chosenOnly && memberIds.length === 0}
                       testID="switch-members"
-                      onPress={() => setListed(chosenOnly ? undefined : { siteId, ids: memberIds })}
+                      onPress={switchList}
                     />
                   }
                 />

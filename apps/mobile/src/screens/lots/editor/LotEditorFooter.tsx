@@ -20,11 +20,12 @@ function labelled(problem: Problem): Problem {
   return { ...problem, message: t('lots.editor.atField', { field: t(`lots.editor.${name}`), message }) };
 }
 
-function summaryOf({ activeMembers, takenFromOtherLots, problems }: LotReview, percent: string): string {
+function summaryOf({ activeMembers, takenFromOtherLots, problems, samplePercent, inheritsHold }: LotReview): string {
   const canSample = activeMembers > 0 && !problems.some(({ field }) => field === 'samplePercent');
   return [
+    inheritsHold && t('lots.editor.held'),
     t('lots.editor.chosenMembers', { count: activeMembers }),
-    canSample && t('lots.editor.picks', { size: sampleSize(activeMembers, Number(percent)) }),
+    canSample && t('lots.editor.picks', { size: sampleSize(activeMembers, samplePercent) }),
     takenFromOtherLots > 0 && t('lots.editor.taken', { count: takenFromOtherLots }),
   ]
     .filter(Boolean)
@@ -42,7 +43,8 @@ export function LotEditorFooter({
   const { height } = useWindowDimensions();
   const isWide = useIsWide();
   const refused = form.problems.filter(isViolation);
-  const violations = refused.length > 0 ? refused : (review?.problems.filter(isViolation) ?? []);
+  const blocking = refused.length > 0 ? refused : (review?.problems.filter(isViolation) ?? []);
+  const violations = blocking.length > 0 ? blocking : (review?.eligibility ?? []);
   const others = form.problems.filter((problem) => !isViolation(problem));
   return (
     <View style={[styles.footer, isWide && styles.wide]}>
@@ -53,11 +55,20 @@ export function LotEditorFooter({
           </ScrollView>
         )}
         {violations.length > 0 && (
-          <ViolationsInBrief problems={violations} stoppedSaves={refused.length > 0 ? form.failures : 0} />
+          <ViolationsInBrief
+            problems={violations}
+            blocksSave={blocking.length > 0}
+            stoppedSaves={refused.length > 0 ? form.failures : 0}
+          />
         )}
         {violations.length + others.length === 0 && (
-          <Text variant="label" tone="secondary" testID="lot-summary">
-            {review && summaryOf(review, form.values.samplePercent)}
+          <Text
+            variant="label"
+            tone={review?.inheritsHold ? 'warning' : 'secondary'}
+            aria-live="polite"
+            testID="lot-summary"
+          >
+            {review && summaryOf(review)}
           </Text>
         )}
       </View>

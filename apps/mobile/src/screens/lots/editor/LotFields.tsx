@@ -1,4 +1,5 @@
 import type { LotReview, SiteSummary } from '@hei/register';
+import { FULL_PERCENT } from '@hei/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Columns, DropdownField, Text, TextField } from '../../../components';
@@ -16,6 +17,9 @@ interface Props {
 export function LotFields({ form, review, sites }: Props): ReactElement {
   const { t } = useTranslation();
   const site = form.field('siteId');
+  const percent = form.field('samplePercent');
+  // What was typed comes back if the held members are unticked.
+  const held = review?.inheritsHold && !percent.error && { value: String(FULL_PERCENT), disabled: true };
   return (
     <Card>
       <Columns minWidth={380}>
@@ -32,9 +36,8 @@ export function LotFields({ form, review, sites }: Props): ReactElement {
           )}
         </Columns>
         <Columns minWidth={scalable(130)}>
-          {(['samplePercent', 'intervalMonths'] as const).map((name) => (
-            <TextField key={name} inputMode="numeric" label={t(`lots.editor.${name}`)} {...form.field(name)} />
-          ))}
+          <TextField inputMode="numeric" label={t('lots.editor.samplePercent')} {...percent} {...held} />
+          <TextField inputMode="numeric" label={t('lots.editor.intervalMonths')} {...form.field('intervalMonths')} />
         </Columns>
       </Columns>
       <Text variant="caption" tone="secondary">

@@ -1,11 +1,8 @@
 import { createLot, reviewLot, updateLot, type LotDetail, type LotPatch, type LotReview } from '@hei/register';
-import { changedFields, FULL_PERCENT, lotInputSchema, type LotInput } from '@hei/shared';
+import { changedFields, FULL_PERCENT, LONGEST_LOT_MONTHS, lotInputSchema, type LotInput } from '@hei/shared';
 import { useState } from 'react';
 import { useForm, type Form } from '../../../hooks/useForm';
 import { useSteadyQuery } from '../../../hooks/useRegisterQuery';
-
-/** No member's own interval is longer, so it changes nobody's due date. */
-const LONGEST_INTERVAL_MONTHS = 36;
 
 export interface LotValues {
   name: string;
@@ -20,7 +17,7 @@ function valuesOf(detail: LotDetail | undefined, siteId: string | undefined): Lo
     name: detail?.lot.name ?? '',
     siteId: detail?.lot.siteId ?? siteId,
     samplePercent: String(detail?.samplePercent ?? FULL_PERCENT),
-    intervalMonths: String(detail?.lot.intervalMonths ?? LONGEST_INTERVAL_MONTHS),
+    intervalMonths: String(detail?.lot.intervalMonths ?? LONGEST_LOT_MONTHS),
     memberIds: detail?.memberIds ?? [],
   };
 }
@@ -57,7 +54,9 @@ export function useLotForm({ detail, siteId, onSaved }: Options): [Form<LotValue
     initialValues,
     schema: lotInputSchema,
     toInput,
-    async save(register, input, options) {
+    async save(register, typed, options) {
+      const { inheritsHold } = await reviewLot(register, lotId, patchOf(typed));
+      const input = inheritsHold ? { ...typed, samplePercent: FULL_PERCENT } : typed;
       if (!lotId) return createLot(register, input, options);
       await updateLot(register, lotId, patchOf(input), options);
       return lotId;
