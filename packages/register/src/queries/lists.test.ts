@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { countEquipment, createLot, generateSample, getInspectionDetail, listLots } from '..';
+import { countEquipment, createLot, createSite, generateSample, getInspectionDetail, listLots } from '..';
 import { addLot, addPlant, inspect, openTestRegister } from '../testing';
 
 it('counts the matches of any mix of filters', async () => {
@@ -17,8 +17,8 @@ it('counts the matches of any mix of filters', async () => {
 
 it('pages lots by name without gaps or repeats, though names are shared', async () => {
   const register = await openTestRegister();
-  const { siteId } = await addPlant(register, 0);
   for (let index = 0; index < 60; index++) {
+    const siteId = await createSite(register, { name: `Site ${index}` });
     const name = index % 2 ? 'Pumps' : 'lights';
     await createLot(register, { siteId, name, memberIds: [], samplePercent: 100, intervalMonths: 24 });
   }
