@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FormStatus } from '../hooks/useForm';
-import { useDiscardQuestion, useLeaveGuard } from '../hooks/useLeaveGuard';
+import { useGuardedDismiss, useLeaveGuard } from '../hooks/useLeaveGuard';
 import type { Tone } from '../theme';
 import { Button } from './Button';
 import { ProblemsCallout } from './Callout';
@@ -19,12 +19,8 @@ interface Props {
 /** A short form in a dialog, which asks before what was entered is lost. */
 export function FormDialog({ title, form, submitLabel, tone, onDismiss, children }: Props): ReactElement {
   const { t } = useTranslation();
-  const mayDiscard = useDiscardQuestion();
+  const cancel = useGuardedDismiss(form, onDismiss);
   useLeaveGuard(form.hasUnsavedChanges);
-
-  async function cancel(): Promise<void> {
-    if (!form.pending && (!form.hasUnsavedChanges || (await mayDiscard()))) onDismiss();
-  }
 
   return (
     <Dialog

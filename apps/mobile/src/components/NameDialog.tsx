@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useForm } from '../hooks/useForm';
+import { useGuardedDismiss } from '../hooks/useLeaveGuard';
 import { Button } from './Button';
 import { ProblemsCallout } from './Callout';
 import { Dialog } from './Dialog';
@@ -28,13 +29,14 @@ export function NameDialog({ title, name, saveLabel, onSaved, onDismiss }: Props
     save: (register, { inspector }) => setAuthor(register, inspector),
     onSaved,
   });
+  const cancel = useGuardedDismiss(form, onDismiss);
   return (
     <Dialog
       title={title}
-      onDismiss={onDismiss}
+      onDismiss={cancel}
       actions={
         <>
-          <Button variant="plain" label={t('common.cancel')} onPress={onDismiss} />
+          <Button variant="plain" label={t('common.cancel')} onPress={cancel} />
           <Button label={saveLabel} busy={form.pending} testID="save-name" onPress={form.submit} />
         </>
       }

@@ -5,7 +5,7 @@ import { warnBeforeUnload } from '../platform/unload';
 import { useConfirm } from './useConfirm';
 
 /** Asks whether what was typed may be thrown away. */
-export function useDiscardQuestion(): () => Promise<boolean> {
+function useDiscardQuestion(): () => Promise<boolean> {
   const confirm = useConfirm();
   return () =>
     confirm({
@@ -29,4 +29,15 @@ export function useLeaveGuard(hasUnsavedChanges: boolean): () => void {
   });
   useEffect(() => (hasUnsavedChanges ? warnBeforeUnload() : undefined), [hasUnsavedChanges]);
   return () => void (isReleased.current = true);
+}
+
+/** Gives what a form's dialog does on Cancel, Escape and Android's Back: it asks first if work would be lost. */
+export function useGuardedDismiss(
+  { pending, hasUnsavedChanges }: { pending: boolean; hasUnsavedChanges: boolean },
+  onDismiss: () => void,
+): () => Promise<void> {
+  const mayDiscard = useDiscardQuestion();
+  return async () => {
+    if (!pending && (!hasUnsavedChanges || (await mayDiscard()))) onDismiss();
+  };
 }

@@ -28,7 +28,12 @@ describe('a backup', () => {
   it.each([1, 7, 1_000_000])('restores every record, photo and due date, read %i bytes at a time', async (size) => {
     const source = await busyDevice();
     const { bytes, saved } = await backupOf(source);
-    expect(saved).toEqual({ name: 'ex-inspection-2027-01-06.exbackup', photos: 2, missingPhotos: 0 });
+    expect(saved).toEqual({
+      name: 'ex-inspection-2027-01-06.exbackup',
+      photos: 2,
+      missingPhotos: 0,
+      isConfirmed: false,
+    });
 
     const checked = await checkBackup(fileOf(bytes, size));
     expect(checked.summary).toMatchObject({ savedBy: 'Inspector', photos: 2, counts: { equipment: 9, fault: 1 } });

@@ -8,6 +8,8 @@ export const MAX_COLUMNS = 256;
 export const LIMITS = {
   fileMegabytes: 50,
   unpackedMegabytes: 200,
+  /** For .xls and .ods files on a phone, since their readers cannot pause. */
+  unpausedMegabytes: 2,
   sheets: 50,
   rows: 200_000,
   cells: 10_000_000,

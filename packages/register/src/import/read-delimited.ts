@@ -5,6 +5,7 @@ import Papa from 'papaparse';
 import { knownColumnCount } from './find-layout';
 import type { Sheet } from './import.types';
 import { refuseOver } from './limits';
+import type { Pause } from './pause.types';
 
 /** Detection is slow, so it is shown only this much on each side of the first byte that is not ASCII. */
 const SAMPLE_BYTES = 32_768;
@@ -12,6 +13,7 @@ const SAMPLE_BYTES = 32_768;
 const SEPARATORS = [',', ';', '\t', '|'];
 /** The headings lie within this many characters of the start. */
 const HEAD_LENGTH = 100_000;
+const BLOCK_LENGTH = 32_768;
 
 /** The one that splits a row into known headings. Counting alone is misled by titles and by commas in cells. */
 function findSeparator(head: string): string {
@@ -22,18 +24,44 @@ function findSeparator(head: string): string {
     : Papa.parse(head, { preview: 1, skipEmptyLines: 'greedy' }).meta.delimiter;
 }
 
+/** Captures what comes before a cell that starts with a quote, its quoted part, and the rest of it. */
+function quotedCells(separator: string): RegExp {
+  const end = `\\u${separator.charCodeAt(0).toString(16).padStart(4, '0')}\\n`;
+  return new RegExp(`(^|[${end}])("[^"]*(?:""[^"]*)*")([^${end}]*)`, 'g');
+}
+
+/** Cuts the text between rows, and never at a line break inside a quoted cell. */
+function* blocksOfRows(text: string, separator: string): Generator<string> {
+  const lineEnd = (from: number): number => (text.includes('\n', from) ? text.indexOf('\n', from) : text.length);
+  const cells = quotedCells(separator);
+  let cell = text.includes('"') ? cells.exec(text) : null;
+  for (let start = 0; start < text.length;) {
+    let end = lineEnd(start + BLOCK_LENGTH);
+    for (; cell && cell.index < end; cell = cells.exec(text)) if (cells.lastIndex > end) end = lineEnd(cells.lastIndex);
+    yield text.slice(start, end);
+    start = end + 1;
+  }
+}
+
 /** A cell that only starts with a quoted word, such as `"A" side pump`, is quoted whole, so that it reads as it was typed. */
 function quoteWhole(text: string, separator: string): string {
   if (!text.includes('"')) return text;
-  const end = `\\u${separator.charCodeAt(0).toString(16).padStart(4, '0')}\\n`;
-  const quotedCell = new RegExp(`(^|[${end}])("[^"]*(?:""[^"]*)*")([^${end}]*)`, 'g');
-  return text.replace(quotedCell, (whole, start: string, quoted: string, rest: string) =>
+  return text.replace(quotedCells(separator), (whole, start: string, quoted: string, rest: string) =>
     rest.trim() && !quoted.includes('\n') ? `${start}"${(quoted + rest).replaceAll('"', '""')}"` : whole,
   );
 }
 
-export function readDelimited(bytes: Uint8Array, chosenEncoding?: string): Sheet[] {
-  const middle = bytes.findIndex((byte) => byte > 0x7f);
+async function firstNonAscii(bytes: Uint8Array, pause?: Pause): Promise<number> {
+  for (let start = 0; start < bytes.length; start += BLOCK_LENGTH) {
+    const index = bytes.subarray(start, start + BLOCK_LENGTH).findIndex((byte) => byte > 0x7f);
+    if (index >= 0) return start + index;
+    await pause?.();
+  }
+  return -1;
+}
+
+export async function readDelimited(bytes: Uint8Array, chosenEncoding?: string, pause?: Pause): Promise<Sheet[]> {
+  const middle = await firstNonAscii(bytes, pause);
   const encoding =
     chosenEncoding ?? chardet.detect(bytes.subarray(Math.max(0, middle - SAMPLE_BYTES), middle + SAMPLE_BYTES));
   const text = legacyHookDecode(bytes, encoding ?? undefined).replace(/\r\n?/g, '\n');
@@ -42,17 +70,20 @@ export function readDelimited(bytes: Uint8Array, chosenEncoding?: string): Sheet
   const rows: string[][] = [];
   let cells = 0;
   const delimiter = findSeparator(text.slice(0, HEAD_LENGTH));
-  Papa.parse<string[]>(quoteWhole(text, delimiter), {
-    delimiter,
-    newline: '\n',
-    step({ data, errors }) {
-      refuseOver('rows', rows.push(data));
-      refuseOver('cells', (cells += data.length));
-      // A stray quote swallows the rows after it, so no part of the file can be trusted.
-      if (errors.length > 0) {
-        throw new Refusal([{ code: 'unreadable', message: t('importing.strayQuote', { row: rows.length }) }]);
-      }
-    },
-  });
+  for (const block of pause ? blocksOfRows(text, delimiter) : [text]) {
+    await pause?.();
+    Papa.parse<string[]>(quoteWhole(block, delimiter), {
+      delimiter,
+      newline: '\n',
+      step({ data, errors }) {
+        refuseOver('rows', rows.push(data));
+        refuseOver('cells', (cells += data.length));
+        // A stray quote swallows the rows after it, so no part of the file can be trusted.
+        if (errors.length > 0) {
+          throw new Refusal([{ code: 'unreadable', message: t('importing.strayQuote', { row: rows.length }) }]);
+        }
+      },
+    });
+  }
   return [{ name: '', rows, encoding: middle < 0 ? undefined : (encoding ?? undefined) }];
 }

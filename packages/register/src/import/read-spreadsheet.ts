@@ -1,6 +1,7 @@
 import { Refusal, t } from '@hei/shared';
 import type { Sheet } from './import.types';
 import { megabytes, refuseOver } from './limits';
+import type { Pause } from './pause.types';
 import { readDelimited } from './read-delimited';
 import { readOldWorkbook, readZippedWorkbook } from './read-workbook';
 
@@ -17,16 +18,19 @@ const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
  * The sheets of a CSV, TSV, XLSX, XLS or ODS file. `encoding` is that of a text file, where the person has chosen one.
  * The readers are large, so this has an entry point of its own.
  */
-export async function readSpreadsheet(file: SpreadsheetFile, encoding?: string): Promise<Sheet[]> {
+export async function readSpreadsheet(file: SpreadsheetFile, encoding?: string, pause?: Pause): Promise<Sheet[]> {
   refuseOver('fileMegabytes', megabytes(file.size));
-  const bytes = await file.bytes();
+  const bytes = await file.bytes().catch(() => {
+    throw new Refusal([{ code: 'gone', message: t('backup.refusals.gone') }]);
+  });
   const startsWith = (signature: number[]): boolean => signature.every((byte, index) => bytes[index] === byte);
   const isOldOrLocked = startsWith(COMPOUND_FILE_SIGNATURE);
 
-  const read = isOldOrLocked ? readOldWorkbook : startsWith(ZIP_SIGNATURE) ? readZippedWorkbook : readDelimited;
   let sheets: Sheet[];
   try {
-    sheets = await read(bytes, encoding);
+    if (isOldOrLocked) sheets = await readOldWorkbook(bytes, pause);
+    else if (startsWith(ZIP_SIGNATURE)) sheets = await readZippedWorkbook(bytes, pause);
+    else sheets = await readDelimited(bytes, encoding, pause);
   } catch (error) {
     if (error instanceof Refusal) throw error;
     throw new Refusal([

@@ -5,9 +5,16 @@ import { format } from 'numfmt';
 import type { Sheet } from './import.types';
 import { LIMITS, MAX_COLUMNS, megabytes, refuseOver } from './limits';
 import { UNSAVED_FORMULA } from './cell-reading';
+import type { Pause } from './pause.types';
+import { xlsxSheetsInSteps } from './xlsx-in-steps';
 
 /** Deflate cannot expand data more than this many times. */
 const GREATEST_EXPANSION = 1032;
+const READ_OPTIONS = {
+  readStyles: true,
+  // Borders are often drawn to the sheet's last row. One row past the limit shows whether data goes on.
+  range: rangeRef(0, 0, LIMITS.rows, MAX_COLUMNS - 1),
+};
 /** Formats that add nothing to what a number says: General, scientific, and thousands separators. */
 const PLAIN_FORMAT = /^general$|^@$|[0#]e[+-]0|#,#/i;
 const ODS_CONTENT = 'content.xml';
@@ -18,19 +25,20 @@ const ODS_CONTENT = 'content.xml';
 const ODS_CLUTTER =
   /<\/?table:table-(?:header-rows|row-group|rows)\b[^<>]*>| table:style-name="[^"]*"| (?:office|calcext):value-type="float"/g;
 
-/** The names of the parts. The reader unpacks no more than each declares; one that declares nothing counts at its worst. */
-function checkedParts(bytes: Uint8Array): string[] {
-  const names: string[] = [];
+/** The size of each part. The reader unpacks no more than each declares; one that declares nothing counts at its worst. */
+function checkedParts(bytes: Uint8Array): Map<string, number> {
+  const sizes = new Map<string, number>();
   let unpacked = 0;
   unzipSync(bytes, {
     filter({ name, size, originalSize }) {
-      names.push(name);
-      unpacked += originalSize || size * GREATEST_EXPANSION;
+      const partSize = originalSize || size * GREATEST_EXPANSION;
+      sizes.set(name, partSize);
+      unpacked += partSize;
       return false;
     },
   });
   refuseOver('unpackedMegabytes', megabytes(unpacked));
-  return names;
+  return sizes;
 }
 
 function cellText(value: CellValue): string {
@@ -50,18 +58,35 @@ function shownText({ value, formula, style }: Cell): string | undefined {
   return isRounded || !/\d/.test(shown) ? undefined : shown;
 }
 
-function toSheet(
+/** Goes through the items, and pauses after every few hundred. */
+async function forEach<Item>(
+  items: Iterable<Item>,
+  pause: Pause | undefined,
+  visit: (item: Item) => void,
+): Promise<void> {
+  let done = 0;
+  for (const item of items) {
+    visit(item);
+    if (pause && ++done % 500 === 0) await pause();
+  }
+}
+
+async function toSheet(
   { name, rows: values, cells = new Map<string, Cell>(), merges = [] }: Worksheet,
   width: number,
-): Sheet {
+  pause?: Pause,
+): Promise<Sheet> {
+  const rows: string[][] = [];
   // The readers of .xls and .ods files leave out empty rows and the empty cells that end a row.
-  const rows = Array.from(values, (row = []) => row.map(cellText).concat(Array<string>(width - row.length).fill('')));
-  for (const [position, cell] of cells) {
+  await forEach(values, pause, (row = []) =>
+    rows.push(row.map(cellText).concat(Array<string>(width - row.length).fill(''))),
+  );
+  await forEach(cells, pause, ([position, cell]) => {
     const shown = shownText(cell);
-    if (shown === undefined) continue;
+    if (shown === undefined) return;
     const [row = 0, column = 0] = position.split(',').map(Number);
     rows[row]?.splice(column, 1, shown);
-  }
+  });
   // A cell merged down a column, such as an area's name, holds for each of its rows.
   let filled = 0;
   for (const { startRow, endRow, startCol } of merges) {
@@ -73,7 +98,7 @@ function toSheet(
   return { name, rows };
 }
 
-async function collectSheets(worksheets: AsyncIterable<Worksheet> | Worksheet[]): Promise<Sheet[]> {
+async function collectSheets(worksheets: AsyncIterable<Worksheet> | Worksheet[], pause?: Pause): Promise<Sheet[]> {
   const sheets: Sheet[] = [];
   let cells = 0;
   for await (const sheet of worksheets) {
@@ -82,7 +107,7 @@ async function collectSheets(worksheets: AsyncIterable<Worksheet> | Worksheet[])
     refuseOver('rows', rows.length);
     const width = rows.reduce((widest, row) => Math.max(widest, row.length), 0);
     refuseOver('cells', (cells += rows.length * width));
-    refuseOver('sheets', sheets.push(toSheet(sheet, width)));
+    refuseOver('sheets', sheets.push(await toSheet(sheet, width, pause)));
   }
   return sheets;
 }
@@ -92,9 +117,7 @@ async function* visibleXlsxSheets(bytes: Uint8Array): AsyncGenerator<Worksheet> 
   for (let wanted = 0, visibleCount = 1; wanted < visibleCount; wanted++) {
     visibleCount = 0;
     const { sheets } = await readXlsx(bytes, {
-      readStyles: true,
-      // Borders are often drawn to the sheet's last row. One row past the limit shows whether data goes on.
-      range: rangeRef(0, 0, LIMITS.rows, MAX_COLUMNS - 1),
+      ...READ_OPTIONS,
       sheets: ({ hidden, veryHidden }) => !hidden && !veryHidden && visibleCount++ === wanted,
     });
     refuseOver('sheets', visibleCount);
@@ -109,11 +132,21 @@ async function odsSheets(bytes: Uint8Array): Promise<Worksheet[]> {
 }
 
 /** An .xlsx or .ods file. */
-export async function readZippedWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
-  return collectSheets(checkedParts(bytes).includes(ODS_CONTENT) ? await odsSheets(bytes) : visibleXlsxSheets(bytes));
+export async function readZippedWorkbook(bytes: Uint8Array, pause?: Pause): Promise<Sheet[]> {
+  const sizes = checkedParts(bytes);
+  const odsSize = sizes.get(ODS_CONTENT);
+  if (odsSize === undefined) {
+    return collectSheets(
+      pause ? xlsxSheetsInSteps(bytes, sizes, READ_OPTIONS, pause) : visibleXlsxSheets(bytes),
+      pause,
+    );
+  }
+  if (pause) refuseOver('unpausedMegabytes', megabytes(odsSize));
+  return collectSheets(await odsSheets(bytes), pause);
 }
 
 /** An .xls file of Excel 97 to 2003. */
-export async function readOldWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
-  return collectSheets((await readXls(bytes)).sheets);
+export async function readOldWorkbook(bytes: Uint8Array, pause?: Pause): Promise<Sheet[]> {
+  if (pause) refuseOver('unpausedMegabytes', megabytes(bytes.length));
+  return collectSheets((await readXls(bytes)).sheets, pause);
 }

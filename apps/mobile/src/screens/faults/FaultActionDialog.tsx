@@ -26,7 +26,7 @@ import { CameraAccess, PhotosField } from '../../features/photos/Photos';
 import { usePhotoSource } from '../../features/photos/usePhotoSource';
 import { useWhyNot } from '../../hooks/useCan';
 import type { FieldBinding } from '../../hooks/useForm';
-import { useDiscardQuestion, useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useGuardedDismiss, useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import { showToast } from '../../platform/toast';
 import { SEVERITY_OPTIONS } from './fault-wording';
@@ -67,7 +67,6 @@ interface Props {
 
 export function FaultActionDialog({ does, target, onClose }: Props): ReactElement {
   const source = usePhotoSource();
-  const mayDiscard = useDiscardQuestion();
   const whyNotLower = useWhyNot('lower-severity');
   const [done, setDone] = useState(0);
   const fault = Array.isArray(target) ? undefined : target;
@@ -94,10 +93,7 @@ export function FaultActionDialog({ does, target, onClose }: Props): ReactElemen
     },
   });
   useLeaveGuard(form.hasUnsavedChanges);
-
-  async function cancel(): Promise<void> {
-    if (!form.pending && (!form.hasUnsavedChanges || (await mayDiscard()))) onClose(false);
-  }
+  const cancel = useGuardedDismiss(form, () => onClose(false));
 
   const label = t(`faults.action.${does}.label`);
   return (

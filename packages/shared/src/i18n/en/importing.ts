@@ -34,6 +34,8 @@ export const importing = {
   tooLarge: {
     fileMegabytes: 'The file is over {{max}} MB. Split it, and import each part.',
     unpackedMegabytes: 'The workbook unpacks to over {{max}} MB. Save the register’s sheet as CSV, and import that.',
+    unpausedMegabytes:
+      'A phone reads at most {{max}} MB of .xls or .ods data. Save it as .xlsx or CSV with no password.',
     sheets: 'The workbook has over {{max}} sheets. Save the register’s sheet as CSV, and import that.',
     rows: 'The file has over {{max}} rows. Split it, and import each part.',
     cells: 'The file has over {{max}} cells. Delete the columns and sheets that are not needed, or split it.',

@@ -3,6 +3,7 @@ import { changeInBulk, previewBulkChange, type BulkChange, type BulkPreview, typ
 import { MAX_NOTE_LENGTH, t } from '@hei/shared';
 import { Button, Dialog, ProblemsCallout, ProgressBar, TextField } from '../../../components';
 import { useCommand } from '../../../hooks/useCommand';
+import { useGuardedDismiss } from '../../../hooks/useLeaveGuard';
 import { showToast } from '../../../platform/toast';
 import { BULK_FIELD_NAMES, BulkChangeFields } from './BulkChangeFields';
 import { BulkEffect } from './BulkEffect';
@@ -31,6 +32,9 @@ export function BulkChangeDialog({ ids, onCancel, onDone }: Props): ReactElement
   const asks = (code: string): boolean => !!previewed?.preview.questions.some((question) => question.code === code);
   const shownProblems = tried === change ? problems : [];
 
+  const hasUnsavedChanges = Object.keys(change).some((name) => name !== 'kind') || reason.value !== '';
+  const cancel = useGuardedDismiss({ pending, hasUnsavedChanges }, onCancel);
+
   function preview(): void {
     setTried(change);
     void run(async (register, answers) => {
@@ -57,7 +61,7 @@ export function BulkChangeDialog({ ids, onCancel, onDone }: Props): ReactElement
   function goBack(): void {
     if (pending) return;
     if (previewed) setPreviewed(undefined);
-    else onCancel();
+    else void cancel();
   }
 
   return (
