@@ -17,7 +17,9 @@ export const PACK_ITEM_SQL = `
 
 export const DEFERRED_ITEM_SQL = `
   -- Each item's standing deferral. The row outlasts its last day, so that nothing needs refreshing at midnight.
-  CREATE TABLE deferred_item (equipmentId TEXT PRIMARY KEY, deferralId TEXT NOT NULL, until TEXT NOT NULL) WITHOUT ROWID;`;
+  CREATE TABLE deferred_item (
+    equipmentId TEXT PRIMARY KEY, deferralId TEXT NOT NULL UNIQUE, until TEXT NOT NULL
+  ) WITHOUT ROWID;`;
 
 const PACK_ITEM_COLUMNS = ['equipmentId', 'packId', 'result'];
 

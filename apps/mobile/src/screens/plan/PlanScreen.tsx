@@ -18,6 +18,7 @@ import {
 } from '../../components';
 import { useFilterOptions } from '../../components/equipment/filter-options';
 import { GRADE_OPTIONS } from '../../features/inspection/options';
+import { GenerateDueSamples } from '../../features/lots/GenerateDueSamples';
 import { MakePackButton, SuggestedPack } from '../../features/planning/MakePackButton';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsWide } from '../../hooks/useIsWide';
@@ -144,6 +145,7 @@ export function PlanScreen(): ReactElement {
                 <TutorialTarget name="plan">
                   <PlanTiles plan={plan} onOpen={openPeriod} />
                 </TutorialTarget>
+                <GenerateDueSamples />
                 <PlanActions plan={plan} view={view} />
                 <PlanChart plan={plan} view={view} onChange={setView} onOpen={openPeriod} />
                 <Text tone="secondary" testID="plan-assumes">
