@@ -1,3 +1,4 @@
+export * from './audit';
 export * from './commands/author';
 export { changeInBulk, type BulkChange } from './commands/bulk-change';
 export * from './commands/bulk-preview';

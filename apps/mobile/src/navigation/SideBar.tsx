@@ -12,7 +12,9 @@ const TOOL_ICONS = {
   Scan: 'scan',
   Plan: 'calendar',
   WorkPacks: 'briefcase',
+  Reviews: 'checkmark-done',
   Reports: 'document-text',
+  Activity: 'time',
   Import: 'cloud-upload',
 } as const;
 type ToolName = keyof typeof TOOL_ICONS;

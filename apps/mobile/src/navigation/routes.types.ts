@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { AuditParams } from './routes/audit.routes';
 import type { DashboardParams } from './routes/dashboard.routes';
 import type { EquipmentParams } from './routes/equipment.routes';
 import type { EquipmentListParams } from './routes/equipment-list.routes';
@@ -22,6 +23,7 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   NotFound: undefined;
 } & EquipmentParams &
+  AuditParams &
   DashboardParams &
   EquipmentListParams &
   FaultParams &

@@ -6,6 +6,7 @@ import { LotsScreen } from '../screens/lots/LotsScreen';
 import { NotFoundScreen } from '../screens/not-found/NotFoundScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { StackParams, TabName } from './routes.types';
+import { AUDIT_ROUTES } from './routes/audit.routes';
 import { DASHBOARD_ROUTES } from './routes/dashboard.routes';
 import { EQUIPMENT_ROUTES } from './routes/equipment.routes';
 import { EQUIPMENT_LIST_ROUTES } from './routes/equipment-list.routes';
@@ -30,6 +31,7 @@ export const TAB_SCREENS: Record<TabName, ComponentType> = {
 };
 
 export const STACK_ROUTES: Routes<StackParams> = {
+  ...AUDIT_ROUTES,
   ...DASHBOARD_ROUTES,
   ...EQUIPMENT_ROUTES,
   ...EQUIPMENT_LIST_ROUTES,

@@ -109,7 +109,7 @@ export function fieldValue(name: string, expression: string, ...params: SqlValue
 }
 
 /** A GLOB pattern that ignores case in any alphabet, which SQLite's LIKE does only for ASCII. */
-function anyCase(text: string): string {
+export function anyCase(text: string): string {
   return text.replace(/[\p{L}*?[]/gu, (character) => `[${character.toLowerCase()}${character.toUpperCase()}]`);
 }
 

@@ -1,4 +1,5 @@
 import type { Day, Grade, Inspected, Inspection, Remark } from '@hei/shared';
+import { withCertificateConditions } from '../audit/certificates';
 import { getAuthor } from '../commands/author';
 import { currentOwner } from '../commands/person';
 import { readSiteChecks } from '../commands/site-checks';
@@ -30,7 +31,12 @@ export async function readInspected(
   { equipment, area, suitability }: Pick<EquipmentDetail, 'equipment' | 'area' | 'suitability'>,
 ): Promise<Inspected> {
   const isUnsuitable = suitability.status === 'unsuitable';
-  return { equipment, siteId: area?.siteId, siteChecks: await readSiteChecks(db), isUnsuitable };
+  return {
+    equipment: await withCertificateConditions(db, equipment),
+    siteId: area?.siteId,
+    siteChecks: await readSiteChecks(db),
+    isUnsuitable,
+  };
 }
 
 function latestReadings(newestFirst: readonly Inspection[]): Record<string, PreviousReading> {

@@ -1,5 +1,6 @@
 import type { Entity } from '@hei/shared';
 import { FORMER_MEMBER_SQL } from '../as-at/former-members';
+import { REVIEW_STATE_SQL } from '../audit/review-cache';
 import { PAST_COUNTS_SQL } from '../dashboard/trend-cache';
 import { FAULT_STATE_SQL } from '../faults/fault-cache';
 import { DEFERRED_ITEM_SQL, PACK_ITEM_SQL, PACK_STATE_SQL } from '../planning/planning-cache';
@@ -88,6 +89,7 @@ export const CACHE_TABLES: Record<string, CacheTable> = {
   pack_state: { builtFrom: 'workPack', sql: PACK_STATE_SQL },
   pack_item: { builtFrom: 'workPack', sql: PACK_ITEM_SQL },
   former_member: { sql: FORMER_MEMBER_SQL },
+  review_state: { sql: REVIEW_STATE_SQL },
   past_counts: { sql: PAST_COUNTS_SQL },
   rival_place: { builtFrom: 'conflict', sql: RIVAL_PLACE_SQL },
 };

@@ -1,4 +1,5 @@
 import { affectedBy, chunks, type Affected, type Cycle, type Equipment, type TypedRecord } from '@hei/shared';
+import { refreshReviews } from '../audit/review-cache';
 import type { Database } from '../database/database.types';
 import { JSON_LIST, selectIds } from '../database/sql';
 import { noteOrderOf } from '../device-time';
@@ -73,6 +74,7 @@ export async function refreshCaches(reader: Reader, records: readonly TypedRecor
   await noteOrderOf(db, records);
   await noteRivalPlaces(db, records);
   await notePacks(db, records);
+  await refreshReviews(db, records);
   const rounds = await refreshRounds(db, touched.cycles, [...touched['sampled-item'], ...touched.written.keys()]);
   for (const id of rounds.decided) touched.lot.add(id);
   for (const id of rounds.itemIds) touched.item.add(id);

@@ -131,7 +131,9 @@ async function* mergeAreas(tx: Transaction, { kept, spare }: Pair): Steps {
     tx,
     pairs.filter((pair) => areOneUnit(pair.kept, pair.spare)),
   );
-  yield [await absorb(tx, 'area', [{ kept, spare }])];
+  const files = await findRecords(tx.db, 'attachment', 'areaId', [spare.id]);
+  const refiled = files.map((file) => edited('attachment', file, { areaId: kept.id }));
+  yield [[...(await absorb(tx, 'area', [{ kept, spare }])), ...refiled]];
 }
 
 async function* mergeSites(tx: Transaction, { kept, spare }: Pair): Steps {

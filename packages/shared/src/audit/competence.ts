@@ -1,7 +1,10 @@
 import type { Qualification } from '../records';
 import { isAtLeast } from '../rules/grades';
 import type { Day, Grade } from '../types/vocabulary.types';
+import { addDays } from '../utils/days';
 import { searchKey } from '../utils/text-keys';
+
+const NOTICE_DAYS = 60;
 
 export interface Competence {
   status: 'valid' | 'lapsed' | 'out-of-scope' | 'none';
@@ -33,4 +36,11 @@ export function qualificationsOf(all: readonly Qualification[], name: string): Q
   // A spelling that two people share shows the competence of neither.
   const [holder] = holders.has(key) || holders.size > 1 ? [key] : holders;
   return all.filter(({ person }) => searchKey(person) === holder);
+}
+
+/** Whether a person holds any qualification today, and will still hold one when the notice has run. */
+export function standingOn(held: readonly Qualification[], today: Day): 'valid' | 'expiring' | 'lapsed' | 'none' {
+  const { status } = competenceOn(held, today, 'visual');
+  if (status === 'none' || status === 'lapsed') return status;
+  return competenceOn(held, addDays(today, NOTICE_DAYS), 'visual').status === 'valid' ? 'valid' : 'expiring';
 }

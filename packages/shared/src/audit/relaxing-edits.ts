@@ -1,6 +1,15 @@
+import { DEFAULT_FIX_DAYS } from '../faults';
 import type { Entity, Revision } from '../records';
 import { zoneLevel } from '../rules/risk';
-import { DUST_GROUPS, ENVIRONMENTS, GAS_GROUPS, GRADES, TEMP_CLASSES, type Zone } from '../types/vocabulary.types';
+import {
+  DUST_GROUPS,
+  ENVIRONMENTS,
+  GAS_GROUPS,
+  GRADES,
+  SEVERITIES,
+  TEMP_CLASSES,
+  type Zone,
+} from '../types/vocabulary.types';
 
 export type DecisionKind =
   | 'risk'
@@ -48,6 +57,12 @@ const RELAXING: Partial<Record<Entity, Record<string, [DecisionKind, Test]>>> = 
     tempClass: ['zone', fellIn(TEMP_CLASSES)],
     maxSurfaceTemp: ['zone', (from, to) => rose(from, to ?? Infinity)],
   },
+  site: Object.fromEntries(
+    SEVERITIES.map((severity) => {
+      const usual = DEFAULT_FIX_DAYS[severity];
+      return [`${severity}FixDays`, ['extension', (from, to) => rose(from ?? usual, to ?? usual)]];
+    }),
+  ),
   lot: { chosenPercent: ['sampling', fell], intervalMonths: ['sampling', rose] },
   cycle: { cancelledAt: ['sampling', isSet] },
   inspection: { voided: ['void', isSet] },

@@ -16,6 +16,8 @@ export interface Check {
   unit?: string;
   /** Why it starts as N/A on this equipment. */
   notApplicable?: string;
+  /** The special conditions that it asks about, where they are on record. */
+  conditions?: string;
 }
 
 export function check(id: string, grade: Grade, severity: Severity, text: string, unit?: string): Check {

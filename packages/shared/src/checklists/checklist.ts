@@ -39,7 +39,9 @@ export function hasSpecialConditions({ certNo, specialConditions }: CheckedItem)
 export function checklistFor(equipment: CheckedItem, grade: Grade, siteChecks: readonly SiteCheck[] = []): Check[] {
   const checks = new Set<Check>([
     ...COMMON_CHECKS,
-    ...(hasSpecialConditions(equipment) ? [SPECIAL_CONDITIONS_CHECK] : []),
+    ...(hasSpecialConditions(equipment)
+      ? [{ ...SPECIAL_CONDITIONS_CHECK, conditions: equipment.specialConditions }]
+      : []),
     ...CONCEPTS.filter((concept) => equipment.protection.includes(concept)).flatMap(
       (concept) => CONCEPT_CHECKS[concept],
     ),

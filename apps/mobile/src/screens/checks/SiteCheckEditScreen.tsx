@@ -9,7 +9,6 @@ import {
 } from '@hei/shared';
 import { useState, type ReactElement } from 'react';
 import {
-  Button,
   Card,
   ChoiceField,
   CONCEPT_OPTIONS,
@@ -21,10 +20,9 @@ import {
   Screen,
   TextField,
 } from '../../components';
+import { DeleteRecordButton } from '../../components/DeleteRecordButton';
 import { GRADE_OPTIONS, SEVERITY_OPTIONS } from '../../features/inspection/options';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCommand } from '../../hooks/useCommand';
-import { useConfirm } from '../../hooks/useConfirm';
 import { useForm } from '../../hooks/useForm';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import type { RouteProps } from '../../navigation/routes.types';
@@ -45,24 +43,6 @@ const CORE_OPTIONS = [
   { value: false, label: t('inspection.siteChecks.ordinary') },
   { value: true, label: t('inspection.siteChecks.core') },
 ];
-
-function DeleteButton({ id }: { id: string }): ReactElement {
-  const navigation = useAppNavigation();
-  const confirm = useConfirm();
-  const { run } = useCommand();
-
-  async function remove(): Promise<void> {
-    const agreed = await confirm({
-      title: t('inspection.siteChecks.deleteTitle'),
-      message: t('inspection.siteChecks.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      destructive: true,
-    });
-    if (agreed && (await run((register) => deleteSiteCheck(register, id))).ok) navigation.goBack();
-  }
-
-  return <Button variant="plain" tone="fail" label={t('common.delete')} testID="delete-check" onPress={remove} />;
-}
 
 function SiteCheckForm({ check }: { check?: SiteCheck }): ReactElement {
   const navigation = useAppNavigation();
@@ -135,7 +115,14 @@ function SiteCheckForm({ check }: { check?: SiteCheck }): ReactElement {
           {...form.field('types')}
         />
       </Card>
-      {check && <DeleteButton id={check.id} />}
+      {check && (
+        <DeleteRecordButton
+          title={t('inspection.siteChecks.deleteTitle')}
+          message={t('inspection.siteChecks.deleteMessage')}
+          testID="delete-check"
+          onDelete={(register) => deleteSiteCheck(register, check.id)}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -15,6 +15,7 @@ import { NextInspectionCard } from './NextInspectionCard';
 import { OpenFaultsCard } from './OpenFaultsCard';
 import { SuitabilityCallout } from '../../features/equipment/SuitabilityCallout';
 import { SavePdfButton } from '../../features/documents/SavePdfButton';
+import { BringBackButton, ItemDocuments } from '../../features/audit/ItemRecords';
 
 export function EquipmentDetailScreen({ navigation, route }: RouteProps<'EquipmentDetail'>): ReactElement {
   const { t } = useTranslation();
@@ -56,6 +57,7 @@ export function EquipmentDetailScreen({ navigation, route }: RouteProps<'Equipme
                     onPress={() => navigation.navigate('EquipmentEdit', { equipmentId })}
                   />
                 )}
+                <BringBackButton equipment={equipment} />
                 <SavePdfButton kind="dossier" id={equipmentId} />
                 {isWide && inspect}
               </>
@@ -85,6 +87,7 @@ export function EquipmentDetailScreen({ navigation, route }: RouteProps<'Equipme
               <Deferred>
                 <Stack>
                   <EquipmentFacts detail={detail} />
+                  <ItemDocuments equipment={equipment} />
                   {!equipment.deleted && <RfidCard equipment={equipment} />}
                   {!isWide && actions}
                   <EditHistory record={equipment} />

@@ -22,6 +22,7 @@ import { ScanCard } from './ScanCard';
 import { SitesCard } from './SitesCard';
 import { ToolsCard } from './ToolsCard';
 import { UpNextCard } from './UpNextCard';
+import { ReviewNotices } from '../../features/audit/RecordLinks';
 
 const COLUMN_WIDTH = 380;
 
@@ -61,6 +62,7 @@ export function HomeScreen(): ReactElement {
               <QueryView query={sites}>{(data) => <SitesCard sites={data} />}</QueryView>
               {counts.data && <AttentionCard counts={counts.data} />}
               <MissedItemsLink />
+              <ReviewNotices />
               {!!counts.data?.equipment && <PlanLinksCard />}
             </Stack>
             {urgent && <UpNextCard due={urgent} />}

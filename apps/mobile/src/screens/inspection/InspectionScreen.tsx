@@ -14,6 +14,8 @@ import { FactsCard } from './record/FactsCard';
 import { OutcomeCard } from './record/OutcomeCard';
 import { VoidButton } from './record/VoidButton';
 import { SavePdfButton } from '../../features/documents/SavePdfButton';
+import { CompetenceWarning } from '../../features/audit/CompetenceWarning';
+import { ReviewCard } from '../../features/audit/ReviewCard';
 
 function NotCounted({ detail: { inspection, faults, due } }: { detail: InspectionDetail }): ReactElement {
   const { t } = useTranslation();
@@ -82,7 +84,15 @@ export function InspectionScreen({ route }: RouteProps<'Inspection'>): ReactElem
                   </RowsCard>
                 ),
             )}
+            {!voided && (
+              <CompetenceWarning
+                inspector={inspection.inspector}
+                day={inspection.performedOn}
+                grade={inspection.grade}
+              />
+            )}
             <FactsCard detail={detail} />
+            <ReviewCard inspectionId={inspection.id} />
             <Deferred>
               {answers.length > 0 && <AnswersCard answers={answers} />}
               <CorrectPastInspection inspection={inspection} />

@@ -9,6 +9,7 @@ import { useCommand } from '../../hooks/useCommand';
 import { useConfirm } from '../../hooks/useConfirm';
 import { showToast } from '../../platform/toast';
 import { SPACE } from '../../theme';
+import { AttachmentsButton } from '../../features/audit/Attachments';
 
 const DELETE = { Site: deleteSite, Area: deleteArea };
 
@@ -49,6 +50,7 @@ export function PlaceCard({ kind, place, onEdit, children }: Props): ReactElemen
           {children}
         </Row>
         <Row style={styles.actions}>
+          {kind === 'Area' && <AttachmentsButton entity="area" id={place.id} />}
           <IconButton
             icon="create-outline"
             label={t(`places.edit${kind}`)}

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { z } from 'zod';
 import type { Period } from '@hei/register';
 import { addMonths, daySchema } from '@hei/shared';
@@ -11,8 +12,9 @@ import { InspectionReport } from './InspectionReport';
 import { OverdueReport } from './OverdueReport';
 import { RegisterExport } from './RegisterExport';
 import { AuditPack } from './AuditPack';
+import { RecordLinks } from '../../features/audit/RecordLinks';
 
-const REPORTS = ['overdue', 'inspections', 'register', 'audit'] as const;
+const REPORTS = ['overdue', 'inspections', 'register', 'audit', 'records'] as const;
 const addressSchema = z.object({
   report: z.enum(REPORTS).optional().catch(undefined),
   from: daySchema.optional().catch(undefined),
@@ -64,6 +66,11 @@ export function ReportsScreen(): ReactElement {
       )}
       {report === 'register' && <RegisterExport />}
       {report === 'audit' && <AuditPack />}
+      {report === 'records' && (
+        <ScrollView>
+          <RecordLinks />
+        </ScrollView>
+      )}
     </Screen>
   );
 }

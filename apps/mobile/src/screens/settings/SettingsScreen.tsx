@@ -9,6 +9,7 @@ import { useTutorial } from '../../hooks/useTutorial';
 import { ModeCard } from './ModeCard';
 import { NameRow } from './NameRow';
 import { PaperSizeField } from '../../features/documents/PaperSizeField';
+import { RecordLinks } from '../../features/audit/RecordLinks';
 
 const LINKS = {
   Sync: { icon: 'cloud-outline', testID: 'settings-sync' },
@@ -55,6 +56,7 @@ export function SettingsScreen(): ReactElement {
           onPress={tutorial.start}
         />
       </RowsCard>
+      <RecordLinks />
       <RowsCard>
         <Link to="Reports" />
         <Link to="Import" />

@@ -9,6 +9,8 @@ export const navigation = {
   Scan: 'Scan Tag',
   Plan: 'Plan',
   WorkPacks: 'Work packs',
+  Reviews: 'Review',
+  Activity: 'Activity',
   Reports: 'Reports',
   Import: 'Import',
   notFound: {

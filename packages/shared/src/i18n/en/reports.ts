@@ -1,7 +1,13 @@
 export const reports = {
   title: 'Reports',
   choose: 'Report',
-  name: { overdue: 'Overdue', inspections: 'Inspections', register: 'Register', audit: 'Audit pack' },
+  name: {
+    records: 'Records',
+    overdue: 'Overdue',
+    inspections: 'Inspections',
+    register: 'Register',
+    audit: 'Audit pack',
+  },
   export: 'Export as CSV',
   exportAs: { csv: 'Export CSV', xlsx: 'Export Excel' },
   answersAs: { csv: 'Answers as CSV', xlsx: 'Answers as Excel' },

@@ -81,6 +81,7 @@ export const CheckCard = memo(function CheckCard(props: Props): ReactElement {
             />
           </View>
         </Columns>
+        {!!check.conditions && <Text>{check.conditions}</Text>}
         {mustFail(check, isUnsuitable) && (
           <Text variant="caption" tone="fail">
             {t('inspection.problems.unsuitable')}

@@ -12,6 +12,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, NameDialog, Row, Screen, Text } from '../../../components';
+import { CompetenceWarning } from '../../../features/audit/CompetenceWarning';
 import { CameraAccess, PhotosField } from '../../../features/photos/Photos';
 import { usePhotoSource } from '../../../features/photos/usePhotoSource';
 import { useCommand } from '../../../hooks/useCommand';
@@ -135,6 +136,7 @@ export function InspectionForm({
           isPick={detail.isPick}
           onChange={(grade) => draft.change({ grade })}
         />
+        <CompetenceWarning inspector={author} day={today} grade={values.grade} />
         <CameraAccess source={photos} />
         <CheckList data={data} checks={checks} progress={progress} draft={draft} jump={jump} capture={photos.capture} />
         <OtherDefects

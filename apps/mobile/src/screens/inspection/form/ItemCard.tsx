@@ -104,11 +104,11 @@ export const ItemCard = memo(function ItemCard({ data, capture }: Props): ReactE
       )}
       <DeferralNotice equipmentId={equipment.id} />
       {isPick && <Callout message={t('inspection.form.pick')} />}
-      {hasSpecialConditions(equipment) && (
+      {hasSpecialConditions(data.inspected.equipment) && (
         <Folded
           tone="primary"
           title={t('inspection.form.specialConditions')}
-          lines={[equipment.specialConditions || t('inspection.form.seeCertificate')]}
+          lines={[data.inspected.equipment.specialConditions || t('inspection.form.seeCertificate')]}
           testID="special-conditions"
         />
       )}

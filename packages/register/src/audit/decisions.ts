@@ -1,0 +1,95 @@
+import {
+  BUILT_IN_CHECKS,
+  compareText,
+  dotted,
+  relaxedBy,
+  t,
+  type DecisionKind,
+  type Entity,
+  type FaultEventKind,
+  type Inspection,
+  type TypedRecord,
+} from '@hei/shared';
+import { readSiteChecks } from '../commands/site-checks';
+import { CREATED_AT } from '../database/activity-index';
+import { readInBatches } from '../export/read-in-batches';
+import type { OnProgress } from '../import/import.types';
+import { between } from '../import/steps';
+import type { Reader, Register } from '../register';
+import type { Period } from '../reports/inspection-report';
+import { findRecords } from '../store/read-records';
+import { instantsAround } from './days-as-instants';
+import { logLinesOf, type LogLine } from './log-lines';
+import { HAS_LOWERED_SEVERITY } from './review-cache';
+
+export interface AuditScope extends Period {
+  /** Left out, it is every site. */
+  siteId?: string;
+}
+
+export interface Decision extends LogLine {
+  kind: DecisionKind;
+}
+
+const EVENT_DECISIONS: Partial<Record<FaultEventKind, DecisionKind>> = {
+  downgraded: 'severity',
+  extended: 'extension',
+  withdrawn: 'withdrawal',
+};
+
+/** Each type that can hold a decision, with the condition that its candidates meet. */
+const SOURCES: [Entity, string][] = [
+  ['revision', 'true'],
+  ['faultEvent', `doc->>'kind' IN ('${Object.keys(EVENT_DECISIONS).join(`', '`)}')`],
+  ['deferral', 'true'],
+  ['inspection', HAS_LOWERED_SEVERITY],
+];
+
+function kindOf({ entity, payload }: TypedRecord): DecisionKind | undefined {
+  if (entity === 'revision') return relaxedBy(payload);
+  if (entity === 'faultEvent') return EVENT_DECISIONS[payload.kind];
+  return entity === 'deferral' ? 'deferral' : 'severity';
+}
+
+/** One for each failed check that the inspector graded below its suggested severity. */
+function loweredIn({ remarks }: Inspection, decision: Decision, checks: { id: string; text: string }[]): Decision[] {
+  return remarks.flatMap(({ checkId, severityReason: why }) => {
+    const what = dotted(t('activity.loweredAtCheck'), checks.find(({ id }) => id === checkId)?.text);
+    return why ? { ...decision, id: `${decision.id}/${checkId}`, what, why } : [];
+  });
+}
+
+async function loadDecisions({ db }: Reader, entity: Entity, ids: string[]): Promise<Decision[]> {
+  const payloads = await findRecords(db, entity, 'id', ids);
+  const records = payloads.map((payload) => ({ entity, payload }) as TypedRecord).filter(kindOf);
+  const checks = entity === 'inspection' ? [...BUILT_IN_CHECKS, ...(await readSiteChecks(db))] : [];
+  return (await logLinesOf(db, records)).flatMap((line, index) => {
+    const record = records[index] as TypedRecord;
+    const decision = { ...line, kind: kindOf(record) as DecisionKind };
+    return record.entity === 'inspection' ? loweredIn(record.payload, decision, checks) : decision;
+  });
+}
+
+/**
+ * Every decision of the period that relaxed something, oldest first. An item's decisions go with it to the site that it
+ * is on now. One that belongs to no site, such as a changed certificate, is listed for each.
+ */
+export async function listDecisions(
+  register: Register,
+  scope: AuditScope,
+  onProgress?: OnProgress,
+): Promise<Decision[]> {
+  const batches: Decision[][] = [];
+  for (const [index, [entity, condition]] of SOURCES.entries()) {
+    const sql = `${entity} WHERE ${CREATED_AT} >= ? AND ${CREATED_AT} < ? AND ${condition}`;
+    const found = readInBatches(
+      register,
+      () => ({ from: { sql, params: instantsAround(scope) }, order: 'rowid' }),
+      (reader, ids) => loadDecisions(reader, entity, ids),
+      between(index / SOURCES.length, (index + 1) / SOURCES.length, onProgress),
+    );
+    for await (const batch of found)
+      batches.push(batch.filter(({ siteId }) => !scope.siteId || !siteId || siteId === scope.siteId));
+  }
+  return batches.flat().sort((a, b) => compareText(a.at, b.at) || compareText(a.title, b.title));
+}
