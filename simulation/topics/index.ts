@@ -1,4 +1,5 @@
 import type { Topic } from '../topic.types';
+import { audit } from './audit';
 import { bulkEdits } from './bulk-edits';
 import { conflicts } from './conflicts';
 import { equipment } from './equipment';
@@ -9,4 +10,15 @@ import { places } from './places';
 import { planning } from './planning';
 import { time } from './time';
 
-export const TOPICS: Topic[] = [equipment, places, lots, inspections, faults, bulkEdits, planning, conflicts, time];
+export const TOPICS: Topic[] = [
+  equipment,
+  places,
+  lots,
+  inspections,
+  faults,
+  bulkEdits,
+  planning,
+  audit,
+  conflicts,
+  time,
+];

@@ -1,23 +1,23 @@
 import {
-  BUILT_IN_CHECKS,
+  byId,
   compareText,
   dotted,
   relaxedBy,
   t,
+  type Checklist,
   type DecisionKind,
   type Entity,
   type FaultEventKind,
   type Inspection,
   type TypedRecord,
 } from '@hei/shared';
-import { readSiteChecks } from '../commands/site-checks';
 import { CREATED_AT } from '../database/activity-index';
 import { readInBatches } from '../export/read-in-batches';
 import type { OnProgress } from '../import/import.types';
 import { between } from '../import/steps';
 import type { Reader, Register } from '../register';
 import type { Period } from '../reports/inspection-report';
-import { findRecords } from '../store/read-records';
+import { findRecords, liveRecords } from '../store/read-records';
 import { instantsAround } from './days-as-instants';
 import { logLinesOf, type LogLine } from './log-lines';
 import { HAS_LOWERED_SEVERITY } from './review-cache';
@@ -52,9 +52,14 @@ function kindOf({ entity, payload }: TypedRecord): DecisionKind | undefined {
 }
 
 /** One for each failed check that the inspector graded below its suggested severity. */
-function loweredIn({ remarks }: Inspection, decision: Decision, checks: { id: string; text: string }[]): Decision[] {
-  return remarks.flatMap(({ checkId, severityReason: why }) => {
-    const what = dotted(t('activity.loweredAtCheck'), checks.find(({ id }) => id === checkId)?.text);
+function loweredIn(
+  { remarks, checklistId = '' }: Inspection,
+  decision: Decision,
+  checklists: Map<string, Checklist>,
+): Decision[] {
+  const checks = checklists.get(checklistId)?.checks ?? [];
+  return remarks.flatMap(({ checkId, text, severityReason: why }) => {
+    const what = dotted(t('activity.loweredAtCheck'), text ?? checks.find(({ id }) => id === checkId)?.text);
     return why ? { ...decision, id: `${decision.id}/${checkId}`, what, why } : [];
   });
 }
@@ -62,11 +67,11 @@ function loweredIn({ remarks }: Inspection, decision: Decision, checks: { id: st
 async function loadDecisions({ db }: Reader, entity: Entity, ids: string[]): Promise<Decision[]> {
   const payloads = await findRecords(db, entity, 'id', ids);
   const records = payloads.map((payload) => ({ entity, payload }) as TypedRecord).filter(kindOf);
-  const checks = entity === 'inspection' ? [...BUILT_IN_CHECKS, ...(await readSiteChecks(db))] : [];
+  const checklists = byId(entity === 'inspection' ? await liveRecords(db, 'checklist') : []);
   return (await logLinesOf(db, records)).flatMap((line, index) => {
     const record = records[index] as TypedRecord;
     const decision = { ...line, kind: kindOf(record) as DecisionKind };
-    return record.entity === 'inspection' ? loweredIn(record.payload, decision, checks) : decision;
+    return record.entity === 'inspection' ? loweredIn(record.payload, decision, checklists) : decision;
   });
 }
 

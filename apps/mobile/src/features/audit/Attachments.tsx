@@ -1,4 +1,4 @@
-import { attachFile, listAttachments, removeAttachment, type AttachmentOwner } from '@hei/register';
+import { attachFile, listAttachments, readSoundPhoto, removeAttachment, type AttachmentOwner } from '@hei/register';
 import { dotted, formatDay, identifyFile, localDay, MAX_ATTACHMENT_MEGABYTES, t, type Attachment } from '@hei/shared';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -33,8 +33,8 @@ function AttachmentRow({ attachment }: { attachment: Attachment }): ReactElement
   const saving = useAttempt();
 
   async function save(): Promise<void> {
-    if (!(await photoStore.has(hash))) await download?.(hash);
-    const bytes = await photoStore.read(hash);
+    if (!(await readSoundPhoto(photoStore, hash))) await download?.(hash);
+    const bytes = await readSoundPhoto(photoStore, hash);
     if (!bytes) throw new Error(t('attachments.notOnDevice'));
     // Another device wrote the record, so the file's type and ending are worked out again from its bytes.
     await saveFile({
