@@ -16,6 +16,15 @@ const COMPILED = [
   'jspdf',
 ];
 
+/** Those of them that use neither Flow nor one of Expo's Babel plugins. The app itself is compiled as for a phone. */
+const NEED_NO_BABEL = [
+  'react-native-(paper|reanimated|worklets|gesture-handler|screens|svg)/',
+  ...COMPILED.filter((name) => !/react-native|expo$/.test(name)),
+];
+
+/** A test file whose name ends in `.phones.test` runs as both phones. The others run once, as Android. */
+const TEST_FILES = { ios: '**/*.phones.test.ts?(x)', android: '**/*.test.ts?(x)' };
+
 function project(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const babel = [
@@ -32,7 +41,13 @@ function project(platform) {
     ...preset,
     rootDir: __dirname,
     roots: ['<rootDir>/src'],
-    transform: { ...preset.transform, '\\.[jt]sx?$': babel, '\\.mjs$': babel },
+    testMatch: [TEST_FILES[platform]],
+    transform: {
+      [`/node_modules/(${NEED_NO_BABEL.join('|')}).*\\.m?[jt]sx?$`]: '<rootDir>/jest-esbuild.js',
+      ...preset.transform,
+      '\\.[jt]sx?$': babel,
+      '\\.mjs$': babel,
+    },
     // As Metro resolves them for a phone.
     moduleNameMapper: {
       ...preset.moduleNameMapper,

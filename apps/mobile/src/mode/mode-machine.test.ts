@@ -4,7 +4,8 @@ import { describe, expect, test } from '@jest/globals';
 import { countUnsent, createSite, listSites } from '@hei/register';
 import { backupOf, busyDevice, restoreInto } from '@hei/register/testing';
 import { photoStore } from '../platform/photos';
-import { closeConnections, device, storedData } from '../testing/device';
+import { recoveryStore } from '../platform/recovery-store';
+import { closeConnections, device, restoreToNewIphone, storedData } from '../testing/device';
 import { ACCOUNT, launchMachine, PIN, registerOf, setUpMode } from '../testing/launch-machine';
 import { devicePlatform } from './device-platform';
 
@@ -107,7 +108,7 @@ describe('a register that cannot be opened is left untouched', () => {
       },
     ],
     'a lost PIN hash': ['pin-lost', () => device.keychain.clear()],
-    'lost flags and PIN': ['cannot-open', () => [device.asyncStorage, device.keychain].map((store) => store.clear())],
+    'lost flags and PIN, and no recovery code': ['cannot-open', () => recoveryStore.erase().then(restoreToNewIphone)],
   };
 
   test.each(Object.keys(CAUSES))('%s', async (cause) => {
@@ -137,7 +138,8 @@ describe('the PIN', () => {
     expect(JSON.stringify(storedData())).not.toContain(PIN);
     expect(Object.values(storedData()).filter((value) => value.includes(first.hash))).toHaveLength(1);
 
-    await machine.changePin(PIN, PIN);
+    await machine.changePin(PIN, '7777');
+    await machine.changePin('7777', PIN);
     expect(JSON.parse(device.keychain.get('pin')).hash).not.toBe(first.hash);
   });
 
@@ -185,10 +187,46 @@ describe('the PIN', () => {
     const machine = await launchIn('single');
     await expect(machine.changePin('000000', '7777')).rejects.toThrow('Wrong PIN');
     await expect(machine.changePin(PIN, '12')).rejects.toThrow('4 to 12 digits');
+    await expect(machine.changePin(PIN, PIN)).rejects.toThrow('That is the current PIN');
     await machine.changePin(PIN, '7777');
     const relaunched = await launchMachine();
     await expect(relaunched.unlock(PIN)).rejects.toThrow('Wrong PIN');
     await relaunched.unlock('7777');
     expect(relaunched.state.phase).toBe('open');
+  });
+});
+
+describe('the recovery code', () => {
+  async function setUpWithCode() {
+    const machine = await launchMachine();
+    await machine.choose('single');
+    const code = machine.state.recoveryCode;
+    await machine.finishSingleDevice(PIN, '');
+    return { machine, code };
+  }
+
+  test('replaces a forgotten PIN during a wait, however it is typed, and is stored only as a hash', async () => {
+    const { code } = await setUpWithCode();
+    expect(JSON.stringify(storedData()).replaceAll('-', '')).not.toContain(code.replaceAll('-', ''));
+    const relaunch = () => launchMachine({ clock: () => 1_800_000_000_000 });
+    const machine = await relaunch();
+    for (let tries = 0; tries < 5; tries++) await expect(machine.unlock('000000')).rejects.toThrow('Wrong PIN');
+    await expect(machine.unlockWithCode('', '7777')).rejects.toThrow('not this register’s recovery code');
+    expect([machine.state.phase, device.connections.size]).toEqual(['locked', 0]);
+
+    await machine.unlockWithCode(code.toLowerCase().replaceAll('-', ' ').replaceAll('0', 'o'), '7777');
+    expect(machine.state.phase).toBe('open');
+    await expect((await relaunch()).unlock(PIN)).rejects.toThrow('4 more tries');
+  });
+
+  test('is replaced only for the PIN, and the old one then stops working', async () => {
+    const { machine, code } = await setUpWithCode();
+    const next = machine.newRecoveryCode();
+    await expect(machine.replaceRecoveryCode('000000', next)).rejects.toThrow('Wrong PIN');
+    await machine.replaceRecoveryCode(PIN, next);
+    machine.lock();
+    await expect(machine.unlockWithCode(code, '7777')).rejects.toThrow('not this register’s');
+    await machine.unlockWithCode(next, '7777');
+    expect(machine.state).toMatchObject({ phase: 'open', covered: false });
   });
 });

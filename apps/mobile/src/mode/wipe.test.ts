@@ -1,6 +1,7 @@
 import { describe, expect, jest, test } from '@jest/globals';
 import { Directory, File, Paths } from 'expo-file-system';
 import { createSite, getAuthor, getHomeCounts, listSites } from '@hei/register';
+import { addPlant } from '@hei/register/testing';
 import { photoStore } from '../platform/photos';
 import { device, emptyDevice, storedData } from '../testing/device';
 import { ACCOUNT, launchMachine, PIN, registerOf, setUpMode } from '../testing/launch-machine';
@@ -10,6 +11,7 @@ const MODES = ['evaluation', 'single', 'sync'] as const;
 const MARKER = 'MARKER-7f3a';
 /** The sample plant is slow to load dozens of times, and the wipe does not care what a register holds. */
 const NO_SAMPLE = { loadSample: async () => undefined };
+const SMALL_SAMPLE = { loadSample: (register) => addPlant(register, 1) };
 
 /** What becomes of each write from the chosen one on. A dead app changes nothing more, so a kill fails them all. */
 const FAILURES = {
@@ -79,7 +81,7 @@ describe.each(MODES)('%s', (mode) => {
   test.each(['error', 'kill'])('%s at each step of the set-up leaves nothing half made', async (failure) => {
     for (let index = 0; ; index++) {
       emptyDevice();
-      const machine = await launchMachine();
+      const machine = await launchMachine(SMALL_SAMPLE);
       const step = await failAt(index, failure, () => setUpMode(machine, mode));
       const relaunched = await launchMachine();
       if (!step) {
@@ -124,7 +126,7 @@ test('the wipe stops running work and waits for it, then revokes, then erases', 
 
   await machine.reset();
   expect(events).toEqual(['stopped', 'revoke rotated']);
-  expect(fractions).toEqual([0, 0, 1, 2, 3, 4, 5, 6, 7].map((done) => done / 8));
+  expect(fractions).toEqual([0, 0, 1, 2, 3, 4, 5, 6, 7, 8].map((done) => done / 9));
   expect(storedData()).toEqual({});
 });
 

@@ -1,10 +1,14 @@
-import { expect, test } from '@jest/globals';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { expect, jest, test } from '@jest/globals';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createSite } from '@hei/register';
+import { isStoragePersistent } from '../platform/persistence';
+import { recoveryStore } from '../platform/recovery-store';
 import { stayAway } from '../testing/app-state';
-import { device, storedData } from '../testing/device';
+import { device, restoreToNewIphone, storedData } from '../testing/device';
 import { launchApp, launchAppIn, unlock } from '../testing/launch-app';
 import { PIN } from '../testing/launch-machine';
+
+jest.mock('../platform/persistence', () => ({ isStoragePersistent: jest.fn(async () => true) }));
 
 const press = async (testId) => fireEvent.press(await screen.findByTestId(testId));
 const type = async (testId, text) => fireEvent.changeText(await screen.findByTestId(testId), text);
@@ -62,4 +66,40 @@ test('App Reset shows the counts, says when it could not start or finish, and en
   await press('try-again');
   await screen.findByTestId('mode-select');
   expect(storedData()).toEqual({});
+});
+
+test('Home warns of refused storage and of no recovery code, and a new code opens a restored iPhone', async () => {
+  jest.mocked(isStoragePersistent).mockResolvedValueOnce(false);
+  await launchAppIn('single', (register) => createSite(register, { name: 'Terminal' }).then(recoveryStore.erase));
+  await screen.findByTestId('storage-at-risk');
+  await press('no-recovery-code');
+  const code = (await screen.findByTestId('recovery-code')).props.children;
+  await type('field-pin', PIN);
+  await press('save');
+  await screen.findByTestId('last-backup');
+  await waitFor(() => expect(screen.queryByTestId('no-recovery-code')).not.toBeOnTheScreen());
+
+  restoreToNewIphone();
+  await launchApp();
+  await press('use-recovery-code');
+  await type('typed-recovery-code', code);
+  await type('new-pin', '7777');
+  await type('repeat-pin', '7777');
+  await press('recover');
+  expect(await screen.findAllByText('Terminal')).not.toHaveLength(0);
+});
+
+test('Change PIN stops saying that there were too many tries once the wait is over', async () => {
+  await launchAppIn('single');
+  const lastAt = Date.now();
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(lastAt);
+  device.keychain.set('pinTries', JSON.stringify({ count: 5, lastAt }));
+  await press('nav-settings');
+  await press('settings-pin');
+  for (const field of ['field-pin', 'field-new-pin', 'field-repeat-pin']) await type(field, PIN);
+  await press('save');
+  expect(await screen.findByTestId('field-pin-error')).toHaveTextContent(/Too many wrong tries/);
+  clock.mockReturnValue(lastAt + 30_000);
+  await waitFor(() => expect(screen.queryAllByText(/Too many wrong tries/).length).toBe(0));
+  clock.mockRestore();
 });

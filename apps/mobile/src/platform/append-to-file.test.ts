@@ -1,5 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { device } from '../testing/device';
+import { willSaveBy } from '../testing/saving';
 import { saveFile } from './files';
 import { photoStore } from './photos';
 
@@ -7,6 +8,7 @@ test('a full disk is reported, and no part of a photo or an export passes for th
   async function* chunks() {
     yield new Uint8Array(10);
   }
+  willSaveBy('Share');
   device.beforeWrite = (step) => {
     if (step.startsWith('write')) throw new Error('No space left on device');
   };

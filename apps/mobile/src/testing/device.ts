@@ -8,6 +8,8 @@ export const device = {
   keychain: new Map<string, string>(),
   asyncStorage: new Map<string, string>(),
   connections: new Set<{ close(): unknown }>(),
+  /** What the person picks in the folder picker. With none, they cancel. */
+  chosenFolder: undefined as string | undefined,
   /** Called before each change to storage. Throw to fail it, or return 'ignore' to have it silently do nothing. */
   beforeWrite: undefined as ((step: string) => 'ignore' | undefined) | undefined,
 };
@@ -33,6 +35,12 @@ export function emptyDevice(): void {
   device.keychain.clear();
   device.asyncStorage.clear();
   device.beforeWrite = undefined;
+}
+
+/** An iPhone's device backup carries the app's documents, but not its flags or this-device-only keychain items. */
+export function restoreToNewIphone(): void {
+  device.keychain.clear();
+  device.asyncStorage.clear();
 }
 
 /** Every file, keychain entry and flag, as text by its name. */

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -21,12 +22,15 @@ function RecoveryCodeForm(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const machine = useModeMachine();
+  const queries = useQueryClient();
   const [code] = useState(machine.newRecoveryCode);
   const form = useForm({
     initialValues: { pin: '' },
     schema,
     save: (_register, { pin }) => machine.replaceRecoveryCode(pin, code),
     onSaved() {
+      // The code is kept outside the register, so no write tells Home about it.
+      void queries.invalidateQueries();
       showToast(t('pin.recovery.replaced'));
       navigation.goBack();
     },

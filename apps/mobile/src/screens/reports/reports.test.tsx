@@ -7,6 +7,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
 import { device } from '../../testing/device';
 import { launchAppIn } from '../../testing/launch-app';
+import { willSaveBy } from '../../testing/saving';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -14,6 +15,7 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 const press = async (testID) => fireEvent.press(await screen.findByTestId(testID));
 
 async function share() {
+  willSaveBy('Share');
   shareAsync.mockClear();
   await press('report-export');
   await waitFor(() =>

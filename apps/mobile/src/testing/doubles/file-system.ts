@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import { basename, dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { Platform } from 'react-native';
 import { device, write } from '../device';
 
 interface CreateOptions {
@@ -9,14 +10,18 @@ interface CreateOptions {
   idempotent?: boolean;
 }
 
-const uriOf = (path: string) => `file://${encodeURI(path)}`;
+const uriOf = (path: string, scheme = 'file://') => `${scheme}${encodeURI(path)}`;
+/** On Android, a chosen folder and its files have addresses of this kind, and no path. */
+const PROVIDER = 'content://documents';
 const stat = (path: string) => fs.statSync(path, { throwIfNoEntry: false });
 
 abstract class Entry {
   path: string;
+  scheme: string;
 
   constructor(uri: string) {
-    this.path = fileURLToPath(uri).replace(/\/$/, '');
+    this.scheme = uri.startsWith(PROVIDER) ? PROVIDER : 'file://';
+    this.path = fileURLToPath(uri.replace(PROVIDER, 'file://')).replace(/\/$/, '');
   }
 
   validatePath() {}
@@ -44,7 +49,7 @@ abstract class Entry {
 
 class FileSystemFile extends Entry {
   get uri() {
-    return uriOf(this.path);
+    return uriOf(this.path, this.scheme);
   }
 
   get exists() {
@@ -56,6 +61,7 @@ class FileSystemFile extends Entry {
   }
 
   create({ intermediates, overwrite }: CreateOptions = {}) {
+    if (this.scheme === PROVIDER) throw new Error('A file in a chosen folder is made with createFile');
     write(`create ${basename(this.path)}`, () => {
       if (intermediates) fs.mkdirSync(dirname(this.path), { recursive: true });
       fs.writeFileSync(this.path, '', { flag: overwrite ? 'w' : 'wx' });
@@ -78,10 +84,13 @@ class FileSystemFile extends Entry {
   open(mode: string) {
     const descriptor = fs.openSync(this.path, mode === 'r' ? 'r' : 'a');
     return {
+      offset: 0,
       writeBytes: (bytes: Uint8Array) => write(`write ${basename(this.path)}`, () => fs.writeSync(descriptor, bytes)),
       readBytes(length: number) {
         const bytes = new Uint8Array(length);
-        return bytes.subarray(0, fs.readSync(descriptor, bytes));
+        const count = fs.readSync(descriptor, bytes, 0, length, this.offset);
+        this.offset += count;
+        return bytes.subarray(0, count);
       },
       close: () => fs.closeSync(descriptor),
     };
@@ -90,7 +99,7 @@ class FileSystemFile extends Entry {
 
 class FileSystemDirectory extends Entry {
   get uri() {
-    return `${uriOf(this.path)}/`;
+    return `${uriOf(this.path, this.scheme)}/`;
   }
 
   get exists() {
@@ -101,6 +110,14 @@ class FileSystemDirectory extends Entry {
     if (this.exists && idempotent) return;
     if (this.exists) throw new Error('Directory already exists');
     write(`create ${basename(this.path)}`, () => fs.mkdirSync(this.path, { recursive: intermediates }));
+  }
+
+  /** A name that is taken is refused by iOS, and numbered by Android. */
+  createFile(name: string) {
+    const isNumbered = this.scheme === PROVIDER && stat(join(this.path, name));
+    const path = join(this.path, isNumbered ? name.replace('.', ' (1).') : name);
+    write(`create ${name}`, () => fs.writeFileSync(path, '', { flag: 'wx' }));
+    return { uri: uriOf(path, this.scheme) };
   }
 
   listAsRecords() {
@@ -114,6 +131,13 @@ class FileSystemDirectory extends Entry {
 export default {
   FileSystemFile,
   FileSystemDirectory,
+  async pickDirectoryAsync() {
+    const isIos = Platform.OS === 'ios';
+    if (device.chosenFolder) return { uri: `${uriOf(device.chosenFolder, isIos ? 'file://' : PROVIDER)}/` };
+    throw Object.assign(new Error('Cancelled'), {
+      code: isIos ? 'ERR_FILE_PICKING_CANCELLED' : 'ERR_PICKER_CANCELLED',
+    });
+  },
   documentDirectory: `${uriOf(device.root)}/document/`,
   cacheDirectory: `${uriOf(device.root)}/cache/`,
 };

@@ -1,10 +1,10 @@
-import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { saveDraft } from '@hei/register';
+import { createSite, saveDraft, startWalkRound } from '@hei/register';
 import { allRecords, backupOf, busyDevice, restoreInto } from '@hei/register/testing';
-import { expect, jest, test } from '@jest/globals';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { beforeEach, expect, jest, test } from '@jest/globals';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -12,6 +12,7 @@ import { filesAreWiped, pickFile, saveFile, wipeFiles } from '../../platform/fil
 import { photoStore } from '../../platform/photos';
 import { device, storedData } from '../../testing/device';
 import { launchAppIn } from '../../testing/launch-app';
+import { willSaveBy } from '../../testing/saving';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -33,6 +34,8 @@ function willPick(name: string, bytes: Uint8Array): void {
 
 const sharedPath = () => fileURLToPath(jest.mocked(shareAsync).mock.lastCall![0]);
 const press = async (testID: string) => fireEvent.press(await screen.findByTestId(testID));
+
+beforeEach(() => willSaveBy('Share'));
 
 test('a phone refuses a cut-short backup, restores a whole one, and shares the same register again', async () => {
   const source = await busyDevice();
@@ -59,11 +62,42 @@ test('a phone refuses a cut-short backup, restores a whole one, and shares the s
   for (const secret of device.keychain.values()) expect(shared).not.toContain(secret);
 });
 
+test('a backup goes to a folder, counts only once it reads back, and never replaces another', async () => {
+  await launchAppIn('single', (register) => createSite(register, { name: 'Terminal' }));
+  const folder = join(device.root, 'My backups');
+  expect(await screen.findByTestId('last-backup')).toHaveTextContent(/No backup yet1 new record or edit/);
+  await press('last-backup');
+
+  willSaveBy('Save to folder', folder);
+  let writes = 0;
+  device.beforeWrite = (step) => (step.startsWith('write') && ++writes === 3 ? 'ignore' : undefined);
+  await press('save-backup');
+  await screen.findByText(/did not read back/);
+  expect(readdirSync(folder)).toEqual([]);
+
+  for (const count of [1, 2]) {
+    await press('save-backup');
+    await waitFor(() => expect(readdirSync(folder)).toHaveLength(count));
+    await screen.findByText(/was read back whole/);
+  }
+  for (const name of readdirSync(folder)) expect(readFileSync(join(folder, name), 'utf8')).toContain('Terminal');
+  await press('back');
+  await screen.findByText('Nothing has changed since.');
+  expect(screen.getByTestId('last-backup')).toHaveTextContent(/Last backup: \d/);
+});
+
+test.each(['Cancel', 'Save to folder'] as const)('%s, with no folder chosen, writes nothing', async (answer) => {
+  willSaveBy(answer);
+  expect(await saveFile({ name: 'a.csv', mimeType: 'text/csv', chunks: ['a'] })).toBe('cancelled');
+  expect(storedData()).toEqual({});
+});
+
 test('App Reset waits for its counts, which include photos and drafts, and for a backup being saved', async () => {
   const source = await busyDevice();
   const { bytes } = await backupOf(source);
   await launchAppIn('single', async (register) => {
     await restoreInto({ register, photos: photoStore }, bytes);
+    await startWalkRound(register, 'Pump house', source.items);
     await saveDraft(register, { id: 'draft', equipmentId: source.items[0], grade: 'close', answers: {} });
   });
   await press('nav-settings');
@@ -72,6 +106,8 @@ test('App Reset waits for its counts, which include photos and drafts, and for a
   expect(screen.queryByTestId('reset-word')).toBeNull();
   expect(await screen.findByTestId('reset-photos-value')).toHaveTextContent('2');
   expect(screen.getByTestId('reset-drafts')).toHaveTextContent(/1 draft inspection/);
+  expect(screen.getByTestId('reset-sites')).toHaveTextContent(/^1\s*Site$/);
+  expect(await screen.findByTestId('reset-device-only')).toHaveTextContent(/1 walk-round$/);
   fireEvent.changeText(screen.getByTestId('reset-word'), 'RESET');
 
   let closeSheet;
