@@ -1,6 +1,7 @@
 /** What time a device takes it to be, and the order of its actions, which no clock can upset. */
 import { CLOCK_TOLERANCE_MS, instantAfter, instantOf, recordOrder, type Instant, type TypedRecord } from '@hei/shared';
 import type { Database } from './database/database.types';
+import { readTogether } from './database/read-together';
 import { CLOCK_OFFSET_SETTING, readSetting, writeSetting } from './database/settings';
 
 /** The latest order stamp of any record on this device. */
@@ -10,9 +11,11 @@ const BACKEND_TIME_SETTING = 'backendTime';
 
 /** Gives the function that turns this device's time into the backend's, as far as that is known. */
 export async function readClockCorrection(db: Database): Promise<(time: number) => number> {
-  const offset = await readSetting<number>(db, CLOCK_OFFSET_SETTING);
+  const { offset, lastHeard = 0 } = await readTogether(db, (together) => ({
+    offset: readSetting<number>(together, CLOCK_OFFSET_SETTING),
+    lastHeard: readSetting<number>(together, BACKEND_TIME_SETTING),
+  }));
   if (offset === undefined) return (time) => time;
-  const lastHeard = (await readSetting<number>(db, BACKEND_TIME_SETTING)) ?? 0;
   return (time) => {
     if (time + offset >= lastHeard) return time + offset;
     // The clock has been set back since. If that put it right, the offset no longer applies.

@@ -1,6 +1,7 @@
 import { localDay, Refusal, t, type Day, type Instant } from '@hei/shared';
 import type { Database } from './database/database.types';
 import { migrate } from './database/migrate';
+import { readTogether } from './database/read-together';
 import { AUTHOR_SETTING, readSetting } from './database/settings';
 import { Transactions } from './database/transactions';
 import { nextOrderStamp, readClockCorrection } from './device-time';
@@ -83,9 +84,11 @@ export async function openRegister(options: RegisterOptions): Promise<Register> 
   }
 
   async function begin(): Promise<Transaction> {
-    const author = (await readSetting<string>(db, AUTHOR_SETTING)) ?? '';
     const time = now();
-    const orderAt = await nextOrderStamp(db, time);
+    const { author = '', orderAt } = await readTogether(db, (together) => ({
+      author: readSetting<string>(together, AUTHOR_SETTING),
+      orderAt: nextOrderStamp(together, time),
+    }));
     return { db, newId, keepsChangeLog, author, now: time, today: localDay(time), orderAt };
   }
 

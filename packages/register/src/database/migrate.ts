@@ -21,12 +21,16 @@ const SETTINGS = `
   PRAGMA journal_mode = WAL; ${BROWSER_PAGES}; PRAGMA wal_autocheckpoint = 4000; PRAGMA synchronous = FULL;
   PRAGMA fullfsync = ON; PRAGMA cache_size = -65536; PRAGMA temp_store = MEMORY`;
 
+// Without WAL, SQLite would look for a journal before each read, and make and delete one for each write.
+const KEEP_FILES_OPEN = 'PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_size_limit = 4000000';
+
 export async function migrate(db: Database): Promise<void> {
   const applied = (await selectValue<number>(db, 'PRAGMA user_version')) ?? 0;
   if (applied > MIGRATIONS.length)
     throw new Refusal([{ code: 'newer-database', message: t('refusals.newerDatabase') }]);
 
   await db.exec(SETTINGS);
+  if ((await selectValue(db, 'PRAGMA journal_mode')) === 'delete') await db.exec(KEEP_FILES_OPEN);
   const transactions = new Transactions(db);
   for (const [index, migration] of MIGRATIONS.entries()) {
     if (index < applied) continue;

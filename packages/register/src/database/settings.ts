@@ -1,9 +1,8 @@
 import type { Database } from './database.types';
-import { selectValue } from './sql';
+import { selectDocs } from './sql';
 
 export async function readSetting<Value>(db: Database, name: string): Promise<Value | undefined> {
-  const json = await selectValue<string>(db, 'SELECT value FROM setting WHERE name = ?', [name]);
-  return json === undefined ? undefined : (JSON.parse(json) as Value);
+  return (await selectDocs<Value>(db, 'SELECT value AS doc FROM setting WHERE name = ?', [name]))[0];
 }
 
 export async function writeSetting(db: Database, name: string, value: unknown): Promise<void> {

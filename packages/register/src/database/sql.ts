@@ -21,13 +21,15 @@ export async function selectCount(db: Database, from: string, params?: SqlValue[
   return (await selectValue<number>(db, `SELECT count(*) FROM ${from}`, params)) ?? 0;
 }
 
+export const SELECT_DOCS = 'SELECT group_concat(doc) FROM';
+
 /**
  * Parses a query's `doc` column of JSON, in no promised order. The rows come back as one string, which crosses the
  * bridge to a worker or to native code far faster than many.
  */
 export async function selectDocs<Doc>(db: Database, sql: string, params?: SqlValue[]): Promise<Doc[]> {
   // Many lookups find nothing, and no row takes two trips fewer than an empty one.
-  const joined = await selectValue<string>(db, `SELECT group_concat(doc) FROM (${sql}) HAVING count(*) > 0`, params);
+  const joined = await selectValue<string>(db, `${SELECT_DOCS} (${sql}) HAVING count(*) > 0`, params);
   return JSON.parse(`[${joined ?? ''}]`) as Doc[];
 }
 
@@ -44,15 +46,19 @@ export function selectIds(db: Database, sql: string, params?: SqlValue[]): Promi
 /** Takes rows as arrays. Materialised, so that each is parsed once and not once for each column. */
 const WITH_INCOMING = 'WITH incoming AS MATERIALIZED (SELECT jsonb(value) AS cells FROM json_each(?))';
 
-/** Writes all rows in one statement, which is some thirty times faster in a browser than one by one. */
+/**
+ * Writes all rows in one statement, which is some thirty times faster in a browser than one by one. A column that is
+ * named in `lookUp` gets the SQL that this makes of its cell.
+ */
 export async function replaceRows(
   db: Database,
   table: string,
   columns: readonly string[],
   rows: unknown[][],
+  lookUp: Record<string, (cell: string) => string> = {},
 ): Promise<void> {
   if (rows.length === 0) return;
-  const values = columns.map((_, index) => `cells->>${index}`).join(', ');
+  const values = columns.map((name, index) => (lookUp[name] ?? String)(`cells->>${index}`)).join(', ');
   await db.query(
     `${WITH_INCOMING} INSERT OR REPLACE INTO ${table} (${columns.join(', ')}) SELECT ${values} FROM incoming`,
     [JSON.stringify(rows)],

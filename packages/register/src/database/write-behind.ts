@@ -20,8 +20,8 @@ export async function withWriteBehind<Result>(db: Database, work: (db: Database)
         await inserting;
         if (!isLongInsert(sql, params)) return db.query<Row>(sql, params);
         inserting = db.query(sql, params);
-        // The statement has to be prepared and sent before the job takes this thread again.
-        await Promise.race([inserting, new Promise((resume) => setTimeout(resume, 1))]);
+        // Nothing waits for it yet, which must not count as an unhandled failure.
+        inserting.catch(() => undefined);
         return [];
       },
     });

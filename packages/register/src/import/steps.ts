@@ -2,16 +2,22 @@ import { chunks } from '@hei/shared';
 import type { OnProgress } from './import.types';
 
 const ROWS_AT_ONCE = 1000;
+/** Each pause idles for some milliseconds, and draws the screen again. */
+const MS_BETWEEN_PAUSES = 30;
 
-/** Hands out rows a chunk at a time, and lets the screen draw and answer before each, if there are several. */
+/** Hands out rows a chunk at a time, and lets the screen draw and answer between them, if there are several. */
 export async function* inSteps<Row>(
   rows: readonly Row[],
   onProgress?: OnProgress,
   size = ROWS_AT_ONCE,
 ): AsyncGenerator<Row[]> {
   let done = 0;
+  let pausedAt = -Infinity;
   for (const chunk of chunks(rows, size)) {
-    if (rows.length > size) await new Promise((resume) => setTimeout(resume));
+    if (rows.length > size && Math.abs(Date.now() - pausedAt) >= MS_BETWEEN_PAUSES) {
+      await new Promise((resume) => setTimeout(resume));
+      pausedAt = Date.now();
+    }
     yield chunk;
     done += chunk.length;
     onProgress?.(done / rows.length);

@@ -17,12 +17,13 @@ import {
   type Site,
 } from '@hei/shared';
 import type { Database } from '../database/database.types';
+import { readTogether } from '../database/read-together';
 import { listedIn, selectDocs } from '../database/sql';
 import { worstOpenFaults } from '../faults/fault-cache';
 import { findRecords } from '../store/read-records';
 import { loadDisputes, strictestFacts } from './disputes';
 import { byItem } from './load-histories';
-import { findCycleMembers, loadRounds } from './load-rounds';
+import { findCycleMembers, loadRounds, type CycleMember } from './load-rounds';
 
 export interface ItemFacts extends ScheduleFacts {
   site: Site | undefined;
@@ -57,10 +58,21 @@ function factsOf(records: Records): ItemFacts {
   };
 }
 
+/** What has happened to an item, as against what and where it is. */
+type History = Omit<Records, 'equipment' | 'area' | 'site' | 'lot' | 'disputed'>;
+
+export const NO_HISTORY: History = {
+  recorded: [],
+  installations: [],
+  worstFault: undefined,
+  highFaults: [],
+  rounds: [],
+  returns: [],
+};
+
 /** For an item that is not stored yet. */
 export function newItemFacts(equipment: Equipment, area: Area | undefined, site: Site | undefined): ItemFacts {
-  const nothing = { recorded: [], installations: [], highFaults: [], rounds: [], returns: [] };
-  return factsOf({ equipment, area, site, lot: undefined, worstFault: undefined, ...nothing });
+  return factsOf({ equipment, area, site, lot: undefined, ...NO_HISTORY });
 }
 
 function findHighFaults(
@@ -78,8 +90,7 @@ function findHighFaults(
   );
 }
 
-async function loadMemberships(db: Database, ids: string[]): Promise<Map<string, Membership[]>> {
-  const members = await findCycleMembers(db, 'equipmentId', ids);
+async function loadMemberships(db: Database, members: CycleMember[]): Promise<Map<string, Membership[]>> {
   const rounds = await loadRounds(
     db,
     members.map(({ lotId }) => lotId),
@@ -95,42 +106,57 @@ async function loadMemberships(db: Database, ids: string[]): Promise<Map<string,
 const missedAFailure = ({ round, parts }: Membership): boolean =>
   round.failureGroups.length > 0 && round.cycles.some((cycle) => hasPart(parts, cycle, 'outOfService'));
 
-/** Gathers what each item's schedule depends on, in a fixed number of queries. */
-export async function loadFacts(db: Database, items: readonly Equipment[]): Promise<ItemFacts[]> {
-  const ids = items.map((item) => item.id);
-  const disputes = await loadDisputes(db, items);
-  const areaIds = items.map((item) => item.areaId);
+/** Reads these items' areas, sites, lots and disputes. Gives the way to make an item's facts of them and its history. */
+export async function loadPlacing(
+  database: Database,
+  items: readonly Equipment[],
+): Promise<(equipment: Equipment, history: History) => ItemFacts> {
+  const disputes = await loadDisputes(database, items);
+  const areaIds = [...new Set(items.map((item) => item.areaId))];
   const lotIds = items.flatMap((item) => item.lotId ?? []);
+  const found = await readTogether(database, (db) => ({
+    areas: findRecords(db, 'area', 'id', areaIds),
+    sites: selectDocs<Site>(db, `SELECT doc FROM site WHERE id IN (SELECT siteId FROM ${listedIn('area', 'id')})`, [
+      JSON.stringify(areaIds),
+    ]),
+    lots: findRecords(db, 'lot', 'id', lotIds),
+  }));
+  const [areas, sites, lots] = [byId(found.areas), byId(found.sites), byId(found.lots.filter((lot) => !lot.deleted))];
+  return (equipment, history) => {
+    const { id, areaId, lotId = '' } = equipment;
+    const area = areas.get(areaId);
+    const facts = factsOf({ equipment, area, site: area && sites.get(area.siteId), lot: lots.get(lotId), ...history });
+    return strictestFacts(facts, disputes.get(id), factsOf);
+  };
+}
 
-  const areas = byId(await findRecords(db, 'area', 'id', areaIds));
-  const siteIds = [...areas.values()].map(({ siteId }) => siteId);
-  const sites = byId(await findRecords(db, 'site', 'id', siteIds));
-  const lots = byId((await findRecords(db, 'lot', 'id', lotIds)).filter((lot) => !lot.deleted));
-  const inspections = byItem(await findRecords(db, 'inspection', 'equipmentId', ids));
-  const installations = byItem(await findRecords(db, 'installation', 'equipmentId', ids));
-  const worstFaults = await worstOpenFaults(db, ids);
-  const highFaults = byItem(await findHighFaults(db, ids));
-  const memberships = await loadMemberships(db, ids);
+/** Gathers what each item's schedule depends on, in a fixed number of queries. */
+export async function loadFacts(database: Database, items: readonly Equipment[]): Promise<ItemFacts[]> {
+  if (items.length === 0) return [];
+  const ids = items.map((item) => item.id);
+  const place = await loadPlacing(database, items);
+  const found = await readTogether(database, (db) => ({
+    inspections: findRecords(db, 'inspection', 'equipmentId', ids).then(byItem),
+    installations: findRecords(db, 'installation', 'equipmentId', ids).then(byItem),
+    worstFaults: worstOpenFaults(db, ids),
+    highFaults: findHighFaults(db, ids).then(byItem),
+    members: findCycleMembers(db, 'equipmentId', ids),
+  }));
+  const memberships = await loadMemberships(database, found.members);
   const absentIds = ids.filter((id) => memberships.get(id)?.some(missedAFailure));
-  const revisions = await findRecords(db, 'revision', 'entityId', absentIds);
+  const revisions = await findRecords(database, 'revision', 'entityId', absentIds);
   const returns = groupBy(revisions.filter(isReturnToService), ({ entityId }) => entityId);
 
   return items.map((equipment) => {
-    const { id, areaId, lotId } = equipment;
-    const area = areas.get(areaId);
-    const facts = factsOf({
-      equipment,
-      area,
-      site: area && sites.get(area.siteId),
-      lot: lotId ? lots.get(lotId) : undefined,
-      recorded: inspections.get(id) ?? [],
-      installations: installations.get(id) ?? [],
-      worstFault: worstFaults.get(id),
-      highFaults: highFaults.get(id) ?? [],
+    const { id } = equipment;
+    return place(equipment, {
+      recorded: found.inspections.get(id) ?? [],
+      installations: found.installations.get(id) ?? [],
+      worstFault: found.worstFaults.get(id),
+      highFaults: found.highFaults.get(id) ?? [],
       rounds: memberships.get(id) ?? [],
       returns: returns.get(id)?.map((edit) => orderOf(edit.orderAt ?? edit.updatedAt, edit.receivedAt)) ?? [],
     });
-    return strictestFacts(facts, disputes.get(id), factsOf);
   });
 }
 

@@ -7,6 +7,7 @@ import {
   type JudgedInspection,
 } from '@hei/shared';
 import type { Database } from '../database/database.types';
+import { readTogether } from '../database/read-together';
 import { findRecord, findRecords, requireRecord } from '../store/read-records';
 
 export function byItem<Row extends { equipmentId: string }>(rows: readonly Row[]): Map<string, Row[]> {
@@ -14,12 +15,13 @@ export function byItem<Row extends { equipmentId: string }>(rows: readonly Row[]
 }
 
 /** Each item's own history, judged. One that has not reached this device is left out. */
-export async function loadHistories(db: Database, ids: readonly string[]): Promise<ItemHistory[]> {
-  const inspections = byItem(await findRecords(db, 'inspection', 'equipmentId', ids));
-  const installations = byItem(await findRecords(db, 'installation', 'equipmentId', ids));
-  return (await findRecords(db, 'equipment', 'id', ids)).map((item) =>
-    judgeHistory(item, inspections.get(item.id) ?? [], installations.get(item.id) ?? []),
-  );
+export async function loadHistories(database: Database, ids: readonly string[]): Promise<ItemHistory[]> {
+  const { items, inspections, installations } = await readTogether(database, (db) => ({
+    items: findRecords(db, 'equipment', 'id', ids),
+    inspections: findRecords(db, 'inspection', 'equipmentId', ids).then(byItem),
+    installations: findRecords(db, 'installation', 'equipmentId', ids).then(byItem),
+  }));
+  return items.map((item) => judgeHistory(item, inspections.get(item.id) ?? [], installations.get(item.id) ?? []));
 }
 
 export async function findJudgedInspections(

@@ -8,14 +8,15 @@ import { notePacks, refreshPlannedWork } from '../planning/planning-cache';
 import type { Reader } from '../register';
 import { findRecords } from '../store/read-records';
 import { itemsDisputedIn, noteRivalPlaces, refreshDeletedItems, refreshDeletedLots } from './dispute-cache';
-import { loadFacts } from './load-facts';
+import { loadFacts, type ItemFacts } from './load-facts';
 import { refreshMissedVisits } from './missed-visit-cache';
+import { ownerOf } from './new-items';
 import { refreshLots } from './refresh-lots';
 import { refreshRounds } from './refresh-rounds';
 import { scheduleRowOf } from './schedule-rows';
 import { noEffects, type ScheduleEffects } from './schedule-effects';
-import { indexForSearch } from './search-index';
-import { dropSchedules, writeSchedules } from './write-schedules';
+import { indexForSearch, withNewText } from './search-index';
+import { addSchedules, dropSchedules, writeSchedules } from './write-schedules';
 
 /** Bounds the facts held in memory at once. */
 const ITEMS_AT_ONCE = 5000;
@@ -67,14 +68,22 @@ async function affectedItems(db: Database, touched: Touched): Promise<Set<string
 }
 
 /** Brings every cached row that depends on these records up to date. */
-export async function refreshCaches(reader: Reader, records: readonly TypedRecord[]): Promise<ScheduleEffects> {
+export async function refreshCaches(
+  reader: Reader,
+  all: readonly TypedRecord[],
+  newItems: readonly ItemFacts[] = [],
+): Promise<ScheduleEffects> {
   const { db } = reader;
+  await addSchedules(db, newItems.map(scheduleRowOf));
+  await indexForSearch(db, newItems);
+  const newIds = new Set<string | undefined>(newItems.map(({ equipment }) => equipment.id));
+  const records = all.filter((record) => !newIds.has(ownerOf(record)));
   const touched = touchedBy(records);
   await refreshFaults(db, records);
-  await noteOrderOf(db, records);
+  await noteOrderOf(db, all);
   await noteRivalPlaces(db, records);
   await notePacks(db, records);
-  await refreshReviews(db, records);
+  await refreshReviews(db, all);
   const rounds = await refreshRounds(db, touched.cycles, [...touched['sampled-item'], ...touched.written.keys()]);
   for (const id of rounds.decided) touched.lot.add(id);
   for (const id of rounds.itemIds) touched.item.add(id);
@@ -86,6 +95,7 @@ export async function refreshCaches(reader: Reader, records: readonly TypedRecor
     touched.written.keys(),
   );
   const lotIds = new Set([...touched.lot, ...rounds.replayed, ...lotsLeft]);
+  for (const { equipment } of newItems) if (equipment.lotId) lotIds.add(equipment.lotId);
   const effects = noEffects();
 
   async function refreshItems(ids: string[]): Promise<void> {
@@ -104,11 +114,11 @@ export async function refreshCaches(reader: Reader, records: readonly TypedRecor
     const live = items.filter((item) => !deleted.has(item));
     const facts = await loadFacts(db, live);
     await writeSchedules(reader, facts.map(scheduleRowOf), effects);
-    await indexForSearch(db, facts, records);
+    await indexForSearch(db, withNewText(facts, records));
     await refreshPlannedWork(db, facts, deleted);
   }
 
-  const itemIds = [...(await affectedItems(db, touched))];
+  const itemIds = [...(await affectedItems(db, touched))].filter((id) => !newIds.has(id) || touched.item.has(id));
   for (const ids of chunks(itemIds, ITEMS_AT_ONCE)) await refreshItems(ids);
   for (const ids of chunks(await refreshDeletedLots(db, lotIds), ITEMS_AT_ONCE)) await refreshItems(ids);
   await refreshMissedVisits(db, itemIds, records);

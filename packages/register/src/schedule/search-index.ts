@@ -5,7 +5,7 @@
  */
 import { EQUIPMENT_FIELDS, isCustomFieldId, searchKey, type Entity, type TypedRecord } from '@hei/shared';
 import type { Database, SqlValue } from '../database/database.types';
-import { listedIn, replaceRows, selectDocs } from '../database/sql';
+import { replaceRows } from '../database/sql';
 import type { ItemFacts } from './load-facts';
 
 const WORDS = Array.from({ length: 16 }, (_, index) => `bits${index}`);
@@ -62,17 +62,14 @@ function searchedValues({ equipment, area, lot }: ItemFacts): string[] {
   return [...values, ...equipment.protection.map((concept) => `Ex ${concept}`), area?.name ?? '', lot?.name ?? ''];
 }
 
-/** Indexes those items whose own record, area or lot was written. They must have their rows in `schedule`. */
-export async function indexForSearch(
-  db: Database,
-  facts: readonly ItemFacts[],
-  written: readonly TypedRecord[],
-): Promise<void> {
+/** The items whose own record, area or lot was written. */
+export function withNewText(facts: readonly ItemFacts[], written: readonly TypedRecord[]): ItemFacts[] {
   const ids = new Set(written.flatMap(({ entity, payload }) => (SEARCHED_RECORDS.has(entity) ? payload.id : [])));
-  const items = facts.filter(
-    ({ equipment: { id, areaId, lotId = '' } }) => ids.has(id) || ids.has(areaId) || ids.has(lotId),
-  );
-  if (items.length === 0) return;
+  return facts.filter(({ equipment: { id, areaId, lotId = '' } }) => ids.has(id) || ids.has(areaId) || ids.has(lotId));
+}
+
+/** The items must have their rows in `schedule`. */
+export async function indexForSearch(db: Database, items: readonly ItemFacts[]): Promise<void> {
   // Most values, such as makers and markings, recur from item to item.
   const keys = new Map<string, string>();
   function keyOf(value: string): string {
@@ -82,16 +79,9 @@ export async function indexForSearch(
   }
   const rows = items.map((item): unknown[] => {
     const text = searchedValues(item).map(keyOf).join(' ');
-    return [...signatureOf(text), keyOf(item.equipment.tagNo), text];
+    return [...signatureOf(text), keyOf(item.equipment.tagNo), text, item.equipment.id];
   });
-  // Read last, so that in a long job the work above is done while the schedule is still being written.
-  const rowids = new Map(
-    await selectDocs<[string, number]>(
-      db,
-      `SELECT json_array(id, schedule.rowid) AS doc FROM ${listedIn('schedule', 'id')}`,
-      [JSON.stringify(items.map(({ equipment }) => equipment.id))],
-    ),
-  );
-  for (const [index, { equipment }] of items.entries()) rows[index]?.push(rowids.get(equipment.id));
-  await replaceRows(db, 'search_index', [...WORDS, 'tag', 'text', 'item'], rows);
+  await replaceRows(db, 'search_index', [...WORDS, 'tag', 'text', 'item'], rows, {
+    item: (id) => `(SELECT rowid FROM schedule WHERE id = ${id})`,
+  });
 }

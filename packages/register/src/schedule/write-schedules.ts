@@ -24,6 +24,12 @@ export async function dropSchedules(
   await replaceRows(db, 'deleted_tag', ['tagKey', 'equipmentId'], tags);
 }
 
+/** For items that have no row yet. */
+export function addSchedules(db: Database, rows: ScheduleRow[]): Promise<void> {
+  const cells = rows.map((row) => SCHEDULE_COLUMNS.map((name) => row[name]));
+  return replaceRows(db, 'schedule', SCHEDULE_COLUMNS, cells);
+}
+
 /** Writes only the rows and columns that differ, since each one written costs a page of every index that holds it. */
 export async function writeSchedules(
   { db, today }: Reader,
@@ -33,13 +39,13 @@ export async function writeSchedules(
   if (rows.length === 0) return;
   const cached = byId(await cachedRows(db, rows));
 
-  const added: unknown[][] = [];
+  const added: ScheduleRow[] = [];
   const changed: ScheduleRow[] = [];
   const changedColumns = new Set<keyof ScheduleRow>();
   for (const row of rows) {
     const before = cached.get(row.id);
     if (!before) {
-      added.push(SCHEDULE_COLUMNS.map((name) => row[name]));
+      added.push(row);
       continue;
     }
     const differing = SCHEDULE_COLUMNS.filter((name) => row[name] !== before[name]);
@@ -47,6 +53,6 @@ export async function writeSchedules(
     for (const name of differing) changedColumns.add(name);
     noteEffects(before, row, today, effects);
   }
-  await replaceRows(db, 'schedule', SCHEDULE_COLUMNS, added);
+  await addSchedules(db, added);
   await updateRows(db, 'schedule', [...changedColumns], changed);
 }

@@ -43,8 +43,15 @@ export interface CommitOptions {
   source?: Revision['source'];
 }
 
-function newEnvelope(id: string, version: string, at: Instant, by: string): Envelope {
-  return { id, version, createdAt: at, createdBy: by, updatedAt: at, updatedBy: by, deleted: false };
+/** One literal: `Object.assign` would make a kind of object that V8 turns into JSON ten times more slowly. */
+function newRecord<Own extends object>(
+  id: string,
+  version: string,
+  at: Instant,
+  by: string,
+  fields: Own,
+): Envelope & Own {
+  return { id, version, createdAt: at, createdBy: by, updatedAt: at, updatedBy: by, deleted: false, ...fields };
 }
 
 /** The record's next version and, for an edit, the revision that keeps its old and new values. */
@@ -56,7 +63,7 @@ function stamp(
   note: Pick<Revision, 'reason' | 'source'>,
 ): WrittenRecord[] {
   if (!previous) {
-    const payload = Object.assign(newEnvelope(id, version, now, tx.author), fields);
+    const payload = newRecord(id, version, now, tx.author, fields);
     return [{ entity, payload, baseVersion: null } as WrittenRecord];
   }
   const changes = Object.entries(changedFields(previous, { ...previous, ...fields })).map(([field, to]) => ({
@@ -68,15 +75,14 @@ function stamp(
 
   const updatedAt = instantAfter(tx.now, [previous.updatedAt]);
   const payload = { ...previous, ...fields, version, lineage: lineageAfter(previous), updatedAt, updatedBy: tx.author };
-  const revision: Revision = {
-    ...newEnvelope(revisionId(version, entity, id), version, updatedAt, tx.author),
+  const revision: Revision = newRecord(revisionId(version, entity, id), version, updatedAt, tx.author, {
     createdAt: now,
     orderAt: tx.orderAt,
     entity,
     entityId: id,
     changes,
     ...note,
-  };
+  });
   return [
     { entity, payload, baseVersion: previous.version } as WrittenRecord,
     { entity: 'revision', payload: revision, baseVersion: null },

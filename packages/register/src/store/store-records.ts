@@ -1,8 +1,20 @@
 import { groupBy, type TypedRecord } from '@hei/shared';
 import { forgetPastCounts } from '../dashboard/trend-cache';
+import type { Database } from '../database/database.types';
 import type { Reader } from '../register';
+import { findNewItems, ownerOf } from '../schedule/new-items';
 import { refreshCaches } from '../schedule/refresh-caches';
 import type { ScheduleEffects } from '../schedule/schedule-effects';
+
+async function insert(db: Database, records: readonly TypedRecord[] = []): Promise<void> {
+  for (const [entity, group] of groupBy(records, (record) => record.entity)) {
+    await db.query(
+      `INSERT INTO ${entity} (id, doc) SELECT value->>'id', value FROM json_each(?) WHERE true
+       ON CONFLICT (id) DO UPDATE SET doc = excluded.doc`,
+      [JSON.stringify(group.map(({ payload }) => payload))],
+    );
+  }
+}
 
 /**
  * The one way in for facts, whether typed here, pulled or restored: stores them as they are, and recomputes the
@@ -10,13 +22,9 @@ import type { ScheduleEffects } from '../schedule/schedule-effects';
  */
 export async function storeRecords(tx: Reader, records: readonly TypedRecord[]): Promise<ScheduleEffects> {
   await forgetPastCounts(tx.db, records);
-  for (const [entity, group] of groupBy(records, (record) => record.entity)) {
-    const docs = group.map(({ payload }) => payload);
-    await tx.db.query(
-      `INSERT INTO ${entity} (id, doc) SELECT value->>'id', value FROM json_each(?) WHERE true
-       ON CONFLICT (id) DO UPDATE SET doc = excluded.doc`,
-      [JSON.stringify(docs)],
-    );
-  }
-  return refreshCaches(tx, records);
+  const parts = groupBy(records, (record) => (ownerOf(record) ? 'items' : 'others'));
+  await insert(tx.db, parts.get('others'));
+  const newItemFacts = await findNewItems(tx.db, records);
+  await insert(tx.db, parts.get('items'));
+  return refreshCaches(tx, records, newItemFacts());
 }

@@ -120,8 +120,8 @@ export function judgeHistory(
     const moment = inspectionMoment(inspection);
     const installation = installationsBefore(inspection, moment, installations);
     const applies = installation === installations.length;
-    // A spread followed by new keys is several times slower.
-    return Object.assign({}, inspection, { performedOn: moment.day, moment, installation, applies });
+    // A key comes first, since older engines are several times slower to add keys after a leading spread.
+    return { voided: undefined, ...inspection, performedOn: moment.day, moment, installation, applies };
   });
   const history = { equipment, inspections: inSequence(placed), installations };
   judge(history);

@@ -1,0 +1,52 @@
+// An import or a first sync brings items by the thousand of which the device holds nothing yet. Their schedules follow
+// from the records in hand, so nothing has to be read back, and they can be worked out while SQLite stores the records.
+
+import { affectedBy, byId, ENTITIES, recordType, type Equipment, type Inspection, type TypedRecord } from '@hei/shared';
+import type { Database } from '../database/database.types';
+import { selectIds } from '../database/sql';
+import { loadPlacing, NO_HISTORY, type ItemFacts } from './load-facts';
+import { byItem } from './load-histories';
+
+/** For fewer, asking whether they are new would cost as much as it saves. */
+const FEWEST_ITEMS = 2;
+
+/** Cycles and work packs list their items, and so are found through their caches. */
+const TABLES_ABOUT_ITEMS = [
+  ...ENTITIES.filter((entity) => recordType(entity).foundBy.includes('equipmentId')),
+  'cycle_member',
+  'pack_item',
+];
+
+const SELECT_HELD = `SELECT listed.value AS id FROM json_each(?) AS listed
+  WHERE EXISTS (SELECT 1 FROM equipment WHERE equipment.id = listed.value)
+  ${TABLES_ABOUT_ITEMS.map((table) => `OR EXISTS (SELECT 1 FROM ${table} WHERE equipmentId = listed.value)`).join(' ')}`;
+
+/** The item whose own record or inspection this is. */
+export function ownerOf({ entity, payload }: TypedRecord): string | undefined {
+  return entity === 'equipment' ? payload.id : entity === 'inspection' ? payload.equipmentId : undefined;
+}
+
+/**
+ * Finds the items that are new to the device and come with nothing but inspections, and gives the way to work out their
+ * facts. Call it when all of the records are stored but for those that have an `ownerOf`.
+ */
+export async function findNewItems(db: Database, records: readonly TypedRecord[]): Promise<() => ItemFacts[]> {
+  const items = new Map<string, Equipment>();
+  const inspections: Inspection[] = [];
+  const others: TypedRecord[] = [];
+  for (const record of records) {
+    if (record.entity === 'equipment') items.set(record.payload.id, record.payload);
+    else if (record.entity === 'inspection') inspections.push(record.payload);
+    else others.push(record);
+  }
+  for (const { id, deleted } of items.values()) if (deleted) items.delete(id);
+  for (const { entity, payload } of others) for (const { id } of affectedBy(entity, payload)) items.delete(id);
+  if (items.size < FEWEST_ITEMS) return () => [];
+
+  for (const id of await selectIds(db, SELECT_HELD, [JSON.stringify([...items.keys()])])) items.delete(id);
+  const place = await loadPlacing(db, [...items.values()]);
+  return () => {
+    const recorded = byItem([...byId(inspections).values()]);
+    return [...items.values()].map((item) => place(item, { ...NO_HISTORY, recorded: recorded.get(item.id) ?? [] }));
+  };
+}
