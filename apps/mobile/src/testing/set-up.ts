@@ -29,8 +29,9 @@ jest.mock('expo-crypto', () => {
   const { randomUUID, getRandomValues, createHash } = require('node:crypto');
   const digestStringAsync = async (algorithm: string, text: string, { encoding }: { encoding: string }) =>
     createHash(algorithm).update(text).digest(encoding);
-  const digest = async (algorithm: string, bytes: Uint8Array) =>
-    new Uint8Array(createHash(algorithm).update(bytes).digest()).buffer;
+  const digest = jest.fn(
+    async (algorithm: string, bytes: Uint8Array) => new Uint8Array(createHash(algorithm).update(bytes).digest()).buffer,
+  );
   return { ...jest.requireActual<object>('expo-crypto'), digest, randomUUID, getRandomValues, digestStringAsync };
 });
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');

@@ -98,7 +98,13 @@ test('App Reset waits for its counts, which include photos and drafts, and for a
   await launchAppIn('single', async (register) => {
     await restoreInto({ register, photos: photoStore }, bytes);
     await startWalkRound(register, 'Pump house', source.items);
-    await saveDraft(register, { id: 'draft', equipmentId: source.items[0], grade: 'close', answers: {} });
+    await saveDraft(register, {
+      id: 'draft',
+      equipmentId: source.items[0],
+      grade: 'close',
+      answers: {},
+      notes: 'Ladder needed',
+    });
   });
   await press('nav-settings');
   await press('settings-reset');
