@@ -17,7 +17,9 @@ const require = createBundleRequire(import.meta.url);`;
 rmSync(OUTPUT, { recursive: true, force: true });
 const { metafile } = await build({
   absWorkingDir: ROOT,
-  entryPoints: ['apps/server/src/main.ts'],
+  entryPoints: ['apps/server/src/main.ts', 'apps/server/src/**/*-thread.ts'],
+  // A thread is looked for beside the code that starts it.
+  entryNames: '[name]',
   outdir: BIN,
   bundle: true,
   platform: 'node',

@@ -13,7 +13,17 @@ import { createContext } from '../apps/server/src/services/context';
 import { ACCOUNTS, startIdentityProvider, type AccountName } from '../apps/server/src/testing';
 
 /** Parents before the tables that refer to them. */
-const TABLES = ['people', 'sessions', 'head', 'commits', 'records', 'entries', 'photos'];
+const TABLES = [
+  'people',
+  'sessions',
+  'head',
+  'commits',
+  'records',
+  'entry_ids',
+  'recent_entries',
+  'packed_entries',
+  'photos',
+];
 
 /** The accounts that devices sign in with. Each begins a history as an Engineer. */
 export const CREW = ['member', 'nightMember', 'engineer'] as const;

@@ -9,6 +9,15 @@ import { FolderInUse } from './db/folder-lock';
 import type { ServerContext } from './services/context';
 import { runPeopleCommand, type PeopleCommand } from './services/people';
 
+type Command = PeopleCommand | { action: 'copy'; folder: string };
+
+async function carryOut({ database }: ServerContext, command: Command): Promise<string> {
+  if (!database.exists()) throw new Error("There is no database here. Set the server's DATA_DIR or DATABASE_URL.");
+  if (command.action !== 'copy') return runPeopleCommand(database, command);
+  await database.copyTo(command.folder);
+  return `Copied to ${command.folder}`;
+}
+
 const addressFile = ({ config }: ServerContext): string => join(config.DATA_DIR, 'commands.url');
 
 /**
@@ -20,7 +29,7 @@ export async function acceptCommands(context: ServerContext): Promise<() => void
   const listener = createServer((request, response) => {
     if (request.url !== path) return void response.writeHead(404).end();
     json(request)
-      .then((command) => runPeopleCommand(context.database, command as PeopleCommand))
+      .then((command) => carryOut(context, command as Command))
       .then(
         (output) => response.end(output),
         (error: Error) => response.writeHead(400).end(error.message),
@@ -37,9 +46,9 @@ export async function acceptCommands(context: ServerContext): Promise<() => void
 }
 
 /** Runs a command on the database, or hands it to the server that holds the database. */
-export async function runCommand(context: ServerContext, command: PeopleCommand): Promise<string> {
+export async function runCommand(context: ServerContext, command: Command): Promise<string> {
   try {
-    return await runPeopleCommand(context.database, command);
+    return await carryOut(context, command);
   } catch (error) {
     if (!(error instanceof FolderInUse && existsSync(addressFile(context)))) throw error;
     const response = await fetch(readFileSync(addressFile(context), 'utf8'), {

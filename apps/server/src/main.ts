@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import closeWithGrace from 'close-with-grace';
 import { Command } from 'commander';
 import { PRODUCT_DESCRIPTION, PRODUCT_NAME, PRODUCT_VERSION } from './about';
+import { restoreBackup, saveBackup } from './backups';
 import { runCommand } from './command-channel';
 import { describeSettings, readConfig } from './config';
 import { startServer } from './server';
@@ -55,6 +56,14 @@ program
   .command('restore <account-id>')
   .description('let a revoked person sign in again')
   .action((accountId: string) => managePeople({ action: 'restore', accountId }));
+program
+  .command('backup <file>')
+  .description('save the embedded database to a new file, also while it is serving')
+  .action(async (file: string) => console.log(await saveBackup(readConfig(process.env), file)));
+program
+  .command('restore-backup <file>')
+  .description('put a backup in place of the embedded database, with the server stopped')
+  .action(async (file: string) => console.log(await restoreBackup(readConfig(process.env), file)));
 
 program.parseAsync().catch((error: Error) => {
   console.error(error.message);

@@ -1,4 +1,5 @@
 import { provisionBackend, signOut } from '@hei/shared';
+import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import {
   runSql,
@@ -80,6 +81,13 @@ describe.skipIf(skipPostgres)('on PostgreSQL (apt-get install postgresql)', () =
     await postgres.start();
     expect((await provisionBackend(client)).steps).toHaveLength(3);
     expect((await server.app.inject('/health')).statusCode).toBe(200);
+  });
+
+  test('limits an idle transaction with no start-up parameter, which PgBouncer would refuse', async () => {
+    const db = await (await serve(await postgres.createDatabase())).context.database.connect();
+    const limit = sql`SELECT setting, source FROM pg_settings WHERE name = 'idle_in_transaction_session_timeout'`;
+    expect((await db.transaction().execute((tx) => limit.execute(tx))).rows).toMatchObject([{ setting: '30000' }]);
+    expect((await limit.execute(db)).rows).toEqual([{ setting: '0', source: 'default' }]);
   });
 
   test('told to stop, the server finishes the request under way', async () => {

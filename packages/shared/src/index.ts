@@ -41,6 +41,7 @@ export * from './sync/checkpoint';
 export * from './sync/conflict-records';
 export * from './sync/field-groups';
 export * from './sync/merge-push';
+export * from './sync/record-size';
 export * from './sync/short-entries';
 export * from './sync/versions';
 export * from './types/change.types';

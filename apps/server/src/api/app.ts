@@ -12,7 +12,7 @@ import { setBrowserRules } from './browser-rules';
 import { sendError } from './errors';
 import { requireSignIn } from './guards';
 import { healthRoutes } from './health.routes';
-import { limitNesting, limitRate, refuseOldApps } from './limits';
+import { acceptOnlyJson, limitBytesUnderWay, limitRate, refuseOldApps } from './limits';
 import { loggerOptions, logRequest, type LogStream } from './logging';
 import { describeApi } from './openapi';
 import { peopleRoutes } from './people.routes';
@@ -29,6 +29,7 @@ export interface AppOptions {
 
 async function dataRoutes(api: Api, context: ServerContext): Promise<void> {
   api.addHook('preParsing', () => requireProvisioned(context.database));
+  limitBytesUnderWay(api);
   await api.register(syncRoutes, context);
   await api.register(photoRoutes, context);
 }
@@ -67,7 +68,7 @@ export async function buildApp(context: ServerContext, { webRoot, logStream }: A
   app.setValidatorCompiler<z.ZodType>((route) => validatorCompiler({ ...route, schema: z.compile(route.schema) }));
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
-  limitNesting(app);
+  acceptOnlyJson(app);
   await setBrowserRules(app, context.config);
   await app.register(compress, { globalDecompression: false });
   await describeApi(app);

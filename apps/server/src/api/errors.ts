@@ -1,25 +1,26 @@
 import { t, type ErrorBody } from '@hei/shared';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isDiskFull } from '../db/disk';
 import { isDatabaseDown } from '../db/postgres-pool';
-import { readOnlyDatabase, ServiceError } from '../services/errors';
+import { invalidRequest, readOnlyDatabase, ServiceError, tooLarge } from '../services/errors';
 
-const MAX_FIELD_ERRORS = 20;
 const READ_ONLY_SQLSTATE = '25006';
 
 function explain(error: FastifyError, request: FastifyRequest): ServiceError {
   if (error instanceof ServiceError) return error;
   if (error.validation) {
-    const errors = error.validation.slice(0, MAX_FIELD_ERRORS).map(({ instancePath, message = '' }) => ({
-      field: instancePath.slice(1).replaceAll('/', '.'),
+    const issues = error.validation.map(({ instancePath, message }) => ({
+      path: instancePath.split('/').slice(1),
       message,
     }));
-    return new ServiceError(400, 'invalid', `The request's ${error.validationContext} is not valid.`, { errors });
+    return invalidRequest(String(error.validationContext), issues);
   }
   if (error.statusCode === 413) {
-    return new ServiceError(413, 'too-large', `The body is larger than ${request.routeOptions.bodyLimit} bytes.`);
+    return tooLarge(`The body is larger than ${request.routeOptions.bodyLimit} bytes.`);
   }
   if (error.statusCode && error.statusCode < 500) return new ServiceError(error.statusCode, 'malformed', error.message);
   if (error.code === READ_ONLY_SQLSTATE) return readOnlyDatabase();
+  if (isDiskFull(error)) return new ServiceError(503, 'disk-full', t('access.diskFull'));
   if (isDatabaseDown(error)) return new ServiceError(503, 'database-down', t('access.databaseDown'));
   return new ServiceError(500, 'internal', 'The backend failed. Its log has the cause, under this request id.');
 }

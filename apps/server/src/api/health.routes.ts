@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { PRODUCT_VERSION } from '../about';
-import { inspectConnection } from '../db/database';
 import type { ServerContext } from '../services/context';
-import { readOnlyDatabase } from '../services/errors';
+import { createHealthCheck } from '../services/health';
 import type { Api } from './api.types';
 
 const healthSchema = z.object({
@@ -12,6 +11,7 @@ const healthSchema = z.object({
 });
 
 export async function healthRoutes(api: Api, { database }: ServerContext): Promise<void> {
+  const checkHealth = createHealthCheck(database);
   api.get(
     '/health',
     {
@@ -21,7 +21,7 @@ export async function healthRoutes(api: Api, { database }: ServerContext): Promi
       },
     },
     async () => {
-      if (database.exists() && (await inspectConnection(await database.connect())).readOnly) throw readOnlyDatabase();
+      await checkHealth();
       return { status: 'ok', version: PRODUCT_VERSION, database: database.exists() ? 'ok' : 'unused' } as const;
     },
   );

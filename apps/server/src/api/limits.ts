@@ -1,36 +1,51 @@
+import { finished } from 'node:stream';
 import rateLimit from '@fastify/rate-limit';
-import { MAX_BODY_DEPTH, PROTOCOL_HEADER, PROTOCOL_VERSION, t } from '@hei/shared';
+import { MAX_PHOTO_BYTES, MAX_PUSH_BYTES, PROTOCOL_HEADER, PROTOCOL_VERSION, t } from '@hei/shared';
+import { Semaphore } from 'async-mutex';
 import type { FastifyRequest } from 'fastify';
 import type { Config } from '../config';
 import { ServiceError } from '../services/errors';
+import { parseJsonBody } from '../services/json-body';
 import type { Api } from './api.types';
 
-const [QUOTE, BACKSLASH, OPEN_BRACE, CLOSE_BRACE, OPEN_BRACKET, CLOSE_BRACKET] = Buffer.from('"\\{}[]');
+// The semaphore counts in MiB, since each release takes time in proportion to its value.
+const mibOf = (bytes: number): number => Math.ceil(bytes / 2 ** 20);
+const MIB_UNDER_WAY = mibOf(2 * MAX_PUSH_BYTES);
 
-function nestsTooDeep(json: string): boolean {
-  let depth = 0;
-  for (let index = 0; index < json.length && depth <= MAX_BODY_DEPTH; index++) {
-    const code = json.charCodeAt(index);
-    if (code === QUOTE) {
-      while (++index < json.length) {
-        const inside = json.charCodeAt(index);
-        if (inside === QUOTE) break;
-        if (inside === BACKSLASH) index++;
-      }
-    } else if (code === OPEN_BRACE || code === OPEN_BRACKET) depth++;
-    else if (code === CLOSE_BRACE || code === CLOSE_BRACKET) depth--;
-  }
-  return depth > MAX_BODY_DEPTH;
+export function acceptOnlyJson(api: Api): void {
+  api.removeAllContentTypeParsers();
+  api.addContentTypeParser('application/json', { parseAs: 'buffer' }, async (_request: unknown, json: Buffer) =>
+    parseJsonBody(json),
+  );
 }
 
-/** Measured on the text, before anything is built from it. */
-export function limitNesting(api: Api): void {
-  const parse = api.getDefaultJsonParser('error', 'error');
-  api.removeAllContentTypeParsers();
-  api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, json, done) => {
-    if (nestsTooDeep(json))
-      done(new ServiceError(400, 'too-deep', `The body nests deeper than ${MAX_BODY_DEPTH} levels.`));
-    else void parse(request, json, done);
+/** A reply's size is not known beforehand, so it counts as a photo, which is about a full page too. */
+function bytesOf({ method, headers }: FastifyRequest): number {
+  if (method === 'GET' || method === 'HEAD') return MAX_PHOTO_BYTES;
+  return Math.min(Number(headers['content-length']) || MAX_PUSH_BYTES, MAX_PUSH_BYTES);
+}
+
+/** Bounds the memory that one device's requests hold together. Its further ones wait, with their bodies unread. */
+export function limitBytesUnderWay(api: Api): void {
+  const allowances = new Map<string | undefined, Semaphore>();
+  // A request that its device has given up on holds its memory until its handler is done.
+  const handling = new WeakMap<FastifyRequest, unknown>();
+  api.addHook('onRoute', (route) => {
+    const { handler } = route;
+    route.handler = (request, reply) => {
+      handling.set(request, handler.call(request.server, request, reply));
+      return handling.get(request);
+    };
+  });
+  api.addHook('preParsing', async (request, reply) => {
+    const allowance = allowances.get(request.sessionId) ?? new Semaphore(MIB_UNDER_WAY);
+    allowances.set(request.sessionId, allowance);
+    const [, release] = await allowance.acquire(mibOf(bytesOf(request)));
+    finished(reply.raw, async () => {
+      await Promise.allSettled([handling.get(request)]);
+      release();
+      if (allowance.getValue() === MIB_UNDER_WAY) allowances.delete(request.sessionId);
+    });
   });
 }
 

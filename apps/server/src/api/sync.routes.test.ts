@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import {
   addingEntry,
   addLot,
@@ -8,9 +9,16 @@ import {
   syncInTurn,
 } from '@hei/register/testing';
 import { createSyncApi, MAX_LOT_MEMBERS, MAX_PAGE_BYTES, MAX_PHOTO_BYTES, MAX_PUSH_BYTES } from '@hei/shared';
-import { MAX_PUSH_ENTRIES, provisionBackend, type SyncBackend } from '@hei/shared';
+import {
+  MAX_BODY_VALUES,
+  MAX_RECORD_LENGTH,
+  MAX_PUSH_ENTRIES,
+  provisionBackend,
+  sha256Hex,
+  type SyncBackend,
+} from '@hei/shared';
 import { sql } from 'kysely';
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 import { ACCOUNTS, signIn, startIdentityProvider, startTestServer, type TestServer } from '../testing';
 
 let server: TestServer;
@@ -37,6 +45,8 @@ afterAll(async () => {
 const good = addingEntry('site', { name: 'Terminal' });
 const body = (...entries: unknown[]) => JSON.stringify({ entries: [good, ...entries] });
 const malformed = { ...good, carried: Array(50_000).fill(0) };
+const mapOf = (length, valueOf) =>
+  Object.fromEntries(Array.from({ length }, (_, index) => [`e${index}`, valueOf(index)]));
 const PUSH = 'POST /sync/push';
 const PHOTO = `/photos/${'0'.repeat(64)}`;
 
@@ -54,7 +64,10 @@ it.each([
   ['an id with a line feed', PUSH, () => body({ ...good, id: 'a\nb' }), 400, 'invalid'],
   ['a prototype key', PUSH, () => body().replace('"name"', '"__proto__":{},"name"'), 400, 'malformed'],
   ['too many entries', PUSH, () => body(...Array(MAX_PUSH_ENTRIES).fill(good)), 400, 'invalid'],
-  ['millions of malformed records', PUSH, () => body(...Array(100).fill(malformed)), 400, 'invalid'],
+  ['a million malformed records', PUSH, () => body(...Array(20).fill(malformed)), 400, 'invalid'],
+  ['millions of values', PUSH, () => body({ ...good, extra: Array(MAX_BODY_VALUES).fill(0) }), 413, 'too-large'],
+  ['endless included entries', PUSH, () => body({ ...good, includes: mapOf(100_001, () => 'p') }), 400, 'invalid'],
+  ['endless makers', PUSH, () => body({ ...good, includes: mapOf(1001, (index) => `p${index}`) }), 413, 'too-large'],
   ['deep nesting', PUSH, () => body().replace('"Terminal"', '['.repeat(1e5) + ']'.repeat(1e5)), 400, 'too-deep'],
   ['an oversized push', PUSH, () => body().padEnd(MAX_PUSH_BYTES + 1), 413, 'too-large'],
   ['a cursor that is no time', 'GET /sync/pull?since=yesterday', () => undefined, 400, 'invalid'],
@@ -82,8 +95,14 @@ it.each([PUSH, 'GET /sync/pull', `PUT ${PHOTO}`, `GET ${PHOTO}`])(
 );
 
 it('rejects a record with an endless list unread', async () => {
-  const { results } = await backend.push({}, JSON.stringify([addingEntry('cycle', { memberIds: Array(2e6).fill(0) })]));
+  const { results } = await backend.push({}, JSON.stringify([addingEntry('cycle', { memberIds: Array(1e6).fill(0) })]));
   expect(results).toMatchObject([{ status: 'rejected', reason: expect.stringContaining('more than 50000 items') }]);
+});
+
+it('rejects a record that is too large for every device to download', async () => {
+  const huge = addingEntry('site', { name: 'Huge', notes: 'x'.repeat(MAX_RECORD_LENGTH) });
+  const { results } = await backend.push({}, JSON.stringify([huge]));
+  expect(results).toMatchObject([{ status: 'rejected', reason: expect.stringContaining('no site record longer') }]);
 });
 
 it('keeps each accepted entry as it was sent, with the person who sent it', async () => {
@@ -110,10 +129,12 @@ it('carries a lot of the largest size, which is one entry, from one device to an
 });
 
 it('ends a page early when its records are large', async () => {
-  const large = [1, 2, 3].map(() => addingEntry('site', { name: 'Large', notes: 'x'.repeat(MAX_PAGE_BYTES * 0.4) }));
+  const large = [1, 2, 3, 4, 5].map(() =>
+    addingEntry('site', { name: 'Large', notes: 'x'.repeat(MAX_PAGE_BYTES * 0.22) }),
+  );
   const { cursorBefore } = await backend.push({}, JSON.stringify(large));
   const page = await backend.pull({ since: cursorBefore });
-  expect([page.records.length, page.more]).toEqual([2, true]);
+  expect([page.records.length, page.more]).toEqual([4, true]);
 });
 
 it('takes entries of only entity, entityId, op, payload and createdAt, and a device can use what they wrote', async () => {
@@ -182,6 +203,26 @@ it('takes entries of only entity, entityId, op, payload and createdAt, and a dev
   const device = await openTestDevice({ ...backend, pull: (query) => backend.pull({ ...query, since }) }, 'Day shift');
   await syncInTurn(device);
   expect(await listedDue(device, 'motor')).toMatchObject({ nextDueAt: '2021-05-01' });
+});
+
+it('refuses to store on a disk with 14 MB free, still gives what it has, and recovers by itself', async () => {
+  const bytes = Buffer.from('JPEG');
+  const entries = JSON.stringify([addingEntry('site', { name: 'Late' })]);
+  const disk = vi.spyOn(fs, 'statfsSync').mockReturnValue({ bavail: 14, bsize: 1e6 });
+  onTestFinished(() => disk.mockRestore());
+  await expect(backend.push({}, entries)).rejects.toMatchObject({ status: 503, code: 'disk-full' });
+  await expect(backend.putPhoto({}, sha256Hex(bytes), bytes)).rejects.toMatchObject({ code: 'disk-full' });
+  expect((await send('GET /health')).json().code).toBe('disk-full');
+  expect((await backend.pull({ limit: 1 })).records).toHaveLength(1);
+
+  disk.mockRestore();
+  expect((await send('GET /health')).statusCode).toBe(200);
+  expect((await backend.push({}, entries)).results).toMatchObject([{ status: 'applied' }]);
+});
+
+it('is healthy while its one connection is busy', async () => {
+  const db = await server.context.database.connect();
+  expect((await db.connection().execute(() => send('GET /health'))).statusCode).toBe(200);
 });
 
 it('says that a read-only database is the cause, and is not healthy meanwhile', async () => {

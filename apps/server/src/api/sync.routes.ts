@@ -6,12 +6,12 @@ import {
   pullReplySchema,
   pushBodySchema,
   pushReplySchema,
-  type ChangeEntry,
 } from '@hei/shared';
 import type { FastifyReply } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { ServerContext } from '../services/context';
 import { noteSync } from '../services/sessions';
-import { acceptShortForm, pull, push } from '../services/sync';
+import { pull, push } from '../services/sync';
 import type { Api } from './api.types';
 
 // Records shrink nearly as much at the quickest setting, in a third of the time.
@@ -28,23 +28,27 @@ export async function syncRoutes(api: Api, context: ServerContext): Promise<void
     if (sessionId && statusCode === 200) await noteSync(context, sessionId, syncedAt);
   });
 
+  // The push's own thread parses its body, and checks it against the schema below.
+  api.removeAllContentTypeParsers();
+  api.addContentTypeParser('application/json', { parseAs: 'buffer' }, (_request, json, done) => done(null, json));
+
   api.post(
     '/sync/push',
     {
       bodyLimit: MAX_PUSH_BYTES,
-      preValidation: ({ person, body }) => acceptShortForm(database, person, body),
+      validatorCompiler: (route) =>
+        route.httpPart === 'body' ? () => true : validatorCompiler({ ...route, schema: checkpointSchema }),
       compress,
-      // The reply is the server's own, and checking it would copy every result.
-      serializerCompiler: () => JSON.stringify,
       schema: {
         summary: 'Apply ChangeLog entries, each one whole and once',
-        description: 'For a site, area, equipment or lot, entity, entityId, op, payload and createdAt are enough.',
+        description: 'In the short form, an entry needs only entity, entityId, op, payload and createdAt.',
         querystring: checkpointSchema,
         body: pushBodySchema,
         response: { 200: pushReplySchema },
       },
     },
-    ({ person, query, body }) => push(context, person, query, body.entries as unknown as ChangeEntry[]),
+    async ({ person, query, body = new Uint8Array() }, reply) =>
+      (reply as FastifyReply).type('application/json').send(await push(context, person, query, body as Uint8Array)),
   );
 
   api.get(

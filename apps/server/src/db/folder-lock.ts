@@ -1,6 +1,7 @@
 import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { hostname } from 'node:os';
 import { join } from 'node:path';
+import { isDiskFull } from './disk';
 
 export class FolderInUse extends Error {}
 
@@ -12,6 +13,8 @@ const thisBoot = (): string => (existsSync(BOOT_ID) ? readFileSync(BOOT_ID, 'utf
 
 function isAbandoned(file: string): boolean {
   const [pid, host, boot] = readFileSync(file, 'utf8').split('@');
+  // A full disk or a power cut left it empty.
+  if (!pid) return true;
   if (host !== hostname()) return false;
   // After a power cut, its process id may be another program's.
   if (boot !== thisBoot()) return true;
@@ -29,9 +32,12 @@ function isAbandoned(file: string): boolean {
 export function lockFolder(folder: string): () => void {
   mkdirSync(folder, { recursive: true, mode: 0o700 });
   const file = join(folder, 'server.lock');
+  const owner = `${process.pid}@${hostname()}@${thisBoot()}`;
   try {
-    writeFileSync(file, `${process.pid}@${hostname()}@${thisBoot()}`, { flag: 'wx', flush: true });
+    writeFileSync(file, owner, { flag: 'wx', flush: true });
   } catch (error) {
+    if (isDiskFull(error as Error))
+      throw new Error(`The disk of ${folder} is full. Free some space.`, { cause: error });
     if (codeOf(error) !== 'EEXIST') throw error;
     if (!isAbandoned(file)) {
       throw new FolderInUse(
@@ -41,6 +47,8 @@ export function lockFolder(folder: string): () => void {
     rmSync(file);
     return lockFolder(folder);
   }
+  // A server that started at the same moment may have found it still empty, and taken it.
+  if (readFileSync(file, 'utf8') !== owner) return lockFolder(folder);
   heldHere.add(file);
   return () => {
     heldHere.delete(file);

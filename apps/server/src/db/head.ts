@@ -15,7 +15,7 @@ export interface Head {
 export function headColumns(deviceToken = ''): RawBuilder<unknown> {
   return sql`head.register_id AS "registerId", head.token, head.changed_at AS "changedAt",
     floor(extract(epoch FROM clock_timestamp()) * 1000)::bigint AS now,
-    EXISTS (SELECT FROM commits WHERE token = ${deviceToken}) AS "knowsToken"`;
+    EXISTS (SELECT FROM commits WHERE digest = id_digest(${deviceToken})) AS "knowsToken"`;
 }
 
 /** Held until commit, so that change times become visible in their own order and no reader steps over one. */
@@ -32,7 +32,7 @@ export async function advanceHead(
   writes: RawBuilder<unknown>[] = [],
 ): Promise<Head> {
   const token = randomUUID();
-  await sql`WITH ${sql.join([...writes, sql`kept AS (INSERT INTO commits VALUES (${token}))`])}
+  await sql`WITH ${sql.join([...writes, sql`kept AS (INSERT INTO commits VALUES (id_digest(${token})))`])}
     UPDATE head SET token = ${token}, changed_at = ${changedAt}`.execute(tx);
   return { ...head, token, changedAt };
 }

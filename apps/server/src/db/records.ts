@@ -1,4 +1,4 @@
-import { MAX_PAGE_BYTES, type Merge, type MergeSource, type TypedRecord } from '@hei/shared';
+import { MAX_PAGE_BYTES, MAX_TOUCHED_BYTES } from '@hei/shared';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from './database';
 import { advanceHead, headColumns, type Head } from './head';
@@ -12,39 +12,70 @@ interface RecordPage extends Head {
   remaining: number | null;
 }
 
-/** One parameter for any number of values. Neither an id nor JSON holds a line feed, so nothing has to be escaped. */
-function lines(values: readonly (string | number)[]): RawBuilder<string[]> {
-  return sql`string_to_array(${values.join('\n')}, chr(10))`;
+/** One parameter for any number of values, a line each. Neither an id nor JSON holds a line feed, so none is escaped. */
+type Lines = string;
+
+export interface Wanted {
+  entryIds: Lines;
+  keys: Lines;
 }
 
-export function mergeSource(tx: Db): MergeSource {
-  return async (entryIds, recordKeys) => {
-    const { rows } = await sql<{ knownEntryIds: string[]; docs: string | null }>`
-      SELECT ARRAY(SELECT id FROM entries WHERE id = ANY(${lines(entryIds)})) AS "knownEntryIds",
-        string_agg(doc, ',') AS docs
-      FROM records WHERE key = ANY(${lines(recordKeys)})`.execute(tx);
-    const [{ knownEntryIds, docs }] = rows as [(typeof rows)[number]];
-    return { knownEntryIds, records: JSON.parse(`[${docs ?? ''}]`) as TypedRecord[] };
-  };
+export interface Found {
+  knownEntryIds: string[];
+  /** The records as a JSON array, or null if they are more than one push may read. */
+  docs: string | null;
 }
 
-/** The accepted entries take the next change times, a millisecond each. Gives the new head. */
-export function storeMerge(tx: Db, head: Head, merge: Merge, personId: string): Promise<Head> {
-  const { accepted } = merge;
-  const changed = [...merge.changed.values()];
+/** What a push stores. The documents are lines too, in UTF-8. */
+export interface MergeRows extends Wanted {
+  entryCount: number;
+  entryDocs: Uint8Array;
+  /** For each record, the place of the entry that last changed it. */
+  steps: Lines;
+  docs: Uint8Array;
+}
+
+/** Enough to compress well together. */
+const ENTRIES_TO_PACK = 100;
+
+function listOf(lines: Lines | Uint8Array): RawBuilder<string[]> {
+  return sql`string_to_array(${typeof lines === 'string' ? lines : sql`convert_from(${lines}, 'UTF8')`}, chr(10))`;
+}
+
+export async function findStored(db: Db, { entryIds, keys }: Wanted): Promise<Found> {
+  // OFFSET 0 keeps to one look-up for each id, where the planner might read the whole table.
+  const { rows } = await sql<Found>`
+    WITH found AS (SELECT doc FROM records WHERE key = ANY(${listOf(keys)}))
+    SELECT ARRAY(
+        SELECT id FROM unnest(${listOf(entryIds)}) AS id
+        WHERE EXISTS (SELECT FROM entry_ids WHERE digest = id_digest(id) OFFSET 0)
+      ) AS "knownEntryIds",
+      CASE WHEN (SELECT coalesce(sum(octet_length(doc)), 0) FROM found) <= ${MAX_TOUCHED_BYTES}
+        THEN (SELECT concat('[', string_agg(doc, ','), ']') FROM found) END AS docs`.execute(db);
+  return rows[0] as Found;
+}
+
+/**
+ * The accepted entries take the next change times, a millisecond each. They wait in `recent_entries` until there are
+ * enough to pack. Gives the new head.
+ */
+export function storeMerge(tx: Db, head: Head, rows: MergeRows, personId: string): Promise<Head> {
   const firstTime = Math.max(head.changedAt + 1, head.now);
-  const lastTime = firstTime + accepted.length - 1;
+  const lastTime = firstTime + rows.entryCount - 1;
   return advanceHead(tx, head, lastTime, [
-    sql`logged AS (
-      INSERT INTO entries (id, person_id, received_at, changed_at, doc)
-      SELECT unnest(${lines(accepted.map(({ id }) => id))}), ${personId}, now(),
-        generate_series(${firstTime}::bigint, ${lastTime}::bigint),
-        unnest(${lines(accepted.map((entry) => JSON.stringify(entry)))}))`,
+    sql`arrived AS NOT MATERIALIZED (
+      SELECT unnest(${listOf(rows.entryIds)}), ${personId}::text, now(),
+        generate_series(${firstTime}::bigint, ${lastTime}::bigint), unnest(${listOf(rows.entryDocs)}))`,
+    sql`enough AS (SELECT count(*) >= ${ENTRIES_TO_PACK - rows.entryCount} FROM recent_entries)`,
+    sql`waiting AS (INSERT INTO recent_entries SELECT * FROM arrived WHERE NOT (TABLE enough))`,
+    sql`waited AS (DELETE FROM recent_entries WHERE (TABLE enough) RETURNING *)`,
+    sql`packed AS (
+      INSERT INTO packed_entries SELECT array_agg(ROW(entry.*)::recent_entries)
+      FROM (TABLE waited UNION ALL TABLE arrived) AS entry HAVING (TABLE enough))`,
+    sql`noted AS (INSERT INTO entry_ids SELECT id_digest(id) FROM unnest(${listOf(rows.entryIds)}) AS id)`,
     sql`stored AS (
       INSERT INTO records (key, changed_at, doc)
-      SELECT unnest(${lines([...merge.changed.keys()])}),
-        unnest(${lines(changed.map(({ step }) => firstTime + step))})::bigint,
-        unnest(${lines(changed.map(({ record }) => JSON.stringify(record)))})
+      SELECT unnest(${listOf(rows.keys)}), unnest(${listOf(rows.steps)})::bigint + ${firstTime}, unnest(${listOf(rows.docs)})
       ON CONFLICT (key) DO UPDATE SET changed_at = excluded.changed_at, doc = excluded.doc)`,
   ]);
 }

@@ -17,7 +17,6 @@ function describe(person: PersonRow): string {
 
 /** Carries out an administrator's command, and gives the text to show them. */
 export async function runPeopleCommand(database: Database, command: PeopleCommand): Promise<string> {
-  if (!database.exists()) throw new Error("There is no database here. Set the server's DATA_DIR or DATABASE_URL.");
   const db = await database.connect();
   const people = await listPeople(db);
   if (command.action === 'list') return people.map(describe).join('\n') || 'Nobody has signed in yet.';

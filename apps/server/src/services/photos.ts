@@ -16,6 +16,7 @@ export async function storePhoto(
   if (createHash('sha256').update(bytes).digest('hex') !== hash) {
     throw new ServiceError(400, 'photo-damaged', t('changes.photoDamaged'));
   }
+  database.requireRoom(bytes.length);
   return (await database.connect()).transaction().execute(async (tx) => {
     const isNew = await insertPhoto(tx, { hash, person_id: person.id, bytes });
     // Sending one that the backend has changes nothing, so any role may.

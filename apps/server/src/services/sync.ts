@@ -1,34 +1,16 @@
-import {
-  checkEntries,
-  completeShortEntries,
-  makersOf,
-  mergePush,
-  type ChangeEntry,
-  type Checkpoint,
-  type Person,
-  type PullQuery,
-  type PullReply,
-  type PushReply,
-  type Sender,
-} from '@hei/shared';
+import type { Checkpoint, Person, PullQuery, PullReply, PushReply, Sender } from '@hei/shared';
 import type { Database } from '../db/database';
 import { lockHead } from '../db/head';
 import { findPeople } from '../db/people';
-import { mergeSource, readPage, storeMerge } from '../db/records';
+import { findStored, readPage, storeMerge } from '../db/records';
 import type { ServerContext } from './context';
-import { ServiceError } from './errors';
+import { inPushThread } from './push-queue';
 import { instantOf, receiptOf, requireKnownCheckpoint } from './receipts';
 import { roleOf } from './roles';
 
-export async function acceptShortForm(database: Database, person: Person, body: unknown): Promise<void> {
-  const problem = await completeShortEntries(mergeSource(await database.connect()), body, person.name, Date.now());
-  if (problem) throw new ServiceError(400, 'invalid', problem);
-}
-
-async function senderOf({ config, database }: ServerContext, person: Person, entries: ChangeEntry[]): Promise<Sender> {
-  const ids = new Set(entries.flatMap(makersOf));
-  ids.delete(person.id);
-  const others = ids.size > 0 ? await findPeople(await database.connect(), [...ids]) : [];
+async function senderOf({ config, database }: ServerContext, person: Person, makerIds: string[]): Promise<Sender> {
+  const ids = makerIds.filter((id) => id !== person.id);
+  const others = ids.length > 0 ? await findPeople(await database.connect(), ids) : [];
   const described = others.map(
     ({ id, name, app_role, revoked }) =>
       [id, { name, role: revoked ? undefined : roleOf(config, id, app_role) }] as const,
@@ -36,27 +18,47 @@ async function senderOf({ config, database }: ServerContext, person: Person, ent
   return { ...person, others: new Map(described) };
 }
 
-/** Resolves after the commit. */
-export async function push(
+/** A reply as JSON. Its `lists` are JSON already, joined by commas, and go out unparsed. */
+function replyOf(lists: Record<string, Uint8Array>, rest: object): Buffer {
+  const parts = Object.entries(lists).flatMap(([name, items]) => [
+    Buffer.from(`"${name}":[`),
+    items,
+    Buffer.from('],'),
+  ]);
+  return Buffer.concat([Buffer.from('{'), ...parts, Buffer.from(JSON.stringify(rest).slice(1))]);
+}
+
+/** Takes the request's body unchecked, and gives a `PushReply` after the commit. */
+export function push(
   context: ServerContext,
   person: Person,
   checkpoint: Checkpoint,
-  entries: ChangeEntry[],
-): Promise<PushReply> {
-  const checked = checkEntries(entries);
-  const sender = await senderOf(context, person, entries);
-  return (await context.database.connect()).transaction().execute(async (tx) => {
-    const before = await lockHead(tx, checkpoint.token);
-    requireKnownCheckpoint(checkpoint, before);
-    const merge = await mergePush(mergeSource(tx), checked, instantOf(before.now), sender);
-    const after = merge.accepted.length > 0 ? await storeMerge(tx, before, merge, person.id) : before;
-    const cursors = { cursorBefore: instantOf(before.changedAt), cursor: instantOf(after.changedAt) };
-    return { ...receiptOf(after), person, ...cursors, results: merge.results, records: merge.replyRecords };
+  json: Uint8Array,
+): Promise<Buffer> {
+  const { database } = context;
+  return inPushThread(async (call) => {
+    const db = await database.connect();
+    const sent = { json, senderName: person.name, now: Date.now() };
+    const sender = await senderOf(context, person, await call('read', sent, (wanted) => findStored(db, wanted)));
+
+    return db.transaction().execute(async (tx) => {
+      const before = await lockHead(tx, checkpoint.token);
+      requireKnownCheckpoint(checkpoint, before);
+      const now = instantOf(before.now);
+      const { rows, lists } = await call('merge', { now, sender }, (wanted) => findStored(tx, wanted));
+      let after = before;
+      if (rows.entryCount > 0) {
+        database.requireRoom(rows.docs.length + rows.entryDocs.length);
+        after = await storeMerge(tx, before, rows, person.id);
+      }
+      const cursors = { cursorBefore: instantOf(before.changedAt), cursor: instantOf(after.changedAt) };
+      return replyOf(lists, { ...receiptOf(after), person, ...cursors } satisfies Omit<PushReply, keyof typeof lists>);
+    });
   });
 }
 
-/** Gives a `PullReply` as JSON, so that the records go out as they are stored, unparsed. */
-export async function pull(database: Database, person: Person, query: PullQuery): Promise<string> {
+/** Gives a `PullReply`. */
+export async function pull(database: Database, person: Person, query: PullQuery): Promise<Buffer> {
   const page = await readPage(await database.connect(), { ...query, since: Date.parse(query.since) });
   requireKnownCheckpoint(query, page);
   const rest: Omit<PullReply, 'records'> = {
@@ -66,5 +68,5 @@ export async function pull(database: Database, person: Person, query: PullQuery)
     more: page.more,
     remaining: page.remaining ?? undefined,
   };
-  return `{"records":[${page.docs}],${JSON.stringify(rest).slice(1)}`;
+  return replyOf({ records: Buffer.from(page.docs) }, rest);
 }

@@ -78,6 +78,13 @@ describe('a bad backup file', () => {
     expect(await causeOf(await rewritten((frames) => frames.slice(1)))).toBe('damaged');
   });
 
+  it('has a frame of millions of objects, or a record with an endless list, refused unread', async () => {
+    const withSites = (json: string) => rewritten((frames) => [jsonFrame('site', json), ...frames]);
+    expect(await causeOf(await withSites(`[${'{},'.repeat(2e6)}{}]`))).toBe('damaged');
+    const endless = await withSites(JSON.stringify([{ knownWork: Array(1e6).fill(0) }]));
+    await expect(checkBackup(fileOf(endless))).rejects.toThrow('site, field knownWork');
+  });
+
   it('changes nothing if it is swapped after its check', async () => {
     const checked = await checkBackup(fileOf(full));
     const swapped = fileOf(await rewritten((frames) => frames.filter(({ label }) => label !== 'equipment')));

@@ -1,4 +1,4 @@
-import { ENTITIES, recordType, Refusal, t, type Entity } from '@hei/shared';
+import { ENTITIES, overlongField, recordType, Refusal, t, type Entity } from '@hei/shared';
 import { z } from 'zod';
 import type { BackupFile, BackupJob, BackupSummary, CheckedBackup } from './backup.types';
 import { aboutSchema, endSchema, entityOf, FIRST_LABEL, jsonOf, photoHashOf } from './frame-contents';
@@ -11,14 +11,17 @@ function parse<Output>(schema: z.ZodType<Output>, frame: Frame): Output {
   return result.data;
 }
 
+function invalidRecord(entity: Entity, field: string): Refusal {
+  return new Refusal([{ code: 'invalid', message: t('backup.refusals.invalid', { entity, field }) }]);
+}
+
 function countLiveRecords(entity: Entity, frame: Frame): number {
   let live = 0;
   for (const record of parse(z.array(z.unknown()), frame)) {
+    const overlong = overlongField(record);
+    if (overlong) throw invalidRecord(entity, overlong);
     const { data, error } = recordType(entity).schema.safeParse(record);
-    if (error) {
-      const field = error.issues[0]?.path.join('.') || 'id';
-      throw new Refusal([{ code: 'invalid', message: t('backup.refusals.invalid', { entity, field }) }]);
-    }
+    if (error) throw invalidRecord(entity, error.issues[0]?.path.join('.') || 'id');
     if (!data.deleted) live += 1;
   }
   return live;

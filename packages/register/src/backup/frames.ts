@@ -1,3 +1,4 @@
+import { MAX_RECORD_LENGTH } from '@hei/shared';
 import CRC32 from 'crc-32';
 import type { BackupFile } from './backup.types';
 import { byteReader, type ByteReader } from './byte-reader';
@@ -8,8 +9,10 @@ import { refusal } from './refusals';
 const SIGNATURE = 'EX-INSPECTION-BACKUP ';
 const FORMAT_VERSION = 2;
 const MAX_LINE_BYTES = 128;
-/** Far above any photo or batch of records, so a damaged length cannot exhaust memory. */
-const MAX_FRAME_BYTES = 64 * 1024 * 1024;
+/** Far above any photo, so a damaged length cannot exhaust memory. */
+const MAX_FILE_BYTES = 64 * 1024 * 1024;
+/** A batch of records ends with the one that takes it past 1 MiB. Parsing can take twenty times a frame's size. */
+const MAX_JSON_BYTES = 2 * MAX_RECORD_LENGTH;
 export const LAST_LABEL = 'end';
 
 export interface Frame {
@@ -64,7 +67,7 @@ export async function* readFrames(file: BackupFile): AsyncGenerator<ReadFrame> {
     let checksum = 0;
     while (frame?.label !== LAST_LABEL) {
       const [label = '', length, expected] = await readFields(reader, /^([\w:]+) (\d+) (\d+)\n$/);
-      if (Number(length) > MAX_FRAME_BYTES) throw refusal('damaged');
+      if (Number(length) > (label.startsWith('photo:') ? MAX_FILE_BYTES : MAX_JSON_BYTES)) throw refusal('damaged');
       frame = { label, body: await reader.take(Number(length)) };
       if (frame.body.length < Number(length)) throw refusal('truncated');
       checksum = checksumOf(frame, checksum);

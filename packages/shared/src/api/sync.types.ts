@@ -8,6 +8,9 @@ export const MAX_PUSH_ENTRIES = 10_000;
 const MAX_CARRIED_RECORDS = 50_000;
 /** Holds the largest entry that the app can make: a full lot whose members all have the longest texts. */
 export const MAX_PUSH_BYTES = 64 * 1024 * 1024;
+/** The stored records that one push may read, and those that it may write, with their conflicts. */
+export const MAX_TOUCHED_BYTES = 1.5 * MAX_PUSH_BYTES;
+const MAX_INCLUDED_ENTRIES = 100_000;
 export const MAX_PULL_RECORDS = 10_000;
 /** A page ends early at this size, unless one change time alone is larger. */
 export const MAX_PAGE_BYTES = 8 * 1024 * 1024;
@@ -46,13 +49,23 @@ function untilFirstMalformed(list: unknown): unknown {
   return index < 0 ? list : list.slice(0, index + 1);
 }
 
+/** Refused unread if it is too long, like a list. */
+const includesSchema = z.preprocess(
+  (map, context) => {
+    if (typeof map !== 'object' || Object.keys(map ?? {}).length <= MAX_INCLUDED_ENTRIES) return map;
+    context.addIssue(`Expected at most ${MAX_INCLUDED_ENTRIES} entries`);
+    return {};
+  },
+  z.record(idSchema, idSchema),
+);
+
 const entrySchema = z.looseObject({
   id: idSchema.describe('Random. An entry is applied once, however often it is sent'),
   entityId: idSchema,
   op: z.enum(['upsert', 'delete']),
   createdAt: instantSchema,
   madeBy: idSchema.optional().describe('The person who was signed in when it was made. Their role must allow it too'),
-  includes: z.record(idSchema, idSchema).optional().describe('The same for each unsent entry that it was made on'),
+  includes: includesSchema.optional().describe('The same for each unsent entry that it was made on'),
   ...writtenSchema.shape,
   carried: z.preprocess(untilFirstMalformed, listOf(writtenSchema, MAX_CARRIED_RECORDS)).default([]),
 });

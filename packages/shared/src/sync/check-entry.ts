@@ -2,21 +2,13 @@ import { z } from 'zod';
 import { t } from '../i18n';
 import type { ChangeEntry } from '../types/change.types';
 import { recordType, type Entity } from '../records';
+import { sizeProblem } from './record-size';
 import { keyOf, recordsOf } from './versions';
-
-/** Far above any real list. A longer one is refused unread, since checking it could cost an error for each item. */
-const MAX_LIST_LENGTH = 50_000;
 
 /** Eight times as fast. Made on first use, because only a backend checks entries, and the app may not generate code. */
 const compiledSchemas: Partial<Record<Entity, z.ZodType>> = {};
 
 function schemaProblem(entity: Entity, record: Record<string, unknown>): string | undefined {
-  for (const field in record) {
-    const value = record[field];
-    if (Array.isArray(value) && value.length > MAX_LIST_LENGTH) {
-      return t('changes.invalid', { entity, field, problem: t('changes.listTooLong', { max: MAX_LIST_LENGTH }) });
-    }
-  }
   const schema = (compiledSchemas[entity] ??= z.compile(recordType(entity).schema));
   const [issue] = schema.safeParse(record).error?.issues ?? [];
   return issue && t('changes.invalid', { entity, field: issue.path.join('.'), problem: issue.message });
@@ -27,6 +19,7 @@ export function entryProblem(entry: ChangeEntry): string | undefined {
   const records = recordsOf(entry);
   for (const { entity, payload } of records) {
     const problem =
+      sizeProblem(entity, payload) ??
       schemaProblem(entity, payload) ??
       (entity === 'conflict' ? schemaProblem(payload.entity, payload.loser) : undefined);
     if (problem) return problem;

@@ -1,5 +1,6 @@
 import { access } from './001-access';
 import { sync } from './001-sync';
+import { packedEntries } from './002-packed-entries';
 import { roles } from './002-roles';
 
 export interface Migration {
@@ -11,4 +12,4 @@ export interface Migration {
 export const ACCESS_MIGRATIONS: Migration[] = [access, roles];
 
 /** The register's tables. `POST /provision` first applies them; from then on, opening the database does. */
-export const REGISTER_MIGRATIONS: Migration[] = [sync];
+export const REGISTER_MIGRATIONS: Migration[] = [sync, packedEntries];

@@ -19,6 +19,9 @@ export const access = {
   notProvisioned: 'This backend has not been set up yet. An Admin must run Set up backend first.',
   appTooOld: 'This app is too old for the backend. Update it to sync again.',
   databaseDown: 'The backend cannot reach its database.',
+  diskFull:
+    'The backend’s disk is full. Your work is safe on this device, and is sent once your administrator has made room.',
+  recordTooLong: 'The backend takes no {{entity}} record longer than {{max}} characters.',
   readOnly: 'The backend’s database is read-only, so it can store nothing.',
   onlyInTheApp: {
     chosenPercent: 'Its percentage can be lowered only in the app.',

@@ -1,0 +1,52 @@
+// A push within every limit on its size can still be built to cost far more to check or merge than any real one. So the
+// process gives its pushes, in turn, to a thread that has a heap of its own and can be stopped.
+
+import { Mutex } from 'async-mutex';
+import { startThread, type Thread } from '../threads';
+import { ServiceError, tooLarge } from './errors';
+import type { PushJobs } from './push-thread';
+
+const HEAP_MB = 512;
+/** Less than PostgreSQL lets a transaction stand idle. */
+const MAX_STEP_MS = 25_000;
+
+type PushThread = Thread<PushJobs>;
+
+const turn = new Mutex();
+let running: PushThread | undefined;
+
+const tooCostly = (): ServiceError => tooLarge('The push takes more memory or time than the backend gives to one.');
+
+function explain(error: Error & Partial<ServiceError>): Error {
+  const { status, code = '', message, details } = error;
+  if (code === 'ERR_WORKER_OUT_OF_MEMORY') return tooCostly();
+  // An error loses its class on the way out of a thread.
+  return status ? new ServiceError(status, code, message, details) : error;
+}
+
+function withTimeLimit(thread: PushThread): PushThread['call'] {
+  return (name, ...args) => {
+    const deadline = AbortSignal.timeout(MAX_STEP_MS);
+    const stop = (): void => void thread.stop(tooCostly());
+    const finish = (): void => deadline.removeEventListener('abort', stop);
+    deadline.addEventListener('abort', stop);
+    const result = thread.call(name, ...args);
+    void (result as Promise<unknown>).then(finish, finish);
+    return result;
+  };
+}
+
+export function inPushThread<Result>(work: (call: PushThread['call']) => Promise<Result>): Promise<Result> {
+  return turn.runExclusive(async () => {
+    if (!running || running.failure()) {
+      running = startThread<PushJobs>('push-thread', import.meta.url, { maxOldGenerationSizeMb: HEAP_MB });
+      await running.call('start');
+    }
+    return work(withTimeLimit(running)).catch((error: Error) => Promise.reject(explain(error)));
+  });
+}
+
+/** So that the first push need not wait for it. */
+export function startPushThread(): Promise<void> {
+  return inPushThread(async () => undefined);
+}

@@ -1,0 +1,35 @@
+import { t } from '../i18n';
+
+/** Far above any real list. A longer one is refused unread, since checking it could cost an error for each item. */
+const MAX_LIST_ITEMS = 50_000;
+/** In characters of JSON. It holds the longest list of ids, and is five times the cycle of a full lot. */
+export const MAX_RECORD_LENGTH = 2 * 1024 * 1024;
+
+function listItemsIn(value: unknown): number {
+  let count = 0;
+  const waiting = [value];
+  while (waiting.length > 0) {
+    const next = waiting.pop();
+    if (Array.isArray(next) && (count += next.length) > MAX_LIST_ITEMS) break;
+    if (typeof next === 'object' && next) for (const inner of Object.values(next)) waiting.push(inner);
+  }
+  return count;
+}
+
+/** The field, if any, whose lists hold too many items for the record to be given to its schema. */
+export function overlongField(record: unknown): string | undefined {
+  if (typeof record !== 'object') return undefined;
+  for (const field in record) {
+    const value = (record as Record<string, unknown>)[field];
+    if (typeof value === 'object' && listItemsIn(value) > MAX_LIST_ITEMS) return field;
+  }
+  return undefined;
+}
+
+/** Every device has to download and hold each record, so none may be huge. */
+export function sizeProblem(entity: string, record: object): string | undefined {
+  const field = overlongField(record);
+  if (field) return t('changes.invalid', { entity, field, problem: t('changes.listTooLong', { max: MAX_LIST_ITEMS }) });
+  const isTooLong = JSON.stringify(record).length > MAX_RECORD_LENGTH;
+  return isTooLong ? t('access.recordTooLong', { entity, max: MAX_RECORD_LENGTH }) : undefined;
+}
