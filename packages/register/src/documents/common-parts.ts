@@ -5,6 +5,7 @@ import {
   t,
   type Area,
   type Equipment,
+  type Qualification,
   type Severity,
   type TrackedFault,
 } from '@hei/shared';
@@ -22,6 +23,11 @@ export function classificationOf(area: Area): string {
     atmosphere,
     ambient && t('places.ambient.range', { ends: ambient }),
   );
+}
+
+export function qualificationText(held: Qualification): string {
+  const terms = { grade: t(`terms.grade.${held.highestGrade}`), day: formatDay(held.expiresOn) };
+  return dotted(held.qualification, held.number, held.scope, held.employer, t('documents.qualificationTerms', terms));
 }
 
 /** Enough to find an item, and to be sure that it is the right one. */
@@ -52,11 +58,11 @@ type ItemColumnName = 'tagNo' | 'description' | 'site' | 'area' | 'zone' | 'last
 export const ITEM_COLUMNS: Record<ItemColumnName, TableColumn<EquipmentSummary>> = {
   tagNo: column(t('reports.column.tagNo'), 15, ({ equipment }) => equipment.tagNo, { isStrong: true }),
   description: column(t('reports.column.description'), 24, ({ equipment }) => equipment.description),
-  site: column(t('reports.column.site'), 16, ({ siteName }) => siteName),
+  site: column(t('reports.column.site'), 16, ({ siteName }) => siteName, { isGroup: true }),
   area: column(t('reports.column.area'), 18, ({ area }) => area?.name),
   zone: column(t('reports.column.zone'), 7, ({ area }) => area?.zone),
   lastCounted: column(t('documents.lot.lastCounted'), 14, ({ lastCountedOn }) => lastCountedOn, { isDate: true }),
-  due: column(t('reports.column.due'), 14, ({ due }) => due?.nextDueAt, {
+  due: column(t('reports.column.due'), 15.5, ({ due }) => due?.nextDueAt, {
     isDate: true,
     toneOf: ({ due }) => due?.status === 'overdue' && 'fail',
   }),

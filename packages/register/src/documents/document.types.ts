@@ -23,6 +23,8 @@ export interface Column {
   isDate?: boolean;
   isNumber?: boolean;
   isStrong?: boolean;
+  /** On paper, rows are gathered under its values, which saves its width. */
+  isGroup?: boolean;
   /** Its empty cells are boxes to tick. */
   isTickBox?: boolean;
 }
@@ -36,6 +38,7 @@ export interface Table {
   kind: 'table';
   columns: Column[];
   rows: Row[];
+  isWorkbookOnly?: boolean;
   /** Said in its place if it has no rows. */
   empty?: string;
   /** Tells it from the other tables of its section, and names its sheet in a workbook. */

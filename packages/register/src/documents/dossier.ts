@@ -15,6 +15,8 @@ import {
   type JudgedInspection,
   type MissedVisit,
 } from '@hei/shared';
+import { listAttachments } from '../audit/attachments';
+import { withCertificateConditions } from '../audit/certificates';
 import { loadFaults } from '../faults/load-faults';
 import { getDeferrals } from '../planning/deferrals';
 import { listEdits, type EditSummary } from '../queries/edit-history';
@@ -157,6 +159,8 @@ export async function describeDossier(register: Register, id: string): Promise<P
     by: authorAndSender(equipment.createdBy, equipment.sentBy),
     changes: [],
   };
+  const certified = { ...detail, equipment: await register.read(({ db }) => withCertificateConditions(db, equipment)) };
+  const files = (await listAttachments(register, { entity: 'equipment', id })).map(({ name }) => name);
   const suits = describeSuitability(suitability, equipment, area);
   const suitsTone = ({ suitable: 'neutral', unsuitable: 'fail', unknown: 'warning' } as const)[suitability.status];
   return {
@@ -182,7 +186,10 @@ export async function describeDossier(register: Register, id: string): Promise<P
       section(t('faults.field.equipment'), serviceFacts(detail)),
       section(
         t('equipment.section.nameplate'),
-        facts(...fieldFacts(detail, ['protection', 'maker'], t('common.notRecorded'))),
+        facts(...fieldFacts(certified, ['protection', 'maker'], t('common.notRecorded')), [
+          t('documents.label.attachments'),
+          lines(...files),
+        ]),
       ),
       section(t('equipment.section.custom'), facts(...fieldFacts(detail, ['custom']))),
       section(

@@ -9,13 +9,15 @@ import {
   t,
   type OtherDefect,
 } from '@hei/shared';
+import { getCompetence } from '../audit/competence';
+import { getReview } from '../audit/reviews';
 import { getEquipmentDetail, type EquipmentDetail } from '../queries/equipment-detail';
 import { getInspectionDetail, type AnsweredCheck, type InspectionDetail } from '../queries/inspections';
 import type { Register } from '../register';
 import { placesOf } from '../reports/place-of-inspection';
 import { findRecord } from '../store/read-records';
 import { captioned, column, facts, lines, notice, present, section, table, type TableColumn } from './blocks';
-import { FAULT_COLUMNS, identityFacts, SEVERITY_TONES } from './common-parts';
+import { FAULT_COLUMNS, identityFacts, qualificationText, SEVERITY_TONES } from './common-parts';
 import type { Block, CaptionedPhoto, PrintedDocument } from './document.types';
 
 const ANSWER_TONES = { pass: 'pass', fail: 'fail', na: undefined } as const;
@@ -66,6 +68,22 @@ function visitFacts({ inspection, sample }: InspectionDetail): Block {
     [t('inspection.record.found'), !past && t(fromScan ? 'inspection.record.byScan' : 'inspection.record.byHand')],
     [t('inspection.record.sampleOf'), sample?.lotName],
     [t('inspection.notes'), inspection.notes],
+  );
+}
+
+async function assuranceFacts(register: Register, { inspection }: InspectionDetail): Promise<Block> {
+  const { id, inspector, performedOn, grade } = inspection;
+  const { status, qualification } = await getCompetence(register, inspector, performedOn, grade);
+  const review = await getReview(register, id);
+  const steps = (review?.steps ?? []).map(({ outcome, createdBy, sentBy, createdAt, comment }) =>
+    dotted(t(`review.outcome.${outcome}`), authorAndSender(createdBy, sentBy), formatInstant(createdAt), comment),
+  );
+  return facts(
+    [
+      t('documents.label.competence'),
+      lines(t(`competence.status.${status}`), qualification && qualificationText(qualification)),
+    ],
+    [t('documents.label.review'), review && lines(t(`review.status.${review.status}`), ...steps)],
   );
 }
 
@@ -131,7 +149,7 @@ export async function describeInspection(register: Register, id: string): Promis
     fileName: `inspection-${tagNo}-${inspection.performedOn}`,
     sections: [
       section(undefined, ...warnings(detail)),
-      section(t('documents.inspection.title'), visitFacts(detail)),
+      section(t('documents.inspection.title'), visitFacts(detail), await assuranceFacts(register, detail)),
       section(t('faults.field.equipment'), identityFacts(item && inspectedUnit(item, detail), place?.area?.name, zone)),
       section(
         t('documents.inspection.checks'),

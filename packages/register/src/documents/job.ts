@@ -4,7 +4,7 @@ import type { DocumentJob } from './document.types';
 import type { Reader, Register } from '../register';
 import { readInBatches, type Selection } from '../export/read-in-batches';
 
-export function stopIfCancelled({ signal }: DocumentJob): void {
+function stopIfCancelled({ signal }: DocumentJob): void {
   if (signal?.aborted) refuse('cancelled', t('documents.cancelled'));
 }
 
@@ -15,8 +15,13 @@ export async function pause(job: DocumentJob, done: number): Promise<void> {
   stopIfCancelled(job);
 }
 
-export function partOf({ signal, onProgress }: DocumentJob, from: number, to: number): DocumentJob {
-  return { signal, onProgress: between(from, to, onProgress) };
+/** Its progress throws once the job is cancelled, which stops any work that reports it. */
+export function partOf(job: DocumentJob, from: number, to: number): DocumentJob {
+  function onProgress(done: number): void {
+    stopIfCancelled(job);
+    job.onProgress?.(done);
+  }
+  return { signal: job.signal, onProgress: between(from, to, onProgress) };
 }
 
 export async function readAll<Item>(
@@ -27,7 +32,6 @@ export async function readAll<Item>(
 ): Promise<Item[]> {
   const items: Item[] = [];
   for await (const batch of readInBatches(register, select, load, job.onProgress)) {
-    stopIfCancelled(job);
     items.push(...batch);
   }
   return items;

@@ -99,12 +99,12 @@ function unpickedRows(cycle: NamedCycle): UnpickedRow[] {
 /** The cycles, their picks, and their other members. */
 export function samplingTables(cycles: NamedCycle[], { namesLots }: { namesLots: boolean }): Table[] {
   const lead = present<TableColumn<CycleRow>>([
-    namesLots && column(t('reports.column.lot'), 24, ({ cycle }) => cycle.lotName),
+    namesLots && column(t('reports.column.lot'), 24, ({ cycle }) => cycle.lotName, { isGroup: true }),
     column(t('documents.lot.opened'), 15, ({ cycle }) => cycle.openedOn, { isDate: true }),
   ]);
   return [
     table(
-      [...lead, ...CYCLE_COLUMNS],
+      [...lead.map((each) => ({ ...each, isGroup: false })), ...CYCLE_COLUMNS],
       cycles.map((cycle) => ({ cycle })),
       { title: t('documents.lot.cycles'), empty: t('documents.lot.noCycles') },
     ),

@@ -2,9 +2,11 @@ import { formatDay } from '@hei/shared';
 import { readXlsx } from 'hucre/xlsx';
 import { expect, test } from 'vitest';
 import {
+  addQualification,
   countInspectionReport,
   deferInspections,
   describeAuditPack,
+  documentOf,
   getHomeCounts,
   getRegisterAsAt,
   listFaultIds,
@@ -51,15 +53,15 @@ test('the summary is one page with Home’s figures, and its contents lead to ea
   expect(pages[0]).toContain(`Due in 30 days ${home.dueSoon}`);
   expect(pages[0]).toContain('sample data');
   const contents = [...pages[0]!.split('Contents')[1]!.matchAll(/(\d\. \D+) (\d+)/g)];
-  expect(contents).toHaveLength(6);
+  expect(contents).toHaveLength(8);
   for (const [, title, page] of contents) expect(pages[Number(page) - 1]).toContain(title);
   expect(pages[1]).toMatch(/^1. Method and limits/);
 
   const overdue = (await listOverdueReport(sample)).items.filter(({ daysOverdue }) => daysOverdue > 0);
   expect(overdue.length).toBeGreaterThan(0);
-  for (const { equipment, siteName, area, due } of overdue)
+  for (const { equipment, area, due } of overdue)
     expect(pages.join(' ')).toContain(
-      `${equipment.tagNo} ${siteName} ${area!.name} ${area!.zone} ${formatDay(due!.nextDueAt)}`,
+      `${equipment.tagNo} ${equipment.description} ${area!.name} ${area!.zone} ${formatDay(due!.nextDueAt)}`,
     );
 });
 
@@ -88,8 +90,8 @@ test('an overdue item stays listed with why it was not done, and a formula stays
   await recordNoAccess(register, { equipmentId: items[1]!, reason: 'no-access', note: 'Scaffold' });
   const common = ['=1+1', 'Tank farm', 1, new Date('2027-01-06'), 'Close', 10];
   expect((await sheetsOf(register, { siteId, to: '2027-01-16' }))['3. Overdue items']).toEqual([
-    ['E00', ...common, 'Deferred until 1 Feb 2027: Unit is running'],
-    ['E01', ...common, 'No access on 16 Jan 2027 · Inspector · Scaffold'],
+    ['Terminal', 'E00', ...common, 'Deferred until 1 Feb 2027: Unit is running'],
+    ['Terminal', 'E01', ...common, 'No access on 16 Jan 2027 · Inspector · Scaffold'],
   ]);
 });
 
@@ -103,7 +105,7 @@ test('a period that has ended also gives what was overdue on its last day', asyn
   expect(pages[0]).toContain('Items in service 3 Overdue 0');
   const then = pages.slice(1).join(' ').split('The register on 31 Mar 2027')[1];
   expect(then).toContain(`Overdue ${counts.overdue}`);
-  expect(then).toContain('E02 Terminal Tank farm 1 6 Jan 2027 Close 84');
+  expect(then).toContain('E02 Tank farm 1 6 Jan 2027 Close 84');
 });
 
 test('it says if the device has unsent work, an open conflict or an old last sync', async () => {
@@ -126,7 +128,7 @@ test('a long table keeps every row and heads each page once, with progress that 
   const describe = pack({ to: '2027-01-07' });
   const progress: number[] = [];
   const { bytes } = await makePdf(register, describe, nodePdfSources(), { onProgress: (done) => progress.push(done) });
-  const row = /E\d+ Terminal Tank farm 1 6 Jan 2027 Close 1 /g;
+  const row = /E\d+ Tank farm 1 6 Jan 2027 Close 1 /g;
   const pages = (await readPdf(bytes)).filter((page) => page.match(row));
   expect(new Set(pages.join(' ').match(row)).size).toBe(160);
   for (const page of pages) expect(page.match(/Days overdue/g)).toHaveLength(1);
@@ -142,4 +144,26 @@ test('a long table keeps every row and heads each page once, with progress that 
     makePdf(register, describe, nodePdfSources(), { signal: controller.signal, onProgress }),
   ).rejects.toThrow('Cancelled');
   expect(reached).toBeLessThan(1);
+});
+
+test('it lists an inspection made on a lapsed qualification, and who lowered a risk and why', async () => {
+  const register = await openTestRegister();
+  const { items } = await addPlant(register, 2);
+  await addQualification(register, {
+    person: 'Inspector',
+    qualification: 'Ex course',
+    number: 'Q-7',
+    highestGrade: 'detailed',
+    validFrom: '2022-01-01',
+    expiresOn: '2026-12-31',
+  });
+  const id = await inspect(register, items[0]!, 'close');
+  await updateEquipment(register, items[1]!, { likelihood: 1 }, { reason: 'Now sheltered' });
+  const text = (await print(register)).join(' ');
+  expect(text).toContain('Competence not shown 1 Relaxing decisions 1');
+  expect(text).toContain('Inspector Ex course · Q-7 · up to Detailed, until 31 Dec 2026 1 1');
+  expect(text).toContain('6 Jan 2027 E00 Close Inspector Lapsed');
+  expect(text).toMatch(/Risk lowered .*E01 Likelihood.* Inspector Now sheltered/);
+  const record = await makePdf(register, documentOf('inspection', id), nodePdfSources());
+  expect((await readPdf(record.bytes))[0]).toMatch(/Competence on the day Lapsed .* Review Waiting/);
 });

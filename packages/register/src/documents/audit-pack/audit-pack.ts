@@ -1,14 +1,6 @@
-import {
-  addDays,
-  addMonths,
-  formatDay,
-  localDay,
-  parseOrRefuse,
-  refuse,
-  t,
-  type Day,
-  type Inspection,
-} from '@hei/shared';
+import { addDays, addMonths, formatDay, localDay, parseOrRefuse, refuse, t, type Day } from '@hei/shared';
+import { auditCompetence } from '../../audit/competence';
+import { listDecisions } from '../../audit/decisions';
 import { countEquipment } from '../../queries/equipment-list';
 import { selectFaults, summariseFaults } from '../../queries/faults';
 import { getHomeCounts, listSites } from '../../queries/overview';
@@ -23,31 +15,26 @@ import { listPackWarnings } from './device-warnings';
 import { readGaps, readOverdue } from './item-tables';
 import { areasTable, lotTables, openFaultsTable, periodEndSection } from './plant-tables';
 import type { PackScope } from './scope';
-import { chartsOf, figuresOf, METHOD } from './summary';
+import { chartsOf, figuresOf, METHOD, type Charted } from './summary';
+import { competenceBlocks, decisionsTable } from './people-tables';
+
+const STEPS = 7;
 
 /** The twelve months that end today. */
 export function usualPackPeriod(today: Day): Period {
   return { from: addDays(addMonths(today, -12), 1), to: today };
 }
 
-type Visit = Pick<Inspection, 'id' | 'equipmentId' | 'inspector' | 'performedOn' | 'grade' | 'result' | 'voided'>;
+type Result = Charted['results'][number];
 
 /** By where each was made, and not by where its item is now. */
-function readVisits(register: Register, scope: PackScope, job: DocumentJob): Promise<Visit[]> {
-  async function load({ db }: Reader, ids: string[]): Promise<Visit[]> {
+function readResults(register: Register, scope: PackScope, job: DocumentJob): Promise<Result[]> {
+  async function load({ db }: Reader, ids: string[]): Promise<Result[]> {
     const inspections = await findRecords(db, 'inspection', 'id', ids);
     const places = scope.siteId ? await placesOf(db, inspections) : undefined;
     return inspections
       .filter(({ id }) => places?.get(id)?.siteId === scope.siteId)
-      .map(({ id, equipmentId, inspector, performedOn, grade, result, voided }) => ({
-        id,
-        equipmentId,
-        inspector,
-        performedOn,
-        grade,
-        result,
-        voided,
-      }));
+      .map(({ voided, result }) => (voided ? 'voided' : result));
   }
   return readAll(register, () => selectPeriod(scope), load, job);
 }
@@ -67,14 +54,16 @@ export async function describeAuditPack(
   // Replaying a past day takes longer than all the rest.
   const presentShare = to < today ? 0.3 : 1;
   const step = (index: number): DocumentJob =>
-    partOf(job, (presentShare * index) / 6, (presentShare * (index + 1)) / 6);
+    partOf(job, (presentShare * index) / STEPS, (presentShare * (index + 1)) / STEPS);
   const warnings = await listPackWarnings(register);
   const { equipment } = siteId && onlySite ? onlySite : await getHomeCounts(register);
   const dueSoon = await countEquipment(register, { siteId, due: 'due-soon' });
   const overdue = await readOverdue(register, scope, step(0));
   const faults = await readAll(register, selectFaults({ siteId, sort: 'fixBy' }), summariseFaults, step(1));
   const gaps = await readGaps(register, scope, step(2));
-  const visits = await readVisits(register, scope, step(3));
+  const results = await readResults(register, scope, step(3));
+  const competence = await auditCompetence(register, scope, step(4).onProgress);
+  const decisions = await listDecisions(register, scope, step(5).onProgress);
   const severities = faults.map(({ fault }) => fault.severity);
 
   const summary = section(
@@ -85,17 +74,21 @@ export async function describeAuditPack(
       overdue: overdue.ages.length,
       unsuitable: gaps.unsuitable.rows.length,
       needsAssessment: gaps.unassessed.rows.length,
-      inspections: visits.length,
+      inspections: results.length,
       openFaults: faults.length,
       highFaults: severities.filter((severity) => severity === 'high').length,
       lateFaults: faults.filter(({ daysLate }) => daysLate > 0).length,
+      neverInspected: gaps.neverInspected.rows.length,
+      missed: gaps.missed.rows.length,
+      lapses: competence.lapses.length,
+      decisions: decisions.length,
     }),
     chartsOf({
       equipment,
       dueSoon,
       ages: overdue.ages,
       severities,
-      results: visits.map(({ voided, result }) => (voided ? 'voided' : result)),
+      results,
     }),
     { kind: 'contents' },
   );
@@ -108,8 +101,10 @@ export async function describeAuditPack(
     section(
       t('auditPack.section.lots'),
       { kind: 'text', text: t('auditPack.lotsIntro') },
-      ...(await lotTables(register, scope, step(4))),
+      ...(await lotTables(register, scope, step(6))),
     ),
+    section(t('auditPack.section.people'), ...competenceBlocks(competence)),
+    section(t('auditPack.section.decisions'), decisionsTable(decisions)),
   ];
   if (to < today) chapters.push(await periodEndSection(register, scope, partOf(job, presentShare, 1)));
 

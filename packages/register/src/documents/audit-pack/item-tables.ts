@@ -69,15 +69,9 @@ function whyNotDone({ deferral, missed, isNotYetInstalled }: ListedItem): string
 }
 
 const { tagNo, description, site, area, zone, due, grade } = ITEM_COLUMNS;
-const REMARKS = column(t('documents.label.remarks'), 26, whyNotDone);
+const REMARKS = column(t('documents.label.remarks'), 22, whyNotDone);
 
-/** The site takes the description's room, where there are several. */
-const identityColumns = ({ siteId }: PackScope): TableColumn<EquipmentSummary>[] => [
-  tagNo,
-  siteId ? description : site,
-  area,
-  zone,
-];
+const IDENTITY = [site, tagNo, description, area, zone];
 
 /** The longest overdue first. */
 export async function readOverdue(
@@ -95,7 +89,7 @@ export async function readOverdue(
     isNumber: true,
   });
   return {
-    table: table<ListedItem>([...identityColumns(scope), due, grade, days, REMARKS], items, {
+    table: table<ListedItem>([...IDENTITY, due, grade, days, REMARKS], items, {
       empty: t('auditPack.none'),
     }),
     ages: items.map(({ daysOverdue }) => daysOverdue),
@@ -122,7 +116,7 @@ export async function readGaps(register: Register, scope: PackScope, job: Docume
     const from: Condition = atSite(scope, 'schedule', where(`dueOn IS NOT NULL AND ${GAPS[gap]}`));
     const part = partOf(job, names.indexOf(gap) / names.length, (names.indexOf(gap) + 1) / names.length);
     const items = await readAll(register, () => ({ from, order: 'tagKey' }), load, part);
-    return table<Item>([...identityColumns(scope), ...columns], items, {
+    return table<Item>([...IDENTITY, ...columns], items, {
       title: t(`auditPack.${gap}`),
       empty: t('auditPack.none'),
     });

@@ -5,7 +5,7 @@ import { where } from '../../queries/equipment-filter';
 import type { FaultSummary } from '../../queries/faults';
 import { byName, listAreas, type AreaSummary, type SiteSummary } from '../../queries/overview';
 import type { Register } from '../../register';
-import { column, lines, present, section, table, type TableColumn } from '../blocks';
+import { column, lines, section, table, type TableColumn } from '../blocks';
 import { classificationOf, SEVERITY_TONES } from '../common-parts';
 import type { DocumentJob, Section, Table } from '../document.types';
 import { pause } from '../job';
@@ -19,7 +19,7 @@ type SitedArea = AreaSummary & { siteName: string };
 
 const AREA_COLUMNS: TableColumn<SitedArea>[] = [
   column(t('reports.column.area'), 26, ({ name }) => name, { isStrong: true }),
-  column(t('reports.column.site'), 22, ({ siteName }) => siteName),
+  column(t('reports.column.site'), 22, ({ siteName }) => siteName, { isGroup: true }),
   column(t('auditPack.ratings'), 32, classificationOf),
   column(t('auditPack.figure.equipment'), 10, ({ equipment }) => equipment, { isNumber: true }),
   column(t('auditPack.figure.overdue'), 10, ({ overdue }) => overdue, {
@@ -35,10 +35,10 @@ export async function areasTable(register: Register, sites: SiteSummary[]): Prom
   return table(AREA_COLUMNS, areas, { empty: t('auditPack.none') });
 }
 
-export function openFaultsTable(faults: FaultSummary[], { siteId }: PackScope): Table {
-  const columns = present<TableColumn<FaultSummary>>([
+export function openFaultsTable(faults: FaultSummary[]): Table {
+  const columns: TableColumn<FaultSummary>[] = [
     column(t('faults.field.tagNo'), 15, ({ equipment }) => equipment?.tagNo, { isStrong: true }),
-    !siteId && column(t('faults.field.site'), 16, ({ site }) => site?.name),
+    column(t('faults.field.site'), 16, ({ site }) => site?.name, { isGroup: true }),
     column(t('faults.field.area'), 16, ({ area }) => area?.name),
     column(t('faults.field.fault'), 28, ({ fault }) => fault.title),
     column(t('faults.field.severity'), 11.5, ({ fault }) => t(`terms.severity.${fault.severity}`), {
@@ -53,7 +53,7 @@ export function openFaultsTable(faults: FaultSummary[], { siteId }: PackScope): 
       isNumber: true,
       toneOf: () => 'fail',
     }),
-  ]);
+  ];
   return table(columns, faults, { empty: t('auditPack.none') });
 }
 
@@ -82,7 +82,7 @@ export async function lotTables(register: Register, scope: PackScope, job: Docum
 
 const PAST_COLUMNS: TableColumn<PastItem>[] = [
   column(t('reports.column.tagNo'), 16, ({ tagNo }) => tagNo, { isStrong: true }),
-  column(t('reports.column.site'), 20, ({ siteName }) => siteName),
+  column(t('reports.column.site'), 20, ({ siteName }) => siteName, { isGroup: true }),
   column(t('reports.column.area'), 24, ({ areaName }) => areaName),
   column(t('reports.column.zone'), 7, ({ zone }) => zone),
   column(t('reports.column.due'), 13, ({ due }) => due.nextDueAt, { isDate: true }),

@@ -10,6 +10,10 @@ const FIGURE_TONES = {
   openFaults: 'warning',
   highFaults: 'fail',
   lateFaults: 'fail',
+  neverInspected: 'warning',
+  missed: 'warning',
+  lapses: 'warning',
+  decisions: undefined,
 } as const;
 type FigureName = keyof typeof FIGURE_TONES;
 

@@ -3,8 +3,8 @@ import type { Chart, Figure } from '../document.types';
 import { GAP, INK, SMALL, SUBHEADING, TONES, type Pages } from './pages';
 
 const TILE = { across: 4, height: 42, gap: 6 };
-const BAR = { pitch: 13, height: 7, label: 88, value: 34 };
-const CHART_TITLE_HEIGHT = 17;
+const BAR = { pitch: 15, height: 7, label: 88, value: 34 };
+const CHART_TITLE_HEIGHT = 19;
 
 export function drawFigures(pages: Pages, figures: Figure[]): void {
   const { width, leftOf } = pages.columns(TILE.across, TILE.gap);
@@ -27,6 +27,7 @@ export function drawCharts(pages: Pages, charts: Chart[]): void {
   const track = width - BAR.label - BAR.value;
   for (const row of chunks(charts, 2)) {
     const height = CHART_TITLE_HEIGHT + Math.max(...row.map(({ bars }) => bars.length)) * BAR.pitch;
+    pages.y += GAP / 2;
     pages.need(height);
     row.forEach(({ title, bars }, index) => {
       const x = leftOf(index);

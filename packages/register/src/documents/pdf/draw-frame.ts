@@ -21,7 +21,7 @@ export function drawTitle(pages: Pages, { kindName, title, subtitle = '', stamp 
     width -= stampWidth + 2 * GAP;
   }
   pages.flow(kindName.toUpperCase(), { size: 8.5, bold: true, ink: INK.soft });
-  pages.flow(title, { size: title.length > 40 ? 15 : 22, bold: true, ink: INK.heading }, width);
+  pages.flow(title, { size: title.length > 26 ? 15 : 22, bold: true, ink: INK.heading }, width);
   pages.flow(subtitle, { size: 10, ink: INK.soft }, width);
   pages.y += GAP;
 }

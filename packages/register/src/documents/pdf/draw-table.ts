@@ -1,4 +1,4 @@
-import { chunks, formatDay } from '@hei/shared';
+import { chunks, formatDay, groupBy, t } from '@hei/shared';
 import { autoTable, type CellHookData, type CellInput, type Styles } from 'jspdf-autotable';
 import type { Column, Row, Table } from '../document.types';
 import { BODY, FONT, heightOf, INK, MARGIN, SUBHEADING, TONES, type Pages, type TextStyle } from './pages';
@@ -12,23 +12,19 @@ const alignmentOf = ({ isNumber, isTickBox }: Column): TextStyle['align'] =>
   isNumber ? 'right' : isTickBox ? 'center' : undefined;
 
 function cellsOf(pages: Pages, columns: Column[], { cells, tones }: Row): CellInput[] {
-  return cells.map((cell = '', index) => {
+  return cells.flatMap((cell = '', index): CellInput[] => {
+    if (columns[index]?.isGroup) return [];
     const content = cell && columns[index]?.isDate ? formatDay(String(cell)) : pages.printable(String(cell));
     const tone = tones[index];
-    return tone ? { content, styles: { textColor: TONES[tone].ink, fontStyle: 'bold' } } : content;
+    return [tone ? { content, styles: { textColor: TONES[tone].ink, fontStyle: 'bold' } } : content];
   });
 }
 
-/** A long table is set in pieces, so that Cancel works. Its headings are drawn here, or each piece would repeat them. */
-export async function drawTable(pages: Pages, table: Table, advance: (rows: number) => Promise<void>): Promise<void> {
-  const { columns, rows, title, empty = '' } = table;
-  if (title) {
-    pages.need(rows.length > 0 ? 90 : 30);
-    pages.flow(title, SUBHEADING);
-    pages.y += PADDING;
-  }
-  if (rows.length === 0) return pages.flow(empty, { ...BODY, ink: INK.soft });
+type Advance = (rows: number) => Promise<void>;
 
+/** A long table is set in pieces, so that Cancel works. Its headings are drawn here, or each piece would repeat them. */
+async function drawRows(pages: Pages, table: Table, rows: Row[], advance: Advance): Promise<void> {
+  const columns = table.columns.filter(({ isGroup }) => !isGroup);
   const scale = pages.width / columns.reduce((sum, { width }) => sum + width, 0);
   const headings = columns.map(({ heading, width }) => pages.wrap(heading, width * scale - PADDING * 1.5, HEADING));
   const headHeight = heightOf(Math.max(...headings.map(({ length }) => length)), HEADING) + 2 * PADDING;
@@ -63,7 +59,7 @@ export async function drawTable(pages: Pages, table: Table, advance: (rows: numb
   pages.y += headHeight;
   for (const piece of chunks(rows, ROWS_AT_ONCE)) {
     autoTable(pages.pdf, {
-      body: piece.map((row) => cellsOf(pages, columns, row)),
+      body: piece.map((row) => cellsOf(pages, table.columns, row)),
       theme: 'plain',
       startY: pages.y,
       margin: { top: MARGIN.top + headHeight, bottom: MARGIN.bottom, horizontal: MARGIN.side },
@@ -85,5 +81,26 @@ export async function drawTable(pages: Pages, table: Table, advance: (rows: numb
       },
     });
     await advance(piece.length);
+  }
+}
+
+export async function drawTable(pages: Pages, table: Table, advance: Advance): Promise<void> {
+  const { columns, rows, title, empty = '' } = table;
+  if (title) {
+    pages.need(rows.length > 0 ? 110 : 30);
+    pages.flow(title, SUBHEADING);
+    pages.y += PADDING;
+  }
+  if (rows.length === 0) return pages.flow(empty, { ...BODY, ink: INK.soft });
+
+  const groupAt = columns.findIndex(({ isGroup }) => isGroup);
+  for (const [name, group] of groupBy(rows, ({ cells }) => cells[groupAt])) {
+    if (groupAt >= 0) {
+      if (group[0] !== rows[0]) pages.y += 2 * PADDING;
+      pages.need(85);
+      pages.flow(String(name ?? t('common.notRecorded')), { ...HEADING, size: 8.5 });
+      pages.y += PADDING;
+    }
+    await drawRows(pages, table, group, advance);
   }
 }

@@ -15,7 +15,7 @@ const MOST_ROWS = 100_000;
 const WORK = { photo: 50, page: 3, betweenPauses: 150 };
 /** What must fit under a heading, so that it is not left alone at the foot of a page. */
 const ROOM_UNDER_HEADING: Partial<Record<Block['kind'], number>> = { photos: 250, blanks: 175 };
-const USUAL_ROOM = 120;
+const USUAL_ROOM = 140;
 
 interface Printing extends PdfSources {
   paper: PaperSize;
@@ -69,7 +69,12 @@ function drawBlock(
 
 export async function writePdf(document: PrintedDocument, printing: Printing, job: DocumentJob): Promise<Uint8Array> {
   const { kindName, site } = document;
-  const sections = document.sections.filter(({ blocks }) => blocks.length > 0);
+  const sections = document.sections
+    .map((each) => ({
+      ...each,
+      blocks: each.blocks.filter((block) => !(block.kind === 'table' && block.isWorkbookOnly)),
+    }))
+    .filter(({ blocks }) => blocks.length > 0);
   const work = sections.flatMap(({ blocks }) => blocks).reduce((sum, block) => sum + workOf(block), 0);
   if (work > MOST_ROWS) refuse('too-long', t('documents.tooLong', { max: MOST_ROWS }));
 

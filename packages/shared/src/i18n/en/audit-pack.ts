@@ -29,6 +29,10 @@ export const auditPack = {
     openFaults: 'Open faults',
     highFaults: 'Open high faults',
     lateFaults: 'Late faults',
+    neverInspected: 'Never inspected',
+    missed: 'Could not be inspected',
+    lapses: 'Competence not shown',
+    decisions: 'Relaxing decisions',
   },
   chart: {
     due: 'Items by due date',
@@ -64,7 +68,13 @@ export const auditPack = {
   overdueThen: 'Overdue on that day',
   lotsIntro: 'These are the cycles opened in the period, and any other that is open or still covers an item.',
   pastIntro: 'Replayed from what had been recorded by the end of that day.',
-  voidsLeftOut: 'Voided inspections are left out here.',
+  peopleIntro:
+    'Each inspection that is not void is set against its inspector’s qualifications on its day. Those with no qualification recorded are counted here, and listed in the Excel tables.',
+  qualifications: 'Qualifications',
+  notCovered: 'Not covered',
+  lapsed: 'Lapsed or out of scope',
+  decision: 'Decision',
+  record: 'Record',
   method: {
     basis: {
       title: 'Basis',
