@@ -1,10 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { describeAuditPack, makePdf, makeWorkbook, usualPackPeriod, type Describe } from '@hei/register';
 import { addPlant, openTestRegister } from '@hei/register/testing';
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 
 test('documents are written with a phone’s TextDecoder, and with no browser', async () => {
   expect(() => new TextDecoder('latin1')).toThrow();
+  // React Native sets this up at launch, and its jest preset does not.
+  jest.requireActual('react-native/Libraries/Core/setUpNavigator');
   const folder = require.resolve('@expo-google-fonts/inter/package.json').replace('package.json', '');
   const font = new Uint8Array(readFileSync(`${folder}400Regular/Inter_400Regular.ttf`));
   const register = await openTestRegister();
