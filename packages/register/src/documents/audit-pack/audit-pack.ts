@@ -96,7 +96,7 @@ export async function describeAuditPack(
     { ...section(t('auditPack.section.method'), ...METHOD), startsPage: true },
     section(t('auditPack.section.areas'), await areasTable(register, sites)),
     section(t('auditPack.section.overdue'), overdue.table),
-    section(t('auditPack.section.faults'), openFaultsTable(faults, scope)),
+    section(t('auditPack.section.faults'), openFaultsTable(faults)),
     section(t('auditPack.section.gaps'), ...Object.values(gaps)),
     section(
       t('auditPack.section.lots'),
