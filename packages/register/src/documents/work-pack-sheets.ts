@@ -59,9 +59,9 @@ function blankSheet(pack: WorkPack, { detail, inspected }: InspectionFormData, n
     identityFacts(equipment, area?.name, area && classificationOf(area)),
     !!specialConditions && notice('warning', t('fields.label.specialConditions'), specialConditions),
     table(FAULT_COLUMNS, openFaults, { title: t('equipment.section.faults') }),
+    { kind: 'blanks', labels: [t('inspection.inspector'), t('reports.column.date'), t('documents.label.signature')] },
     table(checklistColumns(asked, isUnsuitable), asked),
     { kind: 'blanks', labels: [t('documents.workPack.notes')], lines: 2 },
-    { kind: 'blanks', labels: [t('inspection.inspector'), t('reports.column.date'), t('documents.label.signature')] },
   );
   return { ...sheet, startsPage: true, runningTitle: tagNo };
 }

@@ -3,6 +3,7 @@ import { documentOf, makePdf, type Describe, type DocumentKind } from '@hei/regi
 import { usePhotoDownload } from '../../hooks/usePhotoDownload';
 import { pdfSources } from './pdf-sources';
 import { SaveDocumentButton, type SaveButtonProps } from './SaveDocumentButton';
+import { useIsWide } from '../../hooks/useIsWide';
 
 export function SaveDescribedPdfButton({
   describe,
@@ -24,5 +25,7 @@ export function SavePdfButton({
   id,
   ...button
 }: SaveButtonProps & { kind: DocumentKind; id: string }): ReactElement {
-  return <SaveDescribedPdfButton {...button} describe={documentOf(kind, id)} />;
+  // On a phone it often shares a line with the screen's title.
+  const label = t(useIsWide() ? 'documents.save' : 'documents.saveShort');
+  return <SaveDescribedPdfButton label={label} {...button} describe={documentOf(kind, id)} />;
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { addLoosePhoto, updateSite } from '@hei/register';
 import { t, type Site } from '@hei/shared';
-import { Button, Card, Row } from '../../components';
+import { Button, Card, Row, Text } from '../../components';
 import { useCan } from '../../hooks/useCan';
 import { useCommand } from '../../hooks/useCommand';
 import { photoStore } from '../../platform/photos';
@@ -38,6 +38,9 @@ export function SiteLogo({ site: { id, logo } }: { site: Site }): ReactElement |
           />
         )}
       </Row>
+      <Text variant="caption" tone="secondary">
+        {t('documents.logo.hint')}
+      </Text>
     </Card>
   );
 }

@@ -10,6 +10,7 @@ import { useForm } from '../../hooks/useForm';
 import { SKIP, useRegisterQuery } from '../../hooks/useRegisterQuery';
 import type { RouteProps } from '../../navigation/routes.types';
 import { showToast } from '../../platform/toast';
+import { SiteLogo } from '../../features/documents/SiteLogo';
 
 const NUMBER_FIELDS = [...FIX_DAYS_FIELDS, ...PLANNING_FIELDS];
 type NumberField = (typeof NUMBER_FIELDS)[number];
@@ -53,6 +54,7 @@ function SiteForm({ site }: { site?: Site }): ReactElement {
       </Card>
       <FixDaysCard field={form.field} />
       <SitePlanningCard field={form.field} />
+      {site && <SiteLogo site={site} />}
     </FormScreen>
   );
 }

@@ -20,7 +20,6 @@ import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import type { RouteProps } from '../../navigation/routes.types';
 import { AreaBadges } from '../../features/equipment/AreaBadges';
 import { PlaceCard } from './PlaceCard';
-import { SiteLogo } from '../../features/documents/SiteLogo';
 
 /** One query, so that the screen is drawn once. */
 async function getSiteWithAreas(register: Register, siteId: string): Promise<{ site: Site; areas: AreaSummary[] }> {
@@ -64,7 +63,6 @@ export function SiteScreen({ navigation, route }: RouteProps<'Site'>): ReactElem
                   <Badge label={t('places.areas', { count: areas.length })} />
                   <Badge label={itemCount({ equipment, removed })} />
                 </PlaceCard>
-                <SiteLogo site={site} />
                 {equipment + removed > 0 && (
                   <RowsCard>
                     <LinkRow

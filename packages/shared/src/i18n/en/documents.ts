@@ -1,5 +1,6 @@
 export const documents = {
   save: 'Save PDF',
+  saveShort: 'PDF',
   making: 'Making the file',
   cancelled: 'Cancelled. No file was made.',
   failed: 'The file was not made',
@@ -26,6 +27,7 @@ export const documents = {
   paper: { label: 'Paper size for PDFs', a4: 'A4', letter: 'Letter' },
   logo: {
     add: 'Add a logo for PDFs',
+    hint: 'A change of logo is saved at once.',
     replace: 'Replace the logo',
     remove: 'Remove the logo',
   },
