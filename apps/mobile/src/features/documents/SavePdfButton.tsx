@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { documentOf, makePdf, type Describe, type DocumentKind } from '@hei/register';
+import { t } from '@hei/shared';
 import { usePhotoDownload } from '../../hooks/usePhotoDownload';
 import { pdfSources } from './pdf-sources';
 import { SaveDocumentButton, type SaveButtonProps } from './SaveDocumentButton';

@@ -1,4 +1,4 @@
-import { formatDay, t } from '@hei/shared';
+import { byId, dotted, formatDay, t, type Lot, type Site } from '@hei/shared';
 import { getRegisterAsAt, type PastItem } from '../../as-at/register-as-at';
 import { selectDocs, selectIds } from '../../database/sql';
 import { where } from '../../queries/equipment-filter';
@@ -60,16 +60,19 @@ export function openFaultsTable(faults: FaultSummary[]): Table {
 /** Deleted lots too, since their cycles stood in for inspections. */
 export async function lotTables(register: Register, scope: PackScope, job: DocumentJob): Promise<Table[]> {
   const { sql, params } = atSite(scope, 'lot', where('id IN (SELECT lotId FROM lot_round)'));
-  const { lots, covering } = await register.read(async ({ db }) => ({
-    lots: await selectDocs<{ id: string; name: string }>(db, `SELECT doc FROM ${sql}`, params),
+  const { lots, sites, covering } = await register.read(async ({ db }) => ({
+    lots: await selectDocs<Lot>(db, `SELECT doc FROM ${sql}`, params),
+    sites: byId(await selectDocs<Site>(db, 'SELECT doc FROM site')),
     covering: new Set(
       await selectIds(db, 'SELECT lotId || coveredOn AS id FROM schedule WHERE coveredOn > lastCountedOn'),
     ),
   }));
   const cycles: NamedCycle[] = [];
-  for (const [index, { id, name }] of lots.sort(byName).entries()) {
+  for (const [index, { id, name, siteId }] of lots.sort(byName).entries()) {
     if (index % LOTS_AT_ONCE === 0) await pause(job, index / lots.length);
-    const all = await register.read((reader) => loadNamedCycles(reader, id, name));
+    // Two sites can each have a lot of the same name.
+    const label = scope.siteId || sites.size === 1 ? name : dotted(name, sites.get(siteId)?.name);
+    const all = await register.read((reader) => loadNamedCycles(reader, id, label));
     cycles.push(
       ...all.filter(
         ({ openedOn, status }) =>
