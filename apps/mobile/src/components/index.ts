@@ -30,7 +30,6 @@ export { QueryScreen, Screen } from './Screen';
 export { ShortList } from './ShortList';
 export { EmptyState, LoadingState, QueryView } from './States';
 export { DueBadge, ResultBadge, SeverityBadge } from './StatusBadges';
-export { ListItem, TableHead } from './Table';
 export { useColumnChoice, type TableColumn } from './table/columns';
 export { ColumnsButton } from './table/ColumnsButton';
 export { DataTable } from './table/DataTable';

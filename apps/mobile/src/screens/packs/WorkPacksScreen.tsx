@@ -4,84 +4,71 @@ import { useState, type ReactElement } from 'react';
 import {
   Button,
   Choices,
+  DataTable,
   dotted,
   EmptyState,
-  ListItem,
-  PagedList,
   Row,
   Screen,
-  TableHead,
   Text,
+  TutorialTarget,
+  type TableColumn,
 } from '../../components';
 import { PackBadge, PackProgress } from '../../features/planning/PackProgress';
-import { TutorialTarget } from '../../components/TutorialTarget';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useIsWide } from '../../hooks/useIsWide';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 
-const COLUMNS = { name: 7, inspector: 4, finishBy: 3, progress: 6 };
 const LISTS = ['open', 'done'] as const;
 
-function PackItem({ pack }: { pack: PackSummary }): ReactElement {
-  const navigation = useAppNavigation();
-  const day = formatDay(pack.finishBy);
-  const cells = {
-    name: (
-      <Row gap="xs">
-        <Text variant={useIsWide() ? 'strong' : 'heading'}>{pack.name}</Text>
-        {pack.status === 'late' && <PackBadge pack={pack} />}
-      </Row>
-    ),
-    inspector: <Text>{pack.inspector}</Text>,
-    finishBy: <Text>{day}</Text>,
-    progress: <PackProgress pack={pack} />,
-  };
+function PackName({ pack }: { pack: PackSummary }): ReactElement {
   return (
-    <ListItem
-      columns={COLUMNS}
-      cells={cells}
-      testID="pack-row"
-      onPress={() => navigation.navigate('WorkPack', { packId: pack.id })}
-    >
-      {cells.name}
-      <Text tone="secondary">{dotted(pack.inspector, t('packs.by', { day }))}</Text>
-      {cells.progress}
-    </ListItem>
+    <Row gap="xs">
+      <Text variant="strong">{pack.name}</Text>
+      {pack.status === 'late' && <PackBadge pack={pack} />}
+    </Row>
+  );
+}
+
+const COLUMNS: TableColumn<PackSummary>[] = [
+  { id: 'name', label: t('packs.columns.name'), width: 220, cell: (pack) => <PackName pack={pack} /> },
+  { id: 'inspector', label: t('packs.columns.inspector'), width: 120, cell: ({ inspector }) => inspector },
+  { id: 'finishBy', label: t('packs.columns.finishBy'), width: 110, cell: ({ finishBy }) => formatDay(finishBy) },
+  { id: 'progress', label: t('packs.columns.progress'), width: 170, cell: (pack) => <PackProgress pack={pack} /> },
+];
+
+function PackCard({ item }: { item: PackSummary }): ReactElement {
+  return (
+    <>
+      <PackName pack={item} />
+      <Text tone="secondary">{dotted(item.inspector, t('packs.by', { day: formatDay(item.finishBy) }))}</Text>
+      <PackProgress pack={item} />
+    </>
   );
 }
 
 export function WorkPacksScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const isWide = useIsWide();
   const [which, setWhich] = useState<(typeof LISTS)[number]>('open');
   const query = usePagedQuery(listWorkPacks, which);
   return (
     <Screen title={t('packs.title')} scroll={false} testID="work-packs">
-      <PagedList
+      <DataTable
         query={query}
-        joined={isWide}
+        columns={COLUMNS}
+        Card={PackCard}
+        testID="pack-list"
         keyOf={({ id }) => id}
-        renderItem={(pack, index) =>
-          index === 0 ? (
-            <TutorialTarget name="packs">
-              <PackItem pack={pack} />
-            </TutorialTarget>
-          ) : (
-            <PackItem pack={pack} />
-          )
-        }
+        testIdOf={() => 'pack-row'}
+        onOpen={({ id }) => navigation.navigate('WorkPack', { packId: id })}
         header={
-          <Choices
-            label={t('packs.title')}
-            options={LISTS.map((value) => ({ value, label: t(`packs.status.${value}`) }))}
-            value={which}
-            testID="packs-list"
-            onChange={setWhich}
-          />
-        }
-        head={
-          isWide &&
-          !!query.data?.length && <TableHead columns={COLUMNS} labelOf={(name) => t(`packs.columns.${name}`)} />
+          <TutorialTarget name="packs">
+            <Choices
+              label={t('packs.title')}
+              options={LISTS.map((value) => ({ value, label: t(`packs.status.${value}`) }))}
+              value={which}
+              testID="packs-shown"
+              onChange={setWhich}
+            />
+          </TutorialTarget>
         }
         empty={
           <EmptyState icon="briefcase-outline" title={t(`packs.empty.${which}`)} message={t('packs.empty.message')}>

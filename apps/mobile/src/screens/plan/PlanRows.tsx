@@ -1,7 +1,7 @@
 import type { ExportTable, PlaceRow, Plan, PlanRow } from '@hei/register';
 import { GRADES, t } from '@hei/shared';
 import type { ReactElement } from 'react';
-import { Badge, dotted, ListItem, Row, TableHead, Text } from '../../components';
+import { Badge, dotted, Row, Text, type TableColumn } from '../../components';
 import { figureOf, hoursOf, periodName } from './plan-view';
 
 export const BREAKDOWNS = ['month', 'site', 'area'] as const;
@@ -9,61 +9,57 @@ export type Breakdown = (typeof BREAKDOWNS)[number];
 
 type NamedRow = PlanRow & Pick<PlaceRow, 'name'> & Partial<PlaceRow>;
 
-const COLUMNS = { name: 8, visual: 3, close: 3, detailed: 3, inspections: 3, hours: 3 };
-
 export function planRows(plan: Plan, by: Breakdown): NamedRow[] {
   if (by !== 'month') return by === 'site' ? plan.sites : plan.areas;
   return [plan.backlog, ...plan.months].map((row) => ({ ...row, name: periodName(row.key) }));
 }
 
-function headingOf(column: keyof typeof COLUMNS, by: Breakdown): string {
-  if (column === 'name') return t(`plan.by.${by}`);
-  return column === 'inspections' || column === 'hours' ? t(`plan.measure.${column}`) : t(`terms.grade.${column}`);
-}
+const FIGURES: [heading: string, valueOf: (row: PlanRow) => number][] = [
+  ...GRADES.map((grade): (typeof FIGURES)[0] => [t(`terms.grade.${grade}`), ({ grades }) => grades[grade].inspections]),
+  [t('plan.measure.inspections'), ({ inspections }) => inspections],
+  [t('plan.measure.hours'), ({ minutes }) => Number((minutes / 60).toFixed(2))],
+];
 
 export function planTable(plan: Plan, by: Breakdown): ExportTable<NamedRow> {
   const columns: ExportTable<NamedRow>['columns'] = [
-    { heading: headingOf('name', by), cellOf: ({ name }) => name },
-    ...GRADES.map((grade) => ({
-      heading: headingOf(grade, by),
-      cellOf: (row: NamedRow) => row.grades[grade].inspections,
-    })),
-    { heading: headingOf('inspections', by), cellOf: ({ inspections }) => inspections },
-    { heading: headingOf('hours', by), cellOf: ({ minutes }) => Number((minutes / 60).toFixed(2)) },
+    { heading: t(`plan.by.${by}`), cellOf: ({ name }) => name },
+    ...FIGURES.map(([heading, cellOf]) => ({ heading, cellOf })),
     ...(by === 'month' ? [] : [{ heading: t('plan.backlog'), cellOf: ({ backlog }: NamedRow) => backlog }]),
   ];
   return { columns, batches: [planRows(plan, by)] };
 }
 
-export function PlanTableHead({ by }: { by: Breakdown }): ReactElement {
-  return <TableHead columns={COLUMNS} labelOf={(column) => headingOf(column, by)} />;
+function RowName({ row: { name, isOverCapacity, backlog } }: { row: NamedRow }): ReactElement {
+  return (
+    <Row gap="xs">
+      <Text variant="strong">{name}</Text>
+      {isOverCapacity && <Badge tone="warning" icon="warning" label={t('plan.overCapacity')} />}
+      {!!backlog && <Badge tone="fail" label={t('plan.plusBacklog', { figure: figureOf(backlog) })} />}
+    </Row>
+  );
 }
 
-export function PlanItem({ row, onPress }: { row: NamedRow; onPress(): void }): ReactElement {
-  const figure = (value: number): ReactElement => <Text tone={value ? undefined : 'secondary'}>{figureOf(value)}</Text>;
-  const { grades, inspections, backlog } = row;
-  const cells = {
-    name: (
-      <Row gap="xs">
-        <Text variant="strong">{row.name}</Text>
-        {row.isOverCapacity && <Badge tone="warning" icon="warning" label={t('plan.overCapacity')} />}
-        {!!backlog && <Badge tone="fail" label={t('plan.plusBacklog', { figure: figureOf(backlog) })} />}
-      </Row>
-    ),
-    visual: figure(grades.visual.inspections),
-    close: figure(grades.close.inspections),
-    detailed: figure(grades.detailed.inspections),
-    inspections: <Text variant="strong">{figureOf(inspections)}</Text>,
-    hours: figure(row.minutes / 60),
-  };
-  const byGrade = GRADES.map((grade) => `${t(`terms.grade.${grade}`)} ${figureOf(grades[grade].inspections)}`);
+export function planColumns(by: Breakdown): TableColumn<NamedRow>[] {
+  return [
+    { id: by, label: t(`plan.by.${by}`), width: 280, cell: (row) => <RowName row={row} /> },
+    ...FIGURES.map(([label, valueOf]) => ({
+      id: label,
+      label,
+      width: 90,
+      cell: (row: PlanRow) => figureOf(valueOf(row)),
+    })),
+  ];
+}
+
+export function PlanCard({ item }: { item: NamedRow }): ReactElement {
+  const { grades, inspections } = item;
   return (
-    <ListItem columns={COLUMNS} cells={cells} testID="plan-row" onPress={onPress}>
-      {cells.name}
-      <Text>{t('plan.work', { count: inspections, figure: figureOf(inspections), hours: hoursOf(row) })}</Text>
+    <>
+      <RowName row={item} />
+      <Text>{t('plan.work', { count: inspections, figure: figureOf(inspections), hours: hoursOf(item) })}</Text>
       <Text variant="caption" tone="secondary">
-        {dotted(...byGrade)}
+        {dotted(...GRADES.map((grade) => `${t(`terms.grade.${grade}`)} ${figureOf(grades[grade].inspections)}`))}
       </Text>
-    </ListItem>
+    </>
   );
 }

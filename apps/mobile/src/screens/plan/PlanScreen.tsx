@@ -1,14 +1,14 @@
 import { BACKLOG, getPlan, listPlannedIds, type Plan, type Workload } from '@hei/register';
 import { t } from '@hei/shared';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import {
   Button,
   Callout,
   ChipRow,
   Choices,
+  DataTable,
   EmptyState,
   FilterChip,
-  PagedList,
   Row,
   SaveTableButtons,
   Screen,
@@ -21,13 +21,12 @@ import { GRADE_OPTIONS } from '../../features/inspection/options';
 import { GenerateDueSamples } from '../../features/lots/GenerateDueSamples';
 import { MakePackButton, SuggestedPack } from '../../features/planning/MakePackButton';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useIsWide } from '../../hooks/useIsWide';
 import { useSteadyQuery } from '../../hooks/useRegisterQuery';
 import { useToday } from '../../hooks/useToday';
 import { useUrlFilter } from '../../hooks/useUrlFilter';
 import { hoursOf, packForPeriod, parsePlanView, periodName, type PlanView } from './plan-view';
 import { PlanChart } from './PlanChart';
-import { BREAKDOWNS, PlanItem, planRows, planTable, PlanTableHead, type Breakdown } from './PlanRows';
+import { BREAKDOWNS, PlanCard, planColumns, planRows, planTable, type Breakdown } from './PlanRows';
 
 function PlanFilters({ view, onChange }: { view: PlanView; onChange(view: PlanView): void }): ReactElement {
   const options = useFilterOptions(view.siteId);
@@ -111,12 +110,13 @@ function PlanActions({ plan, view }: { plan: Plan; view: PlanView }): ReactEleme
 
 export function PlanScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const [today, isWide] = [useToday(), useIsWide()];
+  const today = useToday();
   const [view, setView] = useUrlFilter(parsePlanView);
   const [by, setBy] = useState<Breakdown>('month');
   const { siteId, areaId, grade, withoutLots } = view;
   const { data: plan, error, refetch } = useSteadyQuery(getPlan, { siteId, areaId, grade, withoutLots });
   const rows = plan && planRows(plan, by).filter((row) => row.inspections > 0 || row.backlog);
+  const columns = useMemo(() => planColumns(by), [by]);
   const hasWork = plan && !!rows?.length;
 
   function openPeriod(period: string): void {
@@ -132,11 +132,14 @@ export function PlanScreen(): ReactElement {
 
   return (
     <Screen title={t('plan.title')} subtitle={t('plan.subtitle')} scroll={false} testID="plan">
-      <PagedList
+      <DataTable
         query={{ data: rows, error, refetch }}
-        joined={isWide}
+        columns={columns}
+        Card={PlanCard}
+        testID="plan-list"
         keyOf={({ key }) => key}
-        renderItem={(row) => <PlanItem row={row} onPress={() => openRow(row.key)} />}
+        testIdOf={() => 'plan-row'}
+        onOpen={({ key }) => openRow(key)}
         header={
           <>
             <PlanFilters view={view} onChange={setView} />
@@ -161,19 +164,15 @@ export function PlanScreen(): ReactElement {
                   testID="plan-by"
                   onChange={setBy}
                 />
+                <SaveTableButtons
+                  fileName={`plan-by-${by}-${today}`}
+                  variant="plain"
+                  testID="plan-export"
+                  table={() => planTable(plan, by)}
+                />
               </>
             )}
           </>
-        }
-        head={hasWork && isWide && <PlanTableHead by={by} />}
-        footer={
-          hasWork && (
-            <SaveTableButtons
-              fileName={`plan-by-${by}-${today}`}
-              testID="plan-export"
-              table={() => planTable(plan, by)}
-            />
-          )
         }
         empty={<EmptyState icon="calendar-outline" title={t('plan.empty.title')} message={t('plan.empty.message')} />}
       />

@@ -46,7 +46,7 @@ export const plan = {
     during: 'In the shutdown',
     before: 'Due before it',
     duringHint:
-      'Detailed inspections that are overdue, are deferred until this shutdown, or fall due between its start and the next.',
+      'Detailed inspections that are overdue, are deferred until this shutdown, or fall due between its start and the next. A row shows the item’s next inspection, which may be a lighter one.',
     beforeHint:
       'These Detailed inspections fall due before the shutdown starts. Do them on time, or defer them until then.',
     packName: 'Shutdown of {{day}}',
