@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import {
   addingEntry,
@@ -93,6 +94,14 @@ it.each([PUSH, 'GET /sync/pull', `PUT ${PHOTO}`, `GET ${PHOTO}`])(
     expect((await send(route, payload, { 'x-protocol-version': '0' })).json().code).toBe('app-too-old');
   },
 );
+
+it('serves any stored file as a picture, so that none runs as a page', async () => {
+  const page = '<html></html>';
+  const url = `/photos/${createHash('sha256').update(page).digest('hex')}`;
+  await send(`PUT ${url}`, page);
+  const { headers } = await send(`GET ${url}`);
+  expect(headers).toMatchObject({ 'content-type': 'image/jpeg', 'x-content-type-options': 'nosniff' });
+});
 
 it('rejects a record with an endless list unread', async () => {
   const { results } = await backend.push({}, JSON.stringify([addingEntry('cycle', { memberIds: Array(1e6).fill(0) })]));
