@@ -18,7 +18,7 @@ export interface LotSaving {
   minutesSaved: number;
 }
 
-/** What these items, which are in no lot and can all take cover, would save as one. It runs the rules both ways. */
+/** What a new lot of these members would save. It runs the rules forward with its samples, and without. */
 export function lotSaving(
   members: readonly Alike<{ id: string; tagKey: string }>[],
   samplePercent: number,
@@ -26,9 +26,8 @@ export function lotSaving(
   today: Day,
 ): LotSaving {
   const span = { today, until: addMonths(today, MONTHS_COMPARED) };
-  const joined = members.map(({ outlook, items }) => ({ outlook: { ...outlook, takesCover: true }, items }));
   const alone = workOf(forecastItems(members, span), site);
-  const sampled = workOf(forecastLot(joined, samplePercent, span), site);
+  const sampled = workOf(forecastLot(members, samplePercent, span), site);
   return {
     inspectionsWithoutLot: alone.inspections,
     inspectionsSaved: alone.inspections - sampled.inspections,

@@ -184,6 +184,7 @@ const styles = StyleSheet.create({
     overflow: Platform.select({ web: 'clip' }) as ViewStyle['overflow'],
   },
   heading: {
+    minHeight: TARGET,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.xs,

@@ -63,7 +63,7 @@ export function SuggestLotsScreen({ navigation }: RouteProps<'SuggestLots'>): Re
   const header = (
     <>
       <Card>
-        <Columns minWidth={280}>
+        <Columns minWidth={280} gap="xl">
           <MultiChoiceField
             label={t('lots.suggest.splitBy')}
             options={LOT_SPLITS.map((value) => ({ value, label: t(`lots.suggest.split.${value}`) }))}
