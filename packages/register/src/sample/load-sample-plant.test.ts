@@ -66,6 +66,9 @@ describe('the sample plant', () => {
       for (const doc of await docsOf(entity)) expect(recordType(entity).schema.safeParse(doc).error).toBeUndefined();
     }
     expect((await docsOf('inspection')).map(counts)).toEqual(Array(23).fill(true));
+    expect(await docsOf('qualification')).toMatchObject([{ person: 'Day shift inspector' }]);
+    expect(await docsOf('certificate')).toHaveLength(2);
+    expect(await docsOf('review')).toHaveLength(19);
     expect(await getAuthor(register)).toBe('');
   });
 

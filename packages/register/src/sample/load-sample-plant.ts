@@ -8,6 +8,7 @@ import { createWorkPack, deferInspections } from '../planning';
 import type { Register, Transaction } from '../register';
 import { commit } from '../store/commit';
 import { created, type Edit } from '../store/edits';
+import { fileSamplePapers, signOffSoFar } from './sample-audit';
 import { SAMPLE_FAULTS, takeFaultStep } from './sample-faults';
 import { SAMPLE_HISTORY } from './sample-history';
 import { SAMPLE_SITES } from './sample-sites';
@@ -109,6 +110,12 @@ async function replay(register: Register, tx: Transaction, event: SampleEvent, i
     }
     case 'defer':
       await deferInspections(past, [idOf(event.tag)], { ...event, until: addDays(then.today, event.days) });
+      break;
+    case 'file-papers':
+      await fileSamplePapers(past, then, INSPECTOR);
+      break;
+    case 'sign-off':
+      await signOffSoFar(past, then);
       break;
     case 'fault':
       await takeFaultStep(past, then, idOf(event.tag), event.step);

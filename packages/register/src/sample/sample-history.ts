@@ -6,6 +6,7 @@ const SWITCHES = 'Conveyor belt switches';
 
 /** Oldest first. */
 export const SAMPLE_HISTORY: SampleEvent[] = [
+  { daysAgo: 795, does: 'file-papers' },
   {
     daysAgo: 790,
     does: 'make-lot',
@@ -36,6 +37,7 @@ export const SAMPLE_HISTORY: SampleEvent[] = [
     grade: 'close',
     finding: { checkId: 'entries-tight', note: 'The supply cable gland turns by hand.' },
   },
+  { daysAgo: 75, does: 'sign-off' },
   {
     daysAgo: 40,
     does: 'make-lot',

@@ -42,5 +42,6 @@ export type SampleEvent = { daysAgo: number } & (
   | { does: 'inspect'; tags: string[]; grade: Grade; finding?: Finding }
   | { does: 'pack'; name: string; tags: string[]; days: number }
   | { does: 'defer'; tag: string; days: number; reason: string; precautions: string }
+  | { does: 'file-papers' | 'sign-off' }
   | { does: 'fault'; tag: string; step: SampleFaultStep }
 );
