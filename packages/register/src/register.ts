@@ -3,12 +3,11 @@ import type { Database } from './database/database.types';
 import { migrate } from './database/migrate';
 import { readTogether } from './database/read-together';
 import { AUTHOR_SETTING, readSetting } from './database/settings';
+import { SharedCommits } from './database/shared-commits';
 import { Transactions } from './database/transactions';
 import { nextOrderStamp, readClockCorrection } from './device-time';
+import { clearBacklog, hasBacklog } from './schedule/backlog';
 import { areCachesCurrent, rebuildCaches } from './schedule/rebuild-caches';
-
-/** How much of a long sync a kill can make the device repeat. Where commits are slow, they are further apart. */
-const PAGES_COMMIT_MS = { least: 5000, most: 30_000, forEachOfCommit: 25 };
 
 export interface RegisterOptions {
   database: Database;
@@ -17,7 +16,7 @@ export interface RegisterOptions {
   newId: () => string;
   /** True in Synchronised mode, where each change waits in the ChangeLog until the backend has it. */
   keepsChangeLog: boolean;
-  /** Called while the first launch of a new release works out the due dates again, with the share done. */
+  /** Called with the share done, while a launch after an upgrade or a killed sync works out the due dates. */
   onUpgrade?: (fraction: number) => void;
 }
 
@@ -46,9 +45,8 @@ export interface Register extends Pick<RegisterOptions, 'clock' | 'newId' | 'kee
   /** One transaction: if the work throws, nothing is changed. */
   write<Result>(work: (tx: Transaction) => Promise<Result>, kind?: WriteKind): Promise<Result>;
   /**
-   * For a page of a long sync, which can be had again if it is lost. Pages share a transaction, since on a large
-   * register each commit rewrites most pages of its indexes. It is committed every 5 to 30 seconds, and before any
-   * `write`. If a page throws, those not yet committed are undone too.
+   * For a page of a long sync, which can be had again if it is lost. Pages share a transaction, which is committed every
+   * 5 to 30 seconds, and before any `write`. If a page throws, those not yet committed are undone too.
    */
   writeSyncPage<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
   commitSyncPages(): Promise<void>;
@@ -66,13 +64,14 @@ export async function openRegister(options: RegisterOptions): Promise<Register> 
   const transactions = new Transactions(db);
   let corrected = await readClockCorrection(db);
   const now = (): number => corrected(clock());
-  if (!(await areCachesCurrent(db))) {
-    await transactions.run(() => rebuildCaches({ db, today: localDay(now()) }, onUpgrade));
+  // A backlog is left by a sync that was killed.
+  const repair = !(await areCachesCurrent(db)) ? rebuildCaches : (await hasBacklog(db)) && clearBacklog;
+  if (repair) {
+    await transactions.run(() => repair({ db, today: localDay(now()) }, onUpgrade));
     await transactions.commit();
   }
 
-  let firstPageAt = 0;
-  let pagesCommitMs = PAGES_COMMIT_MS.least;
+  const syncPages = new SharedCommits(transactions, clock, () => announce('sync'));
   let queue: Promise<unknown> = Promise.resolve();
   let closing: Promise<void> | undefined;
 
@@ -103,26 +102,10 @@ export async function openRegister(options: RegisterOptions): Promise<Register> 
     for (const listener of listeners) listener(kind);
   }
 
-  async function commitSyncPages(): Promise<void> {
-    if (!transactions.isOpen) return;
-    const startedAt = clock();
-    await transactions.commit();
-    const { least, most, forEachOfCommit } = PAGES_COMMIT_MS;
-    pagesCommitMs = Math.min(Math.max(least, (clock() - startedAt) * forEachOfCommit), most);
-    announce('sync');
-  }
-
   async function transact<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
-    await commitSyncPages();
+    await syncPages.commit();
     const result = await transactions.run(() => perform(work));
     await transactions.commit();
-    return result;
-  }
-
-  async function addSyncPage<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
-    if (!transactions.isOpen) firstPageAt = clock();
-    const result = await transactions.run(() => perform(work));
-    if (Math.abs(clock() - firstPageAt) >= pagesCommitMs) await commitSyncPages();
     return result;
   }
 
@@ -137,12 +120,12 @@ export async function openRegister(options: RegisterOptions): Promise<Register> 
       announce(kind);
       return result;
     },
-    writeSyncPage: (work) => enqueue(() => addSyncPage(work)),
-    commitSyncPages: () => enqueue(commitSyncPages),
+    writeSyncPage: (work) => enqueue(() => syncPages.add(() => perform(work))),
+    commitSyncPages: () => enqueue(() => syncPages.commit()),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    close: () => (closing ??= enqueue(() => commitSyncPages().finally(() => db.close()))),
+    close: () => (closing ??= enqueue(() => syncPages.commit().finally(() => db.close()))),
   };
 }

@@ -106,7 +106,7 @@ describe('a backup', () => {
 
     expect(await cachesOf(target.register)).toEqual(await cachesOf(source.register));
     const replays = query.mock.calls.filter(([sql]) => sql.includes('JOIN cycle ON lotId'));
-    expect(Math.max(...replays.map(([, [lotIds]]) => JSON.parse(lotIds).length))).toBe(100);
+    expect(Math.max(...replays.map(([, [lotIds]]) => JSON.parse(lotIds).length))).toBe(20);
   });
 
   it('never takes sample data, and never restores into it', async () => {
@@ -147,7 +147,8 @@ describe('restoring in Single Device mode', () => {
     };
     await restoreInto(target, (await backupOf(await busyDevice())).bytes, { onProgress });
 
-    expect(kills).toHaveLength(14);
+    // One for each frame, and then for each step of working out the due dates.
+    expect(kills).toHaveLength(14 + 6);
     for (const { path, files } of kills) {
       const relaunched = await openTestRegister({ database: openNodeDatabase(`${path}/db`) });
       await undoUnfinishedRestore(relaunched, createMemoryPhotoStore(files));

@@ -56,7 +56,7 @@ export async function queueEditedRecords(tx: Transaction, edited: EditedRecords)
   }
 }
 
-/** Adds to `edited` the records that are left for `queueEditedRecords`. */
+/** Adds to `edited` the records that are left for `queueEditedRecords`. The caller also clears the backlog. */
 export async function mergeRecords(
   tx: Transaction,
   photos: PhotoStore,
@@ -69,7 +69,7 @@ export async function mergeRecords(
   const groups = groupBy(records, ({ payload }) => outcomeOf(payload, held.get(payload.id)));
   const { restored = [], known = [], disputed = [] }: Record<string, TypedRecord[]> = Object.fromEntries(groups);
 
-  await storeRecords(tx, restored);
+  await storeRecords(tx, restored, 'history-and-new-items');
   await queueStoredRecords(
     tx,
     restored.filter(({ payload }) => !held.has(payload.id)),

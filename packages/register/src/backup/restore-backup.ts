@@ -3,16 +3,21 @@ import { requireAction } from '../commands/person';
 import type { Database } from '../database/database.types';
 import { withLargeCache } from '../database/large-cache';
 import { selectValue } from '../database/sql';
+import { between } from '../import/steps';
 import type { PhotoStore } from '../photos/photo-store.types';
 import { readSoundPhoto } from '../photos/sound-photo';
 import type { Register, Transaction } from '../register';
 import { holdsSampleData } from '../sample/load-sample-plant';
+import { clearBacklog } from '../schedule/backlog';
 import type { BackupJob, CheckedBackup } from './backup.types';
 import { countChanges, noteBackup } from './last-backup';
 import { mergeRecords, queueEditedRecords, type EditedRecords, type Merged } from './merge-records';
-import { readParts } from './read-parts';
-import { refusal } from './refusals';
+import { refusal, report } from './refusals';
+import { restoreBatches } from './restore-batches';
 import { writeWithPhotos } from './unfinished-restore';
+
+/** The rest of the work is on the due dates. */
+const STORING_SHARE = 0.7;
 
 export interface RestoreOptions extends BackupJob {
   photos: PhotoStore;
@@ -38,7 +43,8 @@ export async function getRestoreObstacle(register: Register): Promise<string | n
 async function restoreFrames(tx: Transaction, backup: CheckedBackup, options: RestoreOptions): Promise<RestoredBackup> {
   const result = { restored: 0, known: 0, disputed: 0, missingPhotos: backup.summary.missingPhotos };
   const edited: EditedRecords = new Map();
-  for await (const part of readParts(backup, options)) {
+  const onProgress = (fraction: number): void => report(options, 'restoring', fraction);
+  for await (const part of restoreBatches(backup, between(0, STORING_SHARE, onProgress))) {
     if ('records' in part) {
       const { restored, known, disputed } = await mergeRecords(tx, options.photos, part.entity, part.records, edited);
       result.restored += restored;
@@ -49,7 +55,9 @@ async function restoreFrames(tx: Transaction, backup: CheckedBackup, options: Re
       else result.missingPhotos += 1;
     }
   }
+  await clearBacklog(tx, between(STORING_SHARE, 1, onProgress));
   await queueEditedRecords(tx, edited);
+  onProgress(1);
   return result;
 }
 

@@ -4,10 +4,12 @@ import { REVIEW_STATE_SQL } from '../audit/review-cache';
 import { PAST_COUNTS_SQL } from '../dashboard/trend-cache';
 import { FAULT_STATE_SQL } from '../faults/fault-cache';
 import { DEFERRED_ITEM_SQL, PACK_ITEM_SQL, PACK_STATE_SQL } from '../planning/planning-cache';
+import { BACKLOG_SQL } from './backlog';
 import { DISPUTED_DELETION_SQL, RIVAL_PLACE_SQL } from './dispute-cache';
 import { UNSETTLED_VISIT_SQL } from './missed-visit-cache';
 import { SEARCH_INDEX_SQL } from './search-index';
 import { CYCLE_MEMBER_SQL, LOT_ROUND_SQL, LOT_STATE_SQL, LOT_VISIT_SQL } from './lot-tables';
+import { ITEM_VERDICTS_SQL } from './verdict-cache';
 
 interface CacheTable {
   /** Passing all records of this type to `refreshCaches` fills the table. Without one, it fills itself or on demand. */
@@ -90,6 +92,8 @@ export const CACHE_TABLES: Record<string, CacheTable> = {
   pack_item: { builtFrom: 'workPack', sql: PACK_ITEM_SQL },
   former_member: { sql: FORMER_MEMBER_SQL },
   review_state: { sql: REVIEW_STATE_SQL },
+  item_verdicts: { sql: ITEM_VERDICTS_SQL },
+  backlog: { sql: BACKLOG_SQL },
   past_counts: { sql: PAST_COUNTS_SQL },
   rival_place: { builtFrom: 'conflict', sql: RIVAL_PLACE_SQL },
 };

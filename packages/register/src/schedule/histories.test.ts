@@ -1,8 +1,12 @@
-import { addDays, addMonths, ENVIRONMENTS, GRADES, recordType, Refusal, SEVERITIES, ZONES } from '@hei/shared';
+import { addDays, addMonths, byId, ENVIRONMENTS, GRADES, recordType, Refusal, SEVERITIES, ZONES } from '@hei/shared';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import * as api from '..';
 import { storeRecords } from '../store/store-records';
+import { selectDocs } from '../database/sql';
+import { workOnBacklog } from './backlog';
+import { loadFacts } from './load-facts';
+import { scheduleRowOf } from './schedule-rows';
 import { addLot, addPlant, AGREED, allRecords, inspect, openTestRegister } from '../testing';
 
 const ITEMS = 7;
@@ -122,6 +126,8 @@ const caches = (register) =>
     await db.query('SELECT * FROM lot_state ORDER BY id'),
     await db.query('SELECT * FROM lot_round ORDER BY lotId, number'),
     await db.query('SELECT * FROM lot_visit ORDER BY lotId, doc'),
+    await db.query('SELECT id, text FROM search_index LEFT JOIN schedule ON schedule.rowid = item ORDER BY id'),
+    await db.query('SELECT item_verdicts.* FROM item_verdicts JOIN schedule USING (id) ORDER BY id'),
     await db.query('SELECT * FROM cycle_member ORDER BY lotId, equipmentId'),
   ]);
 
@@ -132,6 +138,11 @@ it('caches what a recomputation from the facts gives, after every step', async (
     await fresh.write((tx) => storeRecords(tx, records));
     expect(await caches(register)).toEqual(await caches(fresh));
     await fresh.close();
+    await register.read(async ({ db }) => {
+      const items = await selectDocs(db, 'SELECT doc FROM equipment JOIN schedule USING (id)');
+      const fromWholeRecords = (await loadFacts(db, items)).map(scheduleRowOf);
+      expect(byId(await db.query('SELECT * FROM schedule'))).toEqual(byId(fromWholeRecords));
+    });
   };
   await fc.assert(
     fc.asyncProperty(history, async (steps) => (await live(steps, matchesRecomputation)).close()),
@@ -153,6 +164,28 @@ it('reaches the same schedules whatever order valid records arrive in', async ()
       expect(await caches(other)).toEqual(await caches(register));
     }),
     { seed: 2, numRuns: 25 },
+  );
+});
+
+it('reaches the same schedules when history is put off, however the backlog and other writes interleave', async () => {
+  const dice = fc.infiniteStream(fc.noBias(fc.nat()));
+  await fc.assert(
+    fc.asyncProperty(history, dice, async (steps, rolls) => {
+      const roll = (sides) => rolls.next().value % sides;
+      const register = await live(steps, () => {});
+      const ranked = (await allRecords(register)).map((record) => ({ record, rank: roll(1000) }));
+      const records = ranked.sort((a, b) => a.rank - b.rank).map(({ record }) => record);
+      const other = await openTestRegister();
+      while (records.length > 0) {
+        const putOff = ['history', 'history', 'history-and-new-items', undefined][roll(4)];
+        await other.write((tx) => storeRecords(tx, records.splice(0, 1 + roll(12)), putOff));
+        for (let turn = roll(4); turn > 0; turn--) await other.write(workOnBacklog);
+      }
+      // As after a kill.
+      const reopened = await openTestRegister({ database: await other.read(async ({ db }) => db) });
+      expect(await caches(reopened)).toEqual(await caches(register));
+    }),
+    { seed: 4, numRuns: 25 },
   );
 });
 

@@ -11,6 +11,7 @@ import {
   type Area,
   type Equipment,
   type Inspection,
+  type JudgedInspection,
   type Membership,
   type ScheduleFacts,
   type Severity,
@@ -24,13 +25,18 @@ import { findRecords } from '../store/read-records';
 import { loadDisputes, strictestFacts } from './disputes';
 import { byItem } from './load-histories';
 import { findCycleMembers, loadRounds, type CycleMember } from './load-rounds';
+import { findVerdicts, keepVerdicts } from './verdict-cache';
 
 export interface ItemFacts extends ScheduleFacts {
+  inspections: readonly JudgedInspection[];
   site: Site | undefined;
   worstFault: Severity | undefined;
   /** Its inspections as they are stored, with no verdict. */
   recorded: readonly Inspection[];
 }
+
+/** Enough to work out an item's cached rows. */
+export type BriefFacts = ScheduleFacts & Omit<ItemFacts, 'inspections' | 'recorded'>;
 
 type Records = Omit<ItemFacts, 'inspections' | 'factors' | 'surroundings' | 'hasHighFault'>;
 
@@ -130,13 +136,17 @@ export async function loadPlacing(
   };
 }
 
-/** Gathers what each item's schedule depends on, in a fixed number of queries. */
-export async function loadFacts(database: Database, items: readonly Equipment[]): Promise<ItemFacts[]> {
+/** Reads the inspections of `inspectedIds` only. */
+async function gatherFacts(
+  database: Database,
+  items: readonly Equipment[],
+  inspectedIds: string[],
+): Promise<ItemFacts[]> {
   if (items.length === 0) return [];
   const ids = items.map((item) => item.id);
   const place = await loadPlacing(database, items);
   const found = await readTogether(database, (db) => ({
-    inspections: findRecords(db, 'inspection', 'equipmentId', ids).then(byItem),
+    inspections: findRecords(db, 'inspection', 'equipmentId', inspectedIds).then(byItem),
     installations: findRecords(db, 'installation', 'equipmentId', ids).then(byItem),
     worstFaults: worstOpenFaults(db, ids),
     highFaults: findHighFaults(db, ids).then(byItem),
@@ -158,6 +168,40 @@ export async function loadFacts(database: Database, items: readonly Equipment[])
       returns: returns.get(id)?.map((edit) => orderOf(edit.orderAt ?? edit.updatedAt, edit.receivedAt)) ?? [],
     });
   });
+}
+
+/** Gathers what each item's schedule depends on, in a fixed number of queries. */
+export function loadFacts(db: Database, items: readonly Equipment[]): Promise<ItemFacts[]> {
+  return gatherFacts(
+    db,
+    items,
+    items.map(({ id }) => id),
+  );
+}
+
+/** For the write path: takes the verdicts that are cached, and caches the others. It gives no promised order. */
+export async function loadBriefFacts(db: Database, items: readonly Equipment[]): Promise<BriefFacts[]> {
+  const ids = items.map(({ id }) => id);
+  const cached = await findVerdicts(db, ids);
+  const brief: BriefFacts[] = [];
+  const whole: ItemFacts[] = [];
+  // Each reading of a dispute judges the records afresh.
+  const disputed: Equipment[] = [];
+  for (const facts of await gatherFacts(
+    db,
+    items,
+    ids.filter((id) => !cached.has(id)),
+  )) {
+    const inspections = cached.get(facts.equipment.id);
+    if (!inspections) whole.push(facts);
+    else if (facts.disputed) disputed.push(facts.equipment);
+    else brief.push({ ...facts, inspections });
+  }
+  await keepVerdicts(
+    db,
+    whole.filter((facts) => !facts.disputed),
+  );
+  return [...brief, ...whole, ...(await loadFacts(db, disputed))];
 }
 
 export async function loadItemFacts(db: Database, equipment: Equipment): Promise<ItemFacts> {

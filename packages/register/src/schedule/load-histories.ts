@@ -15,7 +15,10 @@ export function byItem<Row extends { equipmentId: string }>(rows: readonly Row[]
 }
 
 /** Each item's own history, judged. One that has not reached this device is left out. */
-export async function loadHistories(database: Database, ids: readonly string[]): Promise<ItemHistory[]> {
+export async function loadHistories(
+  database: Database,
+  ids: readonly string[],
+): Promise<ItemHistory<JudgedInspection>[]> {
   const { items, inspections, installations } = await readTogether(database, (db) => ({
     items: findRecords(db, 'equipment', 'id', ids),
     inspections: findRecords(db, 'inspection', 'equipmentId', ids).then(byItem),

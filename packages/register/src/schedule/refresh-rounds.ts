@@ -57,6 +57,10 @@ export async function replaySpans(db: Database, spans: readonly Span[]): Promise
   );
 }
 
+async function cyclesOfLots(db: Database, lotIds: string[]): Promise<Map<string, Cycle[]>> {
+  return groupBy(await findRecords(db, 'cycle', 'lotId', lotIds), ({ lotId }) => lotId);
+}
+
 /** Brings `cycle_member` in line with these lots' cycles. Gives the items that are new to it or have gone from it. */
 async function refreshMembers(db: Database, lotIds: string[], cycles: Map<string, Cycle[]>): Promise<string[]> {
   const cached = groupBy(await findCycleMembers(db, 'lotId', lotIds), ({ lotId }) => lotId);
@@ -129,6 +133,28 @@ async function storeRounds(db: Database, spans: Span[], before: Map<string, Roun
   return decided;
 }
 
+/** Reads these lots' cycles afresh. Gives the items that came or went, and each lot's cycles without their members. */
+export async function refreshCycleMembers(
+  db: Database,
+  lotIds: string[],
+): Promise<{ cameOrWent: string[]; cycleIds: Map<string, Pick<Cycle, 'id' | 'round'>[]> }> {
+  const cameOrWent: string[][] = [];
+  const cycleIds = new Map<string, Pick<Cycle, 'id' | 'round'>[]>();
+  for (const ids of chunks(lotIds, LOTS_AT_ONCE)) {
+    const cycles = await cyclesOfLots(db, ids);
+    cameOrWent.push(await refreshMembers(db, ids, cycles));
+    for (const lotId of ids) cycleIds.set(lotId, cycles.get(lotId)?.map(({ id, round }) => ({ id, round })) ?? []);
+  }
+  return { cameOrWent: cameOrWent.flat(), cycleIds };
+}
+
+/** Replays every round from the cached visits. Gives the lots with another outcome. */
+export async function replayWholeLots(db: Database, lotIds: string[]): Promise<string[]> {
+  const cycles = await cyclesOfLots(db, lotIds);
+  const spans = lotIds.map((lotId) => ({ lotId, earlier: [], cycles: cycles.get(lotId) ?? [] }));
+  return storeRounds(db, spans, await loadRounds(db, lotIds));
+}
+
 /** Brings the cached rounds up to date with these cycles and these items' histories, replaying only what can differ. */
 export async function refreshRounds(
   db: Database,
@@ -136,14 +162,8 @@ export async function refreshRounds(
   itemIds: Iterable<string>,
 ): Promise<RoundChanges> {
   const writtenOfLot = groupBy(written, ({ lotId }) => lotId);
-  const cameOrWent: string[][] = [];
-  const cycleIds = new Map<string, { id: string; round: number }[]>();
-  for (const ids of chunks([...writtenOfLot.keys()], LOTS_AT_ONCE)) {
-    const cycles = groupBy(await findRecords(db, 'cycle', 'lotId', ids), ({ lotId }) => lotId);
-    cameOrWent.push(await refreshMembers(db, ids, cycles));
-    for (const lotId of ids) cycleIds.set(lotId, cycles.get(lotId)?.map(({ id, round }) => ({ id, round })) ?? []);
-  }
-  const changed = groupBy(await refreshVisits(db, [...itemIds, ...cameOrWent.flat()]), ({ lotId }) => lotId);
+  const { cameOrWent, cycleIds } = await refreshCycleMembers(db, [...writtenOfLot.keys()]);
+  const changed = groupBy(await refreshVisits(db, [...itemIds, ...cameOrWent]), ({ lotId }) => lotId);
 
   const replayed = [...new Set([...writtenOfLot.keys(), ...changed.keys()])];
   const decided: string[] = [];
@@ -167,5 +187,5 @@ export async function refreshRounds(
     const spans = plans.map(({ lotId, earlier }) => ({ lotId, earlier, cycles: cycles.get(lotId) ?? [] }));
     decided.push(...(await storeRounds(db, spans, before)));
   }
-  return { replayed, decided, itemIds: cameOrWent.flat() };
+  return { replayed, decided, itemIds: cameOrWent };
 }

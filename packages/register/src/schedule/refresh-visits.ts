@@ -1,16 +1,9 @@
-import {
-  chunks,
-  groupBy,
-  visitsOf,
-  type ItemHistory,
-  type JudgedInspection,
-  type Severity,
-  type Visit,
-} from '@hei/shared';
+import { chunks, groupBy, visitsOf, type ItemHistory, type JudgedBrief, type Severity, type Visit } from '@hei/shared';
 import type { Database } from '../database/database.types';
 import { JSON_LIST, listedIn, replaceRows, selectDocs } from '../database/sql';
 import { loadHistories } from './load-histories';
 import { findCycleMembers } from './load-rounds';
+import { keepVerdicts } from './verdict-cache';
 
 const ITEMS_AT_ONCE = 2000;
 
@@ -22,7 +15,7 @@ export interface LotVisit {
 type RaisedFault = [inspectionId: string, severity: Severity, state: string];
 
 /** Format 1 kept a failure's severity only on its faults. And after a void, faults can still be withdrawn or reopened. */
-function inLightOfFaults(inspection: JudgedInspection, faults: RaisedFault[] | undefined): JudgedInspection {
+function inLightOfFaults(inspection: JudgedBrief, faults: RaisedFault[] | undefined): JudgedBrief {
   if (!faults) return inspection;
   const { voided, worstSeverity } = inspection;
   const areWithdrawn = faults.every(([, , state]) => state === 'withdrawn');
@@ -59,7 +52,9 @@ export async function refreshVisits(db: Database, itemIds: Iterable<string>): Pr
     const sampledIds = [...new Set(members.map(({ equipmentId }) => equipmentId))];
     if (sampledIds.length === 0) continue;
 
-    const visits = await visitsByItem(db, await loadHistories(db, sampledIds));
+    const histories = await loadHistories(db, sampledIds);
+    await keepVerdicts(db, histories);
+    const visits = await visitsByItem(db, histories);
     const cached = await selectDocs<LotVisit & { row: number }>(
       db,
       `SELECT json_object('row', lot_visit.rowid, 'lotId', lotId, 'visit', json(doc)) AS doc

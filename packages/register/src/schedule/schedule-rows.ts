@@ -20,7 +20,7 @@ import {
   type Suitability,
   type Zone,
 } from '@hei/shared';
-import type { ItemFacts } from './load-facts';
+import type { BriefFacts } from './load-facts';
 
 /** A row of the `schedule` cache. */
 export interface ScheduleRow {
@@ -103,7 +103,7 @@ function numbersByLot(rounds: Round[]): string | null {
   return JSON.stringify(Object.fromEntries(lots.map(([id, own]) => [id, own.map(({ number }) => number)])));
 }
 
-export function scheduleRowOf(facts: ItemFacts): ScheduleRow {
+export function scheduleRowOf(facts: BriefFacts): ScheduleRow {
   const { equipment, surroundings } = facts;
   const schedule = computeSchedule(facts);
   const suitability = suitabilityOf(facts);
@@ -145,7 +145,15 @@ export function scheduleRowOf(facts: ItemFacts): ScheduleRow {
 }
 
 /** Removed equipment has no due date. */
-export function dueOfRow({ dueOn, detailedBy, routineGrade, hasHighFault }: ScheduleRow, today: Day): Due | undefined {
+export function dueOfRow(
+  {
+    dueOn,
+    detailedBy,
+    routineGrade,
+    hasHighFault,
+  }: Pick<ScheduleRow, 'dueOn' | 'detailedBy' | 'routineGrade' | 'hasHighFault'>,
+  today: Day,
+): Due | undefined {
   return dueOn === null
     ? undefined
     : dueAsOf({ dueOn, detailedBy, routineGrade, hasHighFault: hasHighFault === 1 }, today);

@@ -3,10 +3,17 @@
  * item also has a signature, with one bit set for each pair of adjacent characters in its text. A search compares the
  * signatures, which are plain integers, and reads only the texts that have all of its pairs.
  */
-import { EQUIPMENT_FIELDS, isCustomFieldId, searchKey, type Entity, type TypedRecord } from '@hei/shared';
+import {
+  EQUIPMENT_FIELDS,
+  isCustomFieldId,
+  searchKey,
+  type Entity,
+  type Equipment,
+  type TypedRecord,
+} from '@hei/shared';
 import type { Database, SqlValue } from '../database/database.types';
 import { replaceRows } from '../database/sql';
-import type { ItemFacts } from './load-facts';
+import type { BriefFacts } from './load-facts';
 
 const WORDS = Array.from({ length: 16 }, (_, index) => `bits${index}`);
 
@@ -51,7 +58,7 @@ const SEARCHED_FIELDS = new Map<string, (typeof EQUIPMENT_FIELDS)[number]>(
 
 const SEARCHED_RECORDS = new Set<Entity>(['equipment', 'area', 'lot']);
 
-function searchedValues({ equipment, area, lot }: ItemFacts): string[] {
+function searchedValues({ equipment, area, lot }: BriefFacts): string[] {
   const values: string[] = [];
   for (const name in equipment) {
     const value = equipment[name as keyof typeof equipment];
@@ -62,14 +69,14 @@ function searchedValues({ equipment, area, lot }: ItemFacts): string[] {
   return [...values, ...equipment.protection.map((concept) => `Ex ${concept}`), area?.name ?? '', lot?.name ?? ''];
 }
 
-/** The items whose own record, area or lot was written. */
-export function withNewText(facts: readonly ItemFacts[], written: readonly TypedRecord[]): ItemFacts[] {
+/** Gives the test of whether an item's own record, area or lot is among these. */
+export function changesSearchText(written: readonly TypedRecord[]): (item: Equipment) => boolean {
   const ids = new Set(written.flatMap(({ entity, payload }) => (SEARCHED_RECORDS.has(entity) ? payload.id : [])));
-  return facts.filter(({ equipment: { id, areaId, lotId = '' } }) => ids.has(id) || ids.has(areaId) || ids.has(lotId));
+  return ({ id, areaId, lotId = '' }) => ids.has(id) || ids.has(areaId) || ids.has(lotId);
 }
 
 /** The items must have their rows in `schedule`. */
-export async function indexForSearch(db: Database, items: readonly ItemFacts[]): Promise<void> {
+export async function indexForSearch(db: Database, items: readonly BriefFacts[]): Promise<void> {
   // Most values, such as makers and markings, recur from item to item.
   const keys = new Map<string, string>();
   function keyOf(value: string): string {

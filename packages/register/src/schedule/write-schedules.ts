@@ -30,13 +30,16 @@ export function addSchedules(db: Database, rows: ScheduleRow[]): Promise<void> {
   return replaceRows(db, 'schedule', SCHEDULE_COLUMNS, cells);
 }
 
-/** Writes only the rows and columns that differ, since each one written costs a page of every index that holds it. */
+/**
+ * Writes only the rows and columns that differ, since each one written costs a page of every index that holds it. Gives
+ * the ids of those that had no row.
+ */
 export async function writeSchedules(
   { db, today }: Reader,
   rows: ScheduleRow[],
   effects: ScheduleEffects,
-): Promise<void> {
-  if (rows.length === 0) return;
+): Promise<Set<string>> {
+  if (rows.length === 0) return new Set();
   const cached = byId(await cachedRows(db, rows));
 
   const added: ScheduleRow[] = [];
@@ -55,4 +58,5 @@ export async function writeSchedules(
   }
   await addSchedules(db, added);
   await updateRows(db, 'schedule', [...changedColumns], changed);
+  return new Set(added.map(({ id }) => id));
 }

@@ -19,6 +19,7 @@ import {
 import { FaultQuestions, type FaultOutcome } from '../faults/fault-questions';
 import { keepPhotos } from '../photos/loose-photos';
 import type { Transaction } from '../register';
+import { catchUpBefore } from '../schedule/refresh-caches';
 import { noEffects, type ScheduleEffects } from '../schedule/schedule-effects';
 import { appendToChangeLog } from '../sync/change-log';
 import { withKnownWork } from '../sync/crossed-deletions';
@@ -104,6 +105,7 @@ async function save(tx: Transaction, actions: Actions, { reason, source }: Commi
 
   const written = entries.flatMap(recordsOf);
   await keepPhotos(tx.db, written.flatMap(photosOf));
+  if (tx.keepsChangeLog) await catchUpBefore(tx, written);
   const effects = await storeRecords(tx, written);
   if (tx.keepsChangeLog) await appendToChangeLog(tx.db, entries);
   return { ...effects, relaxations: unexplained(effects.relaxations, actions.flat()) };

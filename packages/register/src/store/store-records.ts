@@ -3,7 +3,7 @@ import { forgetPastCounts } from '../dashboard/trend-cache';
 import type { Database } from '../database/database.types';
 import type { Reader } from '../register';
 import { findNewItems, ownerOf } from '../schedule/new-items';
-import { refreshCaches } from '../schedule/refresh-caches';
+import { refreshCaches, type PutOff } from '../schedule/refresh-caches';
 import type { ScheduleEffects } from '../schedule/schedule-effects';
 
 async function insert(db: Database, records: readonly TypedRecord[] = []): Promise<void> {
@@ -20,11 +20,15 @@ async function insert(db: Database, records: readonly TypedRecord[] = []): Promi
  * The one way in for facts, whether typed here, pulled or restored: stores them as they are, and recomputes the
  * schedules that they touch. It stamps nothing and logs nothing. Of two versions of a record, the later in the list stays.
  */
-export async function storeRecords(tx: Reader, records: readonly TypedRecord[]): Promise<ScheduleEffects> {
+export async function storeRecords(
+  tx: Reader,
+  records: readonly TypedRecord[],
+  putOff?: PutOff,
+): Promise<ScheduleEffects> {
   await forgetPastCounts(tx.db, records);
   const parts = groupBy(records, (record) => (ownerOf(record) ? 'items' : 'others'));
   await insert(tx.db, parts.get('others'));
   const newItemFacts = await findNewItems(tx.db, records);
   await insert(tx.db, parts.get('items'));
-  return refreshCaches(tx, records, newItemFacts());
+  return refreshCaches(tx, records, newItemFacts(), putOff);
 }

@@ -12,15 +12,15 @@ export interface Batch {
 
 /** Takes a person's actions, or with `resent`, entries that each send one stored record again. */
 export async function appendToChangeLog(db: Database, entries: readonly ChangeEntry[], resent = false): Promise<void> {
-  const byVersion = (await withMakers(db, entries)).map(
-    (entry) =>
-      `${JSON.stringify(entry.payload.version)}:${JSON.stringify(resent ? { [entry.entityId]: entry } : entry)}`,
+  const rows = (await withMakers(db, entries)).map((entry) => [
+    entry.payload.version,
+    resent ? entry.entityId : null,
+    entry,
+  ]);
+  await db.query(
+    'INSERT INTO change_log (version, resentId, entry) SELECT value->>0, value->>1, value->2 FROM json_each(?) ORDER BY rowid',
+    [JSON.stringify(rows)],
   );
-  const rows = resent
-    ? 'SELECT version.key, id.key, id.value FROM json_each(?) AS version, json_each(version.value) AS id'
-    : 'SELECT key, NULL, value FROM json_each(?)';
-  // With no function call and no ABORT, SQLite need not copy each page that it changes in case the statement fails.
-  await db.query(`INSERT OR FAIL INTO change_log (version, resentId, entry) ${rows}`, [`{${byVersion.join(',')}}`]);
   await queuePhotos(db, entries.flatMap(recordsOf));
 }
 
@@ -50,8 +50,7 @@ export async function readBatch(db: Database, afterSeq: number, maxBytes: number
   }
   const joined = await selectValue<string | null>(
     db,
-    `SELECT group_concat(entry)
-     FROM (SELECT entry FROM change_log WHERE seq > ? AND seq <= ? AND reason IS NULL ORDER BY seq)`,
+    'SELECT group_concat(entry ORDER BY seq) FROM change_log WHERE seq > ? AND seq <= ? AND reason IS NULL',
     [afterSeq, seqs.at(-1) ?? afterSeq],
   );
   return { seqs, json: `[${joined ?? ''}]` };

@@ -2,6 +2,7 @@ import { groupBy, keyOf, recordKey, type TypedRecord } from '@hei/shared';
 import type { Database } from '../database/database.types';
 import { JSON_LIST, replaceRows, selectDocs, selectIds, selectValue } from '../database/sql';
 import type { Reader } from '../register';
+import type { PutOff } from '../schedule/refresh-caches';
 import { storeRecords } from '../store/store-records';
 
 /** What the backend has of a pending record. With `absent` it has nothing, and the payload only names the record. */
@@ -25,13 +26,13 @@ async function pendingKeys(db: Database, records: readonly TypedRecord[]): Promi
 }
 
 /** Stores the backend's records, but never over a pending edit: that one's rival is put aside. */
-export async function acceptRecords(tx: Reader, records: readonly TypedRecord[]): Promise<void> {
+export async function acceptRecords(tx: Reader, records: readonly TypedRecord[], putOff?: PutOff): Promise<void> {
   if (records.length === 0) return;
   const pending = await pendingKeys(tx.db, records);
   const parts = groupBy(records, (record) => pending.size > 0 && pending.has(keyOf(record)));
   const held = (parts.get(true) ?? []).map((record) => [keyOf(record), JSON.stringify(record)]);
   await replaceRows(tx.db, 'held_back', ['key', 'doc'], held);
-  await storeRecords(tx, parts.get(false) ?? []);
+  await storeRecords(tx, parts.get(false) ?? [], putOff);
 }
 
 /** Notes that the backend never had these records, for those that a later change still keeps pending. */

@@ -1,6 +1,7 @@
 import type { Instant, Checkpoint, PullReply } from '@hei/shared';
 import { forgetUnfinishedCounts } from '../dashboard/trend-cache';
-import type { Transaction } from '../register';
+import type { Register, Transaction } from '../register';
+import { hasBacklog, workOnBacklog } from '../schedule/backlog';
 import { acceptRecords } from './held-back';
 import { startedEarly, call, slowDownIfUnanswered, type SyncContext, type Timed } from './sync-context';
 import { REQUEST_TARGET_MS } from './pace';
@@ -25,16 +26,21 @@ function fetchPage(
 }
 
 /** Stores nothing if the cursor was moved back in the meantime, and says so. */
-async function keepPage(tx: Transaction, since: Instant, page: Answered<PullReply>): Promise<boolean> {
+async function keepPage(
+  tx: Transaction,
+  since: Instant,
+  page: Answered<PullReply>,
+  isOnlyPage: boolean,
+): Promise<boolean> {
   if ((await readSyncState(tx.db)).cursor !== since) return false;
-  await acceptRecords(tx, page.records);
+  await acceptRecords(tx, page.records, isOnlyPage ? undefined : 'history');
   await retryRejectedOver(tx.db, page.records);
   if (page.more) await forgetUnfinishedCounts(tx.db);
   await keepReceipt(tx.db, page, page.more ? { cursor: page.cursor, catchingUp: true } : caughtUp(page));
   return true;
 }
 
-export async function pullChanges(context: SyncContext): Promise<void> {
+async function pullPages(context: SyncContext): Promise<void> {
   const { register, paces } = context;
   context.report({ phase: 'pulling', progress: undefined });
   await slowDownIfUnanswered(context, paces.pull);
@@ -52,16 +58,26 @@ export async function pullChanges(context: SyncContext): Promise<void> {
     if (page.more) context.report({ catchingUp: true, progress: { done, total } });
 
     const startedAt = register.clock();
-    const keep = (tx: Transaction): Promise<boolean> => keepPage(tx, since, page);
     const isOnlyPage = done === 0 && !page.more;
+    const keep = (tx: Transaction): Promise<boolean> => keepPage(tx, since, page, isOnlyPage);
     const kept = await (isOnlyPage
       ? register.write(keep, length > 0 ? 'sync' : 'draft')
       : register.writeSyncPage(keep));
-    if (!kept) return pullChanges(context);
+    if (!kept) return pullPages(context);
     const storeLoad = Math.min((register.clock() - startedAt) / STORE_TARGET_MS, length / SMALL_PAGE);
     if (page.more) paces.pull.learn(length, Math.max(page.elapsedMs / REQUEST_TARGET_MS, storeLoad));
     since = page.cursor;
     done += length;
   }
+}
+
+/** Works out the due dates that the pages have left undone, in steps that let taps through. */
+async function catchUp(register: Register): Promise<void> {
+  while (await register.read(({ db }) => hasBacklog(db))) await register.writeSyncPage(workOnBacklog);
   await register.commitSyncPages();
+}
+
+export async function pullChanges(context: SyncContext): Promise<void> {
+  // If the link fails, what has arrived must still take effect.
+  await pullPages(context).finally(() => catchUp(context.register));
 }

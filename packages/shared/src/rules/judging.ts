@@ -16,10 +16,18 @@ export interface JudgedInspection extends Inspection {
   applies: boolean;
 }
 
-export interface ItemHistory {
+/** All that a schedule or a lot reads of an inspection, once it is judged. */
+export interface JudgedBrief
+  extends
+    Pick<JudgedInspection, 'id' | 'grade' | 'dueGrade' | 'performedOn' | 'moment' | 'installation' | 'applies'>,
+    Pick<Inspection, 'result' | 'worstSeverity' | 'cycleId' | 'recallIds' | 'unit' | 'past' | 'voided'> {
+  terms?: Pick<InspectionTerms, 'intervalMonths' | 'coveredOn'>;
+}
+
+export interface ItemHistory<Made extends JudgedBrief = JudgedBrief> {
   equipment: Equipment;
   /** Oldest first, with voided ones and the dates typed on the item. */
-  inspections: readonly JudgedInspection[];
+  inspections: readonly Made[];
   /** Oldest first. */
   installations: readonly Installation[];
 }
@@ -78,7 +86,7 @@ function gradeDueOn(day: Day, earned: Earned, terms: InspectionTerms): Grade {
  * Sets each `dueGrade` from the inspections before it and the terms that it recorded. So only a void or an earlier
  * arrival changes a verdict, and every device finds the same one.
  */
-function judge(history: ItemHistory): void {
+function judge(history: ItemHistory<JudgedInspection>): void {
   const earnedByUnit = new Map<number, Earned>();
   const withdrawn = new Set<string | undefined>();
   // Format 1 recorded a verdict and no terms. It stands until a void or an arrival, which lends its own terms.
@@ -107,12 +115,23 @@ function judge(history: ItemHistory): void {
   }
 }
 
+/** All that `judgeHistory` reads of an item, as text. An edit that leaves this the same changes no verdict. */
+export function judgedPartOf(equipment: Equipment): string {
+  const entered = enteredInspections(equipment).map((made) => [
+    made.id,
+    made.grade,
+    made.createdAt,
+    inspectionMoment(made).day,
+  ]);
+  return [installationDay(equipment), ...entered].join();
+}
+
 /** Puts an item's records in order and judges each inspection. */
 export function judgeHistory(
   equipment: Equipment,
   recorded: readonly Inspection[],
   unsorted: readonly Installation[],
-): ItemHistory {
+): ItemHistory<JudgedInspection> {
   const installations = [...unsorted].sort(
     (a, b) => compareText(installationMoment(a).order, installationMoment(b).order) || compareText(a.id, b.id),
   );

@@ -1,7 +1,7 @@
 import type { Inspection } from '../records';
 import { CONCEPTS, type Concept, type Grade } from '../types/vocabulary.types';
 import { counts } from './grades';
-import type { ItemHistory } from './judging';
+import type { ItemHistory, JudgedBrief } from './judging';
 import { installationMoment, type Moment, type Order } from './moments';
 import type { Surroundings } from './risk';
 
@@ -27,21 +27,21 @@ export interface Visit extends Moment, Pick<Inspection, 'id' | 'equipmentId' | '
 }
 
 /** A voided failure stands while its faults do. A corrected one is carried on by its correction. */
-function isStandingFailure({ result, voided }: Inspection): boolean {
+function isStandingFailure({ result, voided }: JudgedBrief): boolean {
   return result === 'fail' && (!voided || (voided.keptFaults === true && !voided.correctedBy));
 }
 
 /** The inspections that can complete a pick, lift a recall or fail a cycle. A date typed on the item does none. */
-export function visitsOf({ inspections, installations }: ItemHistory): Visit[] {
+export function visitsOf({ equipment, inspections, installations }: ItemHistory): Visit[] {
   const visits: Visit[] = [];
   for (const inspection of inspections) {
-    const { id, equipmentId, cycleId, recallIds, grade, moment, unit, past, terms } = inspection;
+    const { id, cycleId, recallIds, grade, moment, unit, past, terms } = inspection;
     const fails = isStandingFailure(inspection);
     if ((past && !terms) || (!fails && !counts(inspection))) continue;
     const replacement = installations.slice(0, inspection.installation).findLast(({ kind }) => kind === 'replacement');
     visits.push({
       id,
-      equipmentId,
+      equipmentId: equipment.id,
       day: moment.day,
       order: moment.order,
       isPast: moment.isPast,

@@ -1,8 +1,8 @@
 import type { Entity, TypedRecord } from '@hei/shared';
-import type { BackupJob, CheckedBackup } from './backup.types';
+import type { CheckedBackup } from './backup.types';
 import { entityOf, jsonOf, photoHashOf } from './frame-contents';
 import { readFrames } from './frames';
-import { refusal, report } from './refusals';
+import { refusal } from './refusals';
 
 /** Each statement copies most of a large register's index pages, so fewer is faster. Larger batches strain the heap. */
 const BATCH_BYTES = 2 * 1024 * 1024;
@@ -14,9 +14,9 @@ interface Batch {
 }
 
 /** What a checked file holds, in its order: photos, and records in batches of several frames. */
-export async function* readParts(
+export async function* restoreBatches(
   backup: CheckedBackup,
-  job: BackupJob,
+  onProgress: (fraction: number) => void,
 ): AsyncGenerator<Batch | { hash: string; bytes: Uint8Array }> {
   let batch: Batch | undefined;
   let index = 0;
@@ -35,6 +35,6 @@ export async function* readParts(
       for (const payload of jsonOf(frame) as unknown[]) batch.records.push({ entity, payload } as TypedRecord);
       batch.size += frame.body.length;
     } else if (hash) yield { hash, bytes: frame.body };
-    report(job, 'restoring', frame.fraction);
+    onProgress(frame.fraction);
   }
 }

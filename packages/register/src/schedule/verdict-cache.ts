@@ -1,0 +1,73 @@
+// A sample, a recall, a rezoning or a bulk change alters thousands of schedules and none of the inspections behind them.
+// Those are large, and lie scattered through the file, so each long history is also kept in brief, in one row.
+
+import { judgedPartOf, type Equipment, type ItemHistory, type JudgedBrief } from '@hei/shared';
+import type { Database } from '../database/database.types';
+import { JSON_LIST, listedIn, replaceRows, selectDocs } from '../database/sql';
+
+/** A shorter history is about as quick to read whole. */
+const FEWEST_INSPECTIONS = 4;
+
+function inBrief(made: Partial<JudgedBrief>): Record<keyof JudgedBrief, unknown> {
+  const { id, grade, dueGrade, result, worstSeverity, performedOn, moment, installation, applies } = made;
+  const { cycleId, recallIds, unit, past, voided } = made;
+  const terms = made.terms && { intervalMonths: made.terms.intervalMonths, coveredOn: made.terms.coveredOn };
+  return {
+    id,
+    grade,
+    dueGrade,
+    result,
+    worstSeverity,
+    performedOn,
+    moment,
+    installation,
+    applies,
+    cycleId,
+    recallIds,
+    unit,
+    past,
+    voided,
+    terms,
+  };
+}
+
+export const ITEM_VERDICTS_SQL = `
+  -- An item's judged inspections, each with ${Object.keys(inBrief({})).join(', ')}.
+  -- A row may be missing, but is never out of date.
+  CREATE TABLE item_verdicts (id TEXT PRIMARY KEY, judgedPart TEXT NOT NULL, inspections TEXT NOT NULL);`;
+
+export async function keepVerdicts(db: Database, histories: readonly ItemHistory[]): Promise<void> {
+  const rows = histories
+    .filter(({ inspections }) => inspections.length >= FEWEST_INSPECTIONS)
+    .map(({ equipment, inspections }) => [equipment.id, judgedPartOf(equipment), inspections.map(inBrief)]);
+  await replaceRows(db, 'item_verdicts', ['id', 'judgedPart', 'inspections'], rows);
+}
+
+async function readByItem<Value>(db: Database, json: string, ids: readonly string[]): Promise<Map<string, Value>> {
+  // `json_array` would parse each history only to write it out again.
+  const sql = `SELECT printf('[%s,%s]', json_quote(id), ${json}) AS doc FROM ${listedIn('item_verdicts', 'id')}`;
+  return new Map(ids.length > 0 ? await selectDocs<[string, Value]>(db, sql, [JSON.stringify(ids)]) : []);
+}
+
+export function findVerdicts(db: Database, ids: readonly string[]): Promise<Map<string, JudgedBrief[]>> {
+  return readByItem(db, 'inspections', ids);
+}
+
+/** Drops the verdicts of the items with a changed history, and of those edited in a way that may alter them. Gives both. */
+export async function forgetVerdicts(
+  db: Database,
+  changedIds: Iterable<string>,
+  edited: Equipment[],
+): Promise<string[]> {
+  const kept = await readByItem<string>(
+    db,
+    'json_quote(judgedPart)',
+    edited.map(({ id }) => id),
+  );
+  const altered = edited.filter(
+    (item) => item.deleted || !kept.has(item.id) || kept.get(item.id) !== judgedPartOf(item),
+  );
+  const ids = [...changedIds, ...altered.map(({ id }) => id)];
+  if (ids.length > 0) await db.query(`DELETE FROM item_verdicts WHERE id IN ${JSON_LIST}`, [JSON.stringify(ids)]);
+  return ids;
+}
