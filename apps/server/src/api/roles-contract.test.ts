@@ -79,6 +79,7 @@ const INSPECTOR_MAY = {
   inspect: [
     adds('inspection', inspectionBy),
     adds('checklist', { checks: [] }),
+    adds('review', { inspectionId: 'inspection', outcome: 'answered', after: [] }),
     adds('missedVisit', { equipmentId: 'item', reason: 'no-access', on: ON, orderAt: AT }),
   ],
   'raise-fault': [adds('fault', FAULT), ...events('commented', 'confirmed', 'upgraded', 'reopened')],
@@ -96,7 +97,10 @@ const INSPECTOR_MAY = {
     adds('equipment', FOUND),
     edits('equipment', { ...FOUND, deleted: true, likelihood: 1 }, { deleted: false, likelihood: 5 }),
   ],
-  'attach-file': [item({ photo: '0'.repeat(64) })],
+  'attach-file': [
+    adds('attachment', { equipmentId: 'item', name: 'Plan.pdf', format: 'pdf', hash: '0'.repeat(64), size: 1 }),
+    item({ photo: '0'.repeat(64) }),
+  ],
 };
 const ENGINEER_MAY = {
   'edit-equipment': [

@@ -92,7 +92,14 @@ export async function logLinesOf(db: Database, records: readonly TypedRecord[]):
   for (const record of records) {
     const { createdAt: at, createdBy, sentBy } = record.payload;
     const { what, why } = await accountOf(record);
-    lines.push({ id: keyOf(record), at, by: authorAndSender(createdBy, sentBy), what, why, ...subjectOf(record) });
+    lines.push({
+      id: keyOf(record),
+      at,
+      by: authorAndSender(createdBy || t('common.notRecorded'), sentBy),
+      what,
+      why,
+      ...subjectOf(record),
+    });
   }
   return lines;
 }

@@ -70,7 +70,7 @@ describe('review', () => {
       Object.fromEntries(asked.filter(({ isCore }) => !isCore).map(({ id }) => [id, { answer: 'na' }])),
     );
     await inspect(register, items[2]!, 'close');
-    await commands.correctNameplate(register, items[2]!, { model: 'B' }, AGREED);
+    await commands.correctNameplate(register, items[2]!, { model: 'B' }, { unitChange: 'correction' });
     await submit(items[3]!, {
       'case-sound': { answer: 'fail', severity: 'low', severityReason: 'Paint only', note: 'Scuffed' },
     });
