@@ -60,6 +60,8 @@ test('Back asks before typed work is lost, on every form screen', async () => {
     AddFound: {},
     RaiseFault: { equipmentId },
     Fault: { faultId },
+    QualificationEdit: {},
+    CertificateEdit: {},
     ChangePin: {},
     RecoveryCode: {},
   };
@@ -79,7 +81,9 @@ test('Back asks in a dialog, and keeps an inspection as a draft', async () => {
   await screen.findByDisplayValue(TYPED);
   // Android hands Back to the open dialog. An iPhone has only the dialog's button.
   await expectQuestion(() =>
-    isIos ? fireEvent.press(screen.getByText('Cancel')) : void screen.UNSAFE_getByType(Modal).props.onRequestClose(),
+    isIos
+      ? void fireEvent.press(screen.getByText('Cancel'))
+      : void screen.UNSAFE_getByType(Modal).props.onRequestClose(),
   );
 
   await open('InspectionForm', { equipmentId });
