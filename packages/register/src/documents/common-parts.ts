@@ -13,6 +13,9 @@ import type { EquipmentSummary } from '../queries/equipment-list';
 import { column, facts, lines, type TableColumn } from './blocks';
 import type { Block, Tone } from './document.types';
 
+/** Keeps a row within a page, and a cell within what a workbook allows. */
+export const TAGS_IN_A_ROW = 60;
+
 export const SEVERITY_TONES: Record<Severity, Tone | undefined> = { low: undefined, medium: 'warning', high: 'fail' };
 
 export function classificationOf(area: Area): string {

@@ -38,7 +38,8 @@ export interface Table {
   kind: 'table';
   columns: Column[];
   rows: Row[];
-  isWorkbookOnly?: boolean;
+  /** What a PDF prints in its place, where a row for each item would only suit a workbook. */
+  onPaper?: Block[];
   /** Said in its place if it has no rows. */
   empty?: string;
   /** Tells it from the other tables of its section, and names its sheet in a workbook. */

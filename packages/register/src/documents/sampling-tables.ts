@@ -4,6 +4,7 @@ import { loadCycleEvidence, type CycleEvidence } from '../queries/lot-cycles';
 import type { Reader } from '../register';
 import { column, present, table, type TableColumn } from './blocks';
 import type { Table } from './document.types';
+import { TAGS_IN_A_ROW } from './common-parts';
 
 /** A cycle with the names that it is printed under. */
 export interface NamedCycle extends CycleEvidence {
@@ -36,8 +37,6 @@ interface UnpickedRow extends CycleRow {
   tags: string[];
 }
 
-/** Keeps a row within a page, and a cell within what a workbook allows. */
-const TAGS_IN_A_ROW = 60;
 const OUTCOME_TONES = { open: 'primary', clean: 'pass', failed: 'fail', cancelled: 'neutral' } as const;
 
 const CYCLE_COLUMNS: TableColumn<CycleRow>[] = [

@@ -88,6 +88,9 @@ test('an overdue item stays listed with why it was not done, and a formula stays
     until: '2027-02-01',
   });
   await recordNoAccess(register, { equipmentId: items[1]!, reason: 'no-access', note: 'Scaffold' });
+  expect((await print(register, { to: '2027-01-16' })).join(' ')).toMatch(
+    /Suitability unknown .*not recorded\. 2 E00, E01 /,
+  );
   const common = ['=1+1', 'Tank farm', 1, new Date('2027-01-06'), 'Close', 10];
   expect((await sheetsOf(register, { siteId, to: '2027-01-16' }))['3. Overdue items']).toEqual([
     ['Terminal', 'E00', ...common, 'Deferred until 1 Feb 2027: Unit is running'],

@@ -1,10 +1,12 @@
 import {
+  assessSuitability,
   authorAndSender,
-  byId,
+  chunks,
   daysBetween,
   describeSuitability,
   dotted,
   formatDay,
+  groupBy,
   suitabilityOf,
   t,
   type MissedVisit,
@@ -14,9 +16,10 @@ import { dueCondition, where, type Condition } from '../../queries/equipment-fil
 import type { EquipmentSummary } from '../../queries/equipment-list';
 import { summariseIds } from '../../queries/summarise-ids';
 import type { Reader, Register } from '../../register';
+import { loadDisputes } from '../../schedule/disputes';
 import { loadFacts } from '../../schedule/load-facts';
 import { column, lines, table, type TableColumn } from '../blocks';
-import { ITEM_COLUMNS } from '../common-parts';
+import { ITEM_COLUMNS, TAGS_IN_A_ROW } from '../common-parts';
 import type { DocumentJob, Table } from '../document.types';
 import { partOf, readAll } from '../job';
 import { atSite, type PackScope } from './scope';
@@ -42,17 +45,18 @@ async function loadListed(reader: Reader, ids: string[]): Promise<ListedItem[]> 
 
 async function loadAssessed(reader: Reader, ids: string[]): Promise<AssessedItem[]> {
   const items = await summariseIds(reader, ids);
+  const records = items.map(({ equipment }) => equipment);
+  // Only an item in dispute needs more than its own record and its area.
+  const disputes = await loadDisputes(reader.db, records);
   const facts = await loadFacts(
     reader.db,
-    items.map(({ equipment }) => equipment),
+    records.filter(({ id }) => disputes.has(id)),
   );
-  const reasons = byId(
-    facts.map((item) => ({
-      id: item.equipment.id,
-      ...describeSuitability(suitabilityOf(item), item.equipment, item.area),
-    })),
-  );
-  return items.map((item) => ({ ...item, why: reasons.get(item.equipment.id)?.message ?? '' }));
+  const disputed = new Map(facts.map((item) => [item.equipment.id, suitabilityOf(item)]));
+  return items.map((item) => {
+    const suitability = disputed.get(item.equipment.id) ?? assessSuitability(item.equipment, item.area);
+    return { ...item, why: describeSuitability(suitability, item.equipment, item.area).message };
+  });
 }
 
 function whyNotDone({ deferral, missed, isNotYetInstalled }: ListedItem): string {
@@ -96,6 +100,26 @@ export async function readOverdue(
   };
 }
 
+/** One blank in an area's classification can leave thousands of items unknown, so those alike share a row. */
+function gatheredByReason(items: AssessedItem[], names: Pick<Table, 'title' | 'empty'>): Table {
+  const groups = [...groupBy(items, ({ equipment, why }) => equipment.areaId + why).values()];
+  const rows = groups.flatMap((alike) =>
+    [...chunks(alike, TAGS_IN_A_ROW)].map((some) => ({
+      ...alike[0],
+      tags: some.map(({ equipment }) => equipment.tagNo),
+    })),
+  );
+  const columns: TableColumn<(typeof rows)[number]>[] = [
+    site,
+    area,
+    zone,
+    column(t('documents.label.why'), 34, ({ why }) => why),
+    column(t('documents.lot.items'), 8, ({ tags }) => tags.length, { isNumber: true }),
+    column(t('documents.lot.tags'), 55, ({ tags }) => tags.join(', ')),
+  ];
+  return table(columns, rows, names);
+}
+
 const GAPS = {
   unsuitable: `suitability = 'unsuitable'`,
   unassessed: 'needsAssessment',
@@ -112,20 +136,19 @@ export async function readGaps(register: Register, scope: PackScope, job: Docume
     gap: Gap,
     load: (reader: Reader, ids: string[]) => Promise<Item[]>,
     columns: TableColumn<Item>[],
+    shorten?: (items: Item[], names: Pick<Table, 'title' | 'empty'>) => Table,
   ): Promise<Table> {
     const from: Condition = atSite(scope, 'schedule', where(`dueOn IS NOT NULL AND ${GAPS[gap]}`));
     const part = partOf(job, names.indexOf(gap) / names.length, (names.indexOf(gap) + 1) / names.length);
     const items = await readAll(register, () => ({ from, order: 'tagKey' }), load, part);
-    return table<Item>([...IDENTITY, ...columns], items, {
-      title: t(`auditPack.${gap}`),
-      empty: t('auditPack.none'),
-    });
+    const words = { title: t(`auditPack.${gap}`), empty: t('auditPack.none') };
+    return { ...table<Item>([...IDENTITY, ...columns], items, words), onPaper: shorten && [shorten(items, words)] };
   }
   const why = [column<AssessedItem>(t('documents.label.why'), 55, (item) => item.why)];
   return {
     unsuitable: await list('unsuitable', loadAssessed, why),
-    unassessed: await list('unassessed', loadAssessed, why),
-    unknown: await list('unknown', loadAssessed, why),
+    unassessed: await list('unassessed', loadAssessed, why, gatheredByReason),
+    unknown: await list('unknown', loadAssessed, why, gatheredByReason),
     neverInspected: await list('neverInspected', loadListed, [due, grade, REMARKS]),
     missed: await list('missed', loadListed, [due, grade, REMARKS]),
   };

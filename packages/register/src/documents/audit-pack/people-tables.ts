@@ -52,7 +52,7 @@ export function competenceBlocks({ inspectors, lapses }: CompetenceAudit): Block
         lapses.filter(({ status }) => status === 'none'),
         { title: t('competence.status.none') },
       ),
-      isWorkbookOnly: true,
+      onPaper: [],
     },
   ];
 }

@@ -72,7 +72,7 @@ export async function writePdf(document: PrintedDocument, printing: Printing, jo
   const sections = document.sections
     .map((each) => ({
       ...each,
-      blocks: each.blocks.filter((block) => !(block.kind === 'table' && block.isWorkbookOnly)),
+      blocks: each.blocks.flatMap((block) => (block.kind === 'table' && block.onPaper) || block),
     }))
     .filter(({ blocks }) => blocks.length > 0);
   const work = sections.flatMap(({ blocks }) => blocks).reduce((sum, block) => sum + workOf(block), 0);
