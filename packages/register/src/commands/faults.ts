@@ -61,7 +61,7 @@ export function raiseFault(register: Register, input: FaultInput): Promise<strin
     const when = { raisedAt: new Date(tx.now).toISOString(), raisedOn: tx.today };
     const edits = twin
       ? faultEvents(tx, twin, [{ kind: 'confirmed', ...found }])
-      : [raisedFault(id, { equipmentId, defect: wording, ...found, ...when })];
+      : [raisedFault(id, { equipmentId, site: facts.site, defect: wording, ...found, ...when })];
     await commit(tx, [edits], AS_FOUND);
     return twin?.id ?? id;
   });

@@ -14,6 +14,7 @@ import {
   type Inspection,
   type InspectionInput,
   type Severity,
+  type Site,
   type TrackedFault,
 } from '@hei/shared';
 import { confirmedFault, raisedFault, recheckedFault } from '../faults/fault-edits';
@@ -36,12 +37,13 @@ export function planFindings(
   form: InspectionInput,
   checks: FormChecks,
   openFaults: readonly TrackedFault[],
+  site: Site | undefined,
 ): Findings {
   refuseIfAny(answerProblems(checks, form, openFaults));
   const input = parseOrRefuse(inspectionInputSchema, form);
   const { id: inspectionId, equipmentId, answers, otherDefects = [], repairs = {} } = input;
   const { asked, isUnsuitable } = checks;
-  const raised = { equipmentId, inspectionId, raisedAt: new Date(tx.now).toISOString(), raisedOn: tx.today };
+  const raised = { equipmentId, site, inspectionId, raisedAt: new Date(tx.now).toISOString(), raisedOn: tx.today };
   const remarks: Inspection['remarks'] = [];
   const faultEdits: Edit[] = [];
   const failures: { severity: Severity }[] = [...otherDefects];

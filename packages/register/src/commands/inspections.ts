@@ -24,7 +24,7 @@ export function submitInspection(register: Register, form: InspectionInput): Pro
     const equipment = await requireRecord(db, 'equipment', equipmentId);
     const facts = await loadItemFacts(db, equipment);
     const checks = formChecks(await readInspected(db, { ...facts, suitability: suitabilityOf(facts) }), grade);
-    const { fields, faultEdits } = planFindings(tx, form, checks, await loadOpenFaults(db, [equipmentId]));
+    const { fields, faultEdits } = planFindings(tx, form, checks, await loadOpenFaults(db, [equipmentId]), facts.site);
     const stamp = inspectionStamp(tx, facts);
     const { id: checklistId, ...wording } = wordingOf(checks.asked);
     const inspection = created('inspection', id, {

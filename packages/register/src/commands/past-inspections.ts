@@ -68,7 +68,7 @@ export function pastInspectionEdits(tx: Transaction, facts: ItemFacts, entry: Pa
   return [
     created('inspection', id, pastFields(tx, facts, entry)),
     ...defects.map(({ description, ...defect }) =>
-      raisedFault(tx.newId(), { ...found, ...defect, defect: description }),
+      raisedFault(tx.newId(), { ...found, ...defect, site: facts.site, defect: description }),
     ),
   ];
 }

@@ -1,7 +1,9 @@
 /** The edits that raise a fault or add to its story, for any command to commit with its own. */
 import {
+  addDays,
   byId,
   defectOf,
+  fixDaysOf,
   latestEventIds,
   recheckSteps,
   t,
@@ -9,6 +11,7 @@ import {
   type Fault,
   type FaultStep,
   type Inspection,
+  type Site,
   type TrackedFault,
 } from '@hei/shared';
 import type { Transaction } from '../register';
@@ -24,11 +27,13 @@ export interface Finding extends Pick<
 > {
   /** The check that failed, or else a few words on what is wrong. */
   defect: Pick<Check, 'id' | 'text'> | string;
+  /** Its periods give the first deadline. */
+  site: Site | undefined;
 }
 
 const unlessEmpty = (photos: string[] | undefined): string[] | undefined => (photos?.length ? photos : undefined);
 
-export function raisedFault(id: string, { defect, note, photos, ...finding }: Finding): Edit {
+export function raisedFault(id: string, { defect, note, photos, site, ...finding }: Finding): Edit {
   const wording =
     typeof defect === 'string'
       ? { defect, description: defect }
@@ -38,6 +43,7 @@ export function raisedFault(id: string, { defect, note, photos, ...finding }: Fi
     ...wording,
     note: note || undefined,
     photos: unlessEmpty(photos),
+    firstFixBy: addDays(finding.raisedOn, fixDaysOf(site)[finding.severity]),
     status: 'open',
   });
 }

@@ -96,6 +96,15 @@ it('follows its site’s periods, and asks why they are made longer', async () =
   expect(await api.getHomeCounts(register)).toMatchObject({ openFaults: 1, lateFaults: 0 });
 });
 
+it('keeps the first deadline when its site’s periods change', async () => {
+  const early = await raise('medium');
+  await api.updateSite(register, plant.siteId, { mediumFixDays: 10 });
+  const later = await raise('medium', 'corrosion');
+  await api.updateSite(register, plant.siteId, { mediumFixDays: 200 }, AGREED);
+  expect(await tracked(early)).toMatchObject({ firstFixBy: '2027-04-06', fixBy: '2027-07-25' });
+  expect(await tracked(later)).toMatchObject({ firstFixBy: '2027-01-16', fixBy: '2027-07-25' });
+});
+
 describe('taking an item out of service', () => {
   it('asks what becomes of its faults, and why they are closed', async () => {
     await raise('high');

@@ -24,9 +24,10 @@ const INSPECTIONS_THAT_COST_A_ROW = 3;
 
 const hasHistory = ({ history }: PlannedRow): boolean => history.visits.length + history.faults.length > 0;
 
-function faultEdit(tx: Transaction, equipmentId: string, { description, severity = 'high', day }: PlannedFault): Edit {
+function faultEdit(tx: Transaction, facts: ItemFacts, { description, severity = 'high', day }: PlannedFault): Edit {
   return raisedFault(tx.newId(), {
-    equipmentId,
+    equipmentId: facts.equipment.id,
+    site: facts.site,
     defect: description,
     severity,
     raisedAt: middayOf(day),
@@ -60,7 +61,7 @@ function historyActions(tx: Transaction, facts: ItemFacts, history: PlannedHisto
       arrival: !isNewItem ? undefined : isLone ? 'lone' : 'with-item',
     });
   });
-  return [...actions, ...faults.map((fault) => [faultEdit(tx, facts.equipment.id, fault)])];
+  return [...actions, ...faults.map((fault) => [faultEdit(tx, facts, fault)])];
 }
 
 function newItemAction(

@@ -4,7 +4,7 @@ import type { Fault, FaultEvent, FaultStep } from '../records';
 import { CONCEPTS } from '../types/vocabulary.types';
 import { isLate } from './deadlines';
 import { defectOf } from './defects';
-import { trackFault, trackFaultAsAt } from './track-fault';
+import { trackFault } from './track-fault';
 
 const AT = '2027-01-06T10:00:00.000Z';
 const envelope = { version: 'v', createdAt: AT, createdBy: 'A', updatedAt: AT, updatedBy: 'A', deleted: false };
@@ -183,26 +183,6 @@ describe('format 1', () => {
   it('takes an old app’s closure of a newer high fault as its repair', () => {
     expect(trackFault(fault(closure), [])).toMatchObject({ state: 'repaired', isDisputed: false });
   });
-
-  it('was open before the day of its closure', () => {
-    expect(['2027-01-05', '2027-01-07', '2027-01-08'].map((day) => trackFaultAsAt(day, old, [])?.state)).toEqual([
-      undefined,
-      'raised',
-      'closed',
-    ]);
-  });
-});
-
-it('gives the state as at a day, past an event that was recorded later', () => {
-  const events = chain(
-    'a',
-    [],
-    'confirmed',
-    { kind: 'commented', on: '2027-01-20' },
-    { kind: 'repaired', on: '2027-01-10' },
-  );
-  expect(trackFaultAsAt('2027-01-09', fault(), events)?.state).toBe('raised');
-  expect(trackFaultAsAt('2027-01-10', fault(), events)?.state).toBe('repaired');
 });
 
 it('has a wording of its own for the defect of every check', () => {

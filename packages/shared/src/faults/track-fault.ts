@@ -35,7 +35,7 @@ export interface TrackedFault extends AsFound {
   state: FaultState;
   isOpen: boolean;
   fixBy: Day;
-  /** Before any regrading or extension. */
+  /** Before any regrading, extension or change of its site's periods. */
   firstFixBy: Day;
   owner: string | undefined;
   workOrder: string | undefined;
@@ -186,7 +186,7 @@ export function trackFault(fault: Fault, events: readonly FaultEvent[], context:
     state,
     isOpen: !ending && !isSetAside,
     fixBy: extension && extension > dueBy ? extension : dueBy,
-    firstFixBy: addDays(fault.raisedOn, fixDays[fault.severity]),
+    firstFixBy: fault.firstFixBy ?? addDays(fault.raisedOn, DEFAULT_FIX_DAYS[fault.severity]),
     owner: ofKind(order, 'assigned').at(-1)?.owner,
     workOrder: ofKind(order, 'work-order').at(-1)?.workOrder,
     madeSafe,
@@ -195,22 +195,4 @@ export function trackFault(fault: Fault, events: readonly FaultEvent[], context:
     isDisputed: !ending && isDisputed(order),
     events: order.events,
   };
-}
-
-/** The fault as it stood at the end of a day, or nothing if it had not been found by then. */
-export function trackFaultAsAt(
-  day: Day,
-  fault: Fault,
-  events: readonly FaultEvent[],
-  context?: FaultContext,
-): TrackedFault | undefined {
-  if (fault.raisedOn > day) return undefined;
-  const wasClosed = storedClosure(fault).some(({ on }) => on <= day);
-  // An event that is left out, such as one that a back-dated repair follows, must not break the chain.
-  const order = orderEvents([...storedClosure(fault), ...events]);
-  const past = order.events.filter(({ on }) => on <= day);
-  const relinked = past
-    .filter(({ id }) => id !== closureId(fault))
-    .map((event) => ({ ...event, after: past.filter((earlier) => order.knewOf(event, earlier)).map(({ id }) => id) }));
-  return trackFault({ ...fault, status: wasClosed ? 'closed' : 'open' }, relinked, context);
 }

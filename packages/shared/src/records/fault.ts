@@ -22,6 +22,8 @@ export const faultSchema = envelopeSchema.extend({
   raisedAt: instantSchema,
   /** The day on which it was found. */
   raisedOn: daySchema,
+  /** Its deadline when it was raised. Format 1 lacks it, and had no site periods. */
+  firstFixBy: daySchema.optional(),
 
   // Format 1 kept one photo, and closed a fault by editing it. The status of a newer fault always reads `open`.
   photo: sha256Schema.optional(),
