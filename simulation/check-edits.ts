@@ -2,7 +2,7 @@
 
 import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
-import { differences, keyOf, recordKey, versionsOf } from '@hei/shared';
+import { differences, keyOf, recordKey, valuesIn, versionsOf } from '@hei/shared';
 import type { Conflict, Envelope, Revision, TypedRecord } from '@hei/shared';
 import type { World } from './world.types';
 
@@ -67,6 +67,34 @@ function checkConflictsAreNeeded({ ledger }: World, key: string, all: Written[],
   }
 }
 
+/** Each place in a cycle's lists is edited by itself, so it is checked as a field of its own. */
+function byPlace<Stored extends Values>(values: Stored): Stored {
+  const entries = Object.entries(values).flatMap(([field, value]) =>
+    Array.isArray(value) && field.endsWith('Ids')
+      ? value.map((id, place) => [`${field}.${place}`, id])
+      : [[field, value]],
+  );
+  return Object.fromEntries(entries) as Stored;
+}
+
+function cycleByPlace(all: Written[], final: Values, conflicts: Conflict[]): [Written[], Values, Conflict[]] {
+  const edits = all.map((edit) => {
+    const [before, after] = beforeAndAfter(edit).map(byPlace) as [Values, Values];
+    const changes = Object.entries(differences(before, after)).map(([field, to]) => ({
+      field,
+      from: before[field],
+      to,
+    }));
+    return { record: byPlace(edit.record), changes };
+  });
+  const disputes = conflicts.map((conflict) => ({
+    ...conflict,
+    loser: byPlace(conflict.loser),
+    fields: Object.keys(byPlace(valuesIn(conflict.loser, conflict.fields ?? []))),
+  }));
+  return [edits, byPlace(final), disputes];
+}
+
 export function checkNothingLost(world: World, records: TypedRecord[]): void {
   const { ledger } = world;
   const conflicts = records.flatMap(({ entity, payload }) => (entity === 'conflict' ? [payload] : []));
@@ -82,8 +110,9 @@ export function checkNothingLost(world: World, records: TypedRecord[]): void {
       changes: (baseVersion && revisions.find((one) => one.version === record.version && isAbout(one))?.changes) || [],
     }));
     const own = conflicts.filter(isAbout);
-    checkFields(world, key, all, final, own);
-    checkValues(key, all, final, own);
+    const [edits, values, disputes] = key.startsWith('cycle/') ? cycleByPlace(all, final, own) : [all, final, own];
+    checkFields(world, key, edits, values, disputes);
+    checkValues(key, edits, values, disputes);
     checkConflictsAreNeeded(world, key, all, own);
   }
   for (const record of records) {

@@ -18,6 +18,7 @@ import { patched } from '../commands/patch';
 import { readInBatches } from '../export/read-in-batches';
 import type { OnProgress } from '../import/import.types';
 import type { Reader, Register } from '../register';
+import { placesOf } from '../reports/place-of-inspection';
 import { commit } from '../store/commit';
 import { created, deleted, edited } from '../store/edits';
 import { findRecords, liveRecords, requireLive } from '../store/read-records';
@@ -111,11 +112,12 @@ async function loadInspectionsMade({ db }: Reader, ids: string[]): Promise<Inspe
   const inspections = (await findRecords(db, 'inspection', 'id', ids)).filter(({ voided }) => !voided);
   const records = inspections.map((payload) => ({ entity: 'inspection' as const, payload }));
   const subjectOf = await loadSubjects(db, records);
+  const places = await placesOf(db, inspections);
   return records.map((record) => {
-    const { id, performedOn, grade, inspector, past, place } = record.payload;
-    const { path, siteId } = subjectOf(record);
+    const { id, performedOn, grade, inspector, past } = record.payload;
+    const { path } = subjectOf(record);
     const tagNo = path.find((step) => step.entity === 'equipment')?.payload.tagNo ?? '';
-    return { inspectionId: id, performedOn, grade, inspector, isPast: !!past, tagNo, siteId: place?.siteId ?? siteId };
+    return { inspectionId: id, performedOn, grade, inspector, isPast: !!past, tagNo, siteId: places.get(id)?.siteId };
   });
 }
 

@@ -1,6 +1,7 @@
 import { byId, groupBy, recordBefore, type Area, type Inspection, type Instant, type RecordOf } from '@hei/shared';
 import type { Database } from '../database/database.types';
 import { findRecords } from '../store/read-records';
+import { successorOf } from '../sync/successor';
 
 export interface ReportedPlace {
   siteId?: string;
@@ -22,6 +23,17 @@ async function recordsAt<E extends 'equipment' | 'area' | 'site'>(
     const record = records.get(ids[index] ?? '');
     return record && recordBefore(record, revisions.get(record.id) ?? [], instant);
   });
+}
+
+/** For each of these sites that was merged as a duplicate, the id of the one that was kept. */
+async function keptSiteIds(db: Database, places: readonly ReportedPlace[]): Promise<Map<string | undefined, string>> {
+  const keptIds = new Map<string | undefined, string>();
+  const siteIds = places.flatMap(({ siteId }) => siteId ?? []);
+  for (const site of await findRecords(db, 'site', 'id', siteIds)) {
+    const kept = await successorOf(db, 'site', site);
+    if (kept) keptIds.set(site.id, kept.id);
+  }
+  return keptIds;
 }
 
 /** Where each inspection was made, by its id. One stored in format 1 does not say, so the edit history is asked. */
@@ -61,5 +73,7 @@ export async function placesOf(db: Database, inspections: readonly Inspection[])
         area: { name: place.areaName, zone: place.zone },
       });
   }
+  const keptIds = await keptSiteIds(db, [...places.values()]);
+  for (const place of places.values()) place.siteId = keptIds.get(place.siteId) ?? place.siteId;
   return places;
 }

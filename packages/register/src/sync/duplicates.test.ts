@@ -50,6 +50,8 @@ it('merges a site that two devices added, with its areas, items and histories', 
   expect(inspections.map(({ performedOn }) => performedOn)).toEqual(['2027-01-06', '2026-03-01']);
   expect(openFaults.map(({ severity }) => severity)).toEqual(['high', 'low']);
   expect((await app.getHomeCounts(b)).openFaults).toBe(2);
+  const { lapses } = await app.auditCompetence(b, { from: '2027-01-06', to: '2027-01-06', siteId: kept.siteId });
+  expect(lapses).toMatchObject([{ tagNo: 'M-1', inspector: 'Night shift' }]);
 });
 
 async function twins() {
@@ -95,4 +97,20 @@ it('lets work done on the spare meanwhile follow it into the merged item', async
   await app.keepCurrent(a, crossed.id, AGREED);
   expect((await app.getEquipmentDetail(a, kept)).openFaults).toHaveLength(1);
   expect(await app.countToSettle(a)).toMatchObject({ conflicts: 1, duplicates: 0 });
+});
+
+it('keeps a failed sample when two devices merge different members of its cycle', async () => {
+  const { a, b, plant } = await twoDevices(7);
+  const [pick, member, other, , , keptPick, keptMember] = plant.items;
+  const lotId = await addLot(a, { ...plant, items: plant.items.slice(0, 5) });
+  expect(await app.generateSample(a, lotId)).toEqual([pick]);
+  await inspect(a, pick, 'close', 'low');
+  await syncInTurn(a, b);
+  await app.mergeDuplicates(a, 'equipment', keptPick, [pick], AGREED);
+  await app.mergeDuplicates(b, 'equipment', keptMember, [member], AGREED);
+  await syncInTurn(a, b, a);
+  expect(await allRecords(b)).toEqual(await allRecords(a));
+  for (const id of [other, keptMember])
+    expect((await app.getEquipmentDetail(a, id)).schedule.reason.kind).toBe('recall');
+  expect((await app.countToSettle(a)).conflicts).toBe(0);
 });

@@ -23,13 +23,14 @@ async function cycleEdits(db: Database, keptIds: KeptIds): Promise<Edit[]> {
     'lotId',
     await selectIds(db, sql, [JSON.stringify([...keptIds.keys()])]),
   );
-  const moved = (ids: string[]): string[] => [...new Set(ids.map((id) => keptIds.get(id) ?? id))];
-  return cycles.map((cycle) => {
-    const memberIds = moved(cycle.memberIds);
-    const outOfServiceIds =
-      cycle.outOfServiceIds && moved(cycle.outOfServiceIds).filter((id) => !memberIds.includes(id));
-    return edited('cycle', cycle, { memberIds, pickIds: moved(cycle.pickIds), outOfServiceIds });
-  });
+  const moved = (ids: string[]): string[] => ids.map((id) => keptIds.get(id) ?? id);
+  return cycles.map((cycle) =>
+    edited('cycle', cycle, {
+      memberIds: moved(cycle.memberIds),
+      pickIds: moved(cycle.pickIds),
+      outOfServiceIds: cycle.outOfServiceIds && moved(cycle.outOfServiceIds),
+    }),
+  );
 }
 
 /**

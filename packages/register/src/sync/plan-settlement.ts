@@ -16,6 +16,7 @@ import { edited, editedAs, type Edit } from '../store/edits';
 import { findRecord, findRecords } from '../store/read-records';
 import { mergeSteps, type Mergeable } from './merge-duplicates';
 import { recordLabel } from './record-labels';
+import { successorOf } from './successor';
 
 async function planItemRestore(tx: Transaction, item: Equipment, values: Partial<Equipment>): Promise<Edit[]> {
   // Only the item's own date is in dispute. The form would take a new one for the correction of a past inspection.
@@ -34,18 +35,6 @@ export async function planRestore(tx: Transaction, entity: Entity, record: Envel
   // A deleted item is checked as a whole if it comes back.
   if (entity === 'equipment' && !record.deleted) return planItemRestore(tx, record as Equipment, values);
   return [editedAs(entity, record, values)];
-}
-
-/** The record that took this one's place, following any later merges. */
-async function successorOf(db: Database, entity: Entity, record: Envelope): Promise<Envelope | undefined> {
-  const passed = new Set<string>();
-  let next: Envelope | undefined = record;
-  while (next && !passed.has(next.id)) {
-    if (next !== record && !next.deleted) return next;
-    passed.add(next.id);
-    next = await findRecord(db, entity, next.mergedInto);
-  }
-  return undefined;
 }
 
 /** Deletes it again, now knowing all that it holds. `closing` is saved with the first step. */

@@ -29,14 +29,15 @@ export const cycleSchema = envelopeSchema.extend({
 });
 export type Cycle = z.infer<typeof cycleSchema>;
 
+/** Merging duplicates puts the kept item in the spare's place, so an item can be in these twice. */
+const ITEM_LISTS = ['memberIds', 'pickIds', 'outOfServiceIds'] as const;
+
 export const cycleType: RecordType<Cycle> = {
   schema: cycleSchema,
   merge: {
     kind: 'editable',
-    groups: [
-      ['cancelledAt', 'cancelledOn'],
-      ['memberIds', 'pickIds', 'outOfServiceIds'],
-    ],
+    groups: [['cancelledAt', 'cancelledOn'], ITEM_LISTS],
+    fixedLists: ITEM_LISTS,
     isFinal: ({ cancelledAt }) => cancelledAt !== undefined,
   },
   plural: 'cycles',

@@ -26,6 +26,8 @@ type MergeRule<Stored> =
       kind: 'editable';
       /** Fields that only make sense together. Two edits collide if both change any field of one group. */
       groups?: readonly (readonly FieldOf<Stored>[])[];
+      /** Lists whose entries are only ever replaced where they stand. Edits of different entries do not collide. */
+      fixedLists?: readonly FieldOf<Stored>[];
       /** A step that is never undone, such as voiding. A version that has taken it beats one that has not. */
       isFinal?(record: Stored): boolean;
       /** An edit of any other field is rejected, with this message. */

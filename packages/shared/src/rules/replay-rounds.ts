@@ -35,7 +35,7 @@ function headOf(cycle: Cycle, index: number): CycleHead {
   const { id, percent, cancelledAt, cancelledOn } = cycle;
   const cancelled = cancelledAt ? { day: cancelledOn ?? cancelledAt.slice(0, 10), order: cancelledAt } : undefined;
   const profile = profileOf(cycle, cycle.protection);
-  const sizes = { members: cycle.memberIds.length, picks: cycle.pickIds.length };
+  const sizes = { members: new Set(cycle.memberIds).size, picks: new Set(cycle.pickIds).size };
   return { id, index, opened: openingMoment(cycle), cancelled, percent, profile, ...sizes };
 }
 

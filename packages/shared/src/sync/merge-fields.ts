@@ -2,7 +2,7 @@
 // and when. A change that only one side made stands. Where both changed a group, the later stamp wins it.
 
 import { compareText } from '../rules/inspection-order';
-import type { Entity, Envelope, Revision } from '../records';
+import { recordType, type Entity, type Envelope, type Revision } from '../records';
 import { ENVELOPE_FIELDS } from '../types/inputs.types';
 import { agreeOn, editBehind, groupsOf, valuesIn, valuesOfEdit, type FieldGroup } from './field-groups';
 import { isMergedVersion, lineageAfter, mergedVersion } from './versions';
@@ -43,6 +43,27 @@ function notesOf(a: Envelope, b: Envelope): Partial<Envelope> {
   return { knownWork: united('knownWork'), mergedFrom: united('mergedFrom') };
 }
 
+/** The stored lists with the entries that the incoming side replaced. Nothing, if both replaced one differently. */
+function mergeFixedLists(
+  entity: Entity,
+  group: FieldGroup,
+  versions: [base: Envelope, incoming: Envelope, stored: Envelope],
+): object | undefined {
+  const { merge } = recordType(entity);
+  if (merge.kind !== 'editable' || !group.every((field) => merge.fixedLists?.includes(field))) return undefined;
+  const lists: Record<string, unknown[]> = {};
+  for (const field of group) {
+    const [base = [], ours = [], theirs = []] = versions.map((one) => valuesIn(one, group)[field]);
+    // The base comes from a revision, whose values no schema has checked.
+    if (!Array.isArray(base) || !Array.isArray(ours) || !Array.isArray(theirs)) return undefined;
+    const collide = ours.some((entry, index) => new Set([base[index], entry, theirs[index]]).size > 2);
+    if (collide || ours.length !== base.length || theirs.length !== base.length) return undefined;
+    if (base.length > 0)
+      lists[field] = ours.map((entry: unknown, index): unknown => (entry === base[index] ? theirs[index] : entry));
+  }
+  return lists;
+}
+
 /** All of the incoming side's revisions must be known. */
 export function mergeFields(entity: Entity, incoming: Side, stored: Side): FieldMerge {
   const base = incoming.edits.reduceRight(
@@ -54,11 +75,17 @@ export function mergeFields(entity: Entity, incoming: Side, stored: Side): Field
   const won = changedFields.includes('mergedInto') ? ['mergedInto'] : [];
   const losses: FieldMerge['losses'] = [];
   const crossed: FieldGroup[] = [];
+  const mergedLists = {};
   for (const group of changed) {
     const ours = editBehind(group, incoming.record, incoming.edits);
     if (!ours) continue;
     if (!agreeOn(group, stored.record, base)) crossed.push(group);
     if (agreeOn(group, incoming.record, stored.record)) continue;
+    const lists = mergeFixedLists(entity, group, [base, incoming.record, stored.record]);
+    if (lists) {
+      Object.assign(mergedLists, lists);
+      continue;
+    }
     const theirs = rivalEdit(group, stored, base);
     if (theirs && isLater(theirs, ours)) {
       losses.push({ group, side: incoming, edit: ours });
@@ -75,6 +102,7 @@ export function mergeFields(entity: Entity, incoming: Side, stored: Side): Field
     merged: {
       ...stored.record,
       ...valuesIn(incoming.record, won),
+      ...mergedLists,
       ...notesOf(stored.record, incoming.record),
       ...stamps,
     },
