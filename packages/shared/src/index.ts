@@ -15,6 +15,7 @@ export * from './i18n';
 export * from './permissions';
 export * from './planning';
 export * from './rules/answers';
+export * from './rules/corrections';
 export * from './rules/cover';
 export * from './rules/disputed';
 export * from './rules/due';

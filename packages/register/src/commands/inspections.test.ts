@@ -122,6 +122,17 @@ it('confirms an open fault with no twin, and closes it only when it is said to b
   expect([faults.closed, await openFaults()]).toMatchObject([[{ id }], []]);
 });
 
+it.each([
+  ['reopens', false, undefined],
+  ['ends as replaced once its unit has gone', true, 'replaced'],
+])('a fault whose re-check is voided %s', async (_, isReplaced, ending) => {
+  const [{ id }] = (await submit('close', { 'case-sound': { answer: 'fail' } })).faults.raised;
+  const { inspection } = await submit('close', {}, { repairs: { [id]: { isRepaired: true, note: 'New lid' } } });
+  if (isReplaced) await api.replaceUnit(register, item, { protection: ['d'], epl: 'Gb' }, AGREED);
+  await api.voidInspection(register, inspection.id, 'Wrong item');
+  expect((await api.getFault(register, id)).fault.ending?.kind).toBe(ending);
+});
+
 it('asks a site’s own check by site, concept, type and grade, and titles its fault', async () => {
   const check = {
     text: 'Shade fitted.',
@@ -156,6 +167,15 @@ describe('a draft', () => {
   it('is not left by the grade alone', async () => {
     await api.saveDraft(register, await formWith('visual', {}, { answers: {} }));
     expect(await api.listDrafts(register)).toEqual([]);
+  });
+
+  it('of format 1 with N/A on a core check asks that check again, and keeps its note and photo', async () => {
+    const kept = { note: 'Behind lagging', photo: PHOTOS[0] };
+    await api.saveDraft(register, await formWith('close', { 'case-sound': { ...kept, answer: 'na' } }));
+    const { draft } = await api.getEquipmentDetail(register, item);
+    expect(formProgress(await checksAt('close'), draft, []).next.id).toBe('case-sound');
+    const saved = await submit('close', { 'case-sound': { ...draft.answers['case-sound'], answer: 'pass' } });
+    expect(answerIn(saved, 'case-sound')).toMatchObject({ note: kept.note, photos: [kept.photo] });
   });
 
   it('waits for the person who began it, and is never the next person’s', async () => {

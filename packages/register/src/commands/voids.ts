@@ -41,7 +41,10 @@ export function voidInspection(register: Register, id: string, why: string, opti
     const inspection = await requireInspection(tx.db, id);
     if (inspection.voided) return;
     const facts = await loadItemFacts(tx.db, await requireRecord(tx.db, 'equipment', inspection.equipmentId));
-    const faultEdits = await planFaultsOfVoid(tx, inspection, { withdraw, reason });
+    const isUnitReplaced = facts.installations
+      .slice(inspection.installation)
+      .some(({ kind }) => kind === 'replacement');
+    const faultEdits = await planFaultsOfVoid(tx, inspection, { withdraw, reason, isUnitReplaced });
     await commit(tx, [[voidEdit(tx, facts, id, { reason, keptFaults: !withdraw }), ...faultEdits]], {
       ...answers,
       reason,

@@ -1,12 +1,12 @@
 /** The edits that raise a fault or add to its story, for any command to commit with its own. */
 import {
   addDays,
-  byId,
   defectOf,
   fixDaysOf,
   latestEventIds,
   recheckSteps,
   t,
+  withCorrectedIds,
   type Check,
   type Fault,
   type FaultStep,
@@ -97,25 +97,29 @@ export function closedAsReplaced(writer: Writer, faults: readonly TrackedFault[]
 }
 
 /**
- * What voiding an inspection does to faults. Those that it closed lose their re-check, and reopen. Those that it found
- * are withdrawn if that is asked, unless another inspection or a failed re-check has found them too.
+ * What voiding an inspection does to faults. Those that it closed lose their re-check and reopen, unless their unit has
+ * been replaced since. Those that it found are withdrawn if that is asked, unless another inspection or a failed
+ * re-check has found them too.
  */
 export async function planFaultsOfVoid(
   tx: Transaction,
   { id, equipmentId }: Pick<Inspection, 'id' | 'equipmentId'>,
-  { withdraw, reason }: { withdraw: boolean; reason: string },
+  { withdraw, reason, isUnitReplaced }: { withdraw: boolean; reason: string; isUnitReplaced?: boolean },
 ): Promise<Edit[]> {
-  const inspections = byId(await findRecords(tx.db, 'inspection', 'equipmentId', [equipmentId]));
-  const isVoid = (by: string | undefined): boolean => by === id || inspections.get(by ?? '')?.voided !== undefined;
+  const inspections = await findRecords(tx.db, 'inspection', 'equipmentId', [equipmentId]);
+  const ownIds = withCorrectedIds(id, inspections);
+  const voidIds = [...ownIds, ...inspections.flatMap((made) => (made.voided ? made.id : []))];
   const note = t('faults.inspectionVoided', { reason });
 
   return (await loadFaults(tx.db, 'equipmentId', [equipmentId])).flatMap((fault) => {
-    if (fault.ending?.inspectionId === id) return faultEvents(tx, fault, [{ kind: 'reopened', note }]);
+    if (fault.ending?.inspectionId === id)
+      return faultEvents(tx, fault, [{ kind: isUnitReplaced ? 'replaced' : 'reopened', note }]);
     const foundBy = [
       fault,
       ...fault.events.filter(({ kind }) => kind === 'confirmed' || kind === 'recheck-failed'),
-    ].map(({ inspectionId }) => inspectionId);
-    const goes = withdraw && fault.state !== 'withdrawn' && foundBy.includes(id) && foundBy.every(isVoid);
+    ].map(({ inspectionId = '' }) => inspectionId);
+    const isUnfounded = foundBy.some((by) => ownIds.includes(by)) && foundBy.every((by) => voidIds.includes(by));
+    const goes = withdraw && fault.state !== 'withdrawn' && isUnfounded;
     return goes ? faultEvents(tx, fault, [{ kind: 'withdrawn', note }]) : [];
   });
 }

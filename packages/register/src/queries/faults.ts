@@ -5,6 +5,7 @@ import {
   NO_OWNER,
   searchKey,
   severityRank,
+  withCorrectedIds,
   FAULT_STATES,
   type Day,
   type FaultFilter,
@@ -16,7 +17,7 @@ import { inOrderOf, readPage, type Selection } from '../export/read-in-batches';
 import { COUNTED, keyOf } from '../faults/fault-cache';
 import { loadPlacedFaults, type PlacedFault } from '../faults/load-faults';
 import type { Reader, Register } from '../register';
-import { findRecord, requireRecord } from '../store/read-records';
+import { findRecord, findRecords, requireRecord } from '../store/read-records';
 import { where, type Condition } from './equipment-filter';
 import type { Page } from './paging';
 
@@ -119,6 +120,14 @@ export function listFaultIds(register: Register, filter: FaultFilter): Promise<s
   });
 }
 
+/** The inspection, or else the latest correction of it. */
+async function findAsCorrected(db: Reader['db'], id: string | undefined): Promise<Inspection | undefined> {
+  const found = await findRecord(db, 'inspection', id);
+  if (!found?.voided?.correctedBy) return found;
+  const all = await findRecords(db, 'inspection', 'equipmentId', [found.equipmentId]);
+  return all.find((made) => !made.voided?.correctedBy && withCorrectedIds(made.id, all).includes(found.id)) ?? found;
+}
+
 export function getFault(register: Register, id: string): Promise<FaultDetail> {
   return register.read(async (reader) => {
     const { db } = reader;
@@ -131,7 +140,7 @@ export function getFault(register: Register, id: string): Promise<FaultDetail> {
     const [summary, ...repeats] = await summariseFaults(reader, [id, ...others.map((other) => other.id)]);
     return {
       ...(summary as FaultSummary),
-      inspection: await findRecord(db, 'inspection', inspectionId),
+      inspection: await findAsCorrected(db, inspectionId),
       repeats: repeats.map(({ fault }) => fault),
     };
   });

@@ -4,6 +4,7 @@ import {
   FULL_PERCENT,
   openRound,
   t,
+  withCorrectedIds,
   type Answer,
   type Equipment,
   type Checklist,
@@ -87,16 +88,14 @@ export function getInspectionDetail(register: Register, id: string): Promise<Ins
     const faults = await loadFaults(db, 'equipmentId', [inspection.equipmentId]);
     const equipment = await findRecord(db, 'equipment', inspection.equipmentId);
     const facts = equipment && (await loadItemFacts(db, equipment));
+    const ownIds = withCorrectedIds(id, facts?.inspections ?? [inspection]);
     return {
       inspection,
       equipment,
       counts: counts(inspection),
       answers: answersOf(inspection, checklist),
       faults: {
-        // A corrected past inspection takes over the faults of the one that it corrects.
-        raised: faults.filter(
-          ({ inspectionId }) => inspectionId && [id, inspection.past?.corrects].includes(inspectionId),
-        ),
+        raised: faults.filter(({ inspectionId }) => inspectionId && ownIds.includes(inspectionId)),
         confirmed: faults.filter(({ events }) =>
           events.some((event) => event.kind === 'confirmed' && event.inspectionId === id),
         ),

@@ -104,6 +104,16 @@ describe('a correction', () => {
     expect([await due(), openFaults.length]).toEqual(['2028-02-01 visual', 1]);
   });
 
+  it('takes over the fault, however often it is made, so that voiding it can withdraw the fault', async () => {
+    let entry = await past('2026-12-01', 'close', [{ description: 'Loose gland', severity: 'high' }]);
+    for (const day of ['2026-02-01', '2026-03-01'])
+      entry = await api.correctPastInspection(register, entry, { day }, 'Misread');
+    const [fault] = (await api.getInspectionDetail(register, entry)).faults.raised;
+    expect((await api.getFault(register, fault.id)).inspection.id).toBe(entry);
+    await api.voidInspection(register, entry, 'Wrong item', { withdrawFaults: true });
+    expect((await api.getFault(register, fault.id)).fault.state).toBe('withdrawn');
+  });
+
   it('works on a typed date, and not on an inspection made in the app', async () => {
     await api.correctPastInspection(register, (await detail()).inspections[0].id, { day: '2024-01-06' }, 'Misread');
     expect([await due(), await verdicts()]).toEqual(['2026-01-06 close', [true]]);

@@ -1,5 +1,6 @@
 import type { Equipment, Inspection, InspectionTerms, Installation } from '../records';
 import { GRADES, type Day, type Grade, type Instant } from '../types/vocabulary.types';
+import { withCorrectedIds } from './corrections';
 import { dueAsOf } from './due';
 import { enteredInspections, installationDay } from './entered-dates';
 import { counts } from './grades';
@@ -107,7 +108,8 @@ function judge(history: ItemHistory<JudgedInspection>): void {
     }
 
     if (counts(inspection)) earnedByUnit.set(installation, afterCounting(earned, performedOn, grade));
-    if (voided && !voided.keptFaults) withdrawn.add(inspection.id);
+    if (voided && !voided.keptFaults)
+      for (const id of withCorrectedIds(inspection.id, history.inspections)) withdrawn.add(id);
     if (voided && voided.at > lastVoidAt) lastVoidAt = voided.at;
     if (!voided && !past?.arrival) knowsEarlierVisits = true;
     const intervalMonths = voided?.intervalMonths ?? inspection.terms?.intervalMonths;

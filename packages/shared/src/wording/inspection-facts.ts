@@ -1,17 +1,12 @@
 import type { Remark } from '../checklists';
 import { t } from '../i18n';
+import { withCorrectedIds } from '../rules/corrections';
 import { enteredInspectionSource } from '../rules/entered-dates';
 import type { JudgedInspection } from '../rules/judging';
 
 /** A date typed on the item says nothing of the result, and nor does a correction of one. */
 export function isBareDate(id: string, all: readonly JudgedInspection[]): boolean {
-  const corrected = all.find((inspection) => inspection.id === id)?.past?.corrects;
-  return corrected
-    ? isBareDate(
-        corrected,
-        all.filter((other) => other.id !== id),
-      )
-    : enteredInspectionSource(id) !== undefined;
+  return withCorrectedIds(id, all).some(enteredInspectionSource);
 }
 
 /** How a check came by its answer, where that is worth saying. */
