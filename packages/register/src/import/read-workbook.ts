@@ -6,6 +6,7 @@ import type { Sheet } from './import.types';
 import { LIMITS, MAX_COLUMNS, megabytes, refuseOver } from './limits';
 import { UNSAVED_FORMULA } from './cell-reading';
 import type { Pause } from './pause.types';
+import { withXlsFormats } from './xls-formats';
 import { xlsxSheetsInSteps } from './xlsx-in-steps';
 
 /** Deflate cannot expand data more than this many times. */
@@ -148,5 +149,5 @@ export async function readZippedWorkbook(bytes: Uint8Array, pause?: Pause): Prom
 /** An .xls file of Excel 97 to 2003. */
 export async function readOldWorkbook(bytes: Uint8Array, pause?: Pause): Promise<Sheet[]> {
   if (pause) refuseOver('unpausedMegabytes', megabytes(bytes.length));
-  return collectSheets((await readXls(bytes)).sheets, pause);
+  return collectSheets(withXlsFormats(bytes, (await readXls(bytes)).sheets), pause);
 }
