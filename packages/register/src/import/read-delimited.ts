@@ -16,8 +16,12 @@ const HEAD_LENGTH = 100_000;
 const BLOCK_LENGTH = 32_768;
 
 /** The one that splits a row into known headings. Counting alone is misled by titles and by commas in cells. */
-function findSeparator(head: string): string {
-  const counts = SEPARATORS.map((delimiter) => knownColumnCount(Papa.parse<string[]>(head, { delimiter }).data));
+async function findSeparator(head: string, pause?: Pause): Promise<string> {
+  const counts: number[] = [];
+  for (const delimiter of SEPARATORS) {
+    await pause?.();
+    counts.push(knownColumnCount(Papa.parse<string[]>(head, { delimiter }).data));
+  }
   const most = Math.max(...counts);
   return most > 1
     ? (SEPARATORS[counts.indexOf(most)] as string)
@@ -64,12 +68,13 @@ export async function readDelimited(bytes: Uint8Array, chosenEncoding?: string, 
   const middle = await firstNonAscii(bytes, pause);
   const encoding =
     chosenEncoding ?? chardet.detect(bytes.subarray(Math.max(0, middle - SAMPLE_BYTES), middle + SAMPLE_BYTES));
+  await pause?.();
   const text = legacyHookDecode(bytes, encoding ?? undefined).replace(/\r\n?/g, '\n');
   if (text.includes('\0')) throw new Refusal([{ code: 'unreadable', message: t('importing.notSpreadsheet') }]);
 
   const rows: string[][] = [];
   let cells = 0;
-  const delimiter = findSeparator(text.slice(0, HEAD_LENGTH));
+  const delimiter = await findSeparator(text.slice(0, HEAD_LENGTH), pause);
   for (const block of pause ? blocksOfRows(text, delimiter) : [text]) {
     await pause?.();
     Papa.parse<string[]>(quoteWhole(block, delimiter), {

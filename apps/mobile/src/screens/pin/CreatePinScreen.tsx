@@ -25,6 +25,8 @@ export function CreatePinScreen({ recoveryCode }: { recoveryCode: string }): Rea
 
   return (
     <CentredCard icon="keypad-outline" title={t('pin.createTitle')} subtitle={t('pin.createBody')}>
+      {/* First, so that the keyboard cannot hide it until Enter has sent the form. */}
+      <RecoveryCodeNote code={recoveryCode} />
       <PinField
         autoFocus
         label={t('pin.label')}
@@ -42,7 +44,6 @@ export function CreatePinScreen({ recoveryCode }: { recoveryCode: string }): Rea
         testID="author-name"
         {...field('name')}
       />
-      <RecoveryCodeNote code={recoveryCode} />
       <Button label={t('pin.create')} testID="create-pin" onPress={submit} />
       <Button
         variant="plain"
