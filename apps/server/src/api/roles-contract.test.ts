@@ -83,7 +83,10 @@ const INSPECTOR_MAY = {
     adds('missedVisit', { equipmentId: 'item', reason: 'no-access', on: ON, orderAt: AT }),
   ],
   'raise-fault': [adds('fault', FAULT), ...events('commented', 'confirmed', 'upgraded', 'reopened')],
-  'repair-fault': [edits('fault', FAULT, { status: 'closed' }), ...events('made-safe', 'repaired', 'closed')],
+  'repair-fault': [
+    edits('fault', { ...FAULT, severity: 'low' }, { status: 'closed' }),
+    ...events('made-safe', 'repaired', 'closed'),
+  ],
   'recheck-fault': events('recheck-passed', 'recheck-failed'),
   'link-tag': [item({ rfidUid: 'E004010000000001' })],
   'replace-unit': [
@@ -140,7 +143,12 @@ const ENGINEER_MAY = {
     adds('inspection', inspectionBy('A contractor')),
     item({ enteredDetailedAt: '2018-01-01' }),
   ],
-  'give-verdict': [item({ verdict: VERDICT }), item({ epl: 'Ga' }), edits('equipment', FOUND, { toAssess: undefined })],
+  'give-verdict': [
+    item({ verdict: VERDICT }),
+    item({ epl: 'Ga' }),
+    item({ certNo: '1' }),
+    edits('equipment', FOUND, { toAssess: undefined }),
+  ],
   'replace-without-nameplate': [adds('installation', installationOf('item')), ...events('replaced')],
   'remove-equipment': [item({ status: 'removed' }), ...events('set-aside', 'retired')],
   delete: [
@@ -292,11 +300,15 @@ for (const engine of ['the stand-in', 'PGlite', 'PostgreSQL']) {
 
     it('holds the full form to the short form’s rules on dates and percentages', async () => {
       const [motor, lot] = [await stored('equipment', ITEM), await stored('lot', LOT)];
+      const [held, fault] = [await stored('lot', { ...LOT, inheritedHold: true }), await stored('fault', FAULT)];
       for (const [base, fields, cause] of [
         [motor, { enteredDetailedAt: '2999-01-01' }, /future/],
         [motor, { enteredDetailedAt: '2019-12-01' }, /later only in the app/],
         [motor, { importedInspection: { day: ON, grade: 'detailed' } }, /later only in the app/],
         [lot, { chosenPercent: 20 }, /lowered only in the app/],
+        [lot, { settledFailureIds: ['failure'] }, /lifted only in the app/],
+        [held, { inheritedHold: false }, /lifted only in the app/],
+        [fault, { status: 'closed' }, /only with a passed re-check/],
       ]) {
         const entry = editingEntry(base, fields);
         expect(await outcomes('Admin', entry, adding('site', SITE))).toEqual([expect.stringMatching(cause), 'applied']);
@@ -304,7 +316,16 @@ for (const engine of ['the stand-in', 'PGlite', 'PostgreSQL']) {
       }
       const fromTheApp = editingEntry(lot, { chosenPercent: 20 });
       fromTheApp.carried = [revisionOf(fromTheApp, { field: 'chosenPercent', from: 50, to: 20 })];
-      expect(await outcomes('Engineer', fromTheApp)).toEqual(['applied']);
+      const fromFormat1 = editingEntry(fault, { status: 'closed' });
+      fromFormat1.carried = [revisionOf(fromFormat1, { field: 'status', from: 'open', to: 'closed' })];
+      expect(await outcomes('Engineer', fromTheApp, fromFormat1)).toEqual(['applied', 'applied']);
+    });
+
+    it('does not take an earlier replacement, sent again, for a new unit', async () => {
+      const base = await stored('equipment', ITEM);
+      const carried = [editingEntry(await stored('installation', installationOf(base.entityId)), {})];
+      const rerated = { ...editingEntry(base, { epl: 'Ga' }), carried };
+      expect(await outcomes('Inspector', rerated)).toEqual([refusal('give-verdict')]);
     });
 
     it('names the sender only where that is not the author, whatever the entry says', async () => {

@@ -172,7 +172,7 @@ for (const engine of ['the stand-in', 'PGlite', 'PostgreSQL']) {
     });
 
     it('lets an inspection only be voided, and never undoes a void or reopens a fault', async () => {
-      const fault = addingEntry('fault', FAULT);
+      const fault = addingEntry('fault', { ...FAULT, severity: 'medium' });
       const made = addingEntry('inspection', INSPECTION, [fault]);
       const voided = editingEntry(made, { voided: { at: at(1).updatedAt, by: 'Engineer', reason: 'Wrong item' } });
       const closed = editingEntry(fault, { status: 'closed' });

@@ -1,5 +1,5 @@
 /** What an inspector may change in the register from the field. Each leaves the judging to an engineer. */
-import { EQUIPMENT_FIELDS, equipmentInputSchema, UNASSESSED_RISK, type EquipmentInput } from '@hei/shared';
+import { ASSESSED_FIELDS, equipmentInputSchema, UNASSESSED_RISK, type EquipmentInput } from '@hei/shared';
 import type { Register } from '../register';
 import type { CommitOptions } from '../store/commit';
 import { createEquipment, updateEquipment } from './equipment';
@@ -26,6 +26,6 @@ export function correctNameplate(
   changed: Partial<EquipmentInput>,
   options?: CommitOptions,
 ): Promise<void> {
-  const isRerated = EQUIPMENT_FIELDS.some(({ name, section }) => section === 'protection' && name in changed);
+  const isRerated = ASSESSED_FIELDS.some((name) => name in changed);
   return updateEquipment(register, id, isRerated ? { ...changed, toAssess: 'nameplate-corrected' } : changed, options);
 }

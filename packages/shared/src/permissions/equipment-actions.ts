@@ -1,4 +1,4 @@
-import { EQUIPMENT_FIELDS, isCustomFieldId, NAMEPLATE_FIELDS, type Equipment } from '../records';
+import { ASSESSED_FIELDS, isCustomFieldId, NAMEPLATE_FIELDS, type Equipment } from '../records';
 import type { RecordAction } from './actions';
 import type { ChangeOf } from './record-change.types';
 
@@ -24,10 +24,6 @@ const ACTION_BY_FIELD = new Map<string, RecordAction>(
   ),
 );
 
-/** Those that suitability is judged on. */
-const RATING_FIELDS: string[] = EQUIPMENT_FIELDS.flatMap(({ name, mergeGroup }) =>
-  mergeGroup === 'rating' ? name : [],
-);
 /** Whoever finds an item gives these. Afterwards they are an engineer's. */
 const GIVEN_WHEN_FOUND: string[] = ['areaId', 'tagNo', 'createdOn', 'type', 'movable'] satisfies (keyof Equipment)[];
 
@@ -52,7 +48,7 @@ function replacingActions({ after, fields }: ChangeOf<Equipment>): RecordAction[
 function editingActions({ after, fields }: Pick<ChangeOf<Equipment>, 'after' | 'fields'>): RecordAction[] {
   const actions = fields.map(actionOfEquipmentField);
   // To change a rating without leaving the item for assessment is to vouch for it.
-  const vouches = !after.toAssess && fields.some((field) => field === 'toAssess' || RATING_FIELDS.includes(field));
+  const vouches = !after.toAssess && fields.some((field) => field === 'toAssess' || ASSESSED_FIELDS.includes(field));
   return vouches ? [...actions, 'give-verdict'] : actions;
 }
 

@@ -1,4 +1,4 @@
-import type { Fault, Inspection, Installation } from '../records';
+import { CLOSING_FIELDS, type Fault, type Inspection, type Installation } from '../records';
 import type { RecordAction } from './actions';
 import type { ChangeOf } from './record-change.types';
 
@@ -12,10 +12,8 @@ export function installationActions({ after, replacedIds }: ChangeOf<Installatio
   return [replacedIds.has(after.equipmentId) ? 'replace-unit' : 'replace-without-nameplate'];
 }
 
-/** Format 1 closed a fault by editing these. Nothing else of a fault is ever edited. */
-const CLOSING_FIELDS = ['status', 'closedAt', 'closedOn', 'closedBy', 'rectification'];
-
+/** Format 1 closed a fault by editing it. Nothing else of a fault is ever edited. */
 export function faultActions({ before, fields }: ChangeOf<Fault>): RecordAction[] {
   if (!before) return ['raise-fault'];
-  return [fields.every((field) => CLOSING_FIELDS.includes(field)) ? 'repair-fault' : 'withdraw-fault'];
+  return [fields.every((field) => CLOSING_FIELDS.includes(field as keyof Fault)) ? 'repair-fault' : 'withdraw-fault'];
 }

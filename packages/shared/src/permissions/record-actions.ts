@@ -65,7 +65,7 @@ function replacedItems(changes: readonly RecordChange[]): Set<string> {
   const withNewPlate: string[] = [];
   for (const { entity, before, after } of changes) {
     const { kind, equipmentId } = after as Installation;
-    if (entity === 'installation' && kind === 'replacement') recorded.add(equipmentId);
+    if (entity === 'installation' && !before && kind === 'replacement') recorded.add(equipmentId);
     const changed = entity === 'equipment' && before ? differences(before, after) : {};
     if (NAMEPLATE_FIELDS.some((field) => field in changed)) withNewPlate.push(after.id);
   }

@@ -29,6 +29,9 @@ export const NAMEPLATE_FIELDS = namesOf(
   EQUIPMENT_FIELDS.filter(({ section }) => section === 'protection' || section === 'maker'),
 );
 
+/** The part of a nameplate that an engineer assesses: its marking, ratings and certificate. */
+export const ASSESSED_FIELDS: string[] = namesOf(EQUIPMENT_FIELDS.filter(({ section }) => section === 'protection'));
+
 export const EQUIPMENT_MERGE_GROUPS = [...groupBy(EQUIPMENT_FIELDS, ({ mergeGroup }) => mergeGroup)].flatMap(
   ([group, fields]) => (group ? [namesOf(fields)] : []),
 );

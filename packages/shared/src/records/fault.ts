@@ -35,7 +35,7 @@ export const faultSchema = envelopeSchema.extend({
 });
 export type Fault = z.infer<typeof faultSchema>;
 
-const CLOSING_FIELDS: (keyof Fault)[] = ['status', 'closedAt', 'closedOn', 'closedBy', 'rectification'];
+export const CLOSING_FIELDS: (keyof Fault)[] = ['status', 'closedAt', 'closedOn', 'closedBy', 'rectification'];
 
 export const faultType: RecordType<Fault> = {
   schema: faultSchema,

@@ -2,14 +2,25 @@
 // guards need a record's inspections, which only a device has at hand.
 
 import { t } from '../i18n';
-import type { Equipment, Lot } from '../records';
+import type { Equipment, Fault, Lot } from '../records';
 import { enteredDateProblems } from '../rules/entered-dates';
+import type { PercentFields } from '../rules/percent';
 import type { Instant } from '../types/vocabulary.types';
 import { addDays } from '../utils/days';
 import type { RecordPlan } from './merge-record';
 import { differences, recordKey, unseenVersions } from './versions';
 
-type Guarded = Partial<Pick<Equipment, 'enteredDetailedAt' | 'importedInspection'> & Pick<Lot, 'chosenPercent'>>;
+const REFUSAL_OF_FIELD = {
+  chosenPercent: 'chosenPercent',
+  settledFailureIds: 'hold',
+  inheritedHold: 'hold',
+  enteredDetailedAt: 'enteredDetailedAt',
+  importedInspection: 'importedInspection',
+  status: 'highFault',
+} as const;
+
+type GuardedField = keyof typeof REFUSAL_OF_FIELD;
+type Guarded = Partial<Pick<Equipment, 'enteredDetailedAt' | 'importedInspection'> & PercentFields & Fault>;
 
 function futureDateProblem(stored: Guarded | undefined, next: Guarded, now: Instant): string | undefined {
   if ((next.enteredDetailedAt ?? '') < now && (next.importedInspection?.day ?? '') < now) return undefined;
@@ -18,13 +29,26 @@ function futureDateProblem(stored: Guarded | undefined, next: Guarded, now: Inst
   return enteredDateProblems(stored ? differences(stored, next) : next, today, false)[0]?.message;
 }
 
-function relaxedFields(stored: Guarded, next: Guarded): (keyof Guarded)[] {
-  const isRelaxed: Record<keyof Guarded, boolean> = {
+/** Devices let such a closure stand, since format 1 had no re-check. For a newer fault they take it as a repair only. */
+function closesWithoutRecheck({ status, severity, defect }: Partial<Fault>, next: Partial<Fault>): boolean {
+  return status === 'open' && severity === 'high' && defect === undefined && next.status === 'closed';
+}
+
+/** Either can be any value: a short entry gets here before its schema is checked. */
+function addsTo(list: unknown, next: unknown): boolean {
+  return Array.isArray(list) && Array.isArray(next) && new Set(list.concat(next)).size > new Set(list).size;
+}
+
+function relaxedFields(stored: Guarded, next: Guarded): GuardedField[] {
+  const isRelaxed: Record<GuardedField, boolean> = {
+    status: closesWithoutRecheck(stored, next),
+    settledFailureIds: addsTo(stored.settledFailureIds, next.settledFailureIds),
+    inheritedHold: stored.inheritedHold === true && next.inheritedHold === false,
     chosenPercent: Number(next.chosenPercent) < Number(stored.chosenPercent),
     enteredDetailedAt: (next.enteredDetailedAt ?? '') > (stored.enteredDetailedAt ?? ''),
     importedInspection: (next.importedInspection?.day ?? '') > (stored.importedInspection?.day ?? ''),
   };
-  return (Object.keys(isRelaxed) as (keyof Guarded)[]).filter((field) => isRelaxed[field]);
+  return (Object.keys(isRelaxed) as GuardedField[]).filter((field) => isRelaxed[field]);
 }
 
 /** `isInHistory` says whether the change of a field is on record, as it is when the app has checked and made it. */
@@ -35,7 +59,7 @@ export function dueDateProblem(
   isInHistory: (field: string) => boolean = () => false,
 ): string | undefined {
   const field = stored && relaxedFields(stored, next).find((relaxed) => !isInHistory(relaxed));
-  return futureDateProblem(stored, next, now) ?? (field && t(`access.onlyInTheApp.${field}`));
+  return futureDateProblem(stored, next, now) ?? (field && t(`access.onlyInTheApp.${REFUSAL_OF_FIELD[field]}`));
 }
 
 /** A record that is sent again after a restore travels apart from its revisions, as do edits that the backend lost. */

@@ -25,6 +25,8 @@ export const access = {
   readOnly: 'The backend’s database is read-only, so it can store nothing.',
   onlyInTheApp: {
     chosenPercent: 'Its percentage can be lowered only in the app.',
+    hold: 'Its hold at 100% can be lifted only in the app.',
+    highFault: 'A high fault closes only with a passed re-check. Record that in the app.',
     enteredDetailedAt: 'Its last Detailed can be made later only in the app.',
     importedInspection: 'Its imported inspection can be made later only in the app.',
   },
