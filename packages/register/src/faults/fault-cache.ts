@@ -1,19 +1,20 @@
 import {
   chunks,
-  fixDaysOf,
   nameKey,
   searchKey,
   SEVERITIES,
   severityRank,
   type Equipment,
+  type FixDays,
   type Severity,
-  type Site,
   type TypedRecord,
 } from '@hei/shared';
 import type { Database, SqlValue } from '../database/database.types';
 import { JSON_LIST, listedIn, replaceRows, selectCount, selectDocs, selectIds } from '../database/sql';
 import type { Reader } from '../register';
+import { findRecords } from '../store/read-records';
 import { isRemovedOrDeleted, loadPlacedFaults, type PlacedFault } from './load-faults';
+import { loadFixDays } from './site-periods';
 
 const FAULTS_AT_ONCE = 5000;
 
@@ -67,7 +68,7 @@ function searchTextOf({ fault, equipment }: PlacedFault): string {
   return [...texts, ...fault.events.map(({ note }) => note)].flatMap((text) => (text ? searchKey(text) : [])).join(' ');
 }
 
-const fixDaysKey = (site: Site | undefined): string => Object.values(fixDaysOf(site)).join();
+const fixDaysKey = ({ high, medium, low }: FixDays): string => [high, medium, low].join();
 
 const COLUMNS: Record<string, (placed: PlacedFault) => SqlValue | undefined> = {
   id: ({ fault }) => fault.id,
@@ -81,7 +82,7 @@ const COLUMNS: Record<string, (placed: PlacedFault) => SqlValue | undefined> = {
   raisedOn: ({ fault }) => fault.raisedOn,
   fixBy: ({ fault }) => fault.fixBy,
   endedAt: ({ fault }) => fault.ending?.createdAt,
-  fixDays: ({ site }) => fixDaysKey(site),
+  fixDays: ({ fixDays }) => fixDaysKey(fixDays),
   tagKey: ({ equipment }) => keyOf(equipment?.tagNo),
   title: ({ fault }) => fault.title,
   owner: ({ fault }) => fault.owner,
@@ -99,15 +100,18 @@ async function outdatedFaultIds(db: Database, records: readonly TypedRecord[]): 
   const ids = new Set<string>();
   const itemIds = new Set<string>();
   const siteOfArea: Record<string, string> = {};
-  const periodsOfSite: Record<string, string> = {};
+  const siteIds: string[] = [];
   for (const { entity, payload } of records) {
     if (entity === 'fault') ids.add(payload.id);
     else if (entity === 'faultEvent') ids.add(payload.faultId);
     else if (entity === 'equipment') itemIds.add(payload.id);
     else if (entity === 'installation') itemIds.add(payload.equipmentId);
     else if (entity === 'area') siteOfArea[payload.id] = payload.siteId;
-    else if (entity === 'site') periodsOfSite[payload.id] = fixDaysKey(payload);
+    else if (entity === 'site') siteIds.push(payload.id);
+    else if (entity === 'conflict' && payload.entity === 'site') siteIds.push(payload.entityId);
   }
+  const periods = await loadFixDays(db, await findRecords(db, 'site', 'id', siteIds));
+  const periodsOfSite = Object.fromEntries([...periods].map(([id, days]) => [String(id), fixDaysKey(days)]));
   const lookups: [from: string, wanted: object][] = [
     [listedIn('fault_state', 'equipmentId'), [...itemIds]],
     ['json_each(?) CROSS JOIN fault_state ON areaId = key AND siteId IS NOT value', siteOfArea],

@@ -4,6 +4,8 @@ import {
   SEVERITIES,
   severityRank,
   t,
+  withLosingValues,
+  type Conflict,
   type Equipment,
   type FaultEventKind,
   type Problem,
@@ -12,6 +14,7 @@ import {
 import { JSON_LIST, selectCount } from '../database/sql';
 import type { Transaction } from '../register';
 import type { Edit } from '../store/edits';
+import { requireRecord } from '../store/read-records';
 import { faultEvents } from './fault-edits';
 import { loadOpenFaults } from './load-faults';
 
@@ -29,14 +32,21 @@ function leavesService({ entity, previous, fields }: Edit): boolean {
   return deleted === true || (status === 'removed' && (previous as Equipment).status !== 'removed');
 }
 
-/** How many open faults an edit of a site gives longer to be fixed. */
-function countGivenLonger({ db }: Transaction, { id, previous, fields }: Edit): Promise<number> {
-  const [before, after] = [fixDaysOf(previous as Site), fixDaysOf({ ...(previous as Site), ...fields })];
+/** How many open faults a change of a site gives longer to be fixed. */
+function countGivenLonger({ db }: Transaction, from: Site, to: Site): Promise<number> {
+  const [before, after] = [fixDaysOf(from), fixDaysOf(to)];
   const longer = SEVERITIES.filter((severity) => after[severity] > before[severity]).map(severityRank);
   return selectCount(db, `fault_state WHERE isOpen = 1 AND +siteId = ? AND severity IN ${JSON_LIST}`, [
-    id,
+    to.id,
     JSON.stringify(longer),
   ]);
+}
+
+/** Keeping a site's periods ends any shorter ones that applied during the conflict. */
+async function countGivenLongerBySettling(tx: Transaction, settled: Conflict): Promise<number> {
+  if (settled.status !== 'kept') return 0;
+  const site = await requireRecord(tx.db, 'site', settled.entityId);
+  return countGivenLonger(tx, withLosingValues(site, settled), site);
 }
 
 /** What one `commit` has to ask about faults, whichever command removes an item or lengthens a site's periods. */
@@ -53,8 +63,13 @@ export class FaultQuestions {
   async withOutcomes(actions: readonly Edit[][]): Promise<readonly Edit[][]> {
     const { tx, answers } = this;
     const all = actions.flat();
-    for (const edit of all)
-      if (edit.entity === 'site' && edit.previous) this.givenLonger += await countGivenLonger(tx, edit);
+    for (const { entity, previous, fields } of all) {
+      if (entity === 'site' && previous) {
+        this.givenLonger += await countGivenLonger(tx, previous as Site, { ...(previous as Site), ...fields });
+      } else if (entity === 'conflict' && (previous as Conflict | undefined)?.entity === 'site') {
+        this.givenLonger += await countGivenLongerBySettling(tx, { ...(previous as Conflict), ...fields });
+      }
+    }
 
     const leaving = all.filter(leavesService).map(({ id }) => id);
     if (leaving.length === 0) return actions;

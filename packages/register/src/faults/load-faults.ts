@@ -1,7 +1,7 @@
 import {
   byId,
   compareText,
-  fixDaysOf,
+  DEFAULT_FIX_DAYS,
   groupBy,
   severityRank,
   trackFault,
@@ -9,6 +9,7 @@ import {
   type Checklist,
   type Equipment,
   type Fault,
+  type FixDays,
   type Installation,
   type Site,
   type TrackedFault,
@@ -17,6 +18,7 @@ import type { Database } from '../database/database.types';
 import { listedIn, selectIds } from '../database/sql';
 import { loadDisputes } from '../schedule/disputes';
 import { findRecords } from '../store/read-records';
+import { loadFixDays } from './site-periods';
 
 /** Each record around the fault can be a tombstone, or not have reached this device yet. */
 export interface PlacedFault {
@@ -24,6 +26,7 @@ export interface PlacedFault {
   equipment: Equipment | undefined;
   area: Area | undefined;
   site: Site | undefined;
+  fixDays: FixDays;
   /** The unit on which it was found has been neither replaced nor deleted. */
   isOfPresentUnit: boolean;
   /** A fault of format 1 that arrived ahead of its inspection, so that its check is not known yet. */
@@ -76,6 +79,7 @@ export async function loadPlacedFaults(
   const areas = byId(await findRecords(db, 'area', 'id', areaIds));
   const siteIds = [...areas.values()].map(({ siteId }) => siteId);
   const sites = byId(await findRecords(db, 'site', 'id', siteIds));
+  const periods = await loadFixDays(db, [...sites.values()]);
   const installations = groupBy(
     await findRecords(db, 'installation', 'equipmentId', itemIds),
     (each) => each.equipmentId,
@@ -87,14 +91,23 @@ export async function loadPlacedFaults(
     const equipment = items.get(found.equipmentId);
     const area = equipment && areas.get(equipment.areaId);
     const site = area && sites.get(area.siteId);
+    const fixDays = periods.get(site?.id) ?? DEFAULT_FIX_DAYS;
     const checklist = checklists.get(found.inspectionId);
     const fault = trackFault(found, events.get(found.id) ?? [], {
-      fixDays: fixDaysOf(site),
+      fixDays,
       isOutOfService: outOfService.has(found.equipmentId),
       checkId: checklist?.checks.find(({ text }) => text === found.description)?.id,
     });
     const isOfPresentUnit = equipment?.deleted === false && !isOfEarlierUnit(fault, installations.get(equipment.id));
-    return { fault, equipment, area, site, isOfPresentUnit, lacksChecklist: found.defect === undefined && !checklist };
+    return {
+      fault,
+      equipment,
+      area,
+      site,
+      fixDays,
+      isOfPresentUnit,
+      lacksChecklist: found.defect === undefined && !checklist,
+    };
   });
 }
 

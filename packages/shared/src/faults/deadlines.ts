@@ -14,6 +14,13 @@ export function fixDaysOf(site: Pick<Site, `${Severity}FixDays`> | undefined): F
   };
 }
 
+/** Of all the ways in which open conflicts have a site, the shortest period for each severity. */
+export function strictestFixDays(site: Site, rivals: readonly Site[]): FixDays {
+  const all = [site, ...rivals].map(fixDaysOf);
+  const shortest = (severity: Severity): number => Math.min(...all.map((days) => days[severity]));
+  return { high: shortest('high'), medium: shortest('medium'), low: shortest('low') };
+}
+
 export function isLate({ isOpen, fixBy }: { isOpen: boolean; fixBy: Day }, today: Day): boolean {
   return isOpen && fixBy < today;
 }

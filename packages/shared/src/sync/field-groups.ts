@@ -45,3 +45,8 @@ export function editBehind(group: FieldGroup, record: Values, edits: readonly Re
 export function disputedFields({ fields, loser }: Conflict, current: object): string[] {
   return fields ?? Object.keys(differences(current, loser));
 }
+
+/** The record as the edit that lost would have it. */
+export function withLosingValues<Stored extends object>(record: Stored, conflict: Conflict): Stored {
+  return { ...record, ...valuesIn(conflict.loser, disputedFields(conflict, record)) };
+}
