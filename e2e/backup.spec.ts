@@ -9,6 +9,7 @@ import {
   chooseBackup,
   confirmReset,
   expect,
+  giveReason,
   expectAccessible,
   finishInspection,
   importRegister,
@@ -146,6 +147,7 @@ test('conflicts and duplicates restored into Single Device can be settled there,
   await expect(page.getByTestId('conflict')).toContainText('Likelihood');
   await auditScreen(page, 'review');
   await tap(page, 'keep');
+  await giveReason(page);
   await expect(page.getByText('No conflicts')).toBeVisible();
   await tap(page, 'back');
   await expect(page.getByTestId('home-screen')).toBeVisible();

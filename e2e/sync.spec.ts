@@ -74,6 +74,18 @@ test('Acceptance check 10: offline edits of different fields both stand on both 
     await expect(page.getByTestId('open-conflicts')).toBeHidden();
   }
 
+  // An edit that arrives while the form is open is not undone by its Save.
+  await a.getByTestId('edit-equipment').click();
+  await a.getByTestId('field-serial').fill('Typed first');
+  await edit(b, 'tag-no', 'E00 renamed');
+  await expectAfterSync(a, () =>
+    expect(a.getByTestId('equipment-edit-screen')).toContainText('E00 renamed', { timeout: 2000 }),
+  );
+  await save(a, 'description', 'Saved after a sync');
+  await expectDescription(b, 'Saved after a sync');
+  await expect(b.getByRole('heading', { name: 'E00 renamed' })).toBeVisible();
+  await expect(b.getByText('Typed first', { exact: true })).toBeVisible();
+
   await setBackendReachable(a, false);
   await edit(a, 'description', 'Earlier, on A');
   await edit(b, 'description', 'Later, on B');
@@ -96,7 +108,7 @@ test('Acceptance check 10: offline edits of different fields both stand on both 
 
   await setBackendReachable(a, false);
   await edit(a, 'description', 'Lost, on A');
-  await openEquipment(b, 'E00');
+  await openEquipment(b, 'E00 renamed');
   await edit(b, 'description', 'Kept, on B');
   await setBackendReachable(a, true);
   await a.goto('/');
@@ -107,7 +119,7 @@ test('Acceptance check 10: offline edits of different fields both stand on both 
   await a.getByTestId('keep').click();
   await expect(a.getByText('No conflicts')).toBeVisible();
   await a.goto('/');
-  await openEquipment(a, 'E00');
+  await openEquipment(a, 'E00 renamed');
   await expectDescription(a, 'Kept, on B');
 });
 
@@ -202,6 +214,7 @@ test('a first sync shows its progress, a person settles a duplicate and a reject
 
   await page.goto(backend.url);
   await expect(page.getByTestId('needs-attention')).toContainText('1 duplicate, 1 rejected change');
+  await expect(page.getByTestId('sync-badge-pending')).toContainText('1 rejected');
   await page.getByTestId('needs-attention').click();
   await auditScreen(page, 'a duplicate');
   await page.getByTestId('duplicate-item').filter({ hasNotText: 'refuses' }).getByTestId('settle-duplicate').click();

@@ -28,7 +28,7 @@ export * from './commands/verdicts';
 export type * from './database/database.types';
 export * from './queries/choices';
 export * from './queries/edit-history';
-export { getEquipmentDetail, listRevisions, type EquipmentDetail, type SampleCover } from './queries/equipment-detail';
+export { getEquipmentDetail, type EquipmentDetail, type SampleCover } from './queries/equipment-detail';
 export type { EquipmentFilter } from './queries/equipment-filter';
 export {
   countEquipment,

@@ -5,8 +5,8 @@ import {
   createEquipment,
   createSite,
   generateSample,
+  listEdits,
   listEquipment,
-  listRevisions,
 } from '..';
 import { addLot, addPlant, allRecords, equipmentInput, inspect, listedDue, openTestRegister } from '../testing';
 import { changeInBulk } from './bulk-change';
@@ -33,7 +33,7 @@ test('a preview changes nothing, and gives the dates that the change then sets',
   expect(await changeInBulk(register, items.slice(1), change, { reason: 'HAZOP 12' })).toBe(4);
   expect((await listedDue(register, items[0])).nextDueAt).toBe('2027-01-06');
   expect((await listedDue(register, items[1])).nextDueAt).toBe('2028-01-06');
-  expect(await listRevisions(register, items[4])).toMatchObject([{ reason: 'HAZOP 12' }]);
+  expect(await listEdits(register, items[4])).toMatchObject([{ reason: 'HAZOP 12' }]);
 
   const raised = await previewBulkChange(register, items, { kind: 'risk', likelihood: 5, consequence: 5 });
   expect(raised).toMatchObject({ nowOverdue: 5, questions: [] });

@@ -1,6 +1,7 @@
 import { checklistFor } from '@hei/shared';
 import { beforeEach, describe, expect, it } from 'vitest';
 import * as api from '..';
+import { findRecords } from '../store/read-records';
 import { storeRecords } from '../store/store-records';
 import { addLot, addPlant, AGREED, allRecords, equipmentInput, inspect, listedDue, openTestRegister } from '../testing';
 
@@ -49,7 +50,7 @@ describe('equipment', () => {
     await api.updateEquipment(register, first, { likelihood: 2, enteredDetailedAt: undefined, consequence: 4 });
     await api.updateEquipment(register, first, { likelihood: 2 });
 
-    const [revision, ...others] = await api.listRevisions(register, first);
+    const [revision, ...others] = await register.read(({ db }) => findRecords(db, 'revision', 'entityId', [first]));
     expect(others).toEqual([]);
     expect(revision.createdBy).toBe('Inspector');
     expect(revision.changes).toEqual([

@@ -23,7 +23,6 @@ import {
   type Installation,
   type JudgedInspection,
   type Lot,
-  type Revision,
   type Schedule,
   type Site,
   type Suitability,
@@ -34,7 +33,7 @@ import { selectValue } from '../database/sql';
 import { loadOpenFaults } from '../faults/load-faults';
 import type { Register } from '../register';
 import { loadItemFacts } from '../schedule/load-facts';
-import { findRecord, findRecords, requireRecord } from '../store/read-records';
+import { findRecord, requireRecord } from '../store/read-records';
 
 export interface SampleCover {
   lotId: string;
@@ -113,11 +112,4 @@ export function getEquipmentDetail(register: Register, id: string): Promise<Equi
       draft: await findDraft(db, id),
     };
   });
-}
-
-/** Every edit of any one record, newest first. Its creation is in the record's own `createdAt` and `createdBy`. */
-export function listRevisions(register: Register, recordId: string): Promise<Revision[]> {
-  return register.read(async ({ db }) =>
-    (await findRecords(db, 'revision', 'entityId', [recordId])).sort((a, b) => compareText(b.updatedAt, a.updatedAt)),
-  );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { updateEquipment, type Duplicate, type EquipmentSummary } from '@hei/register';
 import { formatInstant, formatUid } from '@hei/shared';
-import { Button, Card, Divided, LinkRow, Row, Text } from '../../components';
+import { Button, Card, Divided, dotted, ItemBadges, LinkRow, Row, Text } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCommand } from '../../hooks/useCommand';
 import { useConfirm } from '../../hooks/useConfirm';
@@ -19,7 +19,7 @@ function Holder({ kind, items, summary }: DuplicateItems & { summary: EquipmentS
   const confirm = useConfirm();
   const { run } = useCommand();
   const { id: equipmentId, tagNo, description, updatedBy, updatedAt } = summary.equipment;
-  const place = [summary.siteName, summary.area?.name].filter(Boolean).join(' · ');
+  const place = dotted(summary.siteName, summary.area?.name);
   const edited = t('sync.byAt', { by: updatedBy, at: formatInstant(updatedAt) });
 
   async function settle(): Promise<void> {
@@ -39,7 +39,11 @@ function Holder({ kind, items, summary }: DuplicateItems & { summary: EquipmentS
         title={tagNo}
         subtitle={[description, place, edited].filter(Boolean).join('\n')}
         onPress={() => navigation.navigate('EquipmentDetail', { equipmentId })}
-      />
+      >
+        <Row gap="xs">
+          <ItemBadges summary={summary} />
+        </Row>
+      </LinkRow>
       <Row>
         <Button
           variant="outlined"

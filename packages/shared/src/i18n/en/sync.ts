@@ -73,7 +73,8 @@ export const sync = {
     },
     rejected: {
       label: 'Rejected ({{number}})',
-      about: 'The backend refused these, so only this device has them. They hold nothing else up.',
+      about:
+        'The backend refused these, so only this device has them. A later edit of the same record may wait here too. All other work is sent as usual.',
       empty: 'Nothing was rejected',
     },
   },
