@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { PagedQuery } from '../hooks/usePagedQuery';
+import { ListCell } from '../platform/list-cell';
 import { SPACE } from '../theme';
 import { Stack } from './Layout';
 import { QueryFallback } from './States';
@@ -71,6 +72,7 @@ export function PagedList<Item>({
         data={query.error ? [] : query.data}
         keyExtractor={keyOf}
         renderItem={({ item, index }) => renderItem(item, index)}
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={joined ? undefined : Gap}
         ListHeaderComponent={top}
         ListHeaderComponentStyle={isPinned && [webStyles.pinned, { top: -headerHeight }]}
