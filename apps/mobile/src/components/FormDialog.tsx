@@ -14,10 +14,19 @@ interface Props {
   tone?: Tone;
   onDismiss(): void;
   children: ReactNode;
+  submitTestID?: string;
 }
 
 /** A short form in a dialog, which asks before what was entered is lost. */
-export function FormDialog({ title, form, submitLabel, tone, onDismiss, children }: Props): ReactElement {
+export function FormDialog({
+  title,
+  form,
+  submitLabel,
+  tone,
+  onDismiss,
+  children,
+  submitTestID = 'save-note',
+}: Props): ReactElement {
   const { t } = useTranslation();
   const cancel = useGuardedDismiss(form, onDismiss);
   useLeaveGuard(form.hasUnsavedChanges);
@@ -34,7 +43,7 @@ export function FormDialog({ title, form, submitLabel, tone, onDismiss, children
             tone={tone}
             label={submitLabel ?? t('common.save')}
             busy={form.pending}
-            testID="save-note"
+            testID={submitTestID}
             onPress={form.submit}
           />
         </>

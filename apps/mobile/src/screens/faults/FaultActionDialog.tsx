@@ -10,23 +10,13 @@ import {
   type TrackedFault,
 } from '@hei/shared';
 import { useState, type ReactElement } from 'react';
-import {
-  Button,
-  ChoiceField,
-  DateField,
-  Dialog,
-  ProblemsCallout,
-  ProgressBar,
-  Row,
-  Text,
-  TextField,
-} from '../../components';
+import { Button, ChoiceField, DateField, ProgressBar, Row, Text, TextField } from '../../components';
+import { FormDialog } from '../../components/FormDialog';
 import { useSignedForm } from '../../features/people/useSignedForm';
 import { CameraAccess, PhotosField } from '../../features/photos/Photos';
 import { usePhotoSource } from '../../features/photos/usePhotoSource';
 import { useWhyNot } from '../../hooks/useCan';
 import type { FieldBinding } from '../../hooks/useForm';
-import { useGuardedDismiss, useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import { showToast } from '../../platform/toast';
 import { SEVERITY_OPTIONS } from './fault-wording';
@@ -92,21 +82,14 @@ export function FaultActionDialog({ does, target, onClose }: Props): ReactElemen
       onClose(true);
     },
   });
-  useLeaveGuard(form.hasUnsavedChanges);
-  const cancel = useGuardedDismiss(form, () => onClose(false));
 
   const label = t(`faults.action.${does}.label`);
   return (
-    <Dialog
+    <FormDialog
       title={Array.isArray(target) ? `${label}: ${t('faults.count', { count: target.length })}` : label}
-      onDismiss={cancel}
-      testID="fault-dialog"
-      actions={
-        <>
-          <Button variant="plain" label={t('common.cancel')} testID="fault-dialog-cancel" onPress={cancel} />
-          <Button label={t('common.save')} busy={form.pending} testID="fault-dialog-save" onPress={form.submit} />
-        </>
-      }
+      form={form}
+      onDismiss={() => onClose(false)}
+      submitTestID="fault-dialog-save"
     >
       <Text tone="secondary">{t(`faults.actionHint.${does}`)}</Text>
       {does === 'assign' && <OwnerField onSubmitEditing={form.submit} {...form.field('owner')} />}
@@ -147,7 +130,6 @@ export function FaultActionDialog({ does, target, onClose }: Props): ReactElemen
       )}
       {form.nameField}
       {form.pending && done > 0 && done < 1 && <ProgressBar label={t('faults.saving')} done={done} total={1} />}
-      <ProblemsCallout problems={form.generalProblems} />
-    </Dialog>
+    </FormDialog>
   );
 }
