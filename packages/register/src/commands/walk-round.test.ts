@@ -32,7 +32,7 @@ it('steps through what is due, goes on from a scanned item, and sums up', async 
 
   expect(await next()).toBeUndefined();
   expect((await round()).counts).toEqual({ skipped: 1, fail: 1, pass: 1, 'not-counted': 1, missed: 1, 'not-due': 1 });
-  expect((await api.listWalkStops(register, 'fail')).items).toMatchObject([{ tagNo: 'E02' }]);
+  expect((await api.listWalkStops(register, 'fail')).items).toMatchObject([{ tagNo: 'E02', worstFault: 'high' }]);
   await api.revisitSkippedStops(register);
   expect(await next()).toBe('E00');
 });

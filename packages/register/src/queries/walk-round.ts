@@ -1,4 +1,4 @@
-import { dueSoonHorizon, type Day } from '@hei/shared';
+import { dueSoonHorizon, type Day, type Severity } from '@hei/shared';
 import { currentOwner } from '../commands/person';
 import type { Database } from '../database/database.types';
 import { selectIds } from '../database/sql';
@@ -21,6 +21,7 @@ export interface WalkStop {
   inspectionId: string | null;
   /** The last day of its deferral, which may have passed. */
   deferredUntil: Day | null;
+  worstFault: Severity | null;
 }
 
 export interface WalkRound {
@@ -38,7 +39,7 @@ export interface WalkRound {
 
 /** One owner's stops. A voided inspection puts its item back in the round. */
 const STOPS = `(
-  SELECT stop.equipmentId, position, dueBy, inspection.id AS inspectionId,
+  SELECT stop.equipmentId, position, dueBy, worstFault, inspection.id AS inspectionId,
     CASE WHEN inspection.id IS NOT NULL OR outcome = 'missed' THEN outcome
          WHEN dueOn IS NULL OR dueOn > dueBy AND NOT hasHighFault THEN 'not-due'
          WHEN outcome = 'skipped' THEN outcome
@@ -46,7 +47,8 @@ const STOPS = `(
   FROM walk_stop stop LEFT JOIN schedule ON schedule.id = stop.equipmentId
     LEFT JOIN inspection ON inspection.id = stop.inspectionId AND inspection.doc->'voided' IS NULL
   WHERE stop.owner = ?)`;
-const NAMED_STOPS = `SELECT equipmentId, state, inspectionId, doc->>'tagNo' AS tagNo, doc->>'description' AS description,
+const NAMED_STOPS = `SELECT equipmentId, state, inspectionId, worstFault,
+    doc->>'tagNo' AS tagNo, doc->>'description' AS description,
     (SELECT until FROM deferred_item WHERE deferred_item.equipmentId = equipment.id) AS deferredUntil
   FROM ${STOPS} CROSS JOIN equipment ON equipment.id = equipmentId`;
 

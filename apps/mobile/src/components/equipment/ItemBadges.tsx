@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { EquipmentSummary } from '@hei/register';
-import { t } from '@hei/shared';
+import { t, type Severity } from '@hei/shared';
 import { Badge } from '../Badge';
 import { DeferredBadge, DueBadge } from '../StatusBadges';
 
@@ -14,6 +14,16 @@ export function ItemDueBadge({ summary: { due, worstFault, suitability, isNotYet
   return <DueBadge due={due} isClear={!worstFault && suitability === 'suitable'} />;
 }
 
+export function WorstFaultBadge({ severity }: { severity: Severity }): ReactElement {
+  return (
+    <Badge
+      tone={severity === 'high' ? 'fail' : 'warning'}
+      icon="warning"
+      label={t(`equipmentList.fault.${severity}`)}
+    />
+  );
+}
+
 type OpenIssues = Pick<EquipmentSummary, 'due' | 'deferral' | 'worstFault' | 'suitability'>;
 
 /** What is open on an item: a deferral, its worst fault, and any doubt that it suits its area. Every list shows it. */
@@ -23,13 +33,7 @@ export function OpenIssueBadges({ summary }: { summary: OpenIssues }): ReactElem
   return (
     <>
       {deferral && <DeferredBadge until={deferral.until} />}
-      {worstFault && (
-        <Badge
-          tone={worstFault === 'high' ? 'fail' : 'warning'}
-          icon="warning"
-          label={t(`equipmentList.fault.${worstFault}`)}
-        />
-      )}
+      {worstFault && <WorstFaultBadge severity={worstFault} />}
       {due && suitability !== 'suitable' && (
         <Badge
           tone={isUnsuitable ? 'fail' : 'neutral'}

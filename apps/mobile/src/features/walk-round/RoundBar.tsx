@@ -1,4 +1,4 @@
-import { getWalkRound, type StopState, type WalkRound } from '@hei/register';
+import { getWalkRound, type StopState, type WalkRound, type WalkStop } from '@hei/register';
 import { StackActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +20,11 @@ export const STOP_LOOKS: Record<StopState, { tone: Tone; icon: IconName }> = {
   'not-due': { tone: 'neutral', icon: 'remove-circle-outline' },
 };
 
+/** An item with an open fault is not green, even though it passed. */
+export function stopLook({ state, worstFault }: WalkStop): (typeof STOP_LOOKS)[StopState] {
+  return state === 'pass' && worstFault ? { ...STOP_LOOKS.pass, tone: 'neutral' } : STOP_LOOKS[state];
+}
+
 export const progressOf = ({ total, waiting }: WalkRound): { done: number; total: number } => ({
   done: total - waiting,
   total,
@@ -36,7 +41,7 @@ export function RoundBar({ round }: { round: WalkRound }): ReactElement {
         <ProgressBar label={t('walkRound.inForm', progressOf(round))} {...progressOf(round)} />
         {last && (
           <Badge
-            {...STOP_LOOKS[last.state]}
+            {...stopLook(last)}
             label={t('walkRound.last', { tagNo: last.tagNo, state: t(`walkRound.state.${last.state}`) })}
             testID="last-stop"
           />

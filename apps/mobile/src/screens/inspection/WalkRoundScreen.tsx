@@ -27,8 +27,9 @@ import {
   Screen,
   Stack,
 } from '../../components';
+import { WorstFaultBadge } from '../../components/equipment/ItemBadges';
 import { DeferredBadge } from '../../components/StatusBadges';
-import { progressOf, STOP_LOOKS } from '../../features/walk-round/RoundBar';
+import { progressOf, STOP_LOOKS, stopLook } from '../../features/walk-round/RoundBar';
 import { nextStopRoute } from '../../features/walk-round/StartRoundButton';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCommand } from '../../hooks/useCommand';
@@ -76,7 +77,8 @@ function StopRow({ stop }: { stop: WalkStop }): ReactElement {
             : navigation.replace('InspectionForm', { equipmentId, inRound: true })
         }
       >
-        <Badge {...STOP_LOOKS[state]} label={t(`walkRound.state.${state}`)} />
+        <Badge {...stopLook(stop)} label={t(`walkRound.state.${state}`)} />
+        {stop.worstFault && <WorstFaultBadge severity={stop.worstFault} />}
         {deferredUntil && deferredUntil >= today && <DeferredBadge until={deferredUntil} />}
       </LinkRow>
     </RowsCard>
