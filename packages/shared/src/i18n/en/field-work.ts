@@ -1,5 +1,6 @@
 export const fieldWork = {
   notAsExpected: 'No access, or not as listed?',
+  faultHint: 'Report a defect without inspecting the item',
   missed: {
     title: 'Could not inspect',
     titleFor: 'Could not inspect {{tagNo}}',

@@ -10,7 +10,7 @@ export const inspection = {
     nameplate: 'Nameplate',
     certificate: 'Certificate',
     grade: 'Grade',
-    gradeDue: 'The grade that is due is {{grade}}.',
+    gradeDue: 'Needs {{grade}}',
     lowerTitle: 'This will not count',
     lower:
       'A {{due}} inspection is due. A {{grade}} one is saved and raises its faults, but it cannot postpone the next inspection.',
@@ -38,7 +38,7 @@ export const inspection = {
     seeCertificate: 'Not recorded here. Read them in the certificate.',
     lastRemarks: 'Last remarks, {{day}}',
     sections: {
-      oneByOne: { title: 'Core checks', hint: 'Answer each of these by itself.' },
+      oneByOne: { title: 'Core checks', hint: 'Answer each by itself.' },
       rest: { title: 'Other checks', hint: 'Mark what fails or does not apply, then pass the rest.' },
       leftover: {
         title: 'No longer asked',

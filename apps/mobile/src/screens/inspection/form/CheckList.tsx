@@ -2,8 +2,7 @@ import type { InspectionFormData } from '@hei/register';
 import { leftoverChecks, type FormChecks, type FormProgress } from '@hei/shared';
 import { Fragment, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Heading, Text } from '../../../components';
+import { Heading, Row, Text } from '../../../components';
 import type { PhotoSource } from '../../../features/photos/photo-source.types';
 import { CheckCard } from './CheckCard';
 import { OpenFault } from './CheckFields';
@@ -37,12 +36,12 @@ export function CheckList({ data, checks, progress, draft, jump, capture }: Prop
         return (
           <Fragment key={`${formId} ${check.id}`}>
             {isFirst && (
-              <View testID={`checks-${section}`}>
+              <Row testID={`checks-${section}`}>
                 <Heading>{t(`inspection.form.sections.${section}.title`)}</Heading>
                 <Text variant="caption" tone="secondary">
                   {t(`inspection.form.sections.${section}.hint`)}
                 </Text>
-              </View>
+              </Row>
             )}
             <CheckCard
               check={check}

@@ -24,7 +24,7 @@ import { SPACE } from '../../../theme';
 import { CheckList } from './CheckList';
 import { DraftNotice, whyStale } from './DraftNotice';
 import { FormFooter } from './FormFooter';
-import { GradeCard } from './GradeCard';
+import { GradeChoice } from './GradeChoice';
 import { ItemCard } from './ItemCard';
 import { NotAsExpected } from './NotAsExpected';
 import { NoteField } from './NoteField';
@@ -129,7 +129,7 @@ export function InspectionForm({
         {(draft.isRestored || !!stale) && <DraftNotice stale={stale} onStartAgain={startAgain} />}
         <ItemCard data={data} capture={photos.capture} />
         {!detail.equipment.deleted && <NotAsExpected equipment={detail.equipment} onMissed={onMissed} />}
-        <GradeCard
+        <GradeChoice
           grade={values.grade}
           dueGrade={dueGrade}
           pack={data.pack}
@@ -189,4 +189,4 @@ export function InspectionForm({
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: SPACE.md } });
+const styles = StyleSheet.create({ content: { gap: SPACE.sm } });

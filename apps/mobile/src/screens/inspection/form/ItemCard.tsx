@@ -12,13 +12,13 @@ import {
   DueBadge,
   Icon,
   Row,
-  Stack,
   Tappable,
   Text,
   zoneName,
 } from '../../../components';
 import { SuitabilityCallout } from '../../../features/equipment/SuitabilityCallout';
-import { IdentifyingPhoto } from '../../../features/photos/IdentifyingPhoto';
+import { IdentifyingPhotoButton } from '../../../features/photos/IdentifyingPhotoButton';
+import { Photo } from '../../../features/photos/Photo';
 import type { PhotoSource } from '../../../features/photos/photo-source.types';
 import { DeferralNotice } from '../../../features/planning/ItemDeferrals';
 import { RADIUS, SPACE, useTheme, type Tone } from '../../../theme';
@@ -32,7 +32,7 @@ interface FoldedProps {
   testID: string;
 }
 
-/** Two lines until it is tapped, so that long notes leave the checks in view. */
+/** One line until it is tapped, so that long notes leave the checks in view. */
 function Folded({ title, lines, tone, testID }: FoldedProps): ReactElement {
   const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
@@ -47,7 +47,7 @@ function Folded({ title, lines, tone, testID }: FoldedProps): ReactElement {
         <Text variant="label" tone={tone}>
           {title}
         </Text>
-        <Text variant="caption" numberOfLines={isOpen ? undefined : 2}>
+        <Text variant="caption" numberOfLines={isOpen ? undefined : 1}>
           {listed(lines, '\n')}
         </Text>
       </View>
@@ -77,13 +77,18 @@ export const ItemCard = memo(function ItemCard({ data, capture }: Props): ReactE
   };
   return (
     <Card testID="inspected-item" style={styles.card}>
-      <Stack gap="xs">
-        <Text variant="heading" numberOfLines={3}>
-          {equipment.description || equipment.tagNo}
-        </Text>
-        <Text variant="caption" tone="secondary">
-          {dotted(site?.name, area?.name)}
-        </Text>
+      <View>
+        <View style={styles.top}>
+          <View style={styles.words}>
+            <Text variant="heading" numberOfLines={3}>
+              {equipment.description || equipment.tagNo}
+            </Text>
+            <Text variant="caption" tone="secondary" numberOfLines={1}>
+              {dotted(area?.name, site?.name)}
+            </Text>
+          </View>
+          <IdentifyingPhotoButton equipment={equipment} capture={capture} />
+        </View>
         {(Object.keys(facts) as (keyof typeof facts)[]).map(
           (name) =>
             !!facts[name] && (
@@ -93,9 +98,10 @@ export const ItemCard = memo(function ItemCard({ data, capture }: Props): ReactE
               </Text>
             ),
         )}
-      </Stack>
+      </View>
       <Row>
         <DueBadge due={due} />
+        {due && <Badge label={t('inspection.form.gradeDue', { grade: t(`terms.grade.${due.nextGrade}`) })} />}
         {lot && <Badge icon="layers-outline" label={lot.name} />}
       </Row>
       {!due && <Callout tone="warning" message={t('inspection.form.notInService')} />}
@@ -128,13 +134,14 @@ export const ItemCard = memo(function ItemCard({ data, capture }: Props): ReactE
           testID="last-remarks"
         />
       )}
-      <IdentifyingPhoto equipment={equipment} capture={capture} />
+      {equipment.photo && <Photo hash={equipment.photo} />}
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.sm, paddingBottom: SPACE.sm },
+  card: { gap: SPACE.sm, paddingVertical: SPACE.sm },
+  top: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACE.md },
   folded: { flexDirection: 'row', gap: SPACE.sm, padding: SPACE.sm, borderRadius: RADIUS.control },
   words: { flex: 1 },
 });

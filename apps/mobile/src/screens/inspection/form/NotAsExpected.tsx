@@ -12,7 +12,7 @@ export function NotAsExpected({ equipment, onMissed }: { equipment: Equipment; o
   const navigation = useAppNavigation();
   const [isOpen, setIsOpen] = useState(false);
   return (
-    <RowsCard>
+    <RowsCard style={styles.card}>
       <Tappable
         aria-expanded={isOpen}
         testID="not-as-expected"
@@ -27,6 +27,14 @@ export function NotAsExpected({ equipment, onMissed }: { equipment: Equipment; o
       {isOpen && (
         <FieldActions equipment={equipment} onMissed={onMissed}>
           <LinkRow
+            needs="raise-fault"
+            icon="warning-outline"
+            title={t('faults.raise.title')}
+            subtitle={t('fieldWork.faultHint')}
+            testID="form-raise-fault"
+            onPress={() => navigation.navigate('RaiseFault', { equipmentId: equipment.id })}
+          />
+          <LinkRow
             needs="add-found-equipment"
             icon="add"
             title={t('fieldWork.found.title')}
@@ -40,4 +48,8 @@ export function NotAsExpected({ equipment, onMissed }: { equipment: Equipment; o
   );
 }
 
-const styles = StyleSheet.create({ toggle: { flexDirection: 'row', alignItems: 'center' }, label: { flex: 1 } });
+const styles = StyleSheet.create({
+  card: { paddingTop: 0, paddingBottom: 0 },
+  toggle: { flexDirection: 'row', alignItems: 'center' },
+  label: { flex: 1 },
+});

@@ -2,7 +2,7 @@ import type { InspectionFormData } from '@hei/register';
 import { isAtLeast, type Grade } from '@hei/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Callout, Card, ChoiceField } from '../../../components';
+import { Callout, Choices } from '../../../components';
 import { GRADE_OPTIONS } from '../../../features/inspection/options';
 
 interface Props {
@@ -13,16 +13,15 @@ interface Props {
   onChange(grade: Grade): void;
 }
 
-export function GradeCard({ grade, dueGrade, isPick, pack, onChange }: Props): ReactElement {
+export function GradeChoice({ grade, dueGrade, isPick, pack, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const due = t(`terms.grade.${dueGrade}`);
   const counts = isAtLeast(grade, dueGrade);
   const warning = t('inspection.form.lower', { due, grade: t(`terms.grade.${grade}`) });
   return (
-    <Card>
-      <ChoiceField
+    <>
+      <Choices
         label={t('inspection.form.grade')}
-        hint={counts ? t('inspection.form.gradeDue', { grade: due }) : undefined}
         options={GRADE_OPTIONS}
         value={grade}
         testID="grade"
@@ -38,6 +37,6 @@ export function GradeCard({ grade, dueGrade, isPick, pack, onChange }: Props): R
           testID="lower-grade"
         />
       )}
-    </Card>
+    </>
   );
 }
