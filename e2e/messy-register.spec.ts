@@ -76,6 +76,7 @@ test('a messy register of 5,000 rows gives the right due list, and every cell is
   await startSingleDevice(page);
   await page.getByTestId('nav-import').click();
   await chooseRegister(page, 'register.csv', writeCsv(rows, { delimiter: ';' }));
+  await page.getByTestId('question-status=out of service-removed').click();
 
   const effect = (name) => page.getByTestId(`import-effect-${name}-value`);
   await expect(effect('overdue')).toHaveText(`0 → ${overdue}`, { timeout: 60_000 });

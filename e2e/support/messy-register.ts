@@ -99,7 +99,7 @@ function itemOf(dice: Dice, index: number, today: Day, isComplete: boolean): Omi
     'Fed From': `DB${dice.between(1, 60)}/${dice.between(1, 24)}`,
     PoF: String(likelihood),
     CoF: String(consequence),
-    Status: isRemoved ? 'Out of service' : dice.pick(['OK', 'In service']),
+    Status: isRemoved ? (isComplete ? 'Removed' : 'Out of service') : dice.pick(['OK', 'In service']),
     ...history.cells,
     'Loop Sheet': `LS-${dice.between(1, 9999)}`,
     'P&ID': `PID-${area}-${dice.between(1, 9)}`,

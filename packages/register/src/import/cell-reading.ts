@@ -11,6 +11,8 @@ export interface CellReading<Value = unknown> {
   note?: string;
   /** It is a word or code of the file's own, so the person is asked what it means. Any value is only assumed. */
   isOwnWord?: boolean;
+  /** Its value may not be assumed. */
+  needsAnswer?: boolean;
   /** The text says more than the value, so it is kept too. */
   saysMore?: boolean;
 }

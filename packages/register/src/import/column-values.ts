@@ -3,13 +3,16 @@ import type { Match } from './history-headings';
 import type { ImportField } from './import.types';
 import { plainWords } from './plain-words';
 import { isErrorCell } from './cell-reading';
-import { isDateField, readCell } from './read-cells';
+import { isDateField, readCell, readYesOrNo } from './read-cells';
 import { isWrittenDate } from './read-dates';
+import { hintedFields } from './unlisted-headings';
 
 // What a column's values say of it. `samples` are its first filled cells.
 
 /** Values lose to any heading that its own values bear out, and beat one that they do not. */
 const BY_VALUES = 100;
+/** A heading that is not listed comes after those that are. */
+const BY_HINT = 60;
 const DOUBTFUL = 200;
 const MOST = 0.6;
 
@@ -55,15 +58,33 @@ function looksLikeTags(samples: readonly string[]): boolean {
   return samples.length > 2 && new Set(samples).size > samples.length * 0.9 && mostly(samples, isTag);
 }
 
+const isYesOrNo: Test = (text) => readYesOrNo(text).value !== undefined;
+/** Their numbers look like tags. */
+const NUMBERS_OTHER_THINGS = /\b(report|order|wo|job|permit|drawing|dwg|doc|document|sheet|cable|loop|cct|parent)\b/;
+
+/** What most values must be, where a heading only hints at the field. */
+const BEARS_OUT: Partial<Record<ImportField, Test>> = {
+  tagNo: like(/\d/),
+  result: (text) => isYesOrNo(text) || readsAs('result')(text),
+  defects: (text) => !isWrittenDate(text),
+  severity: (text) => text.length <= 5 || readsAs('severity')(text),
+  defectStatus: (text) => isYesOrNo(text) || readsAs('defectStatus')(text),
+};
+
 /** For a column whose heading is not known. */
 export function matchValues(heading: string, samples: readonly string[]): Match | undefined {
   const words = plainWords(heading);
+  const hint = hintedFields(words).find(({ field }) => mostly(samples, BEARS_OUT[field] ?? Boolean));
+  // A plain "Cat" or "Code" is a defect's only where it follows the defect.
+  const isVague = hint?.field === 'severity' && !/defect|fault/.test(words);
+  if (hint && !isVague) return { field: hint.field, rank: BY_HINT + hint.doubt };
   let field = TELLING_VALUES.find(([, test]) => mostly(samples, test))?.[0];
   if (/zon|sone|stref|haz|atex|\bex\b/.test(words) && mostly(samples, readsAs('zone'))) field ??= 'zone';
   if (/^(category|kind|class)$/.test(words) && mostly(samples, isKnownType)) field ??= 'type';
   if (mostly(samples, readsAsWord('lastInspectionGrade'))) field ??= 'lastInspectionGrade';
   if (mostly(samples, readsAsWord('result'))) field ??= 'result';
-  if (looksLikeTags(samples)) field ??= 'tagNo';
+  if (looksLikeTags(samples) && !NUMBERS_OTHER_THINGS.test(words)) field ??= 'tagNo';
+  field ??= hint?.field;
   return field && { field, rank: BY_VALUES, isVague: true };
 }
 
@@ -84,11 +105,18 @@ export function checkedByValues(match: Match, heading: string, allSamples: reado
   const keptIf = (isBorneOut: boolean): Match | undefined => (isBorneOut ? match : matchValues(heading, samples));
   const doubtedUnless = (test: Test): Match => (samples.some(test) ? match : { field, rank: rank + DOUBTFUL });
   if (isDateField(field))
-    return keptIf(isVague ? mostly(samples, isWrittenDate) : rank === 0 || samples.some(like(/\d{4}|\d\W+\w+\W+\d/)));
+    return keptIf(
+      isVague
+        ? mostly(samples, isWrittenDate)
+        : rank === 0 || samples.some(like(/\d{4}|\d\W+\w+\W+\d|^\p{L}{3,}-\d\d$/u)),
+    );
 
   switch (field) {
     case 'status':
       return statusMatch(match, samples);
+    case 'site':
+      // In Britain a "Plant No." is a tag number.
+      return /\b(no|number)\b/i.test(heading) && looksLikeTags(samples) ? { field: 'tagNo', rank: BY_HINT } : match;
     case 'type':
       // A plain "Type" is as often the maker's type number.
       return keptIf(rank > 0 || samples.some(isKnownType));

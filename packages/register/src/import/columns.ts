@@ -1,8 +1,8 @@
 import { GRADES } from '@hei/shared';
 import { checkedByValues, holdsScores, holdsZones, matchValues } from './column-values';
 import { AREA_TWINS, matchHeading, OF_THE_AREA, OF_THE_ITEM } from './headings';
-import { isAboutTheFuture, type Match } from './history-headings';
-import { GRADE_FIELDS, INSPECTION_DATE_FIELDS } from './import-fields';
+import { isAboutTheFuture, namesOneVisit, type Match } from './history-headings';
+import { GRADE_FIELDS, INSPECTION_DATE_FIELDS, isInspectionDate } from './import-fields';
 import type { ImportField } from './import.types';
 import { plainWords } from './plain-words';
 
@@ -51,9 +51,7 @@ function isOfTheArea(heading: Heading, all: Heading[], previous: ImportField | u
 /** A "Result" or "By" that is repeated after each grade's date belongs to that grade. */
 function ofItsGrade({ words, column }: Heading, part: 'result' | 'inspector', all: Heading[]): ImportField {
   const isRepeated = all.some((other) => other.words === words && other.column !== column);
-  const date = all.findLast(
-    (other) => other.column < column && INSPECTION_DATE_FIELDS.some((field) => field === other.field),
-  );
+  const date = all.findLast((other) => other.column < column && isInspectionDate(other.field));
   const grade = GRADES.find((known) => GRADE_FIELDS[known].day === date?.field);
   return isRepeated && grade ? GRADE_FIELDS[grade][part] : part;
 }
@@ -74,11 +72,13 @@ function fieldAmong(heading: Heading, all: Heading[], previous: ImportField | un
       const mayBeRisk = rank === 0 && !has('consequence');
       return mayBeRisk && (!isOfDefects || (has('likelihood') && holdsScores(samples)))
         ? 'consequence'
-        : onlyIf(isOfDefects);
+        : onlyIf(isOfDefects && (!isVague || followsDefects));
     }
     case 'defectStatus':
       // A plain "Status" or "Closed" elsewhere on the row is that of the job.
-      return onlyIf(has('defects', 'result') && (/defect|fault|re(pair|ctif)/.test(heading.words) || followsDefects));
+      return onlyIf(
+        has('defects', 'result') && (/defect|fault|mangel|re(pair|ctif)/.test(heading.words) || followsDefects),
+      );
     case 'result':
     case 'inspector':
       // One of several columns of passes is a single check, and not the inspection's result.
@@ -102,7 +102,7 @@ function fieldAmong(heading: Heading, all: Heading[], previous: ImportField | un
 /** Headings compete for a slot. A field may have one column for gas and another for dust, and some have any number. */
 function slotOf(field: ImportField, { words, column }: Heading): string {
   if (field === 'defects' && /\d$|visual|close|detail/.test(words)) return `${field} ${column}`;
-  if (field === 'nextDueAt') return `${field} ${column}`;
+  if (field === 'nextDueAt' || (isInspectionDate(field) && namesOneVisit(words))) return `${field} ${column}`;
   return /^(?!.*gas).*\bdust\b/.test(words) ? `${field} for dust` : field;
 }
 

@@ -81,7 +81,12 @@ function describeNewItem({ place, changes }: PlannedRow): string[] {
       t('importing.describe.visit', { grade: t('terms.grade.detailed'), day: formatDay(enteredDetailedAt) }),
     importedDueOn && t('importing.describe.dueBy', { day: formatDay(importedDueOn) }),
   ]);
-  return [brief(description), describePlace(place), rating];
+  return [
+    brief(description),
+    describePlace(place),
+    rating,
+    changes.status === 'removed' ? t('importing.describe.removed') : '',
+  ];
 }
 
 function describeUpdate(

@@ -1,10 +1,11 @@
 import { groupBy } from '@hei/shared';
 import { isPlaceholder, type CellReading } from './cell-reading';
-import { importFieldLabel } from './import-fields';
+import { importFieldLabel, isInspectionDate } from './import-fields';
 import type { Answers, ImportField, Layout, Question } from './import.types';
 import { meaningId, meaningsQuestion } from './questions';
-import { isDateField, NEXT_CELL, readCell } from './read-cells';
+import { isDateField, NEXT_CELL, readCell, readYesOrNo } from './read-cells';
 import type { DateOrder } from './read-dates';
+import { yesAndNoMeanings } from './unlisted-headings';
 
 const MOST_WORDS_ASKED_ABOUT = 30;
 /** A column with more, such as one of serial numbers, hardly repeats any. */
@@ -26,6 +27,8 @@ export class FieldColumn {
   /** A column holds few distinct texts, so each is read once. */
   private readonly readings = new Map<string, CellReading>();
   private readonly ownWords = new Map<string, NonNullable<Question['parts']>[number]>();
+  private readonly mustBeAnswered = new Set<string>();
+  private readonly yesAndNo: ReturnType<typeof yesAndNoMeanings>;
 
   constructor(
     readonly field: ImportField,
@@ -33,34 +36,50 @@ export class FieldColumn {
     /** Missing where the cell belongs to another field, which reports what is wrong with it. */
     readonly heading: string | undefined,
     private readonly answers: Answers,
-  ) {}
+  ) {
+    this.yesAndNo = yesAndNoMeanings(field, heading ?? '');
+  }
 
   cellOf(cells: string[]): string {
     if (this.indexes.length === 1) return cells[this.indexes[0] as number] ?? '';
     const parts = this.indexes.map((index) => cells[index] ?? '').filter((part) => part.trim() && !isPlaceholder(part));
-    return parts.join(this.field === 'defects' || this.field === 'nextDueAt' ? NEXT_CELL : ' ');
+    const isList = this.field === 'defects' || this.field === 'nextDueAt' || isInspectionDate(this.field);
+    return parts.join(isList ? NEXT_CELL : ' ');
   }
 
   read(cell: string, order: DateOrder | undefined): CellReading {
     let reading = this.readings.get(cell);
     if (!reading) {
-      reading = readCell(this.field, cell, order);
+      reading = readCell(this.field, this.spelledOut(cell), order);
       if (this.readings.size < MOST_TEXTS_REMEMBERED || isDateField(this.field)) this.readings.set(cell, reading);
     }
     if (!reading.isOwnWord || !this.heading) return reading;
 
     const id = meaningId(this.field, cell);
-    const word = this.ownWords.get(id) ?? { id, label: cell.trim(), rowCount: 0, assumed: reading.value?.toString() };
+    const assumed = reading.needsAnswer ? undefined : reading.value?.toString();
+    const word = this.ownWords.get(id) ?? { id, label: cell.trim(), rowCount: 0, assumed };
     word.rowCount += 1;
     this.ownWords.set(id, word);
     const meaning = this.answers[id];
+    if (reading.needsAnswer) this.mustBeAnswered.add(id);
     return meaning === undefined ? reading : readCell(this.field, meaning);
+  }
+
+  private spelledOut(cell: string): string {
+    if (!this.yesAndNo) return cell;
+    const isYes = readYesOrNo(cell).value;
+    // An X may be a tick or a cross, so the person is asked.
+    return isYes === undefined || /x/i.test(cell) ? cell : this.yesAndNo[isYes ? 'yes' : 'no'];
   }
 
   /** Asks what the words that were not understood mean, the commonest first. */
   questions(): Question[] {
-    const parts = [...this.ownWords.values()].sort((a, b) => b.rowCount - a.rowCount).slice(0, MOST_WORDS_ASKED_ABOUT);
-    return this.heading && parts.length > 0 ? [meaningsQuestion(this.field, this.heading, parts, this.answers)] : [];
+    const parts = [...this.ownWords.values()]
+      .sort((a, b) => b.rowCount - a.rowCount)
+      .filter(({ id }, index) => index < MOST_WORDS_ASKED_ABOUT || this.mustBeAnswered.has(id));
+    if (!this.heading || parts.length === 0) return [];
+    const isOptional = [...this.mustBeAnswered].every((id) => this.answers[id]);
+    return [{ ...meaningsQuestion(this.field, this.heading, parts, this.answers), isOptional }];
   }
 }
 

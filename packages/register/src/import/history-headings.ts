@@ -15,18 +15,26 @@ export interface Match {
 const anyOf = (words: string): RegExp => new RegExp(`\\b(?:${words})\\b`, 'g');
 const has = (words: string, pattern: RegExp): boolean => words.search(pattern) >= 0;
 
-const LAST = anyOf('last|latest|previous|prev|most recent|dernier|derniere|letzte[nr]?|laatste|vorige|siste?|forrige');
-const NEXT = anyOf('next|prochaine?|nae?chste[nr]?|volgende|neste|re ?inspection');
+const LAST = anyOf(
+  'last|latest|previous|prev|most recent|dernier|derniere|letzte[nr]?|laatste|vorige|siste?|forrige|ultim[ao]',
+);
+const NEXT = anyOf('next|prochaine?|nae?chste[nr]?|volgende|neste|proxim[ao]|re ?(?:inspection|test)');
 const DUE = anyOf('due(?: by)?|planned|scheduled|echeance|fae?llig(?:keit)?|vervaldatum|forfall|frist');
 const INSPECTION = anyOf(
-  'inspections?|inspected|insp|examination|examined|survey|check|checked|controle|verification|visite|prue?f(?:ung|datum|termin)|geprue?ft|inspektion|(?:inspectie|keurings?)(?:datum)?|(?:inspeksjons?|kontroll)(?:dato)?|inspisert',
+  'inspections?|inspected|insp|examination|examined|survey|check|checked|controle|verification|visite|prue?f(?:ung|datum|termin)|geprue?ft|inspektion|(?:inspectie|keurings?)(?:datum)?|(?:inspeksjons?|kontroll)(?:dato)?|inspisert|inspeccion',
 );
-const DATE = anyOf('date|datum|dato');
+const DATE = anyOf('date|dt|datum|dato|fecha');
+const ONE_VISIT = anyOf('initial|(?:19|20)\\d\\d');
 const FILLER = anyOf('ex|atex|periodic|done|completed|of|the|on|at|de|la|du|d|l|der|am|van');
 const GRADE_PATTERNS = GRADES.map((grade) => ({ grade, pattern: anyOf(GRADE_WORDS[grade]) }));
 
 export function saysLast(heading: string): boolean {
   return has(plainWords(heading), LAST) || heading === 'lastInspectionAt';
+}
+
+/** Such as "Visual 2024" or "Initial Detailed", of which a sheet may have several. */
+export function namesOneVisit(words: string): boolean {
+  return has(words, ONE_VISIT);
 }
 
 export function isAboutTheFuture(words: string): boolean {
@@ -43,7 +51,7 @@ export function matchHistoryHeading(
 ): Match | undefined {
   // The deepest first, since a "close visual" is a Close.
   const graded = GRADE_PATTERNS.findLast(({ pattern }) => has(words, pattern));
-  const known = [...(graded ? [graded.pattern] : []), LAST, NEXT, DUE, INSPECTION, DATE, FILLER];
+  const known = [...(graded ? [graded.pattern, ONE_VISIT] : []), LAST, NEXT, DUE, INSPECTION, DATE, FILLER];
   const rest = known.reduce((left, pattern) => left.replace(pattern, ''), words).trim();
   if (isAboutTheFuture(words)) {
     const isVague = !has(words, NEXT) && !has(words, INSPECTION) && !graded;

@@ -52,6 +52,10 @@ export const GRADE_FIELDS = {
 
 export const INSPECTION_DATE_FIELDS = ['lastVisualAt', 'lastCloseAt', 'lastDetailedAt', 'lastInspectionAt'] as const;
 
+export function isInspectionDate(field: ImportField): boolean {
+  return INSPECTION_DATE_FIELDS.some((known) => known === field);
+}
+
 /** The first release's template, whose columns keep their places. */
 const FIRST_FIELDS =
   'site area zone environment tagNo description protection epl likelihood consequence lastDetailedAt rfidUid marking eplInferred group tempClass certNo manufacturer model serial installedAt lastInspectionAt lastInspectionGrade status areaGroup areaTempClass';

@@ -24,7 +24,8 @@ export interface Sheet {
   encoding?: string;
 }
 
-export type Result = 'pass' | 'fail';
+/** A visit that was `not-done`, as when there was no access, is no inspection. */
+export type Result = 'pass' | 'fail' | 'not-done';
 
 /** An export gives each defect its own severity and day. Others take the row's. */
 export interface ListedDefect {

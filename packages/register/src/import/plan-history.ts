@@ -1,5 +1,6 @@
 import {
   compareText,
+  formatDay,
   GRADES,
   searchKey,
   t,
@@ -80,7 +81,9 @@ function visitsOf(values: RowValues, isExport: boolean): Visit[] {
     else if (!isExport || !ofGrade || ofGrade.day > day) visits.push({ day, grade, isLone });
   }
   const latest = visits.sort(byDay).at(-1);
-  if (latest && latest.result !== 'fail') latest.result = values.result;
+  // A row that was not inspected this time may still give the true day of each grade's last inspection.
+  const isOfAnotherVisit = values.result === 'not-done' && latest?.isLastOfGrade;
+  if (latest && latest.result !== 'fail' && !isOfAnotherVisit) latest.result = values.result ?? latest.result;
   if (latest) latest.inspector ??= values.inspector;
   return visits;
 }
@@ -97,7 +100,10 @@ class HistoryPlanner {
   add(row: ReadRow): void {
     const { values } = row;
     const { defects = [] } = values;
-    const visits = visitsOf(values, this.context.isExport);
+    const listed = visitsOf(values, this.context.isExport);
+    const visits = listed.filter(({ result }) => result !== 'not-done');
+    for (const { day, result } of listed)
+      if (result === 'not-done') this.context.note(t('importing.note.notDone', { day: formatDay(day) }));
     const undated = defects.filter(({ day }) => !day).map(({ description }) => description);
     const isClosed = values.defectStatus === 'closed';
     const unnamed = (result: Result | undefined): string[] =>
@@ -111,6 +117,8 @@ class HistoryPlanner {
       const found = hasDefects ? undated : known?.result === 'fail' ? [] : unnamed(visit.result);
       const faults = isClosed || known?.voided ? [] : this.newFaults(found, visit.day, values);
       if (known?.voided) this.context.note(t('importing.note.voided', { grade: t(`terms.grade.${visit.grade}`) }));
+      if (known && isClosed && found.some((text) => !known.notes?.includes(text)))
+        this.context.note(t('importing.note.closedDefect', { text: found.join('; ') }));
       if (known || this.wasCorrected(visit)) this.history.faults.push(...faults);
       else this.addVisit(visit, faults, found, row);
     }

@@ -34,7 +34,10 @@ export function optionsFor(field: ImportField): Option[] | undefined {
     case 'visualResult':
     case 'closeResult':
     case 'detailedResult':
-      return optionsOf(['pass', 'fail'] as const, (result) => t(`terms.answer.${result}`));
+      return [
+        ...optionsOf(['pass', 'fail'] as const, (result) => t(`terms.answer.${result}`)),
+        { value: 'not-done', label: t('importing.option.notDone') },
+      ];
     case 'defectStatus':
       return optionsOf(['open', 'closed'] as const, (status) => t(`importing.option.${status}`));
     case 'eplInferred':
@@ -60,11 +63,12 @@ export function meaningsQuestion(
   return {
     id: `${field}Words`,
     title: t('importing.topic.words', { heading }),
-    message: t('importing.ask.words', { field: importFieldLabel(field) }),
+    message: t(field === 'status' ? 'importing.ask.statusWords' : 'importing.ask.words', {
+      field: importFieldLabel(field),
+    }),
     options: optionsFor(field),
     parts,
     isAnswered: parts.every(({ id, assumed }) => answers[id] ?? assumed),
-    isOptional: true,
   };
 }
 

@@ -25,7 +25,7 @@ import {
   type CellReader,
   type CellReading,
 } from './cell-reading';
-import { INSPECTION_DATE_FIELDS, isEquipmentField } from './import-fields';
+import { isEquipmentField, isInspectionDate } from './import-fields';
 import type { CellValues, ImportField, ListedDefect, OtherCells } from './import.types';
 import { plainWords } from './plain-words';
 import { dayIn, firstDayOfPeriod, isWrittenDate, readDate, type DateOrder } from './read-dates';
@@ -35,6 +35,8 @@ import * as vocabulary from './vocabulary';
 /** Parts the cells of a field that has a list of columns, such as "Defect 1" and "Defect 2". */
 export const NEXT_CELL = '\u001e';
 const SHORTENED_NUMBER = /^\d[.,]\d+E\+\d+$/;
+/** What databases and spreadsheets write for a date that is not set. */
+const NO_DATE = /^[0./-]+$|^(\d\d?\W\d\d?\W)?(1899|1900|9999)\b/;
 /** How an export starts each open fault, as in "[high, 2026-12-01] Lens cracked". */
 const DEFECT_LABEL = /\[(low|medium|high), (\d{4}-\d\d-\d\d)\] /;
 
@@ -52,7 +54,9 @@ const named = <Value>(names: vocabulary.Vocabulary<Value | undefined>, cause?: (
   code((text) => {
     const plain = plainWords(text) || text;
     const known = names.find(([, pattern]) => pattern.test(plain));
-    return known ? { value: known[0], isOwnWord: known[2] === 'assumed' } : { cause: cause?.(), isOwnWord: true };
+    if (!known) return { cause: cause?.(), isOwnWord: true };
+    const [value, , certainty] = known;
+    return { value, isOwnWord: certainty !== undefined, needsAnswer: certainty === 'asked' };
   });
 
 const score = code((text) => {
@@ -63,6 +67,7 @@ const score = code((text) => {
 });
 
 const date = code<string>((text, order) => {
+  if (NO_DATE.test(text)) return {};
   if (Object.values(readDate(text)).some(Boolean)) {
     const value = dayIn(text, order);
     return order ? found(value, () => t(`importing.cause.${order}`)) : { value };
@@ -71,11 +76,14 @@ const date = code<string>((text, order) => {
   return value ? { value, note: t('importing.note.noDay') } : { cause: t('importing.cause.date') };
 });
 
-const earliestDate: CellReader<string> = (text, order) => {
-  const readings = text.split(NEXT_CELL).map((cell) => date(cell, order));
-  const [value] = readings.flatMap((reading) => reading.value ?? []).sort();
-  return { ...readings.find(({ cause, note }) => cause ?? note), value };
-};
+const oneOfDates =
+  (which: 'earliest' | 'latest'): CellReader<string> =>
+  (text, order) => {
+    const readings = text.split(NEXT_CELL).map((cell) => date(cell, order));
+    const days = readings.flatMap((reading) => reading.value ?? []).sort();
+    const value = days.at(which === 'earliest' ? 0 : -1);
+    return { ...readings.find(({ cause, note }) => cause ?? note), value, saysMore: days.length > 1 };
+  };
 
 const tagNo: CellReader<string> = (text) => {
   if (SHORTENED_NUMBER.test(text)) return { cause: t('importing.cause.shortened') };
@@ -84,7 +92,10 @@ const tagNo: CellReader<string> = (text) => {
 };
 
 const grade = named(vocabulary.GRADE_NAMES, () => t('importing.cause.grade'));
-const result = named(vocabulary.RESULT_NAMES, () => t('importing.cause.result'));
+const resultWord = named(vocabulary.RESULT_NAMES, () => t('importing.cause.result'));
+// In any other column, "not inspected" is a blank.
+const result: typeof resultWord = (text) => (/^not inspected$/i.test(text) ? { value: 'not-done' } : resultWord(text));
+export const readYesOrNo = named(vocabulary.YES_OR_NO, () => t('importing.cause.yesOrNo'));
 const serviceStatus = named(vocabulary.STATUS_NAMES, () => t('importing.cause.status'));
 const defectStatus = named(vocabulary.DEFECT_STATUS_NAMES);
 
@@ -129,7 +140,7 @@ const READERS: Readers<keyof OtherCells> & Partial<Readers<ImportField>> = {
   tagNo,
   likelihood: score,
   consequence: score,
-  eplInferred: named(vocabulary.YES_OR_NO, () => t('importing.cause.yesOrNo')),
+  eplInferred: readYesOrNo,
   movable: named(vocabulary.MOVABLE_NAMES, () => t('importing.cause.movable')),
   // An item that passed or failed is in service.
   status: (text) => (result(text).value ? { value: 'active' } : serviceStatus(text)),
@@ -141,11 +152,11 @@ const READERS: Readers<keyof OtherCells> & Partial<Readers<ImportField>> = {
     const forms = readUid('typed', text);
     return forms.length > 0 ? { value: forms } : { cause: t('importing.cause.uid') };
   }),
-  lastVisualAt: date,
-  lastCloseAt: date,
-  lastDetailedAt: date,
-  lastInspectionAt: date,
-  nextDueAt: earliestDate,
+  lastVisualAt: oneOfDates('latest'),
+  lastCloseAt: oneOfDates('latest'),
+  lastDetailedAt: oneOfDates('latest'),
+  lastInspectionAt: oneOfDates('latest'),
+  nextDueAt: oneOfDates('earliest'),
   lastInspectionGrade: grade,
   nextGrade: grade,
   result,
@@ -169,7 +180,7 @@ const READERS: Readers<keyof OtherCells> & Partial<Readers<ImportField>> = {
 
 export function isDateField(field: ImportField): boolean {
   if (isEquipmentField(field)) return EQUIPMENT_FIELD[field].kind === 'date';
-  return field === 'nextDueAt' || INSPECTION_DATE_FIELDS.some((known) => known === field);
+  return field === 'nextDueAt' || isInspectionDate(field);
 }
 
 export function readCell(field: ImportField, cell: string, dateOrder?: DateOrder): CellReading {

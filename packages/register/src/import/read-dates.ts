@@ -71,10 +71,10 @@ export function isWrittenDate(text: string): boolean {
   return !/^\d+([.,]\d+)?$|^\d\.\d+\.\d\d?$/.test(text) && Object.values(readDate(text)).some(Boolean);
 }
 
-/** For "March 2024", "03/2024" or "2024". The first day is the one that makes an item due soonest. */
+/** For "March 2024", "Mar-24", "03/2024" or "2024". The first day is the one that makes an item due soonest. */
 export function firstDayOfPeriod(cell: string): Day | undefined {
   const [, before, year, after] =
-    /^(?:(\p{L}+|\d\d?)[-/. ]+)?((?:19|20)\d\d)(?:[-/](\d\d))?$/u.exec(cell.toLowerCase()) ?? [];
+    /^(?:(\p{L}+|\d\d?)[-/. ]+)?((?:19|20)\d\d|(?<=\p{L}-)\d\d)(?:[-/](\d\d))?$/u.exec(cell.toLowerCase()) ?? [];
   if (!year || (before && after)) return undefined;
   const month = before ?? after ?? '1';
   return toDay(year, /\d/.test(month) ? month : monthNamed(month), '1');

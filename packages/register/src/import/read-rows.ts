@@ -10,11 +10,12 @@ import type {
   OnProgress,
   Reading,
   ReadRow,
+  Result,
   RowProblem,
   RowValues,
 } from './import.types';
 import { dateOrderQuestion, yesOrNoQuestion } from './questions';
-import { isDateField } from './read-cells';
+import { isDateField, NEXT_CELL } from './read-cells';
 import { surveyDates, type DateOrder } from './read-dates';
 import { fillPlacesDown, quoted, siftRows, type BodyRow } from './sift-rows';
 import { inSteps } from './steps';
@@ -36,20 +37,25 @@ const hasDefect = (values: RowValues): boolean =>
   values.result === 'fail' ||
   GRADES.some((grade) => values[GRADE_FIELDS[grade].result] === 'fail');
 
+const mayBeFailure = (result: Result = 'fail'): boolean => result === 'fail';
+/** An open defect is recorded as a fault, and a closed one in the notes of its inspection. */
+const isRecorded = (values: RowValues): boolean => values.defectStatus !== 'closed' || hasInspection(values);
+
 /** Cells that only describe something else on the row. Without that, they are kept as they are written. */
 const HAS_A_USE: Partial<Record<ImportField, (values: RowValues) => unknown>> = {
   lastInspectionGrade: ({ lastInspectionAt }) => lastInspectionAt,
   nextGrade: ({ nextDueAt }) => nextDueAt,
   inspector: hasInspection,
-  result: (values) => values.result !== 'pass' || hasInspection(values),
-  severity: hasDefect,
-  defectStatus: hasDefect,
+  result: (values) => mayBeFailure(values.result) || hasInspection(values),
+  defects: isRecorded,
+  severity: (values) => hasDefect(values) && values.defectStatus !== 'closed',
+  defectStatus: (values) => hasDefect(values) && isRecorded(values),
   protection: ({ marking, protection = '' }) =>
     !marking || protection.startsWith('Ex ') || !readMarking(protection).otherPlate,
 };
 for (const { day, result, inspector } of Object.values(GRADE_FIELDS)) {
   HAS_A_USE[inspector] = (values) => values[day];
-  HAS_A_USE[result] = (values) => values[day] ?? values[result] !== 'pass';
+  HAS_A_USE[result] = (values) => values[day] ?? mayBeFailure(values[result]);
 }
 
 interface KeptColumn extends CustomFieldInput {
@@ -128,7 +134,7 @@ class RowReader {
     } else if (note || isErrorCell(cell.trim())) {
       this.note(read, `${about} ${note ?? cause}`);
     } else {
-      read.custom[this.asWrittenId(column)] = readCustomCell('text', cell).value;
+      read.custom[this.asWrittenId(column)] = readCustomCell('text', cell.replaceAll(NEXT_CELL, '; ')).value;
       if (cause) this.note(read, `${about} ${cause} ${t('importing.note.keptAsWritten')}`);
     }
   }

@@ -6,6 +6,7 @@ import {
   isCustomFieldId,
   t,
   zoneLevel,
+  type Area,
   type CustomValues,
   type Day,
   type Equipment,
@@ -48,6 +49,7 @@ export class RowPlanner {
   private rowsWithOlderDates = 0;
   private readonly isExport: boolean;
   private readonly causeColumn: number;
+  private readonly hasPlainAreaColumn: boolean;
 
   constructor(
     private readonly reading: Reading,
@@ -57,6 +59,7 @@ export class RowPlanner {
   ) {
     this.uids = new UidPlanner(reading.choices.answers);
     this.isExport = isExport(reading.layout);
+    this.hasPlainAreaColumn = reading.layout.headers.some((heading) => /^area( name)?$/i.test(heading));
     this.causeColumn = reading.layout.headers.indexOf(t('importing.refusedFile.cause'));
   }
 
@@ -97,7 +100,7 @@ export class RowPlanner {
     const from = holder?.area && this.places.placeOf(holder.area);
     const place: Partial<Place> = {
       site: values.site,
-      area: values.area ?? from?.area,
+      area: this.areaName(values, holder?.area, note),
       zone: values.zone ?? from?.zone,
       environment: values.environment ?? from?.environment,
     };
@@ -120,6 +123,16 @@ export class RowPlanner {
     if (fields.movable && current?.lotId && !current.movable)
       return [{ code: 'movable', field: 'movable', message: t('importing.movableInLot') }];
     return this.asUpdate(planned, fields, holder, values, note);
+  }
+
+  /** The first release took "Location" for the area unless a column was headed just "Area". Its items stay there. */
+  private areaName({ area: named, location }: RowValues, area: Area | undefined, note: Note): string | undefined {
+    if (!area || !named || !location || this.hasPlainAreaColumn) return named ?? area?.name;
+    const everHad = (name: string): boolean =>
+      this.places.describesFormerly({ ...this.places.placeOf(area), area: name }, area);
+    if (everHad(named) || !everHad(location)) return named;
+    note(t('importing.note.areaFromLocation', { app: location, file: named }));
+    return location;
   }
 
   private tagProblems(row: number, holder: Holder | undefined, twin: Holder | undefined): Problem[] {

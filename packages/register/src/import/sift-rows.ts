@@ -1,4 +1,5 @@
 import { t } from '@hei/shared';
+import { tidyCode } from './cell-reading';
 import { isExport } from './find-layout';
 import type { ColumnUse, Layout, RowProblem } from './import.types';
 import { inSteps } from './steps';
@@ -8,6 +9,9 @@ const QUOTED_LENGTH = 60;
 const TOTAL =
   /^\s*((sub.?|grand |sous.)?totaa?l[st]?|summe|gesamt)( (items|equipment|tags|count|number|no)\b\D*)?[\s:=]*\d*\s*$/i;
 const DITTO = /^\s*(ditto|dito|idem|-do-|(same )?as above|["”〃]|''|-"-)\s*$/i;
+/** What stands under a heading to say how its column is filled in: a unit, a date's pattern, a range or a choice. */
+const UNIT =
+  /^([([].*[)\]]|(deg\.? ?|°)[CF]|[km]?[WVA]|mm2?|m|bar|Hz|kg|%|months?|years?|yrs|days|text|date|number|no\.?|code|units?|[dmyjta]{1,4}([-./ ][dmyjta]{1,4}){1,2}|\d ?(-|–|to|\.+) ?\d|\w+(\/\w+)+|[-–]?)$/i;
 /** What a register often writes only on the first row of each area. */
 const PLACE_COLUMNS: readonly ColumnUse[] = [
   'site',
@@ -51,6 +55,10 @@ function kindOfRow(cells: string[], headerCells: string[], { columns }: Layout):
   return saysAny(() => true) ? 'remark' : 'nothing';
 }
 
+function isRowOfUnits(cells: string[], { columns }: Layout): boolean {
+  return !/\d/.test(cells[columns.indexOf('tagNo')] ?? '') && cells.every((cell) => UNIT.test(tidyCode(cell)));
+}
+
 /** The rows that hold an item, with ditto marks written out, and a note of each other row that says anything. */
 export async function siftRows(layout: Layout): Promise<{ body: BodyRow[]; notes: RowProblem[] }> {
   const { sheet, headerRow } = layout;
@@ -63,7 +71,7 @@ export async function siftRows(layout: Layout): Promise<{ body: BodyRow[]; notes
     for (const cells of step) {
       row += 1;
       const kind = kindOfRow(cells, headerCells, layout);
-      if (kind === 'item') {
+      if (kind === 'item' && !(body.length === 0 && isRowOfUnits(cells, layout))) {
         const above = body.at(-1)?.cells ?? [];
         body.push({
           row,
@@ -72,7 +80,7 @@ export async function siftRows(layout: Layout): Promise<{ body: BodyRow[]; notes
               ? cells
               : cells.map((cell, index) => (DITTO.test(cell) ? (above[index] ?? '') : cell)),
         });
-      } else if (kind === 'remark') {
+      } else if (kind !== 'nothing') {
         const message = t('importing.note.noItem', { text: quoted(cells.filter(Boolean).join(', ')) });
         notes.push({ row, tagNo: '', code: 'no-item', message });
       }

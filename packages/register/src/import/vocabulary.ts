@@ -1,10 +1,13 @@
 import type { Environment, Equipment, Grade, Severity } from '@hei/shared';
 import type { Result } from './import.types';
 
-// What registers write in their cells, in English, French, German, Dutch and Norwegian, as `plainWords` gives it.
+// What registers write in their cells, in English, French, German, Dutch, Norwegian and Spanish, as `plainWords` gives it.
 
-/** The first that matches holds. An `assumed` meaning is only the likely one, so the preview offers to change it. */
-export type Vocabulary<Value> = [value: Value, words: RegExp, certainty?: 'assumed'][];
+/**
+ * The first that matches holds. An `assumed` meaning is only the likely one, so the preview offers to change it. One
+ * that is `asked` would be unsafe if it were wrong, so nothing loads until the person has chosen.
+ */
+export type Vocabulary<Value> = [value: Value, words: RegExp, certainty?: 'assumed' | 'asked'][];
 
 const exactly = (words: string): RegExp => new RegExp(`^(?:${words})$`);
 const startingWith = (words: string): RegExp => new RegExp(`^(?:${words})\\b`);
@@ -12,8 +15,8 @@ const startingWith = (words: string): RegExp => new RegExp(`^(?:${words})\\b`);
 export const GRADE_WORDS: Record<Grade, string> = {
   visual: 'vis|visual|visue+l+e?|sicht(?:prue?fung)?',
   close:
-    'close(?: visual)?|(?:de )?pres|rapprochee?|nah(?:prue?fung)?|nauwkeurige?|naer(?:inspeksjon|kontroll)?|noyaktig',
-  detailed: 'det|detail(?:ed|lee?|prue?fung|liert)?|gedetailleerde?|detaljert',
+    'close(?: visual)?|(?:de )?pres|rapprochee?|nah(?:prue?fung)?|nauwkeurige?|naer(?:inspeksjon|kontroll)?|noyaktig|cercana',
+  detailed: 'det|detail(?:ed|lee?|prue?fung|liert)?|gedetailleerde?|detaljert|detallada',
 };
 const BESIDE_A_GRADE = 'inspection|insp|inspectie|inspeksjon|periodic|initial|sample|[vcd]';
 const gradeCell = (grade: Grade): RegExp =>
@@ -27,18 +30,24 @@ export const GRADE_NAMES: Vocabulary<Grade> = [
 ];
 
 export const RESULT_NAMES: Vocabulary<Result | undefined> = [
-  [undefined, exactly('not (?:yet )?inspected|not done|pending')],
+  [undefined, exactly('pending')],
+  [
+    'not-done',
+    startingWith(
+      'not (?:(?:yet )?inspected|done|found|accessible)|no access|inaccessible|(?:unable to|could not) inspect|non (?:verifie|controle)e?|nicht geprue?ft',
+    ),
+  ],
   [
     'fail',
     startingWith(
-      'fail(?:ed|ure)?|unsat(?:isfactory)?|unacceptable|reject(?:ed)?|defective|faulty|defects? found|nok|(?:not|non) ?(?:ok|sat\\w*|compliant|conform\\w*|accept\\w*)|n i o|nio|nicht (?:bestanden|in ordnung|i o|ok)|mangel(?:haft)?|afgekeurd|afkeur|niet (?:ok|akkoord|in orde)|voldoet niet|ikke (?:ok|godkjent)|underkjent|avvik|defavorable',
+      'fail(?:ed|ure)?|unsat(?:isfactory)?|unacceptable|reject(?:ed)?|defective|faulty|defects? found|nok|(?:not|non) ?(?:ok|sat\\w*|compliant|conform\\w*|accept\\w*)|n i o|nio|nicht (?:bestanden|in ordnung|i o|ok)|(?:(?:geringe|leichte|erhebliche|schwere|gefahrliche) )?mangel(?:haft)?|no (?:apto|conforme)|desfavorable|afgekeurd|afkeur|niet (?:ok|akkoord|in orde)|voldoet niet|ikke (?:ok|godkjent)|underkjent|avvik|defavorable',
     ),
   ],
   ['fail', exactly('f|nc|ko|u s|[✗✘]')],
   [
     'pass',
     exactly(
-      'p|pass(?:ed)?|ok(?:ay)?|sat(?:isfactory|isfaisant)?|good|accept(?:ed|able)?|compliant|conforme?s?|no defects?|ras|bon|favorable|i ?o|in ordnung|bestanden|mangelfrei|ohne mangel|goed(?:gekeurd)?|akkoord|in orde|voldoet|godkjent|[✓✔]',
+      'p|pass(?:ed)?|ok(?:ay)?|sat(?:isfactory|isfaisant)?|good|accept(?:ed|able)?|compliant|conforme?s?|no defects?|ras|bon|favorable|i ?o|in ordnung|bestanden|mangelfrei|ohne mangel|goed(?:gekeurd)?|akkoord|in orde|voldoet|godkjent|apto|[✓✔]',
     ),
   ],
   ['pass', startingWith('pass(?:ed)? with'), 'assumed'],
@@ -104,10 +113,11 @@ export const STATUS_NAMES: Vocabulary<Equipment['status']> = [
     exactly(
       'out of (?:service|use)|oos|not in (?:service|use)|inactive|hors service|ausser betrieb|stillgelegt|buiten (?:bedrijf|gebruik)|ute av drift',
     ),
-    'assumed',
+    'asked',
   ],
   // These can be switched on again at any time.
   ['active', exactly('spare|stand ?by|isolated|mothballed|reserve|under repair'), 'assumed'],
+  ['active', startingWith('ok|in service'), 'assumed'],
 ];
 
 const YES = 'y|yes|true|1|x|oui|ja';

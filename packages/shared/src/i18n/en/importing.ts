@@ -99,6 +99,8 @@ export const importing = {
     severity_other: '{{count}} defects or failures have no known severity. Each becomes an open fault.',
     unknownProtection: 'Not known: needs assessment',
     words: 'This column is read as {{field}}. Say what these values mean, or check the meaning that is assumed.',
+    statusWords:
+      'Say what these values mean. A removed item is never due for inspection, so keep active any that is still installed and could be switched on.',
     fillDown: {
       message_one: '{{count}} row leaves its site, area, zone or environment blank. Does blank mean “as above”?',
       message_other: '{{count}} rows leave their site, area, zone or environment blank. Does blank mean “as above”?',
@@ -127,7 +129,7 @@ export const importing = {
     reversed: 'Reversed, as Android reads it: {{uid}}',
   },
   grouping: { all: 'One for all', zone: 'By zone', area: 'By area', type: 'By equipment type' },
-  option: { open: 'Open', closed: 'Closed' },
+  option: { open: 'Open', closed: 'Closed', notDone: 'Not inspected' },
   topic: {
     sheet: 'Sheet',
     dateOrder: 'Dates',
@@ -141,18 +143,22 @@ export const importing = {
     keptAsWritten: 'The text is kept in a custom field.',
     cut: 'Only its first {{max}} characters are kept.',
     noDay: 'It has no day, so the earliest possible is taken.',
-    noItem: '{{text}} is taken for a total or a remark, and is not imported.',
+    noItem: '{{text}} is taken for a total, a row of units or a remark, and is not imported.',
     disagrees:
       '{{field}}: the marking gives {{marked}} and a column gives {{listed}}. The stricter reading holds: {{held}}.',
     areaKeeps: 'The row gives its area {{stated}}, and the area keeps {{held}}.',
     keptEdit: 'Not applied, because it would undo an edit made in the app. {{edit}}',
     keptPlace: 'The file has it in {{file}}. It stays in {{app}}, as edited in the app.',
     voided: 'Its {{grade}} inspection was voided in the app, and is not added again.',
-    closedDefect: '“{{text}}” is closed and belongs to no inspection, so it is not imported.',
+    closedDefect:
+      '“{{text}}” is closed in the file, so it raises no fault. A fault that is open in the app stays open.',
+    notDone: 'The file says that it was not inspected on {{day}}, so that day counts as no inspection.',
+    areaFromLocation: 'It stays in the area “{{app}}”, which the file gives as its location within “{{file}}”.',
     ownDueDate: 'The file’s next due date, {{day}}, is not taken. That holds only for a new item.',
   },
   describe: {
     blank: 'blank',
+    removed: 'Removed, so it is never due',
     noMarking: 'No marking',
     inferred: '{{epl}} (inferred)',
     risk: 'risk {{likelihood}} × {{consequence}}',
