@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { correctPastInspection } from '@hei/register';
-import { explanationSchema, GRADES, pastInspectionInputSchema, type Day, type Inspection } from '@hei/shared';
+import { explanationSchema, pastInspectionInputSchema, type Day, type Inspection } from '@hei/shared';
 import { Button, ChoiceField, DateField, Text, TextField } from '../../components';
 import { FormDialog } from '../../components/FormDialog';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useToday';
 import { showToast } from '../../platform/toast';
+import { GRADE_OPTIONS } from '../inspection/options';
 import { useSignedForm } from '../people/useSignedForm';
 
 const schema = pastInspectionInputSchema
@@ -33,11 +34,7 @@ function CorrectionDialog({ inspection, onClose }: { inspection: Inspection; onC
     <FormDialog title={t('equipment.correction.title')} form={form} onDismiss={onClose}>
       <Text tone="secondary">{t('equipment.correction.message')}</Text>
       <DateField label={t('equipment.correction.day')} max={today} {...form.field('day')} />
-      <ChoiceField
-        label={t('equipment.correction.grade')}
-        options={GRADES.map((value) => ({ value, label: t(`terms.grade.${value}`) }))}
-        {...form.field('grade')}
-      />
+      <ChoiceField label={t('equipment.correction.grade')} options={GRADE_OPTIONS} {...form.field('grade')} />
       <TextField optional label={t('equipment.correction.inspector')} {...form.field('inspector')} />
       <TextField label={t('reasons.label')} hint={t('reasons.hint')} {...form.field('why')} />
       {form.nameField}

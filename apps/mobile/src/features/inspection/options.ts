@@ -1,4 +1,12 @@
-import { GRADES, SEVERITIES, t } from '@hei/shared';
+import { GRADES, SEVERITIES, t, type Severity } from '@hei/shared';
+import type { Option } from '../../components';
 
 export const GRADE_OPTIONS = GRADES.map((value) => ({ value, label: t(`terms.grade.${value}`) }));
-export const SEVERITY_OPTIONS = SEVERITIES.map((value) => ({ value, label: t(`terms.severity.${value}`) }));
+
+const SEVERITY_TONES = { low: 'neutral', medium: 'warning', high: 'fail' } as const;
+
+export const SEVERITY_OPTIONS: Option<Severity>[] = SEVERITIES.map((value) => ({
+  value,
+  label: t(`terms.severity.${value}`),
+  tone: SEVERITY_TONES[value],
+}));

@@ -11,6 +11,7 @@ import {
 } from '@hei/shared';
 import { useState, type ReactElement } from 'react';
 import { Button, ChoiceField, DateField, ProgressBar, Row, Text, TextField } from '../../components';
+import { SEVERITY_OPTIONS } from '../../features/inspection/options';
 import { FormDialog } from '../../components/FormDialog';
 import { useSignedForm } from '../../features/people/useSignedForm';
 import { CameraAccess, PhotosField } from '../../features/photos/Photos';
@@ -19,7 +20,6 @@ import { useWhyNot } from '../../hooks/useCan';
 import type { FieldBinding } from '../../hooks/useForm';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import { showToast } from '../../platform/toast';
-import { SEVERITY_OPTIONS } from './fault-wording';
 
 /** Repairing and closing have a card of their own. */
 export type DialogAction = Exclude<FaultAction['does'], 'repair' | 'close'>;

@@ -3,10 +3,10 @@ import { FAULT_STATES, NO_OWNER, OPEN_FAULT_STATES, t, type FaultFilter, type Fa
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, ChipRow, Choices, dotted, FilterChip, RemovableChip, Row, SearchField } from '../../components';
+import { SEVERITY_OPTIONS } from '../../features/inspection/options';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import { FAULT_COLUMNS } from './fault-columns';
-import { SEVERITY_OPTIONS } from './fault-wording';
 
 interface Props {
   filter: FaultFilter;

@@ -12,6 +12,7 @@ import {
   QueryScreen,
   TextField,
 } from '../../components';
+import { SEVERITY_OPTIONS } from '../../features/inspection/options';
 import { useSignedForm } from '../../features/people/useSignedForm';
 import { CameraAccess, PhotosField } from '../../features/photos/Photos';
 import { usePhotoSource } from '../../features/photos/usePhotoSource';
@@ -20,7 +21,6 @@ import { useRegister } from '../../hooks/useRegister';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import type { RouteProps } from '../../navigation/routes.types';
 import { showToast } from '../../platform/toast';
-import { SEVERITY_OPTIONS } from './fault-wording';
 
 /** No check has this id, so the command takes the typed defect. */
 const OTHER = 'other';
