@@ -67,6 +67,7 @@ export const CACHE_TABLES: Record<string, CacheTable> = {
     lastSeenOn TEXT NOT NULL,
     coveredOn TEXT,
     lotBar TEXT,
+    wasInOtherLot INTEGER NOT NULL,
     savedIn TEXT,
     suitability TEXT NOT NULL,
     outlook TEXT NOT NULL
@@ -77,6 +78,7 @@ export const CACHE_TABLES: Record<string, CacheTable> = {
   CREATE INDEX schedule_by_due ON schedule (hasHighFault DESC, dueOn, tagKey, zone, protection, siteId, lotId);
   CREATE INDEX schedule_by_area ON schedule (areaId, tagKey, dueOn, rfidUid);
   CREATE INDEX schedule_by_lot ON schedule (lotId, tagKey) WHERE lotId IS NOT NULL;
+  CREATE INDEX schedule_from_other_lot ON schedule (lotId) WHERE wasInOtherLot;
   CREATE INDEX schedule_by_uid ON schedule (rfidUid) WHERE rfidUid IS NOT NULL;
   -- For the counts on Home.
   CREATE INDEX schedule_removed ON schedule (areaId) WHERE dueOn IS NULL;

@@ -132,12 +132,13 @@ const caches = (register) =>
   ]);
 
 it('caches what a recomputation from the facts gives, after every step', async () => {
+  // Emptied by a rollback after each use, which is far quicker than opening another.
+  const fresh = await openTestRegister();
   const matchesRecomputation = async ({ register }) => {
-    const fresh = await openTestRegister();
     const records = await allRecords(register);
-    await fresh.write((tx) => storeRecords(tx, records));
+    await fresh.read((reader) => reader.db.exec('BEGIN').then(() => storeRecords(reader, records)));
     expect(await caches(register)).toEqual(await caches(fresh));
-    await fresh.close();
+    await fresh.read(({ db }) => db.exec('ROLLBACK'));
     await register.read(async ({ db }) => {
       const items = await selectDocs(db, 'SELECT doc FROM equipment JOIN schedule USING (id)');
       const fromWholeRecords = (await loadFacts(db, items)).map(scheduleRowOf);

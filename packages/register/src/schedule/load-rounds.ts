@@ -88,8 +88,9 @@ export async function loadLotHistories(db: Database, lots: readonly Lot[]): Prom
   const rounds = await loadRounds(db, ids);
   const sampledElsewhere = await selectDocs<[lotId: string, equipmentId: string]>(
     db,
-    `SELECT json_array(schedule.lotId, id) AS doc FROM ${listedIn('schedule', 'schedule.lotId')}
-     CROSS JOIN cycle_member ON equipmentId = id AND cycle_member.lotId != schedule.lotId`,
+    `SELECT json_array(schedule.lotId, id) AS doc
+     FROM ${listedIn('schedule INDEXED BY schedule_from_other_lot', 'schedule.lotId')}
+     CROSS JOIN cycle_member ON equipmentId = id AND cycle_member.lotId != schedule.lotId WHERE wasInOtherLot`,
     [JSON.stringify(ids)],
   );
   const newcomers = groupBy(sampledElsewhere, ([lotId]) => lotId);

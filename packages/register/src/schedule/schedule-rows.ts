@@ -56,6 +56,8 @@ export interface ScheduleRow {
   lastSeenOn: Day;
   coveredOn: Day | null;
   lotBar: LotBar | null;
+  /** Another lot than its present one has had it in a cycle. */
+  wasInOtherLot: 0 | 1;
   /** As JSON, by lot id: the numbers of the rounds that saved it an inspection. */
   savedIn: string | null;
   suitability: Suitability['status'];
@@ -92,6 +94,7 @@ export const SCHEDULE_COLUMNS = Object.keys({
   lastSeenOn: true,
   coveredOn: true,
   lotBar: true,
+  wasInOtherLot: true,
   savedIn: true,
   suitability: true,
   outlook: true,
@@ -103,10 +106,11 @@ function numbersByLot(rounds: Round[]): string | null {
   return JSON.stringify(Object.fromEntries(lots.map(([id, own]) => [id, own.map(({ number }) => number)])));
 }
 
-export function scheduleRowOf(facts: BriefFacts): ScheduleRow {
+export function scheduleRowOf(given: BriefFacts): ScheduleRow {
+  const suitability = suitabilityOf(given);
+  const facts = { assessed: suitability, ...given };
   const { equipment, surroundings } = facts;
   const schedule = computeSchedule(facts);
-  const suitability = suitabilityOf(facts);
   const applying = asScheduled(facts).equipment;
   const { installedOn } = schedule;
   return {
@@ -138,6 +142,7 @@ export function scheduleRowOf(facts: BriefFacts): ScheduleRow {
     lastSeenOn: schedule.lastSeenOn,
     coveredOn: schedule.coveredOn ?? null,
     lotBar: lotBarOf(applying),
+    wasInOtherLot: facts.rounds.some(({ round }) => round.lotId !== equipment.lotId) ? 1 : 0,
     savedIn: numbersByLot(roundsThatSaved(facts, schedule)),
     suitability: suitability.status,
     outlook: writeOutlook(facts, schedule),

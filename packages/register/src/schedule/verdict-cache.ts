@@ -1,45 +1,64 @@
 // A sample, a recall, a rezoning or a bulk change alters thousands of schedules and none of the inspections behind them.
 // Those are large, and lie scattered through the file, so each long history is also kept in brief, in one row.
 
-import { judgedPartOf, type Equipment, type ItemHistory, type JudgedBrief } from '@hei/shared';
+import {
+  judgedPartOf,
+  type Day,
+  type Equipment,
+  type Grade,
+  type ItemHistory,
+  type JudgedBrief,
+  type Moment,
+} from '@hei/shared';
 import type { Database } from '../database/database.types';
 import { JSON_LIST, listedIn, replaceRows, selectDocs } from '../database/sql';
 
 /** A shorter history is about as quick to read whole. */
 const FEWEST_INSPECTIONS = 4;
 
-function inBrief(made: Partial<JudgedBrief>): Record<keyof JudgedBrief, unknown> {
-  const { id, grade, dueGrade, result, worstSeverity, performedOn, moment, installation, applies } = made;
-  const { cycleId, recallIds, unit, past, voided } = made;
+/** What seldom differs from one inspection of an item to the next. */
+type Usual = Omit<JudgedBrief, 'id' | 'grade' | 'dueGrade' | 'performedOn' | 'moment' | 'cycleId'>;
+/** One inspection. `usual` is left out where it is that of the one before. */
+type Packed = [id: string, grade: Grade, dueGrade: Grade, day: Day, order: string, cycleId: string, usual?: Usual];
+
+function usualPartOf(made: Partial<Usual>): Record<keyof Usual, unknown> {
+  const { result, worstSeverity, installation, applies, recallIds, unit, past, voided } = made;
   const terms = made.terms && { intervalMonths: made.terms.intervalMonths, coveredOn: made.terms.coveredOn };
-  return {
-    id,
-    grade,
-    dueGrade,
-    result,
-    worstSeverity,
-    performedOn,
-    moment,
-    installation,
-    applies,
-    cycleId,
-    recallIds,
-    unit,
-    past,
-    voided,
-    terms,
-  };
+  return { result, worstSeverity, installation, applies, recallIds, unit, past, voided, terms };
+}
+
+function pack(inspections: readonly JudgedBrief[]): string {
+  let before: string;
+  const packed = inspections.map((made): Packed => {
+    const { id, grade, dueGrade, moment, cycleId = '' } = made;
+    const row: Packed = [id, grade, dueGrade, moment.day, moment.order, cycleId];
+    const usual = usualPartOf(made) as Usual;
+    const text = JSON.stringify(usual);
+    if (text !== before) row.push(usual);
+    before = text;
+    return row;
+  });
+  return JSON.stringify(packed);
+}
+
+function unpack(packed: Packed[]): JudgedBrief[] {
+  let before: Usual;
+  return packed.map(([id, grade, dueGrade, day, order, cycleId, usual = before]) => {
+    before = usual;
+    const moment: Moment = usual.past ? { day, order, isPast: true } : { day, order };
+    return { id, grade, dueGrade, performedOn: day, moment, cycleId: cycleId || undefined, ...usual };
+  });
 }
 
 export const ITEM_VERDICTS_SQL = `
-  -- An item's judged inspections, each with ${Object.keys(inBrief({})).join(', ')}.
+  -- An item's judged inspections, packed, with ${Object.keys(usualPartOf({})).join(', ')}.
   -- A row may be missing, but is never out of date.
   CREATE TABLE item_verdicts (id TEXT PRIMARY KEY, judgedPart TEXT NOT NULL, inspections TEXT NOT NULL);`;
 
 export async function keepVerdicts(db: Database, histories: readonly ItemHistory[]): Promise<void> {
   const rows = histories
     .filter(({ inspections }) => inspections.length >= FEWEST_INSPECTIONS)
-    .map(({ equipment, inspections }) => [equipment.id, judgedPartOf(equipment), inspections.map(inBrief)]);
+    .map(({ equipment, inspections }) => [equipment.id, judgedPartOf(equipment), pack(inspections)]);
   await replaceRows(db, 'item_verdicts', ['id', 'judgedPart', 'inspections'], rows);
 }
 
@@ -49,8 +68,9 @@ async function readByItem<Value>(db: Database, json: string, ids: readonly strin
   return new Map(ids.length > 0 ? await selectDocs<[string, Value]>(db, sql, [JSON.stringify(ids)]) : []);
 }
 
-export function findVerdicts(db: Database, ids: readonly string[]): Promise<Map<string, JudgedBrief[]>> {
-  return readByItem(db, 'inspections', ids);
+export async function findVerdicts(db: Database, ids: readonly string[]): Promise<Map<string, JudgedBrief[]>> {
+  const found = await readByItem<Packed[]>(db, 'inspections', ids);
+  return new Map([...found].map(([id, packed]) => [id, unpack(packed)]));
 }
 
 /** Drops the verdicts of the items with a changed history, and of those edited in a way that may alter them. Gives both. */

@@ -7,6 +7,8 @@ export interface PlacedItem {
   /** Missing while the item has arrived ahead of its area. */
   area: Area | undefined;
   lot: Lot | undefined;
+  /** What `suitabilityOf` gives, set by a caller whose rules would otherwise work it out several times. */
+  assessed?: Suitability;
   /** While conflicts are open: the way of reading them that makes the item due soonest. */
   disputed?: {
     /** Laid over the item's own. */
@@ -31,6 +33,6 @@ export function isScheduled(facts: PlacedItem): boolean {
   return status === 'active' && !deleted;
 }
 
-export function suitabilityOf({ disputed, equipment, area }: PlacedItem): Suitability {
-  return disputed?.suitability ?? assessSuitability(equipment, area);
+export function suitabilityOf({ assessed, disputed, equipment, area }: PlacedItem): Suitability {
+  return assessed ?? disputed?.suitability ?? assessSuitability(equipment, area);
 }

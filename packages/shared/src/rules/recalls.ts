@@ -56,11 +56,14 @@ function answeredCount(failures: readonly Failure[], answers: readonly Visit[], 
 
 export function standingRecalls({ visits, rounds, replaced, returns }: RecallFacts): Recall[] {
   const recalls: Recall[] = [];
+  const answersTo: Partial<Record<Grade, Visit[]>> = {};
   for (const membership of rounds) {
     const { failureGroups } = membership.round;
     if (failureGroups.length === 0 || !(isMember(membership) || cameBackDuring(membership, returns))) continue;
     for (const { grade, sparesDone, failures } of failureGroups) {
-      const answers = visits.filter((visit) => visit.counts && isAtLeast(visit.grade, grade)).reverse();
+      const answers = (answersTo[grade] ??= visits
+        .filter((one) => one.counts && isAtLeast(one.grade, grade))
+        .reverse());
       const answered = answeredCount(failures, answers, replaced);
       let [first, last] = [failures[answered], failures.at(-1)];
       const done = first && sparesDone ? doneBy(visits, membership, isLiveOrFailed) : undefined;
