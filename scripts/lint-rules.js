@@ -74,7 +74,7 @@ export default defineConfig(
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
-  { files: ['apps/mobile/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  { files: ['apps/mobile/{,plugins/}*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: TESTS,
     rules: { '@typescript-eslint/no-non-null-assertion': 'off', '@typescript-eslint/no-require-imports': 'off' },

@@ -3,7 +3,7 @@ import { EquipmentScreen } from '../screens/equipment/EquipmentScreen';
 import { FaultsScreen } from '../screens/faults/FaultsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { LotsScreen } from '../screens/lots/LotsScreen';
-import { NotFoundScreen } from '../screens/not-found/NotFoundScreen';
+import { NotFoundScreen } from '../features/not-found/NotFoundScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { StackParams, TabName } from './routes.types';
 import { AUDIT_ROUTES } from './routes/audit.routes';

@@ -6,7 +6,7 @@ import { useForm } from '../../hooks/useForm';
 import { useMode, useModeMachine } from '../../hooks/useMode';
 import { PIN_LENGTH, pinSchema } from '../../mode/pin';
 import { showToast } from '../../platform/toast';
-import { NotFoundScreen } from '../not-found/NotFoundScreen';
+import { NotFoundScreen } from '../../features/not-found/NotFoundScreen';
 import { CurrentPinField } from './CurrentPinField';
 import { newPinSchema } from './new-pin';
 import { PinField } from './PinField';
