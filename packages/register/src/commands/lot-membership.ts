@@ -15,6 +15,7 @@ import {
   type PercentFields,
   type Problem,
 } from '@hei/shared';
+import { leftWhileHeld } from '../lots/left-while-held';
 import type { Reader } from '../register';
 import { failuresBrought, loadLotHistories } from '../schedule/load-rounds';
 import { activeMembers, memberRows } from '../schedule/lot-members';
@@ -41,7 +42,8 @@ export async function checkMembershipChange(
   const itemIds = joining.map(({ id }) => id);
   const isHeld =
     sources.some((source) => isHeldAtFull(source, historyOf(source))) ||
-    (await failuresBrought(db, itemIds, lot)).length > 0;
+    (await failuresBrought(db, itemIds, lot)).length > 0 ||
+    (await leftWhileHeld(db, itemIds, lot?.id)).length > 0;
   const heldAfterRound = lot ? nextRoundNumber(historyOf(lot).rounds) - 1 : 0;
   return {
     problems: lots

@@ -3,6 +3,7 @@ import { selectDocs, selectValue } from '../database/sql';
 import type { Reader, Register } from '../register';
 import { failuresBrought, findCycleMembers } from '../schedule/load-rounds';
 import type { ScheduleRow } from '../schedule/schedule-rows';
+import { allLeftWhileHeld } from './left-while-held';
 
 const ITEMS_AT_ONCE = 5000;
 
@@ -41,7 +42,7 @@ async function heldAmong({ db }: Reader, ids: string[]): Promise<Set<string>> {
   return held;
 }
 
-async function readBatch(reader: Reader, after: number): Promise<Kind[]> {
+async function readBatch(reader: Reader, after: number, leftHeld: ReadonlySet<string>): Promise<Kind[]> {
   const kinds = await selectDocs<Kind & { wasInCycle: 0 | 1 }>(
     reader.db,
     `SELECT json_object('siteId', siteId, 'areaId', areaId, 'zone', zone, 'environment', environment,
@@ -59,9 +60,9 @@ async function readBatch(reader: Reader, after: number): Promise<Kind[]> {
     reader,
     kinds.flatMap(({ bar, wasInCycle, items }) => (wasInCycle && !bar ? items.map(({ id }) => id) : [])),
   );
-  if (held.size === 0) return kinds;
+  if (held.size + leftHeld.size === 0) return kinds;
   return kinds.flatMap((kind) =>
-    [...groupBy(kind.items, ({ id }) => held.has(id))].map(([isHeld, items]): Kind => ({
+    [...groupBy(kind.items, ({ id }) => held.has(id) || leftHeld.has(id))].map(([isHeld, items]): Kind => ({
       ...kind,
       items,
       bar: isHeld ? 'held' : kind.bar,
@@ -72,9 +73,10 @@ async function readBatch(reader: Reader, after: number): Promise<Kind[]> {
 /** Every item in service and in no lot. It reads in batches, so that a tap meanwhile does not wait for them all. */
 export async function readCandidates(register: Register): Promise<Kind[]> {
   const lastRow = await register.read(({ db }) => selectValue<number>(db, 'SELECT max(rowid) FROM schedule'));
+  const leftHeld = new Set(await register.read(({ db }) => allLeftWhileHeld(db)));
   const batches: Kind[][] = [];
   for (let after = 0; after < (lastRow ?? 0); after += ITEMS_AT_ONCE) {
-    batches.push(await register.read((reader) => readBatch(reader, after)));
+    batches.push(await register.read((reader) => readBatch(reader, after, leftHeld)));
   }
   return batches.flat();
 }

@@ -17,14 +17,22 @@ export interface LotHistory {
   rivals?: readonly PercentFields[];
 }
 
-export function failureIds({ rounds, brought }: LotHistory): string[] {
-  return [...rounds.flatMap(failuresOf), ...brought].map(({ id }) => id);
+function failuresIn({ rounds, brought }: LotHistory): Failure[] {
+  return [...rounds.flatMap(failuresOf), ...brought];
+}
+
+export function failureIds(history: LotHistory): string[] {
+  return failuresIn(history).map(({ id }) => id);
+}
+
+export function unsettledFailures(lot: PercentFields, history: LotHistory): Failure[] {
+  const settled = new Set(lot.settledFailureIds);
+  return failuresIn(history).filter(({ id }) => !settled.has(id));
 }
 
 /** A failure holds the lot at 100% until the engineer lowers it knowing of that failure, however late it arrived. */
 export function isHeldAtFull(lot: PercentFields, history: LotHistory): boolean {
-  const settled = new Set(lot.settledFailureIds);
-  return lot.inheritedHold || failureIds(history).some((id) => !settled.has(id));
+  return lot.inheritedHold || unsettledFailures(lot, history).length > 0;
 }
 
 export function currentPercent(lot: PercentFields, history: LotHistory): number {
