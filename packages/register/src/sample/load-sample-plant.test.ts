@@ -8,6 +8,7 @@ import {
   getAuthor,
   getHomeCounts,
   getLotDetail,
+  getPlan,
   getTrend,
   holdsSampleData,
   listFaults,
@@ -16,6 +17,7 @@ import {
   listWorkPacks,
   loadSamplePlant,
   openRegister,
+  suggestLots,
 } from '..';
 import { selectDocs } from '../database/sql';
 import { openNodeDatabase, openTestRegister } from '../testing';
@@ -81,6 +83,19 @@ describe('the sample plant', () => {
     ]);
     expect((await listWorkPacks(register, 'open', 0)).items).toMatchObject([{ name: 'Mill switches', waiting: 3 }]);
     expect(await countEquipment(register, { deferred: true, due: 'overdue' })).toBe(1);
+  });
+
+  it('takes fewer inspections and hours with its lots than without, and suggests more by type', async () => {
+    const register = await emptyRegister('2027-01-06');
+    await loadSamplePlant(register);
+    const work = async (withoutLots) =>
+      (await getPlan(register, { withoutLots })).sites.map(
+        ({ inspections, minutes }) => `${inspections} in ${minutes}`,
+      );
+    expect(await work(false)).toEqual(['22 in 200', '18 in 320', '15 in 225']);
+    expect(await work(true)).toEqual(['33 in 335', '28 in 390', '15 in 225']);
+    const { lots } = await suggestLots(register, { splitBy: ['type'], samplePercent: 20 });
+    expect(lots[0].lot).toMatchObject({ name: 'Instrument, Ex i, Zone 1, Moderate', memberIds: { length: 10 } });
   });
 
   it('loads once, and never into a register that has its own data', async () => {

@@ -1,7 +1,7 @@
 import { addDays, checklistFor, Refusal, t, type AnswerInput, type Grade } from '@hei/shared';
 import { generateSample } from '../commands/cycles';
 import { submitInspection } from '../commands/inspections';
-import { createLot } from '../commands/lots';
+import { createLot, updateLot } from '../commands/lots';
 import { readSetting, writeSetting } from '../database/settings';
 import { selectCount } from '../database/sql';
 import { createWorkPack, deferInspections } from '../planning';
@@ -93,6 +93,9 @@ async function replay(register: Register, tx: Transaction, event: SampleEvent, i
       ids.set(name, await createLot(past, input, { tightenLot: true }));
       break;
     }
+    case 'ease-lot':
+      await updateLot(past, idOf(event.lot), { intervalMonths: event.intervalMonths }, { reason: event.reason });
+      break;
     case 'sample':
       await generateSample(past, idOf(event.lot));
       break;

@@ -3,6 +3,7 @@ import type { Nameplate } from './sample.types';
 // The makers, models and certificate numbers are invented.
 
 export const JUNCTION_BOX: Nameplate = {
+  type: 'junction-box',
   manufacturer: 'Sample Enclosures',
   model: 'TB-220',
   protection: ['e'],
@@ -14,6 +15,7 @@ export const JUNCTION_BOX: Nameplate = {
 };
 
 export const FLOODLIGHT: Nameplate = {
+  type: 'luminaire',
   manufacturer: 'Sample Lighting',
   model: 'FL-150N',
   protection: ['n'],
@@ -25,6 +27,7 @@ export const FLOODLIGHT: Nameplate = {
 };
 
 export const GAS_MOTOR: Nameplate = {
+  type: 'motor',
   manufacturer: 'Sample Drives',
   model: 'DM-160L',
   protection: ['d', 'e'],
@@ -36,6 +39,7 @@ export const GAS_MOTOR: Nameplate = {
 };
 
 export const CONTROL_STATION: Nameplate = {
+  type: 'control-station',
   manufacturer: 'Sample Enclosures',
   model: 'CS-3',
   protection: ['d'],
@@ -47,6 +51,7 @@ export const CONTROL_STATION: Nameplate = {
 };
 
 export const TRANSMITTER: Nameplate = {
+  type: 'instrument',
   manufacturer: 'Sample Instruments',
   model: 'TX-40',
   protection: ['i'],
@@ -58,6 +63,7 @@ export const TRANSMITTER: Nameplate = {
 };
 
 export const PURGED_CABINET: Nameplate = {
+  type: 'panel',
   manufacturer: 'Sample Instruments',
   model: 'PC-800',
   protection: ['p'],
@@ -69,6 +75,7 @@ export const PURGED_CABINET: Nameplate = {
 };
 
 export const SOLENOID: Nameplate = {
+  type: 'actuator',
   manufacturer: 'Sample Valves',
   model: 'SV-24M',
   protection: ['m'],
@@ -80,6 +87,7 @@ export const SOLENOID: Nameplate = {
 };
 
 export const DUST_MOTOR: Nameplate = {
+  type: 'motor',
   manufacturer: 'Sample Drives',
   model: 'DM-132T',
   protection: ['t'],
@@ -91,6 +99,7 @@ export const DUST_MOTOR: Nameplate = {
 };
 
 export const DUST_SWITCH: Nameplate = {
+  type: 'instrument',
   manufacturer: 'Sample Instruments',
   model: 'RP-12',
   protection: ['t'],

@@ -39,6 +39,13 @@ export const SAMPLE_HISTORY: SampleEvent[] = [
   },
   { daysAgo: 75, does: 'sign-off' },
   {
+    daysAgo: 70,
+    does: 'ease-lot',
+    lot: BOXES,
+    intervalMonths: 36,
+    reason: 'Two yearly samples were clean, so the boxes go back to the interval for their risk.',
+  },
+  {
     daysAgo: 40,
     does: 'make-lot',
     lot: 'Loading bay floodlights',

@@ -4,7 +4,16 @@ import type { AreaInput, EquipmentInput, FaultAction, FaultInput, Grade } from '
 
 export type Nameplate = Pick<
   EquipmentInput,
-  'manufacturer' | 'model' | 'protection' | 'epl' | 'group' | 'tempClass' | 'surfaceTemp' | 'marking' | 'certNo'
+  | 'type'
+  | 'manufacturer'
+  | 'model'
+  | 'protection'
+  | 'epl'
+  | 'group'
+  | 'tempClass'
+  | 'surfaceTemp'
+  | 'marking'
+  | 'certNo'
 >;
 
 export interface SampleItem {
@@ -38,6 +47,7 @@ export type SampleFaultStep =
 
 export type SampleEvent = { daysAgo: number } & (
   | { does: 'make-lot'; lot: string; site: string; tags: string[]; samplePercent: number; intervalMonths: number }
+  | { does: 'ease-lot'; lot: string; intervalMonths: number; reason: string }
   | { does: 'sample'; lot: string }
   | { does: 'inspect'; tags: string[]; grade: Grade; finding?: Finding }
   | { does: 'pack'; name: string; tags: string[]; days: number }
