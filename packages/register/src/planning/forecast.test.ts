@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { cancelCycle, generateSample } from '../commands/cycles';
 import { createEquipment, updateEquipment } from '../commands/equipment';
+import { closeFault, raiseFault } from '../commands/faults';
 import { createLot, deleteLot } from '../commands/lots';
 import { createArea, createSite, updateSite } from '../commands/places';
 import { getEquipmentDetail } from '../queries/equipment-detail';
@@ -23,6 +24,14 @@ const item = fc.record({
   movable: fc.constantFrom(...Array(10).fill(undefined), 'yes', 'opened-often'),
   lot: fc.constantFrom(0, 0, 0, 1, 1, undefined),
   earlier: fc.constantFrom(undefined, undefined, undefined, 'close', 'visual', 'removed'),
+  trouble: fc.constantFrom(...Array(6).fill(undefined), 'high fault', 'unsuitable'),
+  imported: fc.oneof(
+    { weight: 3, arbitrary: fc.constant({}) },
+    fc.record({
+      importedDueOn: fc.integer({ min: -100, max: 900 }).map((days) => addDays(TODAY, days)),
+      importedDueGrade: fc.constantFrom(undefined, 'close', 'detailed'),
+    }),
+  ),
 });
 const lot = fc.record({
   samplePercent: fc.constantFrom(20, 20, 35, 60, 100),
@@ -37,6 +46,8 @@ const plant = fc.record({
 });
 
 const query = (register, sql) => register.read(({ db }) => db.query(sql));
+const rate = (register, id, epl) => updateEquipment(register, id, { epl }, AGREED);
+const isPicked = ({ limits }) => limits.some(({ kind }) => kind === 'pick');
 const gradeDue = async (register, id) => (await getEquipmentDetail(register, id)).due.nextGrade;
 
 async function build({ environment, items, lots }) {
@@ -45,14 +56,16 @@ async function build({ environment, items, lots }) {
   const siteId = await createSite(register, { name: 'Site' });
   const areaId = await createArea(register, { siteId, name: 'Area', zone: 1, environment });
   const members = [[], []];
-  for (const [index, { likelihood, detailed, movable, lot, earlier }] of items.entries()) {
+  const troubles = [];
+  for (const [index, { likelihood, detailed, movable, lot, earlier, trouble, imported }] of items.entries()) {
     const enteredDetailedAt = detailed ? addDays(TODAY, -detailed) : undefined;
     const id = await createEquipment(
       register,
-      equipmentInput(areaId, `E-${index}`, { likelihood, enteredDetailedAt, movable }),
+      equipmentInput(areaId, `E-${index}`, { likelihood, enteredDetailedAt, movable, ...imported }),
     );
     if (earlier === 'removed') await updateEquipment(register, id, { status: 'removed' }, AGREED);
     else if (earlier) await inspect(register, id, earlier);
+    if (trouble && earlier !== 'removed') troubles.push([id, trouble]);
     if (likelihood < 4 && !movable && earlier !== 'removed') members[lot]?.push(id);
   }
   for (const [index, { cycle, ...fields }] of lots.entries()) {
@@ -67,6 +80,10 @@ async function build({ environment, items, lots }) {
       await inspect(register, pick, await gradeDue(register, pick), cycle === 'failed' ? 'low' : undefined);
   }
   register.setToday(TODAY);
+  for (const [id, trouble] of troubles) {
+    if (trouble === 'unsuitable') await rate(register, id, 'Gc');
+    else await raiseFault(register, { equipmentId: id, defect: 'Lid missing', severity: 'high' });
+  }
   return register;
 }
 
@@ -77,14 +94,23 @@ async function liveThrough(register, seen) {
   for (let day = TODAY; day < UNTIL; day = (await rows())[0]?.dueOn ?? UNTIL) {
     register.setToday(day);
     const pass = async (id) => {
-      const { due } = await getEquipmentDetail(register, id);
+      const { due, equipment, schedule } = await getEquipmentDetail(register, id);
+      // An unsuitable item cannot pass. A pick is rated higher for its visit, or it would fail the sample.
+      const isUnsuitable = equipment.epl === 'Gc';
+      if (isUnsuitable && isPicked(schedule)) await rate(register, id, 'Gb');
       await inspect(register, id, due.nextGrade);
+      if (isUnsuitable || schedule.hasHighFault) {
+        await rate(register, id, 'Gb');
+        const { openFaults } = await getEquipmentDetail(register, id);
+        for (const fault of openFaults) await closeFault(register, fault.id, 'Repaired', 'pass');
+        await rate(register, id, equipment.epl);
+      }
       made.push(`${day} ${due.nextGrade} ${due.status === 'overdue'} ${id}`);
     };
     const sample = async (lotId) => {
       for (const id of await generateSample(register, lotId)) {
         const { schedule } = await getEquipmentDetail(register, id);
-        if (schedule.limits.some(({ kind }) => kind === 'pick')) await pass(id);
+        if (isPicked(schedule)) await pass(id);
       }
     };
     const dueNow = async () => (await rows()).filter((row) => dueAsOf(row, day).nextDueAt <= day);
@@ -93,14 +119,16 @@ async function liveThrough(register, seen) {
       await sample(id);
       seen.finished++;
     }
-    for (const { id, lotId } of await dueNow()) {
+    for (const { id, lotId, suitability } of await dueNow()) {
       const { schedule } = await getEquipmentDetail(register, id);
       const isOnlyRoutine = schedule.detailedBy > day && schedule.limits.every(({ dueOn }) => dueOn > day);
-      if (!lotId || schedule.dueOn > day || !isOnlyRoutine) continue;
+      if (!lotId || schedule.dueOn > day || !isOnlyRoutine || schedule.hasHighFault || suitability === 'unsuitable')
+        continue;
       await sample(lotId);
       seen.sampled++;
     }
     for (const { id } of await dueNow()) await pass(id);
+    expect(await dueNow(), `Still due after the work of ${day}`).toEqual([]);
   }
   return made.sort();
 }
