@@ -13,14 +13,19 @@ const RECORDS_AT_ONCE = 600;
 /** Any order gives the same result. With these last, few schedules are worked out more than once. */
 const STORED_LAST: Entity[] = ['equipment', 'cycle'];
 
-/** Reads these items at the end of each day, oldest first. `past` may hold other items too, but not all their facts. */
+/**
+ * Reads these items at the end of each day, oldest first. `past` may hold other items too, but not all their facts.
+ * Once `signal` is aborted, it gives only the days that it had finished.
+ */
 export async function replay<Result>(
   register: Register,
   itemIds: readonly string[],
   days: readonly Day[],
   read: (past: Register) => Promise<Result>,
+  signal?: AbortSignal,
 ): Promise<Result[]> {
   const records = await gatherRecords(register, itemIds);
+  if (signal?.aborted) return [];
   records.sort((a, b) => STORED_LAST.indexOf(a.entity) - STORED_LAST.indexOf(b.entity));
   const revisions = records.flatMap(({ entity, payload }) => (entity === 'revision' ? payload : []));
   const editsOf = groupBy(revisions, ({ entityId }) => entityId);
@@ -42,7 +47,10 @@ export async function replay<Result>(
         const payload = hasChanged && rewind(latest, edits, disputes, end);
         return payload ? ({ entity, payload } as TypedRecord) : [];
       });
-      for (const some of chunks(changed, RECORDS_AT_ONCE)) await past.read((reader) => storeRecords(reader, some));
+      for (const some of chunks(changed, RECORDS_AT_ONCE)) {
+        if (!signal?.aborted) await past.read((reader) => storeRecords(reader, some));
+      }
+      if (signal?.aborted) break;
       results.push(await read(past));
       start = end;
     }

@@ -53,6 +53,20 @@ describe('the trend', () => {
     expect(await overdueTrend(a)).toEqual([2, 2, 2, 1]);
   });
 
+  it('drops a step that is stopped partway, and takes it again later', async () => {
+    const { a, goTo } = await overduePlant();
+    goTo('2027-04-10');
+    await advanceTrend(a);
+    let looks = 0;
+    const signal = {
+      get aborted() {
+        return ++looks > 5;
+      },
+    };
+    expect(await advanceTrend(a, signal as AbortSignal)).toBe(0);
+    expect(await overdueTrend(a)).toEqual([0, 2, 2, 2]);
+  });
+
   it.each([2, 9])('takes in old work that arrives after %i steps', async (steps) => {
     const { a, b, item, goTo } = await overduePlant();
     goTo('2027-02-10');

@@ -59,14 +59,21 @@ function keepResults(register: Register, { id, days, results }: Job): Promise<vo
   }, 'draft');
 }
 
-async function takeStep(register: Register, job: Job | undefined): Promise<Job | undefined> {
+async function takeStep(register: Register, job: Job | undefined, signal?: AbortSignal): Promise<Job | undefined> {
   if (!job || !(await isCurrent(register, job))) return startJob(register);
   const ids = job.batches[job.results.length];
   if (!ids) {
     await keepResults(register, job);
     return startJob(register);
   }
-  job.results.push(await replay(register, ids, job.days, (past) => past.read((reader) => countAmong(reader, ids))));
+  const counts = await replay(
+    register,
+    ids,
+    job.days,
+    (past) => past.read((reader) => countAmong(reader, ids)),
+    signal,
+  );
+  if (counts.length === job.days.length) job.results.push(counts);
   return job;
 }
 
@@ -74,10 +81,10 @@ const lastSteps = new WeakMap<Register, Promise<Job | undefined>>();
 
 /**
  * Takes one small step towards the points that are missing. Gives the share done, or nothing once the trend is whole.
- * The caller may stop at any time, and a later call carries on.
+ * The caller may stop at any time, also within a step by `signal`, and a later call carries on.
  */
-export async function advanceTrend(register: Register): Promise<number | undefined> {
-  const step = Promise.resolve(lastSteps.get(register)).then((job) => takeStep(register, job));
+export async function advanceTrend(register: Register, signal?: AbortSignal): Promise<number | undefined> {
+  const step = Promise.resolve(lastSteps.get(register)).then((job) => takeStep(register, job, signal));
   lastSteps.set(
     register,
     step.catch(() => undefined),

@@ -21,19 +21,19 @@ export function useTrend(): Loadable<TrendPoint[]> & { progress: number | undefi
 
   useEffect(() => {
     if (!isWorking || !isFocused) return;
-    let isStopped = false;
+    const stopper = new AbortController();
     const later = (delay: number): void => void setTimeout(() => void step().catch(setFailure), delay);
     async function step(): Promise<void> {
-      if (isStopped) return;
+      if (stopper.signal.aborted) return;
       // Each page of a long sync would outdate the work.
       if (loop?.getStatus().catchingUp) return later(START_AFTER_MS);
-      const done = await advanceTrend(register);
+      const done = await advanceTrend(register, stopper.signal);
       setProgress(done ?? 1);
       if (done === undefined) await refetch();
       else later(0);
     }
     later(START_AFTER_MS);
-    return () => void (isStopped = true);
+    return () => stopper.abort();
   }, [register, loop, refetch, isWorking, isFocused, dataUpdatedAt]);
 
   return {
