@@ -7,11 +7,15 @@ import { IS_INELIGIBLE } from '../queries/lot-list';
 import type { Reader, Register } from '../register';
 import { loadRounds } from '../schedule/load-rounds';
 
-/**
- * The eligible lots with no open cycle where a sample would postpone a member that is due, or a failed sample calls
- * for the full cycle. Sampling any other would only add inspections.
- */
-async function dueLotIds({ db, today }: Reader): Promise<string[]> {
+/** Of the lots with a member due and no open cycle. */
+interface DueLots {
+  /** The eligible ones where a sample would postpone a due member, or a failed sample calls for the full cycle. */
+  ids: string[];
+  /** How many would gain nothing, since their due members need inspecting anyway. */
+  withoutGain: number;
+}
+
+async function findDueLots({ db, today }: Reader): Promise<DueLots> {
   const [overdue, soon] = [dueCondition('overdue', today), dueCondition('due-soon', today)];
   const withDueMembers = await selectDocs<[lotId: string, outlooks: string[]]>(
     db,
@@ -26,16 +30,18 @@ async function dueLotIds({ db, today }: Reader): Promise<string[]> {
     ([id, outlooks]) =>
       failedSampleBefore(rounds.get(id) ?? []) || outlooks.some((text) => gainsFromSample(readOutlook(text), today)),
   );
-  return selectIds(
+  const ids = await selectIds(
     db,
     `SELECT lot.id FROM ${listedIn('lot', 'lot.id')} CROSS JOIN schedule ON schedule.lotId = lot.id AND dueOn NOTNULL
      GROUP BY lot.id HAVING NOT (${IS_INELIGIBLE})`,
     [JSON.stringify(wanted.map(([id]) => id))],
   );
+  return { ids, withoutGain: withDueMembers.length - wanted.length };
 }
 
-export async function countDueSamples(register: Register): Promise<number> {
-  return (await register.read(dueLotIds)).length;
+export async function countDueSamples(register: Register): Promise<{ due: number; withoutGain: number }> {
+  const { ids, withoutGain } = await register.read(findDueLots);
+  return { due: ids.length, withoutGain };
 }
 
 /** Opens a cycle in every lot whose sample is due, or in none. */
@@ -44,7 +50,7 @@ export function generateDueSamples(
   onProgress?: OnProgress,
 ): Promise<{ lots: number; picks: number }> {
   return register.write(async (tx) => {
-    const ids = await dueLotIds(tx);
+    const { ids } = await findDueLots(tx);
     let picks = 0;
     for (const [index, id] of ids.entries()) {
       picks += (await openCycle(tx, id)).length;

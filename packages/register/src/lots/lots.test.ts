@@ -116,6 +116,48 @@ describe('suggested lots', () => {
   });
 });
 
+describe('the hold at 100% of a member that was not in the failed cycle', () => {
+  let lotId;
+  beforeEach(async () => void (lotId = await lotOf(0, 5)));
+  const fail = async () => inspect(register, (await api.generateSample(register, lotId))[0], 'close', 'low');
+  const heldIds = async () => (await suggest()).leftOut.find(({ reason }) => reason === 'held')?.ids ?? [];
+
+  it.each([
+    ['its lot is deleted', () => api.deleteLot(register, lotId, AGREED)],
+    ['it is first taken out', () => edit(items[5], { lotId: undefined })],
+  ])('follows it when %s', async (_, leave) => {
+    await fail();
+    await edit(items[5], { lotId });
+    await leave();
+    await expect(lotOf(5, 10)).rejects.toThrow('100%');
+    expect(await heldIds()).toContain(items[5]);
+    await accept((await suggest()).lots);
+  });
+
+  it('follows it from a lot that had inherited the hold, but not if it left before the hold came', async () => {
+    const second = await lotOf(5, 8);
+    await edit(items[4], { lotId: undefined });
+    await fail();
+    await edit(items[5], { lotId: undefined });
+    await edit(items[1], { lotId: second });
+    await api.deleteLot(register, second, AGREED);
+    expect(new Set(await heldIds())).toEqual(new Set([items[1], items[6], items[7]]));
+    await expect(lotOf(6, 8)).rejects.toThrow('100%');
+    expect((await api.getLotDetail(register, await lotOf(4, 6))).samplePercent).toBe(20);
+  });
+
+  it('ends when the lot that it left has earned a lower percentage', async () => {
+    await fail();
+    for (const next of [lotId, undefined]) await edit(items[5], { lotId: next });
+    for (const day of ['2027-01-07', '2029-01-07']) {
+      register.setToday(day);
+      for (const id of await api.generateSample(register, lotId)) await inspect(register, id, 'detailed');
+    }
+    await api.updateLot(register, lotId, { samplePercent: 20 }, AGREED);
+    expect((await api.getLotDetail(register, await lotOf(5, 10))).samplePercent).toBe(20);
+  });
+});
+
 describe('due samples', () => {
   it('leave out a lot that is open, ineligible, not due, or due only what no sample covers', async () => {
     const lots = [];
@@ -125,10 +167,10 @@ describe('due samples', () => {
     for (const id of items.slice(4, 7)) await edit(id, { enteredDetailedAt: '2026-01-06' });
     await edit(items[7], { enteredDetailedAt: undefined });
 
-    expect(await api.countDueSamples(register)).toBe(1);
+    expect(await api.countDueSamples(register)).toEqual({ due: 1, withoutGain: 1 });
     expect(await api.generateDueSamples(register)).toEqual({ lots: 1, picks: 1 });
     expect((await api.getLotDetail(register, lots[4])).openCycle.pickIds).toEqual([items[8]]);
-    expect(await api.countDueSamples(register)).toBe(0);
+    expect(await api.countDueSamples(register)).toEqual({ due: 0, withoutGain: 1 });
   });
 
   it('include the full cycle after a failed sample', async () => {

@@ -7,13 +7,19 @@ import { useCommand } from '../../hooks/useCommand';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import { showToast } from '../../platform/toast';
 
-/** Draws nothing while no sample is due. */
+/** Draws nothing while no lot has a member due. */
 export function GenerateDueSamples(): ReactElement | null {
   const { t } = useTranslation();
   const command = useCommand();
   const [percentDone, setPercentDone] = useState(0);
-  const count = useRegisterQuery(countDueSamples).data;
-  if (!count) return null;
+  const { due: count = 0, withoutGain = 0 } = useRegisterQuery(countDueSamples).data ?? {};
+  const leftOut =
+    withoutGain === 0 ? null : (
+      <Text variant="caption" tone="secondary" testID="no-sample-needed">
+        {t('lots.dueSamples.withoutGain', { count: withoutGain })}
+      </Text>
+    );
+  if (count === 0) return leftOut;
 
   async function generate(): Promise<void> {
     const outcome = await command.run((register) =>
@@ -31,6 +37,7 @@ export function GenerateDueSamples(): ReactElement | null {
           <Text variant="caption" tone="secondary">
             {t('lots.dueSamples.message')}
           </Text>
+          {leftOut}
         </Stack>
         <Button
           icon="list"

@@ -26,6 +26,7 @@ export function PackDialog<Result>({ title, pack, save, onSaved, onDismiss, chil
   const typed = form.values.inspector;
   const isOffered = names.slice(0, NAMES_OFFERED).includes(typed);
   const offered = names.filter((one) => isOffered || nameKey(one).includes(nameKey(typed))).slice(0, NAMES_OFFERED);
+  const isUnknown = typed.trim() !== '' && !names.some((one) => nameKey(one) === nameKey(typed));
   return (
     <FormDialog title={title} form={form} onDismiss={onDismiss}>
       {children}
@@ -36,7 +37,7 @@ export function PackDialog<Result>({ title, pack, save, onSaved, onDismiss, chil
       <DateField label={t('packs.finishBy')} hint={t('packs.movesNothing')} {...form.field('finishBy')} />
       <TextField
         label={t('packs.inspector')}
-        hint={t('packs.inspectorHint')}
+        hint={t(isUnknown ? 'packs.unknownInspector' : 'packs.inspectorHint')}
         autoCapitalize="words"
         {...form.field('inspector')}
       />

@@ -18,6 +18,10 @@ export const lots = {
     title_one: '{{count}} lot is due a sample',
     title_other: '{{count}} lots are due a sample',
     message: 'Each pick then falls due within 30 days.',
+    withoutGain_one:
+      'A sample would save nothing now in {{count}} lot. Its due members need inspecting anyway, such as for a first Detailed.',
+    withoutGain_other:
+      'A sample would save nothing now in {{count}} lots. Their due members need inspecting anyway, such as for a first Detailed.',
     generate: 'Generate all due samples',
     working: 'Choosing the picks',
   },

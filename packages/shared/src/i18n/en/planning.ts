@@ -83,6 +83,7 @@ export const packs = {
     '{{count}} of these is in a lot with no open sample. Generate the sample before it is inspected, or it covers no other member.',
   unsampled_other:
     '{{count}} of these are in lots with no open sample. Generate the samples before they are inspected, or they cover no other members.',
+  unknownInspector: 'No recent work bears this name. The pack reaches them only if it is spelt as they sign in.',
   knownNames: 'Known inspectors',
   left: '{{count}} to do',
   noItems: 'None of this pack’s items is in that state',
