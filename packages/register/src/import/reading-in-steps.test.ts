@@ -5,6 +5,8 @@ import Papa from 'papaparse';
 import { expect, test, vi } from 'vitest';
 import { readSpreadsheet } from './read-spreadsheet';
 
+// Test files share their modules, so a reader that an earlier file loaded would miss the spy.
+vi.hoisted(() => vi.resetModules());
 vi.mock('hucre/xlsx', { spy: true });
 
 const fileOf = (bytes) => ({ size: bytes.length, bytes: async () => bytes });

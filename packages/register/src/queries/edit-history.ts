@@ -1,6 +1,8 @@
 import {
   authorAndSender,
   compareText,
+  enteredInspectionSource,
+  formatDay,
   isDeletion,
   t,
   valuesOfEdit,
@@ -56,6 +58,21 @@ function shownChanges(edit: Revision, recordId: string): Revision['changes'] {
   return edit.entityId === recordId ? edit.changes.filter(({ field }) => field !== 'knownWork') : [];
 }
 
+/** Correcting a date that is kept on the item clears it, and enters a past inspection in its place. */
+async function correctedTo(
+  db: Database,
+  { entityId, createdAt }: Revision,
+  field: string,
+): Promise<string | undefined> {
+  const wrongId = `${entityId}:${field}`;
+  if (!enteredInspectionSource(wrongId)) return undefined;
+  const inspections = await findRecords(db, 'inspection', 'equipmentId', [entityId]);
+  const right = inspections.find((made) => made.past?.corrects === wrongId && made.createdAt === createdAt);
+  return (
+    right && t('schedule.correctedTo', { day: formatDay(right.performedOn), grade: t(`terms.grade.${right.grade}`) })
+  );
+}
+
 /** A record's edits in plain words, newest first. */
 export function listEdits(register: Register, recordId: string): Promise<EditSummary[]> {
   return register.read(async ({ db }) => {
@@ -70,7 +87,7 @@ export function listEdits(register: Register, recordId: string): Promise<EditSum
         changes.push({
           label: await fieldLabel(db, field, createdAt),
           from: await fieldText(db, entity, field, from, createdAt),
-          to: await fieldText(db, entity, field, to, createdAt),
+          to: (await correctedTo(db, revision, field)) ?? (await fieldText(db, entity, field, to, createdAt)),
           lost: lossOf(revision, field),
         });
       }

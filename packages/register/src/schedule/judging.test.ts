@@ -117,6 +117,9 @@ describe('a correction', () => {
   it('works on a typed date, and not on an inspection made in the app', async () => {
     await api.correctPastInspection(register, (await detail()).inspections[0].id, { day: '2024-01-06' }, 'Misread');
     expect([await due(), await verdicts()]).toEqual(['2026-01-06 close', [true]]);
+    expect((await api.listEdits(register, id))[0].changes).toMatchObject([
+      { label: 'Last Detailed', to: '6 Jan 2024 (a past Detailed)' },
+    ]);
     const made = await inspect(register, id, 'close');
     await expect(api.correctPastInspection(register, made, { grade: 'detailed' }, 'Deeper')).rejects.toThrow(
       'Only a past',

@@ -5,6 +5,7 @@ import { storeRecords } from '../store/store-records';
 import { addingEntry, addLot, addPlant, AGREED, allRecords, createMemoryBackend, inspect } from '../testing';
 import { openTestDevice, syncInTurn, type TestDevice } from '../testing';
 
+const NOW = Date.parse('2027-01-06T12:00:00Z');
 const YEAR = 365 * 86_400_000;
 const NOTHING_UNSENT = { pending: 0, rejected: 0, photos: 0, drafts: 0 };
 const equipmentOf = async (device: TestDevice, id: string) => (await app.getEquipmentDetail(device, id)).equipment;
@@ -75,13 +76,13 @@ describe('a device', () => {
   });
 
   it('takes back the stamp that the backend clamped, reports its clock, and corrects later stamps', async () => {
-    const backend = createMemoryBackend();
-    const ahead = await openTestDevice(backend, 'Day shift', () => Date.now() + YEAR);
+    const backend = createMemoryBackend(() => NOW);
+    const ahead = await openTestDevice(backend, 'Day shift', () => NOW + YEAR);
     const { items } = await addPlant(ahead, 1);
     expect((await ahead.syncNow()).clockErrorMs! / YEAR).toBeCloseTo(1, 3);
-    expect(Date.parse((await equipmentOf(ahead, items[0]!)).updatedAt)).toBeLessThanOrEqual(Date.now());
+    expect(Date.parse((await equipmentOf(ahead, items[0]!)).updatedAt)).toBeLessThanOrEqual(NOW);
     await app.updateEquipment(ahead, items[0]!, { likelihood: 1 }, AGREED);
-    expect(Date.parse((await equipmentOf(ahead, items[0]!)).updatedAt)).toBeLessThan(Date.now() + 1000);
+    expect(Date.parse((await equipmentOf(ahead, items[0]!)).updatedAt)).toBeLessThan(NOW + 1000);
   });
 
   it('never pushes to a different register behind the same address', async () => {
@@ -176,7 +177,7 @@ describe('photos', () => {
 describe('on a slow link', () => {
   /** Time passes only while bytes travel. */
   function slowLink(bytesPerSecond: number) {
-    let now = Date.now();
+    let now = NOW;
     const fast = createMemoryBackend(() => now);
     const timeouts: number[] = [];
     const travel = (json: string, timeout = REQUEST_TIMEOUT_MS) => {

@@ -14,6 +14,7 @@ export const schedule = {
   notYetInstalled: 'Not yet installed',
   farInstallation: 'An installation date cannot be more than 12 months ahead. Check the year.',
   notCorrectable: 'Only a past inspection that has not been voided can be corrected.',
+  correctedTo: '{{day}} (a past {{grade}})',
   lastDetailedCorrected: 'The date of the last Detailed was corrected.',
   installation: {
     kind_one: 'Replaced or moved unit',
