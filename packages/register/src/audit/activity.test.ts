@@ -49,6 +49,17 @@ it('lists each decision that relaxed something, with who and why, for a site and
   expect(await commands.listDecisions(register, { ...scope, siteId: 'other' })).toEqual([]);
 });
 
+it('leaves a decision with the site where it was made, after the item moves', async () => {
+  const { register, siteId, items } = await busyPlant();
+  register.setToday('2027-03-01');
+  const jetty = await commands.createSite(register, { name: 'Jetty' });
+  const areaId = await commands.createArea(register, { siteId: jetty, name: 'Berth', zone: 1, environment: 'moderate' });
+  await commands.updateEquipment(register, items[1]!, { areaId }, { ...AGREED, unitChange: 'real' });
+  const period = { from: '2027-02-01', to: '2027-02-08' };
+  expect(await commands.listDecisions(register, { ...period, siteId })).toHaveLength(7);
+  expect(await commands.listDecisions(register, { ...period, siteId: jetty })).toEqual([]);
+});
+
 it('searches and exports the log, newest first', async () => {
   const { register } = await busyPlant();
   const found = async (filter: commands.ActivityFilter) => (await commands.listActivity(register, filter)).items;

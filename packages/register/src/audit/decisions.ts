@@ -12,11 +12,13 @@ import {
   type TypedRecord,
 } from '@hei/shared';
 import { CREATED_AT } from '../database/activity-index';
+import type { Database } from '../database/database.types';
 import { readInBatches } from '../export/read-in-batches';
 import type { OnProgress } from '../import/import.types';
 import { between } from '../import/steps';
 import type { Reader, Register } from '../register';
 import type { Period } from '../reports/inspection-report';
+import { placesAt } from '../reports/place-of-inspection';
 import { findRecords, liveRecords } from '../store/read-records';
 import { instantsAround } from './days-as-instants';
 import { logLinesOf, type LogLine } from './log-lines';
@@ -64,11 +66,27 @@ function loweredIn(
   });
 }
 
+/** Puts each line about an item under the site that the item was on then, so that a move hides nothing from an audit. */
+async function atSitesOfTheTime(db: Database, lines: LogLine[]): Promise<LogLine[]> {
+  const places = await placesAt(
+    db,
+    lines.map(({ path }) => path.find(({ entity }) => entity === 'equipment')?.payload.id),
+    lines.map(({ at }) => at),
+  );
+  const siteIds = places.flatMap(({ siteId }) => siteId ?? []);
+  const sites = byId(await findRecords(db, 'site', 'id', siteIds));
+  return lines.map((line, index) => {
+    const site = sites.get(places[index]?.siteId ?? '');
+    return site ? { ...line, siteId: site.id, siteName: site.name } : line;
+  });
+}
+
 async function loadDecisions({ db }: Reader, entity: Entity, ids: string[]): Promise<Decision[]> {
   const payloads = await findRecords(db, entity, 'id', ids);
   const records = payloads.map((payload) => ({ entity, payload }) as TypedRecord).filter(kindOf);
   const checklists = byId(entity === 'inspection' ? await liveRecords(db, 'checklist') : []);
-  return (await logLinesOf(db, records)).flatMap((line, index) => {
+  const lines = await atSitesOfTheTime(db, await logLinesOf(db, records));
+  return lines.flatMap((line, index) => {
     const record = records[index] as TypedRecord;
     const decision = { ...line, kind: kindOf(record) as DecisionKind };
     return record.entity === 'inspection' ? loweredIn(record.payload, decision, checklists) : decision;
@@ -76,8 +94,8 @@ async function loadDecisions({ db }: Reader, entity: Entity, ids: string[]): Pro
 }
 
 /**
- * Every decision of the period that relaxed something, oldest first. An item's decisions go with it to the site that it
- * is on now. One that belongs to no site, such as a changed certificate, is listed for each.
+ * Every decision of the period that relaxed something, oldest first. One that belongs to no site, such as a changed
+ * certificate, is listed for each.
  */
 export async function listDecisions(
   register: Register,

@@ -36,44 +36,44 @@ async function keptSiteIds(db: Database, places: readonly ReportedPlace[]): Prom
   return keptIds;
 }
 
+async function withKeptSites(db: Database, places: readonly ReportedPlace[]): Promise<ReportedPlace[]> {
+  const keptIds = await keptSiteIds(db, places);
+  return places.map((place) => ({ ...place, siteId: keptIds.get(place.siteId) ?? place.siteId }));
+}
+
+/** Where each item was at its instant, by the edit history. */
+export async function placesAt(
+  db: Database,
+  itemIds: readonly (string | undefined)[],
+  instants: readonly Instant[],
+): Promise<ReportedPlace[]> {
+  const areaIds = (await recordsAt(db, 'equipment', itemIds, instants)).map((item) => item?.areaId);
+  const areas = await recordsAt(db, 'area', areaIds, instants);
+  const siteIds = areas.map((area) => area?.siteId);
+  const sites = await recordsAt(db, 'site', siteIds, instants);
+  const places = areas.map((area, index) => ({ siteId: area?.siteId, siteName: sites[index]?.name, area }));
+  return withKeptSites(db, places);
+}
+
 /** Where each inspection was made, by its id. One stored in format 1 does not say, so the edit history is asked. */
 export async function placesOf(db: Database, inspections: readonly Inspection[]): Promise<Map<string, ReportedPlace>> {
-  const unplaced = inspections.filter(({ place }) => !place);
-  const instants = unplaced.map(({ performedAt }) => performedAt);
-  const items = await recordsAt(
+  const inferred = await placesAt(
     db,
-    'equipment',
-    unplaced.map(({ equipmentId }) => equipmentId),
-    instants,
+    inspections.map(({ place, equipmentId }) => (place ? undefined : equipmentId)),
+    inspections.map(({ performedAt }) => performedAt),
   );
-  const areas = await recordsAt(
+  const stated = await withKeptSites(
     db,
-    'area',
-    items.map((item) => item?.areaId),
-    instants,
+    inspections.map(({ place }) =>
+      place ? { siteId: place.siteId, siteName: place.siteName, area: { name: place.areaName, zone: place.zone } } : {},
+    ),
   );
-  const sites = await recordsAt(
-    db,
-    'site',
-    areas.map((area) => area?.siteId),
-    instants,
-  );
+  return new Map(inspections.map(({ id, place }, index) => [id, (place ? stated : inferred)[index] ?? {}]));
+}
 
-  const places = new Map<string, ReportedPlace>(
-    unplaced.map(({ id }, index) => [
-      id,
-      { siteId: areas[index]?.siteId, siteName: sites[index]?.name, area: areas[index] },
-    ]),
-  );
-  for (const { id, place } of inspections) {
-    if (place)
-      places.set(id, {
-        siteId: place.siteId,
-        siteName: place.siteName,
-        area: { name: place.areaName, zone: place.zone },
-      });
-  }
-  const keptIds = await keptSiteIds(db, [...places.values()]);
-  for (const place of places.values()) place.siteId = keptIds.get(place.siteId) ?? place.siteId;
-  return places;
+/** Those of these inspections that were made at the site, wherever their items are now. With no site, all of them. */
+export async function madeAtSite(db: Database, ids: string[], siteId: string | undefined): Promise<string[]> {
+  if (!siteId) return ids;
+  const places = await placesOf(db, await findRecords(db, 'inspection', 'id', ids));
+  return ids.filter((id) => places.get(id)?.siteId === siteId);
 }
