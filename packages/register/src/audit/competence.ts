@@ -15,16 +15,16 @@ import {
   type QualificationInput,
 } from '@hei/shared';
 import { patched } from '../commands/patch';
+import { listedIn, selectDocs } from '../database/sql';
 import { readInBatches } from '../export/read-in-batches';
 import type { OnProgress } from '../import/import.types';
 import type { Reader, Register } from '../register';
-import { placesOf } from '../reports/place-of-inspection';
+import { madeAtSite } from '../reports/place-of-inspection';
 import { commit } from '../store/commit';
 import { created, deleted, edited } from '../store/edits';
 import { findRecords, liveRecords, requireLive } from '../store/read-records';
 import type { AuditScope } from './decisions';
 import { inspectorNames } from './review-cache';
-import { loadSubjects } from './subjects';
 
 export function addQualification(register: Register, input: QualificationInput): Promise<string> {
   return register.write(async (tx) => {
@@ -95,10 +95,7 @@ interface InspectionMade {
   performedOn: Day;
   grade: Grade;
   inspector: string;
-  /** It was typed in or imported afterwards. */
-  isPast: boolean;
   tagNo: string;
-  siteId: string | undefined;
 }
 
 export interface CompetenceAudit {
@@ -108,17 +105,13 @@ export interface CompetenceAudit {
   lapses: (InspectionMade & Competence)[];
 }
 
-async function loadInspectionsMade({ db }: Reader, ids: string[]): Promise<InspectionMade[]> {
-  const inspections = (await findRecords(db, 'inspection', 'id', ids)).filter(({ voided }) => !voided);
-  const records = inspections.map((payload) => ({ entity: 'inspection' as const, payload }));
-  const subjectOf = await loadSubjects(db, records);
-  const places = await placesOf(db, inspections);
-  return records.map((record) => {
-    const { id, performedOn, grade, inspector, past } = record.payload;
-    const { path } = subjectOf(record);
-    const tagNo = path.find((step) => step.entity === 'equipment')?.payload.tagNo ?? '';
-    return { inspectionId: id, performedOn, grade, inspector, isPast: !!past, tagNo, siteId: places.get(id)?.siteId };
-  });
+/** Picks its few fields in SQL, since a year of inspections with their answers is slow to parse. */
+async function loadInspectionsMade({ db }: Reader, ids: string[], siteId?: string): Promise<InspectionMade[]> {
+  const sql = `SELECT json_object('inspectionId', inspection.id, 'performedOn', performedOn, 'grade', doc->>'grade',
+      'inspector', doc->>'inspector',
+      'tagNo', ifnull((SELECT item.doc->>'tagNo' FROM equipment AS item WHERE item.id = equipmentId), '')) AS doc
+    FROM ${listedIn('inspection', 'id')} WHERE doc->>'voided' IS NULL`;
+  return selectDocs(db, sql, [JSON.stringify(await madeAtSite(db, ids, siteId))]);
 }
 
 /** Judges each inspection of the period that is not void, by the qualifications on record now. */
@@ -130,8 +123,8 @@ export async function auditCompetence(
   const findInspector = inspectorFinder(await register.read(({ db }) => liveRecords(db, 'qualification')));
   const period = { from: { sql: 'inspection WHERE performedOn BETWEEN ? AND ?', params: [from, to] }, order: 'rowid' };
   const batches: InspectionMade[][] = [];
-  for await (const batch of readInBatches(register, () => period, loadInspectionsMade, onProgress))
-    batches.push(batch.filter((made) => !siteId || made.siteId === siteId));
+  const load = (reader: Reader, ids: string[]): Promise<InspectionMade[]> => loadInspectionsMade(reader, ids, siteId);
+  for await (const batch of readInBatches(register, () => period, load, onProgress)) batches.push(batch);
 
   const judged = [...groupBy(batches.flat(), ({ inspector }) => findInspector(inspector))].map(([person, made]) => ({
     ...person,

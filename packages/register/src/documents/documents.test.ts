@@ -22,6 +22,7 @@ import {
 } from '..';
 import { addLot, addPlant, inspect, openTestRegister, passingForm } from '../testing';
 import { nodePdfSources, readPdf } from '../testing/test-documents';
+import { column, table } from './blocks';
 
 /** The headers of a 4 × 3 JPEG, and then a mark to find it by. */
 const jpeg = (mark: string) =>
@@ -109,6 +110,17 @@ test('users’ text stays text, and a character that the font lacks is spelt out
   const { text } = await print(register, 'dossier', item);
   expect(text).toContain('Café [U+6C34] [U+1F525][U+0007] end');
   expect(text).toContain('printed as codes');
+});
+
+test('a row that is taller than a page keeps every line, under its group’s name and headings', async () => {
+  const words = Array.from({ length: 200 }, (_, index) => `line${index}`);
+  const columns = [column('Site', 1, () => 'Jetty', { isGroup: true }), column('Remark', 1, () => words.join('\n'))];
+  const sections = [{ blocks: [table(columns, [0])] }];
+  const document = { kindName: 'Test', title: 'Tall', site: undefined, fileName: 'tall', sections };
+  const pages = await readPdf((await makePdf(await openTestRegister(), async () => document, sources)).bytes);
+  expect(pages.join(' ').match(/line\d+/g)).toEqual(words);
+  expect(pages).toHaveLength(4);
+  for (const page of pages) expect(page).toContain('Jetty Remark line');
 });
 
 test('the paper is A4 until Letter is chosen', async () => {

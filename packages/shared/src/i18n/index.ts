@@ -1,4 +1,4 @@
-import { createInstance } from 'i18next';
+import { createInstance, type TFunction } from 'i18next';
 import * as en from './en';
 
 declare module 'i18next' {
@@ -20,4 +20,13 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-export const t = i18n.getFixedT('en');
+const translate = i18n.getFixedT('en') as (key: string, values?: object) => string;
+const fixedTexts = new Map<string, string>();
+
+/** A long report asks for the same few words on every row, so a text without values is looked up only once. */
+export const t = ((key: string, values?: object): string => {
+  if (values) return translate(key, values);
+  const text = fixedTexts.get(key) ?? translate(key);
+  fixedTexts.set(key, text);
+  return text;
+}) as TFunction;

@@ -1,13 +1,13 @@
 import { addDays, addMonths, formatDay, localDay, parseOrRefuse, refuse, t, type Day } from '@hei/shared';
 import { auditCompetence } from '../../audit/competence';
 import { listDecisions } from '../../audit/decisions';
+import { listedIn, selectDocs } from '../../database/sql';
 import { countEquipment } from '../../queries/equipment-list';
 import { selectFaults, summariseFaults } from '../../queries/faults';
 import { getHomeCounts, listSites } from '../../queries/overview';
 import type { Reader, Register } from '../../register';
 import { periodSchema, selectPeriod, type Period } from '../../reports/inspection-report';
-import { placesOf } from '../../reports/place-of-inspection';
-import { findRecords } from '../../store/read-records';
+import { madeAtSite } from '../../reports/place-of-inspection';
 import { notice, section } from '../blocks';
 import type { DocumentJob, PrintedDocument, Section } from '../document.types';
 import { partOf, readAll } from '../job';
@@ -30,11 +30,9 @@ type Result = Charted['results'][number];
 /** By where each was made, and not by where its item is now. */
 function readResults(register: Register, scope: PackScope, job: DocumentJob): Promise<Result[]> {
   async function load({ db }: Reader, ids: string[]): Promise<Result[]> {
-    const inspections = await findRecords(db, 'inspection', 'id', ids);
-    const places = scope.siteId ? await placesOf(db, inspections) : undefined;
-    return inspections
-      .filter(({ id }) => places?.get(id)?.siteId === scope.siteId)
-      .map(({ voided, result }) => (voided ? 'voided' : result));
+    const sql = `SELECT json_quote(iif(doc->>'voided' IS NULL, doc->>'result', 'voided')) AS doc
+      FROM ${listedIn('inspection', 'id')}`;
+    return selectDocs(db, sql, [JSON.stringify(await madeAtSite(db, ids, scope.siteId))]);
   }
   return readAll(register, () => selectPeriod(scope), load, job);
 }

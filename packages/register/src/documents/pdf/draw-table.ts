@@ -1,91 +1,90 @@
-import { chunks, formatDay, groupBy, t } from '@hei/shared';
-import { autoTable, type CellHookData, type CellInput, type Styles } from 'jspdf-autotable';
+import { formatDay, groupBy, t } from '@hei/shared';
 import type { Column, Row, Table } from '../document.types';
-import { BODY, FONT, heightOf, INK, MARGIN, SUBHEADING, TONES, type Pages, type TextStyle } from './pages';
+import { BODY, heightOf, INK, MARGIN, SUBHEADING, TONES, type Pages, type TextStyle, type TypesetText } from './pages';
 
-const ROWS_AT_ONCE = 150;
 const PADDING = 4;
 const TICK_BOX = 9;
+const CELL: TextStyle = { size: 7.5 };
 const HEADING: TextStyle = { size: 7, bold: true, ink: INK.heading };
+const GROUP_NAME: TextStyle = { ...HEADING, size: 8.5 };
 
-const alignmentOf = ({ isNumber, isTickBox }: Column): TextStyle['align'] =>
-  isNumber ? 'right' : isTickBox ? 'center' : undefined;
-
-function cellsOf(pages: Pages, columns: Column[], { cells, tones }: Row): CellInput[] {
-  return cells.flatMap((cell = '', index): CellInput[] => {
-    if (columns[index]?.isGroup) return [];
-    const content = cell && columns[index]?.isDate ? formatDay(String(cell)) : pages.printable(String(cell));
-    const tone = tones[index];
-    return [tone ? { content, styles: { textColor: TONES[tone].ink, fontStyle: 'bold' } } : content];
-  });
+interface PlacedColumn extends Column {
+  /** Of its cell in each row. */
+  index: number;
+  left: number;
+  /** By tone and value. Most cells repeat an earlier one, and typesetting is the slow part of a long table. */
+  known: Map<string, TypesetText>;
 }
 
-type Advance = (rows: number) => Promise<void>;
-
-/** A long table is set in pieces, so that Cancel works. Its headings are drawn here, or each piece would repeat them. */
-async function drawRows(pages: Pages, table: Table, rows: Row[], advance: Advance): Promise<void> {
-  const columns = table.columns.filter(({ isGroup }) => !isGroup);
-  const scale = pages.width / columns.reduce((sum, { width }) => sum + width, 0);
-  const headings = columns.map(({ heading, width }) => pages.wrap(heading, width * scale - PADDING * 1.5, HEADING));
-  const headHeight = heightOf(Math.max(...headings.map(({ length }) => length)), HEADING) + 2 * PADDING;
-  const styles = columns.map((column): Partial<Styles> => ({
-    cellWidth: column.width * scale,
-    halign: alignmentOf(column) ?? 'left',
-    fontStyle: column.isStrong ? 'bold' : 'normal',
+/** The columns that are printed, with their widths in points. */
+function placeColumns(pages: Pages, all: Column[]): PlacedColumn[] {
+  const columns = all.map((column, index) => ({ ...column, index })).filter(({ isGroup }) => !isGroup);
+  const shareOf = (some: Column[]): number => some.reduce((sum, { width }) => sum + width, 0);
+  const scale = pages.width / shareOf(columns);
+  return columns.map((column, place) => ({
+    ...column,
+    left: pages.left + shareOf(columns.slice(0, place)) * scale,
+    width: column.width * scale,
+    known: new Map(),
   }));
-
-  let headedPage = 0;
-  function drawHeadings({ cell, column: { index } }: CellHookData): void {
-    if (index > 0 || headedPage === pages.number) return;
-    headedPage = pages.number;
-    const top = cell.y - headHeight;
-    pages.fill(pages.left, top, pages.width, headHeight, INK.wash);
-    let x = pages.left;
-    columns.forEach((column, place) => {
-      const [width, align] = [column.width * scale, alignmentOf(column)];
-      const offset = { left: PADDING, center: width / 2, right: width - PADDING }[align ?? 'left'];
-      pages.write(headings[place] ?? [], x + offset, top + PADDING, { ...HEADING, align });
-      x += width;
-    });
-    // The library has already chosen the font for this cell.
-    pages.use({ size: cell.styles.fontSize, bold: cell.styles.fontStyle === 'bold' });
-  }
-  function drawTickBox({ cell: { x, y, width, raw }, column: { index } }: CellHookData): void {
-    if (columns[index]?.isTickBox && !raw)
-      pages.frame(x + (width - TICK_BOX) / 2, y + PADDING, TICK_BOX, TICK_BOX, INK.soft);
-  }
-
-  pages.need(headHeight + 30);
-  pages.y += headHeight;
-  for (const piece of chunks(rows, ROWS_AT_ONCE)) {
-    autoTable(pages.pdf, {
-      body: piece.map((row) => cellsOf(pages, table.columns, row)),
-      theme: 'plain',
-      startY: pages.y,
-      margin: { top: MARGIN.top + headHeight, bottom: MARGIN.bottom, horizontal: MARGIN.side },
-      tableWidth: 'wrap',
-      rowPageBreak: 'avoid',
-      styles: {
-        font: FONT,
-        fontSize: 7.5,
-        textColor: INK.text,
-        cellPadding: PADDING,
-        lineColor: INK.rule,
-        lineWidth: { bottom: 0.4 },
-      },
-      columnStyles: Object.fromEntries(styles.entries()),
-      willDrawCell: drawHeadings,
-      didDrawCell: drawTickBox,
-      didDrawPage: ({ cursor }) => {
-        pages.y = cursor?.y ?? pages.y;
-      },
-    });
-    await advance(piece.length);
-  }
 }
 
-export async function drawTable(pages: Pages, table: Table, advance: Advance): Promise<void> {
-  const { columns, rows, title, empty = '' } = table;
+function typesetIn(pages: Pages, column: PlacedColumn, text: string, style: TextStyle): TypesetText {
+  const { left, width, isNumber, isTickBox } = column;
+  const align = isNumber ? 'right' : isTickBox ? 'center' : undefined;
+  const offset = { left: PADDING, center: width / 2, right: width - PADDING }[align ?? 'left'];
+  return pages.typeset(pages.wrap(text, width - PADDING * 1.5, style), left + offset, { ...style, align });
+}
+
+function cellOf(pages: Pages, column: PlacedColumn, { cells, tones }: Row): TypesetText {
+  const [value, tone] = [String(cells[column.index] ?? ''), tones[column.index]];
+  const key = `${tone} ${value}`;
+  let cell = column.known.get(key);
+  if (!cell) {
+    const style = { ...CELL, bold: column.isStrong || !!tone, ink: tone && TONES[tone].ink };
+    cell = typesetIn(pages, column, value && column.isDate ? formatDay(value) : value, style);
+    column.known.set(key, cell);
+  }
+  return cell;
+}
+
+const linesIn = (cells: TypesetText[]): number => Math.max(1, ...cells.map(({ lines }) => lines.length));
+const rowHeight = (lineCount: number, style = CELL): number => heightOf(lineCount, style) + 2 * PADDING;
+
+function drawHeadings(pages: Pages, headings: TypesetText[], groupName: string | undefined): void {
+  if (groupName) {
+    pages.flow(groupName, GROUP_NAME);
+    pages.y += PADDING;
+  }
+  const height = rowHeight(linesIn(headings), HEADING);
+  pages.fill(pages.left, pages.y, pages.width, height, INK.wash);
+  pages.writeTypeset(headings, pages.y + PADDING);
+  pages.y += height;
+}
+
+/** A row moves whole to the next page, unless it takes more than half of one. */
+function drawRow(pages: Pages, columns: PlacedColumn[], row: Row, turnPage: () => void): void {
+  const cells = columns.map((column) => cellOf(pages, column, row));
+  const lineCount = linesIn(cells);
+  const isTall = rowHeight(lineCount) > (pages.bottom - MARGIN.top) / 2;
+  if (pages.y + rowHeight(isTall ? 3 : lineCount) > pages.bottom) turnPage();
+  for (const { isTickBox, index, left, width } of columns) {
+    if (isTickBox && !row.cells[index])
+      pages.frame(left + (width - TICK_BOX) / 2, pages.y + PADDING, TICK_BOX, TICK_BOX, INK.soft);
+  }
+  for (let from = 0; from < lineCount; ) {
+    if (from > 0) turnPage();
+    const room = Math.round((pages.bottom - pages.y - 2 * PADDING) / heightOf(1, CELL));
+    const to = Math.min(lineCount, from + Math.max(1, room));
+    pages.writeTypeset(cells, pages.y + PADDING - heightOf(from, CELL), from, to);
+    pages.y += rowHeight(to - from);
+    from = to;
+  }
+  pages.rule(pages.y, INK.rule, 0.4);
+}
+
+export async function drawTable(pages: Pages, table: Table, advance: (rows: number) => Promise<void>): Promise<void> {
+  const { rows, title, empty = '' } = table;
   if (title) {
     pages.need(rows.length > 0 ? 110 : 30);
     pages.flow(title, SUBHEADING);
@@ -93,14 +92,24 @@ export async function drawTable(pages: Pages, table: Table, advance: Advance): P
   }
   if (rows.length === 0) return pages.flow(empty, { ...BODY, ink: INK.soft });
 
-  const groupAt = columns.findIndex(({ isGroup }) => isGroup);
+  const columns = placeColumns(pages, table.columns);
+  const headings = columns.map((column) => typesetIn(pages, column, column.heading, HEADING));
+  const groupAt = table.columns.findIndex(({ isGroup }) => isGroup);
   for (const [name, group] of groupBy(rows, ({ cells }) => cells[groupAt])) {
-    if (groupAt >= 0) {
-      if (group[0] !== rows[0]) pages.y += 2 * PADDING;
-      pages.need(85);
-      pages.flow(String(name ?? t('common.notRecorded')), { ...HEADING, size: 8.5 });
-      pages.y += PADDING;
+    const groupName = groupAt < 0 ? undefined : String(name ?? t('common.notRecorded'));
+    const turnPage = (): void => {
+      pages.need(Infinity);
+      drawHeadings(pages, headings, groupName);
+    };
+    const first = group[0] as Row;
+    if (first !== rows[0]) pages.y += 2 * PADDING;
+    // Headings are not left alone at the foot of a page.
+    const firstLines = linesIn(columns.map((column) => cellOf(pages, column, first)));
+    pages.need(rowHeight(linesIn(headings) + (groupName ? 3 : 0)) + Math.min(rowHeight(firstLines), pages.bottom / 2));
+    drawHeadings(pages, headings, groupName);
+    for (const row of group) {
+      drawRow(pages, columns, row, turnPage);
+      await advance(1);
     }
-    await drawRows(pages, table, group, advance);
   }
 }

@@ -1,11 +1,11 @@
 import { strFromU8 } from 'fflate';
-import { jsPDF } from 'jspdf';
+import { jsPDF, type Font } from 'jspdf';
 import type { PaperSize, PdfSources, Tone } from '../document.types';
 
 // Lengths are in points.
 export const MARGIN = { side: 42, top: 82, bottom: 54 };
 export const GAP = 10;
-export const FONT = 'Inter';
+const FONT = 'Inter';
 const LINE_HEIGHT = 1.3;
 
 /** Paper is white whatever the theme. These stay legible on a monochrome printer. */
@@ -23,6 +23,18 @@ export interface TextStyle {
   bold?: boolean;
   ink?: string;
   align?: 'right' | 'center';
+}
+
+/** Text that is ready to be drawn at any height on any page. Each line is in PDF operators. */
+export interface TypesetText {
+  lines: string[];
+  ink: string;
+}
+
+/** What jsPDF offers its plug-ins, but leaves out of its types. */
+interface PluginApi {
+  pdfEscape16(text: string, font: Font): string;
+  internal: { write(operators: string): void };
 }
 
 export const BODY: TextStyle = { size: 9 };
@@ -73,11 +85,8 @@ export class Pages {
       });
   }
 
-  use({ size, bold, ink = INK.text }: TextStyle): jsPDF {
-    return this.pdf
-      .setFont(FONT, bold ? 'bold' : 'normal')
-      .setFontSize(size)
-      .setTextColor(ink);
+  private use({ size, bold }: TextStyle): jsPDF {
+    return this.pdf.setFont(FONT, bold ? 'bold' : 'normal').setFontSize(size);
   }
 
   widthOf(text: string, style: TextStyle): number {
@@ -95,8 +104,39 @@ export class Pages {
   /** Draws at a place on this page, and gives the height used. */
   write(text: string | string[], x: number, top: number, style: TextStyle): number {
     const wrapped = typeof text === 'string' ? [this.printable(text)] : text;
-    if (wrapped.length > 0) this.use(style).text(wrapped, x, top + style.size, { align: style.align });
+    const { size, align, ink = INK.text } = style;
+    if (wrapped.length > 0) this.use(style).setTextColor(ink).text(wrapped, x, top + size, { align });
     return heightOf(wrapped.length, style);
+  }
+
+  /** For tables. `write` would measure and encode each repeated cell again, which takes several times as long. */
+  typeset(wrapped: string[], x: number, style: TextStyle): TypesetText {
+    const { size, align, ink = INK.text } = style;
+    const font = this.use(style).getFont();
+    const lines = wrapped.map((line, index) => {
+      const left = align ? x - this.pdf.getTextWidth(line) / (align === 'center' ? 2 : 1) : x;
+      const drop = size + heightOf(index, style);
+      const glyphs = this.plugin.pdfEscape16(line, font);
+      return `BT /${font.id} ${size} Tf ${left.toFixed(1)} -${drop.toFixed(1)} Td <${glyphs}> Tj ET`;
+    });
+    return { lines, ink };
+  }
+
+  /** Draws these side by side on this page: all their lines, or those of the range given. */
+  writeTypeset(texts: TypesetText[], top: number, fromLine = 0, toLine = Infinity): void {
+    const { internal } = this.plugin;
+    internal.write(`q 1 0 0 1 0 ${(this.bottom + MARGIN.bottom - top).toFixed(2)} cm`);
+    let inkInUse = '';
+    for (const { lines, ink } of texts) {
+      if (ink !== inkInUse) this.pdf.setFillColor(ink);
+      inkInUse = ink;
+      for (const line of lines.slice(fromLine, toLine)) internal.write(line);
+    }
+    internal.write('Q');
+  }
+
+  private get plugin(): PluginApi {
+    return this.pdf as unknown as PluginApi;
   }
 
   /** Draws from the current position, over as many pages as it takes. */
