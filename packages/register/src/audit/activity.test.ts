@@ -53,7 +53,12 @@ it('leaves a decision with the site where it was made, after the item moves', as
   const { register, siteId, items } = await busyPlant();
   register.setToday('2027-03-01');
   const jetty = await commands.createSite(register, { name: 'Jetty' });
-  const areaId = await commands.createArea(register, { siteId: jetty, name: 'Berth', zone: 1, environment: 'moderate' });
+  const areaId = await commands.createArea(register, {
+    siteId: jetty,
+    name: 'Berth',
+    zone: 1,
+    environment: 'moderate',
+  });
   await commands.updateEquipment(register, items[1]!, { areaId }, { ...AGREED, unitChange: 'real' });
   const period = { from: '2027-02-01', to: '2027-02-08' };
   expect(await commands.listDecisions(register, { ...period, siteId })).toHaveLength(7);

@@ -1,4 +1,4 @@
-import { formChecks, MAX_PHOTO_BYTES } from '@hei/shared';
+import { formChecks, itemFacts, MAX_PHOTO_BYTES } from '@hei/shared';
 import { describe, expect, it } from 'vitest';
 import * as commands from '..';
 import { rebuildCaches } from '../schedule/rebuild-caches';
@@ -6,6 +6,7 @@ import {
   addPlant,
   AGREED,
   backupOf,
+  equipmentInput,
   inspect,
   listedDue,
   openTestRegister,
@@ -125,6 +126,11 @@ describe('a certificate', () => {
     await commands.addCertificate(register, { number: 'Sira 10ATEX1234X', specialConditions: 'Damp cloth only.' });
     const { asked } = formChecks((await commands.getInspectionForm(register, item!)).inspected, 'visual');
     expect(asked.find(({ id }) => id === 'special-conditions')?.conditions).toBe('Sira 10ATEX1234X: Damp cloth only.');
+    expect(itemFacts(await commands.getEquipmentDetail(register, item!), 'protection', 'maker')).toContainEqual({
+      name: 'specialConditions',
+      label: 'Special conditions',
+      text: 'Sira 10ATEX1234X: Damp cloth only.',
+    });
     await expect(commands.submitInspection(register, earlier)).rejects.toThrow('1 check still needs an answer');
     await expect(commands.addCertificate(register, { number: 'SIRA10ATEX1234 X' })).rejects.toThrow('already has');
   });
@@ -147,6 +153,35 @@ describe('a certificate', () => {
     expect(await commands.listAttachments(restored.register, owner)).toMatchObject([{ name: 'Issue 3.pdf' }]);
     expect([...restored.files.get(hash)!]).toEqual([...PDF]);
   });
+});
+
+it('keeps a logo and attachments through a merge of duplicates, a sync, and a restore on an empty device', async () => {
+  const { a, b, item } = await twoDevices();
+  const { site, area } = await commands.getEquipmentDetail(a, item);
+  const logo = await commands.addLoosePhoto(a, a.photos, Uint8Array.of(0xff, 0xd8, 0xff, 1));
+  await commands.updateSite(a, site!.id, { logo });
+  await commands.attachFile(a, a.photos, { entity: 'equipment', id: item }, FILE);
+  await commands.attachFile(a, a.photos, { entity: 'area', id: area!.id }, FILE);
+
+  const { tagNo } = (await commands.getEquipmentDetail(b, item)).equipment;
+  const siteId = await commands.createSite(b, { name: 'Twin' });
+  const areaId = await commands.createArea(b, { ...area!, siteId });
+  const twin = await commands.createEquipment(b, equipmentInput(areaId, tagNo));
+  await syncInTurn(a, b);
+  await commands.mergeDuplicates(b, 'site', siteId, [siteId, site!.id], AGREED);
+  await syncInTurn(b, a);
+
+  const restored = await emptyDevice();
+  const { register, files } = restored;
+  await restoreInto(restored, (await backupOf({ register: a, photos: a.photos })).bytes);
+  expect(await commands.listSites(register)).toMatchObject([{ id: siteId, logo }]);
+  const [file] = await commands.listAttachments(register, { entity: 'equipment', id: twin });
+  expect(await commands.listAttachments(register, { entity: 'area', id: areaId })).toMatchObject([
+    { hash: file!.hash },
+  ]);
+  expect([...files.keys()].sort()).toEqual([logo, file!.hash].sort());
+  await b.fetchPhoto(logo);
+  expect(await b.photos.read(logo)).toHaveLength(4);
 });
 
 it('refuses a repeated file, and a large one unread', async () => {

@@ -16,7 +16,6 @@ import {
   type MissedVisit,
 } from '@hei/shared';
 import { listAttachments } from '../audit/attachments';
-import { withCertificateConditions } from '../audit/certificates';
 import { loadFaults } from '../faults/load-faults';
 import { getDeferrals } from '../planning/deferrals';
 import { listEdits, type EditSummary } from '../queries/edit-history';
@@ -159,7 +158,6 @@ export async function describeDossier(register: Register, id: string): Promise<P
     by: authorAndSender(equipment.createdBy, equipment.sentBy),
     changes: [],
   };
-  const certified = { ...detail, equipment: await register.read(({ db }) => withCertificateConditions(db, equipment)) };
   const files = (await listAttachments(register, { entity: 'equipment', id })).map(({ name }) => name);
   const suits = describeSuitability(suitability, equipment, area);
   const suitsTone = ({ suitable: 'neutral', unsuitable: 'fail', unknown: 'warning' } as const)[suitability.status];
@@ -186,7 +184,7 @@ export async function describeDossier(register: Register, id: string): Promise<P
       section(t('faults.field.equipment'), serviceFacts(detail)),
       section(
         t('equipment.section.nameplate'),
-        facts(...fieldFacts(certified, ['protection', 'maker'], t('common.notRecorded')), [
+        facts(...fieldFacts(detail, ['protection', 'maker'], t('common.notRecorded')), [
           t('documents.label.attachments'),
           lines(...files),
         ]),

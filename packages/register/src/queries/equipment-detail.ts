@@ -27,6 +27,7 @@ import {
   type Site,
   type Suitability,
 } from '@hei/shared';
+import { withCertificateConditions } from '../audit/certificates';
 import { liveCustomFields } from '../commands/custom-fields';
 import { findDraft, type Draft } from '../commands/drafts';
 import { selectValue } from '../database/sql';
@@ -52,6 +53,8 @@ export interface EquipmentDetail {
   scheduledAs: PlacedItem;
   schedule: Schedule;
   suitability: Suitability;
+  /** Those of its certificates, and then its own. */
+  specialConditions: string | undefined;
   /** Removed and deleted equipment has none. */
   due: (Due & { explanation: string }) | undefined;
   /** An inspection now would be part of its lot's sample. */
@@ -96,6 +99,7 @@ export function getEquipmentDetail(register: Register, id: string): Promise<Equi
       lot,
       schedule,
       suitability: suitabilityOf(facts),
+      specialConditions: (await withCertificateConditions(db, equipment)).specialConditions,
       scheduledAs: { equipment: applying.equipment, area: applying.area, lot: applying.lot },
       due: explainedDue(facts, schedule, today),
       isPick,

@@ -32,12 +32,14 @@ export interface ItemFact {
 interface DescribedItem {
   equipment: Equipment;
   schedule: Schedule;
+  specialConditions: string | undefined;
   customFields: CustomField[];
 }
 
-function factText(field: Field, { equipment, schedule }: DescribedItem): string | undefined {
+function factText(field: Field, { equipment, schedule, specialConditions }: DescribedItem): string | undefined {
   const { protection, epl, eplInferred } = equipment;
   if (field.name === 'enteredDetailedAt') return schedule.lastDetailedAt ? formatDay(schedule.lastDetailedAt) : '';
+  if (field.name === 'specialConditions') return specialConditions ?? '';
   if (field.name === 'epl' && epl && eplInferred) return t('equipment.detail.inferred', { epl });
   if (field.name === 'protection')
     return CONCEPT_OPTIONS.flatMap(({ value, label }) => (protection.includes(value) ? label : [])).join('\n');

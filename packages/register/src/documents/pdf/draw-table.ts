@@ -72,7 +72,7 @@ function drawRow(pages: Pages, columns: PlacedColumn[], row: Row, turnPage: () =
     if (isTickBox && !row.cells[index])
       pages.frame(left + (width - TICK_BOX) / 2, pages.y + PADDING, TICK_BOX, TICK_BOX, INK.soft);
   }
-  for (let from = 0; from < lineCount; ) {
+  for (let from = 0; from < lineCount;) {
     if (from > 0) turnPage();
     const room = Math.round((pages.bottom - pages.y - 2 * PADDING) / heightOf(1, CELL));
     const to = Math.min(lineCount, from + Math.max(1, room));

@@ -105,7 +105,10 @@ export class Pages {
   write(text: string | string[], x: number, top: number, style: TextStyle): number {
     const wrapped = typeof text === 'string' ? [this.printable(text)] : text;
     const { size, align, ink = INK.text } = style;
-    if (wrapped.length > 0) this.use(style).setTextColor(ink).text(wrapped, x, top + size, { align });
+    if (wrapped.length > 0)
+      this.use(style)
+        .setTextColor(ink)
+        .text(wrapped, x, top + size, { align });
     return heightOf(wrapped.length, style);
   }
 
