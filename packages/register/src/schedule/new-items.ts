@@ -17,9 +17,13 @@ const TABLES_ABOUT_ITEMS = [
   'pack_item',
 ];
 
+/** Most of these tables are empty at such a time, which SQLite finds out once and not for each item. */
+const holdsItem = (table: string): string =>
+  `EXISTS (SELECT 1 FROM ${table}) AND EXISTS (SELECT 1 FROM ${table} WHERE equipmentId = listed.value)`;
+
 const SELECT_HELD = `SELECT listed.value AS id FROM json_each(?) AS listed
   WHERE EXISTS (SELECT 1 FROM equipment WHERE equipment.id = listed.value)
-  ${TABLES_ABOUT_ITEMS.map((table) => `OR EXISTS (SELECT 1 FROM ${table} WHERE equipmentId = listed.value)`).join(' ')}`;
+  OR ${TABLES_ABOUT_ITEMS.map(holdsItem).join(' OR ')}`;
 
 /** The item whose own record or inspection this is. */
 export function ownerOf({ entity, payload }: TypedRecord): string | undefined {
