@@ -20,6 +20,8 @@ test('an engineer filters, changes and exports a list, and every tab shows the r
   await page.getByRole('radio', { name: 'Low risk' }).click();
   await tap(page, 'sort-tagNo', 'choose-columns', 'column-serial', 'columns-done');
   await expect(shown(page, 'sort-serial')).toBeVisible();
+  // The page's order, which Tab and screen readers follow, is the sorted one too.
+  await expect(page.getByTestId(/^equipment-row-/).filter({ visible: true })).toContainText(['JB-1102', 'JB-1101']);
   await page.reload();
   await expect(shown(page, 'filter-band')).toHaveAccessibleName('Risk band: Low risk');
   await expect(shown(page, 'sort-serial')).toBeVisible();
