@@ -132,7 +132,7 @@ test('conflicts and duplicates restored into Single Device can be settled there,
     ]);
   });
   await page.setViewportSize({ width: 360, height: 740 });
-  await startSingleDevice(page);
+  await startSingleDevice(page, 'Site engineer');
   await tap(page, 'home-restore');
   await chooseBackup(page, (await backupOf(source)).bytes);
   await expect(page.getByTestId('backup-preview')).toBeVisible();

@@ -73,7 +73,7 @@ test('a messy register of 5,000 rows gives the right due list, and every cell is
   const overdue = good.filter(({ dueOn }) => dueOn < TODAY).length;
   await page.clock.setFixedTime(`${TODAY}T12:00:00`);
   await page.setViewportSize({ width: 1280, height: 900 });
-  await startSingleDevice(page);
+  await startSingleDevice(page, 'Site engineer');
   await page.getByTestId('nav-import').click();
   await chooseRegister(page, 'register.csv', writeCsv(rows, { delimiter: ';' }));
   await page.getByTestId('question-status=out of service-removed').click();

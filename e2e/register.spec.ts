@@ -71,6 +71,10 @@ test('Acceptance check 4: the same equipment in a harsh area has an interval of 
     await tap(page, 'back', 'delete-place', 'confirm-accept');
     await expect(page.getByTestId('confirm-dialog')).toContainText('Pump House still holds 1 item of equipment');
     await tap(page, 'confirm-cancel', 'equipment-row-P-101', 'delete-equipment', 'confirm-accept');
+    await expect(page.getByText('Who is making this change?')).toBeVisible();
+    await page.getByTestId('confirm-answer').fill('Site engineer');
+    await tap(page, 'confirm-accept');
+    await expect(page.getByText('Who is making this change?')).toHaveCount(0);
     await giveReason(page);
     await expect(shown(page, 'equipment-count')).toHaveText('0 items');
     await tap(page, 'delete-place', 'confirm-accept');

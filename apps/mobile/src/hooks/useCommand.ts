@@ -1,5 +1,5 @@
 import { useCallback, useRef, useState } from 'react';
-import type { CommitOptions, Register } from '@hei/register';
+import { setAuthor, type CommitOptions, type Register } from '@hei/register';
 import { messageOf, Refusal, t, type Problem } from '@hei/shared';
 import { useAsk, type Ask } from './useConfirm';
 import { useRegister } from './useRegister';
@@ -23,8 +23,21 @@ function problemsIn(error: unknown): Problem[] {
   return [{ code: 'write-failed', message: t('common.writeFailed', { cause: messageOf(error) }) }];
 }
 
+type Asker = (ask: Ask, message: string, register: Register) => Promise<CommitOptions | undefined>;
+
 /** Refusals that are questions, by code. Each gives the options to try again with, unless the person declines. */
-const QUESTIONS: Record<string, (ask: Ask, message: string) => Promise<CommitOptions | undefined>> = {
+const QUESTIONS: Record<string, Asker> = {
+  async 'needs-name'(ask, message, register) {
+    const name = await ask({
+      title: t('activity.whoAreYou'),
+      message,
+      field: { label: t('inspection.yourName'), hint: t('inspection.nameHint') },
+      confirmLabel: t('reasons.confirm'),
+    });
+    if (!name) return undefined;
+    await setAuthor(register, name);
+    return {};
+  },
   async 'is-correction'(ask, message) {
     const options = (['correction', 'real'] as const).map((value) => ({
       value,
@@ -90,7 +103,7 @@ async function attempt<Result>(work: Work<Result>, register: Register, ask: Ask)
         const question = QUESTIONS[code];
         if (!question || asked.has(code)) return { ok: false, problems };
         asked.add(code);
-        const answer = await question(ask, message);
+        const answer = await question(ask, message, register);
         if (!answer) return { ok: false, problems: [] };
         options = { ...options, ...answer };
       }
@@ -111,7 +124,10 @@ export function useCommand({ inline = false } = {}): Command {
       if (isRunning.current) return { ok: false, problems: [] };
       isRunning.current = true;
       setState({ pending: true, problems: [] });
-      const outcome = await attempt(work, register, ask);
+      const outcome = await attempt(work, register, ask).catch((error: unknown) => ({
+        ok: false as const,
+        problems: problemsIn(error),
+      }));
       const problems = outcome.ok ? [] : outcome.problems;
       isRunning.current = false;
       setState({ pending: false, problems });

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import * as commands from '..';
+import { AUTHOR_SETTING, writeSetting } from '../database/settings';
 import { addPlant, AGREED, equipmentInput, inspect, listedDue, openTestRegister } from '../testing';
 
 async function busyPlant() {
@@ -63,6 +64,21 @@ it('leaves a decision with the site where it was made, after the item moves', as
   const period = { from: '2027-02-01', to: '2027-02-08' };
   expect(await commands.listDecisions(register, { ...period, siteId })).toHaveLength(7);
   expect(await commands.listDecisions(register, { ...period, siteId: jetty })).toEqual([]);
+});
+
+it('lets a device with no name tighten, but not relax or delete', async () => {
+  const register = await openTestRegister();
+  await register.write(({ db }) => writeSetting(db, AUTHOR_SETTING, ''));
+  const item = (await addPlant(register, 1)).items[0]!;
+  await commands.updateEquipment(register, item, { likelihood: 5 });
+  const refusal = { problems: [{ code: 'needs-name' }] };
+  await expect(commands.updateEquipment(register, item, { likelihood: 4 })).rejects.toMatchObject(refusal);
+  await expect(commands.deleteEquipment(register, item, AGREED)).rejects.toMatchObject(refusal);
+  await commands.setAuthor(register, 'Åsa');
+  await commands.deleteEquipment(register, item, AGREED);
+  expect(await commands.listDecisions(register, { from: '2027-01-06', to: '2027-01-06' })).toMatchObject([
+    { by: 'Åsa' },
+  ]);
 });
 
 it('searches and exports the log, newest first', async () => {

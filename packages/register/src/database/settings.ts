@@ -15,3 +15,5 @@ export const AUTHOR_SETTING = 'author';
 export const PERSON_SETTING = 'person';
 /** Milliseconds to add to this device's clock to get the server's. */
 export const CLOCK_OFFSET_SETTING = 'clockOffset';
+/** True once the sample plant has been loaded. */
+export const SAMPLE_SETTING = 'sample';

@@ -2,7 +2,7 @@ import { addDays, checklistFor, Refusal, t, type AnswerInput, type Grade } from 
 import { generateSample } from '../commands/cycles';
 import { submitInspection } from '../commands/inspections';
 import { createLot, updateLot } from '../commands/lots';
-import { readSetting, writeSetting } from '../database/settings';
+import { readSetting, SAMPLE_SETTING, writeSetting } from '../database/settings';
 import { selectCount } from '../database/sql';
 import { createWorkPack, deferInspections } from '../planning';
 import type { Register, Transaction } from '../register';
@@ -14,7 +14,6 @@ import { SAMPLE_HISTORY } from './sample-history';
 import { SAMPLE_SITES } from './sample-sites';
 import type { Finding, SampleEvent, SampleItem, SampleSite } from './sample.types';
 
-const SAMPLE_SETTING = 'sample';
 const ENGINEER = 'Inspection engineer';
 const INSPECTOR = 'Day shift inspector';
 const FIELD_WORK = ['inspect', 'raise', 'make-safe', 'repair', 'close'];

@@ -25,6 +25,7 @@ import { appendToChangeLog } from '../sync/change-log';
 import { withKnownWork } from '../sync/crossed-deletions';
 import type { Edit } from './edits';
 import { reasonNeeded, unexplained } from './relaxations';
+import { requireNameFor } from './require-name';
 import { requireRoleFor } from './require-role';
 import { storeRecords } from './store-records';
 
@@ -104,6 +105,7 @@ async function save(tx: Transaction, actions: Actions, { reason, source }: Commi
   }
 
   const written = entries.flatMap(recordsOf);
+  await requireNameFor(tx, written);
   await keepPhotos(tx.db, written.flatMap(photosOf));
   if (tx.keepsChangeLog) await catchUpBefore(tx, written);
   const effects = await storeRecords(tx, written);

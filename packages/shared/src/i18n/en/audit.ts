@@ -137,6 +137,8 @@ export const activity = {
   added: 'Added',
   deleted: 'Deleted',
   merged: 'Merged into its duplicate',
+  whoAreYou: 'Who is making this change?',
+  needsName: 'The audit trail has to say who made this change, and this device has no name yet.',
   broughtBack: 'Brought back',
   voided: 'Voided',
   imported: 'By import',
