@@ -1,4 +1,4 @@
-import { getRandomValues, randomUUID } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
 import { loadSamplePlant, removeAbandonedPhotos, undoUnfinishedRestore } from '@hei/register';
 import { t } from '@hei/shared';
 import { caches } from '../platform/caches';
@@ -11,6 +11,9 @@ import { secretStore } from '../platform/secrets';
 import { slowHash } from '../platform/slow-hash';
 import { readSignIn, revokeSignIn } from '../sign-in/token-store';
 import type { ModePlatform } from './mode.types';
+import { orderedIds } from './ordered-ids';
+
+const randomBytes = (count: number): Uint8Array => getRandomValues(new Uint8Array(count));
 
 export const devicePlatform: ModePlatform = {
   databaseFile,
@@ -33,6 +36,6 @@ export const devicePlatform: ModePlatform = {
     await removeAbandonedPhotos(register, photoStore);
   },
   clock: () => Date.now(),
-  newId: randomUUID,
-  randomBytes: (count) => getRandomValues(new Uint8Array(count)),
+  newId: orderedIds(Date.now(), randomBytes),
+  randomBytes,
 };

@@ -28,6 +28,7 @@ export class FieldColumn {
   private readonly readings = new Map<string, CellReading>();
   private readonly ownWords = new Map<string, NonNullable<Question['parts']>[number]>();
   private readonly mustBeAnswered = new Set<string>();
+  private readonly mostRemembered: number;
   private readonly yesAndNo: ReturnType<typeof yesAndNoMeanings>;
 
   constructor(
@@ -37,6 +38,7 @@ export class FieldColumn {
     readonly heading: string | undefined,
     private readonly answers: Answers,
   ) {
+    this.mostRemembered = isDateField(field) ? Infinity : MOST_TEXTS_REMEMBERED;
     this.yesAndNo = yesAndNoMeanings(field, heading ?? '');
   }
 
@@ -51,7 +53,7 @@ export class FieldColumn {
     let reading = this.readings.get(cell);
     if (!reading) {
       reading = readCell(this.field, this.spelledOut(cell), order);
-      if (this.readings.size < MOST_TEXTS_REMEMBERED || isDateField(this.field)) this.readings.set(cell, reading);
+      if (this.readings.size < this.mostRemembered) this.readings.set(cell, reading);
     }
     if (!reading.isOwnWord || !this.heading) return reading;
 

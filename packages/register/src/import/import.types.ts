@@ -91,7 +91,7 @@ export type CellValues = OtherCells &
   Required<Pick<EquipmentInput, Exclude<EquipmentFieldName, keyof RicherCells>>>;
 
 export type ImportField = keyof CellValues;
-/** Blank cells are left out. */
+/** A blank cell gives no value. */
 export type RowValues = Partial<CellValues>;
 /** A column is read as a field, kept as a custom field, or left out. */
 export type ColumnUse = ImportField | 'custom' | undefined;

@@ -80,6 +80,9 @@ class RowReader {
   readonly kept: KeptColumn[];
   private readonly asWrittenIds = new Map<FieldColumn, CustomFieldId>();
   private readonly width: number;
+  /** Every row starts as a copy of this. Rows that share one shape are much quicker to fill in and to read. */
+  private readonly blankRow: RowValues;
+  private readonly uses: (((values: RowValues) => unknown) | undefined)[];
 
   constructor(
     layout: Layout,
@@ -89,20 +92,20 @@ class RowReader {
     private readonly notes: RowProblem[],
   ) {
     this.fields = fieldColumns(layout, answers);
+    this.blankRow = { ...Object.fromEntries(this.fields.map(({ field }) => [field, undefined])) };
+    this.uses = this.fields.map(({ field }) => HAS_A_USE[field]);
     this.kept = keptColumns(layout, body, custom);
     this.width = layout.sheet.rows[layout.headerRow - 1]?.length ?? 0;
   }
 
   read({ row, cells }: BodyRow): ReadRow {
-    const read: ReadRow = { row, values: {}, custom: {}, problems: [] };
+    const read: ReadRow = { row, values: { ...this.blankRow }, custom: {}, problems: [] };
     const readings = this.fields.map((column) => {
       const reading = column.read(column.cellOf(cells), this.order);
       if (reading.value !== undefined) (read.values as Record<string, unknown>)[column.field] ??= reading.value;
       return reading;
     });
-    for (const [index, column] of this.fields.entries()) {
-      if (column.heading) this.accountFor(column, readings[index] as CellReading, cells, read);
-    }
+    readings.forEach((reading, index) => this.accountFor(index, reading, cells, read));
     for (const { id, name, kind, index, readings: known } of this.kept) {
       const cell = cells[index];
       if (!cell) continue;
@@ -118,10 +121,12 @@ class RowReader {
   }
 
   /** A cell that did not become a value, or that says more than its value, refuses the row or is kept as it is written. */
-  private accountFor(column: FieldColumn, reading: CellReading, cells: string[], read: ReadRow): void {
+  private accountFor(index: number, reading: CellReading, cells: string[], read: ReadRow): void {
+    const column = this.fields[index] as FieldColumn;
     const { field, heading } = column;
+    if (!heading) return;
     const { value, cause, note, saysMore, isOwnWord } = reading;
-    const hasUse = HAS_A_USE[field];
+    const hasUse = this.uses[index];
     const isIdle = hasUse && (value !== undefined || isOwnWord) && !hasUse(read.values);
     if (!cause && !note && !saysMore && !isIdle && !(isOwnWord && value === undefined)) return;
 

@@ -84,7 +84,12 @@ export class RowPlanner {
     const rows = item.rows.map((read) => this.standIns.withGrade(read));
     rows.sort((a, b) => compareText(a.values.lastInspectionAt ?? '', b.values.lastInspectionAt ?? ''));
     // Of an item's several rows, the latest inspection's has the last word.
-    const given: RowValues = rows.length === 1 ? first.values : Object.assign({}, ...rows.map((read) => read.values));
+    const given: RowValues =
+      rows.length === 1
+        ? first.values
+        : Object.fromEntries(
+            rows.flatMap((read) => Object.entries(read.values).filter(([, value]) => value !== undefined)),
+          );
     const values = holder ? given : this.standIns.fillIn(given);
     const custom: CustomValues =
       rows.length === 1 ? first.custom : Object.assign({}, ...rows.map((read) => read.custom));
@@ -137,8 +142,8 @@ export class RowPlanner {
 
   private tagProblems(row: number, holder: Holder | undefined, twin: Holder | undefined): Problem[] {
     // In the saved file of refused rows, a duplicate would otherwise pass for an update of the item that took its tag.
-    const cause = this.reading.layout.sheet.rows[row - 1]?.[this.causeColumn];
-    const isStillDuplicate = holder && cause?.includes(t('importing.duplicate'));
+    const cause = holder && this.reading.layout.sheet.rows[row - 1]?.[this.causeColumn];
+    const isStillDuplicate = cause?.includes(t('importing.duplicate'));
     if (!twin && !isStillDuplicate) return [];
     const message = twin ? t('importing.heldTwice') : `${t('importing.duplicate')} ${t('importing.stillDuplicate')}`;
     return [{ code: 'duplicate-tag', field: 'tagNo', message }];
