@@ -43,6 +43,17 @@ export const lots: Topic = {
       },
     ],
     'generate sample': [4, (p) => commands.generateSample(p.register, p.any('lot').id)],
+    'generate due samples': [1, (p) => commands.generateDueSamples(p.register)],
+    'accept suggested lots': [
+      2,
+      async (p) => {
+        const suggested = await commands.suggestLots(p.register, { splitBy: [], samplePercent: 20 });
+        const inputs = suggested.lots.map(({ lot }) => lot);
+        // With nothing suggested, the action is not counted as done.
+        p.any('equipment', ({ id }) => inputs.some(({ memberIds }) => memberIds.includes(id)));
+        await commands.acceptLots(p.register, inputs, AGREED);
+      },
+    ],
     'cancel cycle': [
       1,
       (p) => commands.cancelCycle(p.register, p.any('cycle', (cycle) => !cycle.cancelledAt).lotId, AGREED),
