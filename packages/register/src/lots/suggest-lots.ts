@@ -9,15 +9,13 @@ import {
   MAX_LOT_MEMBERS,
   MAX_NAME_LENGTH,
   nameKey,
-  readOutlook,
   t,
-  type Alike,
   type Area,
   type EquipmentType,
   type LotInput,
   type LotSaving,
-  type Outlook,
 } from '@hei/shared';
+import { pause } from '../planning/read-in-batches';
 import type { Register } from '../register';
 import { findRecords } from '../store/read-records';
 import { LEFT_OUT_REASONS, readCandidates, type Candidate, type Kind, type LeftOutReason } from './candidates';
@@ -82,15 +80,6 @@ function lotSized(items: Candidate[]): Iterable<Candidate[]> {
   return chunks(items, Math.ceil(items.length / Math.ceil(items.length / MAX_LOT_MEMBERS)));
 }
 
-/** As they would be in a lot. `known` keeps each outlook that has been read, since many lots share them. */
-function asMembers(items: Candidate[], known: Map<string, Outlook>): Alike<Candidate>[] {
-  return [...groupBy(items, ({ outlook }) => outlook)].map(([text, same]) => {
-    const outlook = known.get(text) ?? { ...readOutlook(text), takesCover: true };
-    known.set(text, outlook);
-    return { outlook, items: same };
-  });
-}
-
 /** The lots that the items in no lot could form, with what each would save, and why the rest are left out. */
 export async function suggestLots(
   register: Register,
@@ -110,7 +99,6 @@ export async function suggestLots(
   const lots: SuggestedLot[] = [];
   const left: Pick<Kind, 'bar' | 'items'>[] = kinds.filter(({ bar }) => bar);
   const free = kinds.filter(({ bar }) => !bar);
-  const outlooks = new Map<string, Outlook>();
   let sincePause = 0;
   for (const group of groupBy(free, (kind) => groupKey(kind, splitBy)).values()) {
     const [kind] = group;
@@ -123,9 +111,9 @@ export async function suggestLots(
       sincePause += items.length;
       if (sincePause > ITEMS_BETWEEN_PAUSES) {
         sincePause = items.length;
-        await new Promise((resume) => setTimeout(resume));
+        await pause();
       }
-      const saving = lotSaving(asMembers(items, outlooks), samplePercent, site, today);
+      const saving = lotSaving(items, samplePercent, site, today);
       if (saving.inspectionsSaved <= 0 || saving.minutesSaved <= 0) {
         left.push({ bar: 'no-saving', items });
         continue;

@@ -14,11 +14,11 @@ import {
   type ForecastVisit,
   type LotMember,
 } from '@hei/shared';
-import type { Database } from '../database/database.types';
-import { selectDocs, selectValue } from '../database/sql';
+import { selectDocs } from '../database/sql';
 import { inSteps } from '../import/steps';
-import type { Register } from '../register';
+import type { Reader, Register } from '../register';
 import type { ScheduleRow } from '../schedule/schedule-rows';
+import { pause, readInBatches } from './read-in-batches';
 
 const ITEMS_AT_ONCE = 5000;
 
@@ -59,10 +59,7 @@ type Kind = Pick<
 
 type Batch = (Kind & { items: [id: string, outlook: string, tagKey: string][] })[];
 
-/** Lets the screen draw and answer. */
-const pause = (): Promise<unknown> => new Promise((resume) => setTimeout(resume));
-
-function readBatch(db: Database, after: number): Promise<Batch> {
+function readBatch({ db }: Reader, after: number, last: number): Promise<Batch> {
   return selectDocs(
     db,
     `SELECT json_object('areaId', areaId, 'lotId', lotId, 'siteId', siteId, 'zone', zone, 'environment', environment,
@@ -70,17 +67,14 @@ function readBatch(db: Database, after: number): Promise<Batch> {
        'items', json_group_array(json_array(id, outlook, iif(lotId IS NULL, '', tagKey)))) AS doc
      FROM schedule NOT INDEXED WHERE rowid > ? AND rowid <= ? AND dueOn IS NOT NULL
      GROUP BY areaId, lotId || zone || environment || protection || band || ifnull(lotBar, '')`,
-    [after, after + ITEMS_AT_ONCE],
+    [after, last],
   );
 }
 
 async function readInputs(register: Register): Promise<Inputs> {
-  const [lastRow = 0, stored] = await register.read(async ({ db }) => {
-    const sql = `SELECT id, lot.siteId, samplePercent, openPicks - openPicksDone AS picksLeft
-      FROM lot_state JOIN lot USING (id) WHERE NOT doc->>'deleted'`;
-    const last = await selectValue<number>(db, 'SELECT ifnull(max(rowid), 0) FROM schedule');
-    return [last, await db.query<Omit<LotInputs, 'members' | 'kinds'>>(sql)] as const;
-  });
+  const sql = `SELECT id, lot.siteId, samplePercent, openPicks - openPicksDone AS picksLeft
+    FROM lot_state JOIN lot USING (id) WHERE NOT doc->>'deleted'`;
+  const stored = await register.read(({ db }) => db.query<Omit<LotInputs, 'members' | 'kinds'>>(sql));
   const lots = new Map<string | null, LotInputs>(
     stored.map((lot) => [lot.id, { ...lot, members: new Map(), kinds: [] }]),
   );
@@ -102,14 +96,7 @@ async function readInputs(register: Register): Promise<Inputs> {
     }
   }
 
-  const ask = (after: number): Promise<Batch> => register.read(({ db }) => readBatch(db, after));
-  let batch = await ask(0);
-  // The database reads each batch while this thread sorts the one before.
-  for (let after = ITEMS_AT_ONCE; after < lastRow; after += ITEMS_AT_ONCE) {
-    const read = batch;
-    [batch] = await Promise.all([ask(after), pause().then(() => sort(read))]);
-  }
-  sort(batch);
+  await readInBatches(register, readBatch, sort);
   return { alone, lots: [...lots.values()] };
 }
 

@@ -1,10 +1,11 @@
 import { nextVisit } from '../rules/next-visit';
 import type { Site } from '../records';
-import type { Day } from '../types/vocabulary.types';
+import { GRADES, type Day, type Grade } from '../types/vocabulary.types';
+import { groupBy } from '../utils/collections';
 import { addMonths } from '../utils/days';
 import { minutesFor } from './minutes';
 import type { Outlook } from './outlook';
-import { forecastItems, forecastLot, type Alike, type ForecastVisit } from './run-forward';
+import { forecastItems, forecastLot, type Span } from './run-forward';
 
 const MONTHS_COMPARED = 72;
 
@@ -18,30 +19,38 @@ export interface LotSaving {
   minutesSaved: number;
 }
 
-/** What a new lot of these members would save. It runs the rules forward with its samples, and without. */
+const spanFrom = (today: Day): Span => ({ today, until: addMonths(today, MONTHS_COMPARED) });
+
+/** Items with one outlook, before they join a lot. It is worked out once, since many lots share it. */
+export interface Prospect {
+  /** As it would be in a lot. */
+  outlook: Outlook;
+  /** The grade of each inspection that one of them takes in no lot. */
+  gradesAlone: Grade[];
+}
+
+export function prospectOf(outlook: Outlook, today: Day): Prospect {
+  const visits = forecastItems([{ outlook, items: [] }], spanFrom(today));
+  return { outlook: { ...outlook, takesCover: true }, gradesAlone: visits.map(({ grade }) => grade) };
+}
+
+/** What a new lot of these items would save. It runs the rules forward with its samples, and compares. */
 export function lotSaving(
-  members: readonly Alike<{ id: string; tagKey: string }>[],
+  items: readonly { id: string; tagKey: string; prospect: Prospect }[],
   samplePercent: number,
   site: Site,
   today: Day,
 ): LotSaving {
-  const span = { today, until: addMonths(today, MONTHS_COMPARED) };
-  const alone = workOf(forecastItems(members, span), site);
-  const sampled = workOf(forecastLot(members, samplePercent, span), site);
-  return {
-    inspectionsWithoutLot: alone.inspections,
-    inspectionsSaved: alone.inspections - sampled.inspections,
-    minutesSaved: alone.minutes - sampled.minutes,
-  };
-}
+  const groups = [...groupBy(items, ({ prospect }) => prospect)];
+  const members = groups.map(([{ outlook }, same]) => ({ outlook, items: same }));
+  const saved: Record<Grade, number> = { visual: 0, close: 0, detailed: 0 };
+  const total = (weightOf: (grade: Grade) => number = () => 1): number =>
+    GRADES.reduce((sum, grade) => sum + saved[grade] * weightOf(grade), 0);
 
-function workOf(visits: readonly ForecastVisit<unknown>[], site: Site): { inspections: number; minutes: number } {
-  const work = { inspections: 0, minutes: 0 };
-  for (const { grade, items } of visits) {
-    work.inspections += items.length;
-    work.minutes += items.length * minutesFor(site, grade);
-  }
-  return work;
+  for (const [{ gradesAlone }, same] of groups) for (const grade of gradesAlone) saved[grade] += same.length;
+  const inspectionsWithoutLot = total();
+  for (const visit of forecastLot(members, samplePercent, spanFrom(today))) saved[visit.grade] -= visit.items.length;
+  return { inspectionsWithoutLot, inspectionsSaved: total(), minutesSaved: total((grade) => minutesFor(site, grade)) };
 }
 
 /** Whether a clean sample opened today would move this member's due date. */

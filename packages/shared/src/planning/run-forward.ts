@@ -24,7 +24,7 @@ export interface ForecastVisit<Item> {
   items: Item[];
 }
 
-interface Span {
+export interface Span {
   today: Day;
   /** The first day that is left out. */
   until: Day;
