@@ -2,30 +2,26 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { t } from '@hei/shared';
 import { warnBeforeUnload } from '../platform/unload';
-import { useConfirm } from './useConfirm';
+import { useConfirm, type Question } from './useConfirm';
 
 /** Asks whether what was typed may be thrown away. */
-function useDiscardQuestion(): () => Promise<boolean> {
-  const confirm = useConfirm();
-  return () =>
-    confirm({
-      title: t('common.leave.title'),
-      message: t('common.leave.message'),
-      confirmLabel: t('common.leave.discard'),
-      cancelLabel: t('common.leave.stay'),
-      destructive: true,
-    });
-}
+export const discardQuestion = (): Question => ({
+  title: t('common.leave.title'),
+  message: t('common.leave.message'),
+  confirmLabel: t('common.leave.discard'),
+  cancelLabel: t('common.leave.stay'),
+  destructive: true,
+});
 
 /** Asks before the screen is left. To leave straight after a save, first call the function that it returns. */
 export function useLeaveGuard(hasUnsavedChanges: boolean): () => void {
   const navigation = useNavigation();
-  const mayDiscard = useDiscardQuestion();
+  const confirm = useConfirm();
   const isReleased = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     if (isReleased.current) return navigation.dispatch(data.action);
-    if (await mayDiscard()) navigation.dispatch(data.action);
+    if (await confirm(discardQuestion())) navigation.dispatch(data.action);
   });
   useEffect(() => (hasUnsavedChanges ? warnBeforeUnload() : undefined), [hasUnsavedChanges]);
   return () => void (isReleased.current = true);
@@ -36,8 +32,8 @@ export function useGuardedDismiss(
   { pending, hasUnsavedChanges }: { pending: boolean; hasUnsavedChanges: boolean },
   onDismiss: () => void,
 ): () => Promise<void> {
-  const mayDiscard = useDiscardQuestion();
+  const confirm = useConfirm();
   return async () => {
-    if (!pending && (!hasUnsavedChanges || (await mayDiscard()))) onDismiss();
+    if (!pending && (!hasUnsavedChanges || (await confirm(discardQuestion())))) onDismiss();
   };
 }

@@ -7,10 +7,12 @@ import { ChoiceField } from '../components/fields/Choices';
 import { TextField } from '../components/fields/TextField';
 import { Text } from '../components/Text';
 import { AskContext, type Ask, type Question } from '../hooks/useConfirm';
+import { discardQuestion } from '../hooks/useLeaveGuard';
 
 function QuestionDialog({ question, onAnswer }: { question: Question; onAnswer(answer?: string): void }): ReactElement {
   const { t } = useTranslation();
   const [{ value, error }, setAnswer] = useState<{ value: string; error?: string }>({ value: '' });
+  const [isLeaving, setLeaving] = useState(false);
   const { field } = question;
   const binding = { value, error, testID: 'confirm-answer', onChange: (next: string) => setAnswer({ value: next }) };
 
@@ -19,19 +21,28 @@ function QuestionDialog({ question, onAnswer }: { question: Question; onAnswer(a
     else setAnswer({ value, error: t(field.options ? 'validation.choose' : 'validation.required') });
   }
 
+  function decline(): void {
+    if (value.trim() && !field?.options) setLeaving(true);
+    else onAnswer();
+  }
+
+  if (isLeaving) {
+    const leaveOrStay = (answer?: string): void => (answer === undefined ? setLeaving(false) : onAnswer());
+    return <QuestionDialog question={discardQuestion()} onAnswer={leaveOrStay} />;
+  }
   return (
     <Dialog
       isTopmost
       title={question.title}
       testID="confirm-dialog"
-      onDismiss={() => onAnswer()}
+      onDismiss={decline}
       actions={
         <>
           <Button
             variant="outlined"
             label={question.cancelLabel ?? t(question.confirmLabel ? 'common.cancel' : 'common.ok')}
             testID="confirm-cancel"
-            onPress={() => onAnswer()}
+            onPress={decline}
           />
           {question.confirmLabel && (
             <Button
