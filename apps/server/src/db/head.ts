@@ -12,6 +12,11 @@ export interface Head {
   knowsToken: boolean;
 }
 
+export interface LockedHead extends Head {
+  /** As counted before any wait for the lock, so it may be a few short. */
+  unpackedEntries: number;
+}
+
 export function headColumns(deviceToken = ''): RawBuilder<unknown> {
   return sql`head.register_id AS "registerId", head.token, head.changed_at AS "changedAt",
     floor(extract(epoch FROM clock_timestamp()) * 1000)::bigint AS now,
@@ -19,9 +24,11 @@ export function headColumns(deviceToken = ''): RawBuilder<unknown> {
 }
 
 /** Held until commit, so that change times become visible in their own order and no reader steps over one. */
-export async function lockHead(tx: Db, deviceToken: string | undefined): Promise<Head> {
-  const { rows } = await sql<Head>`SELECT ${headColumns(deviceToken)} FROM head FOR UPDATE`.execute(tx);
-  return rows[0] as Head;
+export async function lockHead(tx: Db, deviceToken: string | undefined): Promise<LockedHead> {
+  const { rows } = await sql<LockedHead>`
+    SELECT ${headColumns(deviceToken)}, (SELECT count(*) FROM recent_entries) AS "unpackedEntries"
+    FROM head FOR UPDATE`.execute(tx);
+  return rows[0] as LockedHead;
 }
 
 /** Gives the head as it will be once the transaction commits. The `writes` are WITH clauses, to share its round trip. */

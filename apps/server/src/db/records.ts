@@ -1,7 +1,7 @@
 import { MAX_PAGE_BYTES, MAX_TOUCHED_BYTES } from '@hei/shared';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from './database';
-import { advanceHead, headColumns, type Head } from './head';
+import { advanceHead, headColumns, type Head, type LockedHead } from './head';
 
 interface RecordPage extends Head {
   /** The records as JSON, joined by commas. */
@@ -59,19 +59,17 @@ export async function findStored(db: Db, { entryIds, keys }: Wanted): Promise<Fo
  * The accepted entries take the next change times, a millisecond each. They wait in `recent_entries` until there are
  * enough to pack. Gives the new head.
  */
-export function storeMerge(tx: Db, head: Head, rows: MergeRows, personId: string): Promise<Head> {
+export function storeMerge(tx: Db, head: LockedHead, rows: MergeRows, personId: string): Promise<Head> {
   const firstTime = Math.max(head.changedAt + 1, head.now);
   const lastTime = firstTime + rows.entryCount - 1;
+  const arrived = sql`SELECT unnest(${listOf(rows.entryIds)}), ${personId}::text, now(),
+    generate_series(${firstTime}::bigint, ${lastTime}::bigint), unnest(${listOf(rows.entryDocs)})`;
   return advanceHead(tx, head, lastTime, [
-    sql`arrived AS NOT MATERIALIZED (
-      SELECT unnest(${listOf(rows.entryIds)}), ${personId}::text, now(),
-        generate_series(${firstTime}::bigint, ${lastTime}::bigint), unnest(${listOf(rows.entryDocs)}))`,
-    sql`enough AS (SELECT count(*) >= ${ENTRIES_TO_PACK - rows.entryCount} FROM recent_entries)`,
-    sql`waiting AS (INSERT INTO recent_entries SELECT * FROM arrived WHERE NOT (TABLE enough))`,
-    sql`waited AS (DELETE FROM recent_entries WHERE (TABLE enough) RETURNING *)`,
-    sql`packed AS (
-      INSERT INTO packed_entries SELECT array_agg(ROW(entry.*)::recent_entries)
-      FROM (TABLE waited UNION ALL TABLE arrived) AS entry HAVING (TABLE enough))`,
+    head.unpackedEntries + rows.entryCount < ENTRIES_TO_PACK
+      ? sql`waiting AS (INSERT INTO recent_entries ${arrived})`
+      : sql`waited AS (DELETE FROM recent_entries RETURNING *), packed AS (
+          INSERT INTO packed_entries SELECT array_agg(ROW(entry.*)::recent_entries)
+          FROM (TABLE waited UNION ALL ${arrived}) AS entry)`,
     sql`noted AS (INSERT INTO entry_ids SELECT id_digest(id) FROM unnest(${listOf(rows.entryIds)}) AS id)`,
     sql`stored AS (
       INSERT INTO records (key, changed_at, doc)

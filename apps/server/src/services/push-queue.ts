@@ -26,24 +26,30 @@ function explain(error: Error & Partial<ServiceError>): Error {
 
 function withTimeLimit(thread: PushThread): PushThread['call'] {
   return (name, ...args) => {
-    const deadline = AbortSignal.timeout(MAX_STEP_MS);
-    const stop = (): void => void thread.stop(tooCostly());
-    const finish = (): void => deadline.removeEventListener('abort', stop);
-    deadline.addEventListener('abort', stop);
+    const deadline = setTimeout(() => void thread.stop(tooCostly()), MAX_STEP_MS);
+    const finish = (): void => clearTimeout(deadline);
     const result = thread.call(name, ...args);
     void (result as Promise<unknown>).then(finish, finish);
     return result;
   };
 }
 
-export function inPushThread<Result>(work: (call: PushThread['call']) => Promise<Result>): Promise<Result> {
-  return turn.runExclusive(async () => {
+/** The work may end its turn after its last call, so that the next push is checked while this one is stored. */
+export async function inPushThread<Result>(
+  work: (call: PushThread['call'], endTurn: () => void) => Promise<Result>,
+): Promise<Result> {
+  const endTurn = await turn.acquire();
+  try {
     if (!running || running.failure()) {
       running = startThread<PushJobs>('push-thread', import.meta.url, { maxOldGenerationSizeMb: HEAP_MB });
       await running.call('start');
     }
-    return work(withTimeLimit(running)).catch((error: Error) => Promise.reject(explain(error)));
-  });
+    return await work(withTimeLimit(running), endTurn);
+  } catch (error) {
+    throw explain(error as Error);
+  } finally {
+    endTurn();
+  }
 }
 
 /** So that the first push need not wait for it. */

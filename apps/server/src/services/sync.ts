@@ -1,8 +1,8 @@
 import type { Checkpoint, Person, PullQuery, PullReply, PushReply, Sender } from '@hei/shared';
-import type { Database } from '../db/database';
-import { lockHead } from '../db/head';
+import type { Database, Db } from '../db/database';
+import { lockHead, type Head } from '../db/head';
 import { findPeople } from '../db/people';
-import { findStored, readPage, storeMerge } from '../db/records';
+import { findStored, readPage, storeMerge, type Found, type Wanted } from '../db/records';
 import type { ServerContext } from './context';
 import { inPushThread } from './push-queue';
 import { instantOf, receiptOf, requireKnownCheckpoint } from './receipts';
@@ -16,6 +16,14 @@ async function senderOf({ config, database }: ServerContext, person: Person, mak
       [id, { name, role: revoked ? undefined : roleOf(config, id, app_role) }] as const,
   );
   return { ...person, others: new Map(described) };
+}
+
+/** Waits for a push that is being stored, since a short entry takes the fields that it leaves out from there. */
+function findCommitted(db: Db, wanted: Wanted): Promise<Found> {
+  return db.transaction().execute(async (tx) => {
+    await lockHead(tx, undefined);
+    return findStored(tx, wanted);
+  });
 }
 
 /** A reply as JSON. Its `lists` are JSON already, joined by commas, and go out unparsed. */
@@ -36,17 +44,18 @@ export function push(
   json: Uint8Array,
 ): Promise<Buffer> {
   const { database } = context;
-  return inPushThread(async (call) => {
+  return inPushThread(async (call, endTurn) => {
     const db = await database.connect();
     const sent = { json, senderName: person.name, now: Date.now() };
-    const sender = await senderOf(context, person, await call('read', sent, (wanted) => findStored(db, wanted)));
+    const sender = await senderOf(context, person, await call('read', sent, (wanted) => findCommitted(db, wanted)));
 
     return db.transaction().execute(async (tx) => {
       const before = await lockHead(tx, checkpoint.token);
       requireKnownCheckpoint(checkpoint, before);
       const now = instantOf(before.now);
       const { rows, lists } = await call('merge', { now, sender }, (wanted) => findStored(tx, wanted));
-      let after = before;
+      endTurn();
+      let after: Head = before;
       if (rows.entryCount > 0) {
         database.requireRoom(rows.docs.length + rows.entryDocs.length);
         after = await storeMerge(tx, before, rows, person.id);

@@ -26,8 +26,25 @@ export function overlongField(record: unknown): string | undefined {
   return undefined;
 }
 
+/** Takes one from the allowance for each value, and for each character of a key or text. Stops once it is overdrawn. */
+function allowanceLeft(value: unknown, allowance: number): number {
+  let left = allowance - 1;
+  if (typeof value === 'string') return left - value.length;
+  if (Array.isArray(value)) {
+    for (let index = 0; index < value.length && left >= 0; index++) left = allowanceLeft(value[index], left);
+  } else if (typeof value === 'object') {
+    for (const key in value) {
+      left = allowanceLeft((value as Record<string, unknown>)[key], left - key.length);
+      if (left < 0) break;
+    }
+  }
+  return left;
+}
+
 /** Every device has to download and hold each record, so none may be huge. */
 export function sizeProblem(entity: string, record: object): string | undefined {
+  // Spares nearly every record the exact measures: no value or character takes over 32 characters of JSON.
+  if (allowanceLeft(record, Math.min(MAX_LIST_ITEMS, MAX_RECORD_LENGTH / 32)) >= 0) return undefined;
   const field = overlongField(record);
   if (field) return t('changes.invalid', { entity, field, problem: t('changes.listTooLong', { max: MAX_LIST_ITEMS }) });
   const isTooLong = JSON.stringify(record).length > MAX_RECORD_LENGTH;
