@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { provisionBackend } from '@hei/shared';
+import { createSyncApi, provisionBackend } from '@hei/shared';
 import { globSync } from 'tinyglobby';
 import { signIn, spawnServer, startIdentityProvider } from '../apps/server/src/testing';
 import manifest from '../package.json' with { type: 'json' };
@@ -27,7 +27,19 @@ async function checkServes(url: string): Promise<void> {
     assert.ok(served.equals(readFileSync(join(WEB, file))), `The package does not serve ${file}`);
   }
   assert.equal((await fetch(`${url}/openapi.json`)).status, 200);
-  assert.equal((await provisionBackend(await signIn(url))).steps.length, 3);
+  const client = await signIn(url);
+  assert.equal((await provisionBackend(client)).steps.length, 3);
+
+  // A push needs both threads, and each is a file of its own.
+  const site = {
+    entity: 'site',
+    entityId: 'quay',
+    op: 'upsert',
+    payload: { name: 'Quay' },
+    createdAt: '2020-01-01T00:00:00Z',
+  };
+  const { results } = await createSyncApi(client).push({}, JSON.stringify([site]));
+  assert.equal(results[0]?.status, 'applied');
 }
 
 const dependencyFields = Object.keys(manifest).filter((field) => /dependencies$/i.test(field));
@@ -41,7 +53,7 @@ try {
 
   const server = await spawnServer({ ...provider.env, DATA_DIR: join(folder, 'data') }, [command]);
   await checkServes(server.url).finally(server.stop);
-  console.log('The packed command installs offline, serves the app, and sets up its database.');
+  console.log('The packed command installs offline, serves the app, sets up its database, and takes a push.');
 } finally {
   await provider.close();
   rmSync(folder, { recursive: true });
