@@ -1,10 +1,13 @@
 import { FULL_PERCENT, groupBy, prospectOf, readOutlook, type Prospect } from '@hei/shared';
 import { selectDocs, selectIds } from '../database/sql';
+import { inSteps } from '../import/steps';
 import { readInBatches } from '../planning/read-in-batches';
 import type { Reader, Register } from '../register';
 import { failuresBrought, findCycleMembers } from '../schedule/load-rounds';
 import type { ScheduleRow } from '../schedule/schedule-rows';
 import { allLeftWhileHeld } from './left-while-held';
+
+const KINDS_AT_ONCE = 10;
 
 /** Why an item in service and in no lot is in no suggestion either. */
 export const LEFT_OUT_REASONS = [
@@ -21,7 +24,7 @@ export type LeftOutReason = (typeof LEFT_OUT_REASONS)[number];
 
 export type Candidate = Pick<ScheduleRow, 'id' | 'tagKey'> & { prospect: Prospect };
 
-/** Items that no choice of split can part. */
+/** Items that the chosen split cannot part. */
 export interface Kind extends Pick<
   ScheduleRow,
   'siteId' | 'areaId' | 'zone' | 'environment' | 'protection' | 'type' | 'maker'
@@ -49,23 +52,24 @@ async function findHeld({ db }: Reader): Promise<Set<string>> {
   return held;
 }
 
-function readBatch({ db, today }: Reader, after: number, last: number): Promise<StoredKind[]> {
+function readBatch({ db, today }: Reader, after: number, last: number, byMaker: boolean): Promise<StoredKind[]> {
+  const maker = byMaker ? 'maker' : 'NULL';
   return selectDocs(
     db,
     `SELECT json_object('siteId', siteId, 'areaId', areaId, 'zone', zone, 'environment', environment,
-       'protection', protection, 'type', type, 'maker', maker, 'bar', bar,
+       'protection', protection, 'type', type, 'maker', ${maker}, 'bar', bar,
        'items', json_group_array(json_array(id, tagKey, outlook))) AS doc
      FROM (
        SELECT *, CASE WHEN band = 'high' THEN 'high-band' WHEN lotBar NOTNULL THEN lotBar
          WHEN suitability = 'unsuitable' THEN suitability WHEN installsOn > ? THEN 'not-installed' END AS bar
        FROM schedule NOT INDEXED WHERE rowid > ? AND rowid <= ? AND dueOn NOTNULL AND lotKey IS NULL
-     ) GROUP BY areaId, protection, type, maker, bar`,
+     ) GROUP BY areaId, protection, type, ${maker}, bar`,
     [today, after, last],
   );
 }
 
-/** Every item in service and in no lot. */
-export async function readCandidates(register: Register): Promise<Kind[]> {
+/** Every item in service and in no lot. Makers are told apart only on request, since they multiply the kinds. */
+export async function readCandidates(register: Register, byMaker: boolean): Promise<Kind[]> {
   const { held, today } = await register.read(async (reader) => ({
     held: await findHeld(reader),
     today: reader.today,
@@ -78,11 +82,18 @@ export async function readCandidates(register: Register): Promise<Kind[]> {
   }
 
   const kinds: Kind[] = [];
-  await readInBatches(register, readBatch, (batch) => {
-    for (const kind of batch) {
+  function sort(stored: StoredKind[]): void {
+    for (const kind of stored) {
       const barOf = ({ id }: Candidate): Kind['bar'] => kind.bar ?? (held.has(id) ? 'held' : null);
       for (const [bar, items] of groupBy(kind.items.map(candidateOf), barOf)) kinds.push({ ...kind, bar, items });
     }
-  });
+  }
+  await readInBatches(
+    register,
+    (reader, after, last) => readBatch(reader, after, last, byMaker),
+    async (batch) => {
+      for await (const step of inSteps(batch, undefined, KINDS_AT_ONCE)) sort(step);
+    },
+  );
   return kinds;
 }

@@ -45,7 +45,7 @@ export interface LotSuggestions {
 }
 
 function groupKey(kind: Kind, splitBy: readonly LotSplit[]): string {
-  const splits = { area: kind.areaId, type: kind.type, maker: splitBy.includes('maker') && nameKey(kind.maker ?? '') };
+  const splits = { area: kind.areaId, type: kind.type, maker: kind.maker && nameKey(kind.maker) };
   return [kind.siteId, kind.zone, kind.environment, kind.protection, ...splitBy.map((by) => splits[by])].join();
 }
 
@@ -85,7 +85,7 @@ export async function suggestLots(
   register: Register,
   { splitBy, samplePercent }: SuggestionChoices,
 ): Promise<LotSuggestions> {
-  const kinds = await readCandidates(register);
+  const kinds = await readCandidates(register, splitBy.includes('maker'));
   const siteIds = [...new Set(kinds.flatMap(({ siteId }) => siteId ?? []))];
   const areaIds = [...new Set(kinds.map(({ areaId }) => areaId))];
   const { today, sites, areas, existing } = await register.read(async ({ db, today }) => ({

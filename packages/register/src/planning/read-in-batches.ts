@@ -13,7 +13,7 @@ export const pause = (): Promise<unknown> => new Promise((resume) => setTimeout(
 export async function readInBatches<Batch>(
   register: Register,
   read: (reader: Reader, after: number, last: number) => Promise<Batch>,
-  take: (batch: Batch) => void,
+  take: (batch: Batch) => void | Promise<void>,
 ): Promise<void> {
   const lastRow = await register.read(({ db }) => selectValue<number>(db, 'SELECT max(rowid) FROM schedule'));
   const ask = (after: number): Promise<Batch> => register.read((reader) => read(reader, after, after + ROWS_AT_ONCE));
@@ -22,5 +22,5 @@ export async function readInBatches<Batch>(
     const previous = batch;
     [batch] = await Promise.all([ask(after), pause().then(() => take(previous))]);
   }
-  take(batch);
+  await take(batch);
 }
