@@ -57,7 +57,11 @@ export async function startHost(): Promise<Host> {
       if (queriesLeft !== undefined && --queriesLeft === 0) throw new Error('Connection terminated');
       return node;
     },
-    transformResult: async ({ result }) => result,
+    // The database runs in a thread, which the simulated clock does not reach.
+    transformResult: async ({ result }) => ({
+      ...result,
+      rows: result.rows.map((row) => ('now' in row ? { ...row, now: Date.now() } : row)),
+    }),
   });
   const database: Database = { ...embedded, connect: async () => failing };
   const build = (): Promise<Api> =>

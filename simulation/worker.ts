@@ -8,7 +8,7 @@ export interface Outcome {
   failure?: string;
 }
 
-// The devices, the server, its embedded database and the identity provider all read this one clock.
+// The devices, the server and the identity provider all read this one clock.
 const clock = install({ now: Date.now(), toFake: ['Date'] });
 const host = await startHost();
 
