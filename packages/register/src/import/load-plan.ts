@@ -19,10 +19,13 @@ import type { PlannedRow } from './row-planner';
 import { between, inSteps } from './steps';
 
 /** An item with a history is several records, so fewer of those fit between two frames. */
-const PLAIN_ROWS_AT_ONCE = 1000;
+const PLAIN_ROWS_AT_ONCE = 2000;
 const INSPECTIONS_THAT_COST_A_ROW = 3;
 
 const hasHistory = ({ history }: PlannedRow): boolean => history.visits.length + history.faults.length > 0;
+
+const hasFaults = ({ history }: PlannedRow): boolean =>
+  history.faults.length > 0 || history.visits.some(({ faults }) => faults.length > 0);
 
 function faultEdit(tx: Transaction, facts: ItemFacts, { description, severity = 'high', day }: PlannedFault): Edit {
   return raisedFault(tx.newId(), {
@@ -84,7 +87,10 @@ async function* stepsOf(
   options: CommitOptions,
   onProgress: OnProgress,
 ): AsyncGenerator<Edit[][]> {
-  const additions = plan.rows.filter(({ action }) => action === 'create');
+  // One fault costs its step some forty trips to SQLite, so those with faults share the last steps.
+  const additions = plan.rows
+    .filter(({ action }) => action === 'create')
+    .sort((a, b) => Number(hasFaults(a)) - Number(hasFaults(b)));
   const updates = plan.rows.flatMap((row) =>
     row.action === 'update' && row.current ? { ...row, current: row.current } : [],
   );

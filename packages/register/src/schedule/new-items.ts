@@ -30,11 +30,17 @@ export function ownerOf({ entity, payload }: TypedRecord): string | undefined {
   return entity === 'equipment' ? payload.id : entity === 'inspection' ? payload.equipmentId : undefined;
 }
 
+interface NewItems {
+  facts(): ItemFacts[];
+  /** The records are only new items in no lot and their past inspections, which no cache reads back. */
+  areSelfContained: boolean;
+}
+
 /**
  * Finds the items that are new to the device and come with nothing but inspections, and gives the way to work out their
  * facts. Call it when all of the records are stored but for those that have an `ownerOf`.
  */
-export async function findNewItems(db: Database, records: readonly TypedRecord[]): Promise<() => ItemFacts[]> {
+export async function findNewItems(db: Database, records: readonly TypedRecord[]): Promise<NewItems> {
   const items = new Map<string, Equipment>();
   const inspections: Inspection[] = [];
   const others: TypedRecord[] = [];
@@ -45,12 +51,18 @@ export async function findNewItems(db: Database, records: readonly TypedRecord[]
   }
   for (const { id, deleted } of items.values()) if (deleted) items.delete(id);
   for (const { entity, payload } of others) for (const { id } of affectedBy(entity, payload)) items.delete(id);
-  if (items.size < FEWEST_ITEMS) return () => [];
+  if (items.size < FEWEST_ITEMS) return { facts: () => [], areSelfContained: false };
 
   for (const id of await selectIds(db, SELECT_HELD, [JSON.stringify([...items.keys()])])) items.delete(id);
   const place = await loadPlacing(db, [...items.values()]);
-  return () => {
-    const recorded = byItem([...byId(inspections).values()]);
-    return [...items.values()].map((item) => place(item, { ...NO_HISTORY, recorded: recorded.get(item.id) ?? [] }));
+  return {
+    facts() {
+      const recorded = byItem([...byId(inspections).values()]);
+      return [...items.values()].map((item) => place(item, { ...NO_HISTORY, recorded: recorded.get(item.id) ?? [] }));
+    },
+    areSelfContained:
+      records.every((record) => items.has(ownerOf(record) ?? '')) &&
+      inspections.every(({ past }) => past) &&
+      [...items.values()].every(({ lotId }) => !lotId),
   };
 }

@@ -61,16 +61,16 @@ export async function refreshCaches(
 ): Promise<ScheduleEffects> {
   const { db } = reader;
   const newIds = new Set(newItems.map(({ equipment }) => equipment.id));
-  if (putOff === 'history-and-new-items') {
-    await addToBacklog(db, { schedules: newIds });
-  } else {
-    await addSchedules(db, newItems.map(scheduleRowOf));
-    await indexForSearch(db, newItems);
-  }
+  const scheduledNow = putOff === 'history-and-new-items' ? [] : newItems;
+  // Before any statement, since in a long job SQLite is still storing the records.
+  const rows = scheduledNow.map(scheduleRowOf);
+  await noteOrderOf(db, records);
+  await addSchedules(db, rows);
+  await indexForSearch(db, scheduledNow);
+  if (scheduledNow !== newItems) await addToBacklog(db, { schedules: newIds });
   const others = records.filter((record) => !newIds.has(ownerOf(record) ?? ''));
 
   await refreshFaults(db, others);
-  await noteOrderOf(db, records);
   await noteRivalPlaces(db, records);
   await notePacks(db, records);
   await refreshReviews(db, records);

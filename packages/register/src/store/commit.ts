@@ -92,7 +92,6 @@ function stamp(
 }
 
 async function save(tx: Transaction, actions: Actions, { reason, source }: CommitOptions): Promise<ScheduleEffects> {
-  await requireRoleFor(tx.db, actions);
   const now = new Date(tx.now).toISOString();
   const note = { ...(reason && { reason: parseOrRefuse(explanationSchema, reason) }), ...(source && { source }) };
   const entries: ChangeEntry[] = [];
@@ -106,6 +105,7 @@ async function save(tx: Transaction, actions: Actions, { reason, source }: Commi
 
   const written = entries.flatMap(recordsOf);
   await requireNameFor(tx, written);
+  await requireRoleFor(tx.db, actions);
   await keepPhotos(tx.db, written.flatMap(photosOf));
   if (tx.keepsChangeLog) await catchUpBefore(tx, written);
   const effects = await storeRecords(tx, written);

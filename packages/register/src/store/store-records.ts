@@ -26,9 +26,13 @@ export async function storeRecords(
   putOff?: PutOff,
 ): Promise<ScheduleEffects> {
   await forgetPastCounts(tx.db, records);
-  const parts = groupBy(records, (record) => (ownerOf(record) ? 'items' : 'others'));
+  const parts = groupBy(records, (record) => (ownerOf(record) ? record.entity : 'others'));
   await insert(tx.db, parts.get('others'));
-  const newItemFacts = await findNewItems(tx.db, records);
-  await insert(tx.db, parts.get('items'));
-  return refreshCaches(tx, records, newItemFacts(), putOff);
+  const newItems = await findNewItems(tx.db, records);
+  await insert(tx.db, parts.get('equipment'));
+  if (!newItems.areSelfContained) await insert(tx.db, parts.get('inspection'));
+  const effects = await refreshCaches(tx, records, newItems.facts(), putOff);
+  // The longest statement of an import goes last, to run while its next step is prepared.
+  if (newItems.areSelfContained) await insert(tx.db, parts.get('inspection'));
+  return effects;
 }
