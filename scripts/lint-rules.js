@@ -20,6 +20,7 @@ const NO_FEATURES = layer('Features sit above the parts that any screen can use.
 const NO_UI = layer('Platform modules sit below the interface.', '**/components/**', '**/hooks/**', '**/providers/**');
 const NO_ROUTES = layer('Routes sit above services and the database.', '**/api/**');
 const NO_SERVICES = layer('Services sit above the database.', '**/services/**');
+const NO_DATABASE = layer('Routes reach the database through services.', '**/db/**');
 const NO_SQL = layer('Only db/ writes SQL.', 'kysely', 'pg', '@electric-sql/*');
 const NO_NATIVE = layer(
   'Reach this native module through src/platform, where it has a web twin.',
@@ -127,6 +128,7 @@ export default defineConfig(
   forbid('apps/mobile/src/{App.tsx,navigation/**}', [...APP, NO_NATIVE]),
   forbid('apps/mobile/src/platform/**', [...APP, NO_SCREENS, NO_FEATURES, NO_UI]),
   forbid('apps/server/src/**', [...SERVER, NO_SQL]),
+  forbid('apps/server/src/api/**', [...SERVER, NO_SQL, NO_DATABASE]),
   forbid('apps/server/src/services/**', [...SERVER, NO_SQL, NO_ROUTES]),
   forbid('apps/server/src/db/**', [...SERVER, NO_ROUTES, NO_SERVICES]),
 );

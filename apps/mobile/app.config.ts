@@ -1,21 +1,25 @@
 import type { ExpoConfig } from 'expo/config';
 
 const BRAND_BLUE = '#1565C0';
+/** Raise it with each release: the stores take an update only under a higher one. */
+const BUILD_NUMBER = 2;
 
 const config: ExpoConfig = {
   name: 'Ex Inspection',
   slug: 'hazardous-equipment-inspection',
   scheme: 'hazardous-equipment-inspection',
-  version: '1.0.0',
+  version: '2.0.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: 'app.hazardousequipmentinspection',
+    buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
     infoPlist: { NSLocalNetworkUsageDescription: 'Ex Inspection synchronises with a backend on your site’s network.' },
   },
   android: {
     package: 'app.hazardousequipmentinspection',
+    versionCode: BUILD_NUMBER,
     // Android would copy the register to the cloud, and restore it without the PIN or sign-in that goes with it.
     allowBackup: false,
     // Expo's template asks for these. Files come and go through the system's picker and share sheet, which need none.

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test } from '@jest/globals';
 import { AndroidConfig } from 'expo/config-plugins';
+import { version } from '../../../../package.json';
 import { dependencies } from '../../package.json';
 
 const APP = join(__dirname, '../..');
@@ -26,6 +27,11 @@ beforeAll(() => {
   });
 });
 afterAll(() => rmSync(project, { recursive: true }));
+
+test('both projects carry the version of the package', () => {
+  expect(plistOf('Info.plist')).toContain(`<key>CFBundleShortVersionString</key><string>${version}</string>`);
+  expect(generated('android/app/build.gradle')).toContain(`versionName "${version}"`);
+});
 
 test('iOS starts from a scene', () => {
   expect(plistOf('Info.plist')).toContain('<key>UISceneDelegateClassName</key><string>EXExpoAppSceneDelegate</string>');

@@ -1,10 +1,7 @@
-import { t, type ErrorBody } from '@hei/shared';
+import type { ErrorBody } from '@hei/shared';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { isDiskFull } from '../db/disk';
-import { isDatabaseDown } from '../db/postgres-pool';
-import { invalidRequest, readOnlyDatabase, ServiceError, tooLarge } from '../services/errors';
-
-const READ_ONLY_SQLSTATE = '25006';
+import { explainDatabaseError } from '../services/database-errors';
+import { invalidRequest, ServiceError, tooLarge } from '../services/errors';
 
 function explain(error: FastifyError, request: FastifyRequest): ServiceError {
   if (error instanceof ServiceError) return error;
@@ -19,10 +16,10 @@ function explain(error: FastifyError, request: FastifyRequest): ServiceError {
     return tooLarge(`The body is larger than ${request.routeOptions.bodyLimit} bytes.`);
   }
   if (error.statusCode && error.statusCode < 500) return new ServiceError(error.statusCode, 'malformed', error.message);
-  if (error.code === READ_ONLY_SQLSTATE) return readOnlyDatabase();
-  if (isDiskFull(error)) return new ServiceError(503, 'disk-full', t('access.diskFull'));
-  if (isDatabaseDown(error)) return new ServiceError(503, 'database-down', t('access.databaseDown'));
-  return new ServiceError(500, 'internal', 'The backend failed. Its log has the cause, under this request id.');
+  return (
+    explainDatabaseError(error) ??
+    new ServiceError(500, 'internal', 'The backend failed. Its log has the cause, under this request id.')
+  );
 }
 
 export function sendError(
