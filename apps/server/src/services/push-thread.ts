@@ -4,7 +4,7 @@ import {
   checkEntries,
   completeShortEntries,
   makersOf,
-  MAX_RECORD_LENGTH,
+  MAX_MERGED_RECORD_LENGTH,
   MAX_TOUCHED_BYTES,
   mergePush,
   pushBodySchema,
@@ -66,8 +66,7 @@ function rowsOf({ accepted, changed }: Merge): MergeRows {
     entryDocs: joinAsJson(accepted, '\n'),
     keys: [...changed.keys()].join('\n'),
     steps: changes.map(({ step }) => step).join('\n'),
-    // Merging can join two records that are each within the limit.
-    docs: joinAsJson(records, '\n', 2 * MAX_RECORD_LENGTH),
+    docs: joinAsJson(records, '\n', MAX_MERGED_RECORD_LENGTH),
   };
 }
 

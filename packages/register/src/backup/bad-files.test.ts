@@ -1,7 +1,8 @@
-import type { Refusal } from '@hei/shared';
+import { MAX_MERGED_RECORD_LENGTH, type Refusal } from '@hei/shared';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { checkBackup, createSite, restoreBackup } from '..';
-import { allRecords } from '../testing';
+import { storeRecords } from '../store/store-records';
+import { addingEntry, allRecords } from '../testing';
 import { backupOf, busyDevice, emptyDevice, fileOf } from '../testing/test-backup';
 import { jsonFrame } from './frame-contents';
 import { readFrames, writeFrames, type Frame } from './frames';
@@ -83,6 +84,16 @@ describe('a bad backup file', () => {
     expect(await causeOf(await withSites(`[${'{},'.repeat(2e6)}{}]`))).toBe('damaged');
     const endless = await withSites(JSON.stringify([{ knownWork: Array(1e6).fill(0) }]));
     await expect(checkBackup(fileOf(endless))).rejects.toThrow('site, field knownWork');
+  });
+
+  it('is not what comes of the longest record that a backend hands out, at the end of a full frame', async () => {
+    const [device, target] = [await emptyDevice(), await emptyDevice()];
+    const sites = ['a'.repeat(1_040_000), '気'.repeat(MAX_MERGED_RECORD_LENGTH - 400)].map((fromNewerRelease) =>
+      addingEntry('site', { name: 'Terminal', fromNewerRelease }),
+    );
+    await device.register.write((tx) => storeRecords(tx, sites));
+    await restoreBackup(target.register, await checkBackup(fileOf((await backupOf(device)).bytes)), target);
+    expect(await allRecords(target.register)).toEqual(await allRecords(device.register));
   });
 
   it('changes nothing if it is swapped after its check', async () => {

@@ -1,6 +1,6 @@
 import { ENTITIES, instantSchema, type Entity } from '@hei/shared';
 import { z } from 'zod';
-import type { Frame } from './frames';
+import { MAX_JSON_LENGTH, type Frame } from './frames';
 import { refusal } from './refusals';
 
 export const FIRST_LABEL = 'about';
@@ -12,8 +12,10 @@ export function jsonFrame(label: string, json: string): Frame {
 }
 
 export function jsonOf({ body }: Frame): unknown {
+  const json = new TextDecoder().decode(body);
+  if (json.length > MAX_JSON_LENGTH) throw refusal('damaged');
   try {
-    return JSON.parse(new TextDecoder().decode(body));
+    return JSON.parse(json);
   } catch {
     throw refusal('damaged');
   }

@@ -1,4 +1,4 @@
-import { MAX_RECORD_LENGTH } from '@hei/shared';
+import { MAX_MERGED_RECORD_LENGTH } from '@hei/shared';
 import CRC32 from 'crc-32';
 import type { BackupFile } from './backup.types';
 import { byteReader, type ByteReader } from './byte-reader';
@@ -11,8 +11,13 @@ const FORMAT_VERSION = 2;
 const MAX_LINE_BYTES = 128;
 /** Far above any photo, so a damaged length cannot exhaust memory. */
 const MAX_FILE_BYTES = 64 * 1024 * 1024;
-/** A batch of records ends with the one that takes it past 1 MiB. Parsing can take twenty times a frame's size. */
-const MAX_JSON_BYTES = 2 * MAX_RECORD_LENGTH;
+/**
+ * In characters, each of which can take twenty bytes to parse. A batch of records ends with the one that takes it past
+ * 1 MiB, not counting the commas between them.
+ */
+export const MAX_JSON_LENGTH = MAX_MERGED_RECORD_LENGTH + 1.5 * 1024 * 1024;
+const MAX_UTF8_BYTES_PER_CHARACTER = 3;
+const MAX_JSON_BYTES = MAX_JSON_LENGTH * MAX_UTF8_BYTES_PER_CHARACTER;
 export const LAST_LABEL = 'end';
 
 export interface Frame {

@@ -4,6 +4,8 @@ import { t } from '../i18n';
 const MAX_LIST_ITEMS = 50_000;
 /** In characters of JSON. It holds the longest list of ids, and is five times the cycle of a full lot. */
 export const MAX_RECORD_LENGTH = 2 * 1024 * 1024;
+/** The longest that a device can be given, since merging can join two records that are each within the limit. */
+export const MAX_MERGED_RECORD_LENGTH = 2 * MAX_RECORD_LENGTH;
 
 function listItemsIn(value: unknown): number {
   let count = 0;
