@@ -41,7 +41,8 @@ function checkEndingEarned(fault: Fault, events: FaultEvent[]): boolean {
   const ofKind = (...kinds: FaultEvent['kind'][]): FaultEvent[] => events.filter(({ kind }) => kinds.includes(kind));
   const madeHigh = ofKind('confirmed', 'upgraded').filter(({ severity }) => severity === 'high');
   const foundAgain = ofKind('confirmed', 'recheck-failed', 'reopened');
-  const isClosedInFormat1 = fault.status === 'closed' && fault.defect === undefined && foundAgain.length === 0;
+  const isClosedInFormat1 =
+    fault.status === 'closed' && fault.defect === undefined && !fault.needsRecheck && foundAgain.length === 0;
   if (madeHigh.length === 0 && (fault.severity !== 'high' || isClosedInFormat1)) return false;
 
   const decisions = ofKind('downgraded', 'withdrawn', 'retired').filter(({ note }) => note);

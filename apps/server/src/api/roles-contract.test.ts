@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addingEntry, createMemoryBackend, editingEntry, equipmentInput } from '@hei/register/testing';
 import { createSyncApi, ENTITIES, LEAST_ROLE, provisionBackend, ROLES, sha256Hex, whoCan } from '@hei/shared';
+import { revisionId, trackFault } from '@hei/shared';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { ACCOUNTS, signIn, skipPostgres, startIdentityProvider, startPostgres, startTestServer } from '../testing';
 import { TENANT_ID } from '../testing';
@@ -319,6 +320,82 @@ for (const engine of ['the stand-in', 'PGlite', 'PostgreSQL']) {
       const fromFormat1 = editingEntry(fault, { status: 'closed' });
       fromFormat1.carried = [revisionOf(fromFormat1, { field: 'status', from: 'open', to: 'closed' })];
       expect(await outcomes('Engineer', fromTheApp, fromFormat1)).toEqual(['applied', 'applied']);
+    });
+
+    const lowering = { field: 'chosenPercent', from: 50, to: 20 };
+    const asResent = (entry) => ({ ...entry, id: randomUUID(), baseVersion: null });
+    const telling = (entry, change, fields) => {
+      const revision = revisionOf(entry, change);
+      return { ...entry, carried: [{ ...revision, payload: { ...revision.payload, ...fields } }] };
+    };
+    async function historyAfter(role, ...entries) {
+      const { cursorBefore, results } = await push(role, ...entries);
+      expect(results.map(({ reason, status }) => reason ?? status)).toEqual(entries.map(() => 'applied'));
+      return (await pulled(cursorBefore)).filter(({ changes, deleted }) => changes && !deleted);
+    }
+
+    it.each([
+      ['claims to be sent again', asResent],
+      ['claims to follow edits that the backend lost', (entry) => editingEntry(entry, {})],
+      ['has a revision that tells of no change', (entry) => telling(entry, { ...lowering, from: 20 })],
+      ['has a revision that tells of a smaller one', (entry) => telling(entry, { ...lowering, to: 49 })],
+      ['has a revision that is deleted', (entry) => telling(entry, lowering, { deleted: true })],
+      ['has a revision whose id is taken', (entry, id) => telling(entry, lowering, { id })],
+    ])('puts a lower percentage in the history, in the sender’s name, when its entry %s', async (_, disguised) => {
+      const lot = await stored('lot', LOT);
+      const taken = await stored('revision', { entity: 'lot', entityId: lot.entityId, changes: [] });
+      const entry = disguised(editingEntry(lot, { chosenPercent: 20 }), taken.entityId);
+      expect(await outcomes('Inspector', entry)).toEqual([refusal('manage-lots')]);
+      expect(await historyAfter('Engineer', entry)).toContainEqual(
+        expect.objectContaining({ entityId: lot.entityId, changes: [lowering], createdBy: personOf('Engineer').name }),
+      );
+    });
+
+    it('does the same for a later Last Detailed', async () => {
+      const entry = asResent(editingEntry(await stored('equipment', ITEM), { enteredDetailedAt: ON }));
+      expect(await outcomes('Inspector', entry)).toEqual([refusal('enter-past-inspection')]);
+      expect(await historyAfter('Engineer', entry)).toMatchObject([
+        { changes: [{ field: 'enteredDetailedAt', from: ITEM.enteredDetailedAt, to: ON }] },
+      ]);
+    });
+
+    it('adds nothing to a history that is true, whether it comes with its record or before it', async () => {
+      const lowered = async () => editingEntry(await stored('lot', LOT), { chosenPercent: 20 });
+      expect(await historyAfter('Engineer', telling(await lowered(), lowering))).toHaveLength(1);
+      const entry = await lowered();
+      const { payload } = revisionOf(entry, lowering);
+      const revision = adding('revision', { ...payload, id: revisionId(entry.id, 'lot', entry.entityId) });
+      const renamed = editingEntry(entry, { name: 'Lights' });
+      expect(await historyAfter('Engineer', revision)).toHaveLength(1);
+      expect(await historyAfter('Engineer', asResent(renamed))).toEqual([]);
+    });
+
+    it('takes a percentage that crossed a new hold as a conflict, and not as lifting the hold', async () => {
+      const lot = await stored('lot', LOT);
+      const hold = { field: 'inheritedHold', from: false, to: true };
+      await push('Admin', telling(editingEntry(lot, { inheritedHold: true }), hold));
+      const lowered = editingEntry(lot, { chosenPercent: 20, updatedAt: LATER });
+      const { results, records } = await push('Engineer', telling(lowered, lowering, { updatedAt: LATER }));
+      expect(results).toMatchObject([{ status: 'applied' }]);
+      expect(records.find(({ entity }) => entity === 'conflict').payload.loser.inheritedHold).toBe(true);
+    });
+
+    it.each([
+      ['Inspector', undefined, 'repaired'],
+      ['Inspector', 'Engineer', 'repaired'],
+      ['Engineer', 'Inspector', 'repaired'],
+      ['Engineer', undefined, 'closed'],
+    ])('leaves a high fault of format 1, closed by an %s as the work of %s, %s', async (role, maker, state) => {
+      const closing = { field: 'status', from: 'open', to: 'closed' };
+      for (const disguised of [asResent, (entry) => telling(entry, closing)]) {
+        const closed = editingEntry(await stored('fault', FAULT), { status: 'closed' });
+        const entry = { ...disguised(closed), madeBy: maker && personOf(maker).id };
+        const { cursorBefore, results, records } = await push(role, entry);
+        expect([results[0].status, trackFault(records[0].payload, []).state]).toEqual(['applied', state]);
+        await push('Inspector', editingEntry(closed, { rectification: 'Lid renewed' }));
+        const fault = (await pulled(cursorBefore)).find(({ id }) => id === entry.entityId);
+        expect([fault.rectification, trackFault(fault, []).state]).toEqual(['Lid renewed', state]);
+      }
     });
 
     it('does not take an earlier replacement, sent again, for a new unit', async () => {

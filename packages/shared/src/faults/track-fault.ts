@@ -123,7 +123,8 @@ function severityOf(fault: Fault, order: EventOrder): Severity {
 /** A closure is judged on what its author knew: if the fault was high then, a re-check must have passed. */
 function isEarned(fault: Fault, order: EventOrder, ending: FaultEvent): boolean {
   // Format 1 had no re-check, and what it closed stays closed.
-  if (ending.kind !== 'closed' || (ending.id === closureId(fault) && fault.defect === undefined)) return true;
+  const isFromFormat1 = ending.id === closureId(fault) && fault.defect === undefined && !fault.needsRecheck;
+  if (ending.kind !== 'closed' || isFromFormat1) return true;
   const known = { ...order, events: order.events.filter((event) => order.knewOf(ending, event)) };
   return severityOf(fault, known) !== 'high' || madeAfterAll(known, ['recheck-passed'], OBJECTIONS).length > 0;
 }

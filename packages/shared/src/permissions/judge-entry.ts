@@ -4,6 +4,7 @@
 import type { Person } from '../api/auth.types';
 import { t } from '../i18n';
 import type { Conflict, Entity, Envelope } from '../records';
+import { closesWithoutRecheck } from '../sync/due-date-guards';
 import { disputedFields, valuesIn, valuesOfEdit } from '../sync/field-groups';
 import type { RecordPlan } from '../sync/merge-record';
 import { differences, recordKey, versionsOf } from '../sync/versions';
@@ -98,6 +99,19 @@ export function roleProblem(
     return `${whoCan(action)} ${t('roles.madeBy', { name, role: t(`roles.name.${role}`) })}`;
   }
   return undefined;
+}
+
+/**
+ * Anyone can write an entry as format 1 did, which closed a high fault with no re-check. So such a closure counts only
+ * as the repair, unless Engineers made and sent it. No later version can change that.
+ */
+export function withRecheckNote(next: Envelope, { stored }: RecordPlan, entry: ChangeEntry, sender: Sender): Envelope {
+  if (stored?.entity !== 'fault') return next;
+  const people = [sender, ...makersOf(entry).flatMap((id) => sender.others.get(id) ?? [])];
+  const needsRecheck = closesWithoutRecheck(stored.payload, next)
+    ? people.some(({ role = 'Viewer' }) => !hasRole(role, 'Engineer')) || next.needsRecheck
+    : stored.payload.needsRecheck;
+  return needsRecheck === next.needsRecheck ? next : { ...next, needsRecheck };
 }
 
 /** The record to store, naming its sender wherever that is not its author. What a device says of this is ignored. */

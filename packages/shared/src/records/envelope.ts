@@ -17,6 +17,8 @@ export const envelopeSchema = z.object({
   editSentBy: personText.optional(),
   /** Set by the backend on a record that reached it with a time or day still to come. */
   receivedAt: instantSchema.optional(),
+  /** Set by the backend on a high fault whose closure, in the manner of format 1, no Engineer answers for. */
+  needsRecheck: z.boolean().optional(),
   deleted: z.boolean(),
   /** What belonged to it, as far as its device knew, when it was last deleted. */
   knownWork: z.array(idSchema).optional(),

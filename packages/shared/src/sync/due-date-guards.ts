@@ -2,11 +2,12 @@
 // guards need a record's inspections, which only a device has at hand.
 
 import { t } from '../i18n';
-import type { Equipment, Fault, Lot } from '../records';
+import type { Equipment, Fault, Revision } from '../records';
 import { enteredDateProblems } from '../rules/entered-dates';
 import type { PercentFields } from '../rules/percent';
 import type { Instant } from '../types/vocabulary.types';
 import { addDays } from '../utils/days';
+import { groupsOf } from './field-groups';
 import type { RecordPlan } from './merge-record';
 import { differences, recordKey, unseenVersions } from './versions';
 
@@ -30,7 +31,7 @@ function futureDateProblem(stored: Guarded | undefined, next: Guarded, now: Inst
 }
 
 /** Devices let such a closure stand, since format 1 had no re-check. For a newer fault they take it as a repair only. */
-function closesWithoutRecheck({ status, severity, defect }: Partial<Fault>, next: Partial<Fault>): boolean {
+export function closesWithoutRecheck({ status, severity, defect }: Partial<Fault>, next: Partial<Fault>): boolean {
   return status === 'open' && severity === 'high' && defect === undefined && next.status === 'closed';
 }
 
@@ -39,7 +40,8 @@ function addsTo(list: unknown, next: unknown): boolean {
   return Array.isArray(list) && Array.isArray(next) && new Set(list.concat(next)).size > new Set(list).size;
 }
 
-function relaxedFields(stored: Guarded, next: Guarded): GuardedField[] {
+export function relaxedFields(before: object, after: object): GuardedField[] {
+  const [stored, next]: [Guarded, Guarded] = [before, after];
   const isRelaxed: Record<GuardedField, boolean> = {
     status: closesWithoutRecheck(stored, next),
     settledFailureIds: addsTo(stored.settledFailureIds, next.settledFailureIds),
@@ -68,12 +70,19 @@ function hasEarlierHistory({ sent: { baseVersion, payload }, stored }: RecordPla
   return baseVersion === null || unseenVersions(payload, stored.payload).length > 1;
 }
 
+/** An edit that wins over another takes a whole group of fields with it. */
+function fieldsDecidedBy({ entity, changes }: Revision): string[] {
+  const changed = changes.map(({ field }) => field);
+  return groupsOf(entity, changed).flat();
+}
+
+/** Refuses what does not even claim to come from the app. `missingRevision` sees to a claim that is not borne out. */
 export function entryDueDateProblem(plans: readonly RecordPlan[], now: Instant): string | undefined {
   let revised: Set<string> | undefined;
   const listRevised = (): string[] =>
     plans.flatMap(({ sent: { entity, payload } }) =>
       entity === 'revision'
-        ? payload.changes.map(({ field }) => `${recordKey(payload.entity, payload.entityId)}/${field}`)
+        ? fieldsDecidedBy(payload).map((field) => `${recordKey(payload.entity, payload.entityId)}/${field}`)
         : [],
     );
   for (const plan of plans) {

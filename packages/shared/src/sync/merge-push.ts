@@ -1,5 +1,5 @@
 import type { EntryResult } from '../api/sync.types';
-import { roleProblem, withSender, type Sender } from '../permissions/judge-entry';
+import { roleProblem, withRecheckNote, withSender, type Sender } from '../permissions/judge-entry';
 import type { ChangeEntry, WrittenRecord } from '../types/change.types';
 import type { Entity, RecordOf, Revision, TypedRecord } from '../records';
 import type { Instant } from '../types/vocabulary.types';
@@ -7,6 +7,7 @@ import { withArrival } from './arrival';
 import { entryProblem } from './check-entry';
 import { entryDueDateProblem } from './due-date-guards';
 import { clamped, fixedFieldProblem, mergeRecord, type MergeContext, type RecordPlan } from './merge-record';
+import { missingRevision } from './missing-history';
 import { keyOf, recordKey, recordsOf, revisionId } from './versions';
 
 export interface CheckedEntry {
@@ -52,7 +53,7 @@ function find<E extends Entity>({ stored, missed }: Working, entity: E, id: stri
 }
 
 /** By `revisionId`, which is not the id that the first release gave them. */
-function revisionsIn(records: readonly WrittenRecord[], now: Instant): Map<string, Revision> {
+function revisionsIn(records: readonly TypedRecord[], now: Instant): Map<string, Revision> {
   const revisions = records.flatMap((record) => (record.entity === 'revision' ? clamped(record, now).payload : []));
   return new Map(revisions.map((one) => [revisionId(one.version, one.entity, one.entityId), one]));
 }
@@ -83,7 +84,7 @@ function store({ stored, changed, accepted }: Working, key: string, record: Type
 }
 
 /** What the backend may set on a record, even when it takes all of its fields. */
-const STAMPS = ['version', 'updatedAt', 'receivedAt', 'sentBy', 'editSentBy'] as const;
+const STAMPS = ['version', 'updatedAt', 'receivedAt', 'sentBy', 'editSentBy', 'needsRecheck'] as const;
 
 function noteUnlessAsSent({ stored, replyKeys }: Working, key: string, sent: TypedRecord): void {
   const held = stored.get(key)?.payload;
@@ -92,7 +93,8 @@ function noteUnlessAsSent({ stored, replyKeys }: Working, key: string, sent: Typ
 
 function storePlan(working: Working, entry: ChangeEntry, plan: RecordPlan): void {
   const { key, sent, merge } = plan;
-  const next = merge.next && withSender(merge.next, plan, entry, working.sender);
+  const { sender } = working;
+  const next = merge.next && withRecheckNote(withSender(merge.next, plan, entry, sender), plan, entry, sender);
   if (next) store(working, key, { entity: sent.entity, payload: next } as TypedRecord);
   for (const payload of merge.conflicts ?? []) {
     const conflictKey = recordKey('conflict', payload.id);
@@ -100,6 +102,21 @@ function storePlan(working: Working, entry: ChangeEntry, plan: RecordPlan): void
     working.replyKeys.add(conflictKey).add(key);
   }
   noteUnlessAsSent(working, key, sent);
+}
+
+/** Comes after the plans are stored, so that only the revisions which the backend really keeps count. */
+function completeHistory(working: Working, plans: readonly RecordPlan[]): void {
+  let carried: Map<string, Revision> | undefined;
+  const kept = (): TypedRecord[] => plans.flatMap(({ key }) => working.stored.get(key) ?? []);
+  const findRevision = (id: string): Revision | undefined =>
+    (carried ??= revisionsIn(kept(), working.now)).get(id) ?? find(working, 'revision', id);
+  for (const plan of plans) {
+    const payload = missingRevision(plan, working.sender.name, findRevision);
+    if (!payload) continue;
+    const key = recordKey('revision', payload.id);
+    store(working, key, { entity: 'revision', payload });
+    working.replyKeys.add(key);
+  }
 }
 
 function reject(working: Working, entry: ChangeEntry, reason: string): EntryResult {
@@ -124,6 +141,7 @@ function mergeEntry(working: Working, { entry, problem }: CheckedEntry): EntryRe
   if (reason) return reject(working, entry, reason);
 
   for (const plan of plans) storePlan(working, entry, plan);
+  completeHistory(working, plans);
   if (plans.every(({ merge }) => merge.outcome === 'same')) return { id, status: 'duplicate' };
   working.known.add(id);
   working.accepted.push(entry);

@@ -16,6 +16,7 @@ const ENVELOPE = {
   sentBy: true,
   editSentBy: true,
   receivedAt: true,
+  needsRecheck: true,
   deleted: true,
   knownWork: true,
   mergedFrom: true,

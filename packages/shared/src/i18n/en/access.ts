@@ -23,6 +23,7 @@ export const access = {
     'The backend’s disk is full. Your work is safe on this device, and is sent once your administrator has made room.',
   recordTooLong: 'The backend takes no {{entity}} record longer than {{max}} characters.',
   readOnly: 'The backend’s database is read-only, so it can store nothing.',
+  sentWithoutHistory: 'Noted by the backend, which received this change without the record of its edit.',
   onlyInTheApp: {
     chosenPercent: 'Its percentage can be lowered only in the app.',
     hold: 'Its hold at 100% can be lifted only in the app.',
