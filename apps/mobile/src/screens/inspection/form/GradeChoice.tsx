@@ -1,6 +1,6 @@
 import type { InspectionFormData } from '@hei/register';
 import { isAtLeast, type Grade } from '@hei/shared';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout, Choices } from '../../../components';
 import { GRADE_OPTIONS } from '../../../features/inspection/options';
@@ -10,10 +10,10 @@ interface Props {
   dueGrade: Grade;
   isPick: boolean;
   pack: InspectionFormData['pack'];
-  onChange(grade: Grade): void;
+  onChange(changed: { grade: Grade }): void;
 }
 
-export function GradeChoice({ grade, dueGrade, isPick, pack, onChange }: Props): ReactElement {
+export const GradeChoice = memo(function GradeChoice({ grade, dueGrade, isPick, pack, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const due = t(`terms.grade.${dueGrade}`);
   const counts = isAtLeast(grade, dueGrade);
@@ -25,7 +25,7 @@ export function GradeChoice({ grade, dueGrade, isPick, pack, onChange }: Props):
         options={GRADE_OPTIONS}
         value={grade}
         testID="grade"
-        onChange={onChange}
+        onChange={(chosen) => onChange({ grade: chosen })}
       />
       {pack && <Callout message={t('packs.asksGrade', { name: pack.name, grade: t(`terms.grade.${pack.grade}`) })} />}
       {!counts && (
@@ -39,4 +39,4 @@ export function GradeChoice({ grade, dueGrade, isPick, pack, onChange }: Props):
       )}
     </>
   );
-}
+});

@@ -134,7 +134,7 @@ export function InspectionForm({
           dueGrade={dueGrade}
           pack={data.pack}
           isPick={detail.isPick}
-          onChange={(grade) => draft.change({ grade })}
+          onChange={draft.change}
         />
         <CompetenceWarning inspector={author} day={today} grade={values.grade} />
         <CameraAccess source={photos} />
