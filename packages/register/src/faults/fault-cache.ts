@@ -4,6 +4,7 @@ import {
   searchKey,
   SEVERITIES,
   severityRank,
+  type Day,
   type Equipment,
   type FixDays,
   type Severity,
@@ -12,6 +13,7 @@ import {
 import type { Database, SqlValue } from '../database/database.types';
 import { JSON_LIST, listedIn, replaceRows, selectCount, selectDocs, selectIds } from '../database/sql';
 import type { Reader } from '../register';
+import type { Relaxation } from '../schedule/schedule-effects';
 import { findRecords } from '../store/read-records';
 import { isRemovedOrDeleted, loadPlacedFaults, type PlacedFault } from './load-faults';
 import { loadFixDays } from './site-periods';
@@ -95,16 +97,25 @@ const COLUMNS: Record<string, (placed: PlacedFault) => SqlValue | undefined> = {
   searchText: searchTextOf,
 };
 
-/** Renaming a place touches no fault: only rows that hold another site, or other periods, are out of date. */
-async function outdatedFaultIds(db: Database, records: readonly TypedRecord[]): Promise<Set<string>> {
-  const ids = new Set<string>();
+interface CachedDeadline {
+  id: string;
+  fixBy: Day;
+  fixDays: string;
+}
+
+/**
+ * The faults whose item or place these records change. Renaming a place touches none: only rows that hold another site,
+ * or other periods, are out of date.
+ */
+async function faultsInChangedPlaces(
+  db: Database,
+  records: readonly TypedRecord[],
+): Promise<Map<string, CachedDeadline>> {
   const itemIds = new Set<string>();
   const siteOfArea: Record<string, string> = {};
   const siteIds: string[] = [];
   for (const { entity, payload } of records) {
-    if (entity === 'fault') ids.add(payload.id);
-    else if (entity === 'faultEvent') ids.add(payload.faultId);
-    else if (entity === 'equipment') itemIds.add(payload.id);
+    if (entity === 'equipment') itemIds.add(payload.id);
     else if (entity === 'installation') itemIds.add(payload.equipmentId);
     else if (entity === 'area') siteOfArea[payload.id] = payload.siteId;
     else if (entity === 'site') siteIds.push(payload.id);
@@ -117,20 +128,33 @@ async function outdatedFaultIds(db: Database, records: readonly TypedRecord[]): 
     ['json_each(?) CROSS JOIN fault_state ON areaId = key AND siteId IS NOT value', siteOfArea],
     ['json_each(?) CROSS JOIN fault_state ON siteId = key AND fixDays != value', periodsOfSite],
   ];
+  const found = new Map<string, CachedDeadline>();
   for (const [from, wanted] of lookups) {
     if (Object.keys(wanted).length === 0) continue;
-    for (const id of await selectIds(db, `SELECT fault_state.id FROM ${from}`, [JSON.stringify(wanted)])) ids.add(id);
+    const sql = `SELECT json_object('id', fault_state.id, 'fixBy', fixBy, 'fixDays', fixDays) AS doc FROM ${from}`;
+    for (const row of await selectDocs<CachedDeadline>(db, sql, [JSON.stringify(wanted)])) found.set(row.id, row);
   }
-  if (records.some(({ entity }) => entity === 'inspection' || entity === 'checklist')) {
-    for (const id of await selectIds(db, 'SELECT id FROM fault_state WHERE lacksChecklist = 1')) ids.add(id);
-  }
-  return ids;
+  return found;
 }
 
-async function cacheFaults(db: Database, faultIds: Iterable<string>): Promise<void> {
+async function changedFaultIds(db: Database, records: readonly TypedRecord[]): Promise<string[]> {
+  const ids = records.flatMap(({ entity, payload }) =>
+    entity === 'fault' ? payload.id : entity === 'faultEvent' ? payload.faultId : [],
+  );
+  if (!records.some(({ entity }) => entity === 'inspection' || entity === 'checklist')) return ids;
+  return ids.concat(await selectIds(db, 'SELECT id FROM fault_state WHERE lacksChecklist = 1'));
+}
+
+async function cacheFaults(
+  db: Database,
+  faultIds: Iterable<string>,
+  onEach?: (placed: PlacedFault) => void,
+): Promise<void> {
   const cells = Object.values(COLUMNS);
   for (const ids of chunks([...faultIds], FAULTS_AT_ONCE)) {
-    const rows = (await loadPlacedFaults(db, 'id', ids)).map((placed) => cells.map((cell) => cell(placed)));
+    const faults = await loadPlacedFaults(db, 'id', ids);
+    if (onEach) faults.forEach(onEach);
+    const rows = faults.map((placed) => cells.map((cell) => cell(placed)));
     // A fault whose rejected change was discarded has no record any more.
     if (rows.length < ids.length)
       await db.query(`DELETE FROM fault_state WHERE id IN ${JSON_LIST}`, [JSON.stringify(ids)]);
@@ -138,9 +162,20 @@ async function cacheFaults(db: Database, faultIds: Iterable<string>): Promise<vo
   }
 }
 
-/** Brings `fault_state` up to date with these records. Schedules read it, so it goes first. */
-export async function refreshFaults(db: Database, records: readonly TypedRecord[]): Promise<void> {
-  await cacheFaults(db, await outdatedFaultIds(db, records));
+/**
+ * Brings `fault_state` up to date with these records. Schedules read it, so it goes first. Gives the deadlines that moved
+ * later because other periods now apply, whether the site's were changed or the item went to another site.
+ */
+export async function refreshFaults(db: Database, records: readonly TypedRecord[]): Promise<Relaxation[]> {
+  const before = await faultsInChangedPlaces(db, records);
+  const outdated = new Set([...before.keys(), ...(await changedFaultIds(db, records))]);
+  const postponed: Relaxation[] = [];
+  await cacheFaults(db, outdated, ({ fault, equipment, fixDays }) => {
+    const old = before.get(fault.id);
+    if (!old || !equipment || fault.ending || fault.fixBy <= old.fixBy || old.fixDays === fixDaysKey(fixDays)) return;
+    postponed.push({ kind: 'fixLater', id: equipment.id, tagNo: equipment.tagNo, from: old.fixBy, to: fault.fixBy });
+  });
+  return postponed;
 }
 
 /** A dispute can put these items back in service with no change to their own records. */

@@ -90,7 +90,7 @@ it('follows its site’s periods, and asks why they are made longer', async () =
   await api.updateSite(register, plant.siteId, { mediumFixDays: 10 });
   expect(await listed({ late: true })).toEqual([id]);
   await expect(api.updateSite(register, plant.siteId, { mediumFixDays: undefined })).rejects.toThrow(
-    '1 open fault is given longer',
+    'fixed by 6 Apr 2027 instead of 16 Jan 2027',
   );
   await api.updateSite(register, plant.siteId, { mediumFixDays: 14 }, AGREED);
   expect(await api.getHomeCounts(register)).toMatchObject({ openFaults: 1, lateFaults: 0 });

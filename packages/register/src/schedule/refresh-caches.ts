@@ -70,14 +70,15 @@ export async function refreshCaches(
   if (scheduledNow !== newItems) await addToBacklog(db, { schedules: newIds });
   const others = records.filter((record) => !newIds.has(ownerOf(record) ?? ''));
 
-  await refreshFaults(db, others);
+  const laterDeadlines = await refreshFaults(db, others);
   await noteRivalPlaces(db, records);
   await notePacks(db, records);
   await refreshReviews(db, records);
 
   const parts = groupBy(others, ({ entity }) => (putOff && HISTORY.has(entity) ? 'later' : 'now'));
   await putOffHistory(db, parts.get('later'));
-  return refreshSchedules(reader, parts.get('now') ?? [], newItems);
+  const effects = await refreshSchedules(reader, parts.get('now') ?? [], newItems);
+  return { ...effects, relaxations: effects.relaxations.concat(laterDeadlines) };
 }
 
 /** During a long sync, updates the rows that these records are about to alter, so that what then differs is their doing. */

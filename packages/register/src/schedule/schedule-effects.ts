@@ -3,7 +3,7 @@ import { dueOfRow, type ScheduleRow } from './schedule-rows';
 
 /** One way in which a change makes an item look safer. `from` and `to` are days, or else suitabilities. */
 export interface Relaxation {
-  kind: 'unscheduled' | 'later' | 'detailedLater' | 'moreSuitable';
+  kind: 'unscheduled' | 'later' | 'detailedLater' | 'fixLater' | 'moreSuitable';
   id: string;
   tagNo: string;
   from: string;

@@ -32,7 +32,7 @@ export function unexplained(relaxations: Relaxation[], edits: Edit[]): Relaxatio
   const installed = new Set(edits.filter(({ entity }) => entity === 'installation').map(subjectOf));
 
   return relaxations.filter(({ id, kind, hasLongerInterval }) => {
-    if (kind === 'unscheduled') return true;
+    if (kind === 'unscheduled' || kind === 'fixLater') return true;
     if (installed.has(id)) return false;
     if (kind === 'moreSuitable') return !judged.has(id);
     return !recorded.has(id) || redated.has(id) || hasLongerInterval;

@@ -9,6 +9,7 @@ import {
   groupsOf,
   nameKey,
   Refusal,
+  SEVERITIES,
   t,
   valuesIn,
   type Area,
@@ -45,6 +46,8 @@ const RECORDS_AT_ONCE = 500;
 const HISTORIES_AT_ONCE = 100;
 /** The person chose these in choosing which record to keep. */
 const IDENTITY = ['name', 'tagNo', 'siteId', 'createdOn', 'deleted'];
+/** A blank in these stands for the default period, which can disagree with the other record's as any value can. */
+const FIX_PERIODS: readonly string[] = SEVERITIES.map((severity) => `${severity}FixDays`);
 
 const isBlank = (value: unknown): boolean => value === undefined || String(value) === '';
 
@@ -57,7 +60,8 @@ function absorbOne(tx: Transaction, entity: Mergeable, { kept, spare }: Pair, ea
   const conflicts: Edit[] = [];
   const differing = Object.keys(differences(kept, spare)).filter((field) => !IDENTITY.includes(field));
   for (const group of groupsOf(entity, differing)) {
-    const isBlankIn = (record: Values): boolean => group.every((field) => isBlank(record[field]));
+    const isBlankIn = (record: Values): boolean =>
+      group.every((field) => isBlank(record[field]) && !FIX_PERIODS.includes(field));
     const wasRaised = earlier.some((one) => one.fields?.[0] === group[0] && agreeOn(group, one.loser, spare));
     if (isBlankIn(kept)) Object.assign(fields, valuesIn(spare, group));
     else if (!isBlankIn(spare) && !wasRaised) {

@@ -180,8 +180,6 @@ export const faults = {
   periods: {
     title: 'Days to fix a fault',
     hint: 'Counted from the day it was found. Left empty, they are {{high}}, {{medium}} and {{low}}. A change applies to the faults that are already open too.',
-    longer_one: '{{count}} open fault is given longer to be fixed.',
-    longer_other: '{{count}} open faults are given longer to be fixed.',
   },
   outcome: {
     title: 'What becomes of the open faults?',
