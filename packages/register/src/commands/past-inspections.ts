@@ -21,6 +21,7 @@ import { raisedFault } from '../faults/fault-edits';
 import type { Register, Transaction } from '../register';
 import { loadItemFacts, type ItemFacts } from '../schedule/load-facts';
 import { requireInspection } from '../schedule/load-histories';
+import { withPastIntervals, type FactsWithPast } from '../schedule/past-intervals';
 import { commit, type CommitOptions } from '../store/commit';
 import { created, type Edit, type Fields } from '../store/edits';
 import { findRecord, requireLive } from '../store/read-records';
@@ -35,7 +36,12 @@ export interface PastEntry extends PastInspectionInput, NonNullable<Inspection['
 
 export type PastCorrection = Partial<Pick<PastInspectionInput, 'day' | 'grade' | 'inspector' | 'notes'>>;
 
-function pastFields({ orderAt }: Transaction, facts: ItemFacts, entry: PastEntry): Fields<'inspection'> {
+async function factsWithPast({ db }: Transaction, equipmentId: string): Promise<FactsWithPast> {
+  const facts = await loadItemFacts(db, await requireLive(db, 'equipment', equipmentId));
+  return (await withPastIntervals(db, [facts]))[0] as FactsWithPast;
+}
+
+function pastFields({ orderAt }: Transaction, facts: FactsWithPast, entry: PastEntry): Fields<'inspection'> {
   const { day, grade, defects, source, arrival, corrects } = entry;
   const cycle = openPickOf(facts);
   return {
@@ -56,13 +62,13 @@ function pastFields({ orderAt }: Transaction, facts: ItemFacts, entry: PastEntry
     remarks: [],
     otherDefects: defects.length > 0 ? defects : undefined,
     past: { source, arrival, corrects },
-    terms: termsAt(facts, { day, order: orderAt, isPast: true }),
+    terms: Object.assign(termsAt(facts, { day, order: orderAt, isPast: true }), facts.intervalOn?.(day)),
     ...circumstancesOf(facts),
   };
 }
 
 /** The inspection, and then a fault for each defect. It reads nothing and checks nothing, so an import can call it often. */
-export function pastInspectionEdits(tx: Transaction, facts: ItemFacts, entry: PastEntry): Edit[] {
+export function pastInspectionEdits(tx: Transaction, facts: FactsWithPast, entry: PastEntry): Edit[] {
   const { id = tx.newId(), day, defects } = entry;
   const found = { equipmentId: facts.equipment.id, inspectionId: id, raisedAt: middayOf(day), raisedOn: day };
   return [
@@ -89,7 +95,7 @@ export function enterPastInspection(
   return register.write(async (tx) => {
     const { id = tx.newId(), ...entry } = checked(input, tx.today);
     if (await findRecord(tx.db, 'inspection', id)) return id;
-    const facts = await loadItemFacts(tx.db, await requireLive(tx.db, 'equipment', equipmentId));
+    const facts = await factsWithPast(tx, equipmentId);
     await commit(tx, [pastInspectionEdits(tx, facts, { ...entry, id, source: 'typed' })], options);
     return id;
   });
@@ -98,7 +104,7 @@ export function enterPastInspection(
 /** Voids a past inspection and enters it afresh, so that the history keeps both. Its faults stay as they are. */
 export function correctionEdits(
   tx: Transaction,
-  facts: ItemFacts,
+  facts: FactsWithPast,
   wrong: Inspection,
   patch: PastCorrection,
   why: string,
@@ -113,6 +119,8 @@ export function correctionEdits(
     arrival: isLone ? 'lone' : past?.arrival,
     corrects: wrong.id,
   });
+  // Putting a name or a note right must not change what it is judged by.
+  if (wrong.terms && fields.performedOn === performedOn) fields.terms = wrong.terms;
   const right = created('inspection', tx.newId(), place ? { ...fields, place, unit } : fields);
   return [right, voidEdit(tx, facts, wrong.id, { reason: why, keptFaults: true, correctedBy: right.id })];
 }
@@ -130,7 +138,7 @@ export function correctPastInspection(
     const wrong = await requireInspection(tx.db, id);
     if (!wrong.past || wrong.voided)
       throw new Refusal([{ code: 'not-correctable', message: t('schedule.notCorrectable') }]);
-    const facts = await loadItemFacts(tx.db, await requireLive(tx.db, 'equipment', wrong.equipmentId));
+    const facts = await factsWithPast(tx, wrong.equipmentId);
     const edits = correctionEdits(tx, facts, wrong, patch, reason) as [Edit, Edit];
     await commit(tx, [edits], { ...options, reason });
     return edits[0].id;

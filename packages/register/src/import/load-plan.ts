@@ -8,6 +8,7 @@ import { withWriteBehind } from '../database/write-behind';
 import { raisedFault } from '../faults/fault-edits';
 import type { Transaction } from '../register';
 import { loadFacts, newItemFacts, type ItemFacts } from '../schedule/load-facts';
+import { withPastIntervals, type FactsWithPast } from '../schedule/past-intervals';
 import { commitInSteps, type CommitOptions } from '../store/commit';
 import { created, edited, type Edit, type Fields } from '../store/edits';
 import { findRecords } from '../store/read-records';
@@ -39,7 +40,7 @@ function faultEdit(tx: Transaction, facts: ItemFacts, { description, severity = 
 }
 
 /** One action for each inspection, and for each fault that belongs to none. */
-function historyActions(tx: Transaction, facts: ItemFacts, history: PlannedHistory, isNewItem: boolean): Edit[][] {
+function historyActions(tx: Transaction, facts: FactsWithPast, history: PlannedHistory, isNewItem: boolean): Edit[][] {
   const faults = [...history.faults];
   const actions = history.visits.map(({ day, grade, inspector, notes, result, isLone, faults: found }) => {
     const [wrong, ...alsoWrong] = history.corrections.filter(
@@ -110,7 +111,7 @@ async function* stepsOf(
 
   for await (const ids of inSteps([...histories.keys()], between(updated, recorded, onProgress), rowsAtOnce)) {
     const items = await loadFacts(tx.db, await findRecords(tx.db, 'equipment', 'id', ids));
-    yield items.flatMap((facts) =>
+    yield (await withPastIntervals(tx.db, items)).flatMap((facts) =>
       historyActions(tx, facts, histories.get(facts.equipment.id) as PlannedHistory, false),
     );
   }

@@ -6,6 +6,7 @@ import { pastInspectionEdits } from '../commands/past-inspections';
 import { commit } from '../store/commit';
 import { storeRecords } from '../store/store-records';
 import { addLot, addPlant, AGREED, allRecords, inspect, listedDue, openTestRegister } from '../testing';
+import { importFile } from '../testing/test-import';
 import { loadItemFacts } from './load-facts';
 
 let register, plant, id;
@@ -48,6 +49,47 @@ describe('a verdict', () => {
     await edit({ likelihood: 5 });
     await api.voidInspection(register, await past('2026-01-01', 'visual'), 'Wrong item');
     expect(await verdicts()).toEqual([true, false, true]);
+  });
+
+  const CHANGES = {
+    risk: (isStrict) => edit({ likelihood: isStrict ? 5 : 3 }),
+    movability: (isStrict) => edit({ movable: isStrict ? 'opened-often' : undefined }),
+    zone: (isStrict) => api.updateArea(register, plant.areaId, { zone: isStrict ? 0 : 1 }, AGREED),
+    async lot(isStrict) {
+      const { lotId } = (await detail()).equipment;
+      if (isStrict) await api.updateLot(register, await addLot(register, plant), { intervalMonths: 12 }, AGREED);
+      else await api.deleteLot(register, lotId, AGREED);
+    },
+  };
+
+  it.each(Object.keys(CHANGES))(
+    'on paper goes by the %s of its own day, though that was relaxed since',
+    async (what) => {
+      await CHANGES[what](true);
+      register.setToday('2028-03-01');
+      await CHANGES[what](false);
+      const paper = await past('2028-02-01', 'close');
+      await api.correctPastInspection(register, paper, { day: '2028-02-02' }, 'Misread');
+      await importFile(register, 'site,tagNo,lastCloseAt\nTerminal,E00,2028-02-03');
+      expect(await due()).toBe('2027-01-06 close');
+      await past('2028-03-01', 'close');
+      expect(await due()).toBe('2030-03-01 visual');
+    },
+  );
+
+  it('on paper counts as it would have on its day, though the risk was raised since', async () => {
+    register.setToday('2028-03-01');
+    await edit({ likelihood: 5 });
+    await past('2028-02-01', 'close');
+    expect(await verdicts()).toEqual([true, true]);
+  });
+
+  it('stands when only the inspector’s name is corrected', async () => {
+    await edit({ likelihood: 5, enteredDetailedAt: '2023-01-06' });
+    const paper = await past('2026-02-01', 'close');
+    await edit({ likelihood: 3 });
+    await api.correctPastInspection(register, paper, { inspector: 'Contractor' }, 'Unsigned');
+    expect(await due()).toBe('2025-01-06 close');
   });
 
   it('changes when an earlier inspection arrives', async () => {
