@@ -1,12 +1,26 @@
-import { addDays, addMonths, byId, ENVIRONMENTS, GRADES, recordType, Refusal, SEVERITIES, ZONES } from '@hei/shared';
+import {
+  addDays,
+  addMonths,
+  byId,
+  customFieldId,
+  ENVIRONMENTS,
+  GRADES,
+  recordType,
+  Refusal,
+  SEVERITIES,
+  ZONES,
+} from '@hei/shared';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import * as api from '..';
 import { storeRecords } from '../store/store-records';
 import { selectDocs } from '../database/sql';
 import { workOnBacklog } from './backlog';
+import { CACHE_TABLES } from './cache-tables';
 import { loadFacts } from './load-facts';
+import { rebuildCaches } from './rebuild-caches';
 import { scheduleRowOf } from './schedule-rows';
+import { cacheContents as caches } from '../testing/cache-contents';
 import { addLot, addPlant, AGREED, allRecords, inspect, openTestRegister } from '../testing';
 
 const ITEMS = 7;
@@ -34,6 +48,13 @@ const step = fc.record({
       status: 1,
       redate: 1,
       deleteItem: 1,
+      bringBack: 1,
+      relabel: 2,
+      pack: 1,
+      defer: 2,
+      miss: 2,
+      review: 2,
+      conflict: 2,
     }).map(([action, weight]) => ({ arbitrary: fc.constant(action), weight })),
   ),
   item: fc.nat(ITEMS - 1),
@@ -50,6 +71,7 @@ async function act(plant, { action, item, lot, number, grade, fail }) {
   const detail = await api.getEquipmentDetail(register, id);
   const from = (values) => values[number % values.length];
   const earlier = addDays(plant.today, -from([0, 3, 15, 400, 900]));
+  const later = addDays(plant.today, 60);
   const actions = {
     wait: () => register.setToday((plant.today = addDays(plant.today, number))),
     sample: () => api.generateSample(register, lotId),
@@ -91,7 +113,27 @@ async function act(plant, { action, item, lot, number, grade, fail }) {
     move: () => api.updateEquipment(register, id, { areaId: areas[lot] }, AGREED),
     status: () => api.updateEquipment(register, id, { status: from(['active', 'removed']) }, AGREED),
     redate: () => api.updateEquipment(register, id, { enteredDetailedAt: addDays(plant.today, -number) }, AGREED),
-    deleteItem: () => number < 300 && api.deleteEquipment(register, id),
+    deleteItem: () => number < 300 && api.deleteEquipment(register, id, { ...AGREED, openFaults: 'set-aside' }),
+    bringBack: () => api.bringBackEquipment(register, id, AGREED),
+    relabel: () =>
+      lot === 0
+        ? api.updateEquipment(register, id, { description: `Box ${number}` })
+        : api.changeInBulk(register, items, { kind: 'custom', fieldId: customFieldId('Height'), value: `${number}` }),
+    pack: () =>
+      api.createWorkPack(register, { name: 'Pack', inspector: 'Day shift', finishBy: later }, items.slice(item)),
+    defer: () => api.deferInspections(register, [id], { reason: 'Live', precautions: 'Gas tests', until: later }),
+    miss: () => api.recordNoAccess(register, { equipmentId: id, reason: 'cannot-isolate' }),
+    review: () =>
+      from(detail.inspections) &&
+      api.reviewInspections(register, [from(detail.inspections).id], ['signed-off', 'sent-back'][lot], 'Seen'),
+    async conflict() {
+      const lost = from([{ areaId: areas[lot] }, { lotId }, { likelihood: 5 }, { deleted: !detail.equipment.deleted }]);
+      const { version, createdAt, createdBy, updatedAt, updatedBy } = detail.equipment;
+      const envelope = { id: register.newId(), version, createdAt, createdBy, updatedAt, updatedBy, deleted: false };
+      const dispute = { entityId: id, loser: { ...detail.equipment, ...lost }, fields: Object.keys(lost) };
+      const payload = { ...envelope, ...dispute, entity: 'equipment', status: 'open' };
+      await register.write((tx) => storeRecords(tx, [{ entity: 'conflict', payload }]));
+    },
   };
   try {
     await actions[action]();
@@ -103,6 +145,7 @@ async function act(plant, { action, item, lot, number, grade, fail }) {
 async function live(steps, afterStep) {
   const register = await openTestRegister();
   const { siteId, areaId, items } = await addPlant(register, ITEMS);
+  await api.createCustomField(register, { name: 'Height', kind: 'number' });
   const plant = {
     register,
     items,
@@ -120,24 +163,16 @@ async function live(steps, afterStep) {
   return register;
 }
 
-const caches = (register) =>
-  register.read(async ({ db }) => [
-    await db.query('SELECT * FROM schedule ORDER BY id'),
-    await db.query('SELECT * FROM lot_state ORDER BY id'),
-    await db.query('SELECT * FROM lot_round ORDER BY lotId, number'),
-    await db.query('SELECT * FROM lot_visit ORDER BY lotId, doc'),
-    await db.query('SELECT id, text FROM search_index LEFT JOIN schedule ON schedule.rowid = item ORDER BY id'),
-    await db.query('SELECT item_verdicts.* FROM item_verdicts JOIN schedule USING (id) ORDER BY id'),
-    await db.query('SELECT * FROM cycle_member ORDER BY lotId, equipmentId'),
-  ]);
-
 it('caches what a recomputation from the facts gives, after every step', async () => {
   // Emptied by a rollback after each use, which is far quicker than opening another.
   const fresh = await openTestRegister();
+  const neverFilled = new Set(Object.keys(CACHE_TABLES));
   const matchesRecomputation = async ({ register }) => {
     const records = await allRecords(register);
     await fresh.read((reader) => reader.db.exec('BEGIN').then(() => storeRecords(reader, records)));
-    expect(await caches(register)).toEqual(await caches(fresh));
+    const kept = await caches(register);
+    expect(kept).toEqual(await caches(fresh));
+    for (const table of neverFilled) if (kept[table].length > 0) neverFilled.delete(table);
     await fresh.read(({ db }) => db.exec('ROLLBACK'));
     await register.read(async ({ db }) => {
       const items = await selectDocs(db, 'SELECT doc FROM equipment JOIN schedule USING (id)');
@@ -146,9 +181,17 @@ it('caches what a recomputation from the facts gives, after every step', async (
     });
   };
   await fc.assert(
-    fc.asyncProperty(history, async (steps) => (await live(steps, matchesRecomputation)).close()),
+    fc.asyncProperty(history, async (steps) => {
+      const register = await live(steps, matchesRecomputation);
+      const kept = await caches(register);
+      await register.write((tx) => rebuildCaches(tx));
+      expect(await caches(register)).toEqual(kept);
+      await register.close();
+    }),
     { seed: 1, numRuns: 25 },
   );
+  // The backlog has its own test below, and the past counts have theirs in simulation/as-at.test.ts.
+  expect([...neverFilled]).toEqual(['backlog', 'past_counts']);
 });
 
 it('reaches the same schedules whatever order valid records arrive in', async () => {

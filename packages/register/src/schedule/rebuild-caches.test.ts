@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { generateSample } from '..';
 import { addLot, addPlant, inspect, openNodeDatabase, openTestRegister } from '../testing';
-import { CACHE_TABLES } from './cache-tables';
+import { cacheContents } from '../testing/cache-contents';
 
 async function plantCachedByOtherRules() {
   const database = openNodeDatabase();
@@ -9,20 +9,13 @@ async function plantCachedByOtherRules() {
   const plant = await addPlant(register, 10);
   const [pick] = await generateSample(register, await addLot(register, plant));
   await inspect(register, pick, 'close', 'high');
-  const caches = () =>
-    Promise.all(Object.keys(CACHE_TABLES).map((table) => database.query(`${contentsOf(table)} ORDER BY 1, 2`)));
+  const caches = () => cacheContents(register);
   const right = await caches();
   await database.exec(
     `UPDATE schedule SET dueOn = '2099-01-01'; UPDATE setting SET value = '"older"' WHERE name = 'cacheVersion'`,
   );
   return { database, caches, right };
 }
-
-/** Rowids depend on the order of writing, so the search index is compared by item. */
-const contentsOf = (table) =>
-  table === 'search_index'
-    ? 'SELECT id, text FROM search_index LEFT JOIN schedule ON schedule.rowid = item'
-    : `SELECT * FROM ${table}`;
 
 test('a change of rules rebuilds the caches at the next launch, with progress, and only once', async () => {
   const { database, caches, right } = await plantCachedByOtherRules();
