@@ -2,6 +2,7 @@ import { execFileSync, spawnSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { addingEntry, editingEntry } from '@hei/register/testing';
 import { createSyncApi, MAX_PUSH_BYTES, provisionBackend, revisionId, sha256Hex } from '@hei/shared';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
@@ -40,6 +41,25 @@ const addSite = (name) => push(addingEntry('site', { name }));
 const siteNames = async () => (await backend.pull({}, PATIENT)).records.map(({ payload }) => payload.name);
 const health = async () => (await fetch(`${server.url}/health`)).status;
 
+/** /health must answer within a second. Where the machine is slow, it gets a quarter of the time that the work takes. */
+async function withHealthAnswering(work) {
+  const startedAt = performance.now();
+  let [isOver, slowest] = [false, 0];
+  void Promise.allSettled([work]).then(() => (isOver = true));
+  while (!isOver) {
+    const askedAt = performance.now();
+    expect(await health()).toBe(200);
+    slowest = Math.max(slowest, performance.now() - askedAt);
+    await setTimeout(100);
+  }
+  expect(slowest).toBeLessThan(Math.max(1000, (performance.now() - startedAt) / 4));
+  return work;
+}
+
+// A limit on the size of the process's files makes its writes fail as a full disk does, and needs no privilege.
+const limitFiles = (bytes) => execFileSync('prlimit', [`--pid=${server.pid}`, `--fsize=${bytes}:`]);
+const fullDiskTest = test.skipIf(spawnSync('prlimit').error);
+
 test('lives through 64 MiB of empty objects', PATIENT, async () => {
   const entries = `[${'{},'.repeat(MAX_PUSH_BYTES / 3 - 10)}{}]`;
   await expect(backend.push({}, entries, PATIENT)).rejects.toMatchObject({
@@ -49,7 +69,7 @@ test('lives through 64 MiB of empty objects', PATIENT, async () => {
   expect(await health()).toBe(200);
 });
 
-test('lives through a small push whose merge would take gigabytes, and takes the next', PATIENT, async () => {
+test('answers throughout a small push whose merge would take gigabytes, and takes the next', PATIENT, async () => {
   // Each of these fields loses to a rival edit, and each conflict holds a copy of them all.
   const fields = Array.from({ length: 4000 }, (_, index) => `f${index}`);
   const site = addingEntry('site', { name: 'Wide' });
@@ -60,13 +80,14 @@ test('lives through a small push whose merge would take gigabytes, and takes the
     return { ...edit, carried: [addingEntry('revision', { ...about, entity: 'site', changes })] };
   });
   expect(await push(site, first)).toEqual(['applied', 'applied']);
-  await expect(push(rival)).rejects.toMatchObject({ status: 413, message: expect.stringContaining('memory or time') });
+  await expect(withHealthAnswering(push(rival))).rejects.toMatchObject({
+    status: 413,
+    message: expect.stringContaining('memory or time'),
+  });
   expect([await health(), await addSite('Next')]).toEqual([200, ['applied']]);
 });
 
-// A limit on the size of the process's files makes its writes fail as a full disk does, and needs no privilege.
-test.skipIf(spawnSync('prlimit').error)('says so when writes fail, loses nothing, and recovers', PATIENT, async () => {
-  const limitFiles = (bytes) => execFileSync('prlimit', [`--pid=${server.pid}`, `--fsize=${bytes}:`]);
+fullDiskTest('says so when writes fail, loses nothing, and recovers', PATIENT, async () => {
   await addSite('Confirmed');
   limitFiles(0);
   await expect(addSite('Refused')).rejects.toMatchObject({ status: 503, code: 'disk-full' });
@@ -104,4 +125,11 @@ test('is backed up while it serves, and restored from that', PATIENT, async () =
   expect([names.includes('Before'), names.includes('Since')]).toEqual([true, false]);
   expect(await backend.getPhoto(sha256Hex(photo), PATIENT)).toEqual(photo);
   await expect(backend.pull({ registerId, token }, PATIENT)).rejects.toMatchObject({ code: 'restored' });
+});
+
+fullDiskTest('ends cleanly on SIGTERM while writes fail', PATIENT, async () => {
+  limitFiles(0);
+  await expect(addSite('Refused')).rejects.toMatchObject({ code: 'disk-full' });
+  expect(await server.stop()).toBe(0);
+  expect(readdirSync(DATA_DIR)).not.toContain('server.lock');
 });

@@ -8,12 +8,12 @@ import type { PushJobs } from './push-thread';
 
 const HEAP_MB = 512;
 /** Less than PostgreSQL lets a transaction stand idle. */
-const MAX_STEP_MS = 25_000;
+export const MAX_STEP_MS = 25_000;
 
 type PushThread = Thread<PushJobs>;
 
-const turn = new Mutex();
-let running: PushThread | undefined;
+/** The work may end its turn after its last call, so that the next push is checked while this one is stored. */
+type PushQueue = <Result>(work: (call: PushThread['call'], endTurn: () => void) => Promise<Result>) => Promise<Result>;
 
 const tooCostly = (): ServiceError => tooLarge('The push takes more memory or time than the backend gives to one.');
 
@@ -34,23 +34,26 @@ function withTimeLimit(thread: PushThread): PushThread['call'] {
   };
 }
 
-/** The work may end its turn after its last call, so that the next push is checked while this one is stored. */
-export async function inPushThread<Result>(
-  work: (call: PushThread['call'], endTurn: () => void) => Promise<Result>,
-): Promise<Result> {
-  const endTurn = await turn.acquire();
-  try {
-    if (!running || running.failure()) {
-      running = startThread<PushJobs>('push-thread', import.meta.url, { maxOldGenerationSizeMb: HEAP_MB });
-      await running.call('start');
+export function createPushQueue(heapMb: number): PushQueue {
+  const turn = new Mutex();
+  let running: PushThread | undefined;
+  return async (work) => {
+    const endTurn = await turn.acquire();
+    try {
+      if (!running || running.failure()) {
+        running = startThread<PushJobs>('push-thread', import.meta.url, { maxOldGenerationSizeMb: heapMb });
+        await running.call('start');
+      }
+      return await work(withTimeLimit(running), endTurn);
+    } catch (error) {
+      throw explain(error as Error);
+    } finally {
+      endTurn();
     }
-    return await work(withTimeLimit(running), endTurn);
-  } catch (error) {
-    throw explain(error as Error);
-  } finally {
-    endTurn();
-  }
+  };
 }
+
+export const inPushThread = createPushQueue(HEAP_MB);
 
 /** So that the first push need not wait for it. */
 export function startPushThread(): Promise<void> {
