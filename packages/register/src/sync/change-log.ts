@@ -1,14 +1,8 @@
 import { recordsOf, type ChangeEntry } from '@hei/shared';
 import type { Database } from '../database/database.types';
-import { JSON_LIST, selectCount, selectDocs, selectValue } from '../database/sql';
+import { JSON_LIST, selectCount } from '../database/sql';
 import { withMakers } from './others-work';
 import { queuePhotos } from './photo-queue';
-
-export interface Batch {
-  seqs: number[];
-  /** The entries as a JSON array, in the order of `seqs`. */
-  json: string;
-}
 
 /** Takes a person's actions, or with `resent`, entries that each send one stored record again. */
 export async function appendToChangeLog(db: Database, entries: readonly ChangeEntry[], resent = false): Promise<void> {
@@ -31,29 +25,6 @@ export function countRejectedEntries(db: Database): Promise<number> {
 export async function countWaitingEntries(db: Database): Promise<number> {
   // Two counts of indexes, which is far quicker than one that visits the entries.
   return (await selectCount(db, 'change_log')) - (await countRejectedEntries(db));
-}
-
-/** The oldest waiting entries after `afterSeq` that fit the limits. One that is larger by itself goes alone. */
-export async function readBatch(db: Database, afterSeq: number, maxBytes: number, maxEntries: number): Promise<Batch> {
-  const sizes = await selectDocs<[seq: number, bytes: number]>(
-    db,
-    `SELECT json_array(seq, octet_length(entry)) AS doc FROM change_log
-     WHERE seq > ? AND reason IS NULL ORDER BY seq LIMIT ?`,
-    [afterSeq, maxEntries],
-  );
-  const seqs: number[] = [];
-  let total = 0;
-  for (const [seq, bytes] of sizes.sort(([a], [b]) => a - b)) {
-    total += bytes;
-    if (total > maxBytes && seqs.length > 0) break;
-    seqs.push(seq);
-  }
-  const joined = await selectValue<string | null>(
-    db,
-    'SELECT group_concat(entry ORDER BY seq) FROM change_log WHERE seq > ? AND seq <= ? AND reason IS NULL',
-    [afterSeq, seqs.at(-1) ?? afterSeq],
-  );
-  return { seqs, json: `[${joined ?? ''}]` };
 }
 
 export async function removeEntries(db: Database, seqs: readonly number[]): Promise<void> {

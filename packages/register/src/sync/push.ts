@@ -1,6 +1,6 @@
-import { MAX_PUSH_ENTRIES, t, type Checkpoint, type PushReply } from '@hei/shared';
+import { t, type Checkpoint, type PushReply } from '@hei/shared';
 import type { Transaction } from '../register';
-import { countWaitingEntries, readBatch, removeEntries, setRejection, type Batch } from './change-log';
+import { countWaitingEntries, removeEntries, setRejection } from './change-log';
 import { acceptRecords, releaseHeldBack } from './held-back';
 import {
   startedEarly,
@@ -11,18 +11,18 @@ import {
   type Timed,
 } from './sync-context';
 import { REQUEST_TARGET_MS } from './pace';
+import { readPushBatch, type PushBatch } from './push-batch';
 import { caughtUp, keepReceipt, checkpointOf, readSyncState, type Answered } from './sync-state';
 
-/** No entry is smaller, so it bounds how many a batch has to consider. */
-const SMALLEST_ENTRY_BYTES = 300;
-
-function nextBatch({ register, paces }: SyncContext, afterSeq: number): Promise<Batch> {
-  const { size } = paces.push;
-  const maxEntries = Math.min(Math.ceil(size / SMALLEST_ENTRY_BYTES), MAX_PUSH_ENTRIES);
-  return register.read(({ db }) => readBatch(db, afterSeq, size, maxEntries));
+function nextBatch({ register, paces }: SyncContext, afterSeq: number): Promise<PushBatch> {
+  return register.read(({ db }) => readPushBatch(db, afterSeq, paces.push.size));
 }
 
-async function send(context: SyncContext, checkpoint: Checkpoint, { seqs, json }: Batch): Promise<Timed<PushReply>> {
+async function send(
+  context: SyncContext,
+  checkpoint: Checkpoint,
+  { seqs, json }: PushBatch,
+): Promise<Timed<PushReply>> {
   const request = { size: json.length, divisible: seqs.length > 1 };
   const reply = await call(context, context.paces.push, request, (options) =>
     context.backend.push(checkpoint, json, options),
@@ -33,7 +33,7 @@ async function send(context: SyncContext, checkpoint: Checkpoint, { seqs, json }
 }
 
 /** Says whether the push was all that the device had left to pull. */
-async function keepReply(tx: Transaction, { seqs }: Batch, reply: Answered<PushReply>): Promise<boolean> {
+async function keepReply(tx: Transaction, { seqs }: PushBatch, reply: Answered<PushReply>): Promise<boolean> {
   const accepted: number[] = [];
   for (const [index, { status, reason = '' }] of reply.results.entries()) {
     const seq = seqs[index] as number;
