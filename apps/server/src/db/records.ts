@@ -42,12 +42,17 @@ function listOf(lines: Lines | Uint8Array): RawBuilder<string[]> {
   return sql`string_to_array(${typeof lines === 'string' ? lines : sql`convert_from(${lines}, 'UTF8')`}, chr(10))`;
 }
 
+/** In a subquery, or the planner would split all of the text too, only to count the rows. */
+function rowsOf(lines: Lines | Uint8Array): RawBuilder<string> {
+  return sql`unnest((SELECT ${listOf(lines)}))`;
+}
+
 export async function findStored(db: Db, { entryIds, keys }: Wanted): Promise<Found> {
   // OFFSET 0 keeps to one look-up for each id, where the planner might read the whole table.
   const { rows } = await sql<Found>`
     WITH found AS (SELECT doc FROM records WHERE key = ANY(${listOf(keys)}))
     SELECT ARRAY(
-        SELECT id FROM unnest(${listOf(entryIds)}) AS id
+        SELECT id FROM ${rowsOf(entryIds)} AS id
         WHERE EXISTS (SELECT FROM entry_ids WHERE digest = id_digest(id) OFFSET 0)
       ) AS "knownEntryIds",
       CASE WHEN (SELECT coalesce(sum(octet_length(doc)), 0) FROM found) <= ${MAX_TOUCHED_BYTES}
@@ -62,18 +67,18 @@ export async function findStored(db: Db, { entryIds, keys }: Wanted): Promise<Fo
 export function storeMerge(tx: Db, head: LockedHead, rows: MergeRows, personId: string): Promise<Head> {
   const firstTime = Math.max(head.changedAt + 1, head.now);
   const lastTime = firstTime + rows.entryCount - 1;
-  const arrived = sql`SELECT unnest(${listOf(rows.entryIds)}), ${personId}::text, now(),
-    generate_series(${firstTime}::bigint, ${lastTime}::bigint), unnest(${listOf(rows.entryDocs)})`;
+  const arrived = sql`SELECT ${rowsOf(rows.entryIds)}, ${personId}::text, now(),
+    generate_series(${firstTime}::bigint, ${lastTime}::bigint), ${rowsOf(rows.entryDocs)}`;
   return advanceHead(tx, head, lastTime, [
     head.unpackedEntries + rows.entryCount < ENTRIES_TO_PACK
       ? sql`waiting AS (INSERT INTO recent_entries ${arrived})`
       : sql`waited AS (DELETE FROM recent_entries RETURNING *), packed AS (
           INSERT INTO packed_entries SELECT array_agg(ROW(entry.*)::recent_entries)
           FROM (TABLE waited UNION ALL ${arrived}) AS entry)`,
-    sql`noted AS (INSERT INTO entry_ids SELECT id_digest(id) FROM unnest(${listOf(rows.entryIds)}) AS id)`,
+    sql`noted AS (INSERT INTO entry_ids SELECT id_digest(id) FROM ${rowsOf(rows.entryIds)} AS id)`,
     sql`stored AS (
       INSERT INTO records (key, changed_at, doc)
-      SELECT unnest(${listOf(rows.keys)}), unnest(${listOf(rows.steps)})::bigint + ${firstTime}, unnest(${listOf(rows.docs)})
+      SELECT ${rowsOf(rows.keys)}, ${rowsOf(rows.steps)}::bigint + ${firstTime}, ${rowsOf(rows.docs)}
       ON CONFLICT (key) DO UPDATE SET changed_at = excluded.changed_at, doc = excluded.doc)`,
   ]);
 }

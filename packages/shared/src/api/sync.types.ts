@@ -44,7 +44,7 @@ const writtenSchema = recordSchema.extend({
 
 /** Or a body of nothing but malformed records would cost an error for each, and far more memory than its size. */
 function untilFirstMalformed(list: unknown): unknown {
-  if (!Array.isArray(list)) return list;
+  if (!Array.isArray(list) || list.length < 2) return list;
   const index = list.findIndex((record) => !z.validate(writtenSchema, record));
   return index < 0 ? list : list.slice(0, index + 1);
 }

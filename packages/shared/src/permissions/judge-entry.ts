@@ -68,6 +68,15 @@ function withoutArrivedWork(entry: ChangeEntry, plans: readonly RecordPlan[]): C
   return { ...entry, includes: Object.fromEntries(Object.entries(entry.includes).filter(([id]) => !arrived.has(id))) };
 }
 
+function refusedFor(role: Role, plans: readonly RecordPlan[], find: FindRecord): RecordAction | undefined {
+  if (hasRole(role, 'Engineer')) return undefined;
+  const changes = plans.flatMap(changesOf);
+  if (changes.length === 0) return undefined;
+  const action = refusedAction(role, changes) ?? refusedAction(role, [...changes, ...changesToldOf(plans, find)]);
+  // A Viewer may not even store a new version that changes no field.
+  return action ?? (role === 'Viewer' ? 'inspect' : undefined);
+}
+
 /**
  * Why the entry is rejected, if it is. The sender's role must allow it, since a device can claim any author. So must
  * its makers' roles, or handing a phone to an engineer would send whatever was refused before.
@@ -78,21 +87,12 @@ export function roleProblem(
   plans: readonly RecordPlan[],
   find: FindRecord,
 ): string | undefined {
-  function refusedFor(role: Role): RecordAction | undefined {
-    if (hasRole(role, 'Engineer')) return undefined;
-    const changes = plans.flatMap(changesOf);
-    if (changes.length === 0) return undefined;
-    const action = refusedAction(role, changes) ?? refusedAction(role, [...changes, ...changesToldOf(plans, find)]);
-    // A Viewer may not even store a new version that changes no field.
-    return action ?? (role === 'Viewer' ? 'inspect' : undefined);
-  }
-
-  const refused = refusedFor(sender.role);
+  const refused = refusedFor(sender.role, plans, find);
   if (refused) return whyNot(sender.role, refused);
   if (sender.others.size === 0) return undefined;
   for (const id of new Set(makersOf(withoutArrivedWork(entry, plans)))) {
     const maker = sender.others.get(id);
-    const action = maker && refusedFor(maker.role ?? 'Viewer');
+    const action = maker && refusedFor(maker.role ?? 'Viewer', plans, find);
     if (!action) continue;
     const { name, role } = maker;
     if (!role) return t('roles.madeWithoutAccess', { name });
@@ -114,15 +114,20 @@ export function withRecheckNote(next: Envelope, { stored }: RecordPlan, entry: C
   return needsRecheck === next.needsRecheck ? next : { ...next, needsRecheck };
 }
 
+function senderUnless(author: string, entry: ChangeEntry, { id, name }: Person): string | undefined {
+  const isOwn = (entry.madeBy ?? id) === id && author === name;
+  return (!isOwn && name) || undefined;
+}
+
 /** The record to store, naming its sender wherever that is not its author. What a device says of this is ignored. */
 export function withSender(next: Envelope, { sent, stored }: RecordPlan, entry: ChangeEntry, sender: Person): Envelope {
-  const isOwn = (entry.madeBy ?? sender.id) === sender.id;
-  const unless = (author: string): string | undefined =>
-    (isOwn && author === sender.name ? '' : sender.name) || undefined;
   const before = stored?.payload;
-  const sentBy = before?.createdBy === next.createdBy ? before.sentBy : unless(next.createdBy);
+  const sentBy = before?.createdBy === next.createdBy ? before.sentBy : senderUnless(next.createdBy, entry, sender);
   const isEdit = before !== undefined || next.updatedBy !== next.createdBy;
   // A merge of two edits bears the name on the later one, which may be the stored one.
-  const editSentBy = isEdit && next.updatedBy === sent.payload.updatedBy ? unless(next.updatedBy) : before?.editSentBy;
+  const editSentBy =
+    isEdit && next.updatedBy === sent.payload.updatedBy
+      ? senderUnless(next.updatedBy, entry, sender)
+      : before?.editSentBy;
   return sentBy === next.sentBy && editSentBy === next.editSentBy ? next : { ...next, sentBy, editSentBy };
 }

@@ -10,6 +10,7 @@ const compiledSchemas: Partial<Record<Entity, z.ZodType>> = {};
 
 function schemaProblem(entity: Entity, record: Record<string, unknown>): string | undefined {
   const schema = (compiledSchemas[entity] ??= z.compile(recordType(entity).schema));
+  if (z.validate(schema, record)) return undefined;
   const [issue] = schema.safeParse(record).error?.issues ?? [];
   return issue && t('changes.invalid', { entity, field: issue.path.join('.'), problem: issue.message });
 }

@@ -2,7 +2,7 @@
 // guards need a record's inspections, which only a device has at hand.
 
 import { t } from '../i18n';
-import type { Equipment, Fault, Revision } from '../records';
+import type { Equipment, Fault } from '../records';
 import { enteredDateProblems } from '../rules/entered-dates';
 import type { PercentFields } from '../rules/percent';
 import type { Instant } from '../types/vocabulary.types';
@@ -20,10 +20,10 @@ const REFUSAL_OF_FIELD = {
   status: 'highFault',
 } as const;
 
-type GuardedField = keyof typeof REFUSAL_OF_FIELD;
+export type GuardedField = keyof typeof REFUSAL_OF_FIELD;
 type Guarded = Partial<Pick<Equipment, 'enteredDetailedAt' | 'importedInspection'> & PercentFields & Fault>;
 
-function futureDateProblem(stored: Guarded | undefined, next: Guarded, now: Instant): string | undefined {
+function futureDateProblem(stored: object | undefined, next: Guarded, now: Instant): string | undefined {
   if ((next.enteredDetailedAt ?? '') < now && (next.importedInspection?.day ?? '') < now) return undefined;
   // The sender's today can be a day ahead of the backend's.
   const today = addDays(now.slice(0, 10), 1);
@@ -53,15 +53,12 @@ export function relaxedFields(before: object, after: object): GuardedField[] {
   return (Object.keys(isRelaxed) as GuardedField[]).filter((field) => isRelaxed[field]);
 }
 
-/** `isInHistory` says whether the change of a field is on record, as it is when the app has checked and made it. */
-export function dueDateProblem(
-  stored: object | undefined,
-  next: object,
-  now: Instant,
-  isInHistory: (field: string) => boolean = () => false,
-): string | undefined {
-  const field = stored && relaxedFields(stored, next).find((relaxed) => !isInHistory(relaxed));
-  return futureDateProblem(stored, next, now) ?? (field && t(`access.onlyInTheApp.${REFUSAL_OF_FIELD[field]}`));
+const refusalOf = (field: GuardedField | undefined): string | undefined =>
+  field && t(`access.onlyInTheApp.${REFUSAL_OF_FIELD[field]}`);
+
+/** For a change that comes with no history. */
+export function dueDateProblem(stored: object | undefined, next: object, now: Instant): string | undefined {
+  return futureDateProblem(stored, next, now) ?? refusalOf(stored && relaxedFields(stored, next)[0]);
 }
 
 /** A record that is sent again after a restore travels apart from its revisions, as do edits that the backend lost. */
@@ -70,25 +67,27 @@ function hasEarlierHistory({ sent: { baseVersion, payload }, stored }: RecordPla
   return baseVersion === null || unseenVersions(payload, stored.payload).length > 1;
 }
 
-/** An edit that wins over another takes a whole group of fields with it. */
-function fieldsDecidedBy({ entity, changes }: Revision): string[] {
-  const changed = changes.map(({ field }) => field);
-  return groupsOf(entity, changed).flat();
+/** Each as `<record key>/<field>`. An edit that wins over another takes a whole group of fields with it. */
+function revisedFields(plans: readonly RecordPlan[]): string[] {
+  return plans.flatMap(({ sent }) => {
+    if (sent.entity !== 'revision') return [];
+    const { entity, entityId, changes } = sent.payload;
+    const changed = changes.map(({ field }) => field);
+    return groupsOf(entity, changed).flatMap((group) =>
+      group.map((field) => `${recordKey(entity, entityId)}/${field}`),
+    );
+  });
 }
 
 /** Refuses what does not even claim to come from the app. `missingRevision` sees to a claim that is not borne out. */
 export function entryDueDateProblem(plans: readonly RecordPlan[], now: Instant): string | undefined {
   let revised: Set<string> | undefined;
-  const listRevised = (): string[] =>
-    plans.flatMap(({ sent: { entity, payload } }) =>
-      entity === 'revision'
-        ? fieldsDecidedBy(payload).map((field) => `${recordKey(payload.entity, payload.entityId)}/${field}`)
-        : [],
-    );
   for (const plan of plans) {
-    const isInHistory = (field: string): boolean =>
-      (revised ??= new Set(listRevised())).has(`${plan.key}/${field}`) || hasEarlierHistory(plan);
-    const problem = plan.merge.next && dueDateProblem(plan.stored?.payload, plan.merge.next, now, isInHistory);
+    const { key, stored, merge, relaxed } = plan;
+    const unclaimed = relaxed.find(
+      (field) => !(revised ??= new Set(revisedFields(plans))).has(`${key}/${field}`) && !hasEarlierHistory(plan),
+    );
+    const problem = (merge.next && futureDateProblem(stored?.payload, merge.next, now)) ?? refusalOf(unclaimed);
     if (problem) return problem;
   }
   return undefined;

@@ -5,7 +5,7 @@ import type { Entity, RecordOf, Revision, TypedRecord } from '../records';
 import type { Instant } from '../types/vocabulary.types';
 import { withArrival } from './arrival';
 import { entryProblem } from './check-entry';
-import { entryDueDateProblem } from './due-date-guards';
+import { entryDueDateProblem, relaxedFields } from './due-date-guards';
 import { clamped, fixedFieldProblem, mergeRecord, type MergeContext, type RecordPlan } from './merge-record';
 import { missingRevision } from './missing-history';
 import { keyOf, recordKey, recordsOf, revisionId } from './versions';
@@ -58,23 +58,28 @@ function revisionsIn(records: readonly TypedRecord[], now: Instant): Map<string,
   return new Map(revisions.map((one) => [revisionId(one.version, one.entity, one.entityId), one]));
 }
 
-function planEntry(working: Working, records: readonly WrittenRecord[]): RecordPlan[] {
+function contextOf(working: Working, records: readonly TypedRecord[]): MergeContext {
   const { now } = working;
   let carried: Map<string, Revision> | undefined;
-  const context: MergeContext = {
+  return {
     now,
-    findRevision: (id) => (carried ??= revisionsIn(records, now)).get(id) ?? find(working, 'revision', id),
-    findConflict: (id) => find(working, 'conflict', id),
+    findRevision(id) {
+      return (carried ??= revisionsIn(records, now)).get(id) ?? find(working, 'revision', id);
+    },
+    findConflict(id) {
+      return find(working, 'conflict', id);
+    },
   };
+}
+
+function planEntry(working: Working, records: readonly WrittenRecord[]): RecordPlan[] {
+  const { now } = working;
+  const context = contextOf(working, records);
   return records.map((sent) => {
     const key = keyOf(sent);
     const stored = working.stored.get(key);
-    return {
-      key,
-      sent,
-      stored,
-      merge: mergeRecord(withArrival(clamped(sent, now), stored, now), stored?.payload, context),
-    };
+    const merge = mergeRecord(withArrival(clamped(sent, now), stored, now), stored?.payload, context);
+    return { key, sent, stored, merge, relaxed: stored && merge.next ? relaxedFields(stored.payload, merge.next) : [] };
   });
 }
 
@@ -106,11 +111,11 @@ function storePlan(working: Working, entry: ChangeEntry, plan: RecordPlan): void
 
 /** Comes after the plans are stored, so that only the revisions which the backend really keeps count. */
 function completeHistory(working: Working, plans: readonly RecordPlan[]): void {
-  let carried: Map<string, Revision> | undefined;
-  const kept = (): TypedRecord[] => plans.flatMap(({ key }) => working.stored.get(key) ?? []);
-  const findRevision = (id: string): Revision | undefined =>
-    (carried ??= revisionsIn(kept(), working.now)).get(id) ?? find(working, 'revision', id);
-  for (const plan of plans) {
+  const relaxing = plans.filter(({ relaxed }) => relaxed.length > 0);
+  if (relaxing.length === 0) return;
+  const kept = plans.flatMap(({ key }) => working.stored.get(key) ?? []);
+  const { findRevision } = contextOf(working, kept);
+  for (const plan of relaxing) {
     const payload = missingRevision(plan, working.sender.name, findRevision);
     if (!payload) continue;
     const key = recordKey('revision', payload.id);

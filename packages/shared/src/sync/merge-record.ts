@@ -2,6 +2,7 @@ import type { WrittenRecord } from '../types/change.types';
 import { recordType, type Conflict, type Envelope, type Revision, type TypedRecord } from '../records';
 import type { Instant } from '../types/vocabulary.types';
 import { conflictId, openConflict, withdrawn } from './conflict-records';
+import type { GuardedField } from './due-date-guards';
 import { agreeOn, groupsOf, valuesIn } from './field-groups';
 import { isLater, mergeFields, type Side } from './merge-fields';
 import { differences, isMergedVersion, revisionId, unseenVersions } from './versions';
@@ -30,6 +31,7 @@ export interface RecordPlan {
   sent: WrittenRecord;
   stored: TypedRecord | undefined;
   merge: RecordMerge;
+  relaxed: GuardedField[];
 }
 
 function isFinal({ entity }: TypedRecord, payload: Envelope): boolean {

@@ -22,15 +22,14 @@ export function missingRevision(
   const { next, conflicts = [] } = plan.merge;
   const before = plan.stored?.payload;
   if (!before || !next) return undefined;
-  // A fault's closure says itself who made it, and when.
-  const relaxed = relaxedFields(before, next).filter((field) => field !== 'status');
-  if (relaxed.length === 0) return undefined;
 
   const known = versionsOf(before);
   const edits = versionsOf(payload)
     .flatMap((version) => (known.includes(version) ? [] : (findRevision(revisionId(version, entity, next.id)) ?? [])))
     .filter((edit) => !edit.deleted && edit.entity === entity && edit.entityId === next.id);
-  const untold = relaxed.filter((field) => {
+  const untold = plan.relaxed.filter((field) => {
+    // A fault's closure says itself who made it, and when.
+    if (field === 'status') return false;
     const isDisputed = conflicts.some(({ status, fields }) => status === 'open' && fields?.includes(field));
     const tellsOfIt = (edit: Revision): boolean =>
       relaxedFields(valuesOfEdit(edit, 'from'), valuesOfEdit(edit, 'to')).includes(field);
