@@ -16,6 +16,8 @@ interface Written {
 
 const knew = (later: Written, earlier: Written): boolean => versionsOf(later.record).includes(earlier.record.version);
 const crossed = (a: Written, b: Written): boolean => !knew(a, b) && !knew(b, a);
+const wrote = ({ changes }: Written, field: string): boolean =>
+  changes.length === 0 || changes.some((change) => change.field === field);
 
 /** Each field's edit stands, was overwritten by someone who saw it, or is in a conflict. */
 function checkFields(world: World, key: string, all: Written[], final: Values, conflicts: Conflict[]): void {
@@ -44,9 +46,7 @@ function beforeAndAfter({ changes }: Written): [Values, Values] {
 /** Each value is one that somebody wrote, and that nobody who knew of it then changed. */
 function checkValues(key: string, all: Written[], final: Values, conflicts: Conflict[]): void {
   for (const field of new Set(all.flatMap(({ record }) => Object.keys(differences(record, final))))) {
-    const writers = all.filter(
-      ({ changes }) => changes.length === 0 || changes.some((change) => change.field === field),
-    );
+    const writers = all.filter((one) => wrote(one, field));
     const isLast = (one: Written): boolean => !writers.some((other) => other !== one && knew(other, one));
     const isDisputed = conflicts.some(({ fields }) => fields?.includes(field));
     assert.ok(
@@ -61,7 +61,7 @@ function checkConflictsAreNeeded({ ledger }: World, key: string, all: Written[],
   for (const { id, fields = [] } of conflicts) {
     const wasMadeByMerging = ledger.versions.get(recordKey('conflict', id))?.[0]?.baseVersion === null;
     const isAnyEdit = ledger.wasRestored || ledger.hasRejected || fields.includes('deleted');
-    const edits = all.filter(({ changes }) => isAnyEdit || changes.some(({ field }) => fields.includes(field)));
+    const edits = all.filter((one) => isAnyEdit || fields.some((field) => wrote(one, field)));
     const collided = edits.some((one) => edits.some((other) => crossed(one, other)));
     assert.ok(wasMadeByMerging || collided, `${key}: ${fields.join()} is a conflict, though no edits of it crossed.`);
   }
