@@ -22,7 +22,7 @@ import type { Reader, Register } from '../register';
 import { madeAtSite } from '../reports/place-of-inspection';
 import { commit } from '../store/commit';
 import { created, deleted, edited } from '../store/edits';
-import { findRecords, liveRecords, requireLive } from '../store/read-records';
+import { liveRecords, requireLive } from '../store/read-records';
 import type { AuditScope } from './decisions';
 import { inspectorNames } from './review-cache';
 

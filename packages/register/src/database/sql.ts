@@ -18,7 +18,8 @@ export async function selectValue<Value>(db: Database, sql: string, params?: Sql
 }
 
 export async function selectCount(db: Database, from: string, params?: SqlValue[]): Promise<number> {
-  return (await selectValue<number>(db, `SELECT count(*) FROM ${from}`, params)) ?? 0;
+  const [count = 0] = await selectDocs<number>(db, `SELECT count(*) AS doc FROM ${from}`, params);
+  return count;
 }
 
 export const SELECT_DOCS = 'SELECT group_concat(doc) FROM';

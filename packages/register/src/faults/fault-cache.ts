@@ -11,6 +11,7 @@ import {
   type TypedRecord,
 } from '@hei/shared';
 import type { Database, SqlValue } from '../database/database.types';
+import { readTogether } from '../database/read-together';
 import { JSON_LIST, listedIn, replaceRows, selectCount, selectDocs, selectIds } from '../database/sql';
 import type { Reader } from '../register';
 import type { Relaxation } from '../schedule/schedule-effects';
@@ -206,11 +207,11 @@ export interface FaultCounts {
   lateFaults: number;
 }
 
-export async function countFaults({ db, today }: Reader): Promise<FaultCounts> {
+export function countFaults({ db, today }: Reader): Promise<FaultCounts> {
   const open = 'fault_state WHERE isOpen = 1';
-  return {
-    openFaults: await selectCount(db, open),
-    highFaults: await selectCount(db, `${open} AND severity = ?`, [severityRank('high')]),
-    lateFaults: await selectCount(db, `${open} AND fixBy < ?`, [today]),
-  };
+  return readTogether(db, (together) => ({
+    openFaults: selectCount(together, open),
+    highFaults: selectCount(together, `${open} AND severity = ?`, [severityRank('high')]),
+    lateFaults: selectCount(together, `${open} AND fixBy < ?`, [today]),
+  }));
 }

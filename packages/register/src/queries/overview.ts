@@ -1,4 +1,5 @@
 import { byId, compareNames, groupBy, type Area, type Site } from '@hei/shared';
+import { readTogether } from '../database/read-together';
 import { JSON_LIST, selectCount, selectDocs } from '../database/sql';
 import { countFaults, type FaultCounts } from '../faults/fault-cache';
 import type { Register } from '../register';
@@ -35,49 +36,48 @@ function isListed(place: { deleted: boolean; equipment: number; removed: number 
 }
 
 export function getHomeCounts(register: Register): Promise<HomeCounts> {
-  return register.read(async ({ db, today }) => {
-    const countDue = (due: 'overdue' | 'due-soon' | 'not-installed' | 'removed'): Promise<number> => {
-      const { sql, params } = dueCondition(due, today);
-      return selectCount(db, `schedule WHERE ${sql}`, params);
-    };
-    return {
-      equipment: (await selectCount(db, 'schedule')) - (await countDue('removed')),
-      overdue: await countDue('overdue'),
-      dueSoon: await countDue('due-soon'),
-      unsuitable: await selectCount(
-        db,
-        `schedule INDEXED BY schedule_unsuitable WHERE suitability = 'unsuitable' AND dueOn IS NOT NULL`,
-      ),
-      needsAssessment: await selectCount(
-        db,
-        'schedule INDEXED BY schedule_to_assess WHERE needsAssessment AND dueOn IS NOT NULL',
-      ),
-      notYetInstalled: await countDue('not-installed'),
-      ...(await countFaults({ db, today })),
-    };
+  return register.read(async (reader) => {
+    const { listed, removed, ...counts } = await readTogether(reader.db, (db) => {
+      const countDue = (due: 'overdue' | 'due-soon' | 'not-installed' | 'removed'): Promise<number> => {
+        const { sql, params } = dueCondition(due, reader.today);
+        return selectCount(db, `schedule WHERE ${sql}`, params);
+      };
+      const countInService = (index: string, test: string): Promise<number> =>
+        selectCount(db, `schedule INDEXED BY ${index} WHERE ${test} AND dueOn IS NOT NULL`);
+      return {
+        listed: selectCount(db, 'schedule'),
+        removed: countDue('removed'),
+        overdue: countDue('overdue'),
+        dueSoon: countDue('due-soon'),
+        unsuitable: countInService('schedule_unsuitable', `suitability = 'unsuitable'`),
+        needsAssessment: countInService('schedule_to_assess', 'needsAssessment'),
+        notYetInstalled: countDue('not-installed'),
+      };
+    });
+    return { equipment: listed - removed, ...counts, ...(await countFaults(reader)) };
   });
 }
 
+const AREA_SIZES_SQL = `
+  SELECT json_object('siteId', siteId, 'deleted', json(deleted), 'removed', removed,
+    'equipment', (SELECT count(*) FROM schedule WHERE areaId = area.id) - removed) AS doc
+  FROM (SELECT id, siteId, doc->'deleted' AS deleted,
+    (SELECT count(*) FROM schedule INDEXED BY schedule_removed WHERE areaId = area.id AND dueOn IS NULL) AS removed
+    FROM area) AS area`;
+
 export function listSites(register: Register): Promise<SiteSummary[]> {
-  return register.read(async ({ db, today }) => {
-    const sites = await selectDocs<Site>(db, 'SELECT doc FROM site');
-    const areas = await db.query<{ siteId: string; deleted: number; equipment: number; removed: number }>(
-      `SELECT siteId, deleted, (SELECT count(*) FROM schedule WHERE areaId = area.id) - removed AS equipment, removed
-       FROM (SELECT id, siteId, doc->>'deleted' AS deleted,
-         (SELECT count(*) FROM schedule INDEXED BY schedule_removed WHERE areaId = area.id AND dueOn IS NULL) AS removed
-         FROM area) AS area`,
-    );
-    const { sql, params } = dueCondition('overdue', today);
-    const overdue = byId(
-      await db.query<{ id: string; count: number }>(
-        `SELECT siteId AS id, count(*) AS count FROM schedule WHERE ${sql} GROUP BY siteId`,
+  return register.read(async (reader) => {
+    const { sql, params } = dueCondition('overdue', reader.today);
+    const { sites, areas, overdue } = await readTogether(reader.db, (db) => ({
+      sites: selectDocs<Site>(db, 'SELECT doc FROM site'),
+      areas: selectDocs<Pick<AreaSummary, 'siteId' | 'deleted' | 'equipment' | 'removed'>>(db, AREA_SIZES_SQL),
+      overdue: selectDocs<{ id: string; count: number }>(
+        db,
+        `SELECT json_object('id', siteId, 'count', count(*)) AS doc FROM schedule WHERE ${sql} GROUP BY siteId`,
         params,
-      ),
-    );
-    const areasBySite = groupBy(
-      areas.filter((area) => isListed({ ...area, deleted: area.deleted === 1 })),
-      (area) => area.siteId,
-    );
+      ).then(byId),
+    }));
+    const areasBySite = groupBy(areas.filter(isListed), (area) => area.siteId);
     return sites
       .map((site) => {
         const own = areasBySite.get(site.id) ?? [];

@@ -14,6 +14,7 @@ import { ContinueRoundCard } from '../../features/walk-round/RoundBar';
 import { AttentionCard } from './AttentionCard';
 import { ComplianceCards } from './dashboard/ComplianceCards';
 import { HeatMapCard } from './dashboard/HeatMapCard';
+import { PreloadCharts } from './dashboard/PreloadCharts';
 import { TrendCard } from './dashboard/TrendCard';
 import { DraftsCard } from './DraftsCard';
 import { DueCounts } from './DueCounts';
@@ -37,6 +38,7 @@ export function HomeScreen(): ReactElement {
       <ScrollView ref={holdsTutorialTargets}>
         <HomeHeader equipmentCount={counts.data?.equipment} />
         <Stack style={styles.content}>
+          {isWide && <PreloadCharts />}
           <HomeSyncNotices />
           {charted && <ComplianceCards counts={charted} />}
           <Columns minWidth={COLUMN_WIDTH}>
@@ -60,12 +62,20 @@ export function HomeScreen(): ReactElement {
           <Columns minWidth={COLUMN_WIDTH}>
             <Stack>
               <QueryView query={sites}>{(data) => <SitesCard sites={data} />}</QueryView>
-              {counts.data && <AttentionCard counts={counts.data} />}
-              <MissedItemsLink />
-              <ReviewNotices />
-              {!!counts.data?.equipment && <PlanLinksCard />}
+              {counts.data && (
+                <Deferred>
+                  <AttentionCard counts={counts.data} />
+                  <MissedItemsLink />
+                  <ReviewNotices />
+                  {counts.data.equipment > 0 && <PlanLinksCard />}
+                </Deferred>
+              )}
             </Stack>
-            {urgent && <UpNextCard due={urgent} />}
+            {urgent && (
+              <Deferred>
+                <UpNextCard due={urgent} />
+              </Deferred>
+            )}
           </Columns>
           {!isWide && <ToolsCard />}
         </Stack>
