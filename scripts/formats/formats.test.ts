@@ -8,6 +8,7 @@ import {
   createSyncer,
   getEquipmentDetail,
   keepCurrent,
+  listActivity,
   listConflicts,
   submitInspection,
 } from '@hei/register';
@@ -104,6 +105,12 @@ describe.each(formats)('format %s', (format) => {
     );
     expect(await countUnsent(register)).toEqual({ pending: 2, photos: 1, drafts: 1, rejected: 0 });
     expect((await listConflicts(register)).items).toMatchObject([{ fields: [{ field: 'description' }] }]);
+  });
+
+  test('Activity names each fault by its defect, as the list of faults does', async () => {
+    const register = await openFrozenDevice();
+    const { items } = await listActivity(register, { kind: 'fault' });
+    expect(items.map(({ what }) => what)).toContain('Raised as high · Not suitable for its zone');
   });
 
   test('the device database migrates to the schema of a new one', async () => {

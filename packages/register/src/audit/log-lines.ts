@@ -13,6 +13,7 @@ import {
   type TypedRecord,
 } from '@hei/shared';
 import type { Database } from '../database/database.types';
+import { listedIn, selectDocs } from '../database/sql';
 import { fieldLabel, fieldText } from '../sync/record-labels';
 import { loadSubjects, type Subject } from './subjects';
 
@@ -28,7 +29,14 @@ export interface LogLine extends Subject {
 
 type Account = Pick<LogLine, 'what'> & { why?: string };
 
-function ofNewRecord({ entity, payload }: TypedRecord): Account {
+/** A fault of format 1 holds only the healthy statement that failed, so its defect is read from the cache. */
+async function loadFaultTitles(db: Database, ids: readonly string[]): Promise<Map<string, string>> {
+  if (ids.length === 0) return new Map();
+  const sql = `SELECT json_array(fault_state.id, title) AS doc FROM ${listedIn('fault_state', 'fault_state.id')}`;
+  return new Map(await selectDocs<[string, string]>(db, sql, [JSON.stringify(ids)]));
+}
+
+function ofNewRecord({ entity, payload }: TypedRecord, faultTitles: Map<string, string>): Account {
   const added = t('activity.added');
   switch (entity) {
     case 'inspection': {
@@ -38,7 +46,7 @@ function ofNewRecord({ entity, payload }: TypedRecord): Account {
     }
     case 'fault': {
       const raised = t('faults.event.raised', { severity: t(`terms.severity.${payload.severity}`).toLowerCase() });
-      return { what: dotted(raised, payload.defect ?? payload.description), why: payload.note };
+      return { what: dotted(raised, faultTitles.get(payload.id)), why: payload.note };
     }
     case 'faultEvent':
       return { what: whatHappened(payload), why: payload.note };
@@ -77,10 +85,12 @@ async function ofEdit(db: Database, revision: Revision): Promise<Account> {
 /** In the order given. */
 export async function logLinesOf(db: Database, records: readonly TypedRecord[]): Promise<LogLine[]> {
   const subjectOf = await loadSubjects(db, records);
+  const faultIds = records.flatMap(({ entity, payload }) => (entity === 'fault' ? payload.id : []));
+  const faultTitles = await loadFaultTitles(db, faultIds);
   // A bulk edit makes the same change to thousands of items.
   const described = new Map<string, Account>();
   async function accountOf(record: TypedRecord): Promise<Account> {
-    if (record.entity !== 'revision') return ofNewRecord(record);
+    if (record.entity !== 'revision') return ofNewRecord(record, faultTitles);
     const { entity, changes, createdAt, reason, source } = record.payload;
     const key = JSON.stringify([entity, changes, createdAt, reason, source]);
     const account = described.get(key) ?? (await ofEdit(db, record.payload));

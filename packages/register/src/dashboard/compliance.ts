@@ -16,6 +16,7 @@ export interface AreaCompliance extends PlaceCompliance, Pick<Area, 'siteId' | '
   openFaults: number;
   unsuitable: number;
   needsAssessment: number;
+  suitabilityUnknown: number;
 }
 
 export interface Compliance {
@@ -35,10 +36,10 @@ export const HEAT_LEVELS = ['clear', 'open', 'some-overdue', 'many-overdue'] as 
 export type HeatLevel = (typeof HEAT_LEVELS)[number];
 const MANY_OVERDUE = 0.1;
 
-/** An area is clear only if all is in date and nothing is open. */
+/** An area is clear only if all is in date, known to be suitable, and has nothing open. */
 export function heatLevelOf(area: AreaCompliance): HeatLevel {
   if (area.overdue > 0) return area.overdue / area.equipment > MANY_OVERDUE ? 'many-overdue' : 'some-overdue';
-  return area.openFaults + area.unsuitable + area.needsAssessment > 0 ? 'open' : 'clear';
+  return area.openFaults + area.unsuitable + area.needsAssessment + area.suitabilityUnknown > 0 ? 'open' : 'clear';
 }
 
 const byConcern = (a: AreaCompliance, b: AreaCompliance): number =>
@@ -54,6 +55,7 @@ const AREAS_SQL = `SELECT json_object('id', id, 'siteId', siteId, 'name', area.d
   'equipment', ${inArea('schedule INDEXED BY schedule_by_area', 'dueOn IS NOT NULL')},
   'overdue', ${inArea('schedule INDEXED BY schedule_by_area', 'dueOn < ?')},
   'unsuitable', ${inArea('schedule INDEXED BY schedule_unsuitable', `suitability = 'unsuitable' AND dueOn IS NOT NULL`)},
+  'suitabilityUnknown', ${inArea('schedule INDEXED BY schedule_unproven', `suitability = 'unknown' AND dueOn IS NOT NULL`)},
   'needsAssessment', ${inArea('schedule INDEXED BY schedule_to_assess', 'needsAssessment AND dueOn IS NOT NULL')}
   ) AS doc FROM area`;
 

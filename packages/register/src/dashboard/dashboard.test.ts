@@ -15,6 +15,7 @@ import {
 } from '..';
 import {
   addPlant,
+  AGREED,
   createMemoryBackend,
   equipmentInput,
   inspect,
@@ -125,6 +126,15 @@ describe('the present figures', () => {
     const { items } = await addPlant(register, 1);
     await inspect(register, items[0]!, 'detailed', 'low');
     const area = (await getCompliance(register)).sites[0]!.areas[0]!;
-    expect([area.openFaults, heatLevelOf({ ...area, needsAssessment: 0 })]).toEqual([1, 'open']);
+    expect([area.openFaults, heatLevelOf({ ...area, suitabilityUnknown: 0 })]).toEqual([1, 'open']);
+  });
+
+  it('show an area as clear only once its items are known to be suitable', async () => {
+    const register = await openTestRegister();
+    const { items } = await addPlant(register, 1);
+    const level = async () => heatLevelOf((await getCompliance(register)).sites[0]!.areas[0]!);
+    expect(await level()).toBe('open');
+    await updateEquipment(register, items[0]!, { group: 'IIC', tempClass: 'T6' }, AGREED);
+    expect(await level()).toBe('clear');
   });
 });

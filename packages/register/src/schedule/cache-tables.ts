@@ -83,6 +83,7 @@ export const CACHE_TABLES: Record<string, CacheTable> = {
   -- For the counts on Home.
   CREATE INDEX schedule_removed ON schedule (areaId) WHERE dueOn IS NULL;
   CREATE INDEX schedule_unsuitable ON schedule (areaId) WHERE suitability = 'unsuitable' AND dueOn IS NOT NULL;
+  CREATE INDEX schedule_unproven ON schedule (areaId) WHERE suitability = 'unknown' AND dueOn IS NOT NULL;
   CREATE INDEX schedule_to_assess ON schedule (areaId) WHERE needsAssessment AND dueOn IS NOT NULL;
   CREATE INDEX schedule_to_install ON schedule (installsOn) WHERE installsOn IS NOT NULL;`,
   },

@@ -32,6 +32,7 @@ export const dashboard = {
     openFaults_other: '{{count}} faults',
     unsuitable: '{{count}} unsuitable',
     needsAssessment: '{{count}} to assess',
+    suitabilityUnknown: '{{count}} not shown suitable',
     clear: 'Nothing open',
   },
   moreAreas: '{{count}} more areas, none worse',

@@ -39,7 +39,8 @@ export const sync = {
   clock: {
     ahead: 'This device’s clock is {{span}} ahead',
     behind: 'This device’s clock is {{span}} behind',
-    detail: 'Due dates and the dates of inspections follow this device’s clock. Correct its date and time, then sync.',
+    detail:
+      'The app goes by the backend’s clock instead, but cannot check it while offline. Correct this device’s date and time, then sync.',
     minutes: '{{count}} minutes',
     hours: '{{count}} hours',
     days: '{{count}} days',

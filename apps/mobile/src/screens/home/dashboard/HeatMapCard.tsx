@@ -19,6 +19,7 @@ import { RADIUS, scalable, SPACE, useTheme } from '../../../theme';
 
 const AREAS_AT_FIRST = 9;
 const AREAS_ADDED = 100;
+const CONCERNS = ['overdue', 'unsuitable', 'openFaults', 'needsAssessment', 'suitabilityUnknown'] as const;
 
 function useHeatColors(): Record<HeatLevel, { ground: string; ink: string; figure: string }> {
   const { pass, neutral, warning, fail, text } = useTheme().colors;
@@ -32,7 +33,7 @@ function useHeatColors(): Record<HeatLevel, { ground: string; ink: string; figur
 
 /** The worst that is true of the area, so that its colour never speaks alone. */
 function concernOf(area: AreaCompliance): string {
-  const worst = (['overdue', 'unsuitable', 'openFaults', 'needsAssessment'] as const).find((name) => area[name] > 0);
+  const worst = CONCERNS.find((name) => area[name] > 0);
   return worst
     ? t(`dashboard.cell.${worst}`, { count: area[worst], total: area.equipment })
     : t('dashboard.cell.clear');
