@@ -117,6 +117,10 @@ export function checkedByValues(match: Match, heading: string, allSamples: reado
     case 'site':
       // In Britain a "Plant No." is a tag number.
       return /\b(no|number)\b/i.test(heading) && looksLikeTags(samples) ? { field: 'tagNo', rank: BY_HINT } : match;
+    case 'tagNo':
+      // Offshore, an "Asset" is a platform. Taken for the tag, it would make one item of all of a contractor's rows.
+      if (/^asset( name)?$/i.test(heading.trim()) && !samples.some(like(/\d/))) return { field: 'site', rank: BY_HINT };
+      return doubtedUnless(like(/\d/));
     case 'type':
       // A plain "Type" is as often the maker's type number.
       return keptIf(rank > 0 || samples.some(isKnownType));

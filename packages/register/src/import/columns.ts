@@ -5,6 +5,7 @@ import { isAboutTheFuture, namesOneVisit, type Match } from './history-headings'
 import { GRADE_FIELDS, INSPECTION_DATE_FIELDS, isInspectionDate } from './import-fields';
 import type { ImportField } from './import.types';
 import { plainWords } from './plain-words';
+import { partOfInspection } from './yearly-columns';
 
 const AREA_FIELDS: readonly unknown[] = ['zone', ...Object.values(AREA_TWINS)];
 const AREA_BANNER =
@@ -17,6 +18,8 @@ interface Heading extends Match {
   /** The heading in the row above, which may be merged across several columns, and the column where it starts. */
   banner: { words: string; column: number };
   samples: readonly string[];
+  /** It or its banner names a year, or the initial inspection. */
+  isOfOneVisit: boolean;
 }
 
 function knownHeadings(headings: readonly string[], above: readonly string[], values: readonly string[][]): Heading[] {
@@ -25,13 +28,16 @@ function knownHeadings(headings: readonly string[], above: readonly string[], va
     if (above[column]?.trim()) banner = { words: plainWords(above[column]), column };
     const whole = text.trim() || banner.column === column ? `${above[banner.column] ?? ''} ${text}`.trim() : '';
     const samples = values[column] ?? [];
-    const named = matchHeading(whole) ?? (banner.column < 0 ? undefined : matchHeading(text));
+    const withBanner = matchHeading(whole);
+    const named = withBanner ?? (banner.column < 0 ? undefined : matchHeading(text));
     const match = named ? checkedByValues(named, whole, samples) : matchValues(text, samples);
     if (!match) return [];
     // A plain "Grade" belongs to the date before it.
     const isGrade = match.field === 'lastInspectionGrade';
     const isFuture = isGrade && isAboutTheFuture(plainWords(`${headings[column - 1]} ${whole}`)) && match.rank > 0;
-    return { ...match, field: isFuture ? 'nextGrade' : match.field, column, words: plainWords(text), banner, samples };
+    const isOfOneVisit = namesOneVisit(plainWords(withBanner ? whole : text));
+    const field = isFuture ? 'nextGrade' : match.field;
+    return { ...match, field, column, words: plainWords(text), banner, samples, isOfOneVisit };
   });
 }
 
@@ -86,10 +92,11 @@ function fieldAmong(heading: Heading, all: Heading[], previous: ImportField | un
     case 'lastInspectionGrade':
       return onlyIf(!isVague || (has('lastInspectionAt') && !/requ|strateg|plan|regime/.test(heading.words)));
     case 'lastInspectionAt':
+      if (heading.isOfOneVisit) return onlyIf(!isVague || has('lastInspectionGrade', 'result', 'inspector'));
       return onlyIf(!isVague || (has('lastInspectionGrade', 'result', 'inspector') && !has(...INSPECTION_DATE_FIELDS)));
     case 'lastCloseAt':
       // "Close date" alone is the day that a job was closed.
-      return onlyIf(!isVague || has('lastVisualAt', 'lastDetailedAt'));
+      return onlyIf(!isVague || heading.isOfOneVisit || has('lastVisualAt', 'lastDetailedAt'));
     case 'nextDueAt':
       return onlyIf(!isVague || !followsDefects);
     case 'tagNo':
@@ -99,10 +106,21 @@ function fieldAmong(heading: Heading, all: Heading[], previous: ImportField | un
   }
 }
 
+/** In a sheet with a date for each year, each year may have its own grade, result and the like. */
+function isInAYearlyBlock(heading: Heading, all: Heading[]): boolean {
+  const isRepeated = (one: Heading, by: 'field' | 'words'): boolean =>
+    all.some((other) => other !== one && other[by] === one[by]);
+  return (
+    partOfInspection(heading.field) !== undefined &&
+    (heading.isOfOneVisit || isRepeated(heading, 'words')) &&
+    all.some((date) => date.isOfOneVisit && isInspectionDate(date.field) && isRepeated(date, 'field'))
+  );
+}
+
 /** Headings compete for a slot. A field may have one column for gas and another for dust, and some have any number. */
-function slotOf(field: ImportField, { words, column }: Heading): string {
+function slotOf(field: ImportField, { words, column, isOfOneVisit }: Heading, isInABlock: boolean): string {
   if (field === 'defects' && /\d$|visual|close|detail/.test(words)) return `${field} ${column}`;
-  if (field === 'nextDueAt' || (isInspectionDate(field) && namesOneVisit(words))) return `${field} ${column}`;
+  if (field === 'nextDueAt' || (isInspectionDate(field) && isOfOneVisit) || isInABlock) return `${field} ${column}`;
   return /^(?!.*gas).*\bdust\b/.test(words) ? `${field} for dust` : field;
 }
 
@@ -119,7 +137,7 @@ export function matchColumns(
     const field = fieldAmong(heading, known, previous);
     if (!field) continue;
     previous = field;
-    const slot = slotOf(field, heading);
+    const slot = slotOf(field, heading, isInAYearlyBlock(heading, known));
     if (heading.rank < (best.get(slot)?.rank ?? Infinity)) best.set(slot, { ...heading, field });
   }
   const columns: (ImportField | undefined)[] = headings.map(() => undefined);

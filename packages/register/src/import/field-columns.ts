@@ -6,6 +6,7 @@ import { meaningId, meaningsQuestion } from './questions';
 import { isDateField, NEXT_CELL, readCell, readYesOrNo } from './read-cells';
 import type { DateOrder } from './read-dates';
 import { yesAndNoMeanings } from './unlisted-headings';
+import { placeColumns, type PlacedColumn } from './yearly-columns';
 
 const MOST_WORDS_ASKED_ABOUT = 30;
 /** A column with more, such as one of serial numbers, hardly repeats any. */
@@ -37,6 +38,7 @@ export class FieldColumn {
     /** Missing where the cell belongs to another field, which reports what is wrong with it. */
     readonly heading: string | undefined,
     private readonly answers: Answers,
+    readonly block?: PlacedColumn['block'],
   ) {
     this.mostRemembered = isDateField(field) ? Infinity : MOST_TEXTS_REMEMBERED;
     this.yesAndNo = yesAndNoMeanings(field, heading ?? '');
@@ -81,21 +83,22 @@ export class FieldColumn {
       .filter(({ id }, index) => index < MOST_WORDS_ASKED_ABOUT || this.mustBeAnswered.has(id));
     if (!this.heading || parts.length === 0) return [];
     const isOptional = [...this.mustBeAnswered].every((id) => this.answers[id]);
-    return [{ ...meaningsQuestion(this.field, this.heading, parts, this.answers), isOptional }];
+    const question = meaningsQuestion(this.field, this.heading, parts, this.answers);
+    return [{ ...question, id: `${question.id}${this.block ?? ''}`, isOptional }];
   }
 }
 
-export function fieldColumns({ columns, headers }: Layout, answers: Answers): FieldColumn[] {
-  const indexesOf = groupBy([...columns.keys()], (index) => columns[index]);
-  const own = [...indexesOf].flatMap(([field, indexes]) => {
+export function fieldColumns(layout: Layout, answers: Answers): FieldColumn[] {
+  const { columns, headers } = layout;
+  const placed = placeColumns(layout);
+  const together = groupBy([...placed.keys()], (index) => `${placed[index]?.use} ${placed[index]?.block}`);
+  const own = [...together.values()].flatMap((indexes) => {
+    const { use: field, block } = placed[indexes[0]] as PlacedColumn;
     if (!field || field === 'custom') return [];
-    return new FieldColumn(
-      field,
-      indexes,
-      indexes.map((index) => headers[index]).join(' / ') || importFieldLabel(field),
-      answers,
-    );
+    const heading = indexes.map((index) => headers[index]).join(' / ') || importFieldLabel(field);
+    return new FieldColumn(field, indexes, heading, answers, block);
   });
+  const indexesOf = groupBy([...columns.keys()], (index) => columns[index]);
   const implied = IMPLIED_BY.flatMap(([field, source]) => {
     const indexes = indexesOf.get(source);
     return indexes && !indexesOf.has(field) ? new FieldColumn(field, indexes, undefined, answers) : [];

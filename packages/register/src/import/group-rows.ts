@@ -17,7 +17,7 @@ export interface ItemRows {
 export const itemKey = (siteKey: string, tagNo: string): string => `${siteKey}\0${nameKey(tagNo)}`;
 
 function listsInspections({ columns, headers }: Layout): boolean {
-  const [dated, ...others] = INSPECTION_DATE_FIELDS.filter((field) => columns.includes(field));
+  const [dated, ...others] = columns.filter((use) => INSPECTION_DATE_FIELDS.some((field) => field === use));
   return dated === 'lastInspectionAt' && others.length === 0 && !saysLast(headers[columns.indexOf(dated)] ?? '');
 }
 
@@ -64,6 +64,7 @@ export class RowGrouper {
     const { values } = read;
     const key = itemKey(siteKey, values.tagNo ?? `\0${read.row}`);
     const problems = [...read.problems, ...dateProblems(values, this.today), ...this.tagProblems(key, read)];
+    for (const block of read.blocks ?? []) problems.push(...dateProblems(block.values, this.today));
     const item = this.items.get(key);
     if (problems.length > 0) this.problems.push(...problems.map((problem) => ofRow(read, problem)));
     else if (item) item.rows.push(read);

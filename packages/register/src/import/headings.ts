@@ -67,7 +67,8 @@ function bilingualMatch(heading: string): Match | undefined {
 
 export function matchHeading(heading: string): Match | undefined {
   // Most of the cells that are tried are data, such as tags and dates.
-  if (heading.length > LONGEST_HEADING || !/\p{L}/u.test(heading) || /^\S*\d\d/.test(heading)) return undefined;
+  if (heading.length > LONGEST_HEADING || !/\p{L}/u.test(heading) || /^(?!(19|20)\d\d\s)\S*\d\d/.test(heading))
+    return undefined;
   const text = heading.normalize('NFKC');
   const bare = text.replace(/\(.*?\)|\[.*?\]/g, '').replace(RANGE, '');
   const match = lookUp(text) ?? lookUp(bare.replace(/([a-z])([A-Z])/g, '$1 $2')) ?? bilingualMatch(bare);

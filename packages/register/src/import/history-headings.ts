@@ -24,7 +24,8 @@ const INSPECTION = anyOf(
   'inspections?|inspected|insp|examination|examined|survey|check|checked|controle|verification|visite|prue?f(?:ung|datum|termin)|geprue?ft|inspektion|(?:inspectie|keurings?)(?:datum)?|(?:inspeksjons?|kontroll)(?:dato)?|inspisert|inspeccion',
 );
 const DATE = anyOf('date|dt|datum|dato|fecha');
-const ONE_VISIT = anyOf('initial|(?:19|20)\\d\\d');
+const YEAR = anyOf('(?:19|20)\\d\\d');
+const INITIAL = anyOf('initial');
 const FILLER = anyOf('ex|atex|periodic|done|completed|of|the|on|at|de|la|du|d|l|der|am|van');
 const GRADE_PATTERNS = GRADES.map((grade) => ({ grade, pattern: anyOf(GRADE_WORDS[grade]) }));
 
@@ -32,9 +33,13 @@ export function saysLast(heading: string): boolean {
   return has(plainWords(heading), LAST) || heading === 'lastInspectionAt';
 }
 
+export function yearIn(heading = ''): string | undefined {
+  return heading.match(YEAR)?.[0];
+}
+
 /** Such as "Visual 2024" or "Initial Detailed", of which a sheet may have several. */
 export function namesOneVisit(words: string): boolean {
-  return has(words, ONE_VISIT);
+  return has(words, YEAR) || has(words, INITIAL);
 }
 
 export function isAboutTheFuture(words: string): boolean {
@@ -51,7 +56,7 @@ export function matchHistoryHeading(
 ): Match | undefined {
   // The deepest first, since a "close visual" is a Close.
   const graded = GRADE_PATTERNS.findLast(({ pattern }) => has(words, pattern));
-  const known = [...(graded ? [graded.pattern, ONE_VISIT] : []), LAST, NEXT, DUE, INSPECTION, DATE, FILLER];
+  const known = [...(graded ? [graded.pattern, INITIAL] : []), YEAR, LAST, NEXT, DUE, INSPECTION, DATE, FILLER];
   const rest = known.reduce((left, pattern) => left.replace(pattern, ''), words).trim();
   if (isAboutTheFuture(words)) {
     const isVague = !has(words, NEXT) && !has(words, INSPECTION) && !graded;
@@ -59,8 +64,12 @@ export function matchHistoryHeading(
   }
   if (rest) {
     const part = fieldNamed(rest);
-    if (part !== 'result' && part !== 'inspector') return part === 'defects' ? { field: part, rank: 1 } : undefined;
-    return { field: graded ? GRADE_FIELDS[graded.grade][part] : part, rank: 1 };
+    // Where only one year's can be taken, it is the latest's.
+    const rank = has(words, YEAR) ? 2 - Number(yearIn(words)) / 10_000 : 1;
+    if (part === 'result' || part === 'inspector')
+      return { field: graded ? GRADE_FIELDS[graded.grade][part] : part, rank };
+    const isOfAYear = has(words, YEAR) && (part === 'lastInspectionGrade' || part === 'severity');
+    return part === 'defects' || isOfAYear ? { field: part, rank } : undefined;
   }
   const rank = [LAST, INSPECTION].findIndex((pattern) => has(words, pattern)) + 1;
   const field = graded ? GRADE_FIELDS[graded.grade].day : 'lastInspectionAt';

@@ -153,6 +153,10 @@ export interface ReadRow {
   custom: CustomValues;
   /** Its cells that cannot be read. Any of them refuses the row. */
   problems: Problem[];
+  /** One for each year's columns, in a sheet that has them. */
+  blocks?: ReadRow[];
+  /** Of a block: the row has a later inspection in a column of the same grade. */
+  isSuperseded?: boolean;
 }
 
 /** The file as it was read, before it meets the register's equipment. */

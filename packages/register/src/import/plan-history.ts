@@ -58,7 +58,7 @@ export interface HistoryContext {
 const byDay = (a: Visit, b: Visit): number =>
   compareText(a.day, b.day) || GRADES.indexOf(a.grade) - GRADES.indexOf(b.grade);
 
-function visitsOf(values: RowValues, isExport: boolean): Visit[] {
+function visitsOf({ values, isSuperseded }: ReadRow, isExport: boolean): Visit[] {
   const visits: Visit[] = [];
   for (const grade of GRADES) {
     const fields = GRADE_FIELDS[grade];
@@ -69,7 +69,7 @@ function visitsOf(values: RowValues, isExport: boolean): Visit[] {
         grade,
         result: values[fields.result],
         inspector: values[fields.inspector],
-        isLastOfGrade: true,
+        isLastOfGrade: !isSuperseded,
       });
   }
   const { lastInspectionAt: day, lastInspectionGrade: grade } = values;
@@ -100,7 +100,7 @@ class HistoryPlanner {
   add(row: ReadRow): void {
     const { values } = row;
     const { defects = [] } = values;
-    const listed = visitsOf(values, this.context.isExport);
+    const listed = visitsOf(row, this.context.isExport);
     const visits = listed.filter(({ result }) => result !== 'not-done');
     for (const { day, result } of listed)
       if (result === 'not-done') this.context.note(t('importing.note.notDone', { day: formatDay(day) }));
@@ -170,7 +170,7 @@ class HistoryPlanner {
         return !day || raisedOn === day || (isNamed && (isOpen || day <= (ending?.on ?? raisedOn)));
       });
       const isPlanned = faultsOf(this.history).some(
-        (other) => isNamed && isSame(other.description) && !isWorseThan(other.severity),
+        (other) => (isNamed || other.day === day) && isSame(other.description) && !isWorseThan(other.severity),
       );
       if (isHeld || isPlanned) return [];
       return {
@@ -190,9 +190,12 @@ export function planHistory(
 ): PlannedHistory {
   const planner = new HistoryPlanner(holder, context);
   for (const row of rows) planner.add(row);
-  // In a list of inspections, only the first has nothing known before it.
-  for (const [index, visit] of planner.history.visits.sort(byDay).entries())
-    if (rows.length > 1 && index > 0) visit.isLone = false;
+  const visits = planner.history.visits.sort(byDay);
+  if (rows.length === 1) return planner.history;
+  // In a list of inspections, only the first has nothing known before it. Elsewhere a Detailed alone tells too little.
+  const isList = rows.filter(({ values }) => values.lastInspectionAt).length > 1;
+  const firstKnown = visits.findIndex(({ grade }) => isList || grade !== 'detailed');
+  if (firstKnown >= 0) for (const visit of visits.slice(firstKnown + 1)) visit.isLone = false;
   return planner.history;
 }
 

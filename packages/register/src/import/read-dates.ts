@@ -71,8 +71,10 @@ export function isWrittenDate(text: string): boolean {
   return !/^\d+([.,]\d+)?$|^\d\.\d+\.\d\d?$/.test(text) && Object.values(readDate(text)).some(Boolean);
 }
 
-/** For "March 2024", "Mar-24", "03/2024" or "2024". The first day is the one that makes an item due soonest. */
+/** For "March 2024", "Mar-24", "03/2024", "Q1 2024" or "2024". The first day is the one that makes an item due soonest. */
 export function firstDayOfPeriod(cell: string): Day | undefined {
+  const [, quarter, ofYear] = /^q([1-4])\W*(\d{4})$/i.exec(cell) ?? [];
+  if (quarter) return toDay(ofYear, Number(quarter) * 3 - 2, '1');
   const [, before, year, after] =
     /^(?:(\p{L}+|\d\d?)[-/. ]+)?((?:19|20)\d\d|(?<=\p{L}-)\d\d)(?:[-/](\d\d))?$/u.exec(cell.toLowerCase()) ?? [];
   if (!year || (before && after)) return undefined;

@@ -19,6 +19,7 @@ import { isDateField, NEXT_CELL } from './read-cells';
 import { surveyDates, type DateOrder } from './read-dates';
 import { fillPlacesDown, quoted, siftRows, type BodyRow } from './sift-rows';
 import { inSteps } from './steps';
+import { addBlocks, partOfInspection } from './yearly-columns';
 
 /**
  * A row is refused when one of these cannot be read, since without it the item would be misplaced or look safer than
@@ -80,6 +81,7 @@ class RowReader {
   readonly kept: KeptColumn[];
   private readonly asWrittenIds = new Map<FieldColumn, CustomFieldId>();
   private readonly width: number;
+  private readonly blocks: number[] | undefined;
   /** Every row starts as a copy of this. Rows that share one shape are much quicker to fill in and to read. */
   private readonly blankRow: RowValues;
   private readonly uses: (((values: RowValues) => unknown) | undefined)[];
@@ -92,6 +94,8 @@ class RowReader {
     private readonly notes: RowProblem[],
   ) {
     this.fields = fieldColumns(layout, answers);
+    const blocks = [...new Set(this.fields.flatMap(({ block }) => block ?? []))];
+    this.blocks = blocks.length > 0 ? blocks : undefined;
     this.blankRow = { ...Object.fromEntries(this.fields.map(({ field }) => [field, undefined])) };
     this.uses = this.fields.map(({ field }) => HAS_A_USE[field]);
     this.kept = keptColumns(layout, body, custom);
@@ -100,12 +104,18 @@ class RowReader {
 
   read({ row, cells }: BodyRow): ReadRow {
     const read: ReadRow = { row, values: { ...this.blankRow }, custom: {}, problems: [] };
+    const blocks = this.blocks && new Map(this.blocks.map((block): [unknown, RowValues] => [block, {}]));
     const readings = this.fields.map((column) => {
       const reading = column.read(column.cellOf(cells), this.order);
-      if (reading.value !== undefined) (read.values as Record<string, unknown>)[column.field] ??= reading.value;
+      const values: Record<string, unknown> = blocks?.get(column.block) ?? read.values;
+      if (reading.value !== undefined) values[column.field] ??= reading.value;
       return reading;
     });
-    readings.forEach((reading, index) => this.accountFor(index, reading, cells, read));
+    const latest = blocks && addBlocks(read, [...blocks.values()]);
+    this.fields.forEach(({ block, field }, index) => {
+      const values = blocks?.get(block) ?? (latest && partOfInspection(field) === field ? latest : read.values);
+      this.accountFor(index, readings[index] as CellReading, cells, read, values);
+    });
     for (const { id, name, kind, index, readings: known } of this.kept) {
       const cell = cells[index];
       if (!cell) continue;
@@ -121,13 +131,13 @@ class RowReader {
   }
 
   /** A cell that did not become a value, or that says more than its value, refuses the row or is kept as it is written. */
-  private accountFor(index: number, reading: CellReading, cells: string[], read: ReadRow): void {
+  private accountFor(index: number, reading: CellReading, cells: string[], read: ReadRow, values: RowValues): void {
     const column = this.fields[index] as FieldColumn;
     const { field, heading } = column;
     if (!heading) return;
     const { value, cause, note, saysMore, isOwnWord } = reading;
     const hasUse = this.uses[index];
-    const isIdle = hasUse && (value !== undefined || isOwnWord) && !hasUse(read.values);
+    const isIdle = hasUse && (value !== undefined || isOwnWord) && !hasUse(values);
     if (!cause && !note && !saysMore && !isIdle && !(isOwnWord && value === undefined)) return;
 
     const cell = column.cellOf(cells);

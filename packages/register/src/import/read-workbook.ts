@@ -7,7 +7,7 @@ import { LIMITS, MAX_COLUMNS, megabytes, refuseOver } from './limits';
 import { UNSAVED_FORMULA } from './cell-reading';
 import type { Pause } from './pause.types';
 import { withXlsFormats } from './xls-formats';
-import { xlsxSheetsInSteps } from './xlsx-in-steps';
+import { xlsxSheetsInSteps, type SheetTest } from './xlsx-in-steps';
 
 /** Deflate cannot expand data more than this many times. */
 const GREATEST_EXPANSION = 1032;
@@ -25,6 +25,7 @@ const ODS_CONTENT = 'content.xml';
  */
 const ODS_CLUTTER =
   /<\/?table:table-(?:header-rows|row-group|rows)\b[^<>]*>| table:style-name="[^"]*"| (?:office|calcext):value-type="float"/g;
+const ODS_HIDDEN_STYLE = /<style:style style:name="([^"]*)"[^<]*<style:table-properties[^<]* table:display="false"/g;
 
 /** The size of each part. The reader unpacks no more than each declares; one that declares nothing counts at its worst. */
 function checkedParts(bytes: Uint8Array): Map<string, number> {
@@ -113,13 +114,26 @@ async function collectSheets(worksheets: AsyncIterable<Worksheet> | Worksheet[],
   return sheets;
 }
 
+/** Tells the sheets that show cells from hidden ones, and from those of a chart or a macro, which hucre refuses. */
+function visibleWorksheets(bytes: Uint8Array): SheetTest {
+  const parts = unzipSync(bytes, { filter: ({ name }) => /(^|\/)workbook\.xml(\.rels)?$/.test(name) });
+  const xml = Object.values(parts)
+    .map((part) => strFromU8(part))
+    .join('');
+  const idsOf = (tag: RegExp): (string | undefined)[] =>
+    (xml.match(tag) ?? []).map((found) => /[\s:]id=["']([^"']*)/i.exec(found)?.[1]);
+  const sheetIds = idsOf(/<(\w+:)?sheet\s[^<]*/g);
+  const withoutCells = idsOf(/<(\w+:)?Relationship\s[^<]*\/(chart|dialog|xl\w*Macro)sheet["'][^<]*/g);
+  return ({ index, hidden, veryHidden }) => !hidden && !veryHidden && !withoutCells.includes(sheetIds[index]);
+}
+
 /** One sheet at a time: a tiny sheet can span millions of empty cells, so each is counted before the next is read. */
-async function* visibleXlsxSheets(bytes: Uint8Array): AsyncGenerator<Worksheet> {
+async function* xlsxSheets(bytes: Uint8Array, isWanted: SheetTest): AsyncGenerator<Worksheet> {
   for (let wanted = 0, visibleCount = 1; wanted < visibleCount; wanted++) {
     visibleCount = 0;
     const { sheets } = await readXlsx(bytes, {
       ...READ_OPTIONS,
-      sheets: ({ hidden, veryHidden }) => !hidden && !veryHidden && visibleCount++ === wanted,
+      sheets: (sheet) => isWanted(sheet) && visibleCount++ === wanted,
     });
     refuseOver('sheets', visibleCount);
     yield* sheets;
@@ -128,8 +142,13 @@ async function* visibleXlsxSheets(bytes: Uint8Array): AsyncGenerator<Worksheet> 
 
 async function odsSheets(bytes: Uint8Array): Promise<Worksheet[]> {
   const parts = unzipSync(bytes, { filter: ({ name }) => name === ODS_CONTENT || name === 'mimetype' });
-  const content = strFromU8(parts[ODS_CONTENT] as Uint8Array).replace(ODS_CLUTTER, '');
-  return (await readOds(zipSync({ ...parts, [ODS_CONTENT]: strToU8(content) }, { level: 0 }))).sheets;
+  const content = strFromU8(parts[ODS_CONTENT] as Uint8Array);
+  const { sheets } = await readOds(
+    zipSync({ ...parts, [ODS_CONTENT]: strToU8(content.replace(ODS_CLUTTER, '')) }, { level: 0 }),
+  );
+  const hiddenStyles = [...content.matchAll(ODS_HIDDEN_STYLE)].map(([, name]) => ` table:style-name="${name}"`);
+  const starts = content.match(/<table:table\s[^<]*/g) ?? [];
+  return sheets.filter((_, index) => !hiddenStyles.some((style) => starts[index]?.includes(style)));
 }
 
 /** An .xlsx or .ods file. */
@@ -137,8 +156,9 @@ export async function readZippedWorkbook(bytes: Uint8Array, pause?: Pause): Prom
   const sizes = checkedParts(bytes);
   const odsSize = sizes.get(ODS_CONTENT);
   if (odsSize === undefined) {
+    const sheets = visibleWorksheets(bytes);
     return collectSheets(
-      pause ? xlsxSheetsInSteps(bytes, sizes, READ_OPTIONS, pause) : visibleXlsxSheets(bytes),
+      pause ? xlsxSheetsInSteps(bytes, sizes, { ...READ_OPTIONS, sheets }, pause) : xlsxSheets(bytes, sheets),
       pause,
     );
   }

@@ -93,9 +93,10 @@ export class RowPlanner {
     const values = holder ? given : this.standIns.fillIn(given);
     const custom: CustomValues =
       rows.length === 1 ? first.custom : Object.assign({}, ...rows.map((read) => read.custom));
+    const inspected = first.blocks ? [...first.blocks.map((block) => this.standIns.withGrade(block)), ...rows] : rows;
 
     const problems = [
-      ...this.standIns.problems(values, rows, holder === undefined),
+      ...this.standIns.problems(values, inspected, holder === undefined),
       ...this.tagProblems(row, holder, twin),
       ...this.uids.problems(values, row, current, holders),
     ];
@@ -109,7 +110,7 @@ export class RowPlanner {
       zone: values.zone ?? from?.zone,
       environment: values.environment ?? from?.environment,
     };
-    const history = planHistory(rows, holder, {
+    const history = planHistory(inspected, holder, {
       today: this.today,
       isExport: this.isExport,
       severityFor: (own) => this.standIns.valueFor('severity', own),

@@ -41,7 +41,9 @@ function kindOfRow(cells: string[], headerCells: string[], { columns }: Layout):
     cells.some((cell, index) => test(columns[index], cell) && says(index));
   const isField = (use: ColumnUse): boolean => use !== undefined && use !== 'custom';
 
-  if (TOTAL.test((says(tagColumn) ? cells[tagColumn] : cells.find(Boolean)) ?? '')) {
+  // Under the tags, a total may have their count.
+  const hasTag = says(tagColumn) && Number.isNaN(Number(cells[tagColumn]));
+  if (TOTAL.test((hasTag ? cells[tagColumn] : cells.find(Boolean)) ?? '')) {
     // A total has sums beside it, where an item tagged TOTAL 1 has words.
     const describes = (use: ColumnUse, cell: string): boolean =>
       isField(use) &&

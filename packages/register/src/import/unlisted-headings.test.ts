@@ -3,6 +3,7 @@ import { describeRow, openQuestions } from '..';
 import { openTestRegister } from '../testing';
 import { importFile, previewFile } from '../testing/test-import';
 import { faultsOf } from './plan-history';
+import { readCell } from './read-cells';
 
 const GIVEN = { site: 'Jetty', area: 'Berth', environment: 'harsh', likelihood: '2', consequence: '3' };
 const empty = await openTestRegister();
@@ -16,6 +17,7 @@ test.each([
   ['Report No;Client Tag\nR-1;M-1\nR-2;M-1\nR-3;M-2', 'custom tagNo'],
   ['Tag;Inspected;Glands OK;Overall;Class\nA;2026-01-01;Y;Fail;T4', 'tagNo lastInspectionAt custom result tempClass'],
   ['Plant No.;Zone\nP-1;1\nP-2;1\nP-3;1', 'tagNo zone'],
+  ['Asset;Client Tag\nPlatform A;M-1\nPlatform A;M-2', 'site tagNo'],
   ['Plant No.;Tag\n10;A\n10;B\n10;C', 'site tagNo'],
   ['Tag;Complies;Non-Compliance Details;Risk Ranking\nA;No;Crack;High', 'tagNo result defects severity'],
   ['Tag;Cat;Zone;Observations / Defects;Rectified Y/N\nA;2;1;Crack;N', 'tagNo custom zone defects defectStatus'],
@@ -45,15 +47,15 @@ test.each(['Not inspected', 'No access - scaffold'])('a visit with the result �
   expect(notes).toMatchObject([{ message: expect.stringContaining('not inspected on 14 Mar 2026') }]);
 });
 
-test('of a column for each year the latest holds, and a date that is not set is blank', async () => {
+test('a date that is not set is blank', async () => {
   const plan = await preview(
     withItems(
       'Visual 2024;Visual 2025;Visual 2026;Last Close;Next Due',
       '2024-03-14;2025-03-15;;1900-01-01;31/12/9999',
     ),
   );
-  expect(plan.rows[0].history.visits).toMatchObject([{ grade: 'visual', day: '2025-03-15' }]);
-  expect(Object.values(customCells(plan))).toEqual(['2024-03-14; 2025-03-15']);
+  expect(plan.rows[0].history.visits).toMatchObject([{ day: '2024-03-14' }, { day: '2025-03-15' }]);
+  expect(customCells(plan)).toEqual({});
   expect(plan.rows[0].changes.importedDueOn).toBeUndefined();
 });
 
@@ -62,6 +64,14 @@ test('a month with a short year is its first day', async () => {
     '2025-02-01',
   );
   expect((await preview(withItems('Re-test Due', 'Feb-25'))).rows[0].changes.importedDueOn).toBe('2025-02-01');
+});
+
+test.each([
+  ['nextDueAt', 'Q3 2027', '2027-07-01'],
+  ['result', 'mit erheblichen Mängeln', 'fail'],
+  ['result', 'Pass w/ comments', 'pass'],
+])('as a %s, “%s” is %s', (field, cell, value) => {
+  expect(readCell(field, cell).value).toBe(value);
 });
 
 test('a row of units under the headings is passed over, with a note', async () => {

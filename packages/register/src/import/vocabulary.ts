@@ -40,7 +40,7 @@ export const RESULT_NAMES: Vocabulary<Result | undefined> = [
   [
     'fail',
     startingWith(
-      'fail(?:ed|ure)?|unsat(?:isfactory)?|unacceptable|reject(?:ed)?|defective|faulty|defects? found|nok|(?:not|non) ?(?:ok|sat\\w*|compliant|conform\\w*|accept\\w*)|n i o|nio|nicht (?:bestanden|in ordnung|i o|ok)|(?:(?:geringe|leichte|erhebliche|schwere|gefahrliche) )?mangel(?:haft)?|no (?:apto|conforme)|desfavorable|afgekeurd|afkeur|niet (?:ok|akkoord|in orde)|voldoet niet|ikke (?:ok|godkjent)|underkjent|avvik|defavorable',
+      'fail(?:ed|ure)?|unsat(?:isfactory)?|unacceptable|reject(?:ed)?|defective|faulty|defects? found|nok|(?:not|non) ?(?:ok|sat\\w*|compliant|conform\\w*|accept\\w*)|n i o|nio|nicht (?:bestanden|in ordnung|i o|ok)|(?:mit )?(?:(?:geringe|leichte|erhebliche|schwere|gefahrliche)n? )?mangel(?:haft|n)?|no (?:apto|conforme)|desfavorable|afgekeurd|afkeur|niet (?:ok|akkoord|in orde)|voldoet niet|ikke (?:ok|godkjent)|underkjent|avvik|defavorable',
     ),
   ],
   ['fail', exactly('f|nc|ko|u s|[✗✘]')],
@@ -50,7 +50,7 @@ export const RESULT_NAMES: Vocabulary<Result | undefined> = [
       'p|pass(?:ed)?|ok(?:ay)?|sat(?:isfactory|isfaisant)?|good|accept(?:ed|able)?|compliant|conforme?s?|no defects?|ras|bon|favorable|i ?o|in ordnung|bestanden|mangelfrei|ohne mangel|goed(?:gekeurd)?|akkoord|in orde|voldoet|godkjent|apto|[✓✔]',
     ),
   ],
-  ['pass', startingWith('pass(?:ed)? with'), 'assumed'],
+  ['pass', startingWith('pass(?:ed)? w(?:ith)?'), 'assumed'],
 ];
 
 export const SEVERITY_NAMES: Vocabulary<Severity> = [

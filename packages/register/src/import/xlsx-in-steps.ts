@@ -11,6 +11,7 @@ const XML_AT_ONCE = 32_768;
 const INDEX_PART = /^\[Content_Types\]\.xml$|^(?:[^/]+\/)?_rels\//;
 
 type ReadOptions = Parameters<typeof readXlsx>[1];
+export type SheetTest = (sheet: { index: number; hidden?: boolean; veryHidden?: boolean }) => boolean;
 /** XML by its name in the archive. */
 type Parts = Record<string, string>;
 
@@ -127,8 +128,8 @@ async function readParts(parts: Parts, options: ReadOptions): Promise<Worksheet[
   return (await readXlsx(zipSync(files, { level: 0 }), options)).sheets;
 }
 
-/** The visible sheets with their merges. In place of its rows, each has one cell, which names its part. */
-function readOutlines(parts: Parts, index: Parts): Promise<Worksheet[]> {
+/** The wanted sheets with their merges. In place of its rows, each has one cell, which names its part. */
+function readOutlines(parts: Parts, index: Parts, sheets: SheetTest): Promise<Worksheet[]> {
   const outlines = { ...index };
   for (const [name, xml] of Object.entries(parts)) {
     if (rootOf(xml) !== 'worksheet') continue;
@@ -136,14 +137,14 @@ function readOutlines(parts: Parts, index: Parts): Promise<Worksheet[]> {
     const row = `<row><c t="inlineStr"><is><t>${encodeURIComponent(name)}</t></is></c></row>`;
     outlines[name] = `<worksheet><sheetData>${row}</sheetData><mergeCells>${merges}</mergeCells></worksheet>`;
   }
-  return readParts(outlines, { sheets: ({ hidden, veryHidden }) => !hidden && !veryHidden });
+  return readParts(outlines, { sheets });
 }
 
-/** The visible sheets of an .xlsx file. `sizes` is what each part declares that it unpacks to. */
+/** The wanted sheets of an .xlsx file. `sizes` is what each part declares that it unpacks to. */
 export async function* xlsxSheetsInSteps(
   bytes: Uint8Array,
   sizes: Map<string, number>,
-  options: ReadOptions,
+  options: ReadOptions & { sheets: SheetTest },
   pause: Pause,
 ): AsyncGenerator<Worksheet> {
   const parts = await unpack(bytes, sizes, pause);
@@ -159,7 +160,7 @@ export async function* xlsxSheetsInSteps(
   const allStyles = await childrenOf(stylesXml, 'cellXfs', 'xf', pause);
   const [, formats] = splitAround(stylesXml, 'numFmts');
 
-  const outlines = await readOutlines(parts, index);
+  const outlines = await readOutlines(parts, index, options.sheets);
   refuseOver('sheets', outlines.length);
   for (const outline of outlines) {
     const name = decodeURIComponent(String(outline.rows[0]?.[0]));
