@@ -33,6 +33,7 @@ export type { EquipmentFilter } from './queries/equipment-filter';
 export {
   countEquipment,
   countListed,
+  listCountedEquipment,
   listEquipment,
   listEquipmentIds,
   type EquipmentSummary,

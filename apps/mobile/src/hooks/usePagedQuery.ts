@@ -14,10 +14,10 @@ export interface PagedQuery<Item> {
 }
 
 /** `usePagedQuery(listFaults, 'open')`. As with `useRegisterQuery`, declare `query` outside the component. */
-export function usePagedQuery<Filter, Item>(
-  query: (register: Register, filter: Filter, offset: number) => Promise<Page<Item>>,
+export function usePagedQuery<Filter, Read extends Page<unknown>>(
+  query: (register: Register, filter: Filter, offset: number) => Promise<Read>,
   filter: Filter,
-): PagedQuery<Item> {
+): PagedQuery<Read['items'][number]> & { firstPage: Read | undefined } {
   const register = useRegister();
   const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     ...useQueryScope(query, ['pages', filter]),
@@ -28,6 +28,7 @@ export function usePagedQuery<Filter, Item>(
   });
   return {
     data: useMemo(() => data?.pages.flatMap((page) => page.items), [data]),
+    firstPage: data?.pages[0],
     total: data?.pages[0]?.total,
     error,
     refetch,

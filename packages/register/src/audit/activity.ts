@@ -83,11 +83,13 @@ function isAboutTagged(entity: Entity, { key, ids, areMany }: Tagged): Condition
   return [...(ids.length > 0 ? [where(isListed, JSON.stringify(ids))] : []), ...(areMany ? [where(hasTag, key)] : [])];
 }
 
-/** LIKE is the faster, but ignores case only in ASCII. */
+/** LIKE ignores case only in ASCII, so it lets any other letter pass, and leaves those to the slower GLOB. */
 function holdsText(entity: Entity, text: string): Condition {
-  return /^[ -~]*$/.test(text)
-    ? where(`(${searchedWords(entity)}) LIKE ? ESCAPE '!'`, `%${text.replace(/[%_!]/g, '!$&')}%`)
-    : where(`(${searchedWords(entity)}) GLOB ?`, `*${anyCase(text)}*`);
+  const words = `(${searchedWords(entity)})`;
+  const escaped = text.replace(/[%_!]/g, '!$&');
+  const pattern = escaped.replace(/[^ -~]/gu, '_');
+  const like = where(`${words} LIKE ? ESCAPE '!'`, `%${pattern}%`);
+  return pattern === escaped ? like : joined([like, where(`${words} GLOB ?`, `*${anyCase(text)}*`)], ' AND ');
 }
 
 function joined(conditions: Condition[], between: string): Condition {

@@ -52,8 +52,17 @@ export const REVIEW_STATE_SQL = `
     id TEXT PRIMARY KEY, status TEXT NOT NULL, concerns TEXT NOT NULL, performedAt TEXT NOT NULL, inspector TEXT NOT NULL
   );
   ${fillFrom('inspection')};
-  CREATE INDEX review_queue ON review_state (status, concerns, performedAt, inspector);
-  CREATE INDEX review_state_by_inspector ON review_state (inspector, status);`;
+  CREATE INDEX review_queue ON review_state (status, concerns, performedAt, inspector);`;
+
+export const REVIEW_COUNT_SQL = `
+  -- Home shows these, and a plant that reviews nothing has every inspection of its life waiting.
+  CREATE TABLE review_count (status TEXT, inspector TEXT, total INTEGER NOT NULL, PRIMARY KEY (status, inspector)) WITHOUT ROWID;
+  INSERT INTO review_count SELECT status, inspector, count(*) FROM review_state GROUP BY status, inspector;`;
+
+/** Adds the listed inspections to the counts, or takes them away. */
+const recount = (sign: '+' | '-'): string => `
+  INSERT INTO review_count SELECT status, inspector, ${sign}count(*) FROM ${listedIn('review_state', 'id')}
+  GROUP BY status, inspector ON CONFLICT DO UPDATE SET total = total + excluded.total`;
 
 export async function refreshReviews(db: Database, records: readonly TypedRecord[]): Promise<void> {
   const ids = new Set<string>();
@@ -71,17 +80,14 @@ export async function refreshReviews(db: Database, records: readonly TypedRecord
   }
   if (ids.size === 0) return;
   const listed = [JSON.stringify([...ids])];
-  await db.query(`DELETE FROM review_state WHERE id IN ${JSON_LIST}`, listed);
+  const areKnown = (await db.query(`${recount('-')} RETURNING 1`, listed)).length > 0;
+  if (areKnown) await db.query(`DELETE FROM review_state WHERE id IN ${JSON_LIST}`, listed);
   await db.query(fillFrom(listedIn('inspection', 'inspection.id')), listed);
+  await db.query(recount('+'), listed);
 }
 
-/** Steps through the index from one name to the next, so the number of inspections does not matter. */
 export function inspectorNames(db: Database): Promise<string[]> {
-  return selectIds(
-    db,
-    `WITH RECURSIVE names (name) AS (
-       SELECT '' UNION ALL
-       SELECT (SELECT min(inspector) FROM review_state WHERE inspector > name) FROM names WHERE name IS NOT NULL
-     ) SELECT name AS id FROM names WHERE name > ''`,
+  return selectIds(db, `SELECT inspector AS id FROM review_count WHERE total > 0 AND inspector > ''`).then((names) =>
+    names.sort(),
   );
 }

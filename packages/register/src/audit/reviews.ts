@@ -12,7 +12,7 @@ import {
 } from '@hei/shared';
 import type { Database } from '../database/database.types';
 import { AUTHOR_SETTING, readSetting } from '../database/settings';
-import { docOfColumns, listedIn, selectCount, selectDocs, selectIds } from '../database/sql';
+import { docOfColumns, listedIn, selectDocs, selectIds, selectValue } from '../database/sql';
 import { inOrderOf, readPage } from '../export/read-in-batches';
 import { where, type Condition } from '../queries/equipment-filter';
 import type { Page } from '../queries/paging';
@@ -106,9 +106,9 @@ async function loadSummaries({ db }: Reader, ids: string[]): Promise<ReviewSumma
   });
 }
 
-function countQueue(db: Database, filter: ReviewFilter): Promise<number> {
-  const { sql, params } = queue(filter);
-  return selectCount(db, sql, params);
+async function countQueue(db: Database, { status = 'waiting', inspector }: ReviewFilter): Promise<number> {
+  const sql = 'SELECT sum(total) FROM review_count WHERE status = ? AND inspector = ifnull(?, inspector)';
+  return (await selectValue<number | null>(db, sql, [status, inspector || null])) ?? 0;
 }
 
 /** Those with the weightiest concern come first, and of those the newest. */

@@ -15,6 +15,7 @@ import {
 } from '@hei/shared';
 import { z } from 'zod';
 import { JSON_LIST, listedIn, selectDocs } from '../database/sql';
+import { withWriteBehind } from '../database/write-behind';
 import type { OnProgress } from '../import/import.types';
 import { inSteps } from '../import/steps';
 import type { Register, Transaction } from '../register';
@@ -43,7 +44,9 @@ export interface BulkOptions extends CommitOptions {
 /** One action for each item that would differ, so that a backend which rejects one of them keeps the rest. */
 function editEach(items: Equipment[], patchOf: (item: Equipment) => Partial<Equipment>): Edit[][] {
   return items.flatMap((item) => {
-    const changed = changedFields(item, { ...item, ...patchOf(item) });
+    const patch = patchOf(item);
+    const before = Object.fromEntries(Object.keys(patch).map((name) => [name, item[name as keyof Equipment]]));
+    const changed = changedFields(before as typeof patch, patch);
     return Object.keys(changed).length > 0 ? [[edited('equipment', item, changed)]] : [];
   });
 }
@@ -147,6 +150,10 @@ export function itemsEdited(actions: Edit[][]): number {
   return actions.flat().filter(({ entity }) => entity === 'equipment').length;
 }
 
+export function commitInBulk(tx: Transaction, actions: Edit[][], options: BulkOptions): Promise<void> {
+  return withWriteBehind(tx.db, (db) => commitInSteps({ ...tx, db }, inSteps(actions, options.onProgress), options));
+}
+
 /** Changes all of the items or none. Gives how many differed. */
 export function changeInBulk(
   register: Register,
@@ -156,7 +163,7 @@ export function changeInBulk(
 ): Promise<number> {
   return register.write(async (tx) => {
     const actions = await planBulkChange(tx, ids, change, options);
-    await commitInSteps(tx, inSteps(actions, options.onProgress), options);
+    await commitInBulk(tx, actions, options);
     return itemsEdited(actions);
   });
 }

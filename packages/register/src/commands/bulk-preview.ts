@@ -1,11 +1,9 @@
 import { byId, compareText, Refusal, refuseIfAny, type Day, type Problem } from '@hei/shared';
 import type { Database } from '../database/database.types';
 import { docOfColumns, listedIn, selectDocs, selectIds } from '../database/sql';
-import { inSteps } from '../import/steps';
 import type { Register, Transaction } from '../register';
 import { dueOfRow, type ScheduleRow } from '../schedule/schedule-rows';
-import { commitInSteps } from '../store/commit';
-import { itemsEdited, planBulkChange, type BulkChange, type BulkOptions } from './bulk-change';
+import { commitInBulk, itemsEdited, planBulkChange, type BulkChange, type BulkOptions } from './bulk-change';
 
 /** A missing day is that of removed equipment. */
 export interface DueMove {
@@ -57,7 +55,7 @@ async function tryChange(
   const watched = [...new Set([...ids, ...inSameLots])];
 
   const before = byId(await rowsOf(db, watched));
-  const questions = await commitInSteps(tx, inSteps(actions, options.onProgress), options).then(() => [], questionsIn);
+  const questions = await commitInBulk(tx, actions, options).then(() => [], questionsIn);
   const after = (await rowsOf(db, watched)).sort((a, b) => compareText(a.tagKey, b.tagKey));
 
   const moves: BulkPreview['moves'] = { earlier: [], later: [], unscheduled: [] };

@@ -1,6 +1,7 @@
 import { formChecks, isAtLeast, refuse, suitabilityOf, t, wordingOf, type InspectionInput } from '@hei/shared';
 import { loadOpenFaults } from '../faults/load-faults';
 import { readInspected } from '../queries/inspection-form';
+import { findNextStop } from '../queries/walk-round';
 import type { Register } from '../register';
 import { loadItemFacts } from '../schedule/load-facts';
 import { commit } from '../store/commit';
@@ -11,12 +12,15 @@ import { planFindings } from './inspection-findings';
 import { inspectionStamp } from './inspection-stamp';
 import { noteStop } from './walk-round';
 
-/** Saves the inspection with what it does to faults, and drops the draft. Submitting the same id again does nothing. */
-export function submitInspection(register: Register, form: InspectionInput): Promise<void> {
+/**
+ * Saves the inspection with what it does to faults, and drops the draft. Submitting the same id again does nothing.
+ * Gives the next item of the person's round, so that the form can move on before it is read again.
+ */
+export function submitInspection(register: Register, form: InspectionInput): Promise<string | undefined> {
   return register.write(async (tx) => {
     const { db, author: inspector } = tx;
     const { id, equipmentId, grade, fromScan } = form;
-    if (await findRecord(db, 'inspection', id)) return;
+    if (await findRecord(db, 'inspection', id)) return findNextStop(db);
     if (!inspector) refuse('no-inspector', t('refusals.inspectorName'), 'inspector');
     if (await isOthersDraft(db, form)) refuse('others-draft', t('inspection.problems.othersDraft'));
 
@@ -43,5 +47,6 @@ export function submitInspection(register: Register, form: InspectionInput): Pro
     await removeDraft(db, equipmentId);
     const isWasted = fields.result === 'pass' && !isAtLeast(grade, stamp.dueGrade);
     await noteStop(db, equipmentId, isWasted ? 'not-counted' : fields.result, id);
+    return findNextStop(db);
   });
 }

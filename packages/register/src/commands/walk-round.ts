@@ -1,7 +1,7 @@
 /** A walk-round is one person's list of items to inspect in turn. It stays on the device, and is no record. */
 import { dueSoonHorizon, refuse, t } from '@hei/shared';
 import type { Database } from '../database/database.types';
-import { MAX_WALK_STOPS, readWalkRound, type StopOutcome } from '../queries/walk-round';
+import { findNextStop, MAX_WALK_STOPS, type StopOutcome } from '../queries/walk-round';
 import type { Register } from '../register';
 import { currentOwner } from './person';
 
@@ -28,7 +28,7 @@ export function startWalkRound(register: Register, name: string, equipmentIds: r
        CROSS JOIN schedule ON schedule.id = listed.value WHERE dueOn IS NOT NULL`,
       [owner, dueSoonHorizon(today), JSON.stringify(ids.slice(0, MAX_WALK_STOPS))],
     );
-    if (!(await readWalkRound(db))?.next) refuse('empty-round', t('walkRound.nothingDue'));
+    if (!(await findNextStop(db))) refuse('empty-round', t('walkRound.nothingDue'));
   }, 'draft');
 }
 
@@ -49,7 +49,7 @@ export async function noteStop(
     [...values, outcome],
   );
   if (known.length === 0) {
-    if (outcome === 'skipped' || !(await readWalkRound(db))?.next) return;
+    if (outcome === 'skipped' || !(await findNextStop(db))) return;
     // It takes the place of the last stop, so the round carries on from there.
     await db.query(
       `INSERT INTO walk_stop (outcome, inspectionId, equipmentId, owner, position)

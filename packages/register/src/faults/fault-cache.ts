@@ -53,6 +53,7 @@ export const FAULT_STATE_SQL = `
   -- The trailing columns let filters, counts and rates be answered without visiting the table.
   CREATE INDEX fault_state_by_urgency ON fault_state (isOpen DESC, severity DESC, fixBy, tagKey, state, siteId, checkId, owner);
   CREATE INDEX fault_state_by_check ON fault_state (checkId, equipmentId, isOfPresentUnit, state, makerKey, modelKey, areaId, raisedOn);
+  CREATE INDEX fault_state_open_text ON fault_state (severity DESC, fixBy, tagKey, searchText) WHERE isOpen = 1;
   CREATE INDEX fault_state_by_ending ON fault_state (isOpen, endedAt);
   CREATE INDEX fault_state_by_owner ON fault_state (owner) WHERE owner IS NOT NULL;
   CREATE INDEX fault_state_set_aside ON fault_state (equipmentId) WHERE wasSetAside = 1;

@@ -1,6 +1,7 @@
 export {
   getFault,
   listFaultChoices,
+  type FaultChoices,
   listFaultIds,
   listFaults,
   type FaultDetail,

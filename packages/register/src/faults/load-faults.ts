@@ -15,8 +15,10 @@ import {
   type TrackedFault,
 } from '@hei/shared';
 import type { Database } from '../database/database.types';
+import { readTogether } from '../database/read-together';
 import { listedIn, selectIds } from '../database/sql';
 import { loadDisputes } from '../schedule/disputes';
+import { byItem } from '../schedule/load-histories';
 import { findRecords } from '../store/read-records';
 import { loadFixDays } from './site-periods';
 
@@ -72,18 +74,19 @@ export async function loadPlacedFaults(
 ): Promise<PlacedFault[]> {
   const faults = await findRecords(db, 'fault', by, ids);
   const faultIds = faults.map(({ id }) => id);
-  const events = groupBy(await findRecords(db, 'faultEvent', 'faultId', faultIds), ({ faultId }) => faultId);
   const itemIds = faults.map(({ equipmentId }) => equipmentId);
-  const items = byId(await findRecords(db, 'equipment', 'id', itemIds));
+  const { events, items, installations } = await readTogether(db, (together) => ({
+    events: findRecords(together, 'faultEvent', 'faultId', faultIds).then((all) =>
+      groupBy(all, ({ faultId }) => faultId),
+    ),
+    items: findRecords(together, 'equipment', 'id', itemIds).then(byId),
+    installations: findRecords(together, 'installation', 'equipmentId', itemIds).then(byItem),
+  }));
   const areaIds = [...items.values()].map(({ areaId }) => areaId);
   const areas = byId(await findRecords(db, 'area', 'id', areaIds));
   const siteIds = [...areas.values()].map(({ siteId }) => siteId);
   const sites = byId(await findRecords(db, 'site', 'id', siteIds));
   const periods = await loadFixDays(db, [...sites.values()]);
-  const installations = groupBy(
-    await findRecords(db, 'installation', 'equipmentId', itemIds),
-    (each) => each.equipmentId,
-  );
   const outOfService = await outOfServiceIds(db, [...items.values()]);
   const checklists = await checklistsByInspection(db, faults);
 

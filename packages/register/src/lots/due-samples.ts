@@ -1,9 +1,9 @@
 import { failedSampleBefore, gainsFromSample, readOutlook } from '@hei/shared';
 import { openCycle } from '../commands/cycles';
-import { listedIn, selectDocs, selectIds } from '../database/sql';
+import { selectDocs, selectIds } from '../database/sql';
 import type { OnProgress } from '../import/import.types';
 import { dueCondition } from '../queries/equipment-filter';
-import { IS_INELIGIBLE } from '../queries/lot-list';
+import { IS_INELIGIBLE, LISTED_LOTS } from '../queries/lot-list';
 import type { Reader, Register } from '../register';
 import { loadRounds } from '../schedule/load-rounds';
 
@@ -32,7 +32,7 @@ async function findDueLots({ db, today }: Reader): Promise<DueLots> {
   );
   const ids = await selectIds(
     db,
-    `SELECT lot.id FROM ${listedIn('lot', 'lot.id')} CROSS JOIN schedule ON schedule.lotId = lot.id AND dueOn NOTNULL
+    `SELECT lot.id FROM ${LISTED_LOTS} CROSS JOIN schedule ON schedule.lotId = lot.id AND dueOn NOTNULL
      GROUP BY lot.id HAVING NOT (${IS_INELIGIBLE})`,
     [JSON.stringify(wanted.map(([id]) => id))],
   );

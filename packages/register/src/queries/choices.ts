@@ -1,8 +1,7 @@
-import { areaLabel, byId, compareText, type Area, type CustomField, type Lot } from '@hei/shared';
+import { areaLabel, byId, compareText, nameKey, type Area, type CustomField, type Lot } from '@hei/shared';
 import { selectDocs } from '../database/sql';
 import type { Register } from '../register';
 import { findRecords, liveRecords, requireRecord } from '../store/read-records';
-import { byName } from './overview';
 
 // What dropdowns offer. These count nothing, so they cost the same however much equipment there is.
 
@@ -11,6 +10,14 @@ export type AreaChoice = Area & {
   /** No two areas have the same one. */
   label: string;
 };
+
+/** Works out each name's key once, and not at every comparison. Items with the same names keep their order. */
+function inNameOrder<Item>(items: Item[], namesOf: (item: Item) => string[]): Item[] {
+  return items
+    .map((item) => ({ item, key: namesOf(item).map(nameKey).join('\0') }))
+    .sort((a, b) => compareText(a.key, b.key))
+    .map(({ item }) => item);
+}
 
 /** By site and then name. `currentId` is listed even if another device deleted it. */
 export function listAreaChoices(register: Register, currentId?: string): Promise<AreaChoice[]> {
@@ -26,15 +33,12 @@ export function listAreaChoices(register: Register, currentId?: string): Promise
         areas.map((area) => area.siteId),
       ),
     );
-    const sorted = areas
-      .map((area) => ({ ...area, siteName: sites.get(area.siteId)?.name ?? '' }))
-      .sort(
-        (a, b) =>
-          byName({ name: a.siteName }, { name: b.siteName }) ||
-          byName(a, b) ||
-          a.zone - b.zone ||
-          compareText(a.id, b.id),
-      );
+    const sorted = inNameOrder(
+      areas
+        .map((area) => ({ ...area, siteName: sites.get(area.siteId)?.name ?? '' }))
+        .sort((a, b) => a.zone - b.zone || compareText(a.id, b.id)),
+      ({ siteName, name }) => [siteName, name],
+    );
     const seen = new Map<string, number>();
     return sorted.map((area) => {
       const label = areaLabel(area, area.siteName);
@@ -49,7 +53,10 @@ export function listAreaChoices(register: Register, currentId?: string): Promise
 export function listLotChoices(register: Register, siteId?: string): Promise<Lot[]> {
   return register.read(async ({ db }) => {
     const lots = siteId ? await findRecords(db, 'lot', 'siteId', [siteId]) : await liveRecords(db, 'lot');
-    return lots.filter((lot) => !lot.deleted).sort(byName);
+    return inNameOrder(
+      lots.filter((lot) => !lot.deleted),
+      ({ name }) => [name],
+    );
   });
 }
 

@@ -30,11 +30,12 @@ import {
 import { withCertificateConditions } from '../audit/certificates';
 import { liveCustomFields } from '../commands/custom-fields';
 import { findDraft, type Draft } from '../commands/drafts';
-import { selectValue } from '../database/sql';
+import { readTogether } from '../database/read-together';
+import { selectDocs } from '../database/sql';
 import { loadOpenFaults } from '../faults/load-faults';
 import type { Register } from '../register';
 import { loadItemFacts } from '../schedule/load-facts';
-import { findRecord, requireRecord } from '../store/read-records';
+import { requireRecord } from '../store/read-records';
 
 export interface SampleCover {
   lotId: string;
@@ -84,22 +85,27 @@ export function getEquipmentDetail(register: Register, id: string): Promise<Equi
   return register.read(async ({ db, today }) => {
     const equipment = await requireRecord(db, 'equipment', id);
     const facts = await loadItemFacts(db, equipment);
-    const { area, lot, rounds } = facts;
+    const { area, site, lot, rounds } = facts;
     const applying = asScheduled(facts);
     const schedule = computeSchedule(facts);
     const speaking = roundsSpeakingFor(facts);
     const isPick = openPickOf(facts) !== undefined;
-    const percent =
-      lot && (await selectValue<number>(db, 'SELECT samplePercent FROM lot_state WHERE id = ?', [lot.id]));
-    const isSampled = percent !== undefined && percent < FULL_PERCENT && takesCover(facts);
+    const { percents, certified, customFields } = await readTogether(db, (together) => ({
+      percents: selectDocs<number>(together, 'SELECT samplePercent AS doc FROM lot_state WHERE id = ?', [
+        lot?.id ?? null,
+      ]),
+      certified: withCertificateConditions(together, equipment),
+      customFields: liveCustomFields(together),
+    }));
+    const isSampled = percents.some((percent) => percent < FULL_PERCENT) && takesCover(facts);
     return {
       equipment,
       area,
-      site: await findRecord(db, 'site', area?.siteId),
+      site,
       lot,
       schedule,
       suitability: suitabilityOf(facts),
-      specialConditions: (await withCertificateConditions(db, equipment)).specialConditions,
+      specialConditions: certified.specialConditions,
       scheduledAs: { equipment: applying.equipment, area: applying.area, lot: applying.lot },
       due: explainedDue(facts, schedule, today),
       isPick,
@@ -112,7 +118,7 @@ export function getEquipmentDetail(register: Register, id: string): Promise<Equi
         .map(({ round }) => ({ lotId: round.lotId, openedOn: round.openedOn, holds: speaking.includes(round) }))
         .sort((a, b) => compareText(b.openedOn, a.openedOn)),
       openFaults: await loadOpenFaults(db, [id]),
-      customFields: await liveCustomFields(db),
+      customFields,
       draft: await findDraft(db, id),
     };
   });

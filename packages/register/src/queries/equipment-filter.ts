@@ -19,6 +19,7 @@ import {
 import type { SqlValue } from '../database/database.types';
 import { JSON_LIST } from '../database/sql';
 import type { Reader } from '../register';
+import { FIELD_COLUMNS } from '../schedule/field-values';
 import { holdsAll } from '../schedule/search-index';
 import { findMatches, type Search } from './equipment-search';
 
@@ -102,10 +103,23 @@ export function nextGrade(today: Day): Condition {
   );
 }
 
+const pathOf = (name: string): string => `$.${JSON.stringify(name)}`;
+
 /** An expression of `value`, which is this field of the row's item. It reads the record, so it is slower than a column. */
-export function fieldValue(name: string, expression: string, ...params: SqlValue[]): Condition {
+function fieldValue(name: string, expression: string, ...params: SqlValue[]): Condition {
   const field = `SELECT doc->>? AS value FROM equipment WHERE equipment.id = schedule.id LIMIT 1`;
-  return where(`(SELECT ${expression} FROM (${field}))`, ...params, `$.${JSON.stringify(name)}`);
+  return where(`(SELECT ${expression} FROM (${field}))`, ...params, pathOf(name));
+}
+
+/** A plain or custom field, in a row of `field_values`. */
+export function fieldColumn(name: string): Condition | undefined {
+  if (isCustomFieldId(name)) return where('custom->>?', pathOf(name));
+  return FIELD_COLUMNS.some((column) => column === name) ? where(`"${name}"`) : undefined;
+}
+
+/** An expression of `field_values`, for the item of a schedule row. */
+export function ofItem({ sql, params }: Condition): Condition {
+  return where(`(SELECT ${sql} FROM field_values WHERE item = schedule.rowid)`, ...params);
 }
 
 /** A GLOB pattern that ignores case in any alphabet, which SQLite's LIKE does only for ASCII. */
@@ -120,14 +134,15 @@ function customCondition([id, filter]: [string, CustomFilter]): Condition {
       : fieldValue(id, 'value GLOB ?', `*${anyCase(filter.text.trim())}*`);
   }
   const { from, to } = filter;
+  const path = pathOf(id);
   if (/\d-/.test(`${from} ${to}`))
-    return fieldValue(id, `value GLOB '????-??-??' AND value BETWEEN ? AND ?`, from, to || '9');
+    return ofItem(where(`custom->>? BETWEEN ? AND ? AND custom->>? GLOB '????-??-??'`, path, from, to || '9', path));
   const bound = (text: string, open: number): number => {
     const number = parseFloat(text.replace(',', '.'));
     return Number.isFinite(number) ? number : open;
   };
   const range = [bound(from, Number.MIN_SAFE_INTEGER), bound(to, Number.MAX_SAFE_INTEGER)];
-  return fieldValue(id, 'CAST(value AS REAL) = value AND CAST(value AS REAL) BETWEEN ? AND ?', ...range.map(String));
+  return ofItem(where('custom->>? BETWEEN CAST(? AS REAL) AND CAST(? AS REAL)', path, ...range.map(String)));
 }
 
 function customFilters(filter: EquipmentFilter): [string, CustomFilter][] {
@@ -150,9 +165,16 @@ function faultCondition(faults: NonNullable<EquipmentFilter['faults']>): Conditi
     : where('worstFault IS ?', faults === 'none' ? null : faults);
 }
 
+/** The lists that have an index of their own. SQLite uses one only if its test is spelt out. */
+const SUITABILITY_LISTS = new Map<EquipmentFilter['suitability'], { index: string; test: string }>([
+  ['needs-assessment', { index: 'INDEXED BY schedule_to_assess', test: 'needsAssessment' }],
+  ['unsuitable', { index: 'INDEXED BY schedule_unsuitable', test: `suitability = 'unsuitable'` }],
+]);
+
 function suitabilityCondition(suitability: NonNullable<EquipmentFilter['suitability']>): Condition {
-  return suitability === 'needs-assessment'
-    ? where('needsAssessment AND dueOn IS NOT NULL')
+  const list = SUITABILITY_LISTS.get(suitability);
+  return list
+    ? where(`${list.test} AND dueOn IS NOT NULL`)
     : where('suitability = ? AND dueOn IS NOT NULL', suitability);
 }
 
@@ -223,7 +245,11 @@ export async function matching({ db, today }: Reader, filter: EquipmentFilter): 
     params: all.flatMap(({ params }) => params),
     search,
     isSearchOnly: covered.length + uncovered.length + custom.length === 0,
-    index: narrowest ? `INDEXED BY schedule_by_${narrowest}` : search.rowids && 'NOT INDEXED',
+    index: narrowest
+      ? `INDEXED BY schedule_by_${narrowest}`
+      : search.rowids
+        ? 'NOT INDEXED'
+        : SUITABILITY_LISTS.get(suitability)?.index,
     isCovered: uncovered.length === 0,
   };
 }

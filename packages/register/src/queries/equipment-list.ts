@@ -9,7 +9,7 @@ import {
   type Equipment,
   type Severity,
 } from '@hei/shared';
-import type { SqlValue } from '../database/database.types';
+import { readTogether } from '../database/read-together';
 import { selectCount, selectValue } from '../database/sql';
 import { currentDeferrals } from '../planning/deferrals';
 import type { Reader, Register } from '../register';
@@ -17,7 +17,7 @@ import { dueOfRow, type ScheduleRow } from '../schedule/schedule-rows';
 import { holdsAll } from '../schedule/search-index';
 import { findRecords } from '../store/read-records';
 import { matching, where, type Condition, type EquipmentFilter, type Matching } from './equipment-filter';
-import { sortOrder } from './equipment-sort';
+import { fieldOrder, sortOrder } from './equipment-sort';
 import { PAGE_SIZE, pageOf, type Page } from './paging';
 
 export interface EquipmentSummary {
@@ -41,11 +41,13 @@ export interface EquipmentSummary {
 
 export async function summarise({ db, today }: Reader, rows: readonly ScheduleRow[]): Promise<EquipmentSummary[]> {
   const column = (name: 'id' | 'areaId' | 'siteId' | 'lotId'): string[] => rows.flatMap((row) => row[name] ?? []);
-  const items = byId(await findRecords(db, 'equipment', 'id', column('id')));
-  const areas = byId(await findRecords(db, 'area', 'id', column('areaId')));
-  const sites = byId(await findRecords(db, 'site', 'id', column('siteId')));
-  const lots = byId((await findRecords(db, 'lot', 'id', column('lotId'))).filter((lot) => !lot.deleted));
-  const deferrals = await currentDeferrals({ db, today }, column('id'));
+  const { items, areas, sites, lots, deferrals } = await readTogether(db, (together) => ({
+    items: findRecords(together, 'equipment', 'id', column('id')).then(byId),
+    areas: findRecords(together, 'area', 'id', column('areaId')).then(byId),
+    sites: findRecords(together, 'site', 'id', column('siteId')).then(byId),
+    lots: findRecords(together, 'lot', 'id', column('lotId')).then((all) => byId(all.filter((lot) => !lot.deleted))),
+    deferrals: currentDeferrals({ db: together, today }, column('id')),
+  }));
   return rows.map((row) => ({
     equipment: items.get(row.id) as Equipment,
     area: areas.get(row.areaId),
@@ -70,23 +72,37 @@ function orderOf({ sort, due }: EquipmentFilter, today: Day): Condition {
   return due && !sort ? where('hasHighFault DESC, dueOn, tagKey, schedule.rowid') : sortOrder(sort ?? 'tagNo', today);
 }
 
-async function readPage(reader: Reader, filter: EquipmentFilter, offset: number): Promise<Page<EquipmentSummary>> {
+/** What follows FROM to put the matches' rowids in order. */
+function sortedMatches(filter: EquipmentFilter, matches: Matching, today: Day): Condition {
   const { sort } = filter;
-  const { sql, params, index, isCovered } = await matching(reader, filter);
-  const select = async (from: string, values: SqlValue[]): Promise<number[]> =>
-    (await reader.db.query<{ rowid: number }>(`SELECT rowid FROM schedule ${from}`, values)).map(({ rowid }) => rowid);
+  const { sql, params, index, isCovered, isSearchOnly, search } = matches;
+  const byField = sort && isSearchOnly && search.keys.length === 0 && fieldOrder(sort);
+  if (byField) return where(`field_values ORDER BY ${byField.sql}`, ...byField.params);
 
-  const tag = sort ? '' : searchKey(filter.search ?? '');
-  const isTag = 'schedule.rowid IN (SELECT item FROM search_index WHERE tag = ?)';
-  const exact = tag ? await select(`NOT INDEXED WHERE ${isTag} AND ${sql}`, [tag, ...params]) : [];
-
-  const order = orderOf(filter, reader.today);
+  const order = orderOf(filter, today);
   const isIndexOrder = isCovered && (!sort || sort.endsWith('tagNo'));
+  const table = `schedule ${index ?? (isIndexOrder ? '' : WHOLE_TABLE)}`;
+  return where(`${table} WHERE ${sql} ORDER BY ${order.sql}`, ...params, ...order.params);
+}
+
+async function readPage(
+  reader: Reader,
+  filter: EquipmentFilter,
+  matches: Matching,
+  offset: number,
+): Promise<Page<EquipmentSummary>> {
   const end = offset + PAGE_SIZE + 1;
-  const sorted = await select(
-    `${index ?? (isIndexOrder ? '' : WHOLE_TABLE)} WHERE ${sql} ORDER BY ${order.sql} LIMIT ?`,
-    [...params, ...order.params, end],
-  );
+  const select = async ({ sql, params }: Condition): Promise<number[]> =>
+    (await reader.db.query<{ found: number }>(`SELECT rowid AS found FROM ${sql} LIMIT ?`, [...params, end])).map(
+      ({ found }) => found,
+    );
+
+  const sorted = await select(sortedMatches(filter, matches, reader.today));
+  const tag = filter.sort ? '' : searchKey(filter.search ?? '');
+  const isTag = 'schedule.rowid IN (SELECT item FROM search_index WHERE tag = ?)';
+  const exact = tag
+    ? await select(where(`schedule NOT INDEXED WHERE ${isTag} AND ${matches.sql}`, tag, ...matches.params))
+    : [];
   const rowids = [...new Set([...exact, ...sorted])].slice(offset, end);
   const rows = await reader.db.query<ScheduleRow>(
     'SELECT schedule.* FROM json_each(?) CROSS JOIN schedule ON schedule.rowid = value ORDER BY key',
@@ -115,7 +131,7 @@ export function listEquipment(
   filter: EquipmentFilter,
   offset = 0,
 ): Promise<Page<EquipmentSummary>> {
-  return register.read((reader) => readPage(reader, filter, offset));
+  return register.read(async (reader) => readPage(reader, filter, await matching(reader, filter), offset));
 }
 
 /** Every row of the list, removed equipment included. */
@@ -129,15 +145,32 @@ export interface ListCounts {
   removed: number;
 }
 
-export function countListed(register: Register, filter: EquipmentFilter): Promise<ListCounts> {
-  return register.read(async (reader) => {
-    const matches = await matching(reader, filter);
-    const removed = await selectCount(
+async function readListCounts(reader: Reader, matches: Matching): Promise<ListCounts> {
+  const [all, removed] = await Promise.all([
+    readCount(reader, matches),
+    selectCount(
       reader.db,
       `schedule INDEXED BY schedule_removed WHERE dueOn IS NULL AND ${matches.sql}`,
       matches.params,
-    );
-    return { equipment: (await readCount(reader, matches)) - removed, removed };
+    ),
+  ]);
+  return { equipment: all - removed, removed };
+}
+
+export function countListed(register: Register, filter: EquipmentFilter): Promise<ListCounts> {
+  return register.read(async (reader) => readListCounts(reader, await matching(reader, filter)));
+}
+
+/** The first page comes with the counts, so that a search is made once, and the screen drawn once. */
+export function listCountedEquipment(
+  register: Register,
+  filter: EquipmentFilter,
+  offset = 0,
+): Promise<Page<EquipmentSummary> & { counts?: ListCounts }> {
+  return register.read(async (reader) => {
+    const matches = await matching(reader, filter);
+    const counts = offset === 0 ? await readListCounts(reader, matches) : undefined;
+    return { ...(await readPage(reader, filter, matches, offset)), counts };
   });
 }
 

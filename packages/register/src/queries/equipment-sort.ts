@@ -1,5 +1,5 @@
-import { EQUIPMENT_FIELDS, isCustomFieldId, type Day } from '@hei/shared';
-import { fieldValue, nextGrade, where, type Condition } from './equipment-filter';
+import type { Day } from '@hei/shared';
+import { fieldColumn, nextGrade, ofItem, where, type Condition } from './equipment-filter';
 
 const rank = (column: string, values: string[]): string =>
   `CASE ${column} ${values.map((value, index) => `WHEN '${value}' THEN ${index}`).join(' ')} END`;
@@ -32,18 +32,27 @@ function sortValue(column: string, today: Day): Condition | undefined {
       return where(rank(sql, ['detailed', 'close', 'visual']), ...params);
     }
   }
-  if (EQUIPMENT_FIELDS.some(({ name }) => name === column)) return fieldValue(column, `nullif(value, '')`);
-  // Custom values are all text, and those that are numbers must compare as numbers.
-  return isCustomFieldId(column)
-    ? fieldValue(column, `iif(CAST(value AS REAL) = value, CAST(value AS REAL), nullif(value, ''))`)
-    : undefined;
+  const field = fieldColumn(column);
+  return field && ofItem(field);
 }
 
-/** What follows ORDER BY for a column's name, after a minus sign if descending. Blanks come last either way. */
+const columnOf = (sort: string): string => sort.replace(/^-/, '');
+const directionOf = (sort: string): string => (sort.startsWith('-') ? 'DESC' : 'ASC');
+
+/** Blanks come last either way. */
+function byValue({ sql, params }: Condition, sort: string, rowid: string): Condition {
+  return where(`${sql} COLLATE NOCASE ${directionOf(sort)} NULLS LAST, tagKey, ${rowid}`, ...params);
+}
+
+/** What follows ORDER BY for a column's name, after a minus sign if descending. */
 export function sortOrder(sort: string, today: Day): Condition {
-  const direction = sort.startsWith('-') ? 'DESC' : 'ASC';
-  const value = sortValue(sort.replace(/^-/, ''), today);
-  return value
-    ? where(`${value.sql} COLLATE NOCASE ${direction} NULLS LAST, tagKey, schedule.rowid`, ...value.params)
-    : where(`tagKey ${direction}, schedule.rowid ${direction}`);
+  const value = sortValue(columnOf(sort), today);
+  const direction = directionOf(sort);
+  return value ? byValue(value, sort, 'schedule.rowid') : where(`tagKey ${direction}, schedule.rowid ${direction}`);
+}
+
+/** The same order for the rows of `field_values`, if the column is one of its own. */
+export function fieldOrder(sort: string): Condition | undefined {
+  const field = fieldColumn(columnOf(sort));
+  return field && byValue(field, sort, 'item');
 }

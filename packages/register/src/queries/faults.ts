@@ -60,7 +60,7 @@ function matching(filter: FaultFilter, today: Day): Condition {
   } = filter;
   const words = (filter.search ?? '').split(/\s+/).map(searchKey).filter(Boolean);
   const conditions = [
-    state ? where('state = ?', state) : show !== 'all' && where('isOpen = ?', Number(show === 'open')),
+    state ? where('state = ?', state) : show !== 'all' && where(`isOpen = ${Number(show === 'open')}`),
     // The plus keeps SQLite from the site's index, which would have it visit most of the table out of order.
     siteId && where('+siteId = ?', siteId),
     areaId && where('areaId = ?', areaId),
@@ -74,8 +74,10 @@ function matching(filter: FaultFilter, today: Day): Condition {
     filter.counted && where(COUNTED),
     ...words.map((word) => where('instr(searchText, ?)', word)),
   ].filter((condition) => typeof condition === 'object');
+  // Closed faults pile up over the years, so a search of the open ones has an index of its own.
+  const searched = show === 'open' && !state ? 'INDEXED BY fault_state_open_text' : 'NOT INDEXED';
   return {
-    sql: `fault_state ${words.length > 0 ? 'NOT INDEXED' : ''} WHERE ${conditions.map(({ sql }) => sql).join(' AND ') || 'true'}`,
+    sql: `fault_state ${words.length > 0 ? searched : ''} WHERE ${conditions.map(({ sql }) => sql).join(' AND ') || 'true'}`,
     params: conditions.flatMap(({ params }) => params),
   };
 }
@@ -158,8 +160,12 @@ export function listFaultChoices(register: Register): Promise<FaultChoices> {
       compareNames,
     ),
     checks: await db.query<FaultChoices['checks'][number]>(
-      `SELECT failed AS id, (SELECT title FROM fault_state WHERE checkId = failed) AS title
-       FROM (SELECT DISTINCT checkId AS failed FROM fault_state WHERE checkId IS NOT NULL) ORDER BY title`,
+      // It steps through the index from one check to the next, so the number of faults does not matter.
+      `WITH RECURSIVE checks (failed) AS (
+         SELECT '' UNION ALL
+         SELECT (SELECT min(checkId) FROM fault_state WHERE checkId > failed) FROM checks WHERE failed IS NOT NULL
+       ) SELECT failed AS id, (SELECT title FROM fault_state WHERE checkId = failed) AS title
+       FROM checks WHERE failed > '' ORDER BY title`,
     ),
   }));
 }

@@ -4,6 +4,7 @@ import { getAuthor } from '../commands/author';
 import { currentOwner } from '../commands/person';
 import { readSiteChecks } from '../commands/site-checks';
 import type { Database } from '../database/database.types';
+import { readTogether } from '../database/read-together';
 import { findPackGrade } from '../planning/pack-progress';
 import type { Register } from '../register';
 import { getEquipmentDetail, type EquipmentDetail } from './equipment-detail';
@@ -31,12 +32,11 @@ export async function readInspected(
   { equipment, area, suitability }: Pick<EquipmentDetail, 'equipment' | 'area' | 'suitability'>,
 ): Promise<Inspected> {
   const isUnsuitable = suitability.status === 'unsuitable';
-  return {
-    equipment: await withCertificateConditions(db, equipment),
-    siteId: area?.siteId,
-    siteChecks: await readSiteChecks(db),
-    isUnsuitable,
-  };
+  const found = await readTogether(db, (together) => ({
+    equipment: withCertificateConditions(together, equipment),
+    siteChecks: readSiteChecks(together),
+  }));
+  return { ...found, siteId: area?.siteId, isUnsuitable };
 }
 
 function latestReadings(newestFirst: readonly Inspection[]): Record<string, PreviousReading> {

@@ -16,9 +16,8 @@ import {
 import type { Database } from '../database/database.types';
 import { loadFaults } from '../faults/load-faults';
 import type { Register } from '../register';
-import { loadItemFacts } from '../schedule/load-facts';
+import { loadItemFacts, type ItemFacts } from '../schedule/load-facts';
 import { requireInspection } from '../schedule/load-histories';
-import { roundsOf } from '../schedule/load-rounds';
 import { findRecord } from '../store/read-records';
 import { explainedDue, type EquipmentDetail } from './equipment-detail';
 
@@ -53,19 +52,26 @@ export interface InspectionDetail {
   sample: InspectedSample | undefined;
 }
 
-async function sampleOf(db: Database, { cycleId, result }: Inspection): Promise<InspectedSample | undefined> {
-  const cycle = await findRecord(db, 'cycle', cycleId);
-  if (!cycle) return undefined;
-  const rounds = await roundsOf(db, cycle.lotId);
+async function sampleOf(
+  db: Database,
+  { cycleId, result }: Inspection,
+  facts: ItemFacts,
+): Promise<InspectedSample | undefined> {
+  const all = facts.rounds.map(({ round }) => round);
+  const own = all.find(({ cycles }) => cycles.some(({ id }) => id === cycleId));
+  const cycle = own?.cycles.find(({ id }) => id === cycleId);
+  if (!own || !cycle) return undefined;
+  const { lotId } = own;
+  const rounds = all.filter((round) => round.lotId === lotId);
   const open = openRound(rounds);
   const last = rounds.findLast(({ status }) => status !== 'cancelled');
   const isFailedSample = result === 'fail' && cycle.percent < FULL_PERCENT;
   return {
-    lotId: cycle.lotId,
-    lotName: (await findRecord(db, 'lot', cycle.lotId))?.name,
+    lotId,
+    lotName: (await findRecord(db, 'lot', lotId))?.name,
     picksLeft: open ? open.picks - open.picksDone : 0,
     isClean: (open ?? rounds.at(-1))?.status === 'clean',
-    awaitsFullCycle: isFailedSample && last?.status === 'failed' && last.number === cycle.round,
+    awaitsFullCycle: isFailedSample && last?.status === 'failed' && last.number === own.number,
   };
 }
 
@@ -102,7 +108,7 @@ export function getInspectionDetail(register: Register, id: string): Promise<Ins
         closed: faults.filter(({ ending }) => ending?.inspectionId === id),
       },
       due: facts && explainedDue(facts, computeSchedule(facts), today),
-      sample: await sampleOf(db, inspection),
+      sample: facts && (await sampleOf(db, inspection, facts)),
     };
   });
 }

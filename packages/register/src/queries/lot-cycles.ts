@@ -17,7 +17,7 @@ import { selectDocs } from '../database/sql';
 import type { Register } from '../register';
 import { byItem } from '../schedule/load-histories';
 import { roundsOf } from '../schedule/load-rounds';
-import type { ActiveMember } from '../schedule/lot-members';
+import type { MemberStanding } from '../schedule/lot-members';
 import { replaySpans } from '../schedule/refresh-rounds';
 import { findRecords } from '../store/read-records';
 
@@ -46,7 +46,8 @@ export interface OpenCycle extends CycleSummary, CyclePicks {
   strandedIds: string[];
 }
 
-async function savedByRound(db: Database, lotId: string): Promise<Map<number, number>> {
+/** By round number, how many members it saved an inspection. */
+export async function savedByRound(db: Database, lotId: string): Promise<Map<number, number>> {
   const sql = `SELECT json_array(value, sum(items)) AS doc FROM (
       SELECT savedIn, count(*) AS items FROM cycle_member CROSS JOIN schedule ON id = equipmentId
       WHERE cycle_member.lotId = ? AND savedIn IS NOT NULL GROUP BY savedIn
@@ -55,8 +56,7 @@ async function savedByRound(db: Database, lotId: string): Promise<Map<number, nu
 }
 
 /** Newest first, with an open one leading. */
-export async function summariseCycles(db: Database, lotId: string, rounds: readonly Round[]): Promise<CycleSummary[]> {
-  const saved = await savedByRound(db, lotId);
+export function summariseCycles(rounds: readonly Round[], saved: ReadonlyMap<number, number>): CycleSummary[] {
   const summaries = rounds.flatMap((round) => {
     const first = round.cycles.find(({ cancelled }) => !cancelled);
     return round.cycles.flatMap((cycle) => {
@@ -65,7 +65,15 @@ export async function summariseCycles(db: Database, lotId: string, rounds: reado
       const outcome: Pick<CycleSummary, 'status' | 'saved'> = cycle.cancelled
         ? { status: cycle.hasFailure ? 'failed' : 'cancelled', saved: 0 }
         : { status: round.status, saved: saved.get(round.number) ?? 0 };
-      const summary = { id: cycle.id, lotId, openedOn: cycle.opened.day, percent, members, picks, ...outcome };
+      const summary = {
+        id: cycle.id,
+        lotId: round.lotId,
+        openedOn: cycle.opened.day,
+        percent,
+        members,
+        picks,
+        ...outcome,
+      };
       return { summary, order: cycle.opened.order, isOpen: Number(outcome.status === 'open') };
     });
   });
@@ -136,7 +144,7 @@ export async function loadCycleEvidence(db: Database, lotId: string): Promise<Cy
        json_each(savedIn, ?) WHERE cycle_member.lotId = ?`,
     [`$."${lotId}"`, lotId],
   );
-  return (await summariseCycles(db, lotId, rounds)).map((summary) => {
+  return summariseCycles(rounds, await savedByRound(db, lotId)).map((summary) => {
     const index = rounds.findIndex((each) => each.cycles.some(({ id }) => id === summary.id));
     const round = rounds[index] as Round;
     const covered = summary.status === 'clean' ? saved.filter(([number]) => number === round.number) : [];
@@ -158,7 +166,7 @@ export async function strandedPicks(
   lot: Lot,
   cycle: CycleHead,
   { pickIds, doneIds }: CyclePicks,
-  members: ReadonlyMap<string, ActiveMember>,
+  members: ReadonlyMap<string, MemberStanding>,
 ): Promise<string[]> {
   const done = new Set(doneIds);
   const waiting = pickIds.filter((id) => !done.has(id));

@@ -20,7 +20,10 @@ export interface LotSummary {
   openPicksDone: number | null;
 }
 
-/** `eligibilityProblems` as an aggregate over a `lot` joined to the `schedule` rows of its members in service. */
+/** Takes a JSON array of ids. The limit has each site read from its lot's JSON once, and not for every member. */
+export const LISTED_LOTS = `(SELECT id, siteId FROM lot WHERE id IN ${JSON_LIST} ORDER BY id LIMIT -1) AS lot`;
+
+/** `eligibilityProblems` as an aggregate over `LISTED_LOTS` joined to the `schedule` rows of their members in service. */
 export const IS_INELIGIBLE = `count(DISTINCT zone || environment || protection) > 1 OR
   count(*) FILTER (WHERE dueOn NOTNULL AND (band = 'high' OR lotBar NOTNULL OR schedule.siteId IS NOT lot.siteId))`;
 
@@ -58,11 +61,12 @@ export function listLots(register: Register, sort = 'lot', offset = 0): Promise<
   return register.read(async (reader) => {
     const ids = (await idsInOrder(reader, sort)).slice(offset, offset + PAGE_SIZE + 1);
     const lots = await reader.db.query<LotSummary>(
-      `SELECT lot.id, lot.doc->>'name' AS name, lot.siteId, site.doc->>'name' AS siteName,
-              lot.doc->>'intervalMonths' AS intervalMonths, samplePercent, openPicks, openPicksDone,
-              ${IS_INELIGIBLE} AS isIneligible, count(dueOn) AS members, ${NEXT_DUE} AS nextDueAt
-       FROM ${LOTS} LEFT JOIN schedule ON ${MEMBERS}
-       WHERE lot.id IN ${JSON_LIST} GROUP BY lot.id`,
+      `SELECT lot.doc->>'name' AS name, lot.siteId, site.doc->>'name' AS siteName,
+              lot.doc->>'intervalMonths' AS intervalMonths, samplePercent, openPicks, openPicksDone, counted.*
+       FROM (
+         SELECT lot.id, ${IS_INELIGIBLE} AS isIneligible, count(dueOn) AS members, ${NEXT_DUE} AS nextDueAt
+         FROM (SELECT ? AS today), ${LISTED_LOTS} LEFT JOIN schedule ON ${MEMBERS} GROUP BY lot.id
+       ) counted CROSS JOIN lot USING (id) CROSS JOIN lot_state USING (id) LEFT JOIN site ON site.id = lot.siteId`,
       [reader.today, JSON.stringify(ids)],
     );
     for (const lot of lots) lot.isIneligible = Boolean(lot.isIneligible);

@@ -1,5 +1,4 @@
 import {
-  byId,
   currentPercent,
   eligibilityProblems,
   failedSampleBefore,
@@ -14,11 +13,19 @@ import {
   type Lowering,
   type Problem,
 } from '@hei/shared';
+import { readTogether } from '../database/read-together';
 import type { Register } from '../register';
 import { loadLotHistory } from '../schedule/load-rounds';
-import { activeMembers, memberRows } from '../schedule/lot-members';
+import { activeMembers, memberGroups, memberRows } from '../schedule/lot-members';
 import { findRecord, requireRecord } from '../store/read-records';
-import { loadCyclePicks, strandedPicks, summariseCycles, type CycleSummary, type OpenCycle } from './lot-cycles';
+import {
+  loadCyclePicks,
+  savedByRound,
+  strandedPicks,
+  summariseCycles,
+  type CycleSummary,
+  type OpenCycle,
+} from './lot-cycles';
 
 export interface LotDetail {
   lot: Lot;
@@ -29,7 +36,7 @@ export interface LotDetail {
   /** Its last cycle, cancelled ones apart, was a sample that failed. */
   followsFailedSample: boolean;
   lowering: Lowering;
-  /** Removed equipment included. */
+  /** Removed equipment included, in no promised order. */
   memberIds: string[];
   activeMembers: number;
   nextSampleSize: number;
@@ -44,22 +51,36 @@ export interface LotDetail {
   longUnseenIds: string[];
 }
 
+const idsIn = (groups: { ids: string[] }[]): string[] => groups.flatMap(({ ids }) => ids);
+
 export function getLotDetail(register: Register, id: string): Promise<LotDetail> {
   return register.read(async (reader) => {
     const { db, today } = reader;
+    // The long reads go first, to run while the screen draws its frame.
+    const { groups, saved } = await readTogether(db, (together) => ({
+      groups: memberGroups(together, id),
+      saved: savedByRound(together, id),
+    }));
     const lot = await requireRecord(db, 'lot', id);
     const history = await loadLotHistory(db, lot);
-    const rows = await memberRows(reader, id);
-    const members = activeMembers(reader, rows);
+    const active = activeMembers(reader, groups);
+    const size = idsIn(active).length;
     const samplePercent = currentPercent(lot, history);
-    const cycles = await summariseCycles(db, id, history.rounds);
+    const cycles = summariseCycles(history.rounds, saved);
     const open = openRound(history.rounds)?.cycles.find(({ cancelled }) => !cancelled);
     let openCycle: OpenCycle | undefined;
     if (open && cycles[0]) {
       const picks = await loadCyclePicks(db, history.rounds, open.id);
-      openCycle = { ...cycles[0], ...picks, strandedIds: await strandedPicks(db, lot, open, picks, byId(members)) };
+      const members = new Map(active.flatMap((group) => group.ids.map((memberId) => [memberId, group] as const)));
+      openCycle = { ...cycles[0], ...picks, strandedIds: await strandedPicks(db, lot, open, picks, members) };
     }
-    const hasHighFault = members.some((member) => member.hasHighFault);
+    const hasHighFault = active.some((group) => group.hasHighFault);
+    // Only the wording of a problem needs each member's tag.
+    const isEligible =
+      eligibilityProblems(
+        lot.siteId,
+        active.map((group) => ({ ...group, tagNo: '' })),
+      ).length === 0;
     return {
       lot,
       siteName: (await findRecord(db, 'site', lot.siteId))?.name,
@@ -67,15 +88,17 @@ export function getLotDetail(register: Register, id: string): Promise<LotDetail>
       isHeld: isHeldAtFull(lot, history),
       followsFailedSample: failedSampleBefore(history.rounds) !== undefined,
       lowering: loweringOf(lot, history, hasHighFault),
-      memberIds: rows.map((row) => row.id),
-      activeMembers: members.length,
-      nextSampleSize: sampleSize(members.length, samplePercent),
-      eligibility: eligibilityProblems(lot.siteId, members),
-      nothingDue: nothingDueProblems(members)[0],
+      memberIds: idsIn(groups),
+      activeMembers: size,
+      nextSampleSize: sampleSize(size, samplePercent),
+      eligibility: isEligible
+        ? []
+        : eligibilityProblems(lot.siteId, activeMembers(reader, await memberRows(reader, id))),
+      nothingDue: nothingDueProblems(active)[0],
       cycles,
       openCycle,
-      needDetailedIds: members.filter((member) => needsDetailedRegardless(member, today)).map((member) => member.id),
-      longUnseenIds: members.filter((member) => isLongUnseen(member, today)).map((member) => member.id),
+      needDetailedIds: idsIn(active.filter((group) => needsDetailedRegardless(group, today))),
+      longUnseenIds: idsIn(active.filter((group) => isLongUnseen(group, today))),
     };
   });
 }

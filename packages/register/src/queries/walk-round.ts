@@ -1,7 +1,7 @@
 import { dueSoonHorizon, type Day, type Severity } from '@hei/shared';
 import { currentOwner } from '../commands/person';
 import type { Database } from '../database/database.types';
-import { selectIds } from '../database/sql';
+import { selectIds, selectValue } from '../database/sql';
 import type { Register } from '../register';
 import { matching, type EquipmentFilter } from './equipment-filter';
 import { PAGE_SIZE, pageOf, type Page } from './paging';
@@ -52,11 +52,25 @@ const NAMED_STOPS = `SELECT equipmentId, state, inspectionId, worstFault,
     (SELECT until FROM deferred_item WHERE deferred_item.equipmentId = equipment.id) AS deferredUntil
   FROM ${STOPS} CROSS JOIN equipment ON equipment.id = equipmentId`;
 
-export async function readWalkRound(db: Database): Promise<WalkRound | null> {
+/** The item of the first stop that waits after the last one dealt with, going round to the start. */
+export async function findNextStop(db: Database): Promise<string | undefined> {
   const owner = await currentOwner(db);
-  const [round] = await db.query<{ name: string; startedOn: Day; isCut: number; lastId: string; position: number }>(
-    `SELECT name, startedOn, isCut, lastId, position FROM walk_round round
-     LEFT JOIN walk_stop stop ON stop.owner = round.owner AND equipmentId = lastId WHERE round.owner = ?`,
+  const firstFrom = (position: string): string =>
+    `(SELECT equipmentId FROM ${STOPS} WHERE state = 'waiting' AND position >= ${position} ORDER BY position LIMIT 1)`;
+  const last =
+    '(SELECT position FROM walk_round JOIN walk_stop USING (owner) WHERE owner = ? AND equipmentId = lastId)';
+  const sql = `SELECT coalesce(${firstFrom(last)}, ${firstFrom('-1')})`;
+  return (await selectValue<string | null>(db, sql, [owner, owner, owner])) ?? undefined;
+}
+
+export function getNextStop(register: Register): Promise<string | undefined> {
+  return register.read(({ db }) => findNextStop(db));
+}
+
+async function readWalkRound(db: Database): Promise<WalkRound | null> {
+  const owner = await currentOwner(db);
+  const [round] = await db.query<{ name: string; startedOn: Day; isCut: number; lastId: string }>(
+    'SELECT name, startedOn, isCut, lastId FROM walk_round WHERE owner = ?',
     [owner],
   );
   if (!round) return null;
@@ -65,11 +79,8 @@ export async function readWalkRound(db: Database): Promise<WalkRound | null> {
     [owner],
   );
   const counts: WalkRound['counts'] = Object.fromEntries(states.map(({ state, count }) => [state, count]));
-  const [last] = await db.query<WalkStop>(`${NAMED_STOPS} WHERE equipmentId = ?`, [owner, round.lastId]);
-  const [next] = await db.query<WalkStop>(
-    `${NAMED_STOPS} WHERE state = 'waiting' ORDER BY position < ?, position LIMIT 1`,
-    [owner, round.position],
-  );
+  const stopOf = async (id: string | null = null): Promise<WalkStop | undefined> =>
+    (await db.query<WalkStop>(`${NAMED_STOPS} WHERE equipmentId = ?`, [owner, id]))[0];
   return {
     name: round.name,
     startedOn: round.startedOn,
@@ -77,8 +88,8 @@ export async function readWalkRound(db: Database): Promise<WalkRound | null> {
     total: states.reduce((sum, { count }) => sum + count, 0),
     waiting: counts.waiting ?? 0,
     counts,
-    last,
-    next,
+    last: await stopOf(round.lastId),
+    next: await stopOf(await findNextStop(db)),
   };
 }
 

@@ -5,7 +5,8 @@ import type { Database } from '../database/database.types';
 import { JSON_LIST, selectCount, selectIds } from '../database/sql';
 import type { Reader } from '../register';
 import { ItemRefresh } from './refresh-items';
-import { refreshCycleMembers, replayWholeLots } from './refresh-rounds';
+import { refreshCycleMembers } from './refresh-members';
+import { replayWholeLots } from './refresh-rounds';
 import { refreshVisits } from './refresh-visits';
 import { itemsIn } from './touched';
 

@@ -1,11 +1,12 @@
 import type { Entity } from '@hei/shared';
 import { FORMER_MEMBER_SQL } from '../as-at/former-members';
-import { REVIEW_STATE_SQL } from '../audit/review-cache';
+import { REVIEW_COUNT_SQL, REVIEW_STATE_SQL } from '../audit/review-cache';
 import { PAST_COUNTS_SQL } from '../dashboard/trend-cache';
 import { FAULT_STATE_SQL } from '../faults/fault-cache';
 import { DEFERRED_ITEM_SQL, PACK_ITEM_SQL, PACK_STATE_SQL } from '../planning/planning-cache';
 import { BACKLOG_SQL } from './backlog';
 import { DISPUTED_DELETION_SQL, RIVAL_PLACE_SQL } from './dispute-cache';
+import { FIELD_VALUES_SQL } from './field-values';
 import { UNSETTLED_VISIT_SQL } from './missed-visit-cache';
 import { SEARCH_INDEX_SQL } from './search-index';
 import { CYCLE_MEMBER_SQL, LOT_ROUND_SQL, LOT_STATE_SQL, LOT_VISIT_SQL } from './lot-tables';
@@ -80,14 +81,15 @@ export const CACHE_TABLES: Record<string, CacheTable> = {
   CREATE INDEX schedule_by_lot ON schedule (lotId, tagKey) WHERE lotId IS NOT NULL;
   CREATE INDEX schedule_from_other_lot ON schedule (lotId) WHERE wasInOtherLot;
   CREATE INDEX schedule_by_uid ON schedule (rfidUid) WHERE rfidUid IS NOT NULL;
-  -- For the counts on Home.
+  -- For the counts on Home, and the lists behind them.
   CREATE INDEX schedule_removed ON schedule (areaId) WHERE dueOn IS NULL;
-  CREATE INDEX schedule_unsuitable ON schedule (areaId) WHERE suitability = 'unsuitable' AND dueOn IS NOT NULL;
+  CREATE INDEX schedule_unsuitable ON schedule (areaId, tagKey) WHERE suitability = 'unsuitable' AND dueOn IS NOT NULL;
   CREATE INDEX schedule_unproven ON schedule (areaId) WHERE suitability = 'unknown' AND dueOn IS NOT NULL;
-  CREATE INDEX schedule_to_assess ON schedule (areaId) WHERE needsAssessment AND dueOn IS NOT NULL;
+  CREATE INDEX schedule_to_assess ON schedule (areaId, tagKey) WHERE needsAssessment AND dueOn IS NOT NULL;
   CREATE INDEX schedule_to_install ON schedule (installsOn) WHERE installsOn IS NOT NULL;`,
   },
   search_index: { builtFrom: 'equipment', sql: SEARCH_INDEX_SQL },
+  field_values: { builtFrom: 'equipment', sql: FIELD_VALUES_SQL },
   disputed_deletion: { builtFrom: 'equipment', sql: DISPUTED_DELETION_SQL },
   unsettled_visit: { builtFrom: 'equipment', sql: UNSETTLED_VISIT_SQL },
   deferred_item: { builtFrom: 'equipment', sql: DEFERRED_ITEM_SQL },
@@ -95,6 +97,7 @@ export const CACHE_TABLES: Record<string, CacheTable> = {
   pack_item: { builtFrom: 'workPack', sql: PACK_ITEM_SQL },
   former_member: { sql: FORMER_MEMBER_SQL },
   review_state: { sql: REVIEW_STATE_SQL },
+  review_count: { sql: REVIEW_COUNT_SQL },
   item_verdicts: { sql: ITEM_VERDICTS_SQL },
   backlog: { sql: BACKLOG_SQL },
   past_counts: { sql: PAST_COUNTS_SQL },

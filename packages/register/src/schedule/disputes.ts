@@ -21,18 +21,18 @@ import {
   type Equipment,
   type Lot,
   type Schedule,
+  type ScheduleFacts,
 } from '@hei/shared';
 import type { Database } from '../database/database.types';
-import { listedIn, selectDocs, selectValue } from '../database/sql';
+import { listedIn, selectDocs, selectIds, selectValue } from '../database/sql';
 import { findRecords } from '../store/read-records';
-import type { ItemFacts } from './load-facts';
 
 /** Each conflict doubles the readings. Past this many, only the strictest so far are taken further. */
 const MOST_READINGS = 64;
 /** No rule reads these. Leaving a field off the list only costs time. */
 const LABEL_FIELDS = ['name', 'tagNo', 'description', 'location', 'circuit', 'photo', 'rfidUid'];
 
-type Reading = NonNullable<ItemFacts['disputed']>;
+type Reading = NonNullable<ScheduleFacts['disputed']>;
 
 /** Other values that one record might have. */
 interface Alternative {
@@ -69,11 +69,23 @@ function alternativesOf(record: Envelope, conflicts: Map<string, Conflict[]>): A
   });
 }
 
-/** By item id, for those of these items that have any. It reads no other item's conflicts. */
-export async function loadDisputes(db: Database, items: readonly Equipment[]): Promise<Map<string, ItemDisputes>> {
-  const disputes = new Map<string, ItemDisputes>();
+/** Those with a deletion in dispute, or an open conflict over them, their area or their lot. */
+async function itemsInDispute(db: Database, items: readonly Equipment[]): Promise<Equipment[]> {
   const anyDispute = `SELECT 1 FROM conflict WHERE status = 'open' UNION ALL SELECT 1 FROM disputed_deletion LIMIT 1`;
-  if (items.length === 0 || !(await selectValue(db, anyDispute))) return disputes;
+  if (items.length === 0 || (items.length > 1 && !(await selectValue(db, anyDispute)))) return [];
+  const idsOf = ({ id, areaId, lotId = '' }: Equipment): string[] => [id, areaId, lotId];
+  const sql = `SELECT value AS id FROM json_each(?)
+    WHERE EXISTS (SELECT 1 FROM conflict INDEXED BY conflict_by_entityId WHERE entityId = value AND status = 'open')
+    OR EXISTS (SELECT 1 FROM disputed_deletion WHERE equipmentId = value)`;
+  const found = new Set(await selectIds(db, sql, [JSON.stringify([...new Set(items.flatMap(idsOf))])]));
+  return items.filter((item) => idsOf(item).some((id) => found.has(id)));
+}
+
+/** By item id, for those of these items that have any. It reads no other item's conflicts. */
+export async function loadDisputes(db: Database, all: readonly Equipment[]): Promise<Map<string, ItemDisputes>> {
+  const disputes = new Map<string, ItemDisputes>();
+  const items = await itemsInDispute(db, all);
+  if (items.length === 0) return disputes;
 
   const overItems = await openConflictsOver(db, 'equipment', items);
   const deletions = groupBy(
@@ -145,10 +157,10 @@ function readingWith(item: Equipment, { areas, lots }: ItemDisputes, chosen: Alt
   return { values, area, lot: lot?.deleted ? undefined : lot, suitability: assessSuitability(equipment, area) };
 }
 
-interface Candidate {
+interface Candidate<Facts = ScheduleFacts> {
   chosen: Alternative[];
   reading: Reading;
-  facts: ItemFacts;
+  facts: Facts;
   schedule: Schedule;
 }
 
@@ -169,26 +181,27 @@ const bySuitability = (
   Number(b.needsAssessment) - Number(a.needsAssessment);
 
 /** The facts under the most urgent reading. Where readings tie, the stored values stay. */
-export function strictestFacts(
-  stored: ItemFacts,
+export function strictestFacts<Facts extends ScheduleFacts>(
+  stored: Facts,
   disputes: ItemDisputes | undefined,
-  rework: (facts: ItemFacts) => ItemFacts,
-): ItemFacts {
+  rework: (facts: Facts) => Facts,
+): Facts {
   if (!disputes?.alternatives.length) return stored;
-  const candidateOf = (chosen: Alternative[]): Candidate => {
+  const candidateOf = (chosen: Alternative[]): Candidate<Facts> => {
     const reading = readingWith(stored.equipment, disputes, chosen);
     const facts = rework({ ...stored, disputed: reading });
     return { chosen, reading, facts, schedule: computeSchedule(facts) };
   };
 
   let candidates = [candidateOf([])];
-  const first = (count: number, order: typeof byUrgency): Candidate[] => [...candidates].sort(order).slice(0, count);
+  const first = (count: number, order: typeof byUrgency): Candidate<Facts>[] =>
+    [...candidates].sort(order).slice(0, count);
   for (const alternative of disputes.alternatives) {
     if (candidates.length > MOST_READINGS) {
       candidates = [...new Set([byUrgency, bySuitability].flatMap((order) => first(MOST_READINGS / 2, order)))];
     }
     candidates = [...candidates, ...candidates.map(({ chosen }) => candidateOf([...chosen, alternative]))];
   }
-  const [urgent, worst] = [...first(1, byUrgency), ...first(1, bySuitability)] as [Candidate, Candidate];
+  const [urgent, worst] = [...first(1, byUrgency), ...first(1, bySuitability)] as [Candidate<Facts>, Candidate<Facts>];
   return { ...urgent.facts, disputed: { ...urgent.reading, suitability: worst.reading.suitability } };
 }

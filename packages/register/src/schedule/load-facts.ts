@@ -4,6 +4,7 @@ import {
   groupBy,
   hasPart,
   isReturnToService,
+  judgedPartOf,
   judgeHistory,
   orderOf,
   severityRank,
@@ -11,6 +12,7 @@ import {
   type Area,
   type Equipment,
   type Inspection,
+  type JudgedBrief,
   type JudgedInspection,
   type Membership,
   type ScheduleFacts,
@@ -25,7 +27,7 @@ import { findRecords } from '../store/read-records';
 import { loadDisputes, strictestFacts } from './disputes';
 import { byItem } from './load-histories';
 import { findCycleMembers, loadRounds, type CycleMember } from './load-rounds';
-import { findVerdicts, keepVerdicts } from './verdict-cache';
+import { keepVerdicts } from './verdict-cache';
 
 export interface ItemFacts extends ScheduleFacts {
   inspections: readonly JudgedInspection[];
@@ -41,7 +43,7 @@ export type BriefFacts = ScheduleFacts & Omit<ItemFacts, 'inspections' | 'record
 type Records = Omit<ItemFacts, 'inspections' | 'factors' | 'surroundings' | 'hasHighFault'>;
 
 /** Works out an item's facts from its records. To try another version of one, pass `{ ...facts, equipment }`. */
-function factsOf(records: Records): ItemFacts {
+export function factsOf(records: Records): ItemFacts {
   const { equipment, area, site, lot, recorded, worstFault, highFaults, rounds, returns, disputed } = records;
   const applying = asScheduled(records);
   const { inspections, installations } = judgeHistory(applying.equipment, recorded, records.installations);
@@ -112,12 +114,12 @@ async function loadMemberships(db: Database, members: CycleMember[]): Promise<Ma
 const missedAFailure = ({ round, parts }: Membership): boolean =>
   round.failureGroups.length > 0 && round.cycles.some((cycle) => hasPart(parts, cycle, 'outOfService'));
 
-/** Reads these items' areas, sites, lots and disputes. Gives the way to make an item's facts of them and its history. */
-export async function loadPlacing(
+type Places = Pick<Records, 'equipment' | 'area' | 'site' | 'lot'>;
+
+export async function loadPlaces(
   database: Database,
   items: readonly Equipment[],
-): Promise<(equipment: Equipment, history: History) => ItemFacts> {
-  const disputes = await loadDisputes(database, items);
+): Promise<(equipment: Equipment) => Places> {
   const areaIds = [...new Set(items.map((item) => item.areaId))];
   const lotIds = items.flatMap((item) => item.lotId ?? []);
   const found = await readTogether(database, (db) => ({
@@ -128,23 +130,40 @@ export async function loadPlacing(
     lots: findRecords(db, 'lot', 'id', lotIds),
   }));
   const [areas, sites, lots] = [byId(found.areas), byId(found.sites), byId(found.lots.filter((lot) => !lot.deleted))];
+  return (equipment) => {
+    const area = areas.get(equipment.areaId);
+    return { equipment, area, site: area && sites.get(area.siteId), lot: lots.get(equipment.lotId ?? '') };
+  };
+}
+
+/** Reads these items' areas, sites, lots and disputes. Gives the way to make an item's facts of them and its history. */
+export async function loadPlacing<Facts extends Records & BriefFacts>(
+  db: Database,
+  items: readonly Equipment[],
+  workOut: (records: Records) => Facts,
+): Promise<(equipment: Equipment, history: History) => Facts> {
+  const disputes = await loadDisputes(db, items);
+  const placesOf = await loadPlaces(db, items);
   return (equipment, history) => {
-    const { id, areaId, lotId = '' } = equipment;
-    const area = areas.get(areaId);
-    const facts = factsOf({ equipment, area, site: area && sites.get(area.siteId), lot: lots.get(lotId), ...history });
-    return strictestFacts(facts, disputes.get(id), factsOf);
+    const { area, site, lot } = placesOf(equipment);
+    return strictestFacts<Facts>(
+      workOut({ equipment, area, site, lot, ...history }),
+      disputes.get(equipment.id),
+      workOut,
+    );
   };
 }
 
 /** Reads the inspections of `inspectedIds` only. */
-async function gatherFacts(
+async function gatherFacts<Facts extends Records & BriefFacts>(
   database: Database,
   items: readonly Equipment[],
   inspectedIds: string[],
-): Promise<ItemFacts[]> {
+  workOut: (records: Records) => Facts,
+): Promise<Facts[]> {
   if (items.length === 0) return [];
   const ids = items.map((item) => item.id);
-  const place = await loadPlacing(database, items);
+  const place = await loadPlacing(database, items, workOut);
   const found = await readTogether(database, (db) => ({
     inspections: findRecords(db, 'inspection', 'equipmentId', inspectedIds).then(byItem),
     installations: findRecords(db, 'installation', 'equipmentId', ids).then(byItem),
@@ -176,32 +195,33 @@ export function loadFacts(db: Database, items: readonly Equipment[]): Promise<It
     db,
     items,
     items.map(({ id }) => id),
+    factsOf,
   );
 }
 
-/** For the write path: takes the verdicts that are cached, and caches the others. It gives no promised order. */
-export async function loadBriefFacts(db: Database, items: readonly Equipment[]): Promise<BriefFacts[]> {
-  const ids = items.map(({ id }) => id);
-  const cached = await findVerdicts(db, ids);
-  const brief: BriefFacts[] = [];
-  const whole: ItemFacts[] = [];
-  // Each reading of a dispute judges the records afresh.
-  const disputed: Equipment[] = [];
-  for (const facts of await gatherFacts(
-    db,
-    items,
-    ids.filter((id) => !cached.has(id)),
-  )) {
-    const inspections = cached.get(facts.equipment.id);
-    if (!inspections) whole.push(facts);
-    else if (facts.disputed) disputed.push(facts.equipment);
-    else brief.push({ ...facts, inspections });
-  }
+/** For the write path: takes the verdicts that are `cached`, and caches the others. It gives no promised order. */
+export async function loadBriefFacts(
+  db: Database,
+  items: readonly Equipment[],
+  cached: ReadonlyMap<string, JudgedBrief[]>,
+): Promise<BriefFacts[]> {
+  // Some reading of their disputes would give other verdicts.
+  const misjudged = new Set<Equipment>();
+  const unjudgedIds = items.map(({ id }) => id).filter((id) => !cached.has(id));
+  const gathered = await gatherFacts(db, items, unjudgedIds, (records) => {
+    const facts: Records & BriefFacts = factsOf(records);
+    const { equipment, disputed } = records;
+    const verdicts = cached.get(equipment.id);
+    if (!verdicts) return facts;
+    if (disputed && judgedPartOf(asScheduled(records).equipment) !== judgedPartOf(equipment)) misjudged.add(equipment);
+    facts.inspections = verdicts;
+    return facts;
+  });
   await keepVerdicts(
     db,
-    whole.filter((facts) => !facts.disputed),
+    gathered.filter(({ equipment, disputed }) => !disputed && !cached.has(equipment.id)),
   );
-  return [...brief, ...whole, ...(await loadFacts(db, disputed))];
+  return [...gathered.filter(({ equipment }) => !misjudged.has(equipment)), ...(await loadFacts(db, [...misjudged]))];
 }
 
 export async function loadItemFacts(db: Database, equipment: Equipment): Promise<ItemFacts> {

@@ -4,7 +4,7 @@
 import { affectedBy, byId, ENTITIES, recordType, type Equipment, type Inspection, type TypedRecord } from '@hei/shared';
 import type { Database } from '../database/database.types';
 import { selectIds } from '../database/sql';
-import { loadPlacing, NO_HISTORY, type ItemFacts } from './load-facts';
+import { factsOf, loadPlacing, NO_HISTORY, type ItemFacts } from './load-facts';
 import { byItem } from './load-histories';
 
 /** For fewer, asking whether they are new would cost as much as it saves. */
@@ -54,7 +54,7 @@ export async function findNewItems(db: Database, records: readonly TypedRecord[]
   if (items.size < FEWEST_ITEMS) return { facts: () => [], areSelfContained: false };
 
   for (const id of await selectIds(db, SELECT_HELD, [JSON.stringify([...items.keys()])])) items.delete(id);
-  const place = await loadPlacing(db, [...items.values()]);
+  const place = await loadPlacing(db, [...items.values()], factsOf);
   return {
     facts() {
       const recorded = byItem([...byId(inspections).values()]);

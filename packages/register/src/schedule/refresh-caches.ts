@@ -5,15 +5,18 @@ import { noteOrderOf } from '../device-time';
 import { refreshFaults } from '../faults/fault-cache';
 import { notePacks } from '../planning/planning-cache';
 import type { Reader } from '../register';
+import type { Edit } from '../store/edits';
 import { addToBacklog, hasBacklog } from './backlog';
 import { noteRivalPlaces } from './dispute-cache';
+import { keepFieldValues } from './field-values';
 import type { ItemFacts } from './load-facts';
 import { ownerOf } from './new-items';
-import { ItemRefresh } from './refresh-items';
+import { ItemRefresh, refreshLabels } from './refresh-items';
 import { refreshRounds } from './refresh-rounds';
 import type { ScheduleEffects } from './schedule-effects';
 import { scheduleRowOf } from './schedule-rows';
 import { indexForSearch } from './search-index';
+import { sparedBy, type Spares } from './spared-caches';
 import { affectedItems, cachedLotsOf, touchedBy } from './touched';
 import { forgetVerdicts } from './verdict-cache';
 import { addSchedules } from './write-schedules';
@@ -34,11 +37,13 @@ async function refreshSchedules(
   reader: Reader,
   records: readonly TypedRecord[],
   scheduled: readonly ItemFacts[],
+  spares: Spares,
 ): Promise<ScheduleEffects> {
   const { db } = reader;
   const touched = touchedBy(records);
   const unjudged = await forgetVerdicts(db, touched['sampled-item'], [...touched.written.values()]);
-  const rounds = await refreshRounds(db, touched.cycles, unjudged);
+  const areMembersCurrent = touched.cycles.length === 0 || !(await hasBacklog(db));
+  const rounds = await refreshRounds(db, touched.cycles, unjudged, areMembersCurrent);
   for (const id of rounds.decided) touched.lot.add(id);
   const lotsLeft = await cachedLotsOf(db, touched.written.keys());
   const lotsJoined = scheduled.flatMap(({ equipment }) => equipment.lotId ?? []);
@@ -46,7 +51,11 @@ async function refreshSchedules(
   const outdated = new Set(await affectedItems(db, touched));
   for (const { equipment } of scheduled) outdated.delete(equipment.id);
   for (const id of rounds.itemIds) outdated.add(id);
-  const items = new ItemRefresh(reader, records, touched.written);
+  const items = new ItemRefresh(
+    reader,
+    records.filter((record) => !spares('search', record)),
+    touched.written,
+  );
   await items.refresh([...outdated]);
   await items.finishLots([...touched.lot, ...rounds.replayed, ...lotsLeft, ...lotsJoined]);
   return items.effects;
@@ -58,6 +67,7 @@ export async function refreshCaches(
   records: readonly TypedRecord[],
   newItems: readonly ItemFacts[] = [],
   putOff?: PutOff,
+  edits: readonly Edit[] = [],
 ): Promise<ScheduleEffects> {
   const { db } = reader;
   const newIds = new Set(newItems.map(({ equipment }) => equipment.id));
@@ -67,17 +77,25 @@ export async function refreshCaches(
   await noteOrderOf(db, records);
   await addSchedules(db, rows);
   await indexForSearch(db, scheduledNow);
+  await keepFieldValues(db, scheduledNow);
   if (scheduledNow !== newItems) await addToBacklog(db, { schedules: newIds });
   const others = records.filter((record) => !newIds.has(ownerOf(record) ?? ''));
 
-  const laterDeadlines = await refreshFaults(db, others);
+  const spares = sparedBy(edits);
+  const laterDeadlines = await refreshFaults(
+    db,
+    others.filter((record) => !spares('faults', record)),
+  );
   await noteRivalPlaces(db, records);
   await notePacks(db, records);
   await refreshReviews(db, records);
 
-  const parts = groupBy(others, ({ entity }) => (putOff && HISTORY.has(entity) ? 'later' : 'now'));
+  const parts = groupBy(others, (record) =>
+    putOff && HISTORY.has(record.entity) ? 'later' : spares('schedules', record) ? 'labels' : 'now',
+  );
   await putOffHistory(db, parts.get('later'));
-  const effects = await refreshSchedules(reader, parts.get('now') ?? [], newItems);
+  const effects = await refreshSchedules(reader, parts.get('now') ?? [], newItems, spares);
+  await refreshLabels(db, [...touchedBy(parts.get('labels') ?? []).written.values()]);
   return { ...effects, relaxations: effects.relaxations.concat(laterDeadlines) };
 }
 

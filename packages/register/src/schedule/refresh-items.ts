@@ -1,19 +1,33 @@
-import { chunks, type Equipment, type TypedRecord } from '@hei/shared';
+import { chunks, type Equipment, type JudgedBrief, type TypedRecord } from '@hei/shared';
+import type { Database } from '../database/database.types';
+import { readTogether } from '../database/read-together';
 import { refreshSetAside } from '../faults/fault-cache';
 import { refreshPlannedWork } from '../planning/planning-cache';
 import type { Reader } from '../register';
 import { findRecords } from '../store/read-records';
 import { refreshDeletedItems, refreshDeletedLots } from './dispute-cache';
-import { loadBriefFacts } from './load-facts';
+import { keepFieldValues } from './field-values';
+import { loadBriefFacts, loadPlaces } from './load-facts';
 import { refreshMissedVisits } from './missed-visit-cache';
 import { refreshLots } from './refresh-lots';
 import { noEffects } from './schedule-effects';
 import { scheduleRowOf } from './schedule-rows';
 import { changesSearchText, indexForSearch } from './search-index';
-import { dropSchedules, writeSchedules } from './write-schedules';
+import { findVerdicts } from './verdict-cache';
+import { dropSchedules, findCachedRows, writeSchedules, type CachedRows } from './write-schedules';
 
 /** Bounds the facts held in memory, and how long the screen waits for its thread. */
-const ITEMS_AT_ONCE = 1000;
+const ITEMS_AT_ONCE = 500;
+
+/** The long reads of a batch of items. No other item's refresh alters them. */
+interface Stored {
+  items: Equipment[];
+  verdicts: Map<string, JudgedBrief[]>;
+  rows: CachedRows;
+}
+
+/** By then, a statement that was begun in this task has been sent. */
+const nextTask = (): Promise<void> => new Promise((resume) => setTimeout(resume));
 
 /** Works out the cached rows of items, and then of their lots. The caches of faults and rounds must be current. */
 export class ItemRefresh {
@@ -29,7 +43,9 @@ export class ItemRefresh {
   ) {}
 
   async refresh(ids: string[]): Promise<void> {
-    for (const some of chunks(ids, ITEMS_AT_ONCE)) await this.refreshSome(some);
+    const batches = [...chunks(ids, ITEMS_AT_ONCE)];
+    let stored = await this.read(batches.shift());
+    while (stored) stored = await this.refreshSome(stored, batches.shift());
     await refreshMissedVisits(this.reader.db, ids, this.records);
   }
 
@@ -40,26 +56,55 @@ export class ItemRefresh {
     await refreshLots(this.reader.db, this.lotIds);
   }
 
-  private async refreshSome(ids: string[]): Promise<void> {
+  private async read(ids: string[] | undefined): Promise<Stored | undefined> {
+    if (!ids) return undefined;
+    const { reader, written } = this;
+    const unread = ids.filter((id) => !written.has(id));
+    const found = await readTogether(reader.db, (db) => ({
+      items: findRecords(db, 'equipment', 'id', unread),
+      verdicts: findVerdicts(db, ids),
+      rows: findCachedRows(db, ids),
+    }));
+    return { ...found, items: [...ids.flatMap((id) => written.get(id) ?? []), ...found.items] };
+  }
+
+  /** Gives what is stored of the next items, which SQLite's thread reads while this one works out the schedules. */
+  private async refreshSome(stored: Stored, nextIds: string[] | undefined): Promise<Stored | undefined> {
     const { reader, written, effects } = this;
     const { db } = reader;
-    const unread = ids.filter((id) => !written.has(id));
-    const items = [
-      ...ids.flatMap((id) => written.get(id) ?? []),
-      ...(await findRecords(db, 'equipment', 'id', unread)),
-    ];
+    const { items } = stored;
     for (const { lotId } of items) if (lotId) this.lotIds.add(lotId);
 
     const deleted = await refreshDeletedItems(db, items);
     await refreshSetAside(db, items);
-    await dropSchedules(reader, [...deleted], effects);
+    await dropSchedules(reader, [...deleted], stored.rows, effects);
 
     const live = items.filter((item) => !deleted.has(item));
-    const facts = await loadBriefFacts(db, live);
-    const addedIds = await writeSchedules(reader, facts.map(scheduleRowOf), effects);
+    const facts = await loadBriefFacts(db, live, stored.verdicts);
+    const [next, rows] = await Promise.all([
+      this.read(nextIds),
+      Promise.resolve(nextIds && nextTask()).then(() => facts.map(scheduleRowOf)),
+    ]);
+    await writeSchedules(reader, rows, stored.rows, effects);
+    const isNew = ({ id }: Equipment): boolean => !stored.rows.has(id);
     const hasNewText = changesSearchText(this.records);
-    const unindexed = facts.filter(({ equipment }) => addedIds.has(equipment.id) || hasNewText(equipment));
-    await indexForSearch(db, unindexed);
+    await indexForSearch(
+      db,
+      facts.filter(({ equipment }) => isNew(equipment) || hasNewText(equipment)),
+    );
+    await keepFieldValues(
+      db,
+      facts.filter(({ equipment }) => isNew(equipment) || written.has(equipment.id)),
+    );
     await refreshPlannedWork(db, facts, deleted);
+    return next;
   }
+}
+
+/** For items that were edited only in fields which no schedule reads. */
+export async function refreshLabels(db: Database, items: readonly Equipment[]): Promise<void> {
+  if (items.length === 0) return;
+  const placed = items.map(await loadPlaces(db, items));
+  await indexForSearch(db, placed);
+  await keepFieldValues(db, placed);
 }

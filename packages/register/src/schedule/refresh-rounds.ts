@@ -2,10 +2,8 @@ import {
   chunks,
   failedSampleBefore,
   groupBy,
-  inCycleOrder,
   isAfter,
   openingMoment,
-  partsIn,
   replayRounds,
   type Cycle,
   type ReplayedRound,
@@ -13,13 +11,12 @@ import {
   type Visit,
 } from '@hei/shared';
 import type { Database } from '../database/database.types';
-import { JSON_LIST, replaceRows, selectDocs } from '../database/sql';
+import { keyedJson } from '../database/keyed-json';
+import { replaceRows, selectDocs } from '../database/sql';
 import { findRecords } from '../store/read-records';
-import { findCycleMembers, loadRounds } from './load-rounds';
-import { refreshVisits, type LotVisit } from './refresh-visits';
-
-/** Bounds the cycles and inspections held in memory. */
-const LOTS_AT_ONCE = 100;
+import { cycleIdsOf, LOTS_AT_ONCE, refreshCycleMembers } from './refresh-members';
+import { loadRounds } from './load-rounds';
+import { refreshVisits } from './refresh-visits';
 
 /** The part of a lot's history to replay: its cycles after the `earlier` rounds, which stand. */
 interface Span {
@@ -41,48 +38,20 @@ export async function replaySpans(db: Database, spans: readonly Span[]): Promise
     startOfLot[lotId] = start;
     for (const { id } of cycles) startOfCycle[id] = [lotId, start];
   }
-  const select = `SELECT json_object('lotId', lotId, 'visit', json(doc)) AS doc FROM json_each(?) CROSS JOIN lot_visit`;
-  const found = await selectDocs<LotVisit>(
+  const select = `SELECT ${keyedJson('lotId', 'doc')} FROM json_each(?) CROSS JOIN lot_visit`;
+  const found = await selectDocs<[lotId: string, visit: Visit]>(
     db,
     `${select} ON lotId = key AND position >= value UNION ALL
      ${select} INDEXED BY lot_visit_by_cycle ON cycleId = key AND position < value->>1 AND lotId = value->>0`,
     [JSON.stringify(startOfLot), JSON.stringify(startOfCycle)],
   );
-  const visitsOfLot = groupBy(found, ({ lotId }) => lotId);
+  const visitsOfLot = groupBy(found, ([lotId]) => lotId);
   return new Map(
     spans.map(({ lotId, earlier, cycles }) => {
-      const visits = (visitsOfLot.get(lotId) ?? []).map(({ visit }) => visit);
+      const visits = (visitsOfLot.get(lotId) ?? []).map(([, visit]) => visit);
       return [lotId, replayRounds({ earlier, cycles, visits })];
     }),
   );
-}
-
-async function cyclesOfLots(db: Database, lotIds: string[]): Promise<Map<string, Cycle[]>> {
-  return groupBy(await findRecords(db, 'cycle', 'lotId', lotIds), ({ lotId }) => lotId);
-}
-
-/** Brings `cycle_member` in line with these lots' cycles. Gives the items that are new to it or have gone from it. */
-async function refreshMembers(db: Database, lotIds: string[], cycles: Map<string, Cycle[]>): Promise<string[]> {
-  const cached = groupBy(await findCycleMembers(db, 'lotId', lotIds), ({ lotId }) => lotId);
-  const rows: string[][] = [];
-  const cameOrWent: string[] = [];
-  for (const lotId of lotIds) {
-    const before = new Map(cached.get(lotId)?.map(({ equipmentId, parts }) => [equipmentId, parts]));
-    for (const [id, parts] of partsIn(inCycleOrder(cycles.get(lotId) ?? []))) {
-      if (before.get(id) !== parts) rows.push([id, lotId, parts]);
-      if (!before.delete(id)) cameOrWent.push(id);
-    }
-    // Only a discarded change takes a cycle away.
-    for (const table of before.size > 0 ? ['cycle_member', 'lot_visit'] : []) {
-      await db.query(`DELETE FROM ${table} WHERE lotId = ? AND equipmentId IN ${JSON_LIST}`, [
-        lotId,
-        JSON.stringify([...before.keys()]),
-      ]);
-    }
-    cameOrWent.push(...before.keys());
-  }
-  await replaceRows(db, 'cycle_member', ['equipmentId', 'lotId', 'parts'], rows);
-  return cameOrWent;
 }
 
 /** The leading rounds that these inspections cannot have changed. */
@@ -133,24 +102,9 @@ async function storeRounds(db: Database, spans: Span[], before: Map<string, Roun
   return decided;
 }
 
-/** Reads these lots' cycles afresh. Gives the items that came or went, and each lot's cycles without their members. */
-export async function refreshCycleMembers(
-  db: Database,
-  lotIds: string[],
-): Promise<{ cameOrWent: string[]; cycleIds: Map<string, Pick<Cycle, 'id' | 'round'>[]> }> {
-  const cameOrWent: string[][] = [];
-  const cycleIds = new Map<string, Pick<Cycle, 'id' | 'round'>[]>();
-  for (const ids of chunks(lotIds, LOTS_AT_ONCE)) {
-    const cycles = await cyclesOfLots(db, ids);
-    cameOrWent.push(await refreshMembers(db, ids, cycles));
-    for (const lotId of ids) cycleIds.set(lotId, cycles.get(lotId)?.map(({ id, round }) => ({ id, round })) ?? []);
-  }
-  return { cameOrWent: cameOrWent.flat(), cycleIds };
-}
-
 /** Replays every round from the cached visits. Gives the lots with another outcome. */
 export async function replayWholeLots(db: Database, lotIds: string[]): Promise<string[]> {
-  const cycles = await cyclesOfLots(db, lotIds);
+  const cycles = groupBy(await findRecords(db, 'cycle', 'lotId', lotIds), ({ lotId }) => lotId);
   const spans = lotIds.map((lotId) => ({ lotId, earlier: [], cycles: cycles.get(lotId) ?? [] }));
   return storeRounds(db, spans, await loadRounds(db, lotIds));
 }
@@ -160,22 +114,27 @@ export async function refreshRounds(
   db: Database,
   written: readonly Cycle[],
   itemIds: Iterable<string>,
+  areMembersCurrent: boolean,
 ): Promise<RoundChanges> {
-  const writtenOfLot = groupBy(written, ({ lotId }) => lotId);
-  const { cameOrWent, cycleIds } = await refreshCycleMembers(db, [...writtenOfLot.keys()]);
+  const firstWritten = new Map<string, number>();
+  for (const { lotId, round } of written) firstWritten.set(lotId, Math.min(round, firstWritten.get(lotId) ?? round));
+  const { cameOrWent, cycleIds } = await refreshCycleMembers(
+    db,
+    [...firstWritten.keys()],
+    areMembersCurrent ? firstWritten : undefined,
+  );
   const changed = groupBy(await refreshVisits(db, [...itemIds, ...cameOrWent]), ({ lotId }) => lotId);
 
-  const replayed = [...new Set([...writtenOfLot.keys(), ...changed.keys()])];
+  const replayed = [...new Set([...firstWritten.keys(), ...changed.keys()])];
   const decided: string[] = [];
   for (const ids of chunks(replayed, LOTS_AT_ONCE)) {
     const before = await loadRounds(db, ids);
     const plans = ids.map((lotId) => {
       const rounds = before.get(lotId) ?? [];
-      const from = Math.min(...(writtenOfLot.get(lotId) ?? []).map(({ round }) => round));
+      const from = firstWritten.get(lotId) ?? Infinity;
       const visits = (changed.get(lotId) ?? []).map(({ visit }) => visit);
       const earlier = roundsUntouchedBy(visits, rounds).filter(({ superseded }) => superseded && superseded.by < from);
-      const all =
-        cycleIds.get(lotId) ?? rounds.flatMap(({ cycles, number }) => cycles.map(({ id }) => ({ id, round: number })));
+      const all = cycleIds.get(lotId) ?? cycleIdsOf(rounds);
       return {
         lotId,
         earlier,

@@ -9,11 +9,11 @@ import {
   searchKey,
   type Entity,
   type Equipment,
+  type PlacedItem,
   type TypedRecord,
 } from '@hei/shared';
 import type { Database, SqlValue } from '../database/database.types';
 import { replaceRows } from '../database/sql';
-import type { BriefFacts } from './load-facts';
 
 const WORDS = Array.from({ length: 16 }, (_, index) => `bits${index}`);
 
@@ -58,7 +58,7 @@ const SEARCHED_FIELDS = new Map<string, (typeof EQUIPMENT_FIELDS)[number]>(
 
 const SEARCHED_RECORDS = new Set<Entity>(['equipment', 'area', 'lot']);
 
-function searchedValues({ equipment, area, lot }: BriefFacts): string[] {
+function searchedValues({ equipment, area, lot }: PlacedItem): string[] {
   const values: string[] = [];
   for (const name in equipment) {
     const value = equipment[name as keyof typeof equipment];
@@ -76,7 +76,7 @@ export function changesSearchText(written: readonly TypedRecord[]): (item: Equip
 }
 
 /** The items must have their rows in `schedule`. */
-export async function indexForSearch(db: Database, items: readonly BriefFacts[]): Promise<void> {
+export async function indexForSearch(db: Database, items: readonly PlacedItem[]): Promise<void> {
   // Most values, such as makers and markings, recur from item to item.
   const keys = new Map<string, string>();
   function keyOf(value: string): string {

@@ -11,6 +11,7 @@ import {
   type Moment,
 } from '@hei/shared';
 import type { Database } from '../database/database.types';
+import { keyedJson } from '../database/keyed-json';
 import { JSON_LIST, listedIn, replaceRows, selectDocs } from '../database/sql';
 
 /** A shorter history is about as quick to read whole. */
@@ -46,7 +47,25 @@ function unpack(packed: Packed[]): JudgedBrief[] {
   return packed.map(([id, grade, dueGrade, day, order, cycleId, usual = before]) => {
     before = usual;
     const moment: Moment = usual.past ? { day, order, isPast: true } : { day, order };
-    return { id, grade, dueGrade, performedOn: day, moment, cycleId: cycleId || undefined, ...usual };
+    // Naming each field is several times as fast as a spread.
+    const { result, worstSeverity, installation, applies, recallIds, unit, past, voided, terms } = usual;
+    return {
+      id,
+      grade,
+      dueGrade,
+      performedOn: day,
+      moment,
+      cycleId: cycleId || undefined,
+      result,
+      worstSeverity,
+      installation,
+      applies,
+      recallIds,
+      unit,
+      past,
+      voided,
+      terms,
+    } satisfies Record<keyof JudgedBrief, unknown>;
   });
 }
 
@@ -63,8 +82,7 @@ export async function keepVerdicts(db: Database, histories: readonly ItemHistory
 }
 
 async function readByItem<Value>(db: Database, json: string, ids: readonly string[]): Promise<Map<string, Value>> {
-  // `json_array` would parse each history only to write it out again.
-  const sql = `SELECT printf('[%s,%s]', json_quote(id), ${json}) AS doc FROM ${listedIn('item_verdicts', 'id')}`;
+  const sql = `SELECT ${keyedJson('id', json)} FROM ${listedIn('item_verdicts', 'id')}`;
   return new Map(ids.length > 0 ? await selectDocs<[string, Value]>(db, sql, [JSON.stringify(ids)]) : []);
 }
 

@@ -108,7 +108,7 @@ async function save(tx: Transaction, actions: Actions, { reason, source }: Commi
   await requireRoleFor(tx.db, actions);
   await keepPhotos(tx.db, written.flatMap(photosOf));
   if (tx.keepsChangeLog) await catchUpBefore(tx, written);
-  const effects = await storeRecords(tx, written);
+  const effects = await storeRecords(tx, written, undefined, actions.flat());
   if (tx.keepsChangeLog) await appendToChangeLog(tx.db, entries);
   return { ...effects, relaxations: unexplained(effects.relaxations, actions.flat()) };
 }

@@ -5,6 +5,7 @@ import type { Reader } from '../register';
 import { findNewItems, ownerOf } from '../schedule/new-items';
 import { refreshCaches, type PutOff } from '../schedule/refresh-caches';
 import type { ScheduleEffects } from '../schedule/schedule-effects';
+import type { Edit } from './edits';
 
 async function insert(db: Database, records: readonly TypedRecord[] = []): Promise<void> {
   for (const [entity, group] of groupBy(records, (record) => record.entity)) {
@@ -19,11 +20,13 @@ async function insert(db: Database, records: readonly TypedRecord[] = []): Promi
 /**
  * The one way in for facts, whether typed here, pulled or restored: stores them as they are, and recomputes the
  * schedules that they touch. It stamps nothing and logs nothing. Of two versions of a record, the later in the list stays.
+ * `edits` are those that have just made the records, which spares the caches that read none of their fields.
  */
 export async function storeRecords(
   tx: Reader,
   records: readonly TypedRecord[],
   putOff?: PutOff,
+  edits?: readonly Edit[],
 ): Promise<ScheduleEffects> {
   await forgetPastCounts(tx.db, records);
   const parts = groupBy(records, (record) => (ownerOf(record) ? record.entity : 'others'));
@@ -31,7 +34,7 @@ export async function storeRecords(
   const newItems = await findNewItems(tx.db, records);
   await insert(tx.db, parts.get('equipment'));
   if (!newItems.areSelfContained) await insert(tx.db, parts.get('inspection'));
-  const effects = await refreshCaches(tx, records, newItems.facts(), putOff);
+  const effects = await refreshCaches(tx, records, newItems.facts(), putOff, edits);
   // The longest statement of an import goes last, to run while its next step is prepared.
   if (newItems.areSelfContained) await insert(tx.db, parts.get('inspection'));
   return effects;

@@ -178,7 +178,7 @@ describe('while a conflict is open, the stricter value applies', () => {
     const query = vi.spyOn(await b.read(async ({ db }) => db), 'query');
     const readsLoser = async (id) => {
       query.mockClear();
-      await edit(b, id, { description: 'Pump' });
+      await edit(b, id, { consequence: 5 });
       return JSON.stringify(query.mock.settledResults).includes('loser');
     };
     expect([await readsLoser(plant.items[1]), await readsLoser(item)]).toEqual([false, true]);

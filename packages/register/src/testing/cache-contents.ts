@@ -8,6 +8,8 @@ const byItem = (table: string): string =>
 /** Where a table is not compared just as it is. */
 const SELECTS: Record<string, string> = {
   search_index: byItem('search_index'),
+  field_values: byItem('field_values'),
+  review_count: 'SELECT * FROM review_count WHERE total != 0',
   // Nothing reads the rows that an item leaves behind when it is deleted, or brought back.
   item_verdicts: 'SELECT * FROM item_verdicts WHERE id IN (SELECT id FROM schedule)',
   deleted_tag: 'SELECT * FROM deleted_tag WHERE equipmentId NOT IN (SELECT id FROM schedule)',

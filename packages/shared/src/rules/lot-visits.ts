@@ -31,14 +31,21 @@ function isStandingFailure({ result, voided }: JudgedBrief): boolean {
   return result === 'fail' && (!voided || (voided.keptFaults === true && !voided.correctedBy));
 }
 
+function describeUnit(unit: NonNullable<JudgedBrief['unit']>): Visit['unit'] {
+  return { profile: profileOf(unit, unit.protection), isEligible: unit.band !== 'high' && !unit.isOffLotSite };
+}
+
 /** The inspections that can complete a pick, lift a recall or fail a cycle. A date typed on the item does none. */
 export function visitsOf({ equipment, inspections, installations }: ItemHistory): Visit[] {
   const visits: Visit[] = [];
+  // Cached verdicts share one `unit` for as long as it stays the same.
+  let described: { unit?: JudgedBrief['unit']; as?: Visit['unit'] } = {};
   for (const inspection of inspections) {
     const { id, cycleId, recallIds, grade, moment, unit, past, terms } = inspection;
     const fails = isStandingFailure(inspection);
     if ((past && !terms) || (!fails && !counts(inspection))) continue;
     const replacement = installations.slice(0, inspection.installation).findLast(({ kind }) => kind === 'replacement');
+    if (unit !== described.unit) described = { unit, as: unit && describeUnit(unit) };
     visits.push({
       id,
       equipmentId: equipment.id,
@@ -50,10 +57,7 @@ export function visitsOf({ equipment, inspections, installations }: ItemHistory)
       grade,
       counts: counts(inspection),
       failure: fails ? (inspection.worstSeverity === 'high' ? 'high' : 'lesser') : undefined,
-      unit: unit && {
-        profile: profileOf(unit, unit.protection),
-        isEligible: unit.band !== 'high' && !unit.isOffLotSite,
-      },
+      unit: described.as,
       replacedAt: replacement && installationMoment(replacement).order,
     });
   }

@@ -76,9 +76,18 @@ export function inCycleOrder(cycles: readonly Cycle[]): Cycle[] {
   );
 }
 
-/** By item id. The cycles are in order, and `skipped` earlier ones were left out. */
-export function partsIn(cycles: readonly Cycle[], skipped = 0): Map<string, Parts> {
+/** By item id. The cycles are in order, and `skipped` earlier ones were left out, whose parts may be `known`. */
+export function partsIn(
+  cycles: readonly Cycle[],
+  skipped = 0,
+  known: Iterable<[string, Parts]> = [],
+): Map<string, Parts> {
   const parts = new Map<string, Parts>();
+  for (const [id, all] of known) {
+    let end = Math.min(skipped, all.length);
+    while (all[end - 1] === PART.none) end--;
+    if (end > 0) parts.set(id, all.slice(0, end));
+  }
   for (const [index, { memberIds, pickIds, outOfServiceIds = [] }] of cycles.entries()) {
     const add = (id: string, part: string): void => {
       const before = parts.get(id) ?? '';

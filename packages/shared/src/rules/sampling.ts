@@ -21,11 +21,11 @@ export function sampleSize(members: number, percent: number): number {
   return Math.floor((members * percent + 99) / 100);
 }
 
-function isDue(member: SampleCandidate): boolean {
+function isDue(member: Pick<SampleCandidate, 'due'>): boolean {
   return member.due.status !== 'later';
 }
 
-export function nothingDueProblems(members: readonly SampleCandidate[]): Problem[] {
+export function nothingDueProblems(members: readonly Pick<SampleCandidate, 'due'>[]): Problem[] {
   if (members.some(isDue)) return [];
   const [next] = members.map((member) => member.due.nextDueAt).sort();
   const message = next ? t('lotRules.nothing-due', { day: formatDay(next) }) : t('lotRules.noMembers');

@@ -1,9 +1,8 @@
 import { useMemo, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
-  countListed,
+  listCountedEquipment,
   listCustomFields,
-  listEquipment,
   listEquipmentIds,
   type EquipmentFilter,
   type EquipmentSummary,
@@ -11,7 +10,7 @@ import {
 import { t, type CustomField } from '@hei/shared';
 import { useIsWide } from '../../hooks/useIsWide';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { useRegisterQuery, useSteadyQuery } from '../../hooks/useRegisterQuery';
+import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import { SPACE, TARGET } from '../../theme';
 import { Button } from '../Button';
 import { Row } from '../Layout';
@@ -70,14 +69,13 @@ export function EquipmentBrowser({
   const ownState = useState<EquipmentFilter>({});
   const [chosen, choose] = filterState ?? ownState;
   const filter = { ...chosen, ...scope };
+  const query = usePagedQuery(listCountedEquipment, filter);
+  const counts = query.firstPage?.counts;
   const customFields = useRegisterQuery(listCustomFields).data ?? NO_FIELDS;
   const columns = useColumnChoice(
     'equipment',
     useMemo(() => equipmentColumns(customFields), [customFields]),
   );
-  const query = usePagedQuery(listEquipment, filter);
-  // A query of its own, so that the rows never wait for it.
-  const counts = useSteadyQuery(countListed, { ...filter, sort: undefined }).data;
 
   const [selected, setSelected] = useState<ReadonlySet<string>>();
   const total = counts ? counts.equipment + counts.removed : Infinity;

@@ -58,7 +58,7 @@ export function ContinueRoundCard(): ReactElement | null {
   const navigation = useAppNavigation();
   const round = useRegisterQuery(getWalkRound).data;
   if (!round) return null;
-  const { name, params } = nextStopRoute(round);
+  const { name, params } = nextStopRoute(round.next?.equipmentId);
   return (
     <RowsCard>
       <LinkRow

@@ -1,4 +1,11 @@
-import { getWalkRound, listDueIds, startWalkRound, type EquipmentFilter, type WalkRound } from '@hei/register';
+import {
+  getNextStop,
+  getWalkRound,
+  listDueIds,
+  startWalkRound,
+  type EquipmentFilter,
+  type WalkRound,
+} from '@hei/register';
 import { StackActions } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,9 +15,12 @@ import { useCommand } from '../../hooks/useCommand';
 import { useConfirm } from '../../hooks/useConfirm';
 
 /** The next item's form, or the summary once none is left. */
-export function nextStopRoute(round: WalkRound | null): { name: 'InspectionForm' | 'WalkRound'; params?: object } {
-  if (!round?.next) return { name: 'WalkRound' };
-  return { name: 'InspectionForm', params: { equipmentId: round.next.equipmentId, inRound: true } };
+export function nextStopRoute(equipmentId: string | undefined): {
+  name: 'InspectionForm' | 'WalkRound';
+  params?: object;
+} {
+  if (!equipmentId) return { name: 'WalkRound' };
+  return { name: 'InspectionForm', params: { equipmentId, inRound: true } };
 }
 
 interface Props extends Pick<ComponentProps<typeof Button>, 'variant'> {
@@ -41,7 +51,7 @@ export function StartRoundButton({ name, items, variant = 'outlined' }: Props): 
       const current = await getWalkRound(register);
       if (current?.next && !(await mayEnd(current))) return;
       await startWalkRound(register, name, ids);
-      const first = nextStopRoute(await getWalkRound(register));
+      const first = nextStopRoute(await getNextStop(register));
       navigation.dispatch(StackActions.push(first.name, first.params));
     });
 

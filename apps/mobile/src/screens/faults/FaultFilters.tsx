@@ -1,15 +1,17 @@
-import { listAreaChoices, listFaultChoices } from '@hei/register';
+import { listAreaChoices, listFaultChoices, type AreaChoice, type FaultChoices, type Register } from '@hei/register';
 import { FAULT_STATES, NO_OWNER, OPEN_FAULT_STATES, t, type FaultFilter, type FaultState } from '@hei/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, ChipRow, Choices, dotted, FilterChip, RemovableChip, Row, SearchField } from '../../components';
 import { SEVERITY_OPTIONS } from '../../features/inspection/options';
 import { useIsWide } from '../../hooks/useIsWide';
-import { useRegisterQuery } from '../../hooks/useRegisterQuery';
+import { SKIP, useRegisterQuery } from '../../hooks/useRegisterQuery';
 import { FAULT_COLUMNS } from './fault-columns';
 
 interface Props {
   filter: FaultFilter;
+  /** The chips' choices are read only once the rows are, which would otherwise wait for them. */
+  isListed: boolean;
   onChange(filter: FaultFilter): void;
 }
 
@@ -39,10 +41,13 @@ export const unfiltered = ({ show, sort }: FaultFilter): FaultFilter => ({ show,
 const showing = (state: FaultState): FaultFilter['show'] =>
   OPEN_FAULT_STATES.some((open) => open === state) ? 'open' : 'closed';
 
-function Chips({ filter, onChange }: Props): ReactElement {
+const loadChoices: (register: Register, isListed: true) => Promise<[AreaChoice[], FaultChoices]> = (register) =>
+  Promise.all([listAreaChoices(register), listFaultChoices(register)]);
+
+function Chips({ filter, isListed, onChange }: Props): ReactElement {
   const isWide = useIsWide();
-  const areas = useRegisterQuery(listAreaChoices).data ?? [];
-  const { owners = [], checks = [] } = useRegisterQuery(listFaultChoices).data ?? {};
+  const [areas = [], choices] = useRegisterQuery(loadChoices, isListed || SKIP).data ?? [];
+  const { owners = [], checks = [] } = choices ?? {};
   const sites = new Map(areas.map(({ siteId, siteName }) => [siteId, siteName]));
   const change = (changed: FaultFilter): void => onChange({ ...filter, ...changed });
   const fromRepeats = dotted(
@@ -129,7 +134,7 @@ function Chips({ filter, onChange }: Props): ReactElement {
   );
 }
 
-export function FaultFilters({ filter, onChange }: Props): ReactElement {
+export function FaultFilters({ filter, isListed, onChange }: Props): ReactElement {
   return (
     <>
       <Row>
@@ -150,7 +155,7 @@ export function FaultFilters({ filter, onChange }: Props): ReactElement {
           />
         </View>
       </Row>
-      <Chips filter={filter} onChange={onChange} />
+      <Chips filter={filter} isListed={isListed} onChange={onChange} />
     </>
   );
 }

@@ -133,7 +133,7 @@ export function FaultsScreen(): ReactElement {
         selection={isWide ? selection : undefined}
         header={
           <>
-            <FaultFilters filter={filter} onChange={setFilter} />
+            <FaultFilters filter={filter} isListed={query.data !== undefined} onChange={setFilter} />
             <Row>
               <Text variant="label" tone="secondary" aria-live="polite" testID="fault-count" style={styles.count}>
                 {ids.size > 0

@@ -1,5 +1,6 @@
 import {
   getInspectionForm,
+  getNextStop,
   getWalkRound,
   passOverStop,
   type InspectionFormData,
@@ -40,14 +41,17 @@ export function InspectionFormScreen({ route, navigation }: RouteProps<'Inspecti
     });
   }
 
+  function goToStop(id: string | undefined): void {
+    const { name, params } = nextStopRoute(id);
+    replaceWith(name, params);
+  }
+
   async function goOn({ skip = false } = {}): Promise<void> {
     const outcome = await run(async (register) => {
       if (skip) await passOverStop(register, equipmentId, 'skipped');
-      return getWalkRound(register);
+      return getNextStop(register);
     });
-    if (!outcome.ok) return;
-    const { name, params } = nextStopRoute(outcome.value);
-    replaceWith(name, params);
+    if (outcome.ok) goToStop(outcome.value);
   }
 
   return (
@@ -65,8 +69,8 @@ export function InspectionFormScreen({ route, navigation }: RouteProps<'Inspecti
               onPress={() => navigation.push('Scan')}
             />
           }
-          onSubmitted={(inspectionId) =>
-            round ? goOn() : replaceWith('Inspection', { inspectionId, submitted: true })
+          onSubmitted={(inspectionId, nextStopId) =>
+            round ? goToStop(nextStopId) : replaceWith('Inspection', { inspectionId, submitted: true })
           }
           onMissed={() => (round ? goOn() : navigation.goBack())}
           onSkip={round ? () => goOn({ skip: true }) : undefined}

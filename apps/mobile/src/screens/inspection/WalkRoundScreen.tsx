@@ -1,5 +1,6 @@
 import {
   endWalkRound,
+  getNextStop,
   getWalkRound,
   listWalkStops,
   MAX_WALK_STOPS,
@@ -96,7 +97,7 @@ function RoundButtons({ round }: { round: WalkRound }): ReactElement {
   const goOn = (): Promise<unknown> =>
     run(async (register) => {
       if (!round.next) await revisitSkippedStops(register);
-      const { name, params } = nextStopRoute(await getWalkRound(register));
+      const { name, params } = nextStopRoute(await getNextStop(register));
       navigation.dispatch(StackActions.replace(name, params));
     });
 

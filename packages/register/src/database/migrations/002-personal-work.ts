@@ -20,5 +20,6 @@ export const PERSONAL_WORK = `
     outcome TEXT,
     inspectionId TEXT,
     PRIMARY KEY (owner, equipmentId)
-  ) WITHOUT ROWID
+  ) WITHOUT ROWID;
+  CREATE INDEX walk_stop_in_order ON walk_stop (owner, position)
 `;

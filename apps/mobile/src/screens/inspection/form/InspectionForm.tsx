@@ -39,7 +39,7 @@ interface Props {
   actions: ReactNode;
   /** Goes above the item. */
   children: ReactNode;
-  onSubmitted(inspectionId: string): void;
+  onSubmitted(inspectionId: string, nextStopId: string | undefined): void;
   onMissed(): void;
   onSkip?(): void;
 }
@@ -82,7 +82,7 @@ export function InspectionForm({
     const outcome = await command.run((register) => submitInspection(register, submitted));
     if (!outcome.ok) return stop(outcome.problems);
     releaseGuard();
-    onSubmitted(submitted.id);
+    onSubmitted(submitted.id, outcome.value);
   }
 
   async function submit(): Promise<void> {
