@@ -1,7 +1,6 @@
 // Everything that a push costs in proportion to what was sent happens here. Only bytes and text go in and out.
 
 import {
-  checkEntries,
   completeShortEntries,
   makersOf,
   MAX_MERGED_RECORD_LENGTH,
@@ -9,7 +8,6 @@ import {
   mergePush,
   pushBodySchema,
   type ChangeEntry,
-  type CheckedEntry,
   type Instant,
   type Merge,
   type MergeSource,
@@ -71,7 +69,7 @@ function rowsOf({ accepted, changed }: Merge): MergeRows {
 }
 
 /** Kept from `read` until `merge`, so that only the second needs the database's lock. */
-let checked: CheckedEntry[] = [];
+let unmerged: ChangeEntry[] = [];
 
 const jobs = {
   /** Answers once the thread has loaded. */
@@ -79,7 +77,7 @@ const jobs = {
 
   /** Checks a push's body, and gives the ids of the people who made its entries. */
   async read(sent: { json: Uint8Array; senderName: string; now: number }, find: Find): Promise<string[]> {
-    checked = [];
+    unmerged = [];
     const body = parseJsonBody(sent.json);
     const problem = await completeShortEntries(sourceOf(find), body, sent.senderName, sent.now);
     if (problem) throw new ServiceError(400, 'invalid', problem);
@@ -89,12 +87,12 @@ const jobs = {
     const entries = data.entries as unknown as ChangeEntry[];
     const makers = new Set(entries.flatMap(makersOf));
     if (makers.size > MAX_MAKERS) throw tooLarge(`The push names more than ${MAX_MAKERS} people.`);
-    checked = checkEntries(entries);
+    unmerged = entries;
     return [...makers];
   },
 
   async merge({ now, sender }: { now: Instant; sender: Sender }, find: Find): Promise<MergedPush> {
-    const merge = await mergePush(sourceOf(find), checked.splice(0), now, sender);
+    const merge = await mergePush(sourceOf(find), unmerged.splice(0), now, sender);
     const lists = { results: joinAsJson(merge.results, ','), records: joinAsJson(merge.replyRecords, ',') };
     return { rows: rowsOf(merge), lists };
   },

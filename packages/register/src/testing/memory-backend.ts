@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import {
   ApiError,
   can,
-  checkEntries,
   checkpointRefusal,
   completeShortEntries,
   mergePush,
@@ -85,7 +84,7 @@ export function createMemoryBackend(clock: () => number = Date.now): MemoryBacke
         const body = pushBodySchema.safeParse(sent);
         if (!body.success) throw refused(400, 'invalid', body.error.message);
         const sender = { ...person, others: people };
-        const entries = checkEntries(body.data.entries as unknown as ChangeEntry[]);
+        const entries = body.data.entries as unknown as ChangeEntry[];
         const { results, accepted, changed, replyRecords } = await mergePush(source, entries, instantOf(now), sender);
 
         const cursorBefore = instantOf(held.changedAt);

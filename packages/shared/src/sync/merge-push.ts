@@ -10,7 +10,7 @@ import { clamped, fixedFieldProblem, mergeRecord, type MergeContext, type Record
 import { missingRevision } from './missing-history';
 import { keyOf, recordKey, recordsOf, revisionId } from './versions';
 
-export interface CheckedEntry {
+interface CheckedEntry {
   entry: ChangeEntry;
   problem: string | undefined;
 }
@@ -41,8 +41,8 @@ interface Working extends Pick<Merge, 'accepted' | 'changed'> {
   missed: Set<string>;
 }
 
-/** Needs nothing from the backend, so it is done before taking the lock. */
-export function checkEntries(entries: readonly ChangeEntry[]): CheckedEntry[] {
+/** Needs nothing from the backend, so it is done while the backend looks for the records. */
+async function checkEntries(entries: readonly ChangeEntry[]): Promise<CheckedEntry[]> {
   return entries.map((entry) => ({ entry, problem: entryProblem(entry) }));
 }
 
@@ -161,15 +161,15 @@ function mergeEntry(working: Working, { entry, problem }: CheckedEntry): EntryRe
  */
 export async function mergePush(
   source: MergeSource,
-  checked: readonly CheckedEntry[],
+  entries: readonly ChangeEntry[],
   now: Instant,
   sender: Sender,
 ): Promise<Merge> {
-  const entries = checked.map(({ entry }) => entry);
-  const first = await source(
-    entries.map(({ id }) => id),
-    entries.flatMap(recordsOf).map(keyOf),
-  );
+  const ids = entries.map(({ id }) => id);
+  const [first, checked] = await Promise.all([
+    source(ids, entries.flatMap(recordsOf).map(keyOf)),
+    checkEntries(entries),
+  ]);
   const asked = new Set<string>();
   for (let held = first.records; ;) {
     const stored = new Map(held.map((record) => [keyOf(record), record]));
