@@ -57,6 +57,7 @@ export * from './utils/days';
 export * from './utils/deadline';
 export * from './utils/message-of';
 export * from './utils/refusal';
+export * from './utils/remembered';
 export * from './utils/hash';
 export * from './utils/text-keys';
 export * from './wording';

@@ -6,6 +6,7 @@
 import {
   EQUIPMENT_FIELDS,
   isCustomFieldId,
+  remembered,
   searchKey,
   type Entity,
   type Equipment,
@@ -78,12 +79,7 @@ export function changesSearchText(written: readonly TypedRecord[]): (item: Equip
 /** The items must have their rows in `schedule`. */
 export async function indexForSearch(db: Database, items: readonly PlacedItem[]): Promise<void> {
   // Most values, such as makers and markings, recur from item to item.
-  const keys = new Map<string, string>();
-  function keyOf(value: string): string {
-    let key = keys.get(value);
-    if (key === undefined) keys.set(value, (key = searchKey(value)));
-    return key;
-  }
+  const keyOf = remembered(searchKey);
   const rows = items.map((item): unknown[] => {
     const text = searchedValues(item).map(keyOf).join(' ');
     return [...signatureOf(text), keyOf(item.equipment.tagNo), text, item.equipment.id];

@@ -1,24 +1,17 @@
 import { dequal } from 'dequal';
 import type { Zone } from '../types/vocabulary.types';
+import { remembered } from '../utils/remembered';
 import { atmosphereOf, readMarking, type MarkingReading } from './marking';
 
 type Rated = Partial<Omit<MarkingReading, 'otherPlate'>> & { marking?: string };
 
 const READ_FIELDS = ['protection', 'group', 'tempClass', 'surfaceTemp', 'ambientMin', 'ambientMax'] as const;
-const MAX_REMEMBERED_READINGS = 20_000;
 
 // A register holds few distinct markings, and reading one costs more than the rest of its suitability.
-const readings = new Map<string, Readonly<MarkingReading>>();
+const readingsFor = remembered((zone: Zone) => remembered((marking: string) => readMarking(marking, zone)));
 
 export function rememberedReading(marking: string, zone: Zone): Readonly<MarkingReading> {
-  const key = atmosphereOf(zone) + marking;
-  let reading = readings.get(key);
-  if (!reading) {
-    if (readings.size >= MAX_REMEMBERED_READINGS) readings.clear();
-    reading = readMarking(marking, zone);
-    readings.set(key, reading);
-  }
-  return reading;
+  return readingsFor(zone)(marking);
 }
 
 /**

@@ -1,34 +1,26 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
 import type { Day, Instant } from '../types/vocabulary.types';
+import { remembered } from './remembered';
 
 dayjs.extend(utc);
 
 const DAY_FORMAT = 'YYYY-MM-DD';
-const MAX_REMEMBERED_SUMS = 20_000;
 
 // A register of any size holds few distinct days, and dayjs costs more than the rest of a schedule together.
-const remembered = { day: new Map<number, Map<Day, Day>>(), month: new Map<number, Map<Day, Day>>() };
-
-function add(day: Day, amount: number, unit: 'day' | 'month'): Day {
-  let sums = remembered[unit].get(amount);
-  if (!sums) remembered[unit].set(amount, (sums = new Map()));
-  let sum = sums.get(day);
-  if (sum === undefined) {
-    if (sums.size >= MAX_REMEMBERED_SUMS) sums.clear();
-    sum = dayjs.utc(day).add(amount, unit).format(DAY_FORMAT);
-    sums.set(day, sum);
-  }
-  return sum;
+function sumsOf(unit: 'day' | 'month'): (amount: number) => (day: Day) => Day {
+  return remembered((amount) => remembered((day) => dayjs.utc(day).add(amount, unit).format(DAY_FORMAT)));
 }
+const plusDays = sumsOf('day');
+const plusMonths = sumsOf('month');
 
 export function addDays(day: Day, days: number): Day {
-  return add(day, days, 'day');
+  return plusDays(days)(day);
 }
 
 /** Clamps at the month's end. */
 export function addMonths(day: Day, months: number): Day {
-  return add(day, months, 'month');
+  return plusMonths(months)(day);
 }
 
 /** Counted in UTC, which has no clock changes. */
