@@ -57,6 +57,29 @@ it('commits the parts of a sync every few seconds and before any write, whose re
   expect(await held()).toBe('a,b,c,e');
 });
 
+it('lets only screens read during a long write, and tells them when it is undone', async () => {
+  const register = await openTestRegister();
+  const told = [];
+  register.subscribe((kind) => told.push(kind));
+  const count = ({ db }) => selectValue(db, 'SELECT count(*) FROM draft');
+  const add = ({ db }, name) => db.query(`INSERT INTO draft VALUES (?, '', '')`, [name]);
+  let reads;
+
+  const job = register.writeLong(async (tx) => {
+    await add(tx, 'a');
+    await add(tx, 'b');
+    const toSend = register.read(count);
+    const saving = register.write((later) => add(later, 'answer'), 'draft');
+    reads = [register.forScreens().read(count), toSend, register.forScreens().readSaved(count), saving];
+    await add(tx, 'c');
+    throw new Error('refused');
+  });
+  await expect(job).rejects.toThrow('refused');
+  const [onScreen, toSend, inForm] = await Promise.all(reads);
+  expect({ onScreen, toSend, inForm }).toEqual({ onScreen: 2, toSend: 0, inForm: 1 });
+  expect(told).toEqual(['sync', 'draft']);
+});
+
 it('leaves a database from a newer release untouched', async () => {
   const database = openNodeDatabase();
   await database.exec('PRAGMA user_version = 99');

@@ -5,6 +5,7 @@ import { readTogether } from './database/read-together';
 import { AUTHOR_SETTING, readSetting } from './database/settings';
 import { SharedCommits } from './database/shared-commits';
 import { Transactions } from './database/transactions';
+import { WaitingReads } from './database/waiting-reads';
 import { nextOrderStamp, readClockCorrection } from './device-time';
 import { clearBacklog, hasBacklog } from './schedule/backlog';
 import { areCachesCurrent, rebuildCaches } from './schedule/rebuild-caches';
@@ -42,8 +43,17 @@ export interface Register extends Pick<RegisterOptions, 'clock' | 'newId' | 'kee
   now: () => number;
   /** Work runs one piece at a time, so it must not wait on another `read` or `write`. */
   read<Result>(work: (reader: Reader) => Promise<Result>): Promise<Result>;
+  /** A `read` that sees every write asked for before it, even on a screen. For a form that will save what it reads. */
+  readSaved<Result>(work: (reader: Reader) => Promise<Result>): Promise<Result>;
+  /**
+   * The register for a screen's queries. Its `read` does not wait for an import or a sync page to end, so it can see
+   * their work half done. Listeners are told when that is committed or undone. Nothing read here may be stored or sent.
+   */
+  forScreens(): Register;
   /** One transaction: if the work throws, nothing is changed. */
   write<Result>(work: (tx: Transaction) => Promise<Result>, kind?: WriteKind): Promise<Result>;
+  /** A `write` that takes seconds, during which screens can still read. */
+  writeLong<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
   /**
    * For a page of a long sync, which can be had again if it is lost. Pages share a transaction, which is committed every
    * 5 to 30 seconds, and before any `write`. If a page throws, those not yet committed are undone too.
@@ -61,7 +71,9 @@ export async function openRegister(options: RegisterOptions): Promise<Register> 
   await migrate(db);
 
   const listeners = new Set<(kind: WriteKind) => void>();
-  const transactions = new Transactions(db);
+  const screenReads = new WaitingReads();
+  // A screen may be showing work that has now been undone.
+  const transactions = new Transactions(db, () => screenReads.takeWereAdmitted() && announce('sync'));
   let corrected = await readClockCorrection(db);
   const now = (): number => corrected(clock());
   // A backlog is left by a sync that was killed.
@@ -72,6 +84,7 @@ export async function openRegister(options: RegisterOptions): Promise<Register> 
   }
 
   const syncPages = new SharedCommits(transactions, clock, () => announce('sync'));
+  let waitingWrites = 0;
   let queue: Promise<unknown> = Promise.resolve();
   let closing: Promise<void> | undefined;
 
@@ -109,18 +122,34 @@ export async function openRegister(options: RegisterOptions): Promise<Register> 
     return result;
   }
 
-  return {
+  function givingWay<Result>(work: (tx: Transaction) => Promise<Result>): (tx: Transaction) => Promise<Result> {
+    return (tx) => work({ ...tx, db: screenReads.givingWay(db) });
+  }
+
+  async function write<Result>(work: (tx: Transaction) => Promise<Result>, kind: WriteKind = 'edit'): Promise<Result> {
+    const result = await enqueue(() => transact(work));
+    announce(kind);
+    return result;
+  }
+
+  const reader = (): Reader => ({ db, today: localDay(now()) });
+  const read: Register['read'] = (work) => enqueue(() => work(reader()));
+  const readSoon: Register['read'] = (work) => screenReads.add(() => work(reader()), enqueue);
+
+  const register: Register = {
     clock,
     now,
     newId,
     keepsChangeLog,
-    read: (work) => enqueue(() => work({ db, today: localDay(now()) })),
-    async write(work, kind = 'edit') {
-      const result = await enqueue(() => transact(work));
-      announce(kind);
-      return result;
+    read,
+    readSaved: read,
+    forScreens: () => forScreens,
+    write(work, kind) {
+      waitingWrites += 1;
+      return write(work, kind).finally(() => (waitingWrites -= 1));
     },
-    writeSyncPage: (work) => enqueue(() => syncPages.add(() => perform(work))),
+    writeLong: (work) => write(givingWay(work)),
+    writeSyncPage: (work) => enqueue(() => syncPages.add(() => perform(givingWay(work)))),
     commitSyncPages: () => enqueue(() => syncPages.commit()),
     subscribe(listener) {
       listeners.add(listener);
@@ -128,4 +157,10 @@ export async function openRegister(options: RegisterOptions): Promise<Register> 
     },
     close: () => (closing ??= enqueue(() => syncPages.commit().finally(() => db.close()))),
   };
+  const forScreens: Register = {
+    ...register,
+    read: readSoon,
+    readSaved: (work) => (waitingWrites > 0 ? read(work) : readSoon(work)),
+  };
+  return register;
 }

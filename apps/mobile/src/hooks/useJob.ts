@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import type { Register } from '@hei/register';
 import type { Problem } from '@hei/shared';
+import { paced } from './paced';
 import { useCommand } from './useCommand';
 import { useStopBeforeWipe } from './useMode';
 import { warnBeforeUnload } from '../platform/unload';
@@ -35,7 +36,7 @@ export function useJob<Progress>(): JobState<Progress> {
     async run(work) {
       const outcome = await run((register) => {
         const controller = new AbortController();
-        const result = work(register, { signal: controller.signal, onProgress: setProgress });
+        const result = work(register, { signal: controller.signal, onProgress: paced(setProgress) });
         running.current = { controller, result };
         return result.finally(() => setProgress(undefined));
       });

@@ -18,7 +18,7 @@ export function usePagedQuery<Filter, Read extends Page<unknown>>(
   query: (register: Register, filter: Filter, offset: number) => Promise<Read>,
   filter: Filter,
 ): PagedQuery<Read['items'][number]> & { firstPage: Read | undefined } {
-  const register = useRegister();
+  const register = useRegister().forScreens();
   const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     ...useQueryScope(query, ['pages', filter]),
     queryFn: ({ pageParam }) => query(register, filter, pageParam),

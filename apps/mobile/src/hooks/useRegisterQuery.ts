@@ -14,7 +14,7 @@ function useRead<Args extends unknown[], Result>(
   args: Skippable<Args>,
   keepsPrevious: boolean,
 ): UseQueryResult<Result> {
-  const register = useRegister();
+  const register = useRegister().forScreens();
   const { queryKey, enabled } = useQueryScope(query, args);
   return useQuery({
     queryKey,

@@ -22,7 +22,6 @@ import { placesAt } from '../reports/place-of-inspection';
 import { findRecords, liveRecords } from '../store/read-records';
 import { instantsAround } from './days-as-instants';
 import { logLinesOf, type LogLine } from './log-lines';
-import { HAS_LOWERED_SEVERITY } from './review-cache';
 
 export interface AuditScope extends Period {
   /** Left out, it is every site. */
@@ -44,7 +43,7 @@ const SOURCES: [Entity, string][] = [
   ['revision', 'true'],
   ['faultEvent', `doc->>'kind' IN ('${Object.keys(EVENT_DECISIONS).join(`', '`)}')`],
   ['deferral', 'true'],
-  ['inspection', HAS_LOWERED_SEVERITY],
+  ['inspection', `instr(doc, '"severityReason":') > 0`],
 ];
 
 function kindOf({ entity, payload }: TypedRecord): DecisionKind | undefined {

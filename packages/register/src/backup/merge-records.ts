@@ -64,7 +64,8 @@ export async function mergeRecords(
   records: TypedRecord[],
   edited: EditedRecords,
 ): Promise<Merged> {
-  const ids = records.map(({ payload }) => payload.id);
+  // In the other modes only an empty register takes a backup.
+  const ids = tx.keepsChangeLog ? records.map(({ payload }) => payload.id) : [];
   const held = byId(await findRecords(tx.db, entity, 'id', ids));
   const groups = groupBy(records, ({ payload }) => outcomeOf(payload, held.get(payload.id)));
   const { restored = [], known = [], disputed = [] }: Record<string, TypedRecord[]> = Object.fromEntries(groups);

@@ -2,7 +2,9 @@ import { ENTITIES } from '@hei/shared';
 import { requireAction } from '../commands/person';
 import type { Database } from '../database/database.types';
 import { withLargeCache } from '../database/large-cache';
+import { readAhead } from '../database/read-ahead';
 import { selectValue } from '../database/sql';
+import { withWriteBehind } from '../database/write-behind';
 import { between } from '../import/steps';
 import type { PhotoStore } from '../photos/photo-store.types';
 import { readSoundPhoto } from '../photos/sound-photo';
@@ -17,7 +19,7 @@ import { restoreBatches } from './restore-batches';
 import { writeWithPhotos } from './unfinished-restore';
 
 /** The rest of the work is on the due dates. */
-const STORING_SHARE = 0.7;
+const STORING_SHARE = 0.5;
 
 export interface RestoreOptions extends BackupJob {
   photos: PhotoStore;
@@ -44,7 +46,7 @@ async function restoreFrames(tx: Transaction, backup: CheckedBackup, options: Re
   const result = { restored: 0, known: 0, disputed: 0, missingPhotos: backup.summary.missingPhotos };
   const edited: EditedRecords = new Map();
   const onProgress = (fraction: number): void => report(options, 'restoring', fraction);
-  for await (const part of restoreBatches(backup, between(0, STORING_SHARE, onProgress))) {
+  for await (const part of readAhead(restoreBatches(backup, between(0, STORING_SHARE, onProgress)))) {
     if ('records' in part) {
       const { restored, known, disputed } = await mergeRecords(tx, options.photos, part.entity, part.records, edited);
       result.restored += restored;
@@ -71,7 +73,9 @@ export async function restoreBackup(
   return writeWithPhotos(register, options.photos, backup.photoHashes, async (tx) => {
     await requireAction(tx.db, 'restore-backup');
     if (await isOccupied(tx.db, register)) throw refusal('occupied');
-    const restored = await withLargeCache(tx.db, () => restoreFrames(tx, backup, options));
+    const restored = await withLargeCache(tx.db, () =>
+      withWriteBehind(tx.db, (db) => restoreFrames({ ...tx, db }, backup, options)),
+    );
     // A Single Device register now holds just what the file does.
     if (!register.keepsChangeLog) {
       await noteBackup(tx.db, {

@@ -5,7 +5,7 @@ import { readFrames } from './frames';
 import { refusal } from './refusals';
 
 /** Each statement copies most of a large register's index pages, so fewer is faster. Larger batches strain the heap. */
-const BATCH_BYTES = 2 * 1024 * 1024;
+const BATCH_BYTES = 4 * 1024 * 1024;
 
 interface Batch {
   entity: Entity;

@@ -1,15 +1,15 @@
 import type { Database } from './database.types';
-import { selectValue } from './sql';
 
-const LARGE_CACHE_KIB = 128 * 1024;
-
+// In KiB.
+export const USUAL_CACHE = 'PRAGMA cache_size = -65536';
 /** For work that fills several indexes of random ids at once, which outgrow the usual cache. */
+export const LARGE_CACHE = 'PRAGMA cache_size = -163840';
+
 export async function withLargeCache<Result>(db: Database, work: () => Promise<Result>): Promise<Result> {
-  const usual = await selectValue<number>(db, 'SELECT cache_size FROM pragma_cache_size');
-  await db.exec(`PRAGMA cache_size = -${LARGE_CACHE_KIB}`);
+  await db.exec(LARGE_CACHE);
   try {
     return await work();
   } finally {
-    await db.exec(`PRAGMA cache_size = ${usual}`);
+    await db.exec(USUAL_CACHE);
   }
 }

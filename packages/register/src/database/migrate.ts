@@ -1,5 +1,6 @@
 import { Refusal, t } from '@hei/shared';
 import type { Database } from './database.types';
+import { USUAL_CACHE } from './large-cache';
 import { DEVICE_TABLES } from './migrations/001-device';
 import { RECORD_TABLES } from './migrations/001-records';
 import { SYNC_TABLES } from './migrations/001-sync';
@@ -19,7 +20,7 @@ export const BROWSER_PAGES = 'PRAGMA page_size = 32768';
 // FULL, because a power cut must not take a submitted inspection. On Apple devices only fullfsync empties the disk's cache.
 const SETTINGS = `
   PRAGMA journal_mode = WAL; ${BROWSER_PAGES}; PRAGMA wal_autocheckpoint = 4000; PRAGMA synchronous = FULL;
-  PRAGMA fullfsync = ON; PRAGMA cache_size = -65536; PRAGMA temp_store = MEMORY`;
+  PRAGMA fullfsync = ON; ${USUAL_CACHE}; PRAGMA temp_store = MEMORY`;
 
 // Without WAL, SQLite would look for a journal before each read, and make and delete one for each write.
 const KEEP_FILES_OPEN = 'PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_size_limit = 4000000';

@@ -47,6 +47,9 @@ export function selectIds(db: Database, sql: string, params?: SqlValue[]): Promi
 /** Takes rows as arrays. Materialised, so that each is parsed once and not once for each column. */
 const WITH_INCOMING = 'WITH incoming AS MATERIALIZED (SELECT jsonb(value) AS cells FROM json_each(?))';
 
+/** `->>` would put this path together again for every cell. */
+const cellAt = (index: number): string => `json_extract(cells, '$[${index}]')`;
+
 /**
  * Writes all rows in one statement, which is some thirty times faster in a browser than one by one. A column that is
  * named in `lookUp` gets the SQL that this makes of its cell.
@@ -59,7 +62,7 @@ export async function replaceRows(
   lookUp: Record<string, (cell: string) => string> = {},
 ): Promise<void> {
   if (rows.length === 0) return;
-  const values = columns.map((name, index) => (lookUp[name] ?? String)(`cells->>${index}`)).join(', ');
+  const values = columns.map((name, index) => (lookUp[name] ?? String)(cellAt(index))).join(', ');
   await db.query(
     `${WITH_INCOMING} INSERT OR REPLACE INTO ${table} (${columns.join(', ')}) SELECT ${values} FROM incoming`,
     [JSON.stringify(rows)],
@@ -73,8 +76,8 @@ export async function updateRows<Row extends { id: string }>(
   rows: readonly Row[],
 ): Promise<void> {
   if (rows.length === 0) return;
-  const settings = columns.map((name, index) => `${name} = cells->>${index + 1}`).join(', ');
-  await db.query(`${WITH_INCOMING} UPDATE ${table} SET ${settings} FROM incoming WHERE id = cells->>0`, [
+  const settings = columns.map((name, index) => `${name} = ${cellAt(index + 1)}`).join(', ');
+  await db.query(`${WITH_INCOMING} UPDATE ${table} SET ${settings} FROM incoming WHERE id = ${cellAt(0)}`, [
     JSON.stringify(rows.map((row) => [row.id, ...columns.map((name) => row[name])])),
   ]);
 }

@@ -4,7 +4,10 @@ import type { Database } from './database.types';
 export class Transactions {
   isOpen = false;
 
-  constructor(private readonly db: Database) {}
+  constructor(
+    private readonly db: Database,
+    private readonly onRollback?: () => void,
+  ) {}
 
   /** Begins a transaction unless one is open. If the work throws, all that is not yet committed is undone. */
   async run<Result>(work: () => Promise<Result>): Promise<Result> {
@@ -16,6 +19,7 @@ export class Transactions {
       this.isOpen = false;
       // After a full disk SQLite has rolled back already, and the first error is the one to report.
       await this.db.exec('ROLLBACK').catch(() => undefined);
+      this.onRollback?.();
       throw error;
     }
   }

@@ -21,3 +21,16 @@ test.each([true, false])(
     expect(run).toEqual(['INSERT']);
   },
 );
+
+test('a part of a job that outlives a failed part writes nothing more', async () => {
+  const run = [];
+  let behind;
+  const job = withWriteBehind({ query: async (sql) => run.push(sql) }, async (db) => {
+    behind = db;
+    await db.query('UPDATE');
+    throw new Error('bad record');
+  });
+  await expect(job).rejects.toThrow('bad record');
+  await expect(behind.query('DELETE')).rejects.toThrow('ended');
+  expect(run).toEqual(['UPDATE']);
+});

@@ -1,4 +1,5 @@
 import type { Database, SqlValue } from './database.types';
+import { startedEarly } from './read-ahead';
 
 /** Below this, a statement is over before anything useful could be done beside it. */
 const LONG_PARAMETER = 50_000;
@@ -7,25 +8,31 @@ const isLongInsert = (sql: string, [rows]: SqlValue[] = []): boolean =>
   typeof rows === 'string' && rows.length > LONG_PARAMETER && sql.includes('INSERT') && !sql.includes('RETURNING');
 
 /**
- * Lets a long job get on while SQLite's own thread inserts many rows. Statements still run one at a time and in order.
- * If such an insert fails, no other statement runs: the next one throws its error, or else this function does.
+ * Lets a long job get on while SQLite's own thread is busy: it need not wait for an insert of many rows, and its parts
+ * may run side by side. Statements still run one at a time and in order. Once one fails no other runs: each throws that
+ * error, and so does this function.
  */
 export async function withWriteBehind<Result>(db: Database, work: (db: Database) => Promise<Result>): Promise<Result> {
-  let inserting: Promise<unknown> = Promise.resolve();
+  let last: Promise<unknown> = Promise.resolve();
+  function inTurn<Reply>(run: () => Promise<Reply>): Promise<Reply> {
+    const reply = startedEarly(last.then(run));
+    last = reply;
+    return reply;
+  }
   try {
     return await work({
       ...db,
-      exec: (sql) => inserting.then(() => db.exec(sql)),
+      exec: (sql) => inTurn(() => db.exec(sql)),
       async query<Row>(sql: string, params?: SqlValue[]) {
-        await inserting;
-        if (!isLongInsert(sql, params)) return db.query<Row>(sql, params);
-        inserting = db.query(sql, params);
-        // Nothing waits for it yet, which must not count as an unhandled failure.
-        inserting.catch(() => undefined);
-        return [];
+        const before = last;
+        const rows = inTurn(() => db.query<Row>(sql, params));
+        return isLongInsert(sql, params) ? before.then(() => []) : rows;
       },
     });
   } finally {
-    await inserting;
+    const remaining = last;
+    // A part that outlives a failed one must not write after the rollback.
+    last = startedEarly(Promise.reject(new Error('The job has ended')));
+    await remaining;
   }
 }

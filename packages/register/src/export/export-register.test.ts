@@ -1,3 +1,4 @@
+import { buffer } from 'node:stream/consumers';
 import { CONCEPTS, EPLS } from '@hei/shared';
 import fc from 'fast-check';
 import Papa from 'papaparse';
@@ -101,7 +102,7 @@ test.each(['csv', 'xlsx'])(
     const table = tableFile(await registerTable(register), format);
     const empty = await openTestRegister();
     empty.setToday('2027-03-01');
-    await importFile(empty, format === 'csv' ? await textOf(table) : (await table.next()).value);
+    await importFile(empty, format === 'csv' ? await textOf(table) : new Uint8Array(await buffer(table)));
     const listOf = async (held) =>
       (await listEquipment(held, { sort: 'tag' })).items.map(({ equipment, due, worstFault }) => [
         equipment.tagNo,

@@ -1,58 +1,72 @@
 import {
-  computeSchedule,
-  counts,
-  dueAsOf,
+  assessRisk,
+  byId,
   GRADES,
   groupBy,
-  isScheduled,
   suitabilityOf,
   type CustomFieldId,
   type Day,
+  type Equipment,
   type TrackedFault,
 } from '@hei/shared';
 import { listCustomFields } from '../commands/custom-fields';
+import { readTogether } from '../database/read-together';
+import { docOfColumns, listedIn, selectDocs } from '../database/sql';
 import { loadOpenFaults } from '../faults/load-faults';
 import { columnName, GRADE_FIELDS, TEMPLATE_FIELDS, WORKED_OUT_COLUMNS } from '../import/import-fields';
 import type { ImportField, OnProgress } from '../import/import.types';
 import { defectText, isDateField } from '../import/read-cells';
-import { inSteps } from '../import/steps';
 import { currentDeferrals } from '../planning/deferrals';
 import type { Reader, Register } from '../register';
-import { loadFacts, type ItemFacts } from '../schedule/load-facts';
+import { readLastVisits } from '../schedule/last-visits';
+import { factsOf, loadFacts, loadPlacing, NO_HISTORY, type ItemFacts } from '../schedule/load-facts';
+import { dueOfRow, type ScheduleRow } from '../schedule/schedule-rows';
 import { findRecords } from '../store/read-records';
 import type { CsvCell } from './csv';
-import { inOrderOf, readInBatches } from './read-in-batches';
+import { inOrderOf, loadInBatches, readInBatches } from './read-in-batches';
 import type { ExportColumn, ExportTable } from './table-file';
 
-type ExportRow = Partial<Record<ImportField | CustomFieldId | (typeof WORKED_OUT_COLUMNS)[number], unknown>>;
+type Cells = Partial<Record<ImportField | CustomFieldId | (typeof WORKED_OUT_COLUMNS)[number], unknown>>;
 
-/** The last inspections of the unit that is there now, and its open faults. */
-function historyCells({ inspections }: ItemFacts, faults: TrackedFault[]): ExportRow {
-  const standing = inspections.filter(({ applies, voided }) => applies && !voided);
-  const [latest, counted] = [standing.at(-1), standing.findLast(counts)];
-  const cells: ExportRow = {
-    lastInspectionAt: counted?.performedOn,
-    lastInspectionGrade: counted?.grade,
-    result: latest?.past && !latest.inspector && latest.result === 'pass' ? undefined : latest?.result,
-    inspector: latest?.inspector,
+interface ExportRow {
+  equipment: Equipment;
+  /** Those that are not just a field of the item. */
+  cells: Cells;
+}
+
+const SCHEDULED = [
+  'id',
+  'band',
+  'intervalMonths',
+  'dueOn',
+  'detailedBy',
+  'routineGrade',
+  'hasHighFault',
+  'worstFault',
+  'lastVisits',
+] as const;
+type Scheduled = Pick<ScheduleRow, (typeof SCHEDULED)[number]>;
+
+function cellsOf(
+  facts: ItemFacts,
+  schedule: Scheduled,
+  faults: TrackedFault[],
+  deferredUntil: Day | undefined,
+  today: Day,
+): Cells {
+  const { equipment, site, area, lot } = facts;
+  const due = dueOfRow(schedule, today);
+  const suitability = suitabilityOf(facts);
+  const last = readLastVisits(schedule.lastVisits);
+  const cells: Cells = {
+    lastInspectionAt: last.countedOn,
+    lastInspectionGrade: last.countedGrade,
+    result: last.result,
+    inspector: last.inspector,
     defects: faults
       .map(({ title, severity, raisedOn }) => defectText({ description: title, severity, day: raisedOn }))
       .join('\n'),
-    defectStatus: faults.length > 0 ? 'open' : latest?.result === 'fail' ? 'closed' : undefined,
-  };
-  for (const grade of GRADES)
-    cells[GRADE_FIELDS[grade].day] = standing.findLast((made) => made.grade === grade)?.performedOn;
-  return cells;
-}
-
-function rowOf(facts: ItemFacts, faults: TrackedFault[], today: Day): ExportRow {
-  const { equipment, site, area, lot } = facts;
-  const schedule = computeSchedule(facts);
-  const due = isScheduled(facts) ? dueAsOf(schedule, today) : undefined;
-  const suitability = suitabilityOf(facts);
-  return {
-    ...equipment,
-    ...historyCells(facts, faults),
+    defectStatus: faults.length > 0 ? 'open' : last.result === 'fail' ? 'closed' : undefined,
     site: site?.name,
     area: area?.name,
     zone: area?.zone,
@@ -66,7 +80,7 @@ function rowOf(facts: ItemFacts, faults: TrackedFault[], today: Day): ExportRow 
     eplInferred: equipment.eplInferred ? 'yes' : undefined,
     lastEditedAt: equipment.updatedAt,
     lot: lot?.name,
-    riskScore: schedule.score,
+    riskScore: assessRisk(facts.factors, facts.surroundings).score,
     band: schedule.band,
     intervalMonths: schedule.intervalMonths,
     nextDueAt: due?.nextDueAt,
@@ -74,18 +88,38 @@ function rowOf(facts: ItemFacts, faults: TrackedFault[], today: Day): ExportRow 
     dueStatus: due?.status,
     suitability: suitability.status,
     suitabilityReason: suitability.reasons.join(' '),
+    deferredUntil,
   };
+  GRADES.forEach((grade, index) => (cells[GRADE_FIELDS[grade].day] = last.days[index]));
+  return cells;
 }
 
-async function loadRows({ db, today }: Reader, ids: string[]): Promise<ExportRow[]> {
-  const items = inOrderOf(ids, await findRecords(db, 'equipment', 'id', ids), ({ id }) => id);
+/** Gives the way to make each row, which is left until SQLite has the next batch to read. */
+async function loadRows({ db, today }: Reader, ids: string[]): Promise<(() => ExportRow)[]> {
+  const { records, schedules } = await readTogether(db, (together) => ({
+    records: findRecords(together, 'equipment', 'id', ids),
+    schedules: selectDocs<Scheduled>(together, `SELECT ${docOfColumns(SCHEDULED)} FROM ${listedIn('schedule', 'id')}`, [
+      JSON.stringify(ids),
+    ]).then(byId),
+  }));
   // An item whose deletion is disputed is still scheduled.
-  const facts = (await loadFacts(db, items)).filter((item) => !item.equipment.deleted || isScheduled(item));
-  const faults = groupBy(await loadOpenFaults(db, ids), ({ equipmentId }) => equipmentId);
+  const items = inOrderOf(ids, records, ({ id }) => id).filter(
+    ({ id, deleted }) => !deleted || schedules.get(id)?.dueOn,
+  );
+  const place = await loadPlacing(db, items, factsOf);
+  const placed = items.map((item) => place(item, NO_HISTORY));
+  // Which reading of a dispute applies depends on the item's history.
+  const disputed = await loadFacts(
+    db,
+    placed.flatMap((facts) => (facts.disputed ? facts.equipment : [])),
+  );
+  const faulty = ids.filter((id) => schedules.get(id)?.worstFault);
+  const faults = groupBy(await loadOpenFaults(db, faulty), ({ equipmentId }) => equipmentId);
   const deferrals = await currentDeferrals({ db, today }, ids);
-  return facts.map((item) => {
-    const { id } = item.equipment;
-    return Object.assign(rowOf(item, faults.get(id) ?? [], today), { deferredUntil: deferrals.get(id)?.until });
+  return inOrderOf(ids, [...placed, ...disputed], ({ equipment }) => equipment.id).map((facts) => () => {
+    const { id } = facts.equipment;
+    const cells = cellsOf(facts, schedules.get(id) as Scheduled, faults.get(id) ?? [], deferrals.get(id)?.until, today);
+    return { equipment: facts.equipment, cells };
   });
 }
 
@@ -95,9 +129,10 @@ async function* readRows(
   ids?: readonly string[],
 ): AsyncGenerator<ExportRow[]> {
   const order = `(SELECT doc->>'name' FROM site WHERE site.id = siteId), tagKey`;
-  if (!ids)
-    yield* readInBatches(register, () => ({ from: { sql: 'schedule', params: [] }, order }), loadRows, onProgress);
-  else for await (const step of inSteps(ids, onProgress)) yield register.read((reader) => loadRows(reader, step));
+  const batches = ids
+    ? loadInBatches(register, ids, loadRows, onProgress)
+    : readInBatches(register, () => ({ from: { sql: 'schedule', params: [] }, order }), loadRows, onProgress);
+  for await (const batch of batches) yield batch.map((makeRow) => makeRow());
 }
 
 /** The first release's columns keep their places, for those who read an export by position. */
@@ -118,10 +153,10 @@ export async function registerTable(
   onProgress?: OnProgress,
   ids?: readonly string[],
 ): Promise<ExportTable<ExportRow>> {
-  const column = (heading: string, key: keyof ExportRow, isDate: boolean): ExportColumn<ExportRow> => ({
+  const column = (heading: string, key: keyof Cells, isDate: boolean): ExportColumn<ExportRow> => ({
     heading,
     isDate,
-    cellOf: (row) => row[key] as CsvCell,
+    cellOf: ({ equipment, cells }) => (key in cells ? cells : (equipment as Cells))[key] as CsvCell,
   });
   const custom = (await listCustomFields(register)).map(({ id, name, kind }) => column(name, id, kind === 'date'));
   return {

@@ -1,6 +1,8 @@
+import { chunks } from '@hei/shared';
+import { readAhead } from '../database/read-ahead';
 import { selectValue } from '../database/sql';
 import type { OnProgress } from '../import/import.types';
-import { inSteps } from '../import/steps';
+import { pauseIfMany, ROWS_AT_ONCE } from '../import/steps';
 import type { Condition } from '../queries/equipment-filter';
 import { PAGE_SIZE, pageOf, type Page } from '../queries/paging';
 import type { Reader, Register } from '../register';
@@ -12,7 +14,27 @@ export interface Selection {
   order: string;
 }
 
-/** Other work goes on between batches. The ids are fixed first, so that no edit meanwhile repeats or skips a row. */
+/** Other work goes on between batches, and SQLite starts on each while the one before it is written out. */
+export async function* loadInBatches<Item>(
+  register: Register,
+  ids: readonly string[],
+  load: (reader: Reader, ids: string[]) => Promise<Item[]>,
+  onProgress?: OnProgress,
+): AsyncGenerator<Item[]> {
+  async function* batches(): AsyncGenerator<Item[]> {
+    for (const batch of chunks(ids, ROWS_AT_ONCE)) yield register.read((reader) => load(reader, batch));
+  }
+  let done = 0;
+  for await (const items of readAhead(batches())) {
+    // Or this thread would be busy before it had asked for the next.
+    await pauseIfMany(ids.length);
+    yield items;
+    done = Math.min(done + ROWS_AT_ONCE, ids.length);
+    onProgress?.(done / ids.length);
+  }
+}
+
+/** The ids are fixed first, so that no edit meanwhile repeats or skips a row. */
 export async function* readInBatches<Item>(
   register: Register,
   select: (reader: Reader) => Selection,
@@ -27,9 +49,7 @@ export async function* readInBatches<Item>(
       from.params,
     );
   });
-  for await (const batch of inSteps(JSON.parse(ids ?? '[]') as string[], onProgress)) {
-    yield register.read((reader) => load(reader, batch));
-  }
+  yield* loadInBatches(register, JSON.parse(ids ?? '[]') as string[], load, onProgress);
 }
 
 export function readPage<Item>(

@@ -1,3 +1,4 @@
+import { buffer } from 'node:stream/consumers';
 import { readXlsx } from 'hucre/xlsx';
 import { expect, test } from 'vitest';
 import { tableFile } from './table-file';
@@ -15,7 +16,7 @@ test('a workbook holds real dates and numbers, and tags as text', async () => {
       ['2027-03-01', 'never', 1],
     ],
   ];
-  const { value: bytes } = await tableFile({ columns, batches }, 'xlsx').next();
+  const bytes = new Uint8Array(await buffer(tableFile({ columns, batches }, 'xlsx')));
   expect((await readXlsx(bytes)).sheets[0].rows).toEqual([
     ['Tag', 'Due', 'Score'],
     ['007', new Date('2027-03-01'), 4],

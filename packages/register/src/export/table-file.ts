@@ -33,6 +33,6 @@ export async function* tableFile<Item>(
     );
   } else {
     // The writer is large, so it loads on first use.
-    yield (await import('./xlsx')).xlsxFile(columns, batches, cellsOf);
+    yield* (await import('./xlsx')).xlsxFile(columns, batches, cellsOf);
   }
 }

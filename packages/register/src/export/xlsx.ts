@@ -1,4 +1,4 @@
-import { writeXlsx, XlsxStreamWriter, type CellValue, type StreamWriterOptions } from 'hucre/xlsx';
+import { writeXlsx, writeXlsxStream, XlsxStreamWriter, type CellValue, type StreamWriterOptions } from 'hucre/xlsx';
 import type { CsvCell } from './csv';
 
 const DAY = /^\d{4}-\d\d-\d\d$/;
@@ -31,14 +31,25 @@ function valuesOf(columns: readonly SheetColumn[], cells: CsvCell[]): CellValue[
   });
 }
 
-export async function xlsxFile<Item>(
+export async function* xlsxFile<Item>(
   columns: readonly SheetColumn[],
   batches: AsyncIterable<Item[]> | Iterable<Item[]>,
   cellsOf: (item: Item) => CsvCell[],
-): Promise<Uint8Array> {
-  const writer = new XlsxStreamWriter(layoutOf('Sheet1', columns));
-  for await (const batch of batches) for (const item of batch) writer.addRow(valuesOf(columns, cellsOf(item)));
-  return writer.finish();
+): AsyncGenerator<Uint8Array> {
+  const layout = layoutOf('Sheet1', columns);
+  async function* rows(): AsyncGenerator<CellValue[]> {
+    for await (const batch of batches) for (const item of batch) yield valuesOf(columns, cellsOf(item));
+  }
+  // A phone can only compress the whole file at once, which would freeze a page for seconds.
+  if (typeof CompressionStream === 'undefined') {
+    const writer = new XlsxStreamWriter(layout);
+    for await (const row of rows()) writer.addRow(row);
+    yield writer.finish();
+    return;
+  }
+  // With its texts in its cells, a large register would unpack to more than an import takes.
+  const pieces = writeXlsxStream(rows(), { ...layout, inlineStrings: false }).getReader();
+  for (let piece = await pieces.read(); !piece.done; piece = await pieces.read()) yield piece.value;
 }
 
 export function xlsxWorkbook(

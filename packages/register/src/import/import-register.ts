@@ -12,7 +12,7 @@ import { loadPlan } from './load-plan';
 import { basisOf, planImport, type ImportPlan } from './plan-import';
 import { readRows } from './read-rows';
 import { recallLayout, rememberLayout } from './remembered-layouts';
-import { between } from './steps';
+import { between, pauseIfMany } from './steps';
 
 /** Planning again is about this much of the work of loading. */
 const PLANNING_SHARE = 0.2;
@@ -24,6 +24,8 @@ export async function previewImport(
   given: ImportChoices,
   onProgress?: OnProgress,
 ): Promise<ImportPlan> {
+  // The file has just been taken in, which is a long step in itself.
+  await pauseIfMany(sheets.reduce((sum, { rows }) => sum + rows.length, 0));
   const { layout, questions } = findLayout(sheets, given);
   const remembered = await register.read(({ db }) => recallLayout(db, layout));
   if (remembered?.columns && !given.columns) {
@@ -67,7 +69,7 @@ async function load(tx: Transaction, preview: ImportPlan, { onProgress, ...optio
 
 /** Loads every row that the preview showed as loading, in one transaction, or none of them. */
 export function runImport(register: Register, preview: ImportPlan, options: LoadOptions = {}): Promise<void> {
-  return register.write(async (tx) => {
+  return register.writeLong(async (tx) => {
     await load(tx, preview, options);
     await rememberLayout(tx.db, preview.reading);
   });

@@ -20,7 +20,7 @@ import type { PlannedRow } from './row-planner';
 import { between, inSteps } from './steps';
 
 /** An item with a history is several records, so fewer of those fit between two frames. */
-const PLAIN_ROWS_AT_ONCE = 2000;
+const PLAIN_ROWS_AT_ONCE = 1000;
 const INSPECTIONS_THAT_COST_A_ROW = 3;
 
 const hasHistory = ({ history }: PlannedRow): boolean => history.visits.length + history.faults.length > 0;

@@ -18,7 +18,7 @@ import { dateOrderQuestion, yesOrNoQuestion } from './questions';
 import { isDateField, NEXT_CELL } from './read-cells';
 import { surveyDates, type DateOrder } from './read-dates';
 import { fillPlacesDown, quoted, siftRows, type BodyRow } from './sift-rows';
-import { inSteps } from './steps';
+import { inSteps, pauseIfMany } from './steps';
 import { addBlocks, partOfInspection } from './yearly-columns';
 
 /**
@@ -66,19 +66,25 @@ interface KeptColumn extends CustomFieldInput {
   readings: Map<string, CellReading<string>>;
 }
 
-function keptColumns({ columns, headers }: Layout, body: BodyRow[], custom: CustomColumns): KeptColumn[] {
-  return columns.flatMap((use, index) => {
+async function keptColumns(
+  { columns, headers }: Layout,
+  body: BodyRow[],
+  custom: CustomColumns,
+): Promise<KeptColumn[]> {
+  const kept: KeptColumn[] = [];
+  for (const [index, use] of columns.entries()) {
     const cells = use === 'custom' ? body.map((row) => row.cells[index] ?? '') : [];
-    if (!cells.some((cell) => cell.trim())) return [];
+    if (!cells.some((cell) => cell.trim())) continue;
     const heading = headers[index] || t('importScreen.unnamedColumn', { number: index + 1 });
-    return { ...custom.add(heading, () => kindOfColumn(cells)), index, readings: new Map() };
-  });
+    kept.push({ ...custom.add(heading, () => kindOfColumn(cells)), index, readings: new Map() });
+    await pauseIfMany(body.length);
+  }
+  return kept;
 }
 
 class RowReader {
   order: DateOrder | undefined;
   readonly fields: FieldColumn[];
-  readonly kept: KeptColumn[];
   private readonly asWrittenIds = new Map<FieldColumn, CustomFieldId>();
   private readonly width: number;
   private readonly blocks: number[] | undefined;
@@ -89,7 +95,7 @@ class RowReader {
   constructor(
     layout: Layout,
     { answers }: ImportChoices,
-    body: BodyRow[],
+    readonly kept: KeptColumn[],
     private readonly custom: CustomColumns,
     private readonly notes: RowProblem[],
   ) {
@@ -98,7 +104,6 @@ class RowReader {
     this.blocks = blocks.length > 0 ? blocks : undefined;
     this.blankRow = { ...Object.fromEntries(this.fields.map(({ field }) => [field, undefined])) };
     this.uses = this.fields.map(({ field }) => HAS_A_USE[field]);
-    this.kept = keptColumns(layout, body, custom);
     this.width = layout.sheet.rows[layout.headerRow - 1]?.length ?? 0;
   }
 
@@ -188,7 +193,7 @@ export async function readRows(
   const { body, notes } = await siftRows(layout);
   const fillable = fillPlacesDown(body, layout, answers.fillDown === 'yes');
   const custom = new CustomColumns(customFields);
-  const reader = new RowReader(layout, choices, body, custom, notes);
+  const reader = new RowReader(layout, choices, await keptColumns(layout, body, custom), custom, notes);
 
   const { order, ambiguous } = surveyDates(dateCells(reader, body));
   reader.order = (answers.dateOrder as DateOrder | undefined) ?? order;

@@ -1,9 +1,16 @@
 import { chunks } from '@hei/shared';
 import type { OnProgress } from './import.types';
 
-const ROWS_AT_ONCE = 1000;
+export const ROWS_AT_ONCE = 1000;
 /** Each pause idles for some milliseconds, and draws the screen again. */
 const MS_BETWEEN_PAUSES = 30;
+
+const pause = (): Promise<void> => new Promise((resume) => setTimeout(resume));
+
+/** Lets the screen draw and answer between two passes over this many rows. */
+export async function pauseIfMany(rows: number): Promise<void> {
+  if (rows > ROWS_AT_ONCE) await pause();
+}
 
 /** Hands out rows a chunk at a time, and lets the screen draw and answer between them, if there are several. */
 export async function* inSteps<Row>(
@@ -15,7 +22,7 @@ export async function* inSteps<Row>(
   let pausedAt = -Infinity;
   for (const chunk of chunks(rows, size)) {
     if (rows.length > size && Math.abs(Date.now() - pausedAt) >= MS_BETWEEN_PAUSES) {
-      await new Promise((resume) => setTimeout(resume));
+      await pause();
       pausedAt = Date.now();
     }
     yield chunk;

@@ -49,7 +49,7 @@ function latestReadings(newestFirst: readonly Inspection[]): Record<string, Prev
 
 export async function getInspectionForm(register: Register, equipmentId: string): Promise<InspectionFormData> {
   const [detail, author] = await Promise.all([getEquipmentDetail(register, equipmentId), getAuthor(register)]);
-  return register.read(async ({ db, today }) => {
+  return register.readSaved(async ({ db, today }) => {
     const { installations, inspections } = detail;
     const unitBegins = [...installations].reverse().findLastIndex(({ kind }) => kind === 'replacement') + 1;
     const ofUnit = inspections.filter(({ voided, installation }) => !voided && installation >= unitBegins);

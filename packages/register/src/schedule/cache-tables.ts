@@ -71,7 +71,8 @@ export const CACHE_TABLES: Record<string, CacheTable> = {
     wasInOtherLot INTEGER NOT NULL,
     savedIn TEXT,
     suitability TEXT NOT NULL,
-    outlook TEXT NOT NULL
+    outlook TEXT NOT NULL,
+    lastVisits TEXT NOT NULL
   );
   CREATE UNIQUE INDEX schedule_by_id ON schedule (id);
   -- The trailing columns let the commonest filters and counts be answered without visiting the table.
@@ -96,8 +97,8 @@ export const CACHE_TABLES: Record<string, CacheTable> = {
   pack_state: { builtFrom: 'workPack', sql: PACK_STATE_SQL },
   pack_item: { builtFrom: 'workPack', sql: PACK_ITEM_SQL },
   former_member: { sql: FORMER_MEMBER_SQL },
-  review_state: { sql: REVIEW_STATE_SQL },
-  review_count: { sql: REVIEW_COUNT_SQL },
+  review_state: { builtFrom: 'inspection', sql: REVIEW_STATE_SQL },
+  review_count: { builtFrom: 'inspection', sql: REVIEW_COUNT_SQL },
   item_verdicts: { sql: ITEM_VERDICTS_SQL },
   backlog: { sql: BACKLOG_SQL },
   past_counts: { sql: PAST_COUNTS_SQL },

@@ -15,7 +15,7 @@ import { expect, it } from 'vitest';
 import * as api from '..';
 import { storeRecords } from '../store/store-records';
 import { selectDocs } from '../database/sql';
-import { workOnBacklog } from './backlog';
+import { BacklogPass } from './backlog';
 import { CACHE_TABLES } from './cache-tables';
 import { loadFacts } from './load-facts';
 import { rebuildCaches } from './rebuild-caches';
@@ -224,10 +224,11 @@ it('reaches the same schedules when history is put off, however the backlog and 
       const ranked = (await allRecords(register)).map((record) => ({ record, rank: roll(1000) }));
       const records = ranked.sort((a, b) => a.rank - b.rank).map(({ record }) => record);
       const other = await openTestRegister();
+      const pass = new BacklogPass();
       while (records.length > 0) {
         const putOff = ['history', 'history', 'history-and-new-items', undefined][roll(4)];
         await other.write((tx) => storeRecords(tx, records.splice(0, 1 + roll(12)), putOff));
-        for (let turn = roll(4); turn > 0; turn--) await other.write(workOnBacklog);
+        for (let turn = roll(4); turn > 0; turn--) await other.write((tx) => pass.step(tx));
       }
       // As after a kill.
       const reopened = await openTestRegister({ database: await other.read(async ({ db }) => db) });

@@ -1,7 +1,8 @@
-import { chunks, RULES_VERSION, sha256Hex, type Entity, type Inspection, type TypedRecord } from '@hei/shared';
+import { chunks, RULES_VERSION, sha256Hex, type Entity, type TypedRecord } from '@hei/shared';
+import { refreshReviews } from '../audit/review-cache';
 import type { Database } from '../database/database.types';
 import { readSetting, writeSetting } from '../database/settings';
-import { selectDocs, selectValue } from '../database/sql';
+import { selectValue } from '../database/sql';
 import { noteOrderOf } from '../device-time';
 import type { Reader } from '../register';
 import { findRecords } from '../store/read-records';
@@ -19,8 +20,20 @@ export async function areCachesCurrent(db: Database): Promise<boolean> {
 
 /** Sorted by lot, so that each lot is replayed in few batches. */
 async function allIds(db: Database, entity: Entity): Promise<string[]> {
-  const list = await selectValue<string>(db, `SELECT json_group_array(id ORDER BY doc->>'lotId') FROM ${entity}`);
+  const order = entity === 'inspection' ? 'rowid' : `doc->>'lotId'`;
+  const list = await selectValue<string>(db, `SELECT json_group_array(id ORDER BY ${order}) FROM ${entity}`);
   return JSON.parse(list ?? '[]') as string[];
+}
+
+async function takeIn(reader: Reader, entity: Entity, ids: string[]): Promise<unknown> {
+  const records = (await findRecords(reader.db, entity, 'id', ids)).map(
+    (payload) => ({ entity, payload }) as TypedRecord,
+  );
+  if (entity !== 'inspection') return refreshCaches(reader, records);
+  // Format 1 kept no count of actions, and the next one has to come after its last inspection.
+  await noteOrderOf(reader.db, records);
+  // Their items' schedules have read them already.
+  return refreshReviews(reader.db, records);
 }
 
 /** Works out every cache from the records alone. Run it in a transaction, so that a kill leaves the old caches whole. */
@@ -34,20 +47,7 @@ export async function rebuildCaches(reader: Reader, onProgress?: (fraction: numb
 
   for (const [index, { entity, ids }] of batches.entries()) {
     onProgress?.(index / batches.length);
-    const payloads = await findRecords(db, entity, 'id', ids);
-    await refreshCaches(
-      reader,
-      payloads.map((payload) => ({ entity, payload }) as TypedRecord),
-    );
+    await takeIn(reader, entity, ids);
   }
-  // Format 1 kept no count of actions, and the next one has to come after its last inspection.
-  const latest = await selectDocs<Inspection>(
-    db,
-    `SELECT doc FROM inspection ORDER BY doc->>'performedAt' DESC LIMIT 1`,
-  );
-  await noteOrderOf(
-    db,
-    latest.map((payload) => ({ entity: 'inspection', payload })),
-  );
   await writeSetting(db, VERSION_SETTING, cacheVersion());
 }

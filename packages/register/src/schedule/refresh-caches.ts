@@ -1,6 +1,7 @@
 import { groupBy, type Entity, type TypedRecord } from '@hei/shared';
 import { refreshReviews } from '../audit/review-cache';
 import type { Database } from '../database/database.types';
+import { listedIn, selectIds } from '../database/sql';
 import { noteOrderOf } from '../device-time';
 import { refreshFaults } from '../faults/fault-cache';
 import { notePacks } from '../planning/planning-cache';
@@ -26,9 +27,37 @@ export type PutOff = 'history' | 'history-and-new-items';
 
 const HISTORY = new Set<Entity>(['inspection', 'installation', 'cycle', 'fault', 'faultEvent', 'workPack', 'deferral']);
 
-async function putOffHistory(db: Database, records: readonly TypedRecord[] = []): Promise<void> {
+async function idsHeldIn(db: Database, table: string, ids: Iterable<string>): Promise<Set<string>> {
+  const list = [...ids];
+  return new Set(
+    list.length > 0 ? await selectIds(db, `SELECT id FROM ${listedIn(table, 'id')}`, [JSON.stringify(list)]) : [],
+  );
+}
+
+/** Gives the test of whether a record's effects are left to the backlog. */
+async function findPutOff(
+  db: Database,
+  records: readonly TypedRecord[],
+  putOff?: PutOff,
+): Promise<(record: TypedRecord) => boolean> {
+  if (!putOff) return () => false;
+  const items = putOff === 'history' ? [] : records.filter(({ entity }) => entity === 'equipment');
+  const scheduled = await idsHeldIn(
+    db,
+    'schedule',
+    items.map(({ payload }) => payload.id),
+  );
+  const newItems = new Set(items.filter(({ payload }) => !scheduled.has(payload.id)));
+  return (record) => HISTORY.has(record.entity) || newItems.has(record);
+}
+
+async function leaveToBacklog(db: Database, records: readonly TypedRecord[] = []): Promise<void> {
   const touched = touchedBy(records);
-  const visits = await forgetVerdicts(db, touched['sampled-item'], []);
+  // An item that has yet to arrive will be worked out when it does.
+  const held = await idsHeldIn(db, 'equipment', touched['sampled-item']);
+  const visits = await forgetVerdicts(db, [...held, ...touched.written.keys()], []);
+  // Those go on to their schedules in any case.
+  for (const id of visits) touched.item.delete(id);
   await addToBacklog(db, { members: touched.lot, visits, schedules: touched.item });
 }
 
@@ -71,14 +100,12 @@ export async function refreshCaches(
 ): Promise<ScheduleEffects> {
   const { db } = reader;
   const newIds = new Set(newItems.map(({ equipment }) => equipment.id));
-  const scheduledNow = putOff === 'history-and-new-items' ? [] : newItems;
   // Before any statement, since in a long job SQLite is still storing the records.
-  const rows = scheduledNow.map(scheduleRowOf);
+  const rows = newItems.map(scheduleRowOf);
   await noteOrderOf(db, records);
   await addSchedules(db, rows);
-  await indexForSearch(db, scheduledNow);
-  await keepFieldValues(db, scheduledNow);
-  if (scheduledNow !== newItems) await addToBacklog(db, { schedules: newIds });
+  await indexForSearch(db, newItems);
+  await keepFieldValues(db, newItems);
   const others = records.filter((record) => !newIds.has(ownerOf(record) ?? ''));
 
   const spares = sparedBy(edits);
@@ -90,10 +117,11 @@ export async function refreshCaches(
   await notePacks(db, records);
   await refreshReviews(db, records);
 
+  const isPutOff = await findPutOff(db, others, putOff);
   const parts = groupBy(others, (record) =>
-    putOff && HISTORY.has(record.entity) ? 'later' : spares('schedules', record) ? 'labels' : 'now',
+    isPutOff(record) ? 'later' : spares('schedules', record) ? 'labels' : 'now',
   );
-  await putOffHistory(db, parts.get('later'));
+  await leaveToBacklog(db, parts.get('later'));
   const effects = await refreshSchedules(reader, parts.get('now') ?? [], newItems, spares);
   await refreshLabels(db, [...touchedBy(parts.get('labels') ?? []).written.values()]);
   return { ...effects, relaxations: effects.relaxations.concat(laterDeadlines) };

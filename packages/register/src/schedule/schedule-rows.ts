@@ -20,6 +20,7 @@ import {
   type Suitability,
   type Zone,
 } from '@hei/shared';
+import { writeLastVisits } from './last-visits';
 import type { BriefFacts } from './load-facts';
 
 /** A row of the `schedule` cache. */
@@ -63,6 +64,8 @@ export interface ScheduleRow {
   suitability: Suitability['status'];
   /** What a forecast starts from: see `readOutlook`. */
   outlook: string;
+  /** For an export: see `readLastVisits`. */
+  lastVisits: string;
 }
 
 export const SCHEDULE_COLUMNS = Object.keys({
@@ -98,6 +101,7 @@ export const SCHEDULE_COLUMNS = Object.keys({
   savedIn: true,
   suitability: true,
   outlook: true,
+  lastVisits: true,
 } satisfies Record<keyof ScheduleRow, true>) as (keyof ScheduleRow)[];
 
 function numbersByLot(rounds: Round[]): string | null {
@@ -146,6 +150,7 @@ export function scheduleRowOf(given: BriefFacts): ScheduleRow {
     savedIn: numbersByLot(roundsThatSaved(facts, schedule)),
     suitability: suitability.status,
     outlook: writeOutlook(facts, schedule),
+    lastVisits: writeLastVisits(facts.inspections),
   };
 }
 

@@ -18,9 +18,18 @@ import { JSON_LIST, listedIn, replaceRows, selectDocs } from '../database/sql';
 const FEWEST_INSPECTIONS = 4;
 
 /** What seldom differs from one inspection of an item to the next. */
-type Usual = Omit<JudgedBrief, 'id' | 'grade' | 'dueGrade' | 'performedOn' | 'moment' | 'cycleId'>;
+type Usual = Omit<JudgedBrief, 'id' | 'grade' | 'dueGrade' | 'performedOn' | 'moment' | 'cycleId' | 'inspector'>;
 /** One inspection. `usual` is left out where it is that of the one before. */
-type Packed = [id: string, grade: Grade, dueGrade: Grade, day: Day, order: string, cycleId: string, usual?: Usual];
+type Packed = [
+  id: string,
+  grade: Grade,
+  dueGrade: Grade,
+  day: Day,
+  order: string,
+  cycleId: string,
+  inspector: string,
+  usual?: Usual,
+];
 
 function usualPartOf(made: Partial<Usual>): Record<keyof Usual, unknown> {
   const { result, worstSeverity, installation, applies, recallIds, unit, past, voided } = made;
@@ -31,8 +40,8 @@ function usualPartOf(made: Partial<Usual>): Record<keyof Usual, unknown> {
 function pack(inspections: readonly JudgedBrief[]): string {
   let before: string;
   const packed = inspections.map((made): Packed => {
-    const { id, grade, dueGrade, moment, cycleId = '' } = made;
-    const row: Packed = [id, grade, dueGrade, moment.day, moment.order, cycleId];
+    const { id, grade, dueGrade, moment, cycleId = '', inspector } = made;
+    const row: Packed = [id, grade, dueGrade, moment.day, moment.order, cycleId, inspector];
     const usual = usualPartOf(made) as Usual;
     const text = JSON.stringify(usual);
     if (text !== before) row.push(usual);
@@ -44,7 +53,7 @@ function pack(inspections: readonly JudgedBrief[]): string {
 
 function unpack(packed: Packed[]): JudgedBrief[] {
   let before: Usual;
-  return packed.map(([id, grade, dueGrade, day, order, cycleId, usual = before]) => {
+  return packed.map(([id, grade, dueGrade, day, order, cycleId, inspector, usual = before]) => {
     before = usual;
     const moment: Moment = usual.past ? { day, order, isPast: true } : { day, order };
     // Naming each field is several times as fast as a spread.
@@ -56,6 +65,7 @@ function unpack(packed: Packed[]): JudgedBrief[] {
       performedOn: day,
       moment,
       cycleId: cycleId || undefined,
+      inspector,
       result,
       worstSeverity,
       installation,
@@ -70,7 +80,7 @@ function unpack(packed: Packed[]): JudgedBrief[] {
 }
 
 export const ITEM_VERDICTS_SQL = `
-  -- An item's judged inspections, packed, with ${Object.keys(usualPartOf({})).join(', ')}.
+  -- An item's judged inspections, packed, with their inspectors and ${Object.keys(usualPartOf({})).join(', ')}.
   -- A row may be missing, but is never out of date.
   CREATE TABLE item_verdicts (id TEXT PRIMARY KEY, judgedPart TEXT NOT NULL, inspections TEXT NOT NULL);`;
 

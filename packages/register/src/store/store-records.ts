@@ -1,21 +1,11 @@
 import { groupBy, type TypedRecord } from '@hei/shared';
 import { forgetPastCounts } from '../dashboard/trend-cache';
-import type { Database } from '../database/database.types';
 import type { Reader } from '../register';
 import { findNewItems, ownerOf } from '../schedule/new-items';
 import { refreshCaches, type PutOff } from '../schedule/refresh-caches';
 import type { ScheduleEffects } from '../schedule/schedule-effects';
 import type { Edit } from './edits';
-
-async function insert(db: Database, records: readonly TypedRecord[] = []): Promise<void> {
-  for (const [entity, group] of groupBy(records, (record) => record.entity)) {
-    await db.query(
-      `INSERT INTO ${entity} (id, doc) SELECT value->>'id', value FROM json_each(?) WHERE true
-       ON CONFLICT (id) DO UPDATE SET doc = excluded.doc`,
-      [JSON.stringify(group.map(({ payload }) => payload))],
-    );
-  }
-}
+import { insertRecords } from './insert-records';
 
 /**
  * The one way in for facts, whether typed here, pulled or restored: stores them as they are, and recomputes the
@@ -30,12 +20,12 @@ export async function storeRecords(
 ): Promise<ScheduleEffects> {
   await forgetPastCounts(tx.db, records);
   const parts = groupBy(records, (record) => (ownerOf(record) ? record.entity : 'others'));
-  await insert(tx.db, parts.get('others'));
-  const newItems = await findNewItems(tx.db, records);
-  await insert(tx.db, parts.get('equipment'));
-  if (!newItems.areSelfContained) await insert(tx.db, parts.get('inspection'));
+  await insertRecords(tx.db, parts.get('others'));
+  const newItems = await findNewItems(tx.db, putOff === 'history-and-new-items' ? [] : records);
+  await insertRecords(tx.db, parts.get('equipment'));
+  if (!newItems.areSelfContained) await insertRecords(tx.db, parts.get('inspection'));
   const effects = await refreshCaches(tx, records, newItems.facts(), putOff, edits);
   // The longest statement of an import goes last, to run while its next step is prepared.
-  if (newItems.areSelfContained) await insert(tx.db, parts.get('inspection'));
+  if (newItems.areSelfContained) await insertRecords(tx.db, parts.get('inspection'));
   return effects;
 }

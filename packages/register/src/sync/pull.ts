@@ -1,14 +1,17 @@
 import type { Instant, Checkpoint, PullReply } from '@hei/shared';
 import { forgetUnfinishedCounts } from '../dashboard/trend-cache';
+import { LARGE_CACHE, USUAL_CACHE } from '../database/large-cache';
+import { startedEarly } from '../database/read-ahead';
+import { withWriteBehind } from '../database/write-behind';
 import type { Register, Transaction } from '../register';
-import { hasBacklog, workOnBacklog } from '../schedule/backlog';
+import { BacklogPass, hasBacklog } from '../schedule/backlog';
 import { acceptRecords } from './held-back';
-import { startedEarly, call, slowDownIfUnanswered, type SyncContext, type Timed } from './sync-context';
+import { call, slowDownIfUnanswered, type SyncContext, type Timed } from './sync-context';
 import { REQUEST_TARGET_MS } from './pace';
 import { retryRejectedOver } from './retry-rejected';
 import { caughtUp, keepReceipt, checkpointOf, readSyncState, type Answered } from './sync-state';
 
-/** A tap waits behind the page that is being stored. */
+/** A tap that saves something waits behind the page that is being stored. */
 const STORE_TARGET_MS = 150;
 /** Even a small page touches most pages of a large register's indexes, so a smaller one is hardly stored sooner. */
 const SMALL_PAGE = 2000;
@@ -33,7 +36,7 @@ async function keepPage(
   isOnlyPage: boolean,
 ): Promise<boolean> {
   if ((await readSyncState(tx.db)).cursor !== since) return false;
-  await acceptRecords(tx, page.records, isOnlyPage ? undefined : 'history');
+  await withWriteBehind(tx.db, (db) => acceptRecords({ ...tx, db }, page.records, isOnlyPage ? undefined : 'history'));
   await retryRejectedOver(tx.db, page.records);
   if (page.more) await forgetUnfinishedCounts(tx.db);
   await keepReceipt(tx.db, page, page.more ? { cursor: page.cursor, catchingUp: true } : caughtUp(page));
@@ -56,6 +59,7 @@ async function pullPages(context: SyncContext): Promise<void> {
     fetching = page.more ? startedEarly(fetchPage(context, checkpointOf(page), page.cursor, false)) : undefined;
     total = Math.max(total, done + length + (page.remaining ?? 0));
     if (page.more) context.report({ catchingUp: true, progress: { done, total } });
+    if (page.more && done === 0) await register.read(({ db }) => db.exec(LARGE_CACHE));
 
     const startedAt = register.clock();
     const isOnlyPage = done === 0 && !page.more;
@@ -73,11 +77,14 @@ async function pullPages(context: SyncContext): Promise<void> {
 
 /** Works out the due dates that the pages have left undone, in steps that let taps through. */
 async function catchUp(register: Register): Promise<void> {
-  while (await register.read(({ db }) => hasBacklog(db))) await register.writeSyncPage(workOnBacklog);
+  const pass = new BacklogPass();
+  while (await register.read(({ db }) => hasBacklog(db))) await register.writeSyncPage((tx) => pass.step(tx));
   await register.commitSyncPages();
 }
 
 export async function pullChanges(context: SyncContext): Promise<void> {
   // If the link fails, what has arrived must still take effect.
-  await pullPages(context).finally(() => catchUp(context.register));
+  await pullPages(context)
+    .finally(() => catchUp(context.register))
+    .finally(() => context.register.read(({ db }) => db.exec(USUAL_CACHE)));
 }

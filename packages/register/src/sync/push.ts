@@ -1,15 +1,9 @@
 import { t, type Checkpoint, type PushReply } from '@hei/shared';
+import { startedEarly } from '../database/read-ahead';
 import type { Transaction } from '../register';
 import { countWaitingEntries, removeEntries, setRejection } from './change-log';
 import { acceptRecords, releaseHeldBack } from './held-back';
-import {
-  startedEarly,
-  call,
-  slowDownIfUnanswered,
-  contentRefusalOf,
-  type SyncContext,
-  type Timed,
-} from './sync-context';
+import { call, slowDownIfUnanswered, contentRefusalOf, type SyncContext, type Timed } from './sync-context';
 import { REQUEST_TARGET_MS } from './pace';
 import { readPushBatch, type PushBatch } from './push-batch';
 import { caughtUp, keepReceipt, checkpointOf, readSyncState, type Answered } from './sync-state';

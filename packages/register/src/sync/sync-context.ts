@@ -56,9 +56,3 @@ export function contentRefusalOf(error: unknown): string | undefined {
   if (error.kind !== 'refused' || error.status !== 400) return undefined;
   return [error.message, ...(error.details.errors ?? []).map(({ field, message }) => `${field}: ${message}`)].join(' ');
 }
-
-/** Marks a request that is started before its reply is needed. If the sync ends first, its failure is ignored. */
-export function startedEarly<Reply>(request: Promise<Reply>): Promise<Reply> {
-  request.catch(() => undefined);
-  return request;
-}

@@ -21,7 +21,7 @@ export interface JudgedInspection extends Inspection {
 export interface JudgedBrief
   extends
     Pick<JudgedInspection, 'id' | 'grade' | 'dueGrade' | 'performedOn' | 'moment' | 'installation' | 'applies'>,
-    Pick<Inspection, 'result' | 'worstSeverity' | 'cycleId' | 'recallIds' | 'unit' | 'past' | 'voided'> {
+    Pick<Inspection, 'inspector' | 'result' | 'worstSeverity' | 'cycleId' | 'recallIds' | 'unit' | 'past' | 'voided'> {
   terms?: Pick<InspectionTerms, 'intervalMonths' | 'coveredOn'>;
 }
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { rehearseImport, type ImportEffect, type ImportPlan } from '@hei/register';
@@ -42,7 +43,9 @@ function useRehearsal(plan: ImportPlan, isWanted: boolean): Rehearsal {
 /** The register's counts now and after the import. `isBusy` makes way for other work on the file. */
 export function EffectCard({ plan, isBusy }: { plan: ImportPlan; isBusy: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { effect, failure, done = 0 } = useRehearsal(plan, !isBusy);
+  // Other screens must not see a rehearsal's rows, so they would have to wait for it.
+  const isInView = useIsFocused();
+  const { effect, failure, done = 0 } = useRehearsal(plan, isInView && !isBusy);
   if (failure) return <Callout tone="warning" title={t('importScreen.effect.failed')} message={failure} />;
   return (
     <>
