@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { checkBackup, getRestoreObstacle, restoreBackup, type CheckedBackup, type RestoredBackup } from '@hei/register';
+import { getRestoreObstacle, restoreBackup, type CheckedBackup, type RestoredBackup } from '@hei/register';
 import { Button, Callout, Card, QueryView, Text } from '../../components';
 import { useMode } from '../../hooks/useMode';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
+import { checkBackup } from '../../platform/backup-check';
 import { pickFile } from '../../platform/files';
 import { photoStore } from '../../platform/photos';
 import { BackupPreview } from './BackupPreview';

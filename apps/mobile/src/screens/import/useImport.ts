@@ -8,11 +8,12 @@ import {
   type Sheet,
 } from '@hei/register';
 import { Refusal, t, type Problem } from '@hei/shared';
+import { paced } from '../../hooks/paced';
 import { useCommand } from '../../hooks/useCommand';
 import { useRegister } from '../../hooks/useRegister';
 import { pickFile } from '../../platform/files';
 import type { PickedFile } from '../../platform/files.types';
-import { readSheets } from '../../platform/spreadsheet';
+import { prepareToReadSheets, readSheets } from '../../platform/spreadsheet';
 
 export interface OpenFile {
   picked: PickedFile;
@@ -58,13 +59,14 @@ function importActions(register: Register, setState: Dispatch<SetStateAction<Imp
   async function preview(file: OpenFile, problems?: Problem[]): Promise<void> {
     latest = file;
     const updateIfLatest = (changes: ImportState): unknown => latest === file && update(changes);
-    const showProgress = (done: number): unknown => updateIfLatest({ work: { step: 'checking', done } });
+    const showProgress = paced((done: number) => updateIfLatest({ work: { step: 'checking', done } }));
     update({ file, problems });
     showProgress(0);
     updateIfLatest({ plan: await previewImport(register, file.sheets, file.choices, showProgress), work: undefined });
   }
 
   async function pick(): Promise<void> {
+    prepareToReadSheets();
     const picked = await pickFile();
     if (!picked) return;
     latest = undefined;
@@ -96,8 +98,8 @@ export function useImport(): Importer {
   async function load(): Promise<void> {
     const { plan } = state;
     if (!plan) return;
-    const onProgress = (done: number): void => update({ work: { step: 'loading', done }, problems: undefined });
     const outcome = await command.run((_, options) => {
+      const onProgress = paced((done: number) => update({ work: { step: 'loading', done }, problems: undefined }));
       onProgress(0);
       return runImport(register, plan, { ...options, onProgress });
     });

@@ -1,0 +1,1 @@
+export { checkBackup } from '@hei/register';
