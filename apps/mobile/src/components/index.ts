@@ -9,7 +9,7 @@ export { Dialog } from './Dialog';
 export { EditHistory, EditList } from './EditHistory';
 export { EquipmentBrowser, type ListActionsProps } from './equipment/EquipmentBrowser';
 export { parseEquipmentFilter } from './equipment/filter-options';
-export { ItemBadges, OpenIssueBadges } from './equipment/ItemBadges';
+export { ItemBadges, OpenIssueBadges, WorstFaultBadge } from './equipment/ItemBadges';
 export { CONCEPT_OPTIONS, conceptCodes, dotted, itemCount, plainOptions, zoneName } from './equipment/wording';
 export { FactRow } from './FactRow';
 export { ChoiceField, Choices, MultiChoiceField, type Option } from './fields/Choices';

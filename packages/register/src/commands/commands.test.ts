@@ -112,7 +112,7 @@ describe('inspections', () => {
     register.setToday('2027-04-20');
     await api.saveDraft(register, { ...form('pass'), grade: 'detailed' });
     expect(await api.listDrafts(register)).toEqual([
-      { equipmentId: first, tagNo: 'E00', grade: 'detailed', startedOn: '2027-01-06' },
+      { equipmentId: first, tagNo: 'E00', grade: 'detailed', startedOn: '2027-01-06', worstFault: null },
     ]);
 
     await api.discardDraft(register, first);

@@ -5,12 +5,14 @@ import {
   formatDay,
   isCustomFieldId,
   t,
+  worstSeverity,
   zoneLevel,
   type Area,
   type CustomValues,
   type Day,
   type Equipment,
   type Problem,
+  type Severity,
 } from '@hei/shared';
 import { undoneFields, valuesEditedAway } from './app-edits';
 import { describeEdit, describePlace } from './describe-row';
@@ -18,7 +20,7 @@ import type { Holder, Holders } from './find-holders';
 import { isExport } from './find-layout';
 import { ofRow, type ItemRows } from './group-rows';
 import type { Question, Reading, RowProblem, RowValues } from './import.types';
-import { planHistory, type PlannedHistory } from './plan-history';
+import { faultsOf, planHistory, type PlannedHistory } from './plan-history';
 import { itemFields, type ItemFields } from './plan-item';
 import { demandsOf, type Place, type PlacePlanner } from './plan-places';
 import { UidPlanner } from './plan-uids';
@@ -35,6 +37,8 @@ export interface PlannedRow {
   current: Equipment | undefined;
   changes: ItemFields;
   history: PlannedHistory;
+  /** Of the faults that the item has open, and those that the row raises. */
+  worstFault: Severity | undefined;
 }
 
 type Note = (message: string) => void;
@@ -117,7 +121,12 @@ export class RowPlanner {
       notesFor: (read) => (rows.length > 1 ? this.cellsThatDiffer(read.custom, custom) : undefined),
       note,
     });
-    const planned: PlannedRow = { row, action: 'create', place, from, current, changes: {}, history };
+    const worstFault = worstSeverity(
+      faultsOf(history)
+        .flatMap(({ severity }) => severity ?? [])
+        .concat(holder?.worstFault ?? []),
+    );
+    const planned: PlannedRow = { row, action: 'create', place, from, current, changes: {}, history, worstFault };
     const areaId = this.placeItem(planned, values, holder, note);
     const fields = Object.assign(itemFields(values, planned.place.zone, current ?? {}, note), custom);
     if (values.movable === 'no') fields.movable = undefined;

@@ -1,6 +1,17 @@
 import { expect, it } from 'vitest';
-import { countEquipment, createLot, createSite, generateSample, getInspectionDetail, listLots } from '..';
-import { addLot, addPlant, inspect, openTestRegister } from '../testing';
+import {
+  countEquipment,
+  createLot,
+  createSite,
+  generateSample,
+  getInspectionDetail,
+  getTaggingRound,
+  listDrafts,
+  listLots,
+  saveDraft,
+} from '..';
+import { addLot, addPlant, inspect, openTestRegister, passingForm } from '../testing';
+import { previewFile } from '../testing/test-import';
 
 it('counts the matches of any mix of filters', async () => {
   const register = await openTestRegister();
@@ -38,4 +49,15 @@ it("says after each pick what is left of its cycle, and the item's next date", a
     sample: { picksLeft: 0, isClean: true },
     due: { nextDueAt: '2029-01-06' },
   });
+});
+
+it('gives an item’s worst open fault with its draft, in a tagging round and in an import’s preview', async () => {
+  const register = await openTestRegister();
+  const { areaId, items } = await addPlant(register, 2);
+  await inspect(register, items[0], 'close', 'medium');
+  await saveDraft(register, await passingForm(register, items[0], 'close'));
+  expect(await listDrafts(register)).toMatchObject([{ worstFault: 'medium' }]);
+  expect((await getTaggingRound(register, areaId, [])).next.worstFault).toBe('medium');
+  const file = 'site,tagNo,defects,severity\nTerminal,E00,Label faded,low\nTerminal,E01,Lens cracked,high';
+  expect((await previewFile(register, file)).rows.map(({ worstFault }) => worstFault)).toEqual(['medium', 'high']);
 });

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listDrafts } from '@hei/register';
 import { formatDay } from '@hei/shared';
-import { LinkRow, RowsCard, ShortList } from '../../components';
+import { LinkRow, RowsCard, ShortList, WorstFaultBadge } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 
@@ -15,7 +15,7 @@ export const DraftsCard = memo(function DraftsCard(): ReactElement | null {
   return (
     <RowsCard title={t('home.drafts')}>
       <ShortList>
-        {drafts.map(({ equipmentId, tagNo, grade, startedOn }) => (
+        {drafts.map(({ equipmentId, tagNo, grade, startedOn, worstFault }) => (
           <LinkRow
             key={equipmentId}
             icon="clipboard-outline"
@@ -24,7 +24,9 @@ export const DraftsCard = memo(function DraftsCard(): ReactElement | null {
             subtitle={t('home.draft', { grade: t(`terms.grade.${grade}`), day: formatDay(startedOn) })}
             testID="draft-row"
             onPress={() => navigation.navigate('InspectionForm', { equipmentId })}
-          />
+          >
+            {worstFault && <WorstFaultBadge severity={worstFault} />}
+          </LinkRow>
         ))}
       </ShortList>
     </RowsCard>

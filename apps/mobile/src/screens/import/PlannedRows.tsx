@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeRow, type ImportPlan } from '@hei/register';
-import { Badge, Card, LinkRow } from '../../components';
+import { Badge, Card, LinkRow, WorstFaultBadge } from '../../components';
 import { GrowingList } from '../../components/GrowingList';
 
 export function PlannedRows({ plan }: { plan: ImportPlan }): ReactElement | null {
@@ -21,7 +21,11 @@ export function PlannedRows({ plan }: { plan: ImportPlan }): ReactElement | null
             title={planned.changes.tagNo ?? planned.current?.tagNo ?? t('importScreen.row', { row: planned.row })}
             subtitle={describeRow(planned, plan.reading).join('\n')}
           >
-            <Badge tone={planned.current ? 'primary' : 'pass'} label={t(`importScreen.action.${planned.action}`)} />
+            {planned.worstFault && <WorstFaultBadge severity={planned.worstFault} />}
+            <Badge
+              tone={planned.current || planned.worstFault ? 'primary' : 'pass'}
+              label={t(`importScreen.action.${planned.action}`)}
+            />
           </LinkRow>
         )}
       </GrowingList>

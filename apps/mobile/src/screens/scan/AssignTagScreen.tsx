@@ -2,7 +2,17 @@ import { listTagCandidates } from '@hei/register';
 import { formatUid, type Equipment } from '@hei/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, EmptyState, LinkRow, PagedList, RowsCard, Screen, SearchField } from '../../components';
+import {
+  Badge,
+  Button,
+  EmptyState,
+  LinkRow,
+  PagedList,
+  RowsCard,
+  Screen,
+  SearchField,
+  WorstFaultBadge,
+} from '../../components';
 import { useCan } from '../../hooks/useCan';
 import { useIsWide } from '../../hooks/useIsWide';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
@@ -53,6 +63,7 @@ export function AssignTagScreen({ navigation, route }: RouteProps<'AssignTag'>):
               testID="tag-candidate"
               onPress={() => assign(item.equipment)}
             >
+              {item.worstFault && <WorstFaultBadge severity={item.worstFault} />}
               {item.equipment.rfidUid ? (
                 <Badge icon="pricetag" label={t('scan.assign.tagged')} />
               ) : (

@@ -1,5 +1,4 @@
-import { getTaggingRound, type TaggingRound } from '@hei/register';
-import type { Equipment } from '@hei/shared';
+import { getTaggingRound, type EquipmentSummary, type TaggingRound } from '@hei/register';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -10,9 +9,11 @@ import {
   EmptyState,
   ProgressBar,
   QueryScreen,
+  Row,
   Screen,
   Stack,
   Text,
+  WorstFaultBadge,
 } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSteadyQuery } from '../../hooks/useRegisterQuery';
@@ -66,7 +67,7 @@ function UndoButton({ steps, onUndone }: { steps: RoundSteps; onUndone?(): void 
   );
 }
 
-function NextItem({ round, steps, equipment }: Props & { equipment: Equipment }): ReactElement {
+function NextItem({ round, steps, item: { equipment, worstFault } }: Props & { item: EquipmentSummary }): ReactElement {
   const { t } = useTranslation();
   const { link, problems, clearProblems } = useLinkTag();
   const reader = useTagReader({
@@ -118,6 +119,11 @@ function NextItem({ round, steps, equipment }: Props & { equipment: Equipment })
             {equipment.tagNo}
           </Text>
           {equipment.description !== '' && <Text>{equipment.description}</Text>}
+          {worstFault && (
+            <Row>
+              <WorstFaultBadge severity={worstFault} />
+            </Row>
+          )}
         </Stack>
       </Card>
       <ReaderPanel reader={reader} submitLabel={t('scan.entry.link')}>
@@ -158,7 +164,7 @@ function Round({ areaId }: { areaId: string }): ReactElement {
     <QueryScreen title={t('scan.round.title')} query={query}>
       {(round) =>
         round.next ? (
-          <NextItem round={round} steps={steps} equipment={round.next.equipment} />
+          <NextItem round={round} steps={steps} item={round.next} />
         ) : (
           <Finished round={round} steps={steps} />
         )
