@@ -1,4 +1,4 @@
-import { compareText, nameKey, GRADES, type Grade, type WorkPack } from '@hei/shared';
+import { compareText, nameKey, personKey, GRADES, type Grade, type WorkPack } from '@hei/shared';
 import { AUTHOR_SETTING, readSetting } from '../database/settings';
 import { selectDocs, selectIds } from '../database/sql';
 import { PAGE_SIZE, pageOf, type Page } from '../queries/paging';
@@ -60,9 +60,9 @@ export function listMyWork(register: Register): Promise<PackSummary[]> {
   return register.read(async (reader) => {
     const names = await selectIds(reader.db, `SELECT head->>'inspector' AS id FROM pack_state`);
     if (names.length === 0) return [];
-    const me = nameKey((await readSetting<string>(reader.db, AUTHOR_SETTING)) ?? '');
+    const me = personKey((await readSetting<string>(reader.db, AUTHOR_SETTING)) ?? '');
     const rest = `WHERE head->>'inspector' IN (SELECT value FROM json_each(?)) AND ${HAS_WORK_LEFT}`;
-    const packs = await readPacks(reader, rest, [JSON.stringify(names.filter((name) => nameKey(name) === me))]);
+    const packs = await readPacks(reader, rest, [JSON.stringify(names.filter((name) => personKey(name) === me))]);
     return packs.sort((a, b) => compareText(a.finishBy, b.finishBy) || compareText(a.id, b.id));
   });
 }

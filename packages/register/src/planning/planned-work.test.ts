@@ -16,6 +16,7 @@ import { addLot, addPlant } from '../testing/test-plant';
 import { equipmentInput, inspect } from '../testing/test-register';
 import { twoDevices } from '../testing/two-devices';
 import { deferInspections, endDeferral, getDeferrals } from './deferrals';
+import { setPerson } from '../commands/person';
 import { getWorkPack, listInspectorNames, listMyWork, listWorkPacks } from './pack-progress';
 import { createWorkPack, deleteWorkPack, previewWorkPack, updateWorkPack } from './work-packs';
 
@@ -85,6 +86,18 @@ describe('a work pack', () => {
     });
     await expect(createWorkPack(register, PACK, ['unknown'])).rejects.toThrow('in service');
   });
+
+  it.each(['équipe  NUIT', 'Equipe Nuit', 'Nuit, Equipe'])(
+    'for “%s” reaches whoever signs in as “Nuit, Équipe”',
+    async (inspector) => {
+      const { register, items } = await plantOf(1);
+      const id = await createWorkPack(register, { ...PACK, inspector }, items);
+      await setPerson(register, { id: 'night', name: 'Nuit, Équipe', role: 'inspector' });
+      expect(await listMyWork(register)).toMatchObject([{ id }]);
+      await setPerson(register, { id: 'day', name: 'Jour, Équipe', role: 'inspector' });
+      expect(await listMyWork(register)).toEqual([]);
+    },
+  );
 
   it('reaches its inspector’s phone, and its progress comes back', async () => {
     const { a, b, plant, item } = await twoDevices();

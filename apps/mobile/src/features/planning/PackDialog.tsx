@@ -1,5 +1,5 @@
 import { listInspectorNames, type Register } from '@hei/register';
-import { nameKey, t, workPackInputSchema, type WorkPackInput } from '@hei/shared';
+import { personKey, t, workPackInputSchema, type WorkPackInput } from '@hei/shared';
 import type { ReactElement, ReactNode } from 'react';
 import { Choices, DateField, TextField } from '../../components';
 import { FormDialog } from '../../components/FormDialog';
@@ -25,8 +25,8 @@ export function PackDialog<Result>({ title, pack, save, onSaved, onDismiss, chil
   const names = useRegisterQuery(listInspectorNames).data ?? [];
   const typed = form.values.inspector;
   const isOffered = names.slice(0, NAMES_OFFERED).includes(typed);
-  const offered = names.filter((one) => isOffered || nameKey(one).includes(nameKey(typed))).slice(0, NAMES_OFFERED);
-  const isUnknown = typed.trim() !== '' && !names.some((one) => nameKey(one) === nameKey(typed));
+  const offered = names.filter((one) => isOffered || personKey(one).includes(personKey(typed))).slice(0, NAMES_OFFERED);
+  const isUnknown = typed.trim() !== '' && !names.some((one) => personKey(one) === personKey(typed));
   return (
     <FormDialog title={title} form={form} onDismiss={onDismiss}>
       {children}
