@@ -4,7 +4,7 @@ import { Platform, StyleSheet, useWindowDimensions, View, type CellRendererProps
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useCovered } from '../../hooks/useCovered';
 import { useIsWide } from '../../hooks/useIsWide';
-import { RADIUS, SPACE, useTheme } from '../../theme';
+import { RADIUS, SPACE, TARGET, useTheme } from '../../theme';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
@@ -128,6 +128,8 @@ export function OptionMenu<Value>({ label, options, value, onChange, onClose, an
         backgroundColor={isWide ? undefined : colors.backdrop}
         flatListProps={{
           CellRendererComponent: OptionRow,
+          // Enough to fill the window. A centred list that grew after opening would move under a quick finger.
+          initialNumToRender: isWide ? SEARCH_FROM : Math.ceil(window.height / TARGET),
           role: 'radiogroup',
           'aria-label': label,
           testID: 'option-menu',
