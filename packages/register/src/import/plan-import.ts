@@ -3,6 +3,7 @@ import { selectValue } from '../database/sql';
 import type { Reader } from '../register';
 import type { Edit } from '../store/edits';
 import { customFieldEdits } from './custom-columns';
+import { ExportedState } from './exported-state';
 import { findFormerHolders, findHolders } from './find-holders';
 import { ofRow, RowGrouper } from './group-rows';
 import { IMPORT_FIELDS } from './import-fields';
@@ -28,7 +29,7 @@ export interface ImportPlan {
   places: PlaceChanges;
   customFieldEdits: Edit[];
   counts: Record<PlannedRow['action'] | 'refused', number>;
-  added: { inspections: number; faults: number; customFields: number };
+  added: { inspections: number; faults: number; lots: number; customFields: number };
   /** The `basisOf` the register when it was planned. */
   basis: string;
 }
@@ -65,9 +66,10 @@ export async function planImport(
   const { items, problems } = grouper;
   const former = await findFormerHolders(db, places, items);
   const planner = new RowPlanner(reading, places, standIns, today);
+  const exported = await ExportedState.load(db, reading.layout, places, newId);
   const rows: PlannedRow[] = [];
   const counts = { create: 0, update: 0, unchanged: 0, refused: 0 };
-  const added = { inspections: 0, faults: 0, customFields: 0 };
+  const added = { inspections: 0, faults: 0 };
   for await (const step of inSteps([...items.values()], between(GROUPING_SHARE, 1, onProgress))) {
     const holders = await findHolders(db, step, places, former);
     for (const item of step) {
@@ -75,6 +77,7 @@ export async function planImport(
       if (Array.isArray(outcome)) {
         for (const read of item.rows) problems.push(...outcome.map((problem) => ofRow(read, problem)));
       } else {
+        if (outcome.action === 'create') exported?.addTo(outcome);
         rows.push(outcome);
         counts[outcome.action] += 1;
         added.inspections += outcome.history.visits.length + (outcome.changes.enteredDetailedAt ? 1 : 0);
@@ -89,6 +92,7 @@ export async function planImport(
     await allCustomFields(db),
     rows.map(({ changes }) => changes),
   );
+  const [placeChanges, lotEdits] = [places.changes(), exported?.lotEdits() ?? []];
   const siteNames = [...places.sites.values()].flatMap(({ name, deleted }) => (deleted ? [] : name));
   // Blanks that refuse no row are those of items that already have a place.
   const lacksPlaces =
@@ -103,11 +107,17 @@ export async function planImport(
     ],
     rows,
     problems: problems.sort(byRow),
-    notes: [...reading.notes, ...planner.notes].filter(({ row }) => !refused.has(row)).sort(byRow),
-    places: places.changes(),
+    notes: [...reading.notes, ...planner.notes, ...(exported?.notes ?? [])]
+      .filter(({ row }) => !refused.has(row))
+      .sort(byRow),
+    places: { ...placeChanges, edits: placeChanges.edits.concat(lotEdits) },
     customFieldEdits: fieldEdits,
     counts: { ...counts, refused: refused.size },
-    added: { ...added, customFields: fieldEdits.filter(({ previous }) => previous?.deleted ?? true).length },
+    added: {
+      ...added,
+      lots: lotEdits.length,
+      customFields: fieldEdits.filter(({ previous }) => previous?.deleted ?? true).length,
+    },
     basis: await basisOf(reader),
   };
 }

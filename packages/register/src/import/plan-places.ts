@@ -104,6 +104,11 @@ export class PlacePlanner {
     return this.keyOf(this.sites.get(this.areas.get(areaId)?.siteId ?? '')?.name);
   }
 
+  /** Of a site that the register has, or that an earlier row adds. */
+  siteIdOf(name: string | undefined): string | undefined {
+    return this.siteIds.get(this.keyOf(name));
+  }
+
   siteIdsOf(keys: ReadonlySet<unknown>): string[] {
     return [...this.sites.values()].filter(({ name }) => keys.has(this.keyOf(name))).map(({ id }) => id);
   }
@@ -183,7 +188,7 @@ export class PlacePlanner {
     const id = this.newId();
     this.areaIds.set(this.areaKey(place), id);
     this.newAreas.set(id, {
-      siteId: this.siteIds.get(this.keyOf(site)) ?? this.addSite(site),
+      siteId: this.siteIdOf(site) ?? this.addSite(site),
       name,
       zone,
       environment,

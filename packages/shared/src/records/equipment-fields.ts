@@ -241,7 +241,9 @@ export const FIELD_DESCRIPTIONS = {
   verdict: { kind: 'special', schema: verdictSchema.optional(), section: 'service', isNotCopied: true, headings: '' },
   /** Why it waits for an engineer's verdict, whatever its plate says. */
   toAssess: {
-    ...optionalChoice(['added-in-field', 'nameplate-corrected'], (value) => t(`fields.toAssess.${value}`)),
+    ...optionalChoice(['added-in-field', 'nameplate-corrected', 'not-cleared'], (value) =>
+      t(`fields.toAssess.${value}`),
+    ),
     kind: 'special',
     section: 'service',
     isNotCopied: true,

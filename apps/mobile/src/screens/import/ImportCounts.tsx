@@ -5,7 +5,7 @@ import { Text, Tiles } from '../../components';
 
 const ACTION_TONES = { create: 'pass', update: 'primary', unchanged: undefined } as const;
 const PLACE_COUNTS = ['newSites', 'newAreas', 'changedAreas'] as const;
-const ADDED_COUNTS = ['inspections', 'faults', 'customFields'] as const;
+const ADDED_COUNTS = ['inspections', 'faults', 'lots', 'customFields'] as const;
 
 export function ImportCounts({ plan: { counts, places, added } }: { plan: ImportPlan }): ReactElement {
   const { t } = useTranslation();

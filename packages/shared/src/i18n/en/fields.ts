@@ -64,7 +64,11 @@ export const fields = {
   noLot: 'In no lot',
   fixed: 'No',
   unknown: 'Unknown',
-  toAssess: { 'added-in-field': 'Added in the field', 'nameplate-corrected': 'Nameplate corrected in the field' },
+  toAssess: {
+    'added-in-field': 'Added in the field',
+    'nameplate-corrected': 'Nameplate corrected in the field',
+    'not-cleared': 'Not cleared when it was exported',
+  },
   celsius: '°C',
   withUnit: '{{value}} {{unit}}',
   labelWithUnit: '{{label}} ({{unit}})',

@@ -53,6 +53,8 @@ export const importScreen = {
   added: {
     inspections_one: '{{count}} past inspection',
     inspections_other: '{{count}} past inspections',
+    lots_one: '{{count}} lot',
+    lots_other: '{{count}} lots',
     faults_one: '{{count}} fault',
     faults_other: '{{count}} faults',
     customFields_one: '{{count}} new custom field',

@@ -146,6 +146,7 @@ export const importing = {
     noItem: '{{text}} is taken for a total, a row of units or a remark, and is not imported.',
     disagrees:
       '{{field}}: the marking gives {{marked}} and a column gives {{listed}}. The stricter reading holds: {{held}}.',
+    notInLot: 'It is not put in the lot “{{name}}”. Add it in the lot’s editor.',
     areaKeeps: 'The row gives its area {{stated}}, and the area keeps {{held}}.',
     keptEdit: 'Not applied, because it would undo an edit made in the app. {{edit}}',
     keptPlace: 'The file has it in {{file}}. It stays in {{app}}, as edited in the app.',

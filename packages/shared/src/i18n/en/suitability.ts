@@ -36,6 +36,8 @@ export const suitability = {
   toAssess: {
     'added-in-field': 'It was added in the field, and no engineer has checked its plate or its risk.',
     'nameplate-corrected': 'Its nameplate was corrected in the field, and no engineer has checked it.',
+    'not-cleared':
+      'In the register that it was exported from, an engineer had turned it down, or its verdict had lapsed.',
   },
   lapsed: 'Its verdict has lapsed, because the nameplate or the area’s classification has changed since.',
   judgedUnsuitable: 'An engineer judged it unsuitable.',
