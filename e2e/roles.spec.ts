@@ -11,7 +11,7 @@ test('a shared phone changes hands with unsent work, keeps to each role, and is 
   newDevice,
   backend,
 }) => {
-  const office = await openTestDevice(createSyncApi(await signIn(backend.url)), 'Inspection engineer');
+  const office = await openTestDevice(createSyncApi(await signIn(backend.url)), 'Inspection engineer', Date.now);
   const { items } = await addPlant(office, 1);
   await syncInTurn(office);
   const itemUrl = `${backend.url}/equipment/${items[0]}`;

@@ -40,6 +40,12 @@ const SUITES: Suite[] = [
   { name: 'browser', command: 'tsx scripts/build-web.ts && playwright test', missing: needsChromium, alone: true },
 ];
 
+/** Tests of the whole app and of the server run on the real clock. They get a time zone in which no day ends meanwhile. */
+function keepClearOfMidnight(): void {
+  const now = new Date();
+  if (now.getHours() >= 22) process.env.TZ = now.getUTCHours() >= 22 ? 'Etc/GMT+2' : 'UTC';
+}
+
 /** With `live` false, the output is held until the suite ends, so that it does not mix with another's. */
 async function outcomeOf({ name, command, missing }: Suite, live: boolean): Promise<Result['outcome']> {
   if (missing) {
@@ -79,6 +85,7 @@ if (wanted.some((name) => !names.includes(name))) {
 
 if (wanted.includes('unit')) wanted.push('postgresql');
 
+keepClearOfMidnight();
 mkdirSync(LOGS, { recursive: true });
 const chosen = SUITES.filter(({ name }) => wanted.length === 0 || wanted.includes(name));
 const [paired, solitary] = [chosen.filter(({ alone }) => !alone), chosen.filter(({ alone }) => alone)];

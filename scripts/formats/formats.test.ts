@@ -148,7 +148,9 @@ describe.each(formats)('format %s', (format) => {
 
     const newcomer = await openTestDevice(api, 'Night shift inspector');
     await syncInTurn(newcomer);
-    expect(await holdingOf(newcomer)).toMatchObject(server);
+    // It now takes its day from the real clock of the server's database, and an overdue item's grade depends on the day.
+    const onFrozenDay = (work) => newcomer.read((reader) => work({ ...reader, today: frozenAt.slice(0, 10) }));
+    expect(await holdingOf({ ...newcomer, read: onFrozenDay })).toMatchObject(server);
 
     const register = await openFrozenDevice();
     // The draft has N/A for a check that has since become a core one.

@@ -207,7 +207,7 @@ for (const engine of ['the stand-in', 'PGlite', 'PostgreSQL']) {
 
     beforeAll(async () => {
       if (engine === 'the stand-in') {
-        const standIn = createMemoryBackend();
+        const standIn = createMemoryBackend(Date.now);
         for (const role of ROLES) as[role] = standIn.as(personOf(role));
         return;
       }

@@ -32,7 +32,7 @@ for (const engine of ['the stand-in', 'PGlite', 'PostgreSQL']) {
 
     beforeAll(async () => {
       if (engine === 'the stand-in') {
-        const standIn = (backend = createMemoryBackend());
+        const standIn = (backend = createMemoryBackend(Date.now));
         return void (await standIn.provision());
       }
       const provider = await startIdentityProvider();

@@ -127,7 +127,10 @@ it('carries a lot of the largest size, which is one entry, from one device to an
   );
   const area = addingEntry('area', { id: 'area', siteId: good.entityId, name: 'Yard', zone: 1, environment: 'benign' });
   await backend.push({}, JSON.stringify([good, { ...area, entityId: 'area' }, ...items]));
-  const [a, b] = [await openTestDevice(backend, 'Day shift'), await openTestDevice(backend, 'Night shift')];
+  const [a, b] = [
+    await openTestDevice(backend, 'Day shift', Date.now),
+    await openTestDevice(backend, 'Night shift', Date.now),
+  ];
   await syncInTurn(a);
   await addLot(a, { siteId: good.entityId, areaId: 'area', items: items.map(({ entityId }) => entityId) });
   await syncInTurn(a, b);
@@ -209,7 +212,11 @@ it('takes entries of only entity, entityId, op, payload and createdAt, and a dev
   });
   expect(Date.parse(stored.fan.createdOn)).toBeLessThan(Date.parse('2999'));
   expect(stored.lamps).toMatchObject({ name: 'Lamps', deleted: true });
-  const device = await openTestDevice({ ...backend, pull: (query) => backend.pull({ ...query, since }) }, 'Day shift');
+  const device = await openTestDevice(
+    { ...backend, pull: (query) => backend.pull({ ...query, since }) },
+    'Day shift',
+    Date.now,
+  );
   await syncInTurn(device);
   expect(await listedDue(device, 'motor')).toMatchObject({ nextDueAt: '2021-05-01' });
 });

@@ -58,7 +58,10 @@ describe.skipIf(skipPostgres)('two server processes on one PostgreSQL', () => {
   });
 
   it('lose nothing when one is killed in the middle of a push', async () => {
-    const [a, b] = [await openTestDevice(through(0), 'Day shift'), await openTestDevice(through(1), 'Night shift')];
+    const [a, b] = [
+      await openTestDevice(through(0), 'Day shift', Date.now),
+      await openTestDevice(through(1), 'Night shift', Date.now),
+    ];
     await addPlant(a, 20);
     // The push writes its records, and then waits in this trigger.
     const blocker = new pg.Client({ connectionString: DATABASE_URL });
@@ -86,7 +89,7 @@ describe.skipIf(skipPostgres)('two server processes on one PostgreSQL', () => {
   });
 
   it('lose nothing while the database is down, and sign nobody out', async () => {
-    const device = await openTestDevice(through(0), 'Day shift');
+    const device = await openTestDevice(through(0), 'Day shift', Date.now);
     const id = await createSite(device, { name: 'Made in the outage' });
     await postgres.stop();
     expect((await device.syncNow()).problem).toMatchObject({
@@ -96,7 +99,7 @@ describe.skipIf(skipPostgres)('two server processes on one PostgreSQL', () => {
     expect((await countUnsent(device)).pending).toBe(1);
 
     await postgres.start();
-    const other = await openTestDevice(through(1), 'Night shift');
+    const other = await openTestDevice(through(1), 'Night shift', Date.now);
     await syncInTurn(device, other);
     expect((await allRecords(other)).filter(({ payload }) => payload.id === id)).toHaveLength(1);
   });

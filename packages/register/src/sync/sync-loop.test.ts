@@ -3,11 +3,11 @@ import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { countUnsent, createSite, startSync } from '..';
 import { createMemoryBackend, createMemoryPhotoStore, openTestRegister } from '../testing';
 
-beforeEach(() => void vi.useFakeTimers());
+beforeEach(() => void vi.useFakeTimers({ now: new Date('2027-01-06T12:00:00') }));
 afterEach(() => void vi.useRealTimers());
 
 async function started() {
-  const backend = createMemoryBackend();
+  const backend = createMemoryBackend(() => Date.now());
   const register = await openTestRegister({ keepsChangeLog: true, clock: () => Date.now() });
   const loop = startSync({ register, backend, photos: createMemoryPhotoStore() });
   await vi.advanceTimersByTimeAsync(0);

@@ -19,6 +19,7 @@ import {
   type SyncBackend,
   type TypedRecord,
 } from '@hei/shared';
+import { runningClock } from './test-register';
 
 export interface MemoryBackend extends SyncBackend {
   /** While it is set, every call fails in that way. */
@@ -38,7 +39,7 @@ const refused = (status: number, code: string, message: string): ApiError =>
   new ApiError('refused', { status, code, message });
 
 /** The backend's routes over maps, with the server's own merge rules. It starts out provisioned. */
-export function createMemoryBackend(clock: () => number = Date.now): MemoryBackend {
+export function createMemoryBackend(clock: () => number = runningClock): MemoryBackend {
   const registerId = randomUUID();
   let held = {
     changedAt: 0,

@@ -5,15 +5,18 @@ import type { PhotoStore } from '../photos/photo-store.types';
 import type { SyncLoop } from '../sync/sync.types';
 import { createSyncer } from '../sync/syncer';
 import { createMemoryPhotoStore } from './memory-photos';
-import { openTestRegister, type TestRegister } from './test-register';
+import { openTestRegister, runningClock, type TestRegister } from './test-register';
 
 export type TestDevice = TestRegister & SyncLoop & { photos: PhotoStore };
 
-/** A register in Synchronised mode that syncs only when told to. Its `subscribe` is the register's. */
+/**
+ * A register in Synchronised mode that syncs only when told to. Its `subscribe` is the register's.
+ * The real server takes its time from its database, so a device that syncs with it needs `Date.now`.
+ */
 export async function openTestDevice(
   backend: SyncBackend,
   author: string,
-  clock = Date.now,
+  clock = runningClock,
   newId: () => string = randomUUID,
 ): Promise<TestDevice> {
   const register = await openTestRegister({ keepsChangeLog: true, clock, newId });

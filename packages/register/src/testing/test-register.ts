@@ -19,12 +19,18 @@ export interface TestRegister extends Register {
   setToday(day: Day): void;
 }
 
+const FIRST_DAY = '2027-01-06';
+const noonOf = (day: Day): number => new Date(`${day}T12:00:00`).getTime();
+
+/** Runs on from noon of the test register's first day, whatever the real date is. */
+export const runningClock = (): number => noonOf(FIRST_DAY) + Math.floor(performance.now());
+
 export async function openTestRegister(options: Partial<RegisterOptions> = {}): Promise<TestRegister> {
   let time = 0;
   const setToday = (day: Day): void => {
-    time = new Date(`${day}T12:00:00`).getTime();
+    time = noonOf(day);
   };
-  setToday('2027-01-06');
+  setToday(FIRST_DAY);
   const register = await openRegister({
     clock: () => time,
     newId: randomUUID,
