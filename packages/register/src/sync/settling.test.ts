@@ -33,6 +33,15 @@ describe.each(['entry by entry', 'by refusing the request'])('a change rejected 
     expect((await app.getHomeCounts(b)).highFaults).toBe(1);
   });
 
+  it('is still rejected when a sync ends that brought another edit of its record', async () => {
+    const { a, b, item } = await rejecting();
+    await app.setPerson(a, { id: 'tenant:day', name: 'Day shift', role: 'Engineer' });
+    await app.updateEquipment(a, item, { description: 'Refused' });
+    await app.updateEquipment(b, item, { serial: 'Newer' });
+    await syncInTurn(b, a);
+    expect(await app.countUnsent(a)).toMatchObject({ pending: 0, rejected: 1 });
+  });
+
   it.each(['oldest', 'newest'])('leaves the device as the backend has it, when discarded %s first', async (order) => {
     const { a, b, item, plant } = await rejecting();
     const added = await app.createEquipment(a, equipmentInput(plant.areaId, 'P-1'));

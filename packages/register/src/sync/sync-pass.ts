@@ -1,4 +1,5 @@
 import { ApiError, messageOf, t, type CheckpointRefusal } from '@hei/shared';
+import { countRejectedEntries } from './change-log';
 import type { SyncContext } from './sync-context';
 import { uploadPhotos } from './photo-transfer';
 import { pullChanges } from './pull';
@@ -8,7 +9,12 @@ import { readSyncState } from './sync-state';
 import type { SyncProblem } from './sync.types';
 
 async function exchange(context: SyncContext, isWanted: () => boolean): Promise<void> {
-  if (!(await pushChanges(context))) await pullChanges(context);
+  if (!(await pushChanges(context))) {
+    const rejected = await context.register.read(({ db }) => countRejectedEntries(db));
+    await pullChanges(context);
+    // A pull can put rejected changes back in line, where they would look merely pending until the next sync.
+    if (rejected > 0) await pushChanges(context);
+  }
   const { lastSyncAt } = await context.register.read(({ db }) => readSyncState(db));
   context.report({ lastSyncAt, catchingUp: false });
   await uploadPhotos(context, isWanted);
