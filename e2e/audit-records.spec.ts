@@ -19,15 +19,21 @@ test('an inspection shows its certificate and a lapse, is reviewed, and its item
   await page.setViewportSize({ width: 1280, height: 800 });
   await startEvaluation(page);
   const person = 'Night shift';
+  await page.goto('/equipment/list?search=HS-1112');
+  await tap(page, 'equipment-row-HS-1112', 'add-item-certificate');
+  await fill(page, { product: 'Control station', author: person });
+  await tap(page, 'save');
+  await expect(shown(page, 'certificate-screen')).toContainText('IECEx SMP 20.0019');
+
   await page.goto('/equipment/list?search=17.0078X&faults=none&lotId=none&suitability=suitable');
   await page
     .getByTestId(/^equipment-row/)
     .first()
     .click();
-  await shown(page, 'add-item-certificate').waitFor();
+  await shown(page, 'item-certificate').waitFor();
   const itemUrl = page.url();
-  await tap(page, 'add-item-certificate');
-  await fill(page, { 'special-conditions': CONDITIONS, product: 'Junction box', author: person });
+  await tap(page, 'item-certificate', 'edit-certificate');
+  await fill(page, { 'special-conditions': CONDITIONS });
   await tap(page, 'save');
   await shown(page, 'certificate-screen').waitFor();
   await attach(page, 'Certificate, issue 3 with schedule.html', '%PDF-1.7');

@@ -11,7 +11,7 @@ import {
   test,
 } from './support';
 
-/** A Close is due on it, and it has no inspection yet. */
+/** A Close is due on it, and it has only the Detailed that was entered with it. */
 async function inspectPumpMotor(page: Page) {
   await startEvaluation(page);
   await page.getByTestId('count-overdue').click();
@@ -109,7 +109,7 @@ test('a double tap makes one inspection, and voiding it brings the due date back
   await answerTheRest(page);
   await page.getByTestId('submit-inspection').dblclick();
   await page.getByTestId('leave-inspection').click();
-  await expect(page.getByTestId('inspection-row')).toHaveCount(2);
+  await expect(page.getByTestId('inspection-row')).toHaveText([/Close.*Pass/, /Close.*Voided/, /Entered afterwards/]);
   await expect(item).not.toContainText('Overdue');
 });
 

@@ -51,7 +51,7 @@ test('Acceptance check 3: likelihood 3 and consequence 4 in Zone 1 is Medium, 24
     await expect(shown(page, 'risk-band')).toHaveText('High');
     await tap(page, 'save');
     await expect(detail).toBeVisible();
-    await expect(page).toHaveURL(/\/equipment\/[0-9a-f-]{36}$/);
+    await expect(page).toHaveURL(/\/equipment\/[\w-]{33}$/);
     await page.reload();
     await unlock(page);
     await expect(page).toHaveTitle('P-101 · Ex Inspection');

@@ -71,7 +71,7 @@ test('every mode leads to every mode, and leaves nothing behind', async ({ page,
     });
   }
   await startEvaluation(page);
-  await expect(page.getByText('Harbour Fuel Terminal')).toBeVisible();
+  await expect(page.getByTestId('home-sites')).toContainText('Harbour Fuel Terminal');
   await expect(page.getByText(MARKER)).toHaveCount(0);
 });
 

@@ -159,7 +159,7 @@ test('Acceptance check 12: an inspection waits while the backend is away, outlas
   await startSynchronised(b, backend, 'admin');
   await b.goto(`${backend.url}/equipment/${items[0]}`);
   await setBackendReachable(b, false);
-  await b.getByTestId('inspection-row').click();
+  await b.getByTestId('inspection-row').first().click();
   await expect(b.getByTestId('photo-unavailable')).toContainText('could not be reached');
   await auditScreen(b, 'a photo that cannot be fetched');
   await setBackendReachable(b, true);

@@ -18,9 +18,22 @@ import {
 const BOXES = [1, 2, 3];
 const REGISTER = [
   'site,area,zone,environment,tagNo,protection,epl,likelihood,consequence,lastDetailedAt',
-  ...BOXES.map((n) => `North Terminal,Jetty,2,moderate,JB-${n},e,Gb,2,2,2026-09-2${n}`),
+  ...BOXES.map((n) => `North Terminal,Jetty,2,moderate,JB-${n},e,Gb,2,2,2024-09-2${n}`),
 ].join('\n');
 
+/** A device takes its time from the backend, whose clock cannot be set. So its replies are given the page's time. */
+function shareClockWithBackend(page: Page) {
+  return page.addInitScript(() => {
+    const send = fetch;
+    globalThis.fetch = async (...request) => {
+      const reply = await send(...request);
+      if (!reply.ok || !reply.url.includes('/sync/')) return reply;
+      return Response.json({ ...(await reply.json()), serverTime: new Date().toISOString() }, reply);
+    };
+  });
+}
+
+/** The year is a past one, since the backend lets nothing count from a day to come. */
 async function setDay(day: string, ...pages: Page[]) {
   for (const page of pages) {
     await page.clock.setSystemTime(new Date(`${day}T10:00:00`));
@@ -51,7 +64,8 @@ const expectAllMembers = (page: Page, due: RegExp) => expect(shown(page, 'member
 test('a lot goes through a working year on two devices', async ({ page: phone, newDevice, backend }) => {
   test.slow();
   const desk = await newDevice({ viewport: { width: 1280, height: 900 } });
-  await setDay('2027-01-06', phone, desk);
+  await Promise.all([phone, desk].map(shareClockWithBackend));
+  await setDay('2025-01-06', phone, desk);
   await Promise.all([startSynchronised(phone, backend, 'member'), startSynchronised(desk, backend, 'admin')]);
 
   await test.step('the engineer imports a register, makes a lot and samples it', async () => {
@@ -73,7 +87,7 @@ test('a lot goes through a working year on two devices', async ({ page: phone, n
     await phone.context().setOffline(true);
     await shown(desk, 'pick').last().click();
     await finishInspection(desk);
-    await expect(shown(desk, 'next-due')).toContainText('Visual, due 6 May 2027');
+    await expect(shown(desk, 'next-due')).toContainText('Visual, due 6 May 2025');
     await tap(desk, 'leave-inspection');
 
     await tap(phone, 'lot-row', 'member', 'link-rfid');
@@ -95,7 +109,7 @@ test('a lot goes through a working year on two devices', async ({ page: phone, n
   });
 
   await test.step('the fault is closed', async () => {
-    await setDay('2027-01-08', phone, desk);
+    await setDay('2025-01-08', phone, desk);
     await tap(desk, 'nav-faults', 'fault-row', 'save-note');
     await expect(shown(desk, 'field-note-error')).toHaveText('Fill this in.');
     await shown(desk, 'field-note').fill('Lid replaced');
@@ -110,13 +124,13 @@ test('a lot goes through a working year on two devices', async ({ page: phone, n
     await tap(desk, 'nav-lots', 'lot-row');
     await expectAllMembers(desk, /Overdue 2 days.*Close/);
     await passCycle(desk, 3);
-    await expectAllMembers(desk, /Due 8 May 2027.*Visual/);
+    await expectAllMembers(desk, /Due 8 May 2025.*Visual/);
     await expect(shown(desk, 'lowering')).toContainText('So far: 1');
 
-    await setDay('2027-04-20', phone, desk);
+    await setDay('2025-04-20', phone, desk);
     await passCycle(desk, 3);
     // The Detailed deadline of late September is within 90 days of that visit.
-    await expectAllMembers(desk, /Due 20 Aug 2027.*Detailed/);
+    await expectAllMembers(desk, /Due 20 Aug 2025.*Detailed/);
     await expect(shown(desk, 'lower-percent')).toBeVisible();
     await expect(shown(desk, 'held')).toHaveCount(0);
 
@@ -129,14 +143,14 @@ test('a lot goes through a working year on two devices', async ({ page: phone, n
     await expectAfterSync(phone, 'lot-percent-value', '20');
   });
 
-  const dueInTheEnd = [/Due 2 Dec 2027.*Close/, /Due 22 Sep 2027.*Detailed/, /Due 23 Sep 2027.*Detailed/];
+  const dueInTheEnd = [/Due 2 Dec 2025.*Close/, /Due 22 Sep 2025.*Detailed/, /Due 23 Sep 2025.*Detailed/];
   await test.step('a clean sample covers the rest up to their Detailed deadline, and an edit asks before ending that', async () => {
-    await setDay('2027-08-02', phone, desk);
+    await setDay('2025-08-02', phone, desk);
     await passCycle(phone, 1);
     await expectAfterSync(desk, 'lot-saved-value', '2');
     await expect(shown(desk, 'member')).toHaveText(dueInTheEnd);
 
-    await setDay('2027-08-21', desk);
+    await setDay('2025-08-21', desk);
     await tap(desk, 'delete-lot', 'confirm-accept');
     await expect(desk.getByTestId('confirm-dialog')).toContainText('ends the sample cover of 2 items');
     await expect(shown(desk, 'confirm-accept')).toHaveText('End cover');
@@ -145,12 +159,12 @@ test('a lot goes through a working year on two devices', async ({ page: phone, n
 
   await test.step('the audit export has every inspection', async () => {
     await tap(desk, 'nav-reports', 'report-inspections');
-    await desk.getByLabel('From').fill('2027-01-01');
+    await desk.getByLabel('From').fill('2025-01-01');
     await expect(shown(desk, 'report-count')).toHaveText('9 inspections');
     const lines = (await downloadText(desk, 'report-export')).trim().split('\n');
     expect(lines).toHaveLength(10);
     expect(lines.filter((line) => line.includes(',Fail,'))).toEqual([
-      expect.stringMatching(/^2027-01-06,.*JB-1.*Day shift inspector/),
+      expect.stringMatching(/^2025-01-06,.*JB-1.*Day shift inspector/),
     ]);
   });
 

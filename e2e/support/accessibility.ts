@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
-/** Text that runs off the side of the window, or that a box cuts off. A summary clamped to a few lines is meant. */
+/** Text that runs off the side of the window, or that a box cuts off. A clamped or folded summary is meant. */
 function cutOffText(page: Page): Promise<string[]> {
   return page.evaluate(() => {
     const found: string[] = [];
@@ -9,6 +9,11 @@ function cutOffText(page: Page): Promise<string[]> {
     while (walker.nextNode()) {
       const parent = walker.currentNode.parentElement!;
       if (!parent.checkVisibility({ visibilityProperty: true }) || parent.closest('[aria-hidden=true]')) continue;
+      if (
+        getComputedStyle(parent).textOverflow === 'ellipsis' &&
+        parent.closest('[aria-expanded=false]:not([aria-label])')
+      )
+        continue;
       // Word by word, since the space at the end of a line hangs outside its box.
       const range = document.createRange();
       const words = [...walker.currentNode.textContent!.matchAll(/\S+/g)].map(({ index, 0: word }) => {

@@ -4,6 +4,7 @@ import { useIsWide } from '../../hooks/useIsWide';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
 import { PagedList } from '../PagedList';
 import type { TableColumn } from './columns';
+import { TutorialTarget, type TargetName } from '../TutorialTarget';
 import { DataHead, DataRow, leastWidth } from './DataRows';
 
 export interface RowSelection {
@@ -35,6 +36,8 @@ interface Props<Item> extends Sorting {
   selection?: RowSelection;
   header?: ReactNode;
   empty: ReactElement;
+  /** The step that points at the first row. */
+  tutorialStep?: TargetName;
   testID?: string;
 }
 
@@ -48,6 +51,7 @@ export function DataTable<Item>({
   sort,
   onSort,
   selection,
+  tutorialStep,
   ...list
 }: Props<Item>): ReactElement {
   const isWide = useIsWide();
@@ -61,18 +65,21 @@ export function DataTable<Item>({
       joined={isWide}
       minWidth={isTable ? leastWidth(columns, !!selection) : undefined}
       head={isTable && <DataHead columns={columns} sort={sort} onSort={onSort} all={selection?.all} />}
-      renderItem={(item) => (
-        <DataRow
-          item={item}
-          columns={columns}
-          Card={Card}
-          name={nameOf?.(item) ?? ''}
-          testID={testIdOf(item)}
-          selected={selection?.ids.has(list.keyOf(item))}
-          onOpen={onOpen && open}
-          onToggle={toggle}
-        />
-      )}
+      renderItem={(item, index) => {
+        const row = (
+          <DataRow
+            item={item}
+            columns={columns}
+            Card={Card}
+            name={nameOf?.(item) ?? ''}
+            testID={testIdOf(item)}
+            selected={selection?.ids.has(list.keyOf(item))}
+            onOpen={onOpen && open}
+            onToggle={toggle}
+          />
+        );
+        return tutorialStep && index === 0 ? <TutorialTarget name={tutorialStep}>{row}</TutorialTarget> : row;
+      }}
     />
   );
 }

@@ -1,18 +1,7 @@
 import { listWorkPacks, type PackSummary } from '@hei/register';
 import { formatDay, t } from '@hei/shared';
 import { useState, type ReactElement } from 'react';
-import {
-  Button,
-  Choices,
-  DataTable,
-  dotted,
-  EmptyState,
-  Row,
-  Screen,
-  Text,
-  TutorialTarget,
-  type TableColumn,
-} from '../../components';
+import { Button, Choices, DataTable, dotted, EmptyState, Row, Screen, Text, type TableColumn } from '../../components';
 import { PackBadge, PackProgress } from '../../features/planning/PackProgress';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
@@ -56,19 +45,18 @@ export function WorkPacksScreen(): ReactElement {
         columns={COLUMNS}
         Card={PackCard}
         testID="pack-list"
+        tutorialStep="packs"
         keyOf={({ id }) => id}
         testIdOf={() => 'pack-row'}
         onOpen={({ id }) => navigation.navigate('WorkPack', { packId: id })}
         header={
-          <TutorialTarget name="packs">
-            <Choices
-              label={t('packs.title')}
-              options={LISTS.map((value) => ({ value, label: t(`packs.status.${value}`) }))}
-              value={which}
-              testID="packs-shown"
-              onChange={setWhich}
-            />
-          </TutorialTarget>
+          <Choices
+            label={t('packs.title')}
+            options={LISTS.map((value) => ({ value, label: t(`packs.status.${value}`) }))}
+            value={which}
+            testID="packs-shown"
+            onChange={setWhich}
+          />
         }
         empty={
           <EmptyState icon="briefcase-outline" title={t(`packs.empty.${which}`)} message={t('packs.empty.message')}>

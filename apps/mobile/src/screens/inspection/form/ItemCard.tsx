@@ -83,7 +83,7 @@ export const ItemCard = memo(function ItemCard({ data, capture }: Props): ReactE
             <Text variant="heading" numberOfLines={3}>
               {equipment.description || equipment.tagNo}
             </Text>
-            <Text variant="caption" tone="secondary" numberOfLines={1}>
+            <Text variant="caption" tone="secondary" numberOfLines={2}>
               {dotted(area?.name, site?.name)}
             </Text>
           </View>
