@@ -4,6 +4,7 @@ import { JSON_LIST, replaceRows, selectDocs, selectIds, selectValue } from '../d
 import type { Reader } from '../register';
 import type { PutOff } from '../schedule/refresh-caches';
 import { storeRecords } from '../store/store-records';
+import { pulledEdits } from './pulled-edits';
 
 /** What the backend has of a pending record. With `absent` it has nothing, and the payload only names the record. */
 type HeldBack = TypedRecord & { absent?: true };
@@ -32,7 +33,8 @@ export async function acceptRecords(tx: Reader, records: readonly TypedRecord[],
   const parts = groupBy(records, (record) => pending.size > 0 && pending.has(keyOf(record)));
   const held = (parts.get(true) ?? []).map((record) => [keyOf(record), JSON.stringify(record)]);
   await replaceRows(tx.db, 'held_back', ['key', 'doc'], held);
-  await storeRecords(tx, parts.get(false) ?? [], putOff);
+  const accepted = parts.get(false) ?? [];
+  await storeRecords(tx, accepted, putOff, await pulledEdits(tx.db, accepted));
 }
 
 /** Notes that the backend never had these records, for those that a later change still keeps pending. */
