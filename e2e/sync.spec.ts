@@ -164,7 +164,7 @@ test('Acceptance check 12: an inspection waits while the backend is away, outlas
   await auditScreen(b, 'a photo that cannot be fetched');
   await setBackendReachable(b, true);
   await b.getByTestId('photo-unavailable').getByRole('button').click();
-  await expect(b.getByTestId('inspector')).toHaveText('Day shift inspector');
+  await expect(b.getByTestId('inspector')).toHaveText('Day shift inspector (sent by Night shift inspector)');
   await expect
     .poll(() =>
       b

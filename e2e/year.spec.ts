@@ -159,7 +159,7 @@ test('a lot goes through a working year on two devices', async ({ page: phone, n
 
   await test.step('the audit export has every inspection', async () => {
     await tap(desk, 'nav-reports', 'report-inspections');
-    await desk.getByLabel('From').fill('2025-01-01');
+    await shown(desk, 'report-from').fill('2025-01-01');
     await expect(shown(desk, 'report-count')).toHaveText('9 inspections');
     const lines = (await downloadText(desk, 'report-export')).trim().split('\n');
     expect(lines).toHaveLength(10);
