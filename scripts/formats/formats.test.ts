@@ -39,7 +39,7 @@ const SERVER_SCHEMA = `
   UNION SELECT indexdef FROM pg_indexes WHERE schemaname = 'public' ORDER BY 1`;
 
 /** How many record types each format has. New ones join the end of `ENTITIES`. */
-const RECORD_TYPE_COUNTS = { 1: 10 };
+const RECORD_TYPE_COUNTS = { 1: 10, 2: 21 };
 
 function scratchFolder() {
   const folder = mkdtempSync(join(tmpdir(), 'hei-formats-'));
@@ -153,7 +153,7 @@ describe.each(formats)('format %s', (format) => {
     expect(await holdingOf({ ...newcomer, read: onFrozenDay })).toMatchObject(server);
 
     const register = await openFrozenDevice();
-    // The draft has N/A for a check that has since become a core one.
+    // The draft has N/A for a core check, as format 1 allowed.
     const { draft } = await getEquipmentDetail(register, idOf('E03'));
     await expect(submitInspection(register, draft)).rejects.toThrow('core check');
     draft.answers['suits-zone'].answer = 'pass';

@@ -1,5 +1,6 @@
 import {
   closeFault,
+  createEquipment,
   deleteEquipment,
   generateSample,
   getEquipmentDetail,
@@ -9,9 +10,18 @@ import {
   updateEquipment,
   type SyncLoop,
 } from '@hei/register';
-import { addLot, addPlant, AGREED, inspect, syncInTurn, type TestRegister } from '@hei/register/testing';
+import {
+  addLot,
+  addPlant,
+  AGREED,
+  equipmentInput,
+  inspect,
+  syncInTurn,
+  type TestRegister,
+} from '@hei/register/testing';
 import { addMonths, checklistFor, localDay, type InspectionInput } from '@hei/shared';
 import { SENT_PHOTO, UNSENT_PHOTO } from './folder';
+import { addSupportingRecords } from './supporting-records';
 
 export interface Device {
   register: TestRegister;
@@ -36,13 +46,21 @@ export async function actOutHistory(kept: Device, other: Device): Promise<void> 
 
   await linkTag(register, item(0), 'E004015012345678');
   const cracked: Answer = { answer: 'fail', severity: 'high', note: 'Gland cracked – 3 mm', photo: SENT_PHOTO.hash };
-  await submitInspection(register, await formFor(register, item(0), cracked));
+  const failure = await formFor(register, item(0), cracked);
+  await submitInspection(register, failure);
   await inspect(register, item(1), 'close', 'low');
   for (const { id } of (await getEquipmentDetail(register, item(1))).openFaults)
     await closeFault(register, id, 'Label replaced');
   await deleteEquipment(register, item(4), AGREED);
   const lotId = await addLot(register, { ...plant, items: plant.items.slice(5) });
   for (const pick of await generateSample(register, lotId)) await inspect(register, pick, 'close');
+  const addItem = (tagNo: string): Promise<string> =>
+    createEquipment(register, {
+      ...equipmentInput(plant.areaId, tagNo),
+      enteredDetailedAt: addMonths(enteredDetailedAt, -24),
+    });
+  const [lateId, replacedId] = [await addItem('E10'), await addItem('E11')];
+  await addSupportingRecords(register, { siteId: plant.siteId, lateId, replacedId, inspectionId: failure.id });
   await syncInTurn(kept.syncer, other.syncer);
 
   await updateEquipment(register, item(1), { description: 'Junction box' });
