@@ -8,11 +8,16 @@ dayjs.extend(utc);
 const DAY_FORMAT = 'YYYY-MM-DD';
 
 // A register of any size holds few distinct days, and dayjs costs more than the rest of a schedule together.
-function sumsOf(unit: 'day' | 'month'): (amount: number) => (day: Day) => Day {
-  return remembered((amount) => remembered((day) => dayjs.utc(day).add(amount, unit).format(DAY_FORMAT)));
+function sumsOf(add: (date: Date, amount: number) => number): (amount: number) => (day: Day) => Day {
+  return remembered((amount) => remembered((day) => dayjs.utc(add(new Date(day), amount)).format(DAY_FORMAT)));
 }
-const plusDays = sumsOf('day');
-const plusMonths = sumsOf('month');
+const plusDays = sumsOf((date, days) => date.setUTCDate(date.getUTCDate() + Math.round(days)));
+// dayjs's own `add` copies the date four times, which an import would pay for each day in its file.
+const plusMonths = sumsOf((date, months) => {
+  const month = date.getUTCMonth() + months;
+  const lastOfMonth = new Date(date).setUTCMonth(month + 1, 0);
+  return Math.min(date.setUTCMonth(month), lastOfMonth);
+});
 
 export function addDays(day: Day, days: number): Day {
   return plusDays(days)(day);
