@@ -43,6 +43,8 @@ export interface Register extends Pick<RegisterOptions, 'clock' | 'newId' | 'kee
   now: () => number;
   /** Work runs one piece at a time, so it must not wait on another `read` or `write`. */
   read<Result>(work: (reader: Reader) => Promise<Result>): Promise<Result>;
+  /** A `read` for one batch of a long job, which gives way to screens. */
+  readLong<Result>(work: (reader: Reader) => Promise<Result>): Promise<Result>;
   /** A `read` that sees every write asked for before it, even on a screen. For a form that will save what it reads. */
   readSaved<Result>(work: (reader: Reader) => Promise<Result>): Promise<Result>;
   /**
@@ -122,8 +124,8 @@ export async function openRegister(options: RegisterOptions): Promise<Register> 
     return result;
   }
 
-  function givingWay<Result>(work: (tx: Transaction) => Promise<Result>): (tx: Transaction) => Promise<Result> {
-    return (tx) => work({ ...tx, db: screenReads.givingWay(db) });
+  function givingWay<Job extends Reader, Result>(work: (job: Job) => Promise<Result>): (job: Job) => Promise<Result> {
+    return (job) => work({ ...job, db: screenReads.givingWay(db) });
   }
 
   async function write<Result>(work: (tx: Transaction) => Promise<Result>, kind: WriteKind = 'edit'): Promise<Result> {
@@ -142,6 +144,7 @@ export async function openRegister(options: RegisterOptions): Promise<Register> 
     newId,
     keepsChangeLog,
     read,
+    readLong: (work) => read(givingWay(work)),
     readSaved: read,
     forScreens: () => forScreens,
     write(work, kind) {

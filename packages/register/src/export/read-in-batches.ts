@@ -22,7 +22,7 @@ export async function* loadInBatches<Item>(
   onProgress?: OnProgress,
 ): AsyncGenerator<Item[]> {
   async function* batches(): AsyncGenerator<Item[]> {
-    for (const batch of chunks(ids, ROWS_AT_ONCE)) yield register.read((reader) => load(reader, batch));
+    for (const batch of chunks(ids, ROWS_AT_ONCE)) yield register.readLong((reader) => load(reader, batch));
   }
   let done = 0;
   for await (const items of readAhead(batches())) {

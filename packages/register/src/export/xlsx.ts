@@ -41,7 +41,7 @@ export async function* xlsxFile<Item>(
     for await (const batch of batches) for (const item of batch) yield valuesOf(columns, cellsOf(item));
   }
   // A phone can only compress the whole file at once, which would freeze a page for seconds.
-  if (typeof CompressionStream === 'undefined') {
+  if (!('CompressionStream' in globalThis)) {
     const writer = new XlsxStreamWriter(layout);
     for await (const row of rows()) writer.addRow(row);
     yield writer.finish();

@@ -1,4 +1,4 @@
-import { useMemo, useState, type Dispatch, type SetStateAction } from 'react';
+import { useEffect, useMemo, useRef, useState, type Dispatch, type SetStateAction } from 'react';
 import {
   previewImport,
   runImport,
@@ -10,10 +10,12 @@ import {
 import { Refusal, t, type Problem } from '@hei/shared';
 import { paced } from '../../hooks/paced';
 import { useCommand } from '../../hooks/useCommand';
+import { useAsk } from '../../hooks/useConfirm';
 import { useRegister } from '../../hooks/useRegister';
 import { pickFile } from '../../platform/files';
 import type { PickedFile } from '../../platform/files.types';
 import { prepareToReadSheets, readSheets } from '../../platform/spreadsheet';
+import { showToast } from '../../platform/toast';
 
 export interface OpenFile {
   picked: PickedFile;
@@ -94,6 +96,12 @@ export function useImport(): Importer {
   const [state, setState] = useState<ImportState>({});
   const actions = useMemo(() => importActions(register, setState), [register]);
   const update = (changes: ImportState): void => setState((before) => ({ ...before, ...changes }));
+  const ask = useAsk();
+  const isOpen = useRef(true);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => void (isOpen.current = false);
+  }, []);
 
   async function load(): Promise<void> {
     const { plan } = state;
@@ -104,7 +112,15 @@ export function useImport(): Importer {
       return runImport(register, plan, { ...options, onProgress });
     });
     update({ work: undefined, isLoaded: outcome.ok });
-    if (!outcome.ok && outcome.problems.length > 0) actions.previewAgain(outcome.problems);
+    // The load goes on if the screen is left, and its outcome must still be told.
+    if (outcome.ok && !isOpen.current)
+      showToast(t('importScreen.done', { count: plan.counts.create + plan.counts.update }));
+    if (outcome.ok || outcome.problems.length === 0) return;
+    if (isOpen.current) return actions.previewAgain(outcome.problems);
+    await ask({
+      title: t('importScreen.notLoaded'),
+      message: outcome.problems.map(({ message }) => message).join('\n\n'),
+    });
   }
 
   return { ...state, actions, load };
