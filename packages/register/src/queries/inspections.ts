@@ -14,6 +14,8 @@ import {
   type Inspection,
 } from '@hei/shared';
 import type { Database } from '../database/database.types';
+import { readTogether } from '../database/read-together';
+import { selectIds } from '../database/sql';
 import { loadFaults } from '../faults/load-faults';
 import type { Register } from '../register';
 import { loadItemFacts, type ItemFacts } from '../schedule/load-facts';
@@ -87,14 +89,23 @@ export function answersOf(
   return [...asked, ...remarks.flatMap(({ text, ...remark }) => (text ? { ...remark, text } : []))];
 }
 
+/** Those of an item's faults that name one of these inspections, or whose events do. An old item has many others. */
+function faultsNaming(db: Database, equipmentId: string, inspectionIds: string[]): Promise<string[]> {
+  const sql = `SELECT fault.id FROM fault CROSS JOIN json_each(?) WHERE equipmentId = ? AND (instr(doc, json_quote(value))
+    OR EXISTS (SELECT 1 FROM faultEvent WHERE faultId = fault.id AND instr(faultEvent.doc, json_quote(value))))`;
+  return selectIds(db, sql, [JSON.stringify(inspectionIds), equipmentId]);
+}
+
 export function getInspectionDetail(register: Register, id: string): Promise<InspectionDetail> {
   return register.read(async ({ db, today }) => {
     const inspection = await requireInspection(db, id);
-    const checklist = await findRecord(db, 'checklist', inspection.checklistId);
-    const faults = await loadFaults(db, 'equipmentId', [inspection.equipmentId]);
-    const equipment = await findRecord(db, 'equipment', inspection.equipmentId);
+    const { checklist, equipment } = await readTogether(db, (together) => ({
+      checklist: findRecord(together, 'checklist', inspection.checklistId),
+      equipment: findRecord(together, 'equipment', inspection.equipmentId),
+    }));
     const facts = equipment && (await loadItemFacts(db, equipment));
     const ownIds = withCorrectedIds(id, facts?.inspections ?? [inspection]);
+    const faults = await loadFaults(db, 'id', await faultsNaming(db, inspection.equipmentId, ownIds));
     return {
       inspection,
       equipment,

@@ -59,8 +59,8 @@ export async function findNextStop(db: Database): Promise<string | undefined> {
     `(SELECT equipmentId FROM ${STOPS} WHERE state = 'waiting' AND position >= ${position} ORDER BY position LIMIT 1)`;
   const last =
     '(SELECT position FROM walk_round JOIN walk_stop USING (owner) WHERE owner = ? AND equipmentId = lastId)';
-  const sql = `SELECT coalesce(${firstFrom(last)}, ${firstFrom('-1')})`;
-  return (await selectValue<string | null>(db, sql, [owner, owner, owner])) ?? undefined;
+  const sql = `SELECT coalesce(${firstFrom(last)}, ${firstFrom('-1')}) FROM walk_round WHERE owner = ?`;
+  return (await selectValue<string | null>(db, sql, [owner, owner, owner, owner])) ?? undefined;
 }
 
 export function getNextStop(register: Register): Promise<string | undefined> {
