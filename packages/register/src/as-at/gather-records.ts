@@ -32,7 +32,7 @@ export async function planBatches(register: Register, end: Instant): Promise<str
   return batches;
 }
 
-/** Those who were ever in the lot, less those whom each of its deletions knew of. */
+/** The lot's past and present members that some deletion of the lot did not know about. */
 async function membersUnknownToDeletion(db: Database, lotId: string): Promise<string[]> {
   const known = (await findRecords(db, 'revision', 'entityId', [lotId]))
     .flatMap(({ changes }) => changes.filter(({ field, to }) => field === 'knownWork' && to))

@@ -3,6 +3,7 @@ import type { Database } from '../database/database.types';
 import { docOfColumns, listedIn, selectDocs, selectIds } from '../database/sql';
 import type { Register, Transaction } from '../register';
 import { dueOfRow, type ScheduleRow } from '../schedule/schedule-rows';
+import { rehearse } from '../store/rehearse';
 import { commitInBulk, itemsEdited, planBulkChange, type BulkChange, type BulkOptions } from './bulk-change';
 
 /** A missing day is that of removed equipment. */
@@ -73,26 +74,12 @@ async function tryChange(
   return preview;
 }
 
-/** Carries the result out of a transaction that it rolls back. */
-class Undone extends Error {
-  constructor(readonly preview: BulkPreview) {
-    super();
-  }
-}
-
-/** Makes the change and rolls it back, so that the preview cannot differ from what saving does. */
-export async function previewBulkChange(
+/** Changes nothing. */
+export function previewBulkChange(
   register: Register,
   ids: readonly string[],
   change: BulkChange,
   options: BulkOptions = {},
 ): Promise<BulkPreview> {
-  try {
-    return await register.write(async (tx) => {
-      throw new Undone(await tryChange({ ...tx, keepsChangeLog: false }, ids, change, options));
-    });
-  } catch (error) {
-    if (error instanceof Undone) return error.preview;
-    throw error;
-  }
+  return rehearse(register, (tx) => tryChange({ ...tx, keepsChangeLog: false }, ids, change, options));
 }

@@ -8,6 +8,7 @@ import {
   photosIn,
   refuseIfAny,
   remarkOn,
+  unlessEmpty,
   worstSeverityOf,
   type Answer,
   type FormChecks,
@@ -28,8 +29,6 @@ interface Findings {
   >;
   faultEdits: Edit[];
 }
-
-const unlessEmpty = <Item>(items: Item[] | undefined): Item[] | undefined => (items?.length ? items : undefined);
 
 /** Checks a filled form, and gives what its inspection records and what that does to the item's faults. */
 export function planFindings(

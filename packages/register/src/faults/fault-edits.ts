@@ -6,6 +6,7 @@ import {
   latestEventIds,
   recheckSteps,
   t,
+  unlessEmpty,
   withCorrectedIds,
   type Check,
   type Fault,
@@ -30,8 +31,6 @@ export interface Finding extends Pick<
   /** Its periods give the first deadline. */
   site: Site | undefined;
 }
-
-const unlessEmpty = (photos: string[] | undefined): string[] | undefined => (photos?.length ? photos : undefined);
 
 export function raisedFault(id: string, { defect, note, photos, site, ...finding }: Finding): Edit {
   const wording =

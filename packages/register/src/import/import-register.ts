@@ -6,6 +6,7 @@ import { countFaults } from '../faults/fault-cache';
 import { dueCondition } from '../queries/equipment-filter';
 import type { Reader, Register, Transaction } from '../register';
 import type { CommitOptions } from '../store/commit';
+import { rehearse } from '../store/rehearse';
 import { findLayout } from './find-layout';
 import type { ImportChoices, OnProgress, Sheet } from './import.types';
 import { loadPlan } from './load-plan';
@@ -87,18 +88,11 @@ async function countsOf(reader: Reader): Promise<Counts> {
   };
 }
 
-/** Thrown to undo a rehearsal. */
-class Rehearsed extends Error {
-  constructor(readonly effect: ImportEffect) {
-    super();
-  }
-}
-
 /**
  * What the import does to the register's counts, taking changed units as corrections. It loads the rows and undoes
  * that, so that lots and areas are allowed for too. Throwing from `onProgress` stops it.
  */
-export async function rehearseImport(
+export function rehearseImport(
   register: Register,
   preview: ImportPlan,
   onProgress?: OnProgress,
@@ -109,20 +103,15 @@ export async function rehearseImport(
     unitChange: 'correction',
     openFaults: 'keep',
   };
-  try {
-    return await register.write(async (tx) => {
-      const before = await countsOf(tx);
-      const wasCurrent = preview.basis === (await basisOf(tx));
-      try {
-        await load(tx, preview, { ...answers, onProgress });
-        throw new Rehearsed({ before, after: await countsOf(tx) });
-      } finally {
-        // SQLite counts undone writes too, but they do not outdate the preview.
-        if (wasCurrent) preview.basis = await basisOf(tx);
-      }
-    });
-  } catch (error) {
-    if (error instanceof Rehearsed) return error.effect;
-    throw error;
-  }
+  return rehearse(register, async (tx) => {
+    const before = await countsOf(tx);
+    const wasCurrent = preview.basis === (await basisOf(tx));
+    try {
+      await load(tx, preview, { ...answers, onProgress });
+      return { before, after: await countsOf(tx) };
+    } finally {
+      // SQLite counts undone writes too, but they do not outdate the preview.
+      if (wasCurrent) preview.basis = await basisOf(tx);
+    }
+  });
 }

@@ -24,7 +24,7 @@ export type LeftOutReason = (typeof LEFT_OUT_REASONS)[number];
 
 export type Candidate = Pick<ScheduleRow, 'id' | 'tagKey'> & { prospect: Prospect };
 
-/** Items that the chosen split cannot part. */
+/** Items that are alike in every field by which the suggestions are split. */
 export interface Kind extends Pick<
   ScheduleRow,
   'siteId' | 'areaId' | 'zone' | 'environment' | 'protection' | 'type' | 'maker'

@@ -44,7 +44,7 @@ export async function leftWhileHeld(db: Database, itemIds: readonly string[], ne
   });
 }
 
-/** The same, among all of the register's items. */
+/** `leftWhileHeld` for the whole register. */
 export async function allLeftWhileHeld(db: Database): Promise<string[]> {
   const sql = `SELECT DISTINCT equipmentId AS id FROM lot_state CROSS JOIN former_member ON lotId = lot_state.id
     WHERE samplePercent = ?`;

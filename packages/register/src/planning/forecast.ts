@@ -137,7 +137,7 @@ interface Kept {
   forecasts: Map<string, Promise<Forecast>>;
 }
 
-/** The Plan's two, and a shutdown's. */
+/** Enough for the Plan with lots, the Plan without them, and one shutdown. */
 const FORECASTS_KEPT = 3;
 const keptFor = new WeakMap<Register, Kept>();
 

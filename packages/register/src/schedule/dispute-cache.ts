@@ -68,7 +68,7 @@ async function forgetDisputes(db: Database, entity: Entity, ids: string[]): Prom
   ]);
 }
 
-/** Gives the deleted ones among these items, but for those that stay scheduled because that is in dispute. */
+/** Gives the deleted items that leave the schedule. One whose deletion is in dispute stays on it. */
 export async function refreshDeletedItems(db: Database, items: readonly Equipment[]): Promise<Set<Equipment>> {
   const tombstones = items.filter(({ deleted }) => deleted);
   // An item that was never edited was never deleted.

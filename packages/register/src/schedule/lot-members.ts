@@ -5,7 +5,7 @@ import { docOfColumns, JSON_LIST, selectDocs } from '../database/sql';
 import type { Reader } from '../register';
 import { dueOfRow, type ScheduleRow } from './schedule-rows';
 
-/** What the lot rules read of a member, but for what only tells it from the others. */
+/** The columns that the lot rules read, without those that only identify a member. */
 const STANDING_COLUMNS = [
   'siteId',
   'zone',

@@ -26,7 +26,7 @@ async function revisionsOf(db: Database, ids: string[]): Promise<Map<string, Rev
   return groupBy(await findRecords(db, 'revision', 'entityId', ids), ({ entityId }) => entityId);
 }
 
-/** A past inspection is judged by the interval of its own day. That is found by undoing the later edits of its item, area and lot. */
+/** Adds each item's interval on a past day, found by undoing the later edits of the item, its area and its lot. */
 export async function withPastIntervals(db: Database, items: readonly ItemFacts[]): Promise<FactsWithPast[]> {
   const scheduled = items.map(asScheduled);
   const itemEdits = await revisionsOf(

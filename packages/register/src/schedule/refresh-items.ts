@@ -26,7 +26,7 @@ interface Stored {
   rows: CachedRows;
 }
 
-/** By then, a statement that was begun in this task has been sent. */
+/** Waits long enough for a statement that was just started to be sent to SQLite. */
 const nextTask = (): Promise<void> => new Promise((resume) => setTimeout(resume));
 
 /** Works out the cached rows of items, and then of their lots. The caches of faults and rounds must be current. */

@@ -73,7 +73,7 @@ function roundsUntouchedBy(visits: readonly Visit[], rounds: readonly Round[]): 
   return rounds.slice(0, Math.max(first, 0));
 }
 
-/** What of a round can alter the schedule of a member that was not itself inspected. */
+/** The round without its count of picks done, which alters no other member's schedule. */
 const outcomeOf = (round: Round): string => JSON.stringify({ ...round, picksDone: 0 });
 
 export interface RoundChanges {

@@ -139,7 +139,7 @@ export function listConflicts(register: Register, offset = 0): Promise<Page<Conf
   });
 }
 
-/** Of all that are open, for selecting them at once. */
+/** The ids of all open conflicts, so that they can be selected at once. */
 export function listConflictIds(register: Register): Promise<string[]> {
   return register.read(async ({ db }) => {
     const lists = await openConflicts<{ id: string }>(db, 'id', 0, await countOpenConflicts(db));

@@ -2,7 +2,7 @@ import { digest } from '../sync/versions';
 import { searchKey } from '../utils/text-keys';
 
 const ISSUE = /[\s,(]*\b(issue|iss|rev)\b\.?\s*(no\.?)?[\s:]*\d+\)?|(?<=\d\s?[XU])\s?\/\s?\d{1,2}\b/gi;
-// A slash or a space can also be inside a number, so alone they part two only after the end of one.
+// A slash or a space can also be inside a number, so it separates two only where the first looks complete.
 const BETWEEN_NUMBERS = /[,;&+|\n]|\s(?:\/|and)\s|(?<=\d{3}\s?[XU]?)[\s/]+(?=[a-z]{3}.*\d{3})(?!atex|ukex)/i;
 
 /** The numbers in an item's certificate field, which often holds an ATEX and an IECEx one, without issue numbers. */

@@ -1,7 +1,7 @@
 import type { Checkpoint, CheckpointRefusal } from '../api/sync.types';
 import { t } from '../i18n';
 
-/** Why a backend must not serve a device that remembers this of it. */
+/** Refuses a device whose last sync was with another register, or with history that this backend lacks. */
 export function checkpointRefusal(
   checkpoint: Checkpoint,
   backend: { registerId: string; knowsToken: boolean },
