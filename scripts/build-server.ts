@@ -17,8 +17,8 @@ const require = createBundleRequire(import.meta.url);`;
 rmSync(OUTPUT, { recursive: true, force: true });
 const { metafile } = await build({
   absWorkingDir: ROOT,
-  entryPoints: ['apps/server/src/main.ts', 'apps/server/src/**/*-thread.ts'],
-  // A thread is looked for beside the code that starts it.
+  entryPoints: ['apps/server/src/main.ts', 'apps/server/src/**/*-thread.ts', 'apps/server/src/**/*-process.ts'],
+  // A worker is looked for beside the code that starts it.
   entryNames: '[name]',
   outdir: BIN,
   bundle: true,

@@ -3,7 +3,7 @@ import { buildApp, type AppOptions } from './api/app';
 import type { Api } from './api/api.types';
 import { acceptCommands } from './command-channel';
 import type { ServerContext } from './services/context';
-import { startPushThread } from './services/push-queue';
+import { startPushProcess } from './services/push-queue';
 import { missingSignInSettings } from './services/sign-in';
 
 export interface RunningServer {
@@ -39,7 +39,7 @@ export async function startServer(context: ServerContext, options: AppOptions): 
   try {
     // Opened now if it is in use, so that a newer database or a failed migration stops the start.
     if (database.exists() || missingSignInSettings(config).length === 0) {
-      await Promise.all([database.connect(), startPushThread()]);
+      await Promise.all([database.connect(), startPushProcess()]);
       if (database.engine === 'embedded') stopCommands = await acceptCommands(context);
     }
     await app.listen({ host: config.HOST, port: config.PORT });

@@ -14,8 +14,8 @@ const scratch = mkdtempSync(join(tmpdir(), 'hei-strain-'));
 const DATA_DIR = join(scratch, 'data');
 /** Only a hang reaches this, however slow the machine. */
 const PATIENT = { timeout: 300_000 };
-/** Half of what the server is said to need. Its threads get the same, so a runaway merge meets the limit sooner. */
-const SMALL_HEAP = '--max-old-space-size=256';
+/** Far less than the server is said to need. Its workers follow it, so a runaway merge meets the limit sooner. */
+const SMALL_HEAP = '--max-old-space-size=160';
 let provider, server, backend;
 
 async function start() {

@@ -28,7 +28,7 @@ export async function syncRoutes(api: Api, context: ServerContext): Promise<void
     if (sessionId && statusCode === 200) await noteSync(context, sessionId, syncedAt);
   });
 
-  // The push's own thread parses its body, and checks it against the schema below.
+  // The push process parses its body, and checks it against the schema below.
   api.removeAllContentTypeParsers();
   api.addContentTypeParser('application/json', { parseAs: 'buffer' }, (_request, json, done) => done(null, json));
 

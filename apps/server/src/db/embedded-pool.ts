@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import type { PostgresPool, PostgresPoolClient } from 'kysely';
-import { startThread, type Thread } from '../threads';
+import { startThread, type JobWorker } from '../workers';
 import type { EngineJobs } from './engine-thread';
 import { DatabaseDown } from './postgres-pool';
 
@@ -37,7 +37,7 @@ async function keepUp(query: Query): Promise<void> {
  */
 export async function openEmbeddedPool(folder: string): Promise<EmbeddedPool> {
   const connection = new Mutex();
-  let engine: Thread<EngineJobs>;
+  let engine: JobWorker<EngineJobs>;
   let halted: { error: Error; at: number } | undefined;
   let uses = 0;
 

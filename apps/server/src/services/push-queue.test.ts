@@ -1,5 +1,5 @@
 import { afterEach, expect, test, vi } from 'vitest';
-import { createPushQueue, inPushThread, MAX_STEP_MS } from './push-queue';
+import { createPushQueue, inPushProcess, MAX_STEP_MS } from './push-queue';
 
 const TOO_COSTLY = { status: 413, message: expect.stringContaining('memory or time') };
 /** Within every limit on a push's size, and yet over 100 MB once it is parsed. */
@@ -10,16 +10,16 @@ const read = (call, body) => call('read', { json: Buffer.from(body), senderName:
 
 afterEach(() => vi.useRealTimers());
 
-test('refuses a push that outgrows its thread’s heap, and takes the next in a new thread', async () => {
-  const inSmallThread = createPushQueue(64);
-  await expect(inSmallThread((call) => read(call, COSTLY))).rejects.toMatchObject(TOO_COSTLY);
-  expect(await inSmallThread((call) => read(call, CHEAP))).toEqual([]);
+test('refuses a push that outgrows its heap, and takes the next in a new process', async () => {
+  const withSmallHeap = createPushQueue(64);
+  await expect(withSmallHeap((call) => read(call, COSTLY))).rejects.toMatchObject(TOO_COSTLY);
+  expect(await withSmallHeap((call) => read(call, CHEAP))).toEqual([]);
 });
 
 test('refuses a push that outlasts its time, and takes the same one when it does not', async () => {
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
   const lasting = (ms) =>
-    inPushThread((call) => {
+    inPushProcess((call) => {
       const reading = read(call, COSTLY);
       vi.advanceTimersByTime(ms);
       return reading;

@@ -1,34 +1,36 @@
 // A push within every limit on its size can still be built to cost far more to check or merge than any real one. So the
-// process gives its pushes, in turn, to a thread that has a heap of its own and can be stopped.
+// server gives its pushes, in turn, to a process that has a heap of its own and can be stopped.
 
+import { getHeapStatistics } from 'node:v8';
 import { Mutex } from 'async-mutex';
-import { startThread, type Thread } from '../threads';
+import { OUT_OF_MEMORY, startProcess, type JobWorker } from '../workers';
 import { ServiceError, tooLarge } from './errors';
-import type { PushJobs } from './push-thread';
+import type { PushJobs } from './push-process';
 
-const HEAP_MB = 512;
+/** No more than the server itself was given. */
+const HEAP_MB = Math.min(512, Math.floor(getHeapStatistics().heap_size_limit / 2 ** 20));
 /** Less than PostgreSQL lets a transaction stand idle. */
 export const MAX_STEP_MS = 25_000;
 
-type PushThread = Thread<PushJobs>;
+type PushProcess = JobWorker<PushJobs>;
 
 /** The work may end its turn after its last call, so that the next push is checked while this one is stored. */
-type PushQueue = <Result>(work: (call: PushThread['call'], endTurn: () => void) => Promise<Result>) => Promise<Result>;
+type PushQueue = <Result>(work: (call: PushProcess['call'], endTurn: () => void) => Promise<Result>) => Promise<Result>;
 
 const tooCostly = (): ServiceError => tooLarge('The push takes more memory or time than the backend gives to one.');
 
 function explain(error: Error & Partial<ServiceError>): Error {
   const { status, code = '', message, details } = error;
-  if (code === 'ERR_WORKER_OUT_OF_MEMORY') return tooCostly();
-  // An error loses its class on the way out of a thread.
+  if (code === OUT_OF_MEMORY) return tooCostly();
+  // An error loses its class on the way out of a worker.
   return status ? new ServiceError(status, code, message, details) : error;
 }
 
-function withTimeLimit(thread: PushThread): PushThread['call'] {
+function withTimeLimit(worker: PushProcess): PushProcess['call'] {
   return (name, ...args) => {
-    const deadline = setTimeout(() => void thread.stop(tooCostly()), MAX_STEP_MS);
+    const deadline = setTimeout(() => void worker.stop(tooCostly()), MAX_STEP_MS);
     const finish = (): void => clearTimeout(deadline);
-    const result = thread.call(name, ...args);
+    const result = worker.call(name, ...args);
     void (result as Promise<unknown>).then(finish, finish);
     return result;
   };
@@ -36,12 +38,12 @@ function withTimeLimit(thread: PushThread): PushThread['call'] {
 
 export function createPushQueue(heapMb: number): PushQueue {
   const turn = new Mutex();
-  let running: PushThread | undefined;
+  let running: PushProcess | undefined;
   return async (work) => {
     const endTurn = await turn.acquire();
     try {
       if (!running || running.failure()) {
-        running = startThread<PushJobs>('push-thread', import.meta.url, { maxOldGenerationSizeMb: heapMb });
+        running = startProcess<PushJobs>('push-process', import.meta.url, heapMb);
         await running.call('start');
       }
       return await work(withTimeLimit(running), endTurn);
@@ -53,9 +55,9 @@ export function createPushQueue(heapMb: number): PushQueue {
   };
 }
 
-export const inPushThread = createPushQueue(HEAP_MB);
+export const inPushProcess = createPushQueue(HEAP_MB);
 
 /** So that the first push need not wait for it. */
-export function startPushThread(): Promise<void> {
-  return inPushThread(async () => undefined);
+export function startPushProcess(): Promise<void> {
+  return inPushProcess(async () => undefined);
 }

@@ -4,7 +4,7 @@ import { lockHead, type Head } from '../db/head';
 import { findPeople } from '../db/people';
 import { findStored, readPage, storeMerge, type Found, type Wanted } from '../db/records';
 import type { ServerContext } from './context';
-import { inPushThread } from './push-queue';
+import { inPushProcess } from './push-queue';
 import { instantOf, receiptOf, requireKnownCheckpoint } from './receipts';
 import { roleOf } from './roles';
 
@@ -44,7 +44,7 @@ export function push(
   json: Uint8Array,
 ): Promise<Buffer> {
   const { database } = context;
-  return inPushThread(async (call, endTurn) => {
+  return inPushProcess(async (call, endTurn) => {
     const db = await database.connect();
     const sent = { json, senderName: person.name, now: Date.now() };
     const sender = await senderOf(context, person, await call('read', sent, (wanted) => findCommitted(db, wanted)));

@@ -16,7 +16,7 @@ import {
 } from '@hei/shared';
 import { z } from 'zod';
 import type { Found, MergeRows, Wanted } from '../db/records';
-import { offerJobs } from '../threads';
+import { offerJobs } from '../workers';
 import { invalidRequest, ServiceError, tooLarge } from './errors';
 import { parseJsonBody } from './json-body';
 
