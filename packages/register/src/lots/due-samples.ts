@@ -11,11 +11,11 @@ import { loadRounds } from '../schedule/load-rounds';
 interface DueLots {
   /** The eligible ones where a sample would postpone a due member, or a failed sample calls for the full cycle. */
   ids: string[];
-  /** How many would gain nothing, since their due members need inspecting anyway. */
-  withoutGain: number;
+  /** Those that would gain nothing, since their due members need inspecting anyway. */
+  withoutGain: string[];
 }
 
-async function findDueLots({ db, today }: Reader): Promise<DueLots> {
+export async function findDueLots({ db, today }: Reader): Promise<DueLots> {
   const [overdue, soon] = [dueCondition('overdue', today), dueCondition('due-soon', today)];
   const withDueMembers = await selectDocs<[lotId: string, outlooks: string[]]>(
     db,
@@ -36,12 +36,13 @@ async function findDueLots({ db, today }: Reader): Promise<DueLots> {
      GROUP BY lot.id HAVING NOT (${IS_INELIGIBLE})`,
     [JSON.stringify(wanted.map(([id]) => id))],
   );
-  return { ids, withoutGain: withDueMembers.length - wanted.length };
+  const isWanted = new Set(wanted);
+  return { ids, withoutGain: withDueMembers.filter((lot) => !isWanted.has(lot)).map(([id]) => id) };
 }
 
 export async function countDueSamples(register: Register): Promise<{ due: number; withoutGain: number }> {
   const { ids, withoutGain } = await register.read(findDueLots);
-  return { due: ids.length, withoutGain };
+  return { due: ids.length, withoutGain: withoutGain.length };
 }
 
 /** Opens a cycle in every lot whose sample is due, or in none. */

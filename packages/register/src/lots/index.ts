@@ -1,2 +1,2 @@
-export * from './due-samples';
+export { countDueSamples, generateDueSamples } from './due-samples';
 export * from './suggest-lots';

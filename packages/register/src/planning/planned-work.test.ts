@@ -78,6 +78,12 @@ describe('a work pack', () => {
     expect(await getWorkPack(register, await createWorkPack(register, PACK, items))).toMatchObject({ waiting: 5 });
   });
 
+  it('asks for no sample where every due member needs inspecting anyway', async () => {
+    const plant = await plantOf(5, { enteredDetailedAt: undefined });
+    await addLot(plant.register, plant);
+    expect((await previewWorkPack(plant.register, plant.items)).unsampled).toBe(0);
+  });
+
   it('refuses a past date, no inspector and no items', async () => {
     const { register, items } = await plantOf(1);
     await expect(createWorkPack(register, { ...PACK, finishBy: '2027-01-05' }, items)).rejects.toThrow('later day');

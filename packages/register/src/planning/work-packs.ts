@@ -1,4 +1,5 @@
 import {
+  dueSoonHorizon,
   MAX_PACK_ITEMS,
   parseOrRefuse,
   refuse,
@@ -9,7 +10,8 @@ import {
 } from '@hei/shared';
 import { patched } from '../commands/patch';
 import type { Database } from '../database/database.types';
-import { listedIn, selectCount, selectIds } from '../database/sql';
+import { JSON_LIST, listedIn, selectCount, selectIds } from '../database/sql';
+import { findDueLots } from '../lots/due-samples';
 import type { Register } from '../register';
 import { commit } from '../store/commit';
 import { created, deleted, edited, type Edit } from '../store/edits';
@@ -36,14 +38,20 @@ export function previewWorkPack(
   register: Register,
   itemIds: readonly string[],
 ): Promise<{ ids: string[]; alreadyPacked: number; unsampled: number }> {
-  return register.read(async ({ db }) => {
-    const ids = await packableIds(db, itemIds);
-    const count = (test: string): Promise<number> =>
-      selectCount(db, `${listedIn('schedule', 'id')} WHERE ${test}`, [JSON.stringify(ids)]);
+  return register.read(async (reader) => {
+    const ids = await packableIds(reader.db, itemIds);
+    const count = (test: string, ...params: string[]): Promise<number> =>
+      selectCount(reader.db, `${listedIn('schedule', 'id')} WHERE ${test}`, [JSON.stringify(ids), ...params]);
+    const { withoutGain } = await findDueLots(reader);
     return {
       ids,
       alreadyPacked: await count(`EXISTS (SELECT 1 FROM pack_item WHERE equipmentId = listed AND result = '')`),
-      unsampled: await count('lotId IN (SELECT id FROM lot_state WHERE openPicks IS NULL)'),
+      // An item that is due need not wait for a sample that would save nothing.
+      unsampled: await count(
+        `lotId IN (SELECT id FROM lot_state WHERE openPicks IS NULL) AND NOT (dueOn <= ? AND lotId IN ${JSON_LIST})`,
+        dueSoonHorizon(reader.today),
+        JSON.stringify(withoutGain),
+      ),
     };
   });
 }

@@ -1,7 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getEquipmentDetail } from '@hei/register';
-import { Button, Columns, Deferred, EditHistory, QueryScreen, Screen, Stack, TutorialTarget } from '../../components';
+import {
+  Button,
+  Columns,
+  Deferred,
+  EditHistory,
+  IconButton,
+  QueryScreen,
+  Screen,
+  Stack,
+  TutorialTarget,
+} from '../../components';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useRegisterQuery } from '../../hooks/useRegisterQuery';
 import type { RouteProps } from '../../navigation/routes.types';
@@ -23,6 +33,13 @@ export function EquipmentDetailScreen({ navigation, route }: RouteProps<'Equipme
   const { equipmentId } = route.params;
   const query = useRegisterQuery(getEquipmentDetail, equipmentId);
 
+  const edit = {
+    icon: 'create-outline',
+    label: t('common.edit'),
+    needs: 'edit-equipment',
+    testID: 'edit-equipment',
+    onPress: () => navigation.navigate('EquipmentEdit', { equipmentId }),
+  } as const;
   return (
     <QueryScreen title={t('equipment.title')} query={query}>
       {(detail) => {
@@ -47,16 +64,8 @@ export function EquipmentDetailScreen({ navigation, route }: RouteProps<'Equipme
             testID="equipment-detail-screen"
             actions={
               <>
-                {!equipment.deleted && (
-                  <Button
-                    variant="outlined"
-                    icon="create-outline"
-                    label={t('common.edit')}
-                    needs="edit-equipment"
-                    testID="edit-equipment"
-                    onPress={() => navigation.navigate('EquipmentEdit', { equipmentId })}
-                  />
-                )}
+                {/* A phone's header must leave room for a long tag number. */}
+                {!equipment.deleted && (isWide ? <Button variant="outlined" {...edit} /> : <IconButton {...edit} />)}
                 <BringBackButton equipment={equipment} />
                 <SavePdfButton kind="dossier" id={equipmentId} />
                 {isWide && inspect}

@@ -46,6 +46,7 @@ function PackActions({ pack }: { pack: PackSummary }): ReactElement {
       {pack.waiting > 0 && (
         <StartRoundButton variant="filled" name={pack.name} items={{ packId: pack.id, packPart: 'waiting' }} />
       )}
+      <SavePdfButton kind="work-pack" id={pack.id} />
       <Button
         variant="outlined"
         needs="plan-work"
@@ -72,7 +73,6 @@ function PackActions({ pack }: { pack: PackSummary }): ReactElement {
           onDismiss={close}
         />
       )}
-      <SavePdfButton kind="work-pack" id={pack.id} />
     </Row>
   );
 }

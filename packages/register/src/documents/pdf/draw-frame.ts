@@ -69,7 +69,8 @@ export function drawHeadAndFoot(pages: Pages, { siteName, logo, kindName, runnin
   const name = pages.wrap(siteName, width * 0.66 - indent, strong, 2);
   pages.write(name, left + indent, HEAD_TOP + (LOGO_BOX.height - heightOf(name.length, strong)) / 2, strong);
   pages.write(kindName, right, HEAD_TOP + 3, { ...strong, align: 'right' });
-  pages.write(pages.wrap(runningTitle, width * 0.3, SMALL, 1), right, HEAD_TOP + 15, smallRight);
+  if (runningTitle !== siteName)
+    pages.write(pages.wrap(runningTitle, width * 0.3, SMALL, 1), right, HEAD_TOP + 15, smallRight);
   pages.rule(MARGIN.top - 17);
 
   pages.rule(bottom + 12);

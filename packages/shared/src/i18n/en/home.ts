@@ -20,7 +20,7 @@ export const home = {
   tools: 'Register',
   findHint: 'Search and filter every site',
   find: 'Find equipment',
-  reportsHint: 'Overdue equipment and inspections done',
+  reportsHint: 'The audit pack, overdue equipment and inspections done',
   importHint: 'Load equipment from a spreadsheet',
   empty: {
     title: 'Start your register',

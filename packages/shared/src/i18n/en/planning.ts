@@ -21,7 +21,8 @@ export const plan = {
   noWork: 'No inspections are forecast here',
   chart: 'Month by month',
   comparison: 'Over three years, backlog included: {{with}} with lots, and {{without}} without.',
-  lotsCostMore: 'A lot can add hours: a shorter interval brings its members’ Detailed inspections forward.',
+  lotsCostMore:
+    'A lot can add hours: a sample can pick members before they are due, and a shorter interval brings Detailed inspections forward.',
   capacity: 'Crew capacity, {{hours}} h',
   overCapacity: 'Over capacity',
   monthsOver_one: '{{count}} month needs more than the crew’s {{hours}} hours.',
