@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { getHomeCounts, listEquipment } from '.';
 import { selectValue } from './database/sql';
 import { addPlant, allRecords, inspect, openNodeDatabase, openTestRegister } from './testing';
@@ -78,6 +78,50 @@ it('lets only screens read during a long write, and tells them when it is undone
   const [onScreen, toSend, inForm] = await Promise.all(reads);
   expect({ onScreen, toSend, inForm }).toEqual({ onScreen: 2, toSend: 0, inForm: 1 });
   expect(told).toEqual(['sync', 'draft']);
+});
+
+describe('when the disk fills during a long job', () => {
+  const add = ({ db }, name) => db.query(`INSERT INTO draft VALUES (?, '', '')`, [name]);
+  const held = ({ db }) => selectValue(db, 'SELECT group_concat(equipmentId) FROM draft');
+  /** As SQLite does when a read has to write changed pages out of its cache, and cannot. */
+  const readOnFullDisk = ({ db }) => db.exec('ROLLBACK').then(() => Promise.reject(new Error('disk full')));
+
+  it.each([
+    ['keeps none of it if a screen’s read undid its first part', readOnFullDisk, 'disk full', null],
+    ['keeps all of it if a screen’s read only failed', ({ db }) => db.query('SELECT nonsense'), 'done', 'a,b'],
+  ])('%s', async (_, read, outcome, kept) => {
+    const register = await openTestRegister();
+    const job = register.writeLong(async (tx) => {
+      await add(tx, 'a');
+      await Promise.all([expect(register.forScreens().read(read)).rejects.toThrow(), add(tx, 'b')]);
+      return 'done';
+    });
+    expect([await job.catch(({ message }) => message), await register.read(held)]).toEqual([outcome, kept]);
+  });
+
+  it.each([
+    ['a read', (register) => register.forScreens().read(readOnFullDisk)],
+    ['the commit before a save', (register) => register.write((tx) => add(tx, 'answer'))],
+  ])('tells the sync and the screens that %s undid its pages', async (_, interrupt) => {
+    const real = openNodeDatabase();
+    let isFull = false;
+    const exec = (sql) => (isFull && sql === 'COMMIT' ? Promise.reject(new Error('disk full')) : real.exec(sql));
+    const register = await openTestRegister({ database: { ...real, exec } });
+    const told = [];
+    register.subscribe((kind) => told.push(kind));
+    await register.writeSyncPage((tx) => add(tx, 'a'));
+    expect(await register.forScreens().read(held)).toBe('a');
+
+    isFull = true;
+    await expect(interrupt(register)).rejects.toThrow('disk full');
+    isFull = false;
+    await expect(register.writeSyncPage((tx) => add(tx, 'b'))).rejects.toThrow('disk full');
+    expect([await register.read(held), told]).toEqual([null, ['sync']]);
+
+    await register.writeSyncPage((tx) => add(tx, 'c'));
+    await register.commitSyncPages();
+    expect(await register.read(held)).toBe('c');
+  });
 });
 
 it('leaves a database from a newer release untouched', async () => {

@@ -58,7 +58,8 @@ export interface Register extends Pick<RegisterOptions, 'clock' | 'newId' | 'kee
   writeLong<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
   /**
    * For a page of a long sync, which can be had again if it is lost. Pages share a transaction, which is committed every
-   * 5 to 30 seconds, and before any `write`. If a page throws, those not yet committed are undone too.
+   * 5 to 30 seconds, and before any `write`. If a page throws, those not yet committed are undone too. If other work
+   * undoes them, the next page throws, or else `commitSyncPages` does.
    */
   writeSyncPage<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
   commitSyncPages(): Promise<void>;
@@ -74,8 +75,7 @@ export async function openRegister(options: RegisterOptions): Promise<Register> 
 
   const listeners = new Set<(kind: WriteKind) => void>();
   const screenReads = new WaitingReads();
-  // A screen may be showing work that has now been undone.
-  const transactions = new Transactions(db, () => screenReads.takeWereAdmitted() && announce('sync'));
+  const transactions = new Transactions(db, () => announce('sync'));
   let corrected = await readClockCorrection(db);
   const now = (): number => corrected(clock());
   // A backlog is left by a sync that was killed.
@@ -118,7 +118,7 @@ export async function openRegister(options: RegisterOptions): Promise<Register> 
   }
 
   async function transact<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
-    await syncPages.commit();
+    await syncPages.commitBeforeOtherWork();
     const result = await transactions.run(() => perform(work));
     await transactions.commit();
     return result;
@@ -134,9 +134,9 @@ export async function openRegister(options: RegisterOptions): Promise<Register> 
     return result;
   }
 
-  const reader = (): Reader => ({ db, today: localDay(now()) });
-  const read: Register['read'] = (work) => enqueue(() => work(reader()));
-  const readSoon: Register['read'] = (work) => screenReads.add(() => work(reader()), enqueue);
+  const readNow: Register['read'] = (work) => transactions.read(() => work({ db, today: localDay(now()) }));
+  const read: Register['read'] = (work) => enqueue(() => readNow(work));
+  const readSoon: Register['read'] = (work) => screenReads.add(() => readNow(work), enqueue);
 
   const register: Register = {
     clock,
@@ -158,7 +158,7 @@ export async function openRegister(options: RegisterOptions): Promise<Register> 
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    close: () => (closing ??= enqueue(() => syncPages.commit().finally(() => db.close()))),
+    close: () => (closing ??= enqueue(() => syncPages.commitBeforeOtherWork().finally(() => db.close()))),
   };
   const forScreens: Register = {
     ...register,

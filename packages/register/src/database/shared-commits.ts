@@ -13,6 +13,7 @@ const SHARE_OF_TIME = 0.04;
 export class SharedCommits {
   private openedAt = 0;
   private waitMs = SHORTEST_WAIT_MS;
+  private untoldFailure?: { error: unknown };
 
   constructor(
     private readonly transactions: Transactions,
@@ -21,6 +22,7 @@ export class SharedCommits {
   ) {}
 
   async add<Result>(work: () => Promise<Result>): Promise<Result> {
+    this.tellFailure();
     if (!this.transactions.isOpen) this.openedAt = this.clock();
     const result = await this.transactions.run(work);
     if (Math.abs(this.clock() - this.openedAt) >= this.waitMs) await this.commit();
@@ -28,6 +30,27 @@ export class SharedCommits {
   }
 
   async commit(): Promise<void> {
+    this.tellFailure();
+    await this.commitIfOpen();
+  }
+
+  /** If this fails, the next `add` or `commit` throws too, or the job would build on pieces that have been undone. */
+  async commitBeforeOtherWork(): Promise<void> {
+    try {
+      await this.commitIfOpen();
+    } catch (error) {
+      this.untoldFailure = { error };
+      throw error;
+    }
+  }
+
+  private tellFailure(): void {
+    const failure = this.untoldFailure;
+    this.untoldFailure = undefined;
+    if (failure) throw failure.error;
+  }
+
+  private async commitIfOpen(): Promise<void> {
     if (!this.transactions.isOpen) return;
     const startedAt = this.clock();
     await this.transactions.commit();

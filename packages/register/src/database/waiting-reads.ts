@@ -6,7 +6,6 @@ const TIME_TO_DRAW_MS = 40;
 /** The reads that screens are waiting for. A long job lets them in between two of its statements. */
 export class WaitingReads {
   private readonly waiting = new Set<() => Promise<unknown>>();
-  private wereAdmitted = false;
 
   /** Runs the read once: when `enqueue` gives it its turn, or earlier if a job gives way. */
   add<Result>(read: () => Promise<Result>, enqueue: (turn: () => Promise<void>) => Promise<void>): Promise<Result> {
@@ -26,15 +25,7 @@ export class WaitingReads {
     return { ...db, query };
   }
 
-  /** Whether a job has let any read in since this was last asked. */
-  takeWereAdmitted(): boolean {
-    const { wereAdmitted } = this;
-    this.wereAdmitted = false;
-    return wereAdmitted;
-  }
-
   private async admit(): Promise<void> {
-    this.wereAdmitted = true;
     while (this.waiting.size > 0) {
       for (const run of this.waiting) await run();
       await new Promise((resume) => setTimeout(resume, TIME_TO_DRAW_MS));
