@@ -25,8 +25,9 @@ export function useTrend(): Loadable<TrendPoint[]> & { progress: number | undefi
     const later = (delay: number): void => void setTimeout(() => void step().catch(setFailure), delay);
     async function step(): Promise<void> {
       if (stopper.signal.aborted) return;
-      // Each page of a long sync would outdate the work.
-      if (loop?.getStatus().catchingUp) return later(START_AFTER_MS);
+      // Each page of a long pull would outdate the work, and a long push would be slowed by it.
+      const sync = loop?.getStatus();
+      if (sync?.catchingUp || (sync?.phase === 'pushing' && sync.progress)) return later(START_AFTER_MS);
       const done = await advanceTrend(register, stopper.signal);
       setProgress(done ?? 1);
       if (done === undefined) await refetch();
