@@ -33,7 +33,7 @@ import { findDraft, type Draft } from '../commands/drafts';
 import { readTogether } from '../database/read-together';
 import { selectDocs } from '../database/sql';
 import { loadOpenFaults } from '../faults/load-faults';
-import type { Register } from '../register';
+import type { Reader, Register } from '../register';
 import { loadItemFacts } from '../schedule/load-facts';
 import { requireRecord } from '../store/read-records';
 
@@ -81,45 +81,47 @@ export function explainedDue(item: PlacedItem, schedule: Schedule, today: Day): 
   return { ...dueAsOf(schedule, today), explanation: explainDue(schedule, today) };
 }
 
+export async function readEquipmentDetail({ db, today }: Reader, id: string): Promise<EquipmentDetail> {
+  const equipment = await requireRecord(db, 'equipment', id);
+  const facts = await loadItemFacts(db, equipment);
+  const { area, site, lot, rounds } = facts;
+  const applying = asScheduled(facts);
+  const schedule = computeSchedule(facts);
+  const speaking = roundsSpeakingFor(facts);
+  const isPick = openPickOf(facts) !== undefined;
+  const { percents, certified, customFields } = await readTogether(db, (together) => ({
+    percents: selectDocs<number>(together, 'SELECT samplePercent AS doc FROM lot_state WHERE id = ?', [
+      lot?.id ?? null,
+    ]),
+    certified: withCertificateConditions(together, equipment),
+    customFields: liveCustomFields(together),
+  }));
+  const isSampled = percents.some((percent) => percent < FULL_PERCENT) && takesCover(facts);
+  return {
+    equipment,
+    area,
+    site,
+    lot,
+    schedule,
+    suitability: suitabilityOf(facts),
+    specialConditions: certified.specialConditions,
+    scheduledAs: { equipment: applying.equipment, area: applying.area, lot: applying.lot },
+    due: explainedDue(facts, schedule, today),
+    isPick,
+    mayBeCovered: isSampled && !isPick && isCoverable(schedule, today),
+    isDetailedLocked: isDetailedLocked(facts.inspections),
+    inspections: [...facts.inspections].reverse(),
+    installations: [...facts.installations].reverse(),
+    covers: rounds
+      .filter((each) => each.round.status === 'clean' && wasUnsampledMember(each))
+      .map(({ round }) => ({ lotId: round.lotId, openedOn: round.openedOn, holds: speaking.includes(round) }))
+      .sort((a, b) => compareText(b.openedOn, a.openedOn)),
+    openFaults: await loadOpenFaults(db, [id]),
+    customFields,
+    draft: await findDraft(db, id),
+  };
+}
+
 export function getEquipmentDetail(register: Register, id: string): Promise<EquipmentDetail> {
-  return register.read(async ({ db, today }) => {
-    const equipment = await requireRecord(db, 'equipment', id);
-    const facts = await loadItemFacts(db, equipment);
-    const { area, site, lot, rounds } = facts;
-    const applying = asScheduled(facts);
-    const schedule = computeSchedule(facts);
-    const speaking = roundsSpeakingFor(facts);
-    const isPick = openPickOf(facts) !== undefined;
-    const { percents, certified, customFields } = await readTogether(db, (together) => ({
-      percents: selectDocs<number>(together, 'SELECT samplePercent AS doc FROM lot_state WHERE id = ?', [
-        lot?.id ?? null,
-      ]),
-      certified: withCertificateConditions(together, equipment),
-      customFields: liveCustomFields(together),
-    }));
-    const isSampled = percents.some((percent) => percent < FULL_PERCENT) && takesCover(facts);
-    return {
-      equipment,
-      area,
-      site,
-      lot,
-      schedule,
-      suitability: suitabilityOf(facts),
-      specialConditions: certified.specialConditions,
-      scheduledAs: { equipment: applying.equipment, area: applying.area, lot: applying.lot },
-      due: explainedDue(facts, schedule, today),
-      isPick,
-      mayBeCovered: isSampled && !isPick && isCoverable(schedule, today),
-      isDetailedLocked: isDetailedLocked(facts.inspections),
-      inspections: [...facts.inspections].reverse(),
-      installations: [...facts.installations].reverse(),
-      covers: rounds
-        .filter((each) => each.round.status === 'clean' && wasUnsampledMember(each))
-        .map(({ round }) => ({ lotId: round.lotId, openedOn: round.openedOn, holds: speaking.includes(round) }))
-        .sort((a, b) => compareText(b.openedOn, a.openedOn)),
-      openFaults: await loadOpenFaults(db, [id]),
-      customFields,
-      draft: await findDraft(db, id),
-    };
-  });
+  return register.read((reader) => readEquipmentDetail(reader, id));
 }

@@ -1,13 +1,13 @@
 import type { Day, Grade, Inspected, Inspection, Remark } from '@hei/shared';
 import { withCertificateConditions } from '../audit/certificates';
-import { getAuthor } from '../commands/author';
 import { currentOwner } from '../commands/person';
 import { readSiteChecks } from '../commands/site-checks';
 import type { Database } from '../database/database.types';
 import { readTogether } from '../database/read-together';
+import { AUTHOR_SETTING, readSetting } from '../database/settings';
 import { findPackGrade } from '../planning/pack-progress';
 import type { Register } from '../register';
-import { getEquipmentDetail, type EquipmentDetail } from './equipment-detail';
+import { readEquipmentDetail, type EquipmentDetail } from './equipment-detail';
 
 export type PreviousReading = NonNullable<Remark['reading']> & { on: Day };
 
@@ -47,16 +47,17 @@ function latestReadings(newestFirst: readonly Inspection[]): Record<string, Prev
   return readings;
 }
 
-export async function getInspectionForm(register: Register, equipmentId: string): Promise<InspectionFormData> {
-  const [detail, author] = await Promise.all([getEquipmentDetail(register, equipmentId), getAuthor(register)]);
+/** The form saves its draft whole, so it must start from the latest, which may still wait behind an import or a sync. */
+export function getInspectionForm(register: Register, equipmentId: string): Promise<InspectionFormData> {
   return register.readSaved(async ({ db, today }) => {
+    const detail = await readEquipmentDetail({ db, today }, equipmentId);
     const { installations, inspections } = detail;
     const unitBegins = [...installations].reverse().findLastIndex(({ kind }) => kind === 'replacement') + 1;
     const ofUnit = inspections.filter(({ voided, installation }) => !voided && installation >= unitBegins);
     return {
       detail,
       inspected: await readInspected(db, detail),
-      author,
+      author: (await readSetting<string>(db, AUTHOR_SETTING)) ?? '',
       owner: await currentOwner(db),
       installationId: installations[0]?.id,
       pack: await findPackGrade({ db, today }, equipmentId),
