@@ -1,9 +1,11 @@
+import { setTimeout } from 'node:timers/promises';
 import { MAX_MERGED_RECORD_LENGTH, type Refusal } from '@hei/shared';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { checkBackup, createSite, restoreBackup } from '..';
 import { storeRecords } from '../store/store-records';
 import { addingEntry, allRecords } from '../testing';
 import { backupOf, busyDevice, emptyDevice, fileOf } from '../testing/test-backup';
+import { checkRecords, type RecordsFrame } from './check-records';
 import { jsonFrame } from './frame-contents';
 import { readFrames, writeFrames, type Frame } from './frames';
 
@@ -77,6 +79,14 @@ describe('a bad backup file', () => {
     await expect(checkBackup(fileOf(badRisk))).rejects.toThrow('equipment, field likelihood');
     expect(await causeOf(await rewritten(edit('[{', '[{{')))).toBe('damaged');
     expect(await causeOf(await rewritten((frames) => frames.slice(1)))).toBe('damaged');
+  });
+
+  it('is refused when a slow worker finds the bad record after the file has been read', async () => {
+    const slow = (frame: RecordsFrame) => setTimeout(5, frame).then(checkRecords);
+    const check = (bytes: Buffer) => checkBackup(fileOf(bytes), {}, [slow, slow, slow]);
+    expect((await check(full)).summary).toEqual((await checkBackup(fileOf(full))).summary);
+    const bad = await rewritten((frames) => [...frames.slice(0, -1), jsonFrame('site', '[{}]'), ...frames.slice(-1)]);
+    await expect(check(bad)).rejects.toThrow('site, field id');
   });
 
   it('has a frame of millions of objects, or a record with an endless list, refused unread', async () => {

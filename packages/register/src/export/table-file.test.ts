@@ -24,3 +24,15 @@ test('a workbook holds real dates and numbers, and tags as text', async () => {
     ['2027-03-01', 'never', 1],
   ]);
 });
+
+test.each(['csv', 'xlsx'])(
+  'a %s file fails, and does not just end, if a later batch cannot be read',
+  async (format) => {
+    async function* batches() {
+      yield ['P-1'];
+      throw new Error('unreadable');
+    }
+    const table = { columns: [{ heading: 'Tag', cellOf: String }], batches: batches() };
+    await expect(buffer(tableFile(table, format))).rejects.toThrow('unreadable');
+  },
+);

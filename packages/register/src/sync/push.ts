@@ -1,6 +1,7 @@
 import { t, type Checkpoint, type PushReply } from '@hei/shared';
 import { startedEarly } from '../database/read-ahead';
 import type { Transaction } from '../register';
+import { hasBacklog } from '../schedule/backlog';
 import { countWaitingEntries, removeEntries, setRejection } from './change-log';
 import { acceptRecords, releaseHeldBack } from './held-back';
 import { call, slowDownIfUnanswered, contentRefusalOf, type SyncContext, type Timed } from './sync-context';
@@ -41,7 +42,8 @@ async function keepReply(tx: Transaction, { seqs }: PushBatch, reply: Answered<P
 
   const upToDate = (await readSyncState(tx.db)).cursor === reply.cursorBefore;
   await keepReceipt(tx.db, reply, upToDate ? caughtUp(reply) : {});
-  return upToDate;
+  // Only a pull finishes the work that a failed one has left.
+  return upToDate && !(await hasBacklog(tx.db));
 }
 
 /** Sends what waits in the ChangeLog, oldest first. Says whether the replies showed that there is nothing to pull. */

@@ -3,6 +3,7 @@ import { followRole } from '../commands/person';
 import type { Database } from '../database/database.types';
 import { readSetting, writeSetting } from '../database/settings';
 import { noteBackendTime } from '../device-time';
+import { hasBacklog } from '../schedule/backlog';
 
 const SYNC_SETTING = 'sync';
 
@@ -22,6 +23,12 @@ export const PULL_FROM_THE_START = { cursor: START_OF_TIME, catchingUp: true };
 
 export async function readSyncState(db: Database): Promise<SyncState> {
   return (await readSetting<SyncState>(db, SYNC_SETTING)) ?? { checkpoint: {}, ...PULL_FROM_THE_START };
+}
+
+/** What to tell people. After the last page, a device is still catching up until it has worked out the due dates. */
+export async function readSyncProgress(db: Database): Promise<Pick<SyncState, 'catchingUp' | 'lastSyncAt'>> {
+  const { catchingUp, lastSyncAt } = await readSyncState(db);
+  return { catchingUp: catchingUp || (await hasBacklog(db)), lastSyncAt };
 }
 
 export async function updateSyncState(db: Database, change: Partial<SyncState>): Promise<void> {

@@ -4,11 +4,11 @@ import type { Reader } from '../register';
 import { createPaces, type SyncContext } from './sync-context';
 import { downloadPhoto } from './photo-transfer';
 import { problemOf, syncOnce } from './sync-pass';
-import { readSyncState } from './sync-state';
+import { readSyncProgress } from './sync-state';
 import type { SyncLoop, SyncOptions, SyncProblem, SyncStatus } from './sync.types';
 
 async function storedStatus({ db }: Reader): Promise<Partial<SyncStatus>> {
-  const { catchingUp, lastSyncAt } = await readSyncState(db);
+  const { catchingUp, lastSyncAt } = await readSyncProgress(db);
   const offset = (await readSetting<number>(db, CLOCK_OFFSET_SETTING)) ?? 0;
   return { catchingUp, lastSyncAt, clockErrorMs: Math.abs(offset) > CLOCK_TOLERANCE_MS ? -offset : undefined };
 }

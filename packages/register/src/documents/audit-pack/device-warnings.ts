@@ -1,7 +1,7 @@
 import { formatInstant, t } from '@hei/shared';
 import type { Register } from '../../register';
 import { countConflicts, countUnsent } from '../../sync/counts';
-import { readSyncState } from '../../sync/sync-state';
+import { readSyncProgress } from '../../sync/sync-state';
 
 const OLD_SYNC_MS = 24 * 60 * 60 * 1000;
 
@@ -14,7 +14,7 @@ export async function listPackWarnings(register: Register): Promise<string[]> {
     .map((kind) => t(`auditPack.incomplete.${kind}`, { count: counts[kind] }));
   if (!register.keepsChangeLog) return warnings;
 
-  const { lastSyncAt, catchingUp } = await register.read(({ db }) => readSyncState(db));
+  const { lastSyncAt, catchingUp } = await register.read(({ db }) => readSyncProgress(db));
   if (catchingUp || !lastSyncAt) warnings.push(t('auditPack.incomplete.catchingUp'));
   if (lastSyncAt && Math.abs(register.clock() - Date.parse(lastSyncAt)) > OLD_SYNC_MS)
     warnings.push(t('auditPack.incomplete.oldSync', { at: formatInstant(lastSyncAt) }));
