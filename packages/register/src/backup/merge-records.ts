@@ -64,7 +64,7 @@ export async function mergeRecords(
   records: TypedRecord[],
   edited: EditedRecords,
 ): Promise<Merged> {
-  // In the other modes only an empty register takes a backup.
+  // Outside Synchronised mode only an empty register takes a backup, so there is nothing to look up.
   const ids = tx.keepsChangeLog ? records.map(({ payload }) => payload.id) : [];
   const held = byId(await findRecords(tx.db, entity, 'id', ids));
   const groups = groupBy(records, ({ payload }) => outcomeOf(payload, held.get(payload.id)));

@@ -26,7 +26,7 @@ export async function* loadInBatches<Item>(
   }
   let done = 0;
   for await (const items of readAhead(batches())) {
-    // Or this thread would be busy before it had asked for the next.
+    // Lets the request for the next batch reach SQLite before this thread gets busy.
     await pauseIfMany(ids.length);
     yield items;
     done = Math.min(done + ROWS_AT_ONCE, ids.length);

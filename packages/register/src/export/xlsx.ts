@@ -40,14 +40,14 @@ export async function* xlsxFile<Item>(
   async function* rows(): AsyncGenerator<CellValue[]> {
     for await (const batch of batches) for (const item of batch) yield valuesOf(columns, cellsOf(item));
   }
-  // A phone can only compress the whole file at once, which would freeze a page for seconds.
+  // A phone has to compress the whole file at once. A browser streams it, or the page would freeze for seconds.
   if (!('CompressionStream' in globalThis)) {
     const writer = new XlsxStreamWriter(layout);
     for await (const row of rows()) writer.addRow(row);
     yield writer.finish();
     return;
   }
-  // With its texts in its cells, a large register would unpack to more than an import takes.
+  // With inline strings, a large register would unpack to more than an import accepts.
   const pieces = writeXlsxStream(rows(), { ...layout, inlineStrings: false }).getReader();
   for (let piece = await pieces.read(); !piece.done; piece = await pieces.read()) yield piece.value;
 }

@@ -91,10 +91,10 @@ interface Row {
 
 /** One pass through the backlog. Drop it if a step fails, since it remembers work that has then been undone. */
 export class BacklogPass {
-  /** By stage and id: the newest row that there was when it was taken. Rows up to that one ask for nothing more. */
+  /** By stage and id: the highest `seq` when the id was taken. Rows up to that one can skip it, as already done. */
   private readonly takenAt = STAGE_NAMES.map(() => new Map<string, number>());
   private taken?: { stage: number; lastSeq: number; ids: string[] };
-  /** How many of the listed ids it has come to. */
+  /** How many ids it has taken or skipped. */
   passed = 0;
 
   /** Does one short step. Gives false if none was left, so that the caches are current. */

@@ -3,7 +3,7 @@ import type { Database } from '../database/database.types';
 
 /** Packs a record's start and length into one number. No record is this long. */
 const SPAN = 2 ** 26;
-/** JSON writes any within a record as an escape. */
+/** Ends each record. None contains one, since JSON escapes it. */
 const NEWLINE = 10;
 
 /**
