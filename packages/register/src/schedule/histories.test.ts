@@ -54,7 +54,10 @@ const step = fc.record({
       defer: 2,
       miss: 2,
       review: 2,
-      conflict: 2,
+      conflict: 3,
+      placeConflict: 1,
+      settle: 2,
+      merge: 1,
     }).map(([action, weight]) => ({ arbitrary: fc.constant(action), weight })),
   ),
   item: fc.nat(ITEMS - 1),
@@ -64,6 +67,15 @@ const step = fc.record({
   fail: fc.option(fc.constantFrom(...SEVERITIES), { nil: undefined, freq: 2 }),
 });
 const history = fc.array(step, { minLength: 25, maxLength: 50 });
+
+/** As when another device's edit has lost to this version. */
+function dispute(register, entity, record, lost) {
+  const { version, createdAt, createdBy, updatedAt, updatedBy } = record;
+  const envelope = { id: register.newId(), version, createdAt, createdBy, updatedAt, updatedBy, deleted: false };
+  const about = { entity, entityId: record.id, loser: { ...record, ...lost }, fields: Object.keys(lost) };
+  const payload = { ...envelope, ...about, status: 'open' };
+  return register.write((tx) => storeRecords(tx, [{ entity: 'conflict', payload }]));
+}
 
 async function act(plant, { action, item, lot, number, grade, fail }) {
   const { register, items, lots, areas } = plant;
@@ -126,14 +138,28 @@ async function act(plant, { action, item, lot, number, grade, fail }) {
     review: () =>
       from(detail.inspections) &&
       api.reviewInspections(register, [from(detail.inspections).id], ['signed-off', 'sent-back'][lot], 'Seen'),
-    async conflict() {
-      const lost = from([{ areaId: areas[lot] }, { lotId }, { likelihood: 5 }, { deleted: !detail.equipment.deleted }]);
-      const { version, createdAt, createdBy, updatedAt, updatedBy } = detail.equipment;
-      const envelope = { id: register.newId(), version, createdAt, createdBy, updatedAt, updatedBy, deleted: false };
-      const dispute = { entityId: id, loser: { ...detail.equipment, ...lost }, fields: Object.keys(lost) };
-      const payload = { ...envelope, ...dispute, entity: 'equipment', status: 'open' };
-      await register.write((tx) => storeRecords(tx, [{ entity: 'conflict', payload }]));
+    conflict: () =>
+      dispute(
+        register,
+        'equipment',
+        detail.equipment,
+        from([
+          { areaId: areas[lot] },
+          { lotId },
+          { likelihood: 5 },
+          { deleted: !detail.equipment.deleted },
+          { enteredDetailedAt: '2020-01-06' },
+        ]),
+      ),
+    placeConflict: () =>
+      detail.lot && lot === 0
+        ? dispute(register, 'lot', detail.lot, { intervalMonths: 3 })
+        : dispute(register, 'area', detail.area, { zone: 0 }),
+    async settle() {
+      const conflictId = from(await api.listConflictIds(register));
+      if (conflictId) await [api.keepCurrent, api.restoreOther][lot](register, conflictId, AGREED);
     },
+    merge: () => api.mergeDuplicates(register, 'equipment', id, [from(items)], AGREED),
   };
   try {
     await actions[action]();
@@ -174,10 +200,10 @@ it('caches what a recomputation from the facts gives, after every step', async (
     if (records.length === recordsCompared) return;
     recordsCompared = records.length;
     await fresh.read((reader) => reader.db.exec('BEGIN').then(() => storeRecords(reader, records)));
-    const kept = await caches(register);
-    expect(kept).toEqual(await caches(fresh));
-    for (const table of neverFilled) if (kept[table].length > 0) neverFilled.delete(table);
+    const [kept, replayed] = [await caches(register), await caches(fresh)];
     await fresh.read(({ db }) => db.exec('ROLLBACK'));
+    expect(kept).toEqual(replayed);
+    for (const table of neverFilled) if (kept[table].length > 0) neverFilled.delete(table);
     await register.read(async ({ db }) => {
       const items = await selectDocs(db, 'SELECT doc FROM equipment JOIN schedule USING (id)');
       const fromWholeRecords = (await loadFacts(db, items)).map(scheduleRowOf);
