@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
-import { listEquipment, updateEquipment } from '..';
+import { generateSample, listEquipment, updateEquipment } from '..';
 import { storeRecords } from '../store/store-records';
-import { addPlant, allRecords, inspect, openTestRegister } from '../testing';
+import { addLot, addPlant, allRecords, inspect, openTestRegister } from '../testing';
+import { cacheContents } from '../testing/cache-contents';
 
 const dueDates = async (register) => (await listEquipment(register, {})).items.map(({ due }) => due.nextDueAt);
 
@@ -23,6 +24,25 @@ test('an edit during a long sync needs no reason for a date that a pulled inspec
 
   await updateEquipment(device, id, { description: 'Renamed' });
   expect(await dueDates(device)).toEqual(await dueDates(source));
+});
+
+test('a cycle that is stored during a long sync takes its place after those that were put off', async () => {
+  const source = await openTestRegister();
+  const lotId = await addLot(source, await addPlant(source, 3));
+  for (const year of [2027, 2029, 2031]) {
+    source.setToday(`${year}-01-06`);
+    for (const pick of await generateSample(source, lotId)) await inspect(source, pick, 'detailed');
+  }
+  const records = await allRecords(source);
+  const ofRound = (round) => records.filter(({ payload }) => payload.round === round);
+
+  const device = await openTestRegister();
+  await device.write((tx) => storeRecords(tx, [undefined, 2].flatMap(ofRound)));
+  await device.write((tx) => storeRecords(tx, ofRound(1), 'history'));
+  await device.write((tx) => storeRecords(tx, ofRound(3)));
+  const { cycle_member, lot_round } = await cacheContents(source);
+  expect(lot_round).toHaveLength(3);
+  expect(await cacheContents(device)).toMatchObject({ cycle_member, lot_round });
 });
 
 test('an item that arrives among new ones counts the inspection that came before it', async () => {

@@ -6,6 +6,7 @@ import { refreshCaches, type PutOff } from '../schedule/refresh-caches';
 import type { ScheduleEffects } from '../schedule/schedule-effects';
 import type { Edit } from './edits';
 import { insertRecords } from './insert-records';
+import { versionsBeforeMove } from './moved-records';
 
 /**
  * The one way in for facts, whether typed here, pulled or restored: stores them as they are, and recomputes the
@@ -19,12 +20,13 @@ export async function storeRecords(
   edits?: readonly Edit[],
 ): Promise<ScheduleEffects> {
   await forgetPastCounts(tx.db, records);
+  const moved = await versionsBeforeMove(tx.db, records, edits);
   const parts = groupBy(records, (record) => (ownerOf(record) ? record.entity : 'others'));
   await insertRecords(tx.db, parts.get('others'));
   const newItems = await findNewItems(tx.db, putOff === 'history-and-new-items' ? [] : records);
   await insertRecords(tx.db, parts.get('equipment'));
   if (!newItems.areSelfContained) await insertRecords(tx.db, parts.get('inspection'));
-  const effects = await refreshCaches(tx, records, newItems.facts(), putOff, edits);
+  const effects = await refreshCaches(tx, moved.concat(records), newItems.facts(), putOff, edits);
   // The longest statement of an import goes last, to run while its next step is prepared.
   if (newItems.areSelfContained) await insertRecords(tx.db, parts.get('inspection'));
   return effects;

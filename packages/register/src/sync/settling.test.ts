@@ -1,7 +1,8 @@
 import { ApiError } from '@hei/shared';
 import { describe, expect, it, vi } from 'vitest';
 import * as app from '..';
-import { allRecords, equipmentInput, inspect, syncInTurn, twoDevices } from '../testing';
+import { allRecords, equipmentInput, inspect, listedDue, syncInTurn, twoDevices } from '../testing';
+import { cacheContents } from '../testing/cache-contents';
 
 describe.each(['entry by entry', 'by refusing the request'])('a change rejected %s', (how) => {
   /** The backend will not take what Day shift does, until `relent`. */
@@ -40,6 +41,22 @@ describe.each(['entry by entry', 'by refusing the request'])('a change rejected 
     await app.updateEquipment(b, item, { serial: 'Newer' });
     await syncInTurn(b, a);
     expect(await app.countUnsent(a)).toMatchObject({ pending: 0, rejected: 1 });
+  });
+
+  it('takes back the history that a merge gave an item, when the merge is discarded', async () => {
+    const { a, b, item, plant } = await rejecting();
+    const spare = plant.items[1]!;
+    // Enough for the verdicts to be cached.
+    for (let count = 0; count < 4; count++) await inspect(b, spare, 'detailed', 'low');
+    await syncInTurn(b, a);
+    await app.mergeDuplicates(a, 'equipment', item, [spare]);
+    await syncInTurn(a);
+    expect(await listedDue(a, item)).toMatchObject({ nextDueAt: '2029-01-06' });
+
+    for (const { id } of (await app.listRejectedChanges(a)).items) await app.discardChange(a, id);
+    await syncInTurn(a);
+    expect(await listedDue(a, item)).toMatchObject({ nextDueAt: '2027-01-06' });
+    expect(await cacheContents(a)).toEqual(await cacheContents(b));
   });
 
   it.each(['oldest', 'newest'])('leaves the device as the backend has it, when discarded %s first', async (order) => {
