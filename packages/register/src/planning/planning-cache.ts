@@ -62,9 +62,8 @@ async function refreshPackItems(db: Database, facts: FactsById): Promise<void> {
 
 async function refreshDeferrals(db: Database, facts: FactsById): Promise<void> {
   const deferrals = byItem(await findRecords(db, 'deferral', 'equipmentId', facts.keys()));
-  await db.query(`DELETE FROM deferred_item WHERE equipmentId IN ${JSON_LIST}`, [
-    JSON.stringify([...deferrals.keys()]),
-  ]);
+  // An item with no deferral may have had one that was rejected and discarded.
+  await db.query(`DELETE FROM deferred_item WHERE equipmentId IN ${JSON_LIST}`, [JSON.stringify([...facts.keys()])]);
   const rows = [...deferrals].flatMap(([id, own]) => {
     const standing = standingDeferral(own, facts.get(id) as ScheduleFacts);
     return standing ? [[id, standing.id, standing.until]] : [];

@@ -1,7 +1,7 @@
 import { ApiError } from '@hei/shared';
 import { describe, expect, it, vi } from 'vitest';
 import * as app from '..';
-import { allRecords, equipmentInput, inspect, listedDue, syncInTurn, twoDevices } from '../testing';
+import { addLot, AGREED, allRecords, equipmentInput, inspect, listedDue, syncInTurn, twoDevices } from '../testing';
 import { cacheContents } from '../testing/cache-contents';
 
 describe.each(['entry by entry', 'by refusing the request'])('a change rejected %s', (how) => {
@@ -57,6 +57,36 @@ describe.each(['entry by entry', 'by refusing the request'])('a change rejected 
     await syncInTurn(a);
     expect(await listedDue(a, item)).toMatchObject({ nextDueAt: '2027-01-06' });
     expect(await cacheContents(a)).toEqual(await cacheContents(b));
+  });
+
+  it('leaves no trace in any cache when it is discarded, whatever it was', async () => {
+    const { a, b, item, plant } = await rejecting();
+    const lotId = await addLot(b, plant, 50);
+    const seen = await inspect(b, plant.items[1]!, 'close', 'low');
+    await syncInTurn(b, a);
+    const until = '2027-03-01';
+    const changes = {
+      deferral: () => app.deferInspections(a, [item], { reason: 'Live', precautions: 'Gas tests', until }),
+      pack: () => app.createWorkPack(a, { name: 'Pack', inspector: 'Relief', finishBy: until }, plant.items),
+      missedVisit: () => app.recordNoAccess(a, { equipmentId: item, reason: 'cannot-isolate' }),
+      sample: () => app.generateSample(a, lotId),
+      review: () => app.reviewInspections(a, [seen], 'signed-off'),
+      void: () => app.voidInspection(a, seen, 'Wrong item', { ...AGREED, withdrawFaults: true }),
+      itemDeletion: () => app.deleteEquipment(a, plant.items[1]!, { ...AGREED, openFaults: 'set-aside' }),
+      lotDeletion: () => app.deleteLot(a, lotId, AGREED),
+      newLot: () => addLot(a, { ...plant, items: [] }),
+    };
+    for (const [name, change] of Object.entries(changes)) {
+      await change();
+      await syncInTurn(a);
+      const { items } = await app.listRejectedChanges(a);
+      expect(items, name).not.toEqual([]);
+      for (const { id } of items) await app.discardChange(a, id);
+      await syncInTurn(a);
+      // `former_member` only says whose edits to read, so a spare row does no harm.
+      const { former_member, ...expected } = await cacheContents(b);
+      expect(await cacheContents(a), name).toMatchObject(expected);
+    }
   });
 
   it.each(['oldest', 'newest'])('leaves the device as the backend has it, when discarded %s first', async (order) => {
