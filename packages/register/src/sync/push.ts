@@ -7,6 +7,7 @@ import { acceptRecords, releaseHeldBack } from './held-back';
 import { call, slowDownIfUnanswered, contentRefusalOf, type SyncContext, type Timed } from './sync-context';
 import { REQUEST_TARGET_MS } from './pace';
 import { readPushBatch, type PushBatch } from './push-batch';
+import { keepSenderNames } from './sender-names';
 import { caughtUp, keepReceipt, checkpointOf, readSyncState, type Answered } from './sync-state';
 
 function nextBatch({ register, paces }: SyncContext, afterSeq: number): Promise<PushBatch> {
@@ -38,7 +39,7 @@ async function keepReply(tx: Transaction, { seqs }: PushBatch, reply: Answered<P
   await removeEntries(tx.db, accepted);
   // The reply is newer than whatever was put aside for these entries.
   await releaseHeldBack(tx.db);
-  await acceptRecords(tx, reply.records);
+  await acceptRecords(tx, await keepSenderNames(tx.db, reply.records));
 
   const upToDate = (await readSyncState(tx.db)).cursor === reply.cursorBefore;
   await keepReceipt(tx.db, reply, upToDate ? caughtUp(reply) : {});
