@@ -23,6 +23,7 @@ import { factsOf, loadFacts, loadPlacing, NO_HISTORY, type ItemFacts } from '../
 import { dueOfRow, type ScheduleRow } from '../schedule/schedule-rows';
 import { findRecords } from '../store/read-records';
 import type { CsvCell } from './csv';
+import { withCurrentDueDates } from './current-due-dates';
 import { inOrderOf, loadInBatches, readInBatches } from './read-in-batches';
 import type { ExportColumn, ExportTable } from './table-file';
 
@@ -161,6 +162,6 @@ export async function registerTable(
   const custom = (await listCustomFields(register)).map(({ id, name, kind }) => column(name, id, kind === 'date'));
   return {
     columns: [...COLUMNS.map((name) => column(columnName(name), name, isDateField(name as ImportField))), ...custom],
-    batches: readRows(register, onProgress, ids),
+    batches: withCurrentDueDates(register, readRows(register, onProgress, ids)),
   };
 }

@@ -1,5 +1,6 @@
 import { daysBetween, groupBy, t, type Day } from '@hei/shared';
 import { selectCount } from '../database/sql';
+import { withCurrentDueDates } from '../export/current-due-dates';
 import { readInBatches, readPage, type Selection } from '../export/read-in-batches';
 import { loadOpenFaults } from '../faults/load-faults';
 import type { OnProgress } from '../import/import.types';
@@ -88,5 +89,8 @@ const COLUMNS: ReportColumn<OverdueItem>[] = [
 ];
 
 export function overdueReportCsv(register: Register, onProgress?: OnProgress): AsyncIterable<string> {
-  return reportCsv(COLUMNS, readInBatches(register, selectOverdue, loadOverdue, onProgress));
+  return reportCsv(
+    COLUMNS,
+    withCurrentDueDates(register, readInBatches(register, selectOverdue, loadOverdue, onProgress)),
+  );
 }

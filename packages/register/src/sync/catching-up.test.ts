@@ -1,5 +1,6 @@
+import { text } from 'node:stream/consumers';
 import { expect, test, vi } from 'vitest';
-import { listPackWarnings, updateEquipment } from '..';
+import { listPackWarnings, overdueReportCsv, registerTable, updateEquipment } from '..';
 import { BacklogPass } from '../schedule/backlog';
 import { addPlant, createMemoryBackend, inspect, openTestDevice, syncInTurn } from '../testing';
 import { cacheContents } from '../testing/cache-contents';
@@ -22,6 +23,8 @@ test('a device that holds every page, but has not worked out their due dates, do
   await expect(syncInTurn(b)).rejects.toThrow('disk full');
   expect(b.getStatus().catchingUp).toBe(true);
   expect(await listPackWarnings(b)).toEqual(['This device has not yet received the whole register.']);
+  for (const file of [overdueReportCsv(b), (await registerTable(b)).batches])
+    await expect(text(file)).rejects.toThrow('still working out its due dates');
 
   await updateEquipment(b, items[1], { description: 'Moved to the jetty' });
   await syncInTurn(b, a);

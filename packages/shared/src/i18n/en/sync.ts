@@ -30,6 +30,7 @@ export const sync = {
     headline: 'Catching up with the backend…',
     stalled: 'Offline, with only part of the register',
     detail: 'This device does not have the whole register yet, so counts and due dates may be incomplete.',
+    noExport: 'This device is still working out its due dates. Export once it has caught up with the backend.',
   },
   progress: {
     pushing: 'Sending changes: {{done}} of {{total}}',
