@@ -1,3 +1,4 @@
+import { remembered } from '@hei/shared';
 import { FOREIGN_HEADINGS } from './foreign-headings';
 import { matchHistoryHeading, type Match } from './history-headings';
 import { columnName, englishHeadings, IMPORT_FIELDS, importFieldLabel } from './import-fields';
@@ -65,7 +66,7 @@ function bilingualMatch(heading: string): Match | undefined {
   return first?.field === second?.field ? first : undefined;
 }
 
-export function matchHeading(heading: string): Match | undefined {
+export const matchHeading = remembered((heading: string): Match | undefined => {
   // Most of the cells that are tried are data, such as tags and dates.
   if (heading.length > LONGEST_HEADING || !/\p{L}/u.test(heading) || /^(?!(19|20)\d\d\s)\S*\d\d/.test(heading))
     return undefined;
@@ -76,4 +77,4 @@ export function matchHeading(heading: string): Match | undefined {
   const [, , top = '5'] = RANGE.exec(text) ?? [];
   const isScore = match?.field === 'likelihood' || match?.field === 'consequence' || match === MATCHES.get('severity');
   return isScore && top !== '5' ? undefined : match;
-}
+});

@@ -1,4 +1,4 @@
-import { groupBy, type Entity, type TypedRecord } from '@hei/shared';
+import { chunks, groupBy, type Entity, type TypedRecord } from '@hei/shared';
 import { refreshReviews } from '../audit/review-cache';
 import type { Database } from '../database/database.types';
 import { listedIn, selectIds } from '../database/sql';
@@ -24,6 +24,8 @@ import { addSchedules } from './write-schedules';
 
 /** What a long job leaves to the backlog, which it must then clear. Only one that holds the register may put off items. */
 export type PutOff = 'history' | 'history-and-new-items';
+
+const NEW_ITEMS_AT_ONCE = 500;
 
 const HISTORY = new Set<Entity>(['inspection', 'installation', 'cycle', 'fault', 'faultEvent', 'workPack', 'deferral']);
 
@@ -100,12 +102,11 @@ export async function refreshCaches(
 ): Promise<ScheduleEffects> {
   const { db } = reader;
   const newIds = new Set(newItems.map(({ equipment }) => equipment.id));
-  // Before any statement, since in a long job SQLite is still storing the records.
-  const rows = newItems.map(scheduleRowOf);
-  await noteOrderOf(db, records);
-  await addSchedules(db, rows);
-  await indexForSearch(db, newItems);
+  // In a long job, each of these is worked out while SQLite stores what came before it.
+  for (const some of chunks(newItems, NEW_ITEMS_AT_ONCE)) await addSchedules(db, some.map(scheduleRowOf));
   await keepFieldValues(db, newItems);
+  await indexForSearch(db, newItems);
+  await noteOrderOf(db, records);
   const others = records.filter((record) => !newIds.has(ownerOf(record) ?? ''));
 
   const spares = sparedBy(edits);

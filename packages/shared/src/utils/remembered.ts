@@ -5,10 +5,10 @@ export function remembered<Key, Value>(workOut: (key: Key) => Value): (key: Key)
   const values = new Map<Key, Value>();
   return (key) => {
     let value = values.get(key);
-    if (value === undefined) {
+    if (value === undefined && !values.has(key)) {
       if (values.size >= MAX_REMEMBERED) values.clear();
       values.set(key, (value = workOut(key)));
     }
-    return value;
+    return value as Value;
   };
 }
