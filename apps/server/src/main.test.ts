@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { provisionBackend } from '@hei/shared';
@@ -43,6 +43,13 @@ test('an embedded database has one server, takes commands through it, and outliv
     stdout: expect.stringContaining('signed out'),
   });
   await expect(provisionBackend(member)).rejects.toMatchObject({ kind: 'signed-out' });
+
+  const file = join(env.DATA_DIR, 'register.tgz');
+  expect([await run(['backup', file], env), existsSync(file)]).toMatchObject([{ code: 0 }, true]);
+  expect(await run(['restore-backup', file], env)).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('Another server is using'),
+  });
 
   await first.stop('SIGKILL');
   const second = await startTestServer({ ...env, PORT: new URL(first.url).port });

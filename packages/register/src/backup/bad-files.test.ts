@@ -60,6 +60,8 @@ describe('a bad backup file', () => {
       text.replace('JPEG of the gland', 'JPEG of the glanD'),
       text.replace(/^site \d+ \d+\n.*\n/m, ''),
       text.replace(/^site \d+/m, 'site 99999999999'),
+      // A photo may be this long, and records may not.
+      text.replace(/^site \d+/m, `site ${63 * 1024 * 1024}`),
       text + text,
     ];
     for (const edit of edits) expect(await causeOf(Buffer.from(edit, 'latin1'))).toBe('damaged');

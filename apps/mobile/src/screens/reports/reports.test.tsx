@@ -24,7 +24,7 @@ async function share() {
   return fs.readFileSync(fileURLToPath(shareAsync.mock.calls[0][0]), 'utf8');
 }
 
-test('a picked Windows-1252 register imports, and its reports reach the share sheet', async () => {
+test('a picked Windows-1252 register imports, and its reports reach the share sheet and a folder', async () => {
   await launchAppIn('single');
   const picked = join(device.root, 'as-saved.csv');
   fs.copyFileSync(join(__dirname, '../../../../../fixtures/registers/as-saved.csv'), picked);
@@ -41,4 +41,9 @@ test('a picked Windows-1252 register imports, and its reports reach the share sh
   await press('report-register');
   await screen.findByText('All 12 items');
   expect(await share()).toContain('SV-3002,Solenoid valve (Bürkert),m,Db');
+
+  const folder = join(device.root, 'My exports');
+  willSaveBy('Save to folder', folder);
+  await press('report-export');
+  await waitFor(() => expect(fs.readFileSync(join(folder, fs.readdirSync(folder)[0]), 'utf8')).toContain('SV-3002'));
 });
