@@ -7,6 +7,7 @@ import { refreshFaults } from '../faults/fault-cache';
 import { notePacks } from '../planning/planning-cache';
 import type { Reader } from '../register';
 import type { Edit } from '../store/edits';
+import { faultsMovedSince } from '../store/moved-records';
 import { addToBacklog, hasBacklog } from './backlog';
 import { noteRivalPlaces } from './dispute-cache';
 import { keepFieldValues } from './field-values';
@@ -107,7 +108,9 @@ export async function refreshCaches(
   await keepFieldValues(db, newItems);
   await indexForSearch(db, newItems);
   await noteOrderOf(db, records);
-  const others = records.filter((record) => !newIds.has(ownerOf(record) ?? ''));
+  const others = records
+    .filter((record) => !newIds.has(ownerOf(record) ?? ''))
+    .concat(await faultsMovedSince(db, records));
 
   const spares = sparedBy(edits);
   const laterDeadlines = await refreshFaults(

@@ -1,4 +1,4 @@
-import { groupBy, recordType, type TypedRecord } from '@hei/shared';
+import { groupBy, recordType, type Fault, type TypedRecord } from '@hei/shared';
 import type { Database } from '../database/database.types';
 import { selectDocs, selectValue } from '../database/sql';
 import type { Edit } from './edits';
@@ -30,4 +30,14 @@ export async function versionsBeforeMove(
     moved.push(held.map((payload) => ({ entity, payload }) as TypedRecord));
   }
   return moved.flat();
+}
+
+/** An event that was made unaware of a merge names the item which its fault has left. This gives such faults. */
+export async function faultsMovedSince(db: Database, records: readonly TypedRecord[]): Promise<TypedRecord[]> {
+  const named = records.flatMap(({ entity, payload }) =>
+    entity === 'faultEvent' ? [[payload.faultId, payload.equipmentId]] : [],
+  );
+  if (named.length === 0) return [];
+  const sql = 'SELECT doc FROM json_each(?) CROSS JOIN fault ON fault.id = value->>0 WHERE equipmentId != value->>1';
+  return (await selectDocs<Fault>(db, sql, [JSON.stringify(named)])).map((payload) => ({ entity: 'fault', payload }));
 }

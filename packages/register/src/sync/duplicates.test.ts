@@ -114,3 +114,22 @@ it('keeps a failed sample when two devices merge different members of its cycle'
     expect((await app.getEquipmentDetail(a, id)).schedule.reason.kind).toBe('recall');
   expect((await app.countToSettle(a)).conflicts).toBe(0);
 });
+
+it('makes the kept item due when its moved fault was raised to high on a device that had not seen the merge', async () => {
+  const { a, b, plant } = await twoDevices(0);
+  const kept = await app.createEquipment(a, equipmentInput(plant.areaId, 'Twin'));
+  const spare = await app.createEquipment(b, equipmentInput(plant.areaId, 'Twin'));
+  await inspect(b, spare, 'detailed', 'medium');
+  await syncInTurn(a, b, a);
+  const [fault] = (await app.getEquipmentDetail(b, spare)).openFaults;
+  await app.mergeDuplicates(a, 'equipment', kept, [kept, spare], AGREED);
+  await app.actOnFault(b, fault.id, { does: 'regrade', severity: 'high', note: 'Worse than it looked' });
+  await syncInTurn(a, b, a);
+  for (const device of [a, b]) {
+    const { items } = await app.listEquipment(device, {});
+    expect(items.find(({ equipment }) => equipment.id === kept)).toMatchObject({
+      hasHighFault: true,
+      due: { nextDueAt: '2027-01-06' },
+    });
+  }
+});
