@@ -1,3 +1,4 @@
+import { countUnsent } from '@hei/register';
 import { t } from '@hei/shared';
 import { useCommand } from '../../hooks/useCommand';
 import { useConfirm } from '../../hooks/useConfirm';
@@ -9,10 +10,12 @@ export function useSignOut(): () => Promise<void> {
   const machine = useModeMachine();
   const confirm = useConfirm();
   const { run } = useCommand();
-  const { unsent, status } = useSync();
+  const { status } = useSync();
 
   return async () => {
-    const count = unsent ? unsent.pending + unsent.rejected + unsent.photos : 0;
+    const unsent = await run(countUnsent);
+    if (!unsent.ok) return;
+    const count = unsent.value.pending + unsent.value.rejected + unsent.value.photos;
     const lines = [
       t('login.signOut.message'),
       status.problem?.kind === 'unreachable' && t('login.signOut.offline'),
