@@ -1,8 +1,9 @@
 import { byId, groupBy, type Area, type Site } from '@hei/shared';
+import { readTogether } from '../database/read-together';
 import { selectCount, selectDocs } from '../database/sql';
 import { OVERDUE_AGES, overdueCondition, type OverdueAge } from '../queries/equipment-filter';
 import { byName } from '../queries/overview';
-import type { Register } from '../register';
+import type { Reader, Register } from '../register';
 
 export interface PlaceCompliance {
   id: string;
@@ -47,48 +48,50 @@ const byConcern = (a: AreaCompliance, b: AreaCompliance): number =>
   HEAT_LEVELS.indexOf(heatLevelOf(b)) - HEAT_LEVELS.indexOf(heatLevelOf(a)) ||
   byName(a, b);
 
-const inArea = (from: string, test: string): string =>
-  `(SELECT count(*) FROM ${from} WHERE areaId = area.id AND ${test})`;
+// One pass through one index, without visiting the table.
+const AREAS_SQL = `SELECT (
+  SELECT json_object('id', area.id, 'siteId', area.siteId, 'name', area.doc->>'name', 'zone', area.doc->>'zone',
+    'equipment', count(*),
+    'overdue', count(*) FILTER (WHERE dueOn < ?),
+    'unsuitable', count(*) FILTER (WHERE suitability = 'unsuitable'),
+    'suitabilityUnknown', count(*) FILTER (WHERE suitability = 'unknown'),
+    'needsAssessment', count(*) FILTER (WHERE needsAssessment))
+  FROM schedule INDEXED BY schedule_by_area WHERE areaId = area.id AND dueOn IS NOT NULL
+) AS doc FROM area`;
 
-// Each count of items is answered from an index, without visiting the table.
-const AREAS_SQL = `SELECT json_object('id', id, 'siteId', siteId, 'name', area.doc->>'name', 'zone', area.doc->>'zone',
-  'equipment', ${inArea('schedule INDEXED BY schedule_by_area', 'dueOn IS NOT NULL')},
-  'overdue', ${inArea('schedule INDEXED BY schedule_by_area', 'dueOn < ?')},
-  'unsuitable', ${inArea('schedule INDEXED BY schedule_unsuitable', `suitability = 'unsuitable' AND dueOn IS NOT NULL`)},
-  'suitabilityUnknown', ${inArea('schedule INDEXED BY schedule_unproven', `suitability = 'unknown' AND dueOn IS NOT NULL`)},
-  'needsAssessment', ${inArea('schedule INDEXED BY schedule_to_assess', 'needsAssessment AND dueOn IS NOT NULL')}
-  ) AS doc FROM area`;
+const OPEN_FAULTS_SQL = `SELECT json_object('id', areaId, 'count', count(*)) AS doc
+  FROM fault_state INDEXED BY fault_state_by_ending WHERE isOpen = 1 GROUP BY areaId`;
+const DEFERRED = 'deferred_item CROSS JOIN schedule ON id = equipmentId WHERE until >= ? AND schedule.dueOn < ?';
+
+function countByAge({ db, today }: Reader): Promise<Compliance['overdueByAge']> {
+  return Promise.all(
+    OVERDUE_AGES.map(async (age) => {
+      const { sql, params } = overdueCondition(age, today);
+      return { age, count: await selectCount(db, `schedule WHERE ${sql}`, params) };
+    }),
+  );
+}
 
 /** The dashboard's present figures, from the caches. */
 export function getCompliance(register: Register): Promise<Compliance> {
-  return register.read(async ({ db, today }) => {
-    const overdueByAge: Compliance['overdueByAge'] = [];
-    for (const age of OVERDUE_AGES) {
-      const { sql, params } = overdueCondition(age, today);
-      overdueByAge.push({ age, count: await selectCount(db, `schedule WHERE ${sql}`, params) });
-    }
-    const faults = byId(
-      await selectDocs<{ id: string; count: number }>(
-        db,
-        `SELECT json_object('id', areaId, 'count', count(*)) AS doc
-         FROM fault_state INDEXED BY fault_state_by_ending WHERE isOpen = 1 GROUP BY areaId`,
-      ),
-    );
-    const inUse = (await selectDocs<Omit<AreaCompliance, 'openFaults'>>(db, AREAS_SQL, [today]))
-      .filter(({ equipment }) => equipment > 0)
-      .map((area) => ({ ...area, openFaults: faults.get(area.id)?.count ?? 0 }));
+  return register.read(async ({ db: database, today }) => {
+    const { overdueByAge, deferred, faults, areaRows, allSites } = await readTogether(database, (db) => ({
+      overdueByAge: countByAge({ db, today }),
+      deferred: selectCount(db, DEFERRED, [today, today]),
+      faults: selectDocs<{ id: string; count: number }>(db, OPEN_FAULTS_SQL).then(byId),
+      areaRows: selectDocs<Omit<AreaCompliance, 'openFaults'>>(db, AREAS_SQL, [today]),
+      allSites: selectDocs<Site>(db, 'SELECT doc FROM site'),
+    }));
+    const inUse = areaRows
+      .map((area) => ({ ...area, openFaults: faults.get(area.id)?.count ?? 0 }))
+      .filter(({ equipment }) => equipment > 0);
     const areasOfSite = groupBy(inUse.sort(byConcern), ({ siteId }) => siteId);
-    const sites = (await selectDocs<Site>(db, 'SELECT doc FROM site')).sort(byName).flatMap(({ id, name }) => {
+    const sites = allSites.sort(byName).flatMap(({ id, name }) => {
       const areas = areasOfSite.get(id);
       if (!areas) return [];
       const total = (count: 'equipment' | 'overdue'): number => areas.reduce((sum, area) => sum + area[count], 0);
       return { id, name, equipment: total('equipment'), overdue: total('overdue'), areas };
     });
-    const deferred = await selectCount(
-      db,
-      'deferred_item CROSS JOIN schedule ON id = equipmentId WHERE until >= ? AND schedule.dueOn < ?',
-      [today, today],
-    );
     return { overdueByAge, deferred, sites };
   });
 }

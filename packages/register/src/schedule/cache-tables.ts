@@ -78,14 +78,13 @@ export const CACHE_TABLES: Record<string, CacheTable> = {
   -- The trailing columns let the commonest filters and counts be answered without visiting the table.
   CREATE INDEX schedule_by_tag ON schedule (tagKey, zone, protection, siteId, lotId, rfidUid);
   CREATE INDEX schedule_by_due ON schedule (hasHighFault DESC, dueOn, tagKey, zone, protection, siteId, lotId);
-  CREATE INDEX schedule_by_area ON schedule (areaId, tagKey, dueOn, rfidUid);
+  CREATE INDEX schedule_by_area ON schedule (areaId, tagKey, dueOn, rfidUid, suitability, needsAssessment);
   CREATE INDEX schedule_by_lot ON schedule (lotId, tagKey) WHERE lotId IS NOT NULL;
   CREATE INDEX schedule_from_other_lot ON schedule (lotId) WHERE wasInOtherLot;
   CREATE INDEX schedule_by_uid ON schedule (rfidUid) WHERE rfidUid IS NOT NULL;
   -- For the counts on Home, and the lists behind them.
   CREATE INDEX schedule_removed ON schedule (areaId) WHERE dueOn IS NULL;
   CREATE INDEX schedule_unsuitable ON schedule (areaId, tagKey) WHERE suitability = 'unsuitable' AND dueOn IS NOT NULL;
-  CREATE INDEX schedule_unproven ON schedule (areaId) WHERE suitability = 'unknown' AND dueOn IS NOT NULL;
   CREATE INDEX schedule_to_assess ON schedule (areaId, tagKey) WHERE needsAssessment AND dueOn IS NOT NULL;
   CREATE INDEX schedule_to_install ON schedule (installsOn) WHERE installsOn IS NOT NULL;`,
   },

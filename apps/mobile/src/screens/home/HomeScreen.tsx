@@ -53,12 +53,8 @@ export function HomeScreen(): ReactElement {
           <MyWorkCard />
           <DraftsCard />
           <BackupStatusCard />
-          {charted && (
-            <Deferred>
-              <HeatMapCard />
-              <TrendCard counts={charted} />
-            </Deferred>
-          )}
+          {charted && <HeatMapCard />}
+          {charted && <TrendCard counts={charted} />}
           <Columns minWidth={COLUMN_WIDTH}>
             <Stack>
               <QueryView query={sites}>{(data) => <SitesCard sites={data} />}</QueryView>

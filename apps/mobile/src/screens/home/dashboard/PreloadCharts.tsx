@@ -1,9 +1,10 @@
-import { getCompliance, getTrend } from '@hei/register';
+import { getCompliance, getHomeCounts, getTrend } from '@hei/register';
 import { useRegisterQuery } from '../../../hooks/useRegisterQuery';
 
-/** The charts wait for the counts. This asks for their figures meanwhile, so that all are drawn at once. */
+/** The database answers in turn. This puts the charts' figures first, so that they are drawn soonest and at once. */
 export function PreloadCharts(): null {
   useRegisterQuery(getCompliance);
   useRegisterQuery(getTrend);
+  useRegisterQuery(getHomeCounts);
   return null;
 }
