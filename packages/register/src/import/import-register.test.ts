@@ -198,5 +198,5 @@ test('a write that fails late leaves nothing behind, and a good one shows progre
   await runImport(register, plan, { onProgress: (done) => progress.push(done) });
   expect(await countEquipment(register, {})).toBe(2500);
   expect(progress).toEqual(progress.toSorted());
-  expect([progress.length, progress.at(-1)]).toEqual([6, 1]);
+  expect([progress.length, progress.at(-1)]).toEqual([7, 1]);
 });

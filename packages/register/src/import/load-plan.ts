@@ -19,8 +19,9 @@ import { loadPlaces } from './plan-places';
 import type { PlannedRow } from './row-planner';
 import { between, inSteps } from './steps';
 
-/** Items and their inspections. More would hold up the screen. */
-const RECORDS_AT_ONCE = 2000;
+/** An item with a history is several records, so fewer of those fit between two frames. */
+const PLAIN_ROWS_AT_ONCE = 1000;
+const INSPECTIONS_THAT_COST_A_ROW = 3;
 
 const hasHistory = ({ history }: PlannedRow): boolean => history.visits.length + history.faults.length > 0;
 
@@ -98,7 +99,7 @@ async function* stepsOf(
   const total = updates.length + histories.size + additions.length;
   const [updated, recorded] = [updates.length / total, (updates.length + histories.size) / total];
   const visits = plan.rows.reduce((sum, row) => sum + row.history.visits.length, 0);
-  const rowsAtOnce = Math.ceil((RECORDS_AT_ONCE * total) / (total + visits)) || 1;
+  const rowsAtOnce = Math.ceil((PLAIN_ROWS_AT_ONCE * total) / (total + visits / INSPECTIONS_THAT_COST_A_ROW)) || 1;
 
   yield [...plan.places.edits, ...plan.customFieldEdits].map((edit) => [edit]);
 
