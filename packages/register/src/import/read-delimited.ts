@@ -1,8 +1,8 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { getBOMEncoding, legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { Refusal, t } from '@hei/shared';
 import chardet from 'chardet';
 import Papa from 'papaparse';
-import { knownColumnCount } from './find-layout';
+import { HEADER_SEARCH_ROWS, knownColumnCount } from './find-layout';
 import type { Sheet } from './import.types';
 import { refuseOver } from './limits';
 import type { Pause } from './pause.types';
@@ -20,7 +20,7 @@ async function findSeparator(head: string, pause?: Pause): Promise<string> {
   const counts: number[] = [];
   for (const delimiter of SEPARATORS) {
     await pause?.();
-    counts.push(knownColumnCount(Papa.parse<string[]>(head, { delimiter }).data));
+    counts.push(knownColumnCount(Papa.parse<string[]>(head, { delimiter, preview: HEADER_SEARCH_ROWS }).data));
   }
   const most = Math.max(...counts);
   return most > 1
@@ -67,7 +67,9 @@ async function firstNonAscii(bytes: Uint8Array, pause?: Pause): Promise<number> 
 export async function readDelimited(bytes: Uint8Array, chosenEncoding?: string, pause?: Pause): Promise<Sheet[]> {
   const middle = await firstNonAscii(bytes, pause);
   const encoding =
-    chosenEncoding ?? chardet.detect(bytes.subarray(Math.max(0, middle - SAMPLE_BYTES), middle + SAMPLE_BYTES));
+    chosenEncoding ??
+    getBOMEncoding(bytes) ??
+    chardet.detect(bytes.subarray(Math.max(0, middle - SAMPLE_BYTES), middle + SAMPLE_BYTES));
   await pause?.();
   const text = legacyHookDecode(bytes, encoding ?? undefined).replace(/\r\n?/g, '\n');
   if (text.includes('\0')) throw new Refusal([{ code: 'unreadable', message: t('importing.notSpreadsheet') }]);
