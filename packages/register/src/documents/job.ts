@@ -1,4 +1,5 @@
 import { refuse, t } from '@hei/shared';
+import { nextTask } from '../database/next-task';
 import { between } from '../import/steps';
 import type { DocumentJob } from './document.types';
 import type { Reader, Register } from '../register';
@@ -11,7 +12,7 @@ function stopIfCancelled({ signal }: DocumentJob): void {
 /** Reports the share done, lets the screen draw and answer, and stops if Cancel was pressed. */
 export async function pause(job: DocumentJob, done: number): Promise<void> {
   job.onProgress?.(done);
-  await new Promise((resume) => setTimeout(resume));
+  await nextTask();
   stopIfCancelled(job);
 }
 

@@ -1,15 +1,14 @@
 import { chunks } from '@hei/shared';
+import { nextTask } from '../database/next-task';
 import type { OnProgress } from './import.types';
 
 export const ROWS_AT_ONCE = 1000;
 /** Each pause idles for some milliseconds, and draws the screen again. */
 const MS_BETWEEN_PAUSES = 30;
 
-const pause = (): Promise<void> => new Promise((resume) => setTimeout(resume));
-
 /** Lets the screen draw and answer between two passes over this many rows. */
 export async function pauseIfMany(rows: number): Promise<void> {
-  if (rows > ROWS_AT_ONCE) await pause();
+  if (rows > ROWS_AT_ONCE) await nextTask();
 }
 
 /** Hands out rows a chunk at a time, and lets the screen draw and answer between them, if there are several. */
@@ -22,7 +21,7 @@ export async function* inSteps<Row>(
   let pausedAt = -Infinity;
   for (const chunk of chunks(rows, size)) {
     if (rows.length > size && Math.abs(Date.now() - pausedAt) >= MS_BETWEEN_PAUSES) {
-      await pause();
+      await nextTask();
       pausedAt = Date.now();
     }
     yield chunk;

@@ -15,7 +15,7 @@ import {
   type LotInput,
   type LotSaving,
 } from '@hei/shared';
-import { pause } from '../planning/read-in-batches';
+import { nextTask } from '../database/next-task';
 import type { Register } from '../register';
 import { findRecords } from '../store/read-records';
 import { LEFT_OUT_REASONS, readCandidates, type Candidate, type Kind, type LeftOutReason } from './candidates';
@@ -111,7 +111,7 @@ export async function suggestLots(
       sincePause += items.length;
       if (sincePause > ITEMS_BETWEEN_PAUSES) {
         sincePause = items.length;
-        await pause();
+        await nextTask();
       }
       const saving = lotSaving(items, samplePercent, site, today);
       if (saving.inspectionsSaved <= 0 || saving.minutesSaved <= 0) {

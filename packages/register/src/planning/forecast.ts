@@ -14,11 +14,12 @@ import {
   type ForecastVisit,
   type LotMember,
 } from '@hei/shared';
+import { nextTask } from '../database/next-task';
 import { selectDocs } from '../database/sql';
 import { inSteps } from '../import/steps';
 import type { Reader, Register } from '../register';
 import type { ScheduleRow } from '../schedule/schedule-rows';
-import { pause, readInBatches } from './read-in-batches';
+import { readInBatches } from './read-in-batches';
 
 const ITEMS_AT_ONCE = 5000;
 
@@ -127,7 +128,7 @@ async function runForward({ alone, lots }: Inputs, withLots: boolean, today: Day
     sincePause += countItems(groups);
     if (sincePause < ITEMS_AT_ONCE) continue;
     sincePause = 0;
-    await pause();
+    await nextTask();
   }
   return forecast;
 }

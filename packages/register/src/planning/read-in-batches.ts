@@ -1,10 +1,8 @@
+import { nextTask } from '../database/next-task';
 import { selectValue } from '../database/sql';
 import type { Reader, Register } from '../register';
 
 const ROWS_AT_ONCE = 5000;
-
-/** Lets the screen draw and answer. */
-export const pause = (): Promise<unknown> => new Promise((resume) => setTimeout(resume));
 
 /**
  * Goes through the schedule cache by ranges of rowids, so that a tap meanwhile waits for one batch at most. The
@@ -20,7 +18,7 @@ export async function readInBatches<Batch>(
   let batch = await ask(0);
   for (let after = ROWS_AT_ONCE; after < (lastRow ?? 0); after += ROWS_AT_ONCE) {
     const previous = batch;
-    [batch] = await Promise.all([ask(after), pause().then(() => take(previous))]);
+    [batch] = await Promise.all([ask(after), nextTask().then(() => take(previous))]);
   }
   await take(batch);
 }

@@ -1,4 +1,5 @@
 import { chunks, type Equipment, type JudgedBrief, type TypedRecord } from '@hei/shared';
+import { nextTask } from '../database/next-task';
 import type { Database } from '../database/database.types';
 import { readTogether } from '../database/read-together';
 import { refreshSetAside } from '../faults/fault-cache';
@@ -25,9 +26,6 @@ interface Stored {
   verdicts: Map<string, JudgedBrief[]>;
   rows: CachedRows;
 }
-
-/** Waits long enough for a statement that was just started to be sent to SQLite. */
-const nextTask = (): Promise<void> => new Promise((resume) => setTimeout(resume));
 
 /** Works out the cached rows of items, and then of their lots. The caches of faults and rounds must be current. */
 export class ItemRefresh {
